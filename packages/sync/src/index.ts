@@ -1,0 +1,23 @@
+export type { AuthService, Credentials, NewAccount, Session, User } from './accounts/auth-service';
+export { createMemoryAuth } from './accounts/memory-auth';
+export { farmPath, type Api, type Farm, type Invite, type Page } from './api';
+export type { Client, OpenFarm } from './client';
+export type {
+  Clock,
+  Device,
+  KeyChange,
+  KeyGuard,
+  KeyValueStore,
+  PhotoFiles,
+  SecretStore,
+} from './device/device';
+export { createMemoryFiles, createMemorySecrets, createMemoryStorage } from './device/memory-device';
+export { NewerStoreError } from './device/store-format';
+export { jsonOf, nothing, type Call } from './http/connection';
+export { ApiRefusal, isRefusal, Unreachable } from './http/errors';
+export type { Unsubscribe } from './listeners';
+export type { Flags, FlagValues } from './monitoring/flags';
+export { EVENT_NAMES, type EventName, type Telemetry } from './monitoring/telemetry';
+export { createLocalPhotoStore } from './photos/local-photo-store';
+export type { PhotoStatus, PhotoStore, PhotoSubject } from './photos/photo-store';
+export type { RecordStore, RefusedWrite, SubmitAllOptions, SyncStatus } from './records/record-store';

@@ -1,0 +1,25 @@
+import type { PhotoFiles } from '../device/device';
+import { segmentOf } from '../device/shelf';
+import { Listeners } from '../listeners';
+import type { PhotoStore, PhotoSubject } from './photo-store';
+
+/** Photos kept in the device's file system alone, laid out as on the server's disk. */
+export function createLocalPhotoStore(files: PhotoFiles, farmId: string): PhotoStore {
+  const listeners = new Listeners<[PhotoSubject?]>();
+  const pathOf = ({ kind, id }: PhotoSubject): string =>
+    `farms/${segmentOf(farmId)}/${kind}s/${segmentOf(id)}.jpg`;
+  return {
+    async save(subject, jpeg) {
+      await files.write(pathOf(subject), jpeg);
+      listeners.call(subject);
+    },
+    load: (subject) => files.read(pathOf(subject)),
+    async discard(subject) {
+      await files.remove(pathOf(subject));
+      listeners.call(subject);
+    },
+    isPending: () => false,
+    status: { waiting: 0, error: null },
+    subscribe: listeners.add,
+  };
+}

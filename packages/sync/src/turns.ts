@@ -1,0 +1,15 @@
+/** Runs tasks one at a time, in the order given. A task that fails does not stop the next. */
+export class Turns {
+  private last: Promise<unknown> = Promise.resolve();
+
+  take<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = this.last.then(task);
+    this.last = result.catch(() => undefined);
+    return result;
+  }
+}
+
+/** Lets the screen draw and taps through, in the middle of a long job. */
+export function letScreenDraw(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
