@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { column, defineTable, entered } from '../store/table';
+
+const binSchema = z.object({
+  id: column.text,
+  name: column.text,
+  capacityBu: column.bushels,
+  crop: column.text.nullable(),
+  currentBu: column.bushels,
+  /** A movement is held because the book figure has no room for it. */
+  needsCount: column.yesNo,
+  archived: column.yesNo,
+  ...entered,
+});
+
+export const MOVEMENT_TYPES = ['in', 'out', 'transfer', 'adjust'] as const;
+
+/** One bin's side of a move. A transfer is two: `transfer` out of the source, and `in` to the target. */
+const movementSchema = z.object({
+  id: column.text,
+  binId: column.text,
+  type: z.enum(MOVEMENT_TYPES),
+  crop: column.text.nullable(),
+  /** Positive, except for an Adjust that removes grain. */
+  bushels: column.bushels,
+  /** What the movement adds to its bin. The bin's balance is the sum of this over applied movements. */
+  changeBu: column.bushels,
+  status: z.enum(['applied', 'held', 'void']),
+  /** A count is an Adjust that stores what was measured; its bushels are worked out. */
+  isCount: column.yesNo,
+  measuredBu: column.bushels.nullable(),
+  toBinId: column.text.nullable(),
+  fromBinId: column.text.nullable(),
+  ticketId: column.text.nullable(),
+  /** Shared by both legs of a transfer, and by all the movements of one ticket. */
+  sourceId: column.text,
+  fieldId: column.text.nullable(),
+  cropYear: column.whole.nullable(),
+  date: column.day,
+  note: column.text.nullable(),
+  voidReason: column.text.nullable(),
+  ...entered,
+});
+
+export type Bin = z.output<typeof binSchema>;
+export type Movement = z.output<typeof movementSchema>;
+
+export const bins = defineTable({
+  schema: binSchema,
+  indexes: { all: { by: [], order: ['entry'] } },
+  open: 'all',
+});
+
+const order = ['date', 'entry'] as const;
+
+export const movements = defineTable({
+  schema: movementSchema,
+  indexes: {
+    byDate: { by: [], order },
+    byBin: { by: ['binId'], order },
+    byStatus: { by: ['binId', 'status'], order },
+    byCount: { by: ['binId', 'status', 'isCount'], order },
+    bySource: { by: ['sourceId'], order: [] },
+  },
+  open: 'all',
+});

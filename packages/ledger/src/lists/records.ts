@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { column, defineTable } from '../store/table';
+
+const named = {
+  id: column.text,
+  name: column.text,
+  nameKey: column.text,
+  /** Set on a second spelling or a merged entry. It names the entry to use, which is never an alias itself. */
+  aliasOf: column.text.nullable(),
+  archived: column.yesNo,
+};
+
+const indexes = {
+  byName: { by: ['nameKey'], order: [] },
+  byAlias: { by: ['aliasOf'], order: ['nameKey'] },
+} as const;
+
+const buyerSchema = z.object({ ...named, location: column.text.nullable() });
+
+/** A crop other than corn, soybeans and wheat, which need no row. */
+const otherCropSchema = z.object({ ...named, standardLbsPerBu: column.hundredths });
+
+const fieldSchema = z.object({
+  ...named,
+  acres: column.hundredths.nullable(),
+  insuranceUnit: column.text.nullable(),
+  landlord: column.text.nullable(),
+  landlordSharePct: column.percent.nullable(),
+});
+
+export type Buyer = z.output<typeof buyerSchema>;
+export type OtherCrop = z.output<typeof otherCropSchema>;
+export type Field = z.output<typeof fieldSchema>;
+
+export const buyers = defineTable({ schema: buyerSchema, indexes, open: 'all' });
+export const crops = defineTable({ schema: otherCropSchema, indexes, open: 'all' });
+export const fields = defineTable({ schema: fieldSchema, indexes, open: 'all' });

@@ -1,0 +1,41 @@
+import type { KeyValue, Position } from './farm-reader';
+import type { Index } from './table';
+import { type IndexName, indexOf, type Row, type TableName } from './tables';
+
+export interface Identified {
+  id: string;
+}
+
+export function valueAt<Value extends KeyValue>(row: Identified, field: string): Value {
+  return (row as unknown as Record<string, Value>)[field] as Value;
+}
+
+export function positionIn(index: Index, row: Identified): Position {
+  return [...index.order.map((field) => valueAt<string | number>(row, field)), row.id];
+}
+
+/** What to pass as `after` to get the rows that follow this one. */
+export function positionOf<T extends TableName>(table: T, index: IndexName<T>, row: Row<T>): Position {
+  return positionIn(indexOf(table, index), row);
+}
+
+function compare(a: string | number, b: string | number): number {
+  return a < b ? -1 : a > b ? 1 : 0;
+}
+
+/** Compares as far as `position` goes, so a bound on the first field alone is a position too. */
+export function compareToPosition(index: Index, row: Identified, position: Position): number {
+  for (let at = 0; at < position.length; at++) {
+    const order = compare(valueAt(row, index.order[at] ?? 'id'), position[at] as string | number);
+    if (order !== 0) return order;
+  }
+  return 0;
+}
+
+export function compareRows(index: Index, a: Identified, b: Identified): number {
+  for (const field of index.order) {
+    const order = compare(valueAt(a, field), valueAt(b, field));
+    if (order !== 0) return order;
+  }
+  return compare(a.id, b.id);
+}

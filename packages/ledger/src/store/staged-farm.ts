@@ -1,0 +1,88 @@
+import { dequal } from 'dequal/lite';
+import { add } from '../values/exact';
+import type { Change, FarmReader, FigureField, Query, Selection } from './farm-reader';
+import { MemoryFarm } from './memory-farm';
+import { compareRows } from './position';
+import { indexOf, type Row, type TableName } from './tables';
+
+/**
+ * Writes laid over a farm that does not change meanwhile. It makes a command all-or-nothing, lets a batch reach
+ * SQL in one go, and shows a device's unsent work on top of the server's copy.
+ */
+export class StagedFarm implements FarmReader {
+  private readonly written = new MemoryFarm();
+  /** The rows underneath that were replaced or deleted. */
+  private readonly covered = new MemoryFarm();
+  private readonly touched = new Map<TableName, Set<string>>();
+
+  constructor(private readonly base: FarmReader) {}
+
+  isTouched(table: TableName, id: string): boolean {
+    return this.touched.get(table)?.has(id) ?? false;
+  }
+
+  get<T extends TableName>(table: T, id: string): Promise<Row<T> | undefined> {
+    return (this.isTouched(table, id) ? this.written : this.base).get(table, id);
+  }
+
+  async range<T extends TableName>(table: T, query: Query<T>): Promise<Row<T>[]> {
+    if (!this.touched.has(table)) return this.base.range(table, query);
+    const { limit } = query;
+    const hidden = this.covered.index(table, query.index).count(query);
+    const below = await this.base.range(
+      table,
+      limit === undefined ? query : { ...query, limit: limit + hidden },
+    );
+    const kept = hidden > 0 ? below.filter((row) => !this.isTouched(table, row.id)) : below;
+    const above = this.written.index(table, query.index).range(query);
+    if (above.length === 0 || kept.length === 0) return kept.concat(above).slice(0, limit);
+    const index = indexOf(table, query.index);
+    const direction = query.reverse ? -1 : 1;
+    return kept
+      .concat(above)
+      .sort((a, b) => direction * compareRows(index, a, b))
+      .slice(0, limit);
+  }
+
+  async sum<T extends TableName>(table: T, selection: Selection<T>, field: FigureField<T>): Promise<number> {
+    const below = await this.base.sum(table, selection, field);
+    if (!this.touched.has(table)) return below;
+    const sumIn = (farm: MemoryFarm): number => farm.index(table, selection.index).sum(selection, field);
+    return add(below, -sumIn(this.covered), sumIn(this.written));
+  }
+
+  async put<T extends TableName>(table: T, row: Row<T>): Promise<void> {
+    this.stage(table, row.id, await this.get(table, row.id), row);
+  }
+
+  async delete(table: TableName, id: string): Promise<void> {
+    this.stage(table, id, await this.get(table, id), undefined);
+  }
+
+  /** Takes on changes that were worked out on top of this farm. */
+  apply(changes: Iterable<Change>): void {
+    for (const { table, id, before, after } of changes) this.stage(table, id, before, after);
+  }
+
+  /** The rows that now differ from the farm underneath. */
+  changes(): Change[] {
+    const changes: Change[] = [];
+    for (const [table, ids] of this.touched) {
+      for (const id of ids) {
+        const before = this.covered.rows(table).get(id);
+        const after = this.written.rows(table).get(id);
+        if (!dequal(before, after)) changes.push({ table, id, before, after } as Change);
+      }
+    }
+    return changes;
+  }
+
+  private stage(table: TableName, id: string, before: Row | undefined, after: Row | undefined): void {
+    if (!this.isTouched(table, id)) {
+      this.touched.set(table, (this.touched.get(table) ?? new Set<string>()).add(id));
+      if (before) this.covered.put(table, before);
+    }
+    if (after) this.written.put(table, after);
+    else this.written.delete(table, id);
+  }
+}
