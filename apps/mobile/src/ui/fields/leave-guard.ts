@@ -1,0 +1,35 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+
+import { confirm } from '../ask';
+import { statusOf } from './form-status';
+
+export function hasUnsavedWork(form: { dirty: boolean; isSubmitting: boolean; status?: unknown }): boolean {
+  return form.dirty && !form.isSubmitting && !statusOf(form).saved;
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: 'Leave without saving?',
+    message: 'What you typed here has not been saved.',
+    yes: 'Discard changes',
+    no: 'Keep editing',
+    danger: true,
+  });
+}
+
+/** Asks before Back, the sidebar or closing the page loses what was typed. */
+export function useLeaveGuard(unsaved: boolean): void {
+  const navigation = useNavigation();
+  usePreventRemove(unsaved, ({ data }) => {
+    void confirmDiscard().then((discard) => discard && navigation.dispatch(data.action));
+  });
+  useEffect(() => {
+    if (!unsaved || Platform.OS !== 'web') return undefined;
+    const hold = (event: BeforeUnloadEvent): void => event.preventDefault();
+    window.addEventListener('beforeunload', hold);
+    return () => window.removeEventListener('beforeunload', hold);
+  }, [unsaved]);
+}

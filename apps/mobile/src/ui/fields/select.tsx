@@ -1,0 +1,1 @@
+export { SheetSelect as Select } from './sheet-select';

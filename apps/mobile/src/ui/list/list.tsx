@@ -1,0 +1,116 @@
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { FlatList, Platform, View, type ViewStyle } from 'react-native';
+
+import { keyboardScrollable, usePageStyle } from '../screen';
+import { makeStyles, useIsWide } from '../theme';
+import { size, space } from '../tokens';
+import { type Column, type Sort, sorted } from './columns';
+import { TableHead, TableRow, TableTotals } from './table-rows';
+
+interface ListProps<Item> {
+  /** Undefined while the first page loads. */
+  items: readonly Item[] | undefined;
+  keyOf: (item: Item) => string;
+  /** The item on a phone: usually a `<Row onPress>`. */
+  row: (item: Item) => ReactElement;
+  /** The table on a wide screen. Without them the rows serve there too. */
+  columns?: Column<Item>[];
+  /** A table row was pressed. */
+  onOpen?: (item: Item) => void;
+  /** The end is near: load the next page. */
+  onMore?: () => void;
+  /** Give both to sort in the query. Without them the list sorts its items by the columns' `sortBy`. */
+  sort?: Sort;
+  onSort?: (sort: Sort) => void;
+  /** Above and below the items, scrolling with them. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** An EmptyState that says what to do next. */
+  empty: ReactElement;
+}
+
+const HEAD = Symbol('the table’s head, an item so that it can stick');
+const STUCK_TO_BOTTOM = Platform.select({ web: { position: 'sticky', bottom: 0 } }) as ViewStyle | undefined;
+
+/** A virtualised list: rows on a phone, a sortable table with totals on a wide screen. Fills `<Screen scroll={false}>`. */
+export function List<Item>(props: ListProps<Item>): ReactElement {
+  const { items, keyOf, row, onOpen, onMore, onSort, header, footer, empty } = props;
+  const styles = useStyles();
+  const page = usePageStyle();
+  const columns = useIsWide() && items?.length ? props.columns : undefined;
+  const [ownSort, setOwnSort] = useState<Sort>();
+  const data = useMemo<readonly (Item | typeof HEAD)[]>(
+    () => (columns ? [HEAD, ...sorted(items ?? [], columns, ownSort)] : (items ?? [])),
+    [items, columns, ownSort],
+  );
+  const hasTotals = columns?.some(({ total }) => total !== undefined);
+
+  function renderItem({ item, index }: { item: Item | typeof HEAD; index: number }): ReactElement {
+    if (item === HEAD)
+      return <TableHead columns={columns ?? []} sort={props.sort ?? ownSort} onSort={onSort ?? setOwnSort} />;
+    return (
+      <View
+        style={[
+          styles.item,
+          index === 0 && styles.first,
+          index === data.length - 1 && !hasTotals && styles.last,
+        ]}
+      >
+        {columns ? <TableRow columns={columns} item={item} onOpen={onOpen} /> : row(item)}
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      data={data}
+      keyExtractor={(item) => (item === HEAD ? 'head' : keyOf(item))}
+      renderItem={renderItem}
+      stickyHeaderIndices={columns ? [1] : undefined}
+      ListHeaderComponent={<View style={header ? styles.header : undefined}>{header}</View>}
+      ListEmptyComponent={items ? empty : null}
+      ListFooterComponent={
+        <>
+          {columns && hasTotals && <TableTotals columns={columns} />}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </>
+      }
+      ListFooterComponentStyle={footer ? undefined : STUCK_TO_BOTTOM}
+      onEndReached={onMore}
+      onEndReachedThreshold={1}
+      initialNumToRender={14}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={page}
+      {...keyboardScrollable}
+    />
+  );
+}
+
+/** A short table inside a scrolling screen, such as a report's. Its rows are all drawn. */
+export function Table<Item>(
+  props: Pick<ListProps<Item>, 'keyOf' | 'onOpen'> & { items: readonly Item[]; columns: Column<Item>[] },
+): ReactElement {
+  const { items, columns, keyOf, onOpen } = props;
+  const styles = useStyles();
+  const [sort, setSort] = useState<Sort>();
+  return (
+    <View>
+      <TableHead columns={columns} sort={sort} onSort={setSort} />
+      {sorted(items, columns, sort).map((item) => (
+        <View key={keyOf(item)} style={styles.item}>
+          <TableRow columns={columns} item={item} onOpen={onOpen} />
+        </View>
+      ))}
+      {columns.some(({ total }) => total !== undefined) && <TableTotals columns={columns} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  item: { backgroundColor: colors.panel, borderColor: colors.seam, borderWidth: 1, borderTopWidth: 0 },
+  first: { borderTopWidth: 1, borderTopLeftRadius: size.radius, borderTopRightRadius: size.radius },
+  last: { borderBottomLeftRadius: size.radius, borderBottomRightRadius: size.radius },
+  header: { gap: space.lg, paddingBottom: space.lg },
+  footer: { gap: space.lg, paddingTop: space.lg },
+}));

@@ -1,0 +1,10 @@
+import { useWindowDimensions } from 'react-native';
+
+/** A font size or line height that follows the person's text setting. Phones scale it themselves. */
+export function scalable(points: number): number {
+  return points;
+}
+
+export function useTextScale(): number {
+  return useWindowDimensions().fontScale;
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  StyleSheet,
+  type TextStyle,
+} from 'react-native';
+
+import { scalable } from './text-scale';
+import { useColors } from './theme';
+import { type ColorName, fonts } from './tokens';
+
+export const MAX_TEXT_SCALE = 2;
+
+function face(fontFamily: string, points: number, line: number): TextStyle {
+  return { fontFamily, fontSize: scalable(points), lineHeight: scalable(line) };
+}
+
+export const textStyles = StyleSheet.create({
+  body: face(fonts.regular, 18, 25),
+  strong: face(fonts.strong, 18, 25),
+  secondary: face(fonts.regular, 16, 22),
+  caption: face(fonts.strong, 16, 22),
+  label: { ...face(fonts.strong, 15, 20), textTransform: 'uppercase', letterSpacing: 1 },
+  heading: face(fonts.heavy, 21, 27),
+  title: face(fonts.heavy, 26, 31),
+  figure: face(fonts.heavy, 32, 38),
+  hero: face(fonts.heavy, 40, 46),
+});
+
+export type TextVariant = keyof typeof textStyles;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+  /** Equal-width digits, for figures that line up. */
+  tabular?: boolean;
+}
+
+export function Text({ variant = 'body', color, align, tabular, style, ...rest }: TextProps): ReactElement {
+  const colors = useColors();
+  const quiet = variant === 'secondary' || variant === 'label';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      style={[
+        textStyles[variant],
+        styles.text,
+        tabular && styles.tabular,
+        { color: colors[color ?? (quiet ? 'muted' : 'ink')], textAlign: align },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+/** A heading that screen readers can jump to. */
+export function Heading({ level = 2, ...rest }: TextProps & { level?: 1 | 2 | 3 }): ReactElement {
+  return <Text variant="heading" role="heading" aria-level={level} {...rest} />;
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
