@@ -1,0 +1,46 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { OperatorError } from '../operator-error';
+import { PACKAGE } from '../package-info';
+
+const SETTINGS_HELP = `
+Settings, as environment variables:
+  PORT                   8080
+  HOST                   127.0.0.1; 0.0.0.0 also serves other machines
+  DATA_DIR               ./data, for the database and photos
+  DATABASE_URL           postgres://… to use PostgreSQL instead of SQLite
+  PUBLIC_URL             The address that people use, for links in mail
+  SMTP_URL, MAIL_FROM    smtps://user:password@host, for password resets
+  AI_EXTRACTION_ENABLED  true; false means photo and manual entry
+  SIGN_UP                open; invited lets in only people with an invite code
+  TRUST_PROXY            Addresses of your proxies, such as loopback
+  REQUESTS_PER_MINUTE    60000, for each account or address
+  WEB_DIR                Another build of the web app
+  LOG_LEVEL              info`;
+
+const program = new Command('grain-tickets')
+  .description('Scale tickets, contracts, bins and payments for a grain farm.')
+  .version(PACKAGE.version)
+  .showHelpAfterError('Run "grain-tickets --help" to see what it takes.')
+  .addHelpText('after', SETTINGS_HELP);
+
+// Each command loads its own code when it runs, so that the server never loads the reader, nor the reverse.
+program
+  .command('serve')
+  .description('serve the API and the web app')
+  .addHelpText('after', SETTINGS_HELP)
+  .action(async () => (await import('./serve')).serve());
+
+program
+  .command('reset-password')
+  .description('give an account a new password, print it, and end its sessions')
+  .argument('<email>')
+  .action(async (email: string) => (await import('./reset-password')).resetPassword(email));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

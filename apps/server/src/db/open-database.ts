@@ -1,0 +1,40 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { OperatorError } from '../operator-error';
+import type { Settings } from '../settings';
+import type { Database } from './database';
+import { migrate } from './migrate';
+import { openPostgres } from './postgres';
+import { openSqlite } from './sqlite';
+
+export function sqlitePath(dataDir: string): string {
+  return join(dataDir, 'grain.sqlite');
+}
+
+/** Opens the database that the settings name, and brings it up to date. */
+export async function openDatabase({
+  dataDir,
+  databaseUrl,
+}: Pick<Settings, 'dataDir' | 'databaseUrl'>): Promise<Database> {
+  let database: Database | undefined;
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  } catch (cause) {
+    throw new OperatorError(`Cannot use ${dataDir} as DATA_DIR: ${reasonOf(cause)}`, { cause });
+  }
+  try {
+    database = databaseUrl ? openPostgres(databaseUrl) : openSqlite(sqlitePath(dataDir));
+    await migrate(database);
+    return database;
+  } catch (cause) {
+    await database?.close();
+    if (cause instanceof OperatorError) throw cause;
+    const name = databaseUrl ? 'the database at DATABASE_URL' : sqlitePath(dataDir);
+    throw new OperatorError(`Cannot open ${name}: ${reasonOf(cause)}`, { cause });
+  }
+}
+
+function reasonOf(error: unknown): string {
+  const { message, code } = error as NodeJS.ErrnoException;
+  return message || String(code);
+}

@@ -1,0 +1,116 @@
+import {
+  indexOf,
+  type FarmReader,
+  type FigureField,
+  type Query,
+  type Row,
+  type Selection,
+  type TableName,
+} from '@grain/ledger';
+import { sql, type RawBuilder } from 'kysely';
+import { columnOf, fromSql, fromSqlValue, toSqlValue } from './columns';
+import { runCompiled } from './compiled';
+import type { Sql } from './database';
+import type { RecordRow, SqlValue } from './schema';
+
+/** Columns compared, as one row value, with as many parameters. `is null` takes none. */
+interface Condition {
+  columns: readonly string[];
+  operator: '=' | 'is null' | '<' | '<=' | '>' | '>=';
+  values: SqlValue[];
+}
+
+function conditionsOf(
+  table: TableName,
+  { index, key = [], from, to, after, reverse }: Selection,
+): Condition[] {
+  const { by, order } = indexOf(table, index);
+  const position = [...order, 'id'];
+  const compare = (
+    names: readonly string[],
+    operator: Condition['operator'],
+    given: readonly unknown[],
+  ): Condition => {
+    const columns = names.slice(0, given.length);
+    const values = columns.map((name, at) => toSqlValue(columnOf(table, name), given[at]));
+    return { columns, operator, values };
+  };
+
+  const conditions = by.map((name, at): Condition => {
+    const value = key[at] ?? null;
+    return value === null
+      ? { columns: [name], operator: 'is null', values: [] }
+      : compare([name], '=', [value]);
+  });
+  // Only the tighter of two bounds on one side: given both, SQLite may start from the looser and skip forward.
+  const start = reverse ? to : from;
+  const first = after?.[0];
+  const isAfterTighter =
+    first !== undefined && (start === undefined || (reverse ? first <= start : first >= start));
+  if (after && isAfterTighter) conditions.push(compare(position, reverse ? '<' : '>', after));
+  else if (start !== undefined) conditions.push(compare(position, reverse ? '<=' : '>=', [start]));
+  const end = reverse ? from : to;
+  if (end !== undefined) conditions.push(compare(position, reverse ? '>=' : '<=', [end]));
+  return conditions;
+}
+
+function toWhere({ columns, operator, values }: Condition): RawBuilder<boolean> {
+  const left = sql`(${sql.join(columns.map((name) => sql.ref(name)))}) ${sql.raw(operator)}`;
+  return values.length > 0 ? sql`${left} (${sql.join(values)})` : sql`${left}`;
+}
+
+function shapeOf(conditions: Condition[]): string {
+  return conditions.map(({ columns, operator }) => columns.join() + operator).join();
+}
+
+/** One farm's records in SQL. */
+export class SqlFarm implements FarmReader {
+  constructor(
+    private readonly tx: Sql,
+    private readonly farmId: string,
+  ) {}
+
+  async get<T extends TableName>(table: T, id: string): Promise<Row<T> | undefined> {
+    const [row] = await this.select<RecordRow>(table, '*', [
+      { columns: ['id'], operator: '=', values: [id] },
+    ]);
+    return row && fromSql(table, row);
+  }
+
+  async range<T extends TableName>(table: T, query: Query<T>): Promise<Row<T>[]> {
+    const direction = query.reverse ? 'desc' : 'asc';
+    const order = [...indexOf(table, query.index).order, 'id'].map((name) => `"${name}" ${direction}`);
+    const limit = Math.min(query.limit ?? Infinity, Number.MAX_SAFE_INTEGER);
+    const conditions = conditionsOf(table, query as Selection);
+    const rows = await this.select<RecordRow>(table, '*', conditions, { order: order.join(), limit });
+    return rows.map((row) => fromSql(table, row));
+  }
+
+  async sum<T extends TableName>(table: T, selection: Selection<T>, field: FigureField<T>): Promise<number> {
+    const column = columnOf(table, field);
+    const total = `cast(coalesce(sum("${column.name}"), 0) as bigint) as total`;
+    const [row] = await this.select<{ total: number }>(
+      table,
+      total,
+      conditionsOf(table, selection as Selection),
+    );
+    return fromSqlValue(column, row?.total) as number;
+  }
+
+  /** `what` and `order` are SQL, made only of the ledger's own column names. */
+  private select<Result>(
+    table: TableName,
+    what: string,
+    conditions: Condition[],
+    page?: { order: string; limit: number },
+  ): Promise<Result[]> {
+    const shape = `${what} ${table} ${shapeOf(conditions)} ${page?.order}`;
+    const parameters = [this.farmId, ...conditions.flatMap(({ values }) => values)];
+    if (page) parameters.push(page.limit);
+    return runCompiled(this.tx, shape, parameters, () => {
+      const where = sql.join([sql`"farmId" = ${this.farmId}`, ...conditions.map(toWhere)], sql` and `);
+      const rest = page ? sql`order by ${sql.raw(page.order)} limit ${page.limit}` : sql``;
+      return sql<Result>`select ${sql.raw(what)} from ${sql.table(table)} where ${where} ${rest}`;
+    });
+  }
+}

@@ -1,0 +1,46 @@
+import BetterSqlite from 'better-sqlite3';
+import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import type { Database, Sql } from './database';
+import { SqliteDriver, type SqlitePool } from './sqlite-driver';
+
+const SNAPSHOTS_AT_ONCE = 16;
+
+function connect(pool: SqlitePool): Sql {
+  return new Kysely({
+    dialect: {
+      createDriver: () => new SqliteDriver(pool),
+      createAdapter: () => new SqliteAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (db) => new SqliteIntrospector(db),
+    },
+  });
+}
+
+/** One connection writes. Readers have their own, so in WAL mode neither waits for the other. */
+export function openSqlite(source: string | BetterSqlite.Database): Database {
+  const file = typeof source === 'string' ? new BetterSqlite(source) : source;
+  file.pragma('journal_mode = WAL');
+  file.pragma('synchronous = FULL');
+  file.pragma('foreign_keys = ON');
+
+  const openReader = (): BetterSqlite.Database => new BetterSqlite(file.name, { readonly: true });
+  const writer = connect({ size: 1, open: () => file, begin: 'begin immediate' });
+  // A database in memory cannot be opened twice, so there everyone takes turns.
+  const readers = (size: number): Sql =>
+    file.memory ? writer : connect({ size, open: openReader, begin: 'begin' });
+  const snapshots = readers(SNAPSHOTS_AT_ONCE);
+  const read = readers(1);
+
+  return {
+    dialect: 'sqlite',
+    read,
+    snapshot: (work) => snapshots.transaction().execute(work),
+    write: (work) => writer.transaction().execute(work),
+    async close() {
+      await Promise.all([read.destroy(), snapshots.destroy()]);
+      // The writer goes last: only it can fold the log back into the file.
+      await writer.destroy();
+      file.close();
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+import { runCompiled } from '../db/compiled';
+import type { Sql } from '../db/database';
+import type { Schema } from '../db/schema';
+import type { Services } from '../services';
+import { notMember } from './membership';
+import { saveCommit, type Commit, type Posted } from './save-commit';
+
+/** PostgreSQL tells the other processes of each commit here, as "<farmId> <version>". */
+export const COMMITS_CHANNEL = 'farm_commits';
+
+/** Bumping the version is the farm's lock, and the order of its changes. */
+async function lockFarm(tx: Sql, farmId: string): Promise<Commit> {
+  const [farm] = await runCompiled(
+    tx,
+    'lock farm',
+    [farmId],
+    () =>
+      sql<{ version: number }>`update farms set version = version + 1 where id = ${farmId} returning version`,
+  );
+  if (!farm) throw notMember();
+  return { tx, farmId, version: farm.version };
+}
+
+/**
+ * The one transaction that changes a farm: lock, work, save, commit, tell. It checks nobody, so it is
+ * called only by `writeFarm` and for people who are not members yet. Given a whole row, it founds that farm.
+ */
+export async function commitToFarm<T>(
+  { database, commits }: Pick<Services, 'database' | 'commits'>,
+  farm: string | Schema['farms'],
+  work: (commit: Commit) => Promise<Posted & { result: T }>,
+): Promise<T> {
+  const farmId = typeof farm === 'string' ? farm : farm.id;
+  const { version, result } = await database.write(async (tx) => {
+    if (typeof farm !== 'string') {
+      await tx
+        .insertInto('farms')
+        .values(farm)
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    }
+    const commit = await lockFarm(tx, farmId);
+    const posted = await work(commit);
+    await saveCommit(commit, posted);
+    if (database.dialect === 'postgres') {
+      await sql`select pg_notify(${COMMITS_CHANNEL}, ${`${farmId} ${commit.version}`})`.execute(tx);
+    }
+    return { version: commit.version, result: posted.result };
+  });
+  commits.emit(farmId, version);
+  return result;
+}

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { historyOf, entryOf, may, ROLES, type Change, type Member } from '@grain/ledger';
+import { z } from 'zod';
+import { userById } from '../accounts/users';
+import { fromSql } from '../db/columns';
+import type { Sql } from '../db/database';
+import { SqlFarm } from '../db/sql-farm';
+import { ApiError } from '../http/api-error';
+import type { Services } from '../services';
+import { commitToFarm } from './commit';
+import { notMember } from './membership';
+import type { Commit, Posted } from './save-commit';
+
+/** A farm, and the asker's place in it. */
+export const farmSchema = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    ownerId: z.string(),
+    createdAt: z.string(),
+    role: z.enum(ROLES),
+    canFinance: z.boolean(),
+    status: z.enum(['active', 'suspended', 'removed']),
+  })
+  .meta({ id: 'Farm' });
+
+export type Farm = z.infer<typeof farmSchema>;
+
+function placeOf(member: Member): Pick<Farm, 'role' | 'canFinance' | 'status'> {
+  return { role: member.role, canFinance: may(member, 'finance'), status: member.status };
+}
+
+export async function farmFor(tx: Sql, farmId: string, member: Member): Promise<Farm> {
+  const farm = await tx
+    .selectFrom('farms')
+    .select(['id', 'name', 'ownerId', 'createdAt'])
+    .where('id', '=', farmId)
+    .executeTakeFirst();
+  if (!farm) throw notMember();
+  return { ...farm, ...placeOf(member) };
+}
+
+export async function farmsOf(tx: Sql, userId: string): Promise<Farm[]> {
+  const rows = await tx
+    .selectFrom('members')
+    .innerJoin('farms', 'farms.id', 'members.farmId')
+    .selectAll('members')
+    .select(['farms.id as farm', 'farms.name', 'farms.ownerId', 'farms.createdAt'])
+    .where('members.id', '=', userId)
+    .where('members.status', '!=', 'removed')
+    .orderBy('members.joinedAt')
+    .execute();
+  return rows.map((row) => {
+    const { farm: id, name, ownerId, createdAt } = row;
+    return { id, name, ownerId, createdAt, ...placeOf(fromSql('members', row)) };
+  });
+}
+
+/** Puts a user on the team, afresh if they were once removed. A present member stays as they are. */
+export async function admit(
+  { tx, farmId, version }: Commit,
+  { userId, role, at }: { userId: string; role: Member['role']; at: string },
+): Promise<Posted & { result: Farm }> {
+  const before = await new SqlFarm(tx, farmId).get('members', userId);
+  if (before?.status === 'active')
+    return { changes: [], history: [], result: await farmFor(tx, farmId, before) };
+
+  const user = await userById(tx, userId);
+  const after: Member = { ...user, role, canFinance: role === 'owner', joinedAt: at, status: 'active' };
+  const changes: Change[] = [{ table: 'members', id: userId, before, after }];
+  const history = historyOf(changes, { command: 'member.join', userId, at, entry: entryOf(version, 0) });
+  return { changes, history, result: await farmFor(tx, farmId, after) };
+}
+
+export function createFarm(
+  services: Services,
+  userId: string,
+  { id = randomUUID(), name }: { id?: string; name: string },
+): Promise<Farm> {
+  const at = new Date(services.now()).toISOString();
+  const farm = { id, name, ownerId: userId, createdAt: at, version: 0, epoch: 0 };
+  return commitToFarm(services, farm, async (commit) => {
+    const isRepeat = commit.version > 1;
+    if (isRepeat && (await new SqlFarm(commit.tx, id).get('members', userId))?.status !== 'active') {
+      throw new ApiError(409, 'id_taken', 'Another farm has that id.');
+    }
+    return admit(commit, { userId, role: 'owner', at });
+  });
+}

@@ -1,0 +1,130 @@
+import { input } from '@grain/ledger';
+import { z } from 'zod';
+import { callerOf } from '../http/access';
+import { DONE, doneSchema, farmParams, pageSchema } from '../http/answers';
+import type { App } from '../http/app-type';
+import type { Services } from '../services';
+import { createFarm, farmFor, farmSchema, farmsOf } from './farms';
+import { createInvite, inviteCodeSchema, inviteSchema, joinFarm, openInvites, revokeInvite } from './invites';
+import { writeFarm } from './write-farm';
+
+const tags = ['farms'];
+const name = input.required(input.text('Farm name'), "Enter the farm's name");
+
+export function farmRoutes(app: App, services: Services): void {
+  const { read } = services.database;
+
+  app.get(
+    '/farms',
+    {
+      config: { access: 'account' },
+      schema: { tags, summary: "The account's farms", response: { 200: pageSchema(farmSchema) } },
+    },
+    async ({ userId }) => ({ items: await farmsOf(read, userId), next: null }),
+  );
+
+  app.post(
+    '/farms',
+    {
+      config: { access: 'account' },
+      schema: {
+        tags,
+        summary: 'Create a farm and become its Owner',
+        body: z.object({ id: input.id.optional(), name }),
+        response: { 201: farmSchema },
+      },
+    },
+    async ({ userId, body }, reply) => reply.status(201).send(await createFarm(services, userId, body)),
+  );
+
+  app.post(
+    '/farms/join',
+    {
+      config: { access: 'account' },
+      schema: {
+        tags,
+        summary: 'Join a farm as an employee without finance',
+        body: z.object({ code: inviteCodeSchema }),
+        response: { 200: farmSchema },
+      },
+    },
+    ({ userId, body, ip }) => joinFarm(services, userId, body.code, ip),
+  );
+
+  app.get(
+    '/farms/:farmId',
+    {
+      config: { access: 'member' },
+      schema: { tags, summary: 'One farm', params: farmParams, response: { 200: farmSchema } },
+    },
+    ({ params, member }) => farmFor(read, params.farmId, member),
+  );
+
+  app.patch(
+    '/farms/:farmId',
+    {
+      config: { access: 'owner' },
+      schema: {
+        tags,
+        summary: 'Rename the farm',
+        params: farmParams,
+        body: z.object({ name }),
+        response: { 200: farmSchema },
+      },
+    },
+    (request) =>
+      writeFarm(services, callerOf(request), async ({ tx, farmId, member }) => {
+        await tx.updateTable('farms').set({ name: request.body.name }).where('id', '=', farmId).execute();
+        return farmFor(tx, farmId, member);
+      }),
+  );
+}
+
+export function inviteRoutes(app: App, services: Services): void {
+  const config = { access: 'owner' } as const;
+
+  app.get(
+    '/farms/:farmId/invites',
+    {
+      config,
+      schema: {
+        tags,
+        summary: 'Open invites',
+        params: farmParams,
+        response: { 200: pageSchema(inviteSchema) },
+      },
+    },
+    async ({ params }) => ({ items: await openInvites(services, params.farmId), next: null }),
+  );
+
+  app.post(
+    '/farms/:farmId/invites',
+    {
+      config,
+      schema: {
+        tags,
+        summary: 'Make a code that lets one person join within 7 days',
+        params: farmParams,
+        response: { 201: inviteSchema },
+      },
+    },
+    async (request, reply) => reply.status(201).send(await createInvite(services, callerOf(request))),
+  );
+
+  app.delete(
+    '/farms/:farmId/invites/:code',
+    {
+      config,
+      schema: {
+        tags,
+        summary: 'Revoke a code',
+        params: farmParams.extend({ code: inviteCodeSchema }),
+        response: { 200: doneSchema },
+      },
+    },
+    async (request) => {
+      await revokeInvite(services, callerOf(request), request.params.code);
+      return DONE;
+    },
+  );
+}

@@ -1,0 +1,91 @@
+import { randomBytes } from 'node:crypto';
+import { TABLE_NAMES, type Change, type HistoryEntry, type TableName } from '@grain/ledger';
+import { COLUMNS, toSql } from '../db/columns';
+import { runCompiled } from '../db/compiled';
+import type { Sql } from '../db/database';
+import { insertRows } from '../db/insert-rows';
+
+/** A transaction that holds a farm's lock. */
+export interface Commit {
+  tx: Sql;
+  farmId: string;
+  version: number;
+}
+
+export interface Posted {
+  changes: Change[];
+  history: (HistoryEntry & { firstVersion?: number })[];
+}
+
+async function saveTable(
+  { tx, farmId, version }: Commit,
+  table: TableName,
+  changes: Change[],
+): Promise<void> {
+  const columns = ['farmId', 'version', ...COLUMNS[table].map(({ name }) => name)];
+  const rows = changes.flatMap(({ after }) => (after ? [[farmId, version, ...toSql(table, after)]] : []));
+  await insertRows(tx, { table, columns, replaceOn: ['farmId', 'id'] }, rows);
+
+  const deleted = changes.filter(({ after }) => !after).map(({ id }) => id);
+  for (const id of deleted)
+    await tx.deleteFrom(table).where('farmId', '=', farmId).where('id', '=', id).execute();
+  await insertRows(
+    tx,
+    {
+      table: 'tombstones',
+      columns: ['farmId', 'table', 'id', 'version'],
+      replaceOn: ['farmId', 'table', 'id'],
+    },
+    deleted.map((id) => [farmId, table, id, version]),
+  );
+
+  // A record can come back under its old id, as a sale does. It must not be both there and deleted.
+  const created = changes.filter(({ before }) => !before).map(({ id }) => id);
+  for (let at = 0; at < created.length; at += 500) {
+    const ids = created.slice(at, at + 500);
+    await runCompiled(tx, `clear tombstones ${ids.length}`, [farmId, table, ...ids], () =>
+      tx
+        .deleteFrom('tombstones')
+        .where('farmId', '=', farmId)
+        .where('table', '=', table)
+        .where('id', 'in', ids),
+    );
+  }
+}
+
+const HISTORY_COLUMNS = [
+  ...(['farmId', 'version', 'position', 'firstVersion', 'before', 'after'] as const),
+  ...(['table', 'recordId', 'command', 'action', 'userId', 'at', 'entry'] as const),
+];
+
+export async function saveCommit(commit: Commit, { changes, history }: Posted): Promise<void> {
+  const { tx, farmId, version } = commit;
+  const tables = TABLE_NAMES.filter((name) => changes.some(({ table }) => table === name));
+  for (const name of tables) {
+    await saveTable(
+      commit,
+      name,
+      changes.filter(({ table }) => table === name),
+    );
+  }
+
+  const entries = history.map((entry, position) => {
+    const [before, after] = [JSON.stringify(entry.before), JSON.stringify(entry.after)];
+    const row = {
+      ...entry,
+      farmId,
+      version,
+      position,
+      firstVersion: entry.firstVersion ?? null,
+      before,
+      after,
+    };
+    return HISTORY_COLUMNS.map((name) => row[name]);
+  });
+  await insertRows(tx, { table: 'history', columns: HISTORY_COLUMNS }, entries);
+
+  const token = randomBytes(9).toString('base64url');
+  await insertRows(tx, { table: 'commits', columns: ['farmId', 'version', 'token', 'rowCount', 'tables'] }, [
+    [farmId, version, token, changes.length, tables.join()],
+  ]);
+}

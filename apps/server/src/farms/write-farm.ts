@@ -1,0 +1,71 @@
+import {
+  entryOf,
+  Posting,
+  type Command,
+  type Context,
+  type FarmReader,
+  type Member,
+  type Outcome,
+} from '@grain/ledger';
+import { lightFormat } from 'date-fns/lightFormat';
+import { SqlFarm } from '../db/sql-farm';
+import type { Services } from '../services';
+import { commitToFarm } from './commit';
+import { checkMember, type Caller } from './membership';
+import type { Commit, Posted } from './save-commit';
+
+export interface RunOptions {
+  arrival: Context['arrival'];
+  /** The device's day. Otherwise it is the server's. */
+  today?: string;
+  /** For a resent command, the version that first committed it. */
+  firstVersion?: number;
+}
+
+export interface FarmWrite extends Commit {
+  /** As they stood when the lock was taken. */
+  member: Member;
+  /** The farm with the commands so far laid over it. Totals are only final after `finish`. */
+  farm: FarmReader;
+  /** A refused command changes nothing, and others may follow it. */
+  run(command: Command, options: RunOptions): Promise<Outcome>;
+  /** Re-sums the totals. Call it only to read them; no command may follow. */
+  finish(): Promise<Posted>;
+}
+
+/** Runs commands as one version of a farm. REST, push and import all write through here. Throw to save nothing. */
+export function writeFarm<T>(
+  services: Services,
+  caller: Caller,
+  work: (write: FarmWrite) => Promise<T>,
+): Promise<T> {
+  return commitToFarm(services, caller.farmId, async (commit) => {
+    const member = await checkMember(commit.tx, caller);
+    const posting = new Posting(new SqlFarm(commit.tx, commit.farmId));
+    const moment = new Date(services.now());
+    const [now, serverToday] = [moment.toISOString(), lightFormat(moment, 'yyyy-MM-dd')];
+    const firstVersions = new Map<number, number | undefined>();
+    let finished: Promise<Posted> | undefined;
+
+    const write: FarmWrite = {
+      ...commit,
+      member,
+      farm: posting.farm,
+      async run(command, { arrival, today = serverToday, firstVersion }) {
+        if (finished) throw new Error('This write is finished.');
+        const entry = entryOf(commit.version, firstVersions.size);
+        firstVersions.set(entry, firstVersion);
+        // An earlier command of this batch may have changed the sender's own role.
+        const actor = (await posting.farm.get('members', member.id)) ?? member;
+        return posting.run(command, { actor, arrival, now, today, entry });
+      },
+      finish: () =>
+        (finished ??= posting.finish().then(({ changes, history }) => ({
+          changes,
+          history: history.map((entry) => ({ ...entry, firstVersion: firstVersions.get(entry.entry) })),
+        }))),
+    };
+    const result = await work(write);
+    return { result, ...(await write.finish()) };
+  });
+}

@@ -1,0 +1,19 @@
+/** An expected failure. It is answered as `{error: {code, message, ...details}}`. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly details: Record<string, unknown> = {},
+  ) {
+    super(message);
+  }
+}
+
+export function notFound(what: string): ApiError {
+  return new ApiError(404, 'not_found', `There is no such ${what}.`);
+}
+
+export function tooFast(message: string, retryAfterSeconds: number): ApiError {
+  return new ApiError(429, 'too_fast', message, { retryAfterSeconds });
+}

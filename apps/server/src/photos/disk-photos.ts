@@ -1,0 +1,63 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
+
+/** Photos by key, such as `farms/{farmId}/tickets/{ticketId}.jpg`. */
+export interface Photos {
+  read(key: string): Promise<Buffer | undefined>;
+  /** Resolves once the whole photo is on disk. A photo that it replaces is kept. */
+  write(key: string, jpeg: Buffer): Promise<void>;
+}
+
+export function photoTag(jpeg: Buffer): string {
+  return createHash('sha256').update(jpeg).digest('hex').slice(0, 32);
+}
+
+async function syncFolder(path: string): Promise<void> {
+  // Windows cannot open a folder.
+  if (process.platform === 'win32') return;
+  const folder = await open(path);
+  await folder.sync().finally(() => folder.close());
+}
+
+/** After a crash or a power cut, `path` holds the old bytes or the new, never a part. */
+async function writeWhole(path: string, bytes: Buffer): Promise<void> {
+  const firstCreated = await mkdir(dirname(path), { recursive: true });
+  const partial = `${path}.${randomUUID()}.partial`;
+  try {
+    await writeFile(partial, bytes, { flush: true });
+    await rename(partial, path);
+  } catch (error) {
+    await rm(partial, { force: true });
+    throw error;
+  }
+  // A new name is only safe once the folder that lists it is, and so on up through new folders.
+  for (let entry = path; entry.length >= (firstCreated ?? path).length; entry = dirname(entry)) {
+    await syncFolder(dirname(entry));
+  }
+}
+
+export function diskPhotos(dataDir: string): Photos {
+  async function read(key: string): Promise<Buffer | undefined> {
+    try {
+      return await readFile(join(dataDir, key));
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code === 'ENOENT') return undefined;
+      throw error;
+    }
+  }
+
+  async function write(key: string, jpeg: Buffer): Promise<void> {
+    const path = join(dataDir, key);
+    const old = await read(key);
+    if (old && !old.equals(jpeg)) {
+      await writeWhole(
+        join(dirname(path), 'replaced', `${basename(path, '.jpg')}.${photoTag(old)}.jpg`),
+        old,
+      );
+    }
+    await writeWhole(path, jpeg);
+  }
+
+  return { read, write };
+}

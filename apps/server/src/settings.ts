@@ -1,0 +1,85 @@
+import { join, resolve } from 'node:path';
+import { z } from 'zod';
+import { OperatorError } from './operator-error';
+import { PACKAGE } from './package-info';
+
+export interface Settings {
+  port: number;
+  host: string;
+  dataDir: string;
+  webDir: string;
+  databaseUrl: string | undefined;
+  /** With no trailing slash. */
+  publicUrl: string | undefined;
+  smtpUrl: string | undefined;
+  mailFrom: string | undefined;
+  aiExtractionEnabled: boolean;
+  signUp: 'open' | 'invited';
+  /** The addresses whose X-Forwarded-For is believed. */
+  trustProxy: string[];
+  requestsPerMinute: number;
+  logLevel: string;
+}
+
+function wholeNumber(min: number, max: number): z.ZodType<number> {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
+}
+
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')], {
+  error: 'must list addresses or ranges, such as "loopback" or "10.0.0.0/8"',
+});
+
+const environment = z.object({
+  PORT: wholeNumber(0, 65_535).default(8080),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('data'),
+  WEB_DIR: z.string().default(join(PACKAGE.root, 'dist', 'web')),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://. Leave it unset to use SQLite')
+    .optional(),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be like https://grain.example.com' }).optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be like smtps://user:password@host' }).optional(),
+  MAIL_FROM: z.string().optional(),
+  AI_EXTRACTION_ENABLED: z.stringbool({ error: 'must be true or false' }).default(true),
+  SIGN_UP: z.enum(['open', 'invited'], { error: 'must be open or invited' }).default('open'),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(/\s*,\s*/))
+    .pipe(z.array(proxyAddress))
+    .default([]),
+  REQUESTS_PER_MINUTE: wholeNumber(1, 1e9).default(60_000),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'], {
+      error: 'must be debug, info, warn, error or silent',
+    })
+    .default('info'),
+});
+
+/** Reads the settings from environment variables. A blank one counts as unset. */
+export function readSettings(variables: Record<string, string | undefined>): Settings {
+  const parsed = environment.safeParse(
+    Object.fromEntries(Object.entries(variables).filter(([, value]) => value?.trim())),
+  );
+  if (!parsed.success) {
+    const faults = parsed.error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}.`);
+    throw new OperatorError(faults.join('\n'));
+  }
+  const given = parsed.data;
+  return {
+    port: given.PORT,
+    host: given.HOST,
+    dataDir: resolve(given.DATA_DIR),
+    webDir: resolve(given.WEB_DIR),
+    databaseUrl: given.DATABASE_URL,
+    publicUrl: given.PUBLIC_URL?.replace(/\/+$/, ''),
+    smtpUrl: given.SMTP_URL,
+    mailFrom: given.MAIL_FROM,
+    aiExtractionEnabled: given.AI_EXTRACTION_ENABLED,
+    signUp: given.SIGN_UP,
+    trustProxy: given.TRUST_PROXY,
+    requestsPerMinute: given.REQUESTS_PER_MINUTE,
+    logLevel: given.LOG_LEVEL,
+  };
+}
