@@ -1,12 +1,17 @@
-import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useColors } from './theme';
 import type { ColorName } from './tokens';
 
+export interface GlyphProps {
+  size: number;
+  color: string;
+  strokeWidth: number;
+}
+
 /** Import each from `lucide-react-native/icons/<name>`: the package's index adds 2 MB. */
-export type Glyph = LucideIcon;
+export type Glyph = ComponentType<GlyphProps>;
 
 interface IconProps {
   icon: Glyph;

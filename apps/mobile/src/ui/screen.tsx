@@ -20,6 +20,15 @@ export function usePageStyle(width: ScreenProps['width'] = 'page'): ViewStyle & 
   return { width: '100%', maxWidth: size[width] + 2 * padding, alignSelf: 'center', padding };
 }
 
+/** Names the browser's tab while the screen is shown. */
+export function usePageTitle(title: string): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS === 'web') document.title = `${title} · Grain Tickets`;
+    }, [title]),
+  );
+}
+
 interface ScreenProps {
   title: string;
   subtitle?: string;
@@ -58,11 +67,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const homeBar = isTab && !isWide ? 0 : insets.bottom;
   const bottomAction = !isWide && mainAction && <Button kind="primary" {...mainAction} />;
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS === 'web') document.title = `${title} · Grain Tickets`;
-    }, [title]),
-  );
+  usePageTitle(title);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen} role="main">

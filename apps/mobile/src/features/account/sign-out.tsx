@@ -1,0 +1,29 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactElement } from 'react';
+
+import { useFarms, useSession } from '@/features/session';
+import { whatWaits } from '@/features/sync/sync-summary';
+import { Button, confirm } from '@/ui';
+
+export function SignOutButton({ kind }: { kind?: 'quiet' }): ReactElement {
+  const { auth } = useSession().client;
+  const { current } = useFarms();
+
+  async function signOut(): Promise<void> {
+    const unsent =
+      current &&
+      whatWaits(
+        current.records.status.waiting + current.records.refused.length,
+        current.photos.status.waiting,
+      );
+    const question = {
+      title: 'Sign out with unsent work?',
+      message: `Not sent yet: ${unsent}. It stays on this device, where nobody else can see it, and goes when you sign in here again.`,
+      yes: 'Sign out',
+      no: 'Stay signed in',
+    };
+    if (!unsent || (await confirm(question))) await auth.signOut();
+  }
+
+  return <Button label="Sign out" icon={LogOut} kind={kind} onPress={signOut} />;
+}

@@ -1,0 +1,97 @@
+import type { TableName } from '@grain/ledger';
+import { Unreachable } from '@grain/sync';
+import { format } from 'date-fns';
+import { type ReactElement, useState } from 'react';
+import { z } from 'zod';
+
+import { useFarm, useFarmQuery, useFetched, useStoreValue } from '@/features/session';
+import { Button, Loading, Panel, Row, space, Stack, Text } from '@/ui';
+
+import { type ChangeLine, describeChanges } from './describe-entry';
+
+const fields = z.record(z.string(), z.unknown());
+const entrySchema = z.object({
+  action: z.enum(['created', 'changed', 'deleted']),
+  displayName: z.string(),
+  at: z.string(),
+  entry: z.number(),
+  before: fields,
+  after: fields,
+});
+type Entry = z.infer<typeof entrySchema> & { lines: ChangeLine[] };
+
+const VERBS = { created: 'Added', changed: 'Changed', deleted: 'Deleted' };
+const PAGE = 20;
+
+function EntryRow({ entry: { action, displayName, at, lines } }: { entry: Entry }): ReactElement {
+  return (
+    <Row title={`${VERBS[action]} by ${displayName}`} detail={format(at, "MMM d, yyyy 'at' h:mm a")}>
+      {action === 'changed' && (
+        <Stack gap="xs">
+          {lines.map(({ label, from, to }) => (
+            <Text key={label} variant="secondary">
+              {label}: {from} to <Text variant="caption">{to}</Text>
+            </Text>
+          ))}
+        </Stack>
+      )}
+    </Row>
+  );
+}
+
+/** Who changed a record, what and when. It lives on the server, so it needs a signal. */
+export function History({ table, id }: { table: TableName; id: string }): ReactElement {
+  const open = useFarm();
+  const { api, farm, records, member } = open;
+  const [pages, setPages] = useState(1);
+  const row = useFarmQuery((reader) => reader.get(table, id), [table, id]);
+  const isPending = useStoreValue(open, () => records.isPending(table, id));
+  const isOffline = useStoreValue(open, () => records.status.online === false);
+
+  const { value, error, reload } = useFetched(async () => {
+    const entries: Entry[] = [];
+    let cursor: string | null | undefined;
+    for (let page = 0; page < pages && (page === 0 || cursor); page++) {
+      const { items, next } = await api.list(farm.id, 'history', entrySchema, {
+        table,
+        recordId: id,
+        cursor,
+        limit: PAGE,
+      });
+      for (const item of items)
+        entries.push({ ...item, lines: await describeChanges(records.farm, item.before, item.after) });
+      cursor = next;
+    }
+    const told = entries.filter(({ action, lines }) => action !== 'changed' || lines.length > 0);
+    return { entries: told, hasMore: Boolean(cursor), member };
+  }, [table, id, pages, row, member, isPending, isOffline]);
+  // What was fetched with the finance permission must not outlast it.
+  const shown = value?.member === member ? value : undefined;
+
+  return (
+    <Panel title="History" rows testID="history">
+      {isPending && (
+        <Row title="Your change is not sent yet" detail="It will be listed once it has synced." />
+      )}
+      {shown?.entries.map((entry) => (
+        <EntryRow key={entry.entry} entry={entry} />
+      ))}
+      {!shown && !error && <Loading />}
+      {shown?.hasMore && (
+        <Stack style={{ padding: space.md }}>
+          <Button label="Show older" size="small" onPress={() => setPages(pages + 1)} />
+        </Stack>
+      )}
+      {error && (
+        <Stack gap="md" align="flex-start" style={{ padding: space.lg }}>
+          <Text color="muted">
+            {error instanceof Unreachable
+              ? 'History needs a signal. It will load when you are back online.'
+              : error.message}
+          </Text>
+          <Button label="Try again" size="small" onPress={reload} />
+        </Stack>
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,10 @@
+export { newId } from '@/platform/ids';
+
+export { request } from './request';
+export { ServerLink } from './server-link';
+export { runCommand, useCommand } from './use-command';
+export { FarmContext, type FarmInUse, useFarm, useMay, useStoreValue } from './use-farm';
+export { useFarmPages, useFarmQuery } from './use-farm-query';
+export { useFetched } from './use-fetched';
+export { SessionContext, useFarms, useFlags, useSession, useTrack } from './use-session';
+export { useMinute, useToday } from './use-today';

@@ -1,0 +1,34 @@
+import type { Farm } from '@grain/sync';
+
+import { device } from '@/platform/device';
+
+/** What this device remembers outside any farm. */
+interface Preferences {
+  server: string;
+  /** Who is signed in. Other tabs watch it. */
+  user: string | null;
+  /** The farms that a person has opened here, the latest first. */
+  [farmsOf: `farms/${string}`]: Farm[];
+}
+
+const PREFIX = 'app/';
+
+export async function readPreference<Key extends keyof Preferences>(
+  key: Key,
+): Promise<Preferences[Key] | undefined> {
+  const [text] = await device.storage.read([PREFIX + key]);
+  return text ? (JSON.parse(text) as Preferences[Key]) : undefined;
+}
+
+export async function writePreference<Key extends keyof Preferences>(
+  key: Key,
+  value: Preferences[Key],
+): Promise<void> {
+  await device.storage.write([[PREFIX + key, JSON.stringify(value)]]);
+}
+
+/** Calls back when another browser tab changes the preference. */
+export function watchPreference(key: keyof Preferences, listener: () => void): () => void {
+  const stop = device.storage.watch?.((keys) => keys.includes(PREFIX + key) && listener());
+  return () => stop?.();
+}

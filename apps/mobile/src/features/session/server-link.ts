@@ -1,0 +1,90 @@
+import { type Client, createClient } from '@grain/sync';
+
+import { device } from '@/platform/device';
+import { homeServer } from '@/platform/home-server';
+import { onUncaught, onWake } from '@/platform/lifecycle';
+import { askToKeepStorage } from '@/platform/storage';
+import { observable } from '@/ui';
+
+import { Account } from './account';
+import { readPreference, watchPreference, writePreference } from './preferences';
+
+export interface Connected {
+  client: Client;
+  /** Null when signed out. */
+  account: Account | null;
+  /** Whose session the server ended, if it did. */
+  expiredEmail?: string;
+}
+
+/** The app's tie to one server, and to whoever is signed in there. */
+export class ServerLink {
+  /** Null while starting, and an Error if the device's storage cannot be opened. */
+  readonly state = observable<Connected | Error | null>(null);
+  private stopListening?: () => void;
+
+  /** Answers the function that stops it. */
+  start(): () => void {
+    const stops = [
+      onWake(() => this.wake()),
+      onUncaught((error) => void this.connected?.client.telemetry.reportCrash(error)),
+      watchPreference('user', () => void this.followOtherTab()),
+    ];
+    this.connect().catch((error: Error) => this.state.set(error));
+    return () => {
+      stops.forEach((stop) => stop());
+      this.disconnect();
+    };
+  }
+
+  /** Each server's session and unsent work stay on the device, under its address. */
+  async switchServer(url: string): Promise<Client> {
+    if (this.connected?.client.serverUrl === url) return this.connected.client;
+    await writePreference('server', url);
+    return this.connect();
+  }
+
+  private get connected(): Connected | null {
+    const state = this.state.get();
+    return state instanceof Error ? null : state;
+  }
+
+  private async connect(): Promise<Client> {
+    const chosen = homeServer.isFixed ? undefined : await readPreference('server');
+    const client = await createClient(device, chosen ?? homeServer.url);
+    this.disconnect();
+    this.stopListening = client.auth.onSessionChange((session, expired) => {
+      const left = this.connected?.account;
+      left?.close();
+      this.takeSession(client, expired ? left?.user.email : undefined);
+      void writePreference('user', session?.user.id ?? null);
+      if (session) askToKeepStorage();
+    });
+    this.takeSession(client);
+    return client;
+  }
+
+  private takeSession(client: Client, expiredEmail?: string): void {
+    const { session } = client.auth;
+    const account = session && new Account(client, session.user);
+    this.state.set({ client, account, expiredEmail });
+    void account?.start();
+  }
+
+  private disconnect(): void {
+    this.stopListening?.();
+    this.connected?.account?.close();
+  }
+
+  /** Signing in or out in one tab does so in all. */
+  private async followOtherTab(): Promise<void> {
+    if ((await readPreference('user')) !== (this.connected?.account?.user.id ?? null)) await this.connect();
+  }
+
+  private wake(): void {
+    const { client, account } = this.connected ?? {};
+    void client?.flags.refresh();
+    void account?.refresh();
+    void account?.state.get().current?.sync();
+  }
+}

@@ -1,0 +1,138 @@
+import type { Permission } from '@grain/ledger';
+import { may } from '@grain/ledger';
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Download from 'lucide-react-native/icons/download';
+import LandPlot from 'lucide-react-native/icons/land-plot';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Store from 'lucide-react-native/icons/store';
+import Upload from 'lucide-react-native/icons/upload';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Wheat from 'lucide-react-native/icons/wheat';
+import { type ReactElement, useState } from 'react';
+
+import { hostOf } from '@/features/account/addresses';
+import { OtherFarms } from '@/features/account/other-farms';
+import { SignOutButton } from '@/features/account/sign-out';
+import { useFarm, useMay, useSession } from '@/features/session';
+import { MembersPanel } from '@/features/team/members-panel';
+import { Button, Columns, type Glyph, Heading, Inline, Panel, Row, Screen, Stack, Text } from '@/ui';
+
+import { RenameFarmSheet } from './rename-farm-sheet';
+
+interface Link {
+  title: string;
+  detail: string;
+  icon: Glyph;
+  href: string;
+  needs?: Permission;
+}
+
+const LISTS: Link[] = [
+  { title: 'Buyers', detail: 'Add, rename and merge', icon: Store, href: '/settings/buyers' },
+  { title: 'Crops', detail: 'Other crops and their lbs/bu', icon: Wheat, href: '/settings/crops' },
+  { title: 'Fields', detail: 'Acres, landlords and shares', icon: LandPlot, href: '/settings/fields' },
+];
+
+const RECORDS: Link[] = [
+  {
+    title: 'Reports',
+    detail: 'For the banker, insurance and landlords',
+    icon: ChartColumn,
+    href: '/reports',
+  },
+  { title: 'Import', detail: 'Tickets and contracts from a spreadsheet', icon: Upload, href: '/import' },
+  {
+    title: 'Download everything',
+    detail: 'Every record and photo, in one ZIP',
+    icon: Download,
+    href: '/settings/export',
+    needs: 'owner',
+  },
+];
+
+const DEVICE: Link[] = [
+  {
+    title: 'Needs attention',
+    detail: 'What waits to sync, and what to fix',
+    icon: RefreshCw,
+    href: '/attention',
+  },
+  {
+    title: 'Test the reader',
+    detail: 'Read a sample ticket and time it',
+    icon: ScanLine,
+    href: '/settings/reader',
+  },
+  {
+    title: 'Create or join another farm',
+    detail: 'One account can work on several',
+    icon: Plus,
+    href: '/welcome',
+  },
+];
+
+function Links({ title, links }: { title: string; links: Link[] }): ReactElement {
+  const { member } = useFarm();
+  return (
+    <Panel title={title} rows>
+      {links
+        .filter(({ needs }) => !needs || may(member, needs))
+        .map(({ href, needs: _needs, ...row }) => (
+          <Row key={href} {...row} onPress={() => router.push(href)} />
+        ))}
+    </Panel>
+  );
+}
+
+export function SettingsScreen(): ReactElement {
+  const { farm, member } = useFarm();
+  const { serverUrl } = useSession().client;
+  const isOwner = useMay('owner');
+  const [isRenaming, setRenaming] = useState(false);
+  return (
+    <Screen title="Settings">
+      <Columns min={380}>
+        <Stack>
+          <Panel>
+            <Inline spread>
+              <Heading>{farm.name}</Heading>
+              {isOwner && (
+                <Button
+                  label="Rename"
+                  spoken="Rename the farm"
+                  size="small"
+                  onPress={() => setRenaming(true)}
+                />
+              )}
+            </Inline>
+          </Panel>
+          <MembersPanel />
+          {isOwner && (
+            <Button
+              kind="primary"
+              icon={UserPlus}
+              label="Invite someone"
+              onPress={() => router.push('/settings/team')}
+            />
+          )}
+          <Links title="Lists" links={LISTS} />
+        </Stack>
+        <Stack>
+          <Links title="Records" links={RECORDS} />
+          <Links title="This device" links={DEVICE} />
+          <OtherFarms />
+          <SignOutButton />
+          <Text variant="secondary" align="center">
+            {member.email} at {hostOf(serverUrl)}
+            {'\n'}Grain Tickets {Constants.expoConfig?.version}
+          </Text>
+        </Stack>
+      </Columns>
+      {isRenaming && <RenameFarmSheet onClose={() => setRenaming(false)} />}
+    </Screen>
+  );
+}

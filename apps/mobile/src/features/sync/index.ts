@@ -1,0 +1,1 @@
+export { PendingMark } from './pending-mark';

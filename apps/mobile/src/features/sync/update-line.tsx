@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { watchForUpdates } from '@/platform/app-updates';
+import { Button, Inline, observable, space, Text, useColors, useObservable } from '@/ui';
+
+const update = observable<{ install: () => void } | null>(null);
+
+export function startWatchingUpdates(): void {
+  watchForUpdates((install) => update.set({ install }));
+}
+
+/** Stands only on the tabs, where reloading can lose nothing that was typed. */
+export function UpdateLine(): ReactElement | null {
+  const ready = useObservable(update);
+  const { greenWash } = useColors();
+  if (!ready) return null;
+  return (
+    <Inline
+      spread
+      style={{ backgroundColor: greenWash, paddingHorizontal: space.lg, paddingVertical: space.sm }}
+    >
+      <Text variant="caption" color="green">
+        A new version is ready
+      </Text>
+      <Button label="Update now" size="small" onPress={ready.install} />
+    </Inline>
+  );
+}

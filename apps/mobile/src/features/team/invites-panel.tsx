@@ -1,0 +1,101 @@
+import type { Invite } from '@grain/sync';
+import { format, formatDistanceStrict } from 'date-fns';
+import Copy from 'lucide-react-native/icons/copy';
+import Share2 from 'lucide-react-native/icons/share-2';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactElement, useState } from 'react';
+
+import { inviteLink } from '@/features/account/addresses';
+import { request, useFarm, useFetched, useMinute, useSession } from '@/features/session';
+import { copyText, shareText } from '@/platform/share-text';
+import { Button, ButtonRow, confirm, Loading, Notice, Panel, Seam, Stack, Text, toast } from '@/ui';
+
+import { useMembers } from './members-panel';
+
+function OpenInvite({
+  invite: { code, expiresAt },
+  onRevoked,
+}: {
+  invite: Invite;
+  onRevoked: () => void;
+}): ReactElement {
+  const { api, farm } = useFarm();
+  const link = inviteLink(useSession().client.serverUrl, code);
+  const timeLeft = formatDistanceStrict(expiresAt, useMinute());
+
+  async function copy(): Promise<void> {
+    if (await copyText(link)) toast.success('Link copied');
+    else toast.error('Could not copy. Select the link and copy it yourself.');
+  }
+
+  async function revoke(): Promise<void> {
+    const isSure = await confirm({
+      title: `Revoke ${code}?`,
+      message: 'Nobody will be able to join with it.',
+      yes: 'Revoke code',
+      danger: true,
+    });
+    if (isSure && (await request(() => api.revokeInvite(farm.id, code)))) onRevoked();
+  }
+
+  return (
+    <Stack gap="md">
+      <Seam />
+      <Stack gap="xs">
+        <Text variant="figure" selectable testID="invite-code" style={{ letterSpacing: 3 }}>
+          {code}
+        </Text>
+        <Text variant="secondary">
+          Expires in {timeLeft}, on {format(expiresAt, 'MMM d')}
+        </Text>
+        <Text variant="secondary" selectable testID="invite-link">
+          {link}
+        </Text>
+      </Stack>
+      <ButtonRow>
+        {shareText && (
+          <Button
+            icon={Share2}
+            label="Share"
+            spoken={`Share ${code}`}
+            onPress={() => shareText?.(`Join ${farm.name} on Grain Tickets: ${link}`)}
+          />
+        )}
+        <Button icon={Copy} label="Copy link" spoken={`Copy link for ${code}`} onPress={copy} />
+        <Button kind="danger" label="Revoke" spoken={`Revoke ${code}`} onPress={revoke} />
+      </ButtonRow>
+    </Stack>
+  );
+}
+
+export function InvitesPanel(): ReactElement {
+  const { api, farm } = useFarm();
+  const [isCreating, setCreating] = useState(false);
+  // Someone's joining uses up their code.
+  const teamSize = useMembers('active').length;
+  const { value: invites, error, reload } = useFetched(() => api.invites(farm.id), [teamSize]);
+
+  async function create(): Promise<void> {
+    setCreating(true);
+    if (await request(() => api.createInvite(farm.id))) reload();
+    setCreating(false);
+  }
+
+  return (
+    <Panel title="Invites">
+      <Text color="muted">
+        A code lets one person join as an employee, who sees no prices or payments. It lasts 7 days.
+      </Text>
+      <Button kind="primary" icon={UserPlus} label="Create invite code" busy={isCreating} onPress={create} />
+      {error && (
+        <Notice tone="warning" message={error.message}>
+          <Button label="Try again" size="small" onPress={reload} />
+        </Notice>
+      )}
+      {!invites && !error && <Loading />}
+      {invites?.map((invite) => (
+        <OpenInvite key={invite.code} invite={invite} onRevoked={reload} />
+      ))}
+    </Panel>
+  );
+}
