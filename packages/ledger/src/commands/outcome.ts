@@ -87,3 +87,7 @@ export function blocked(code: string, message: string, field?: string): Refused 
 export function isRefused(value: unknown): value is Refused {
   return typeof value === 'object' && value !== null && 'refusal' in value;
 }
+
+export function hasHistory(name: string): Refused {
+  return blocked('has_history', `${name} has history, so it can be archived but not deleted`);
+}

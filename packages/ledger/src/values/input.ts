@@ -37,7 +37,7 @@ export function required<T>(schema: Optional<T>, whenBlank: string): z.ZodType<T
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
 export function text(label: string, limit: number = TEXT_LIMITS.name): Optional<string> {
-  return typed(`${label} must be text`, (given) => {
+  return typed<string>(`${label} must be text`, (given) => {
     const value = String(given).trim();
     if (value.length > limit) return { problem: `${label} can be ${formatNumber(limit)} characters at most` };
     if (UNSTORABLE.test(value)) return { problem: `${label} has a character that can't be stored` };
@@ -50,7 +50,7 @@ export function note(label: string): Optional<string> {
 }
 
 function matching(problem: string, isValid: (value: string) => boolean): Optional<string> {
-  return typed(problem, (given) => {
+  return typed<string>(problem, (given) => {
     const value = String(given).trim();
     return value === '' || isValid(value) ? { value: value || null } : { problem };
   });
@@ -86,7 +86,7 @@ interface Bounds {
 
 export function figure(label: string, { decimals, min, max, unit }: Bounds): Optional<number> {
   const notANumber = `${label} must be a number`;
-  return typed(notANumber, (given) => {
+  return typed<number>(notANumber, (given) => {
     const value = typeof given === 'string' ? parseNumber(given) : given;
     if (value === null) return { value };
     if (Number.isNaN(value)) return { problem: notANumber };

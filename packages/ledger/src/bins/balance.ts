@@ -1,0 +1,52 @@
+/**
+ * A bin's balance is the sum of its applied movements. A count takes part in that sum with whatever figure makes
+ * the bin read as measured at its place in the history, so anything that changes before a count changes only the count.
+ */
+import type { FarmReader, Position } from '../store/farm-reader';
+import { compareRows, positionOf } from '../store/position';
+import { first } from '../store/scan';
+import { indexOf } from '../store/tables';
+import { ratio, subtract } from '../values/exact';
+import type { Bin, Movement } from './records';
+
+export function placeOf(movement: Movement): Position {
+  return positionOf('movements', 'byBin', movement);
+}
+
+/** The book balance now, or at the end of a day. */
+export function balanceOf(farm: FarmReader, binId: string, day?: string): Promise<number> {
+  return farm.sum('movements', { index: 'byStatus', key: [binId, 'applied'], to: day }, 'changeBu');
+}
+
+/** The book balance just before a movement's place in its bin's history. */
+export function balanceBefore(farm: FarmReader, movement: Movement): Promise<number> {
+  const earlier = { key: [movement.binId, 'applied'], reverse: true, after: placeOf(movement) };
+  return farm.sum('movements', { index: 'byStatus', ...earlier }, 'changeBu');
+}
+
+export function latestCount(farm: FarmReader, binId: string): Promise<Movement | undefined> {
+  return first(farm, 'movements', { index: 'byCount', key: [binId, 'applied', true], reverse: true });
+}
+
+export async function countAfter(farm: FarmReader, movement: Movement): Promise<Movement | undefined> {
+  // The latest count is the same question for every load in a batch, and nearly always settles it.
+  const latest = await latestCount(farm, movement.binId);
+  if (!latest || compareRows(indexOf('movements', 'byBin'), latest, movement) <= 0) return undefined;
+  const key = [movement.binId, 'applied', true];
+  return first(farm, 'movements', { index: 'byCount', key, after: placeOf(movement) });
+}
+
+/** A count with its Adjust worked out. Any other movement is returned as it is. */
+export async function workedOut(farm: FarmReader, movement: Movement): Promise<Movement> {
+  if (movement.measuredBu === null) return movement;
+  const changeBu = subtract(movement.measuredBu, await balanceBefore(farm, movement));
+  return { ...movement, changeBu, bushels: changeBu };
+}
+
+export function fillPct({ currentBu, capacityBu }: Pick<Bin, 'currentBu' | 'capacityBu'>): number {
+  return ratio([currentBu, 100], [capacityBu], 2);
+}
+
+export function roomBu({ currentBu, capacityBu }: Bin): number {
+  return Math.max(0, subtract(capacityBu, currentBu));
+}

@@ -1,0 +1,117 @@
+import { z } from 'zod';
+import { defineCommand, missing, stamp, withReason } from '../commands/command';
+import { blocked, done, forbidden, invalid, invalidField, notFound, type Problem } from '../commands/outcome';
+import { defaultCropYear, findCrop } from '../lists/crops';
+import { entryById } from '../lists/names';
+import { may } from '../team/permission';
+import * as input from '../values/input';
+import { misfitOf, notEnoughGrain } from './fit';
+import { applyOrHold, BLANK_MOVEMENT, legsOf, releaseHeld, setStatus } from './post';
+import { type Movement, MOVEMENT_TYPES } from './records';
+
+const moveInput = z.object({
+  id: input.id,
+  binId: input.required(input.reference('bin'), 'Choose a bin'),
+  type: input.choice('Type', MOVEMENT_TYPES),
+  /** Signed for an Adjust. */
+  bushels: input.bushels('Bushels', -input.MAX_BUSHELS).default(null),
+  /** Makes an Adjust a count. Zero is "Bin is empty". */
+  measuredBu: input.bushels('Measured bushels', 0).default(null),
+  /** The bin's own crop, if none is given. */
+  crop: input.text('Crop').default(null),
+  toBinId: input.reference('bin').default(null),
+  fieldId: input.reference('field').default(null),
+  cropYear: input.cropYear.default(null),
+  date: input.required(input.day, 'Enter the date').optional(),
+  note: input.note('Note').default(null),
+});
+
+function problemsWith({ type, bushels, measuredBu, binId, toBinId }: z.output<typeof moveInput>): Problem[] {
+  const problems: Problem[] = [];
+  if (measuredBu !== null) {
+    if (type !== 'adjust')
+      problems.push({ field: 'measuredBu', message: 'Only an Adjust takes a measurement' });
+  } else if (bushels === null) problems.push({ field: 'bushels', message: 'Enter the bushels' });
+  else if (bushels === 0 || (bushels < 0 && type !== 'adjust')) {
+    problems.push({ field: 'bushels', message: 'Bushels must be more than 0' });
+  }
+  if (type === 'transfer' && (!toBinId || toBinId === binId)) {
+    problems.push({ field: 'toBinId', message: 'Choose another bin to move the grain to' });
+  }
+  return problems;
+}
+
+export const moveGrain = defineCommand({
+  table: 'movements',
+  permission: 'member',
+  defersTotals: true,
+  input: moveInput,
+  async run(work, move) {
+    const { farm } = work;
+    const { id, binId, type, measuredBu, note, date = work.today } = move;
+    if (type === 'adjust' && !may(work.actor, 'owner')) return forbidden('only an Owner adjusts a bin');
+    if (await farm.get('movements', id)) return done(id);
+    const problems = problemsWith(move);
+    if (problems.length > 0) return invalid(problems);
+
+    const bin = await farm.get('bins', binId);
+    const toBinId = type === 'transfer' ? move.toBinId : null;
+    const field = type === 'in' && move.fieldId ? await entryById(farm, 'fields', move.fieldId) : null;
+    if (!bin) return missing(work, 'binId', 'bin');
+    if (toBinId && !(await farm.get('bins', toBinId))) return missing(work, 'toBinId', 'bin');
+    if (field === undefined) return missing(work, 'fieldId', 'field');
+    const crop = move.crop ? (await findCrop(farm, move.crop))?.id : bin.crop;
+    if (crop === undefined) return missing(work, 'crop', 'crop');
+
+    const bushels = measuredBu === null ? (move.bushels ?? 0) : 0;
+    const changeBu = type === 'out' || type === 'transfer' ? -bushels : bushels;
+    if (crop === null && changeBu < 0)
+      return blocked('not_enough_grain', notEnoughGrain(bin).message, 'bushels');
+    if (crop === null && measuredBu !== 0) return invalidField('crop', 'Choose the crop');
+
+    const shared = { ...BLANK_MOVEMENT, ...stamp(work), sourceId: id, crop, bushels, date, note };
+    const harvest = { fieldId: field?.id ?? null, cropYear: move.cropYear ?? defaultCropYear(crop, date) };
+    const counted = { measuredBu, isCount: measuredBu !== null };
+    const legs: Movement[] = [
+      { ...shared, ...counted, ...(type === 'in' && harvest), id, binId, type, changeBu, toBinId },
+    ];
+    if (toBinId)
+      legs.push({
+        ...shared,
+        id: `${id}:in`,
+        binId: toBinId,
+        type: 'in',
+        changeBu: bushels,
+        fromBinId: binId,
+      });
+
+    const misfit = await applyOrHold(farm, legs);
+    if (!misfit || work.arrival !== 'asked') return done(id, misfit && [misfit]);
+    return blocked(misfit.code, misfit.message, counted.isCount ? 'measuredBu' : 'bushels');
+  },
+});
+
+export const voidMovement = defineCommand({
+  table: 'movements',
+  permission: 'member',
+  defersTotals: true,
+  input: withReason,
+  async run({ farm, actor }, { id, reason }) {
+    const movement = await farm.get('movements', id);
+    if (!movement) return notFound('movement');
+    if (movement.type === 'adjust' && !may(actor, 'owner')) return forbidden('only an Owner voids an Adjust');
+    if (movement.ticketId)
+      return blocked('from_ticket', 'This movement comes from a ticket. Edit or void the ticket');
+    if (movement.status === 'void') return done(id);
+
+    const legs = (await legsOf(farm, movement)).map((leg) => ({ ...leg, voidReason: reason }));
+    const misfit = movement.status === 'applied' && (await misfitOf(farm, legs, 'void'));
+    if (misfit) return blocked(misfit.code, `${misfit.message}, so this movement can't be voided`);
+    await setStatus(farm, legs, 'void');
+    await releaseHeld(
+      farm,
+      legs.map((leg) => leg.binId),
+    );
+    return done(id);
+  },
+});

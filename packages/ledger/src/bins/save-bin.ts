@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { byId, defineCommand, missing, saveOf, stamp } from '../commands/command';
+import { blocked, done, hasHistory, notFound } from '../commands/outcome';
+import { findCrop } from '../lists/crops';
+import { first } from '../store/scan';
+import * as input from '../values/input';
+import { releaseHeld } from './post';
+import type { Bin } from './records';
+
+const binFields = z.object({
+  name: input.required(input.text('Name'), 'Enter a name'),
+  capacityBu: input.required(input.bushels('Capacity'), 'Enter the capacity in bushels'),
+  crop: input.text('Crop'),
+  archived: z.boolean(),
+});
+
+const BLANK_BIN = { name: '', capacityBu: 0, crop: null, currentBu: 0, needsCount: false, archived: false };
+
+export const saveBin = defineCommand({
+  table: 'bins',
+  permission: 'owner',
+  defersTotals: true,
+  input: saveOf(binFields, ['name', 'capacityBu']),
+  async run(work, { id, isNew, changes }) {
+    const stored = await work.farm.get('bins', id);
+    if (stored && isNew) return done(id);
+    if (!stored && !isNew) return notFound('bin');
+    const before: Bin = stored ?? { id, ...BLANK_BIN, ...stamp(work) };
+    const bin = { ...before, ...changes, updatedAt: work.now };
+
+    const crop = bin.crop && (await findCrop(work.farm, bin.crop))?.id;
+    if (crop === undefined) return missing(work, 'crop', 'crop');
+    if (bin.currentBu > 0 && crop !== before.crop) {
+      return blocked(
+        'holds_grain',
+        `${bin.name} holds grain, so its crop can't change until it is empty`,
+        'crop',
+      );
+    }
+    if (bin.archived && (bin.currentBu > 0 || bin.needsCount)) {
+      return blocked('holds_grain', `Empty ${bin.name}, or count it as empty, before archiving it`);
+    }
+    await work.farm.put('bins', { ...bin, crop });
+    await releaseHeld(work.farm, [id]);
+    return done(id);
+  },
+});
+
+export const deleteBin = defineCommand({
+  table: 'bins',
+  permission: 'owner',
+  input: byId,
+  async run({ farm }, { id }) {
+    const bin = await farm.get('bins', id);
+    if (!bin) return notFound('bin');
+    if (await first(farm, 'movements', { index: 'byBin', key: [id] })) return hasHistory(bin.name);
+    await farm.delete('bins', id);
+    return done(id);
+  },
+});

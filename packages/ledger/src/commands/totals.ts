@@ -1,0 +1,52 @@
+/** Contract, sale and elevator totals. They are summed afresh from rows, never incremented. */
+import { withTotals } from '../contracts/terms';
+import { figureSale, saleFacts } from '../money/sale';
+import { contractSaleId, sourceOfSale } from '../money/sale-id';
+import type { Change } from '../store/farm-reader';
+import { first } from '../store/scan';
+import type { StagedFarm } from '../store/staged-farm';
+import { deliveriesOf } from '../tickets/deliveries';
+
+/** The ids of the sales and holdings that a change may have moved. */
+export function totalsMovedBy(change: Change): string[] {
+  if (change.table === 'contracts') return [contractSaleId(change.id)];
+  if (change.table === 'payments') return [change.before, change.after].flatMap((row) => row?.saleId ?? []);
+  if (change.table !== 'tickets') return [];
+  return [...deliveriesOf(change.before), ...deliveriesOf(change.after)].flatMap(
+    (row) => row.destination ?? [],
+  );
+}
+
+async function resumHolding(farm: StagedFarm, id: string): Promise<void> {
+  const stored = { index: 'byDestination', key: [id] } as const;
+  const oldest = await first(farm, 'deliveries', stored);
+  if (!oldest) return farm.delete('holdings', id);
+  const bushels = await farm.sum('deliveries', stored, 'bushels');
+  await farm.put('holdings', { id, buyerId: oldest.buyerId, crop: oldest.crop, bushels });
+}
+
+/** A ticket is locked for as long as any sale's payments name or cover it. */
+async function relock(farm: StagedFarm, saleId: string, before: string[], after: string[]): Promise<void> {
+  const [was, is] = [new Set(before), new Set(after)];
+  for (const ticketId of new Set([...before, ...after])) {
+    const ticket = was.has(ticketId) !== is.has(ticketId) && (await farm.get('tickets', ticketId));
+    if (!ticket) continue;
+    const others = (ticket.paidSaleIds ?? []).filter((id) => id !== saleId);
+    const saleIds = is.has(ticketId) ? [...others, saleId].sort() : others;
+    const locked = saleIds.length > 0;
+    await farm.put('tickets', { ...ticket, locked, paidSaleIds: locked ? saleIds : null });
+  }
+}
+
+export async function resum(farm: StagedFarm, id: string): Promise<void> {
+  const source = sourceOfSale(id);
+  if (!source) return resumHolding(farm, id);
+  const contract = 'contractId' in source && (await farm.get('contracts', source.contractId));
+  if (contract) await farm.put('contracts', await withTotals(farm, contract));
+
+  const before = await farm.get('sales', id);
+  const facts = await saleFacts(farm, id);
+  const sale = facts && figureSale(facts);
+  await (sale ? farm.put('sales', sale) : farm.delete('sales', id));
+  await relock(farm, id, before?.paidTicketIds ?? [], sale?.paidTicketIds ?? []);
+}

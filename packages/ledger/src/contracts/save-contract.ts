@@ -1,0 +1,169 @@
+import { z } from 'zod';
+import { byId, defineCommand, missing, question, saveOf, stamp, type Work } from '../commands/command';
+import {
+  blocked,
+  done,
+  forbidden,
+  hasHistory,
+  invalidField,
+  isRefused,
+  notFound,
+  type Outcome,
+} from '../commands/outcome';
+import { defaultCropYear, findCrop } from '../lists/crops';
+import { entryById } from '../lists/names';
+import { unusualBasis, unusualPrices } from '../money/price-warnings';
+import { contractSaleId } from '../money/sale-id';
+import { first } from '../store/scan';
+import { may } from '../team/permission';
+import * as input from '../values/input';
+import { type Contract, CONTRACT_TYPES } from './contract';
+import { priceOf, withTotals } from './terms';
+
+export const pricingFields = z.object({
+  pricePerBu: input.price('Price'),
+  futuresPrice: input.price('Futures price'),
+  basis: input.priceStep('Basis'),
+  feePerBu: input.priceStep('Fee', 0),
+  futuresMonth: input.month,
+  /** Today, if a price is set without it. */
+  pricedOn: input.day,
+});
+
+const contractFields = pricingFields.extend({
+  contractNo: input.required(input.text('Contract number'), 'Enter the contract number'),
+  buyerId: input.required(input.reference('buyer'), 'Choose a buyer'),
+  crop: input.required(input.text('Crop'), 'Choose a crop'),
+  cropYear: input.cropYear,
+  type: input.choice('Type', CONTRACT_TYPES),
+  bushels: input.required(input.bushels('Bushels'), 'Enter the bushels'),
+  startDate: input.required(input.day, 'Enter the first day of delivery'),
+  endDate: input.required(input.day, 'Enter the last day of delivery'),
+  signedOn: input.day,
+  notes: input.note('Notes'),
+  /** `closed` closes it, on `closedOn` or today, and anything else reopens it. Filled is never set by hand. */
+  status: input.choice('Status', ['open', 'filled', 'closed']),
+  closedOn: input.day,
+  archived: z.boolean(),
+});
+
+type ContractChanges = Partial<z.output<typeof contractFields>>;
+
+function blankContract(work: Work, id: string, { startDate = work.today }: ContractChanges): Contract {
+  return {
+    ...{
+      id,
+      contractNo: '',
+      buyerId: '',
+      crop: '',
+      cropYear: 0,
+      type: 'cash',
+      bushels: 0,
+      startDate,
+      endDate: '',
+    },
+    ...{
+      pricePerBu: null,
+      futuresPrice: null,
+      basis: null,
+      feePerBu: null,
+      futuresMonth: null,
+      pricedOn: null,
+    },
+    ...{ deliveredBu: 0, status: 'open', closedOn: null, parentId: null, notes: null, archived: false },
+    signedOn: startDate >= work.today ? work.today : null,
+    ...stamp(work),
+  };
+}
+
+function closedOnAfter(
+  before: Contract,
+  { status, closedOn }: ContractChanges,
+  today: string,
+): string | null {
+  if (status === undefined) return closedOn === undefined ? before.closedOn : closedOn;
+  return status === 'closed' ? (closedOn ?? before.closedOn ?? today) : null;
+}
+
+/** Checks the changes and stores the result. `before` is not yet stored when the contract is new. */
+export async function changeContract(
+  work: Work,
+  before: Contract,
+  changes: ContractChanges,
+): Promise<Outcome> {
+  const { farm } = work;
+  const isNew = before.contractNo === '';
+  const closedOn = closedOnAfter(before, changes, work.today);
+  if (closedOn !== before.closedOn && !may(work.actor, 'owner'))
+    return forbidden('only an Owner closes a contract');
+
+  const asked = { ...before, ...changes, closedOn, updatedAt: work.now };
+  const buyer = await entryById(farm, 'buyers', asked.buyerId);
+  const crop = await findCrop(farm, asked.crop);
+  const price = priceOf(asked);
+  if (!buyer) return missing(work, 'buyerId', 'buyer');
+  if (!crop) return missing(work, 'crop', 'crop');
+  if (asked.endDate < asked.startDate) return invalidField('endDate', "Delivery can't end before it starts");
+  if (price !== null && price <= 0)
+    return invalidField('basis', 'Futures plus basis, less the fee, must be above $0');
+
+  const isNewlyPriced = !isNew && priceOf(before) === null;
+  const contract = await withTotals(farm, {
+    ...asked,
+    buyerId: buyer.id,
+    crop: crop.id,
+    cropYear: asked.cropYear || defaultCropYear(crop.id, asked.startDate),
+    pricedOn: price === null ? null : (asked.pricedOn ?? (isNewlyPriced ? work.today : null)),
+  });
+  if (contract.crop !== before.crop && contract.deliveredBu > 0) {
+    return blocked(
+      'has_deliveries',
+      "Loads were delivered on this contract, so its crop can't change",
+      'crop',
+    );
+  }
+  if (changes.archived && !contract.archived) {
+    return blocked(
+      'still_open',
+      `Contract ${contract.contractNo} has bushels left. Close it before archiving it`,
+    );
+  }
+
+  const answer = question(work, [
+    ...unusualPrices(changes.pricePerBu, changes.futuresPrice),
+    ...unusualBasis(changes.basis),
+    ...unusualBasis(changes.feePerBu, 'A fee'),
+  ]);
+  if (isRefused(answer)) return answer;
+  await farm.put('contracts', contract);
+  return done(contract.id);
+}
+
+export const saveContract = defineCommand({
+  table: 'contracts',
+  permission: 'finance',
+  defersTotals: true,
+  input: saveOf(contractFields, ['contractNo', 'buyerId', 'crop', 'type', 'bushels', 'startDate', 'endDate']),
+  async run(work, { id, isNew, changes }) {
+    const stored = await work.farm.get('contracts', id);
+    if (isNew) return stored ? done(id) : changeContract(work, blankContract(work, id, changes), changes);
+    return stored ? changeContract(work, stored, changes) : notFound('contract');
+  },
+});
+
+export const deleteContract = defineCommand({
+  table: 'contracts',
+  permission: 'owner',
+  input: byId,
+  async run({ farm }, { id }) {
+    const contract = await farm.get('contracts', id);
+    if (!contract) return notFound('contract');
+    const used =
+      contract.deliveredBu > 0 ||
+      (await first(farm, 'payments', { index: 'bySale', key: [contractSaleId(id)] })) ||
+      (await first(farm, 'contracts', { index: 'byParent', key: [id] }));
+    if (used) return hasHistory(`Contract ${contract.contractNo}`);
+    await farm.delete('contracts', id);
+    return done(id);
+  },
+});

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { defineCommand, missing, question } from '../commands/command';
+import { blocked, done, invalidField, isRefused } from '../commands/outcome';
+import { cropMismatch, oddities, overDelivery } from '../contracts/delivery-warnings';
+import { findCrop } from '../lists/crops';
+import { entryById } from '../lists/names';
+import { holdingId } from '../tickets/deliveries';
+import { reassignOldest } from '../tickets/reassign';
+import { sumOf } from '../values/exact';
+import { formatBushels, formatDay } from '../values/format';
+import * as input from '../values/input';
+import { unusualPrices } from './price-warnings';
+
+/** Sells grain that sits at an elevator, at a spot price or on a contract, taking the oldest loads first. */
+export const sellStored = defineCommand({
+  table: 'holdings',
+  permission: 'finance',
+  input: z.object({
+    id: input.id,
+    buyerId: input.required(input.reference('buyer'), 'Choose a buyer'),
+    crop: input.required(input.text('Crop'), 'Choose a crop'),
+    bushels: input.required(input.bushels('Bushels'), 'Enter the bushels to sell'),
+    date: input.required(input.day, 'Enter the date of the sale'),
+    unitPrice: input.price('Price').default(null),
+    contractId: input.reference('contract').default(null),
+  }),
+  async run(work, { id, bushels, date, unitPrice, contractId, ...given }) {
+    const { farm } = work;
+    const buyer = await entryById(farm, 'buyers', given.buyerId);
+    const crop = await findCrop(farm, given.crop);
+    const contract = contractId ? await farm.get('contracts', contractId) : null;
+    if (!buyer) return missing(work, 'buyerId', 'buyer');
+    if (!crop) return missing(work, 'crop', 'crop');
+    if (contract === undefined) return missing(work, 'contractId', 'contract');
+    if (!contract && !unitPrice) return invalidField('unitPrice', 'Enter the price, or choose a contract');
+    const mismatch = contract && (await cropMismatch(farm, contract, crop.id));
+    if (mismatch) return blocked('crop_mismatch', mismatch, 'contractId');
+
+    const holding = holdingId({ buyerId: buyer.id, crop: crop.id });
+    const stored = await farm.range('deliveries', { index: 'byDestination', key: [holding], to: date });
+    const storedBu = sumOf(stored, (delivery) => delivery.bushels);
+    if (bushels > storedBu) {
+      const message = `${buyer.name} had only ${formatBushels(storedBu)} bu of yours unsold on ${formatDay(date)}`;
+      return blocked('not_enough_grain', message, 'bushels');
+    }
+
+    const warnings = contract
+      ? [
+          ...(await overDelivery(farm, contract, bushels)),
+          ...(await oddities(farm, contract, { buyerId: buyer.id, date })),
+        ]
+      : unusualPrices(unitPrice);
+    const answer = question(work, warnings);
+    if (isRefused(answer)) return answer;
+    const sold = contract
+      ? ({ kind: 'contract', contractId } as const)
+      : ({ kind: 'spot', unitPrice } as const);
+    await reassignOldest(work, stored, bushels, id, { ...sold, soldOn: date });
+    return done(holding);
+  },
+});

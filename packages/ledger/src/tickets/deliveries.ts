@@ -1,0 +1,35 @@
+import { contractSaleId, spotSaleId } from '../money/sale-id';
+import { sizedParts } from './parts';
+import type { Delivery, Holding, Part, Ticket } from './records';
+
+export function holdingId({ buyerId, crop }: Pick<Holding, 'buyerId' | 'crop'>): string {
+  return `stored:${buyerId}:${crop}`;
+}
+
+function destinationOf(ticketId: string, part: Part, holding: string): string | null {
+  if (part.contractId) return contractSaleId(part.contractId);
+  if (part.kind === 'spot') return spotSaleId(ticketId, part.id);
+  return part.kind === 'storage' ? holding : null;
+}
+
+/** Only a reviewed ticket counts toward anything. */
+export function deliveriesOf(ticket: Ticket | undefined): Delivery[] {
+  if (ticket?.status !== 'reviewed') return [];
+  const { id: ticketId, buyerId, crop, date, entry } = ticket;
+  if (!buyerId || !crop || !date) return [];
+  return sizedParts(ticket)
+    .filter((part) => part.bushels > 0)
+    .map((part) => ({
+      id: `${ticketId}:${part.id}`,
+      ticketId,
+      partId: part.id,
+      kind: part.kind,
+      destination: destinationOf(ticketId, part, holdingId({ buyerId, crop })),
+      buyerId,
+      crop,
+      bushels: part.bushels,
+      date,
+      soldOn: part.soldOn,
+      entry,
+    }));
+}

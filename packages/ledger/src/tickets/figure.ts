@@ -1,0 +1,116 @@
+/** A ticket's arithmetic, as pure functions: the same ones give Review its live figures. */
+import type { Problem } from '../commands/outcome';
+import { defaultCropYear } from '../lists/crops';
+import { DECIMALS, divide } from '../values/exact';
+import { type TicketChanges, WEIGHT_FIELDS } from './changes';
+import { AT_ELEVATOR } from './parts';
+import type { Ticket } from './records';
+
+export const NO_DATE_YET = '9999-12-31';
+
+export function blankTicket(id: string, entered: Pick<Ticket, 'createdBy' | 'entry' | 'updatedAt'>): Ticket {
+  return {
+    id,
+    status: 'draft',
+    ticketNo: null,
+    date: null,
+    buyerId: null,
+    crop: null,
+    cropYear: null,
+    grossLbs: null,
+    tareLbs: null,
+    netLbs: null,
+    moisturePct: null,
+    testWeight: null,
+    dockagePct: null,
+    foreignMaterialPct: null,
+    standardLbsPerBu: null,
+    scaleBushels: null,
+    netBushels: null,
+    overriddenBy: null,
+    binId: null,
+    fieldId: null,
+    allocations: [AT_ELEVATOR],
+    contractId: null,
+    unitPrice: null,
+    isOpeningBalance: false,
+    photoKey: null,
+    aiFields: {},
+    note: null,
+    voidReason: null,
+    locked: false,
+    paidSaleIds: null,
+    numberKey: '',
+    sortDate: NO_DATE_YET,
+    flags: [],
+    flagged: false,
+    ...entered,
+  };
+}
+
+function netLbsOf(before: Ticket, after: Ticket, changes: TicketChanges): number | null {
+  if (after.grossLbs !== null && after.tareLbs !== null) {
+    return after.grossLbs > after.tareLbs ? after.grossLbs - after.tareLbs : null;
+  }
+  const wasWorkedOut = before.grossLbs !== null && before.tareLbs !== null;
+  return changes.netLbs === undefined && wasWorkedOut ? null : after.netLbs;
+}
+
+function overriddenByOf(
+  before: Ticket,
+  after: Ticket,
+  typed: number | null | undefined,
+): Ticket['overriddenBy'] {
+  if (typed === null || typed === after.scaleBushels) return null;
+  if (typed !== undefined && (typed !== before.netBushels || !before.overriddenBy)) return 'person';
+  const isReweighed =
+    after.crop !== before.crop || WEIGHT_FIELDS.some((field) => after[field] !== before[field]);
+  const isOutdated = before.overriddenBy === 'reader' && isReweighed && after.scaleBushels !== null;
+  if (!isOutdated) return before.overriddenBy;
+  return typed === undefined ? null : 'person';
+}
+
+function cropYearOf(before: Ticket, after: Ticket, changes: TicketChanges): number | null {
+  const usual = ({ crop, date }: Ticket): number | null => (date ? defaultCropYear(crop, date) : null);
+  const wasChosen = changes.cropYear === undefined && before.cropYear !== usual(before);
+  return changes.cropYear ?? (wasChosen ? before.cropYear : usual(after));
+}
+
+/** The ticket with changes made, but for its allocations. `lbsPerBu` counts only if the crop is among the changes. */
+export function figureTicket(before: Ticket, changes: TicketChanges, lbsPerBu: number | null): Ticket {
+  const { allocations: _parts, contractId: _contract, unitPrice: _price, hasPhoto, ...plain } = changes;
+  const after: Ticket = { ...before, ...plain };
+  // Neither a late edit nor a stale Draft takes a ticket back a step.
+  if (before.status !== 'draft') after.status = before.status;
+  if (hasPhoto) after.photoKey = `tickets/${before.id}.jpg`;
+  if (after.crop !== before.crop) after.standardLbsPerBu = after.crop ? lbsPerBu : null;
+  after.cropYear = cropYearOf(before, after, changes);
+  after.netLbs = netLbsOf(before, after, changes);
+  const { netLbs, standardLbsPerBu } = after;
+  after.scaleBushels = netLbs && standardLbsPerBu ? divide(netLbs, standardLbsPerBu, DECIMALS.bushels) : null;
+  after.overriddenBy = overriddenByOf(before, after, changes.netBushels);
+  if (!after.overriddenBy) after.netBushels = after.scaleBushels;
+  return after;
+}
+
+/** A Draft may have any field empty. A reviewed ticket needs enough to count toward something. */
+export function problemsWith(ticket: Ticket): Problem[] {
+  const { grossLbs, tareLbs } = ticket;
+  const problems: Problem[] = [];
+  const isUpsideDown = grossLbs !== null && tareLbs !== null && grossLbs <= tareLbs;
+  if (isUpsideDown) problems.push({ field: 'tareLbs', message: 'Gross must be more than tare' });
+  if (ticket.status !== 'reviewed') return problems;
+
+  const need = (field: keyof Ticket, message: string): void => {
+    if (ticket[field] === null) problems.push({ field, message });
+  };
+  if (!ticket.isOpeningBalance) need('ticketNo', 'Enter the ticket number');
+  need('date', 'Enter the date');
+  need('buyerId', 'Choose a buyer');
+  need('crop', 'Choose a crop');
+  if (ticket.netLbs === null && ticket.netBushels === null) {
+    need('grossLbs', 'Enter the gross weight, or the net bushels');
+    need('tareLbs', 'Enter the tare weight, or the net bushels');
+  }
+  return problems;
+}

@@ -1,0 +1,110 @@
+/** How a ticket's bushels are allocated. */
+import { invalidField, type Refused } from '../commands/outcome';
+import { add, subtract, sumOf } from '../values/exact';
+import { formatBushels } from '../values/format';
+import type { PartChange, TicketChanges } from './changes';
+import type { Part, Ticket } from './records';
+
+export const AT_ELEVATOR: Part = {
+  id: '1',
+  kind: 'storage',
+  bushels: null,
+  contractId: null,
+  unitPrice: null,
+  soldOn: null,
+};
+
+export type SizedPart = Part & { bushels: number };
+type Allocated = Pick<Ticket, 'allocations' | 'netBushels'>;
+
+function fixedBu(parts: Pick<Part, 'bushels'>[]): number {
+  return sumOf(parts.slice(0, -1), (part) => part.bushels);
+}
+
+/** The parts with the remainder worked out. */
+export function sizedParts({ allocations, netBushels }: Allocated): SizedPart[] {
+  const remainder = subtract(netBushels ?? 0, fixedBu(allocations));
+  return allocations.map((part) => ({ ...part, bushels: part.bushels ?? remainder }));
+}
+
+export function bushelsOnContract(ticket: Ticket, contractId: string): number {
+  if (ticket.status !== 'reviewed') return 0;
+  return sumOf(sizedParts(ticket), (part) => (part.contractId === contractId ? part.bushels : 0));
+}
+
+/** Parts that fit within the ticket: the first to overrun becomes the remainder, and those after it go. */
+export function trimParts({ allocations, netBushels }: Allocated): Part[] {
+  let taken = 0;
+  const overrun = allocations.findIndex(
+    (part) => (taken = add(taken, part.bushels ?? 0)) > (netBushels ?? 0),
+  );
+  if (overrun < 0) return allocations;
+  return allocations
+    .slice(0, overrun + 1)
+    .map((part, at) => (at === overrun ? { ...part, bushels: null } : part));
+}
+
+function partFrom(given: PartChange, at: number, isLast: boolean, stored: Part[]): Part {
+  const id = given.id ?? String(at + 1);
+  const earlier = stored.find((part) => part.id === id);
+  const kind = given.kind ?? (given.contractId ? 'contract' : given.unitPrice ? 'spot' : 'storage');
+  const isSold = kind === 'contract' || kind === 'spot';
+  return {
+    id,
+    kind,
+    bushels: isLast ? null : given.bushels,
+    contractId: kind === 'contract' ? given.contractId : null,
+    // A driver's form never held the price, so a missing one must not blank it.
+    unitPrice: kind === 'spot' ? (given.unitPrice ?? earlier?.unitPrice ?? null) : null,
+    soldOn: isSold ? (given.soldOn ?? earlier?.soldOn ?? null) : null,
+  };
+}
+
+/** `contractId` and `unitPrice` each mean "the whole load, like this". Repeating what stands changes nothing. */
+function shorthand(before: Ticket, { contractId, unitPrice }: TicketChanges): PartChange[] | undefined {
+  const whole = { ...AT_ELEVATOR, id: before.allocations[0]?.id, kind: undefined };
+  if (contractId && contractId !== before.contractId) return [{ ...whole, contractId }];
+  const staysOnContract = contractId === undefined ? before.contractId : contractId;
+  if (staysOnContract) return undefined;
+  if (unitPrice && unitPrice !== before.unitPrice) return [{ ...whole, unitPrice }];
+  const isCleared = before.contractId !== null || (unitPrice === null && before.unitPrice !== null);
+  return isCleared ? [whole] : undefined;
+}
+
+export function partsAfter(before: Ticket, changes: TicketChanges): Part[] | Refused {
+  if (
+    changes.unitPrice &&
+    changes.unitPrice !== before.unitPrice &&
+    before.contractId &&
+    changes.contractId === undefined
+  ) {
+    return invalidField(
+      'unitPrice',
+      "A load on a contract earns the contract's price. Take it off the contract first",
+    );
+  }
+  const given = shorthand(before, changes) ?? changes.allocations;
+  if (!given) return before.allocations;
+  const parts = given.map((part, at) => partFrom(part, at, at === given.length - 1, before.allocations));
+  if (new Set(parts.map((part) => part.id)).size < parts.length) {
+    return invalidField('allocations', 'Each part needs an id of its own');
+  }
+  for (const [at, part] of parts.entries()) {
+    if (part.kind === 'contract' && !part.contractId) {
+      return invalidField(`allocations.${at}.contractId`, 'Choose a contract');
+    }
+    if (part.bushels === null && at < parts.length - 1) {
+      return invalidField(`allocations.${at}.bushels`, 'Enter the bushels for this part');
+    }
+  }
+  return parts;
+}
+
+/** Parts that were just typed must add up. The last may leave its bushels out. */
+export function unevenParts(given: PartChange[], netBushels: number): Refused | undefined {
+  const last = given.at(-1)?.bushels ?? null;
+  const total = add(fixedBu(given), last ?? 0);
+  if (last === null ? total <= netBushels : total === netBushels) return undefined;
+  const message = `The parts come to ${formatBushels(total)} bu, but the load is ${formatBushels(netBushels)} bu`;
+  return invalidField('allocations', message);
+}

@@ -1,0 +1,31 @@
+import type { Work } from '../commands/command';
+import { subtract } from '../values/exact';
+import type { Delivery, Part } from './records';
+import { writeTicket } from './write-ticket';
+
+/**
+ * Gives up to `bushels` of these deliveries a new home, oldest first.
+ * The last load may be cut in two, and then its new part is named `newPartId`.
+ */
+export async function reassignOldest(
+  work: Work,
+  deliveries: Delivery[],
+  bushels: number,
+  newPartId: string,
+  home: Partial<Omit<Part, 'id' | 'bushels'>>,
+): Promise<void> {
+  let left = bushels;
+  for (const delivery of deliveries) {
+    const ticket = await work.farm.get('tickets', delivery.ticketId);
+    if (left === 0 || !ticket) return;
+    const taken = Math.min(left, delivery.bushels);
+    const allocations = ticket.allocations.flatMap((part): Part[] => {
+      if (part.id !== delivery.partId) return [part];
+      if (taken === delivery.bushels) return [{ ...part, ...home }];
+      const rest = { ...part, bushels: part.bushels === null ? null : subtract(part.bushels, taken) };
+      return [{ ...part, ...home, id: newPartId, bushels: taken }, rest];
+    });
+    await writeTicket(work, { ...ticket, allocations });
+    left = subtract(left, taken);
+  }
+}

@@ -1,0 +1,117 @@
+import { defineCommand, question, saveOf, stamp, type Work } from '../commands/command';
+import { addFlags, type Flag } from '../commands/flag';
+import {
+  blocked,
+  done,
+  forbidden,
+  invalid,
+  isRefused,
+  notFound,
+  type Outcome,
+  type Refused,
+} from '../commands/outcome';
+import { findCrop } from '../lists/crops';
+import { may } from '../team/permission';
+import { type TicketChanges, ticketFields } from './changes';
+import { flagTwins } from './duplicates';
+import { blankTicket, figureTicket, problemsWith } from './figure';
+import { resolveContracts, resolveLinks } from './links';
+import { mergeTicket } from './merge';
+import { partsAfter, trimParts, unevenParts } from './parts';
+import type { Ticket } from './records';
+import { ticketWarnings } from './warnings';
+import { writeTicket } from './write-ticket';
+
+const TRIMMED: Flag = {
+  code: 'parts_trimmed',
+  message: 'The load became smaller than its parts, so the last of them were cut. Check the split.',
+};
+const BROUGHT_BACK: Flag = {
+  code: 'was_deleted',
+  message: 'This ticket was deleted while someone was reviewing it, so it was saved again.',
+};
+
+export function lockedOut({ actor }: Work, ticket: Ticket): Refused | undefined {
+  return ticket.locked && !may(actor, 'finance') ? forbidden('this ticket has been paid') : undefined;
+}
+
+function notAllowed(work: Work, before: Ticket, changes: TicketChanges): Refused | undefined {
+  const setsPrice = changes.unitPrice || changes.allocations?.some((part) => part.unitPrice);
+  if (setsPrice && !may(work.actor, 'finance'))
+    return forbidden('setting a price takes the finance permission');
+  // A photo may arrive long after its ticket was paid or voided.
+  if (Object.keys(changes).every((field) => field === 'hasPhoto')) return undefined;
+  if (work.arrival === 'asked' && before.status === 'void')
+    return blocked('void', "A void ticket can't be edited");
+  if (work.arrival === 'asked' && before.status === 'reviewed' && changes.status === 'draft') {
+    return blocked('reviewed', "A reviewed ticket can't go back to Draft. Void it instead");
+  }
+  return lockedOut(work, before);
+}
+
+async function allocate(
+  work: Work,
+  before: Ticket,
+  figured: Ticket,
+  changes: TicketChanges,
+): Promise<Refused | { ticket: Ticket; flags: Flag[] }> {
+  const { unitPrice, ...withoutPrice } = changes;
+  const parts = partsAfter(
+    before,
+    unitPrice === null && !may(work.actor, 'finance') ? withoutPrice : changes,
+  );
+  if (isRefused(parts)) return parts;
+  const ticket = { ...figured, allocations: parts };
+  const isDormant = ticket.status !== 'reviewed' && parts === before.allocations;
+  if (isDormant) return { ticket, flags: [] };
+
+  const linked = await resolveContracts(work, ticket);
+  if (isRefused(linked)) return linked;
+  ticket.allocations = linked.parts;
+  if (ticket.status !== 'reviewed') return { ticket, flags: linked.flags };
+
+  const typed = work.arrival === 'asked' && changes.allocations;
+  const uneven = typed && unevenParts(typed, ticket.netBushels ?? 0);
+  if (uneven) return uneven;
+  ticket.allocations = trimParts(ticket);
+  return { ticket, flags: ticket.allocations === linked.parts ? linked.flags : [...linked.flags, TRIMMED] };
+}
+
+async function changeTicket(work: Work, before: Ticket, given: TicketChanges): Promise<Outcome> {
+  const links = notAllowed(work, before, given) ?? (await resolveLinks(work, before, given));
+  if (isRefused(links)) return links;
+  const { changes } = links;
+  const crop = changes.crop ? await findCrop(work.farm, changes.crop) : undefined;
+  const lbsPerBu = crop?.standardLbsPerBu ?? null;
+  const problems = work.arrival === 'asked' ? problemsWith(figureTicket(before, changes, lbsPerBu)) : [];
+  if (problems.length > 0) return invalid(problems);
+
+  const merged = mergeTicket(before, changes, lbsPerBu);
+  const allocated = await allocate(work, before, merged.ticket, changes);
+  if (isRefused(allocated)) return allocated;
+  const unanswered = question(work, await ticketWarnings(work.farm, before, allocated.ticket));
+  if (isRefused(unanswered)) return unanswered;
+
+  // Every member sees a ticket's flags, so a question about its price never becomes one.
+  const open = unanswered.filter((flag) => flag.code !== 'unusual_price');
+  const flags = [...links.flags, ...merged.flags, ...allocated.flags, ...open];
+  const ticket = addFlags(allocated.ticket, allocated.ticket.status === 'void' ? [] : flags);
+  if (open.some((flag) => flag.code === 'duplicate')) await flagTwins(work, ticket);
+  return done(ticket.id, [...flags, ...(await writeTicket(work, ticket))]);
+}
+
+export const saveTicket = defineCommand({
+  table: 'tickets',
+  permission: 'member',
+  defersTotals: true,
+  input: saveOf(ticketFields, ['status']),
+  async run(work, { id, isNew, changes: { isOpeningBalance = false, ...changes } }) {
+    const stored = await work.farm.get('tickets', id);
+    if (stored) return isNew ? done(id) : changeTicket(work, stored, changes);
+    const blank = { ...blankTicket(id, stamp(work)), isOpeningBalance };
+    if (isNew) return changeTicket(work, blank, changes);
+    // A review carries every field, so a load survives the deletion of its Draft by someone who took it for junk.
+    const isLateReview = work.arrival === 'pushed' && changes.status === 'reviewed' && !id.includes(':');
+    return isLateReview ? changeTicket(work, addFlags(blank, [BROUGHT_BACK]), changes) : notFound('ticket');
+  },
+});

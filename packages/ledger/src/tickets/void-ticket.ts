@@ -1,0 +1,39 @@
+import { byId, defineCommand, withReason, type Work } from '../commands/command';
+import { setFlags } from '../commands/flag';
+import { blocked, done, notFound, type Notice } from '../commands/outcome';
+import { unflagLastTwin } from './duplicates';
+import type { Ticket } from './records';
+import { lockedOut } from './save-ticket';
+import { writeTicket } from './write-ticket';
+
+async function reverse(work: Work, ticket: Ticket, voidReason: string | null): Promise<Notice[]> {
+  if (ticket.status === 'void') return [];
+  await unflagLastTwin(work, ticket);
+  return writeTicket(work, setFlags({ ...ticket, status: 'void', voidReason }, []));
+}
+
+export const voidTicket = defineCommand({
+  table: 'tickets',
+  permission: 'member',
+  defersTotals: true,
+  input: withReason,
+  async run(work, { id, reason }) {
+    const ticket = await work.farm.get('tickets', id);
+    if (!ticket) return notFound('ticket');
+    return lockedOut(work, ticket) ?? done(id, await reverse(work, ticket, reason));
+  },
+});
+
+export const deleteTicket = defineCommand({
+  table: 'tickets',
+  permission: 'owner',
+  input: byId,
+  async run(work, { id }) {
+    const ticket = await work.farm.get('tickets', id);
+    if (!ticket) return notFound('ticket');
+    if (ticket.locked) return blocked('locked', "This ticket is tied to a payment, so it can't be deleted");
+    const notices = await reverse(work, ticket, null);
+    await work.farm.delete('tickets', id);
+    return done(id, notices);
+  },
+});
