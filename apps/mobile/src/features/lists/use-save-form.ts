@@ -1,0 +1,49 @@
+import { type Command, formatNumber } from '@grain/ledger';
+import { type FormikContextType, useFormik } from 'formik';
+import { useState } from 'react';
+
+import { newId, useCommand } from '@/features/session';
+
+import { useAddNewNames } from './new-names';
+
+type Texts = Record<string, string>;
+
+interface SaveForm<Values> {
+  command: `${'bin' | 'buyer' | 'contract' | 'crop' | 'field'}.save`;
+  /** The record being edited. Without it a new one is made. */
+  id: string | undefined;
+  initialValues: Values;
+  /** What to save, where that is not simply what was typed. */
+  toSave?: (values: Values) => Values;
+  onSaved: (id: string) => void;
+}
+
+/** A record's figure or text as a form holds it. */
+export function typed(value: string | number | null | undefined): string {
+  return typeof value === 'number' ? formatNumber(value) : (value ?? '');
+}
+
+/** The form of a bin, a contract or a list's entry. An edit sends only what changed, so it undoes nobody else's. */
+export function useSaveForm<Values extends Texts>(options: SaveForm<Values>): FormikContextType<Values> {
+  const { command, toSave = (values: Values): Values => values, onSaved } = options;
+  const run = useCommand();
+  const addNewNames = useAddNewNames();
+  const [{ id, isNew, initialValues }] = useState(() => ({
+    id: options.id ?? newId(),
+    isNew: options.id === undefined,
+    initialValues: options.initialValues,
+  }));
+  return useFormik({
+    initialValues,
+    async onSubmit(given, helpers) {
+      const values = await addNewNames(toSave(given), helpers);
+      if (!values) return;
+      const changed = Object.entries(values).filter(
+        ([name, value]) => isNew || value !== initialValues[name],
+      );
+      const input = { id, isNew, changes: Object.fromEntries(changed) };
+      const outcome = await run({ name: command, input } as Command, helpers);
+      if (outcome.ok) onSaved(outcome.id);
+    },
+  });
+}
