@@ -1,17 +1,14 @@
-import type { AuthService } from './accounts/auth-service';
-import type { Api, Farm } from './api';
-import type { Flags } from './monitoring/flags';
-import type { Telemetry } from './monitoring/telemetry';
-import type { PhotoStore } from './photos/photo-store';
-import type { RecordStore } from './records/record-store';
-
-export interface OpenFarm {
-  records: RecordStore;
-  photos: PhotoStore;
-  /** Syncs records and photos now, without waiting out a backoff: for when the signal or the app comes back. */
-  sync(): Promise<void>;
-  close(): void;
-}
+import type { AuthService, User } from './accounts/auth-service';
+import { ServerAuth } from './accounts/server-auth';
+import { Api, type Farm } from './api';
+import type { Device } from './device/device';
+import { segmentOf, Shelf } from './device/shelf';
+import { checkStoreFormat } from './device/store-format';
+import { Connection } from './http/connection';
+import { signedOut } from './http/errors';
+import { Flags } from './monitoring/flags';
+import { Telemetry } from './monitoring/telemetry';
+import { openFarm, type OpenFarm, type OpenFarmOptions } from './open-farm';
 
 /** The device's side of one server. */
 export interface Client {
@@ -25,5 +22,43 @@ export interface Client {
   /** Fetches and remembers the signed-in person's farms. */
   fetchFarms(): Promise<Farm[]>;
   /** Resolves from the device's storage alone, and then keeps syncing until it is closed. */
-  openFarm(farmId: string): Promise<OpenFarm>;
+  openFarm(farmId: string, options?: OpenFarmOptions): Promise<OpenFarm>;
+}
+
+/** Needs no signal. Rejects with `NewerStoreError` if a newer app wrote this device's storage. */
+export async function createClient(device: Device, address: string): Promise<Client> {
+  const serverUrl = address.trim().replace(/\/+$/, '');
+  const connection = new Connection(device, serverUrl);
+  const shelf = new Shelf(device.storage, `${segmentOf(serverUrl)}/`);
+  const [auth, flags] = await Promise.all([
+    ServerAuth.open(connection, device.secrets),
+    Flags.open(connection, shelf),
+    checkStoreFormat(device.storage),
+  ]);
+
+  // A person's things go by their address, not their id: one whose account was lost in a restore signs up again and finds them.
+  function signedIn(): { user: User; own: Shelf } {
+    if (!auth.session) throw signedOut();
+    const { user } = auth.session;
+    return { user, own: shelf.under(`people/${segmentOf(user.email.toLowerCase())}`) };
+  }
+
+  return {
+    serverUrl,
+    auth,
+    api: new Api(auth.sender()),
+    flags,
+    telemetry: new Telemetry(device, shelf.under('events'), auth.sender()),
+    knownFarms: async () => signedIn().own.readJson<Farm[]>('farms'),
+    async fetchFarms() {
+      const { user, own } = signedIn();
+      const farms = await new Api(auth.sender(user.id)).farms();
+      await own.writeJson('farms', farms);
+      return farms;
+    },
+    async openFarm(farmId, options) {
+      const { user, own } = signedIn();
+      return openFarm(device, own.under(segmentOf(farmId)), { send: auth.sender(user.id), farmId }, options);
+    },
+  };
 }

@@ -1,7 +1,12 @@
 export type { AuthService, Credentials, NewAccount, Session, User } from './accounts/auth-service';
 export { createMemoryAuth } from './accounts/memory-auth';
 export { farmPath, type Api, type Farm, type Invite, type Page } from './api';
-export type { Client, OpenFarm } from './client';
+export { createClient, type Client } from './client';
+export type { Changes } from './copy/changes';
+export { packColumn, unpackRows, type Columns } from './copy/columns';
+export type { OpenFarm, OpenFarmOptions } from './open-farm';
+export * from './protocol';
+export { createMemoryRecordStore, type MemoryRecordStoreOptions } from './records/memory-record-store';
 export type {
   Clock,
   Device,

@@ -14,7 +14,7 @@ export interface Commit {
 
 export interface Posted {
   changes: Change[];
-  history: (HistoryEntry & { firstVersion?: number })[];
+  history: HistoryEntry[];
 }
 
 async function saveTable(
@@ -54,7 +54,7 @@ async function saveTable(
 }
 
 const HISTORY_COLUMNS = [
-  ...(['farmId', 'version', 'position', 'firstVersion', 'before', 'after'] as const),
+  ...(['farmId', 'version', 'position', 'before', 'after'] as const),
   ...(['table', 'recordId', 'command', 'action', 'userId', 'at', 'entry'] as const),
 ];
 
@@ -76,7 +76,6 @@ export async function saveCommit(commit: Commit, { changes, history }: Posted): 
       farmId,
       version,
       position,
-      firstVersion: entry.firstVersion ?? null,
       before,
       after,
     };

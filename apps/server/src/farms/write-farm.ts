@@ -1,15 +1,16 @@
 import {
   entryOf,
   Posting,
-  type Command,
   type Context,
   type FarmReader,
   type Member,
   type Outcome,
+  type UncheckedCommand,
 } from '@grain/ledger';
 import { lightFormat } from 'date-fns/lightFormat';
 import { SqlFarm } from '../db/sql-farm';
 import type { Services } from '../services';
+import { FieldWrites } from '../sync/field-writes';
 import { commitToFarm } from './commit';
 import { checkMember, type Caller } from './membership';
 import type { Commit, Posted } from './save-commit';
@@ -28,7 +29,7 @@ export interface FarmWrite extends Commit {
   /** The farm with the commands so far laid over it. Totals are only final after `finish`. */
   farm: FarmReader;
   /** A refused command changes nothing, and others may follow it. */
-  run(command: Command, options: RunOptions): Promise<Outcome>;
+  run(command: UncheckedCommand, options: RunOptions): Promise<Outcome>;
   /** Re-sums the totals. Call it only to read them; no command may follow. */
   finish(): Promise<Posted>;
 }
@@ -44,28 +45,32 @@ export function writeFarm<T>(
     const posting = new Posting(new SqlFarm(commit.tx, commit.farmId));
     const moment = new Date(services.now());
     const [now, serverToday] = [moment.toISOString(), lightFormat(moment, 'yyyy-MM-dd')];
-    const firstVersions = new Map<number, number | undefined>();
+    const fieldWrites = new FieldWrites();
+    let position = 0;
     let finished: Promise<Posted> | undefined;
 
     const write: FarmWrite = {
       ...commit,
       member,
       farm: posting.farm,
-      async run(command, { arrival, today = serverToday, firstVersion }) {
+      async run(command, { arrival, today = serverToday, firstVersion = Infinity }) {
         if (finished) throw new Error('This write is finished.');
-        const entry = entryOf(commit.version, firstVersions.size);
-        firstVersions.set(entry, firstVersion);
+        // A resent command takes its old place, so that a load stays on its side of that day's count.
+        const version = Math.min(firstVersion, commit.version);
+        const entry = entryOf(version, position);
         // An earlier command of this batch may have changed the sender's own role.
         const actor = (await posting.farm.get('members', member.id)) ?? member;
-        return posting.run(command, { actor, arrival, now, today, entry });
+        const outcome = await posting.run(command, { actor, arrival, now, today, entry });
+        if (outcome.ok) {
+          position++;
+          fieldWrites.add(command, outcome.id, version);
+        }
+        return outcome;
       },
-      finish: () =>
-        (finished ??= posting.finish().then(({ changes, history }) => ({
-          changes,
-          history: history.map((entry) => ({ ...entry, firstVersion: firstVersions.get(entry.entry) })),
-        }))),
+      finish: () => (finished ??= posting.finish()),
     };
     const result = await work(write);
+    await fieldWrites.save(commit);
     return { result, ...(await write.finish()) };
   });
 }

@@ -45,12 +45,18 @@ const SERVER_TABLES: Record<string, TablePlan> = {
   receipts: {
     text: 'farmId commandId userId refusal?',
     integer: 'version',
-    key: 'farmId commandId',
+    key: 'farmId userId commandId',
+    references: ofFarm,
+  },
+  fieldWrites: {
+    text: 'farmId recordId field',
+    integer: 'version',
+    key: 'farmId recordId field',
     references: ofFarm,
   },
   history: {
     text: 'farmId table recordId command action userId at before after',
-    integer: 'version position entry firstVersion?',
+    integer: 'version position entry',
     key: 'farmId version position',
     indexes: { byRecord: 'farmId recordId version position' },
     references: ofFarm,

@@ -1,0 +1,84 @@
+import type { Outcome } from '@grain/ledger';
+import { targetOf, type Push, type PushedCommand, type Receipt } from '@grain/sync';
+import type { Caller } from '../farms/membership';
+import { writeFarm, type FarmWrite } from '../farms/write-farm';
+import type { Services } from '../services';
+import { startOf } from './cursor';
+import { readReceipts, saveReceipts } from './receipts';
+import { mayYetFit, RESEND_WINDOW_MS, withoutLaterWrites } from './resend';
+
+/** Ends a transaction that has nothing to save, so that it spends no version and wakes nobody. */
+class NothingToSave extends Error {
+  constructor(readonly receipts: Receipt[]) {
+    super();
+  }
+}
+
+const FAILED = {
+  code: 'failed',
+  message:
+    'The server could not save this change. Try it again, and if that fails tell whoever runs the server',
+};
+
+function refusalOf(outcome: Outcome): Receipt['refusal'] {
+  return outcome.ok ? null : { code: outcome.refusal.code, message: outcome.refusal.message };
+}
+
+async function run(
+  write: FarmWrite,
+  pushed: PushedCommand,
+  { epoch, mayWait }: { epoch: number; mayWait: boolean },
+): Promise<Receipt['refusal'] | 'waits'> {
+  const { today, firstVersion } = pushed;
+  const command = await withoutLaterWrites(write, pushed, epoch);
+  if (!command) return null;
+  // Not only resent commands: work that was queued before the restore may name the same lost records.
+  if (mayWait) {
+    const outcome = await write.run(command, { arrival: 'resent', today, firstVersion });
+    if (outcome.ok) return null;
+    if (await mayYetFit(write, command, outcome.refusal)) return 'waits';
+  }
+  return refusalOf(await write.run(command, { arrival: 'pushed', today, firstVersion }));
+}
+
+/** Runs a device's commands as one version. Each gets a receipt in the same transaction, so a repeat only reads it. */
+export async function push(
+  services: Services,
+  caller: Caller,
+  { commands, ...claim }: Push,
+): Promise<Receipt[]> {
+  const bugOnly = (err: unknown): Receipt['refusal'] => {
+    // A fault of the database fails the whole push. A bug that one command trips must not block those behind it forever.
+    if (!(err instanceof TypeError || err instanceof RangeError)) throw err;
+    services.log.error({ err }, 'a pushed command failed');
+    return FAILED;
+  };
+
+  return writeFarm(services, caller, async (write) => {
+    const { epoch, restored } = await startOf(write.tx, write.farmId, write.member, claim);
+    // The device has older commands to resend first, and does not know it yet.
+    if (restored) throw new NothingToSave([]);
+    const mayWait = services.now() - epoch < RESEND_WINDOW_MS;
+
+    const receipts = await readReceipts(write, commands);
+    const added: Receipt[] = [];
+    const held = new Set<string | undefined>();
+    for (const command of commands) {
+      if (receipts.has(command.id) || held.has(targetOf(command))) continue;
+      const refusal = await run(write, command, { epoch, mayWait }).catch(bugOnly);
+      if (refusal === 'waits') {
+        held.add(targetOf(command));
+      } else {
+        const receipt = { id: command.id, version: write.version, refusal };
+        receipts.set(command.id, receipt);
+        added.push(receipt);
+      }
+    }
+    if (added.length === 0) throw new NothingToSave([...receipts.values()]);
+    await saveReceipts(write, added);
+    return [...receipts.values()];
+  }).catch((error: unknown) => {
+    if (error instanceof NothingToSave) return error.receipts;
+    throw error;
+  });
+}

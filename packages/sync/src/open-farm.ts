@@ -1,0 +1,79 @@
+import type { Device } from './device/device';
+import type { Shelf } from './device/shelf';
+import type { Send } from './http/connection';
+import type { PhotoStore, PhotoSubject } from './photos/photo-store';
+import { SyncedPhotoStore } from './photos/synced-photo-store';
+import { targetOf } from './protocol';
+import { LocalFarm } from './records/local-farm';
+import type { RecordStore } from './records/record-store';
+import { SyncedRecordStore } from './records/synced-record-store';
+
+/** The first screen draws from the working set before the rest of a large farm starts to load. */
+const FIRST_SCREEN_MS = 500;
+
+export interface OpenFarm {
+  records: RecordStore;
+  photos: PhotoStore;
+  /** Syncs records and photos now, without waiting out a backoff: for when the signal or the app comes back. */
+  sync(): Promise<void>;
+  close(): void;
+}
+
+export interface OpenFarmOptions {
+  /** With false, nothing happens but when `sync` is called: for scripts, and for tests that choose the order of events. */
+  live?: boolean;
+}
+
+async function whereIs(local: LocalFarm, { kind, id }: PhotoSubject): Promise<'server' | 'device' | 'gone'> {
+  await local.load();
+  const { farm, place } = local.copy;
+  const isOnServer =
+    kind === 'ticket'
+      ? farm.rows('tickets').has(id)
+      : farm.index('payments', 'bySettlement').count({ key: [id] }) > 0;
+  if (isOnServer) return 'server';
+  return !place?.whole || local.outbox.some(({ command }) => targetOf(command) === id) ? 'device' : 'gone';
+}
+
+/** Puts one person's records and photos of one farm together. */
+export async function openFarm(
+  device: Device,
+  shelf: Shelf,
+  server: { send: Send; farmId: string },
+  { live = true }: OpenFarmOptions = {},
+): Promise<OpenFarm> {
+  const photos: SyncedPhotoStore = new SyncedPhotoStore(device, shelf.under('photos'), server, {
+    whereIs: (subject) => whereIs(local, subject),
+    serverNow: () => local.standing.serverNow,
+  });
+  const local = new LocalFarm(device, shelf, photos);
+  const [isLoaded] = await Promise.all([local.open(), photos.reload()]);
+  const records = new SyncedRecordStore(local, server, device.clock);
+
+  const ignore = (): void => undefined;
+  const stops = [
+    records.onSynced.add(() => photos.loop.nudge()),
+    shelf.under('photos/own').watch(() => void photos.reload().catch(ignore)),
+    shelf.under('outbox').watch(() => {
+      local.reloadOutbox().then((hasNews) => hasNews && records.wake(), ignore);
+    }),
+  ];
+  const run = (): void => void Promise.all([records.loop.run(), photos.loop.run()]);
+  const start = live ? setTimeout(run, isLoaded ? 0 : FIRST_SCREEN_MS) : undefined;
+
+  return {
+    records,
+    photos,
+    async sync() {
+      await records.sync();
+      await photos.upload();
+      if (!live) await local.tidy().catch(ignore);
+    },
+    close() {
+      clearTimeout(start);
+      for (const stop of stops) stop();
+      records.close();
+      photos.loop.stop();
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import type { Command, Row, TableName } from '@grain/ledger';
+import type { Receipt } from '../protocol';
+
+/** A row as a command left it on this device. */
+export interface Effect {
+  table: TableName;
+  id: string;
+  after?: Row;
+}
+
+/** One submitted command, from the form to its receipt. */
+export interface Entry {
+  id: string;
+  /** Its place among this device's commands. */
+  order: number;
+  command: Command;
+  today: string;
+  now: string;
+  /** Lets start-up show the command before enough of the farm is loaded to replay it. */
+  effects?: Effect[];
+  receipt?: Receipt;
+  /** Set once it is resent: the version of its first receipt. */
+  firstVersion?: number;
+}
+
+/** Resent commands go first, in the order that the server first took them. */
+export function inSendingOrder(entries: Iterable<Entry>): Entry[] {
+  const turn = (entry: Entry): number => entry.firstVersion ?? Number.MAX_SAFE_INTEGER;
+  return [...entries].sort((a, b) => turn(a) - turn(b) || a.order - b.order || (a.id < b.id ? -1 : 1));
+}
+
+export function withoutEffects({ effects: _, ...entry }: Entry): Entry {
+  return entry;
+}

@@ -1,0 +1,85 @@
+import type { KeyChange } from '../device/device';
+import type { Shelf } from '../device/shelf';
+import { type Entry, inSendingOrder } from './entry';
+
+/**
+ * The commands that the farm's copy does not show yet, one key each. Memory changes only after storage has.
+ * Two tabs may both send a command: its receipt makes that harmless.
+ */
+export class Outbox {
+  /** Not yet answered, in sending order. */
+  queued = new Map<string, Entry>();
+  /** Acknowledged at a version that the copy has not reached. */
+  readonly accepted = new Map<string, Entry>();
+  readonly refused = new Map<string, Entry>();
+  private lastOrder = 0;
+
+  constructor(private readonly shelf: Shelf) {}
+
+  /** Reads the entries that are new to this tab, and answers whether anything changed. */
+  async reload(): Promise<boolean> {
+    const keys = new Set(await this.shelf.keys());
+    const found = await this.shelf.readAllJson<Entry>([...keys].filter((id) => !this.has(id)));
+    // One that another tab has finished with stays on this tab's screen until its own copy shows it.
+    const dismissed = [...this.refused.keys()].filter((id) => !keys.has(id));
+    for (const id of dismissed) this.refused.delete(id);
+    for (const entry of found) this.file(entry);
+    if (found.length > 0) this.sort();
+    return found.length + dismissed.length > 0;
+  }
+
+  nextOrder(): number {
+    return ++this.lastOrder;
+  }
+
+  /** What the screen shows on top of the copy. */
+  get pendingCount(): number {
+    return this.accepted.size + this.queued.size;
+  }
+
+  pending(): Entry[] {
+    return inSendingOrder([...this.accepted.values(), ...this.queued.values()]);
+  }
+
+  all(): Entry[] {
+    return [...this.pending(), ...this.refused.values()];
+  }
+
+  some(test: (entry: Entry) => boolean): boolean {
+    return this.piles().some((pile) => [...pile.values()].some(test));
+  }
+
+  /** Adds entries, or replaces those of the same id. */
+  async put(entries: readonly Entry[]): Promise<void> {
+    if (entries.length === 0) return;
+    const texts = entries.map((entry) => JSON.stringify(entry));
+    await this.shelf.write(entries.map(({ id }, at): KeyChange => [id, texts[at] as string]));
+    // What is sent is what was stored, whatever the caller does with its objects afterwards.
+    for (const text of texts) this.file(JSON.parse(text) as Entry);
+    if (entries.some((entry) => entry.firstVersion !== undefined && !entry.receipt)) this.sort();
+  }
+
+  async remove(ids: readonly string[]): Promise<void> {
+    await this.shelf.remove(ids);
+    for (const id of ids) for (const pile of this.piles()) pile.delete(id);
+  }
+
+  private has(id: string): boolean {
+    return this.piles().some((pile) => pile.has(id));
+  }
+
+  private piles(): Map<string, Entry>[] {
+    return [this.queued, this.accepted, this.refused];
+  }
+
+  private file(entry: Entry): void {
+    const home = !entry.receipt ? this.queued : entry.receipt.refusal ? this.refused : this.accepted;
+    for (const pile of this.piles()) if (pile !== home) pile.delete(entry.id);
+    home.set(entry.id, entry);
+    this.lastOrder = Math.max(this.lastOrder, entry.order);
+  }
+
+  private sort(): void {
+    this.queued = new Map(inSendingOrder(this.queued.values()).map((entry) => [entry.id, entry]));
+  }
+}

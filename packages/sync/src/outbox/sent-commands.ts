@@ -1,0 +1,56 @@
+import type { Shelf } from '../device/shelf';
+import { type Entry, withoutEffects } from './entry';
+import type { Outbox } from './outbox';
+import { withoutMoney } from './without-money';
+
+/** How long a device keeps what the server has acknowledged, in case the server is restored from a backup. */
+export const KEEP_SENT_MS = 30 * 24 * 60 * 60 * 1000;
+
+function moneyless(entries: Entry[]): Entry[] {
+  return entries.flatMap((entry) => {
+    const command = withoutMoney(entry.command);
+    return command ? [{ ...entry, command }] : [];
+  });
+}
+
+/** Acknowledged commands, in batches named by the server's clock: a wrong clock here must not expire them early. */
+export class SentCommands {
+  constructor(
+    private readonly shelf: Shelf,
+    private readonly outbox: Outbox,
+    private readonly newId: () => string,
+  ) {}
+
+  /** Takes accepted entries out of the outbox. */
+  async keep(entries: Entry[], serverNow: number, mayHoldMoney: boolean): Promise<void> {
+    const kept = (mayHoldMoney ? entries : moneyless(entries)).map(withoutEffects);
+    if (kept.length > 0) await this.shelf.writeJson(`${serverNow}_${this.newId()}`, kept);
+    await this.outbox.remove(entries.map(({ id }) => id));
+  }
+
+  /** Queues everything that was acknowledged again. The server's receipts tell which of it was lost. */
+  async resend(): Promise<void> {
+    const keys = await this.shelf.keys();
+    const batches = await this.shelf.readAllJson<Entry[]>(keys);
+    const entries = [...batches.flat(), ...this.outbox.accepted.values()];
+    await this.outbox.put(
+      entries.map(({ receipt, ...entry }) => ({
+        ...withoutEffects(entry),
+        firstVersion: entry.firstVersion ?? receipt?.version,
+      })),
+    );
+    await this.shelf.remove(keys);
+  }
+
+  async dropMoney(): Promise<void> {
+    for (const key of await this.shelf.keys()) {
+      const entries = await this.shelf.readJson<Entry[]>(key);
+      if (entries) await this.shelf.writeJson(key, moneyless(entries));
+    }
+  }
+
+  async expire(serverNow: number): Promise<void> {
+    const keys = await this.shelf.keys();
+    await this.shelf.remove(keys.filter((key) => serverNow - parseInt(key, 10) > KEEP_SENT_MS));
+  }
+}

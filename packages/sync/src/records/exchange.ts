@@ -1,0 +1,132 @@
+import { MAX_COMMANDS_PER_VERSION } from '@grain/ledger';
+import { farmPath } from '../api';
+import { jsonOf, LONG_TIME_LIMIT_MS, type Send } from '../http/connection';
+import { isRefusal } from '../http/errors';
+import type { Entry } from '../outbox/entry';
+import { type Answer, answerSchema, LONGEST_WAIT_SECONDS, type PushedCommand, targetOf } from '../protocol';
+import type { LocalFarm } from './local-farm';
+
+const MOST_BATCH_CHARACTERS = 1_000_000;
+const read = jsonOf(answerSchema);
+
+interface Place {
+  cursor?: string;
+  epoch?: number;
+}
+
+function pushed({ id, command, today, firstVersion }: Entry): PushedCommand {
+  return {
+    id,
+    name: command.name,
+    input: command.input,
+    confirm: command.confirm && [...command.confirm],
+    today,
+    firstVersion,
+  };
+}
+
+function lineOf({ id, command }: Entry): string {
+  return targetOf(command) ?? id;
+}
+
+/** One conversation with the server: push all that is queued, and pull until there is no more. One request is acted on at a time. */
+export class Exchange {
+  /** Records with a command that the server told to wait. Later commands on them wait behind it. */
+  private readonly held = new Set<string>();
+  private batchSize = MAX_COMMANDS_PER_VERSION;
+  /** The next page, asked for while this one is being stored. */
+  private ahead: Promise<Answer> | null = null;
+
+  constructor(
+    private readonly local: LocalFarm,
+    private readonly server: { send: Send; farmId: string; onAnswer(): void },
+    /** With this, an exchange that has nothing to do waits at the server for news, until the signal ends the wait. */
+    private readonly listen?: AbortSignal,
+  ) {}
+
+  async run(): Promise<void> {
+    for (let batch = this.nextBatch(); ;) {
+      const answer = batch.length > 0 ? await this.push(batch) : await this.pull();
+      const wasPush = batch.length > 0;
+      if (answer) await this.absorb(answer, batch);
+      batch = this.nextBatch();
+      // Held commands are tried again after the next news, so that an exchange never spins on them.
+      const owesListen = this.listen !== undefined && wasPush && this.held.size > 0;
+      if (batch.length === 0 && !answer?.page.more && !owesListen) return;
+    }
+  }
+
+  private async absorb(answer: Answer, batch: Entry[]): Promise<void> {
+    this.server.onAnswer();
+    this.ahead = null;
+    if (answer.page.more && this.local.outbox.queued.size === 0) {
+      this.ahead = this.request({ cursor: answer.page.cursor, epoch: answer.epoch }, 0);
+      this.ahead.catch(() => undefined);
+    }
+    await this.local.absorb(answer);
+    if (answer.restored) return this.held.clear();
+    for (const entry of batch) if (this.local.outbox.queued.has(entry.id)) this.held.add(lineOf(entry));
+  }
+
+  private get place(): Place {
+    return { cursor: this.local.copy.place?.cursor, epoch: this.local.standing.epoch };
+  }
+
+  private nextBatch(): Entry[] {
+    const batch: Entry[] = [];
+    let characters = 0;
+    for (const entry of this.local.outbox.queued.values()) {
+      if (this.held.has(lineOf(entry))) continue;
+      characters += JSON.stringify(entry.command).length;
+      if (batch.length >= this.batchSize || (batch.length > 0 && characters > MOST_BATCH_CHARACTERS)) break;
+      batch.push(entry);
+    }
+    return batch;
+  }
+
+  private async push(batch: Entry[]): Promise<Answer | null> {
+    const { send, farmId } = this.server;
+    const json = { ...this.place, commands: batch.map(pushed) };
+    try {
+      return await send({
+        method: 'POST',
+        path: farmPath(farmId, 'push'),
+        json,
+        timeLimitMs: LONG_TIME_LIMIT_MS,
+        read,
+      });
+    } catch (error) {
+      if (!isRefusal(error, 400, 413)) throw error;
+      // The server would not read the batch. Halving finds the command at fault, so that it blocks no other.
+      const [only] = batch.length === 1 ? batch : [];
+      this.batchSize = only ? MAX_COMMANDS_PER_VERSION : Math.ceil(batch.length / 2);
+      if (only) await this.local.refuse(only, { code: error.code, message: error.message });
+      return null;
+    }
+  }
+
+  private async pull(): Promise<Answer | null> {
+    if (this.ahead) return this.ahead;
+    if (!this.listen) return this.request(this.place, 0);
+    try {
+      return await this.request(this.place, LONGEST_WAIT_SECONDS, this.listen);
+    } catch (error) {
+      if (this.listen.aborted) return null;
+      throw error;
+    }
+  }
+
+  private request(place: Place, wait: number, signal?: AbortSignal): Promise<Answer> {
+    const { send, farmId } = this.server;
+    // A wait that runs far over has lost its connection. The pull after a failure has no wait, and gets longer.
+    const timeLimitMs = wait > 0 ? (wait + 15) * 1000 : LONG_TIME_LIMIT_MS;
+    return send({
+      method: 'GET',
+      path: farmPath(farmId, 'pull'),
+      query: { ...place, wait },
+      timeLimitMs,
+      signal,
+      read,
+    });
+  }
+}

@@ -1,0 +1,240 @@
+import { may, MAX_COMMANDS_PER_VERSION, type Command, type Member, type Outcome } from '@grain/ledger';
+import { FarmCopy } from '../copy/farm-copy';
+import { StoredCopy } from '../copy/stored-copy';
+import type { Device } from '../device/device';
+import type { Shelf } from '../device/shelf';
+import { Listeners } from '../listeners';
+import { type Entry, withoutEffects } from '../outbox/entry';
+import { Outbox } from '../outbox/outbox';
+import { SentCommands } from '../outbox/sent-commands';
+import type { Answer, Receipt } from '../protocol';
+import { Turns } from '../turns';
+import { ask, type Asked } from './ask';
+import { ShownFarm } from './shown-farm';
+
+/** What the server last said about this person and itself. It outlives the copy. */
+export interface Standing {
+  member: Member | null;
+  access: 'member' | 'suspended' | 'removed';
+  epoch?: number;
+  serverNow: number;
+  syncedAt: number | null;
+}
+
+/** The other things that a device keeps for a farm: its photos. Each call is repeated if a crash cuts it short. */
+export interface Belongings {
+  resend(): Promise<void>;
+  dropMoney(): Promise<void>;
+  dropCopy(): Promise<void>;
+}
+
+const STANDING = 'standing';
+const NEVER_SYNCED: Standing = { member: null, access: 'member', serverNow: 0, syncedAt: null };
+
+/** All that one device holds of one farm for one person. Every change to it takes its turn here. */
+export class LocalFarm {
+  standing = NEVER_SYNCED;
+  readonly outbox: Outbox;
+  readonly copy: FarmCopy;
+  readonly shown: ShownFarm;
+  readonly onRecords = new Listeners();
+  readonly onOutbox = new Listeners();
+  private readonly sent: SentCommands;
+  private readonly turns = new Turns();
+  private loading: Promise<void> | null = null;
+  private hasNews = false;
+
+  constructor(
+    private readonly device: Pick<Device, 'clock' | 'newId'>,
+    private readonly shelf: Shelf,
+    private readonly belongings: Belongings,
+  ) {
+    const newId = (): string => device.newId();
+    this.outbox = new Outbox(shelf.under('outbox'));
+    this.sent = new SentCommands(shelf.under('sent'), this.outbox, newId);
+    this.copy = new FarmCopy(new StoredCopy(shelf.under('copy'), newId));
+    this.shown = new ShownFarm(this.copy);
+  }
+
+  /** Gets the first screen ready. Answers whether that took loading everything. */
+  async open(): Promise<boolean> {
+    const whole = (): Promise<ShownFarm['farm']> => this.load().then(() => this.shown.farm);
+    const [standing, workingSet] = await Promise.all([
+      this.shelf.readJson<Standing>(STANDING),
+      this.copy.loadWorkingSet(whole),
+      this.outbox.reload(),
+    ]);
+    this.standing = standing ?? NEVER_SYNCED;
+    const pending = this.outbox.pending();
+    const startsEarly = workingSet !== null && pending.every((entry) => entry.effects);
+    if (startsEarly) this.shown.showEarly(workingSet, pending);
+    else await this.load();
+    return !startsEarly;
+  }
+
+  /** Resolves once every row is in memory. */
+  load(): Promise<void> {
+    return (this.loading ??= this.turns
+      .take(async () => {
+        await this.copy.load();
+        await this.rebase();
+        this.announce();
+      })
+      .catch((error: unknown) => {
+        this.loading = null;
+        throw error;
+      }));
+  }
+
+  ask(commands: readonly Command[]): Promise<Asked> {
+    const { farm, nextEntry } = this.shown;
+    return ask(farm, commands, { actor: this.standing.member, clock: this.device.clock, nextEntry });
+  }
+
+  submit(commands: readonly Command[]): Promise<Outcome[]> {
+    return this.change(async () => {
+      const { outcomes, changes, now, today } = await this.ask(commands);
+      const effects =
+        commands.length > 1 ? undefined : changes.map(({ table, id, after }) => ({ table, id, after }));
+      const entries = commands
+        .filter((_, at) => outcomes[at]?.ok)
+        .map((command) => ({
+          id: this.device.newId(),
+          order: this.outbox.nextOrder(),
+          command,
+          now,
+          today,
+          effects,
+        }));
+      await this.outbox.put(entries);
+      this.shown.add(changes);
+      this.hasNews ||= entries.length > 0;
+      this.announce();
+      return outcomes;
+    });
+  }
+
+  discard(refusedId: string): Promise<void> {
+    return this.change(async () => {
+      if (this.outbox.refused.has(refusedId)) await this.outbox.remove([refusedId]);
+    });
+  }
+
+  /** Takes in what another tab has queued, and answers whether there was any. */
+  reloadOutbox(): Promise<boolean> {
+    return this.change(async () => {
+      const hasNews = await this.outbox.reload();
+      if (hasNews) await this.rebase();
+      this.announce();
+      return hasNews;
+    });
+  }
+
+  /** For a command that the server would not even read. */
+  refuse(entry: Entry, refusal: Receipt['refusal']): Promise<void> {
+    return this.change(async () => {
+      await this.outbox.put([{ ...entry, receipt: { id: entry.id, version: 0, refusal } }]);
+      await this.rebase();
+    });
+  }
+
+  /** Each step is on storage before the one that would stop the server from telling us again. */
+  absorb({ now, epoch, restored, member, receipts, page }: Answer): Promise<void> {
+    return this.change(async () => {
+      if (restored) {
+        await this.outbox.reload();
+        await this.sent.resend();
+        await this.belongings.resend();
+      }
+      const answered = receipts.flatMap((receipt) => {
+        const entry = this.outbox.queued.get(receipt.id);
+        return entry ? [{ ...entry, receipt }] : [];
+      });
+      await this.outbox.put(answered);
+      if (page.fresh && !may(member, 'finance')) await this.dropMoney(now);
+      await this.copy.receive(page);
+
+      const isSame = JSON.stringify(member) === JSON.stringify(this.standing.member);
+      const syncedAt = this.device.clock.now();
+      this.standing = {
+        member: isSame ? this.standing.member : member,
+        access: 'member',
+        epoch,
+        serverNow: now,
+        syncedAt,
+      };
+
+      // A long outbox is replayed once, when it is through, and not after each of its batches.
+      const isThrough = this.outbox.queued.size === 0 && !page.more;
+      const isWorthIt = isThrough || page.fresh || this.outbox.pendingCount <= MAX_COMMANDS_PER_VERSION;
+      if (isWorthIt && (this.copy.isBehind || answered.length > 0)) await this.rebase();
+      if (page.fresh || !page.more) this.announce();
+      await this.shelf.writeJson(STANDING, this.standing);
+    });
+  }
+
+  /** After the last answer of an exchange, however it ended. */
+  settle(): Promise<void> {
+    return this.change(async () => {
+      if (this.copy.isBehind) await this.rebase();
+      this.announce();
+      const { member, serverNow } = this.standing;
+      const reached = Math.min(this.copy.shownVersion, this.copy.storedVersion);
+      const shown = [...this.outbox.accepted.values()].filter(({ receipt }) => receipt!.version <= reached);
+      await this.sent.keep(shown, serverNow, member !== null && may(member, 'finance'));
+    });
+  }
+
+  /** Housekeeping, for a quiet moment. It holds up no save. */
+  async tidy(): Promise<void> {
+    await this.copy.tidy();
+    await this.sent.expire(this.standing.serverNow);
+  }
+
+  /** A suspended person keeps everything. A removed one keeps only their own work, with no money in what was sent. */
+  loseAccess(access: 'suspended' | 'removed'): Promise<void> {
+    return this.change(async () => {
+      if (access === this.standing.access) return;
+      if (access === 'removed') {
+        await this.dropMoney(this.standing.serverNow);
+        await this.belongings.dropCopy();
+        await this.copy.drop();
+      }
+      const standing = {
+        ...this.standing,
+        access,
+        member: access === 'removed' ? null : this.standing.member,
+      };
+      await this.shelf.writeJson(STANDING, standing);
+      this.standing = standing;
+      await this.rebase();
+    });
+  }
+
+  /** Unsent and refused commands stay as they were typed: they may be the only record of a check. */
+  private async dropMoney(serverNow: number): Promise<void> {
+    await this.outbox.reload();
+    await this.sent.keep([...this.outbox.accepted.values()], serverNow, false);
+    await this.outbox.put(
+      this.outbox.all().flatMap((entry) => (entry.effects ? [withoutEffects(entry)] : [])),
+    );
+    await this.sent.dropMoney();
+    await this.belongings.dropMoney();
+  }
+
+  private async change<Result>(task: () => Promise<Result>): Promise<Result> {
+    await this.load();
+    return this.turns.take(task).finally(this.onOutbox.call);
+  }
+
+  private rebase(): Promise<void> {
+    this.hasNews = true;
+    return this.shown.rebase(this.outbox.pending(), this.standing.member);
+  }
+
+  private announce(): void {
+    if (!this.hasNews) return;
+    this.hasNews = false;
+    this.onRecords.call();
+  }
+}

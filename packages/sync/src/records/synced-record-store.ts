@@ -1,0 +1,199 @@
+import type { Command, FarmReader, Member, Outcome, TableName } from '@grain/ledger';
+import type { Clock } from '../device/device';
+import type { Send } from '../http/connection';
+import { ApiRefusal, isRefusal, Unreachable } from '../http/errors';
+import { Listeners } from '../listeners';
+import { inSendingOrder } from '../outbox/entry';
+import { RetryLoop } from '../retry-loop';
+import { Turns } from '../turns';
+import { inBatches } from './ask';
+import { Exchange } from './exchange';
+import type { LocalFarm } from './local-farm';
+import type { RecordStore, RefusedWrite, SubmitAllOptions, SyncStatus } from './record-store';
+
+/** Keeps a server that never holds a pull open from being asked without a pause. */
+const SHORTEST_QUIET_ROUND_MS = 1_000;
+const TIDY_AFTER_MS = 2_000;
+
+const ALREADY_DEALT_WITH: Outcome = {
+  ok: false,
+  refusal: {
+    kind: 'not_found',
+    code: 'not_found',
+    message: 'That change was already sent again or discarded',
+  },
+};
+
+interface Link {
+  online: boolean | null;
+  signedOut: boolean;
+  error: string | null;
+}
+
+function kept<Value>(old: Value, next: Value): Value {
+  return JSON.stringify(old) === JSON.stringify(next) ? old : next;
+}
+
+/** The real `RecordStore`: a local copy and an outbox, kept in step with the server. */
+export class SyncedRecordStore implements RecordStore {
+  status!: SyncStatus;
+  refused: readonly RefusedWrite[] = [];
+  readonly farm: FarmReader;
+  readonly subscribe: RecordStore['subscribe'];
+  private readonly statusListeners = new Listeners();
+  readonly subscribeStatus = this.statusListeners.add;
+  /** Called after each exchange that went through. */
+  readonly onSynced = new Listeners();
+  readonly loop = new RetryLoop(() => this.round());
+  private readonly exchanges = new Turns();
+  private link: Link = { online: null, signedOut: false, error: null };
+  private listening = new AbortController();
+  private tidyTimer: ReturnType<typeof setTimeout> | undefined;
+  private closed = false;
+
+  constructor(
+    private readonly local: LocalFarm,
+    private readonly server: { send: Send; farmId: string },
+    private readonly clock: Clock,
+  ) {
+    this.farm = local.shown.farm;
+    this.subscribe = local.onRecords.add;
+    local.onOutbox.add(() => this.report());
+    local.onRecords.add(() => this.report());
+    this.report();
+  }
+
+  get member(): Member | null {
+    return this.local.standing.member;
+  }
+
+  readonly submit = async (command: Command): Promise<Outcome> =>
+    (await this.submitBatch([command]))[0] as Outcome;
+
+  readonly submitAll = (commands: readonly Command[], options: SubmitAllOptions = {}): Promise<Outcome[]> =>
+    inBatches(commands, options, (batch) => this.submitBatch(batch));
+
+  readonly preview = async (command: Command): Promise<Outcome & { farm: FarmReader }> => {
+    const { outcomes, farm } = await this.local.ask([command]);
+    return { ...(outcomes[0] as Outcome), farm };
+  };
+
+  readonly isPending = (table: TableName, id: string): boolean => this.local.shown.isPending(table, id);
+
+  readonly retry = async (refusedId: string, corrected?: Command): Promise<Outcome> => {
+    const entry = this.local.outbox.refused.get(refusedId);
+    if (!entry) return ALREADY_DEALT_WITH;
+    const outcome = await this.submit(corrected ?? entry.command);
+    if (outcome.ok) await this.discard(refusedId);
+    return outcome;
+  };
+
+  readonly discard = (refusedId: string): Promise<void> => this.local.discard(refusedId);
+
+  readonly sync = async (): Promise<void> => {
+    this.listening.abort();
+    if (await this.exchange()) this.loop.wake();
+  };
+
+  /** Ends any wait, at the server or between retries. */
+  wake(): void {
+    this.listening.abort();
+    this.loop.wake();
+  }
+
+  close(): void {
+    this.closed = true;
+    this.loop.stop();
+    this.listening.abort();
+    clearTimeout(this.tidyTimer);
+  }
+
+  private async submitBatch(commands: readonly Command[]): Promise<Outcome[]> {
+    const outcomes = await this.local.submit(commands);
+    if (outcomes.some(({ ok }) => ok)) this.wake();
+    return outcomes;
+  }
+
+  private async round(): Promise<number | 'failed'> {
+    const { signal } = (this.listening = new AbortController());
+    const isListening = this.link.online === true && this.link.error === null;
+    const [startedAt, cursor] = [this.clock.now(), this.local.copy.place?.cursor];
+    if (!(await this.exchange(isListening ? signal : undefined))) return 'failed';
+    this.tidySoon();
+    const wasQuiet = isListening && !signal.aborted && cursor === this.local.copy.place?.cursor;
+    return wasQuiet && Math.abs(this.clock.now() - startedAt) < SHORTEST_QUIET_ROUND_MS
+      ? SHORTEST_QUIET_ROUND_MS
+      : 0;
+  }
+
+  /** Not between two quick saves, and not before the screen has drawn what just came. */
+  private tidySoon(): void {
+    clearTimeout(this.tidyTimer);
+    if (this.closed) return;
+    this.tidyTimer = setTimeout(() => {
+      void this.local.copy.warmIndexes(() => !this.closed);
+      // A failure here leaves the stored copy as it was.
+      this.local.tidy().catch(() => undefined);
+    }, TIDY_AFTER_MS);
+  }
+
+  /** Answers whether it went through. */
+  private exchange(listen?: AbortSignal): Promise<boolean> {
+    const onAnswer = (): void => void (this.link = { online: true, signedOut: false, error: null });
+    return this.exchanges.take(async () => {
+      if (this.closed) return false;
+      try {
+        await this.local.load();
+        await new Exchange(this.local, { ...this.server, onAnswer }, listen)
+          .run()
+          .catch((error: unknown) => this.heed(error))
+          .finally(() => this.local.settle());
+        this.onSynced.call();
+        return true;
+      } catch (error) {
+        this.link = linkAfter(error, this.link);
+        return false;
+      } finally {
+        this.report();
+      }
+    });
+  }
+
+  private async heed(error: unknown): Promise<never> {
+    if (isRefusal(error, 403) && error.code === 'not_member') await this.local.loseAccess('removed');
+    if (isRefusal(error, 403) && error.code === 'suspended') await this.local.loseAccess('suspended');
+    throw error;
+  }
+
+  private report(): void {
+    const { standing, outbox, copy } = this.local;
+    const { online, signedOut, error } = this.link;
+    this.status = kept(this.status, {
+      access: signedOut ? 'signed-out' : standing.access,
+      online,
+      downloading: standing.access === 'member' && copy.place?.whole !== true,
+      waiting: outbox.queued.size,
+      syncedAt: standing.syncedAt,
+      error,
+    });
+    const refused = inSendingOrder(outbox.refused.values());
+    if (refused.map(({ id }) => id).join() !== this.refused.map(({ id }) => id).join()) {
+      this.refused = refused.map(({ id, command, receipt, today }) => ({
+        id,
+        command,
+        madeOn: today,
+        ...receipt!.refusal!,
+      }));
+    }
+    this.statusListeners.call();
+  }
+}
+
+function linkAfter(error: unknown, before: Link): Link {
+  if (error instanceof Unreachable) return { ...before, online: false, error: null };
+  if (!(error instanceof ApiRefusal)) {
+    return { ...before, error: "This device couldn't store the farm's records. Free some space on it." };
+  }
+  const isAboutAccess = error.status === 401 || error.code === 'not_member' || error.code === 'suspended';
+  return { online: true, signedOut: error.status === 401, error: isAboutAccess ? null : error.message };
+}
