@@ -1,3 +1,5 @@
+import { inviteCodeOf } from '@grain/ledger';
+
 /** The origin of a server address as a person types it, or undefined if it is none. HTTPS unless it says otherwise. */
 export function readServerAddress(typed: string): string | undefined {
   const text = typed.trim();
@@ -24,5 +26,5 @@ export function readInvite(typed: string): { code: string; server?: string } {
   const link = /(https?:\/\/[^\s/]+)\/join\?code=(\w+)/i.exec(typed);
   return link?.[1] && link[2]
     ? { code: link[2], server: readServerAddress(link[1]) }
-    : { code: typed.replace(/[\s-]/g, '') };
+    : { code: inviteCodeOf(typed) };
 }

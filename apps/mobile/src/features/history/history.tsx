@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { useFarm, useFarmQuery, useFetched, useStoreValue } from '@/features/session';
 import { Button, Loading, Panel, Row, space, Stack, Text } from '@/ui';
 
-import { type ChangeLine, describeChanges } from './describe-entry';
+import { type ChangeLine, describeChanges } from './describe-changes';
 
 const fields = z.record(z.string(), z.unknown());
 const entrySchema = z.object({

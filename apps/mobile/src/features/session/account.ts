@@ -61,14 +61,16 @@ export class Account {
     const open = await this.client.openFarm(farm.id);
     if (turn !== this.turn || this.closed) return open.close();
     this.state.get().current?.close();
-    const { records, photos } = open;
-    this.update({ current: { farm, records, photos, sync: () => open.sync(), close: () => open.close() } });
+    this.update({ current: { ...open, farm } });
     await this.remember(farm);
   }
 
-  /** For a farm just created or joined. */
+  /** For a farm just created, joined or switched to. */
   async enter(farm: Farm): Promise<void> {
     await this.open(farm);
+    // Someone invited back must not be told once more that they were removed.
+    const { current } = this.state.get();
+    if (current?.records.status.access === 'removed') await current.sync();
     void this.refresh();
   }
 
@@ -81,7 +83,7 @@ export class Account {
   private async syncOtherFarms(): Promise<void> {
     for (const { id } of this.opened) {
       if (this.closed || id === this.state.get().current?.farm.id) continue;
-      const other = await this.client.openFarm(id);
+      const other = await this.client.openFarm(id, { live: false });
       await other.sync();
       other.close();
     }
@@ -93,7 +95,7 @@ export class Account {
   }
 
   private get openedKey(): `farms/${string}` {
-    return `farms/${this.client.serverUrl}/${this.user.id}`;
+    return `farms/${this.client.serverUrl}/${this.user.email}`;
   }
 
   private update(changes: Partial<AccountState>): void {

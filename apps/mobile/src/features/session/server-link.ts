@@ -69,6 +69,7 @@ export class ServerLink {
     const account = session && new Account(client, session.user);
     this.state.set({ client, account, expiredEmail });
     void account?.start();
+    this.catchUp();
   }
 
   private disconnect(): void {
@@ -81,9 +82,16 @@ export class ServerLink {
     if ((await readPreference('user')) !== (this.connected?.account?.user.id ?? null)) await this.connect();
   }
 
-  private wake(): void {
+  private catchUp(): void {
     const { client, account } = this.connected ?? {};
-    void client?.flags.refresh();
+    if (!client || !account) return;
+    void client.flags.refresh();
+    void client.telemetry.flush();
+  }
+
+  private wake(): void {
+    const account = this.connected?.account;
+    this.catchUp();
     void account?.refresh();
     void account?.state.get().current?.sync();
   }

@@ -1,3 +1,4 @@
+import { INVITE_DAYS } from '@grain/ledger';
 import type { Invite } from '@grain/sync';
 import { format, formatDistanceStrict } from 'date-fns';
 import Copy from 'lucide-react-native/icons/copy';
@@ -84,7 +85,8 @@ export function InvitesPanel(): ReactElement {
   return (
     <Panel title="Invites">
       <Text color="muted">
-        A code lets one person join as an employee, who sees no prices or payments. It lasts 7 days.
+        A code lets one person join as an employee, who sees no prices or payments. It lasts {INVITE_DAYS}{' '}
+        days.
       </Text>
       <Button kind="primary" icon={UserPlus} label="Create invite code" busy={isCreating} onPress={create} />
       {error && (

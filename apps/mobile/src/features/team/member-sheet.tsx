@@ -37,7 +37,7 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
     initialValues: { role, canFinance: role === 'employee' && canFinance },
     async onSubmit(values, helpers) {
       if (isSuspended && !(await run({ name: 'member.confirm', input: { id } }, helpers)).ok) return;
-      if (!form.dirty || (await run({ name: 'member.change', input: { id, ...values } }, helpers)).ok)
+      if (!form.dirty || (await run({ name: 'member.update', input: { id, changes: values } }, helpers)).ok)
         onClose();
     },
   });

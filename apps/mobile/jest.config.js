@@ -1,0 +1,33 @@
+const TRANSFORMED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'sonner-native',
+];
+
+/** Every test runs as iOS and as Android would resolve the app's modules. */
+function project(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/*.test.ts?(x)'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['<rootDir>/src/testing/setup.ts'],
+    transform: { '\\.onnx$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED.join('|')}))`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1',
+    },
+  };
+}
+
+// The first test of a run compiles React Native.
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000 };
