@@ -32,6 +32,11 @@ program
   .action(async () => (await import('./serve')).serve());
 
 program
+  .command('demo')
+  .description('serve a temporary farm with a season in it, and print its sign-in')
+  .action(async () => (await import('./demo')).demo());
+
+program
   .command('reset-password')
   .description('give an account a new password, print it, and end its sessions')
   .argument('<email>')
