@@ -80,3 +80,4 @@ export * from './money/unpaid';
 export { creditOf } from './money/write-payment';
 
 export * from './home/summary';
+export * from './reports';

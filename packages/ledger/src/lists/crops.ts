@@ -1,5 +1,5 @@
 import type { FarmReader } from '../store/farm-reader';
-import { entriesOf, entryById, entryByName, nameKeyOf } from './names';
+import { entriesOf, entryByName, nameKeyOf } from './names';
 import type { OtherCrop } from './records';
 
 export const STANDARD_LBS_PER_BU = { corn: 56, soybeans: 60, wheat: 60 } as const;
@@ -32,11 +32,10 @@ export function standardCrop(name: string): Crop | undefined {
 }
 
 export async function findCrop(farm: FarmReader, idOrName: string): Promise<Crop | undefined> {
-  return (
-    standardCrop(idOrName) ??
-    (await entryById(farm, 'crops', idOrName)) ??
-    (await entryByName(farm, 'crops', idOrName))
-  );
+  const standard = standardCrop(idOrName);
+  if (standard) return standard;
+  const other = (await farm.get('crops', idOrName)) ?? (await entryByName(farm, 'crops', idOrName));
+  return other?.aliasOf ? findCrop(farm, other.aliasOf) : other;
 }
 
 export async function allCrops(farm: FarmReader): Promise<Crop[]> {

@@ -1,0 +1,63 @@
+import js from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.{test,spec}.{ts,tsx}', '**/testing/**', 'e2e/**'];
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', 'apps/mobile/{android,ios}/', 'test-results/', 'data/']),
+  { files: ['**/*.{ts,tsx,mts}'], extends: [js.configs.recommended] },
+  { files: ['apps/mobile/**'], extends: [expo] },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    extends: [typescript.configs.recommended],
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['apps/mobile/**'],
+    // tsc already checks that imports resolve, and these rules would parse every dependency to repeat it.
+    rules: Object.fromEntries(
+      [
+        'no-unresolved',
+        'namespace',
+        'named',
+        'default',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  {
+    files: ['packages/ledger/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-globals': ['error', 'fetch', 'crypto', 'process', 'setTimeout', 'console'],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now' },
+        { object: 'Math', property: 'random' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
+          message: 'The ledger has no clock: the day and the time come with each command.',
+        },
+      ],
+    },
+  },
+  {
+    files: TESTS,
+    // Jest hoists a mock's factory above the imports, so a factory has to require what it uses.
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+);

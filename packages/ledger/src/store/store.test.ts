@@ -1,0 +1,61 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import type { Delivery } from '../tickets/records';
+import { sumOf } from '../values/exact';
+import type { Query } from './farm-reader';
+import { MemoryFarm } from './memory-farm';
+import { StagedFarm } from './staged-farm';
+
+const day = fc.constantFrom('2026-01-01', '2026-01-02', '2026-01-03');
+const id = fc.constantFrom(...'abcdefgh');
+const entry = fc.integer({ min: 1, max: 3 });
+const destination = fc.constantFrom('x', 'y', null);
+const row = fc.record({ id, date: day, entry, destination, bushels: fc.nat(9999).map((n) => n / 100) });
+const write = fc.oneof(row, row, id);
+const query = fc.record(
+  {
+    key: fc.tuple(destination),
+    from: day,
+    to: day,
+    reverse: fc.boolean(),
+    limit: fc.integer({ min: 1, max: 4 }),
+    after: fc.tuple(day, entry, id),
+  },
+  { requiredKeys: ['key'] },
+);
+
+function byHand(rows: Delivery[], { key, from, to, reverse, after }: Query<'deliveries'>) {
+  const place = (r: Delivery) => [r.date, r.entry, r.id].join();
+  const found = rows
+    .filter((r) => r.destination === key?.[0] && r.date >= (from ?? '') && r.date <= (to ?? '9'))
+    .filter((r) => !after || (reverse ? place(r) < after.join() : place(r) > after.join()))
+    .sort((a, b) => (place(a) < place(b) ? -1 : 1));
+  return reverse ? found.reverse() : found;
+}
+
+test('memory, and writes staged over it, answer as a plain filter and sort would', async () => {
+  const steps = fc.array(fc.tuple(write, query), { minLength: 10, maxLength: 30 });
+  const property = fc.asyncProperty(steps, steps, async (stored, staged) => {
+    const truth = new Map<string, Delivery>();
+    const memory = new MemoryFarm();
+    for (const [farm, list] of [
+      [memory, stored],
+      [new StagedFarm(memory), staged],
+    ] as const) {
+      for (const [written, bounds] of list) {
+        if (typeof written === 'string') {
+          truth.delete(written);
+          await farm.delete('deliveries', written);
+        } else {
+          truth.set(written.id, written as Delivery);
+          await farm.put('deliveries', written as Delivery);
+        }
+        const { limit, ...selection } = { index: 'byDestination', ...bounds } as const;
+        const expected = byHand([...truth.values()], selection);
+        expect(await farm.range('deliveries', { ...selection, limit })).toEqual(expected.slice(0, limit));
+        expect(await farm.sum('deliveries', selection, 'bushels')).toBe(sumOf(expected, (r) => r.bushels));
+      }
+    }
+  });
+  await fc.assert(property, { seed: 2, numRuns: 300 });
+});
