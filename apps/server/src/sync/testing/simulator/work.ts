@@ -1,0 +1,205 @@
+/** What people do on their devices. Each command is made from what that device shows. */
+import { entriesOf, may, type Command, type FarmReader, type Member, type TicketInput } from '@grain/ledger';
+import type { Dice } from './dice';
+
+/** Every price that the simulator types ends in these digits, so that a leak can be searched for. */
+export const PLANTED_PRICE = /\d\.\d731[,}\]]|"name":"(contract|payment|settlement|stored)\./;
+
+export async function chooseWork(
+  dice: Dice,
+  farm: FarmReader,
+  member: Member,
+  note: string,
+): Promise<Command | undefined> {
+  const { int, chance, pick } = dice;
+  const id = dice.uuid();
+  const date = `2026-10-${int(10, 13)}`;
+  const price = () => (int(40, 49) * 1000 + 731) / 10_000;
+  const crop = chance(90) ? 'corn' : 'soybeans';
+  const [finance, owner] = [Number(may(member, 'finance')), Number(may(member, 'owner'))];
+
+  const buyer = pick(await entriesOf(farm, 'buyers'));
+  const bins = await farm.range('bins', { index: 'all' });
+  const contract = pick(await farm.range('contracts', { index: 'byEndDate' }));
+  const ticket = pick(await farm.range('tickets', { index: 'byDate' }));
+  const sale = pick(await farm.range('sales', { index: 'byDate' }));
+  const payment = pick(await farm.range('payments', { index: 'byDate' }));
+  const movement = pick(await farm.range('movements', { index: 'byDate' }));
+  const holding = pick(await farm.range('holdings', { index: 'all' }));
+  const [bin, otherBin] = [pick(bins), pick(bins)];
+
+  const where = (): TicketInput =>
+    dice.oneOf<TicketInput>([
+      [2, () => ({})],
+      [4, () => ({ contractId: contract?.id ?? null })],
+      [2 * finance, () => ({ contractId: null, unitPrice: price() })],
+      [
+        2,
+        () => ({
+          allocations: [
+            { contractId: contract?.id, bushels: int(50, 400) },
+            { unitPrice: finance ? price() : null },
+          ],
+        }),
+      ],
+    ]);
+  const load = (): TicketInput => ({
+    ...{ status: 'reviewed', ticketNo: `${int(1, 40)}`, date, crop, buyerId: buyer?.id },
+    ...{
+      grossLbs: int(55_000, 80_000),
+      tareLbs: int(28_000, 32_000),
+      binId: chance(70) ? bin?.id : null,
+      ...where(),
+    },
+  });
+  const edit = (): TicketInput =>
+    dice.oneOf<TicketInput>([
+      [3, () => ({ moisturePct: int(12, 20) })],
+      [2, () => ({ grossLbs: int(33_000, 80_000) })],
+      [1, () => ({ tareLbs: int(28_000, 50_000) })],
+      [1, () => ({ binId: bin?.id })],
+      [2, where],
+    ]);
+  const terms = () =>
+    chance(60) ? { type: 'forward', pricePerBu: price() } : { type: 'hta', futuresPrice: price() };
+  const window = { startDate: '2026-10-01', endDate: '2026-10-31' };
+  const reason = 'Entered by mistake';
+
+  const choices: [weight: number, name: Command['name'], input: () => object | undefined][] = [
+    [20, 'ticket.save', () => ({ id, isNew: true, changes: load() })],
+    [4, 'ticket.save', () => ({ id, isNew: true, changes: { status: 'draft', hasPhoto: true } })],
+    [
+      22,
+      'ticket.save',
+      () =>
+        ticket && {
+          id: ticket.id,
+          isNew: false,
+          changes: { ...(ticket.status === 'draft' ? load() : edit()), note },
+        },
+    ],
+    [2, 'ticket.read', () => ticket && { id: ticket.id, reading: { ticketNo: '77', moisturePct: 15.5 } }],
+    [3, 'ticket.void', () => ticket && { id: ticket.id, reason }],
+    [1, 'ticket.dismissFlags', () => ticket && { id: ticket.id }],
+    [2 * owner, 'ticket.delete', () => ticket && { id: ticket.id }],
+    [
+      5,
+      'bin.move',
+      () => ({ id, binId: bin?.id, type: pick(['in', 'in', 'out']), bushels: int(100, 2500), crop, date }),
+    ],
+    [
+      3,
+      'bin.move',
+      () => ({ id, binId: bin?.id, toBinId: otherBin?.id, type: 'transfer', bushels: int(100, 1500), date }),
+    ],
+    [
+      3 * owner,
+      'bin.move',
+      () => ({ id, binId: bin?.id, type: 'adjust', measuredBu: int(0, 3) * 1000, crop, date, note }),
+    ],
+    [2, 'movement.void', () => movement && { id: movement.id, reason }],
+    [
+      2 * owner,
+      'bin.save',
+      () => ({ id, isNew: true, changes: { name: note, capacityBu: int(1, 5) * 1000 } }),
+    ],
+    [owner, 'bin.save', () => bin && { id: bin.id, isNew: false, changes: { capacityBu: int(1, 5) * 1000 } }],
+    [owner, 'bin.delete', () => bin && { id: bin.id }],
+    [
+      3,
+      'buyer.save',
+      () => ({ id, isNew: true, changes: { name: pick(['Riverside', 'RIVERSIDE', 'Hilltop', 'Valley']) } }),
+    ],
+    [owner, 'buyer.merge', () => buyer && { id: buyer.id, intoId: ticket?.buyerId }],
+    [owner, 'buyer.delete', () => buyer && { id: buyer.id }],
+    [1, 'field.save', () => ({ id, isNew: true, changes: { name: pick(['Home', 'East']) } })],
+    [1, 'crop.save', () => ({ id, isNew: true, changes: { name: 'Oats', standardLbsPerBu: 32 } })],
+    [
+      5 * finance,
+      'contract.save',
+      () => ({
+        id,
+        isNew: true,
+        changes: {
+          contractNo: note,
+          buyerId: buyer?.id,
+          crop,
+          bushels: int(5, 30) * 100,
+          ...window,
+          ...terms(),
+        },
+      }),
+    ],
+    [
+      2 * finance,
+      'contract.save',
+      () =>
+        contract && {
+          id: contract.id,
+          isNew: false,
+          changes: chance(70) ? { pricePerBu: price() } : { status: 'closed' },
+        },
+    ],
+    [
+      3 * finance,
+      'contract.price',
+      () =>
+        contract && {
+          id: contract.id,
+          childId: id,
+          bushels: chance(60) ? 300 : null,
+          changes: { basis: -0.3 },
+        },
+    ],
+    [owner, 'contract.delete', () => contract && { id: contract.id }],
+    [
+      4 * finance,
+      'stored.sell',
+      () =>
+        holding && {
+          id,
+          buyerId: holding.buyerId,
+          crop: holding.crop,
+          bushels: int(50, 300),
+          date: '2026-10-14',
+          unitPrice: price(),
+        },
+    ],
+    [
+      6 * finance,
+      'payment.record',
+      () => sale && { id, saleId: sale.id, amount: int(1, 300_000) / 100, deductions: int(0, 50), date },
+    ],
+    [
+      3 * finance,
+      'settlement.record',
+      () =>
+        sale && {
+          id,
+          date,
+          method: 'Check',
+          checkTotal: int(500, 2000),
+          hasPhoto: true,
+          lines: [
+            { saleId: sale.id, tickets: sale.ticketIds.map((ticketId) => ({ ticketId, bushels: 100 })) },
+          ],
+        },
+    ],
+    [
+      2 * finance,
+      'payment.correct',
+      () => payment && { id: payment.id, reason, changes: { amount: int(1, 2000) } },
+    ],
+    [finance, 'payment.void', () => payment && { id: payment.id, reason }],
+    [finance, 'payment.dismissFlags', () => payment && { id: payment.id }],
+  ];
+  return dice.oneOf(
+    choices.map(([weight, name, make]) => [
+      weight,
+      () => {
+        const input = make();
+        return input && ({ name, input } as Command);
+      },
+    ]),
+  );
+}
