@@ -1,7 +1,7 @@
 import type { Pixels } from './photo';
 
 /** The files that `npm run build -w @grain/reader` writes to `models/`, each as NAME.onnx. */
-export const MODEL_NAMES = ['detect', 'recognise', 'warp'] as const;
+export const MODEL_NAMES = ['prepare', 'warp', 'detect', 'recognise', 'straighten'] as const;
 export type ModelName = (typeof MODEL_NAMES)[number];
 
 export interface Tensor {
@@ -24,7 +24,6 @@ export interface Runtime {
   Tensor: {
     new (type: 'float32', data: Float32Array, dims: readonly number[]): Tensor;
     new (type: 'uint8', data: Uint8Array, dims: readonly number[]): Tensor;
-    new (type: 'int32', data: Int32Array, dims: readonly number[]): Tensor;
   };
   InferenceSession: {
     create(pathOrUrl: string, options: SessionOptions): Promise<Session>;

@@ -1,14 +1,93 @@
-import type { PhotoCropper } from './photo';
+import { isScaleTicket } from './fields/find-fields';
+import { WHOLE_PHOTO, type Corners, type PhotoCropper, type Pixels } from './photo';
 import type { ReaderPlatform } from './platform';
 import { ReadError } from './read-error';
+import { readPicture } from './read-picture';
 import type { TicketReader } from './reading';
+import { isConvex, turned } from './text/geometry';
+import { loadModels, type RunModel } from './text/models';
+import { findPaper } from './text/paper-edges';
+import { preparePicture, straighten } from './text/picture';
+import { withTimeLimit } from './time-limit';
+import { toReading } from './to-reading';
 
 export interface BundledReader<Photo> extends TicketReader<Photo>, PhotoCropper<Photo> {
   /** Loads the models ahead of the first photo. */
   warmUp(): Promise<void>;
 }
 
-export function createTicketReader<Photo>(_platform: ReaderPlatform<Photo>): BundledReader<Photo> {
-  const unavailable = (): Promise<never> => Promise.reject(new ReadError('unavailable'));
-  return { warmUp: unavailable, read: unavailable, findCorners: unavailable, straighten: unavailable };
+/** Corners dragged across each other enclose nothing, and the whole photo is safer than none. */
+function usable(corners: Corners): Corners {
+  return isConvex(corners) ? corners : WHOLE_PHOTO;
+}
+
+/** Too small or thin to hold a line of print, or to make a thumbnail of. */
+function isSliver({ width, height }: Pixels): boolean {
+  return Math.min(width, height) < Math.max(32, width / 20, height / 20);
+}
+
+export function createTicketReader<Photo>(platform: ReaderPlatform<Photo>): BundledReader<Photo> {
+  let loading: Promise<RunModel> | undefined;
+
+  function models(): Promise<RunModel> {
+    return (loading ??= loadModels(platform).catch((cause: unknown) => {
+      // A download that failed with no signal may work next time.
+      loading = undefined;
+      throw new ReadError('unavailable', cause);
+    }));
+  }
+
+  /** Runs `work` on a decoded photo within the time limit, and turns every failure into a `ReadError`. */
+  function withPhoto<T>(
+    photo: Photo,
+    work: (run: RunModel, pixels: Pixels) => Promise<T>,
+    signal?: AbortSignal,
+  ): Promise<T> {
+    return withTimeLimit(async (checkpoint) => {
+      const run = await models();
+      const pixels = await platform.decodeImage(photo).catch((cause: unknown) => {
+        throw new ReadError('bad_photo', cause);
+      });
+      const runWhileWanted: RunModel = async (name, feeds) => {
+        checkpoint();
+        return run(name, feeds);
+      };
+      return work(runWhileWanted, pixels).catch((cause: unknown) => {
+        throw cause instanceof ReadError ? cause : new ReadError('unavailable', cause);
+      });
+    }, signal);
+  }
+
+  return {
+    async warmUp() {
+      await models();
+    },
+
+    read(photo, { hints = {}, crop, allText = false, signal } = {}) {
+      return withPhoto(
+        photo,
+        async (run, pixels) => {
+          if (isSliver(pixels)) throw new ReadError('unreadable');
+          const picture = await preparePicture(run, pixels);
+          const paper = typeof crop === 'object' ? usable(crop) : findPaper(picture);
+          const attempt = await readPicture(picture, paper, hints, allText);
+          if (!allText && !isScaleTicket(attempt.ticket)) throw new ReadError('unreadable');
+          return toReading(attempt, crop ? paper : WHOLE_PHOTO, allText);
+        },
+        signal,
+      );
+    },
+
+    findCorners(photo) {
+      return withPhoto(photo, async (run, pixels) =>
+        isSliver(pixels) ? WHOLE_PHOTO : findPaper(await preparePicture(run, pixels)),
+      );
+    },
+
+    straighten(photo, corners, quarterTurns) {
+      return withPhoto(photo, (run, pixels) =>
+        straighten(run, pixels, turned(usable(corners), quarterTurns)),
+      );
+    },
+  };
 }

@@ -32,6 +32,14 @@ program
   .action(async () => (await import('./serve')).serve());
 
 program
+  .command('read')
+  .description('read ticket photos, and print one line of JSON for each')
+  .argument('<photo...>')
+  .option('--threads <n>', 'how many processor threads to use')
+  .option('--text', 'add every line of print')
+  .action(async (photos: string[], options) => (await import('./read')).read(photos, options));
+
+program
   .command('demo')
   .description('serve a temporary farm with a season in it, and print its sign-in')
   .action(async () => (await import('./demo')).demo());

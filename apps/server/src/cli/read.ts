@@ -1,0 +1,41 @@
+import { existsSync } from 'node:fs';
+import { createTicketReader, ReadError } from '@grain/reader';
+import { MODELS_DIR, nodePlatform } from '@grain/reader/node';
+import { OperatorError } from '../operator-error';
+
+export interface ReadOptions {
+  threads?: string;
+  text?: boolean;
+}
+
+function threadCount(typed: string | undefined): number | undefined {
+  if (typed === undefined) return undefined;
+  if (!/^[1-9]\d?$/.test(typed)) throw new OperatorError('--threads takes a whole number from 1 to 99.');
+  return Number(typed);
+}
+
+/** Prints one line of JSON a photo, in order: its reading, or why there is none. */
+export async function read(
+  files: string[],
+  { threads, text }: ReadOptions,
+  modelsDir: string = MODELS_DIR,
+): Promise<void> {
+  const reader = createTicketReader(nodePlatform({ modelsDir, threads: threadCount(threads) }));
+  await reader.warmUp().catch((error: ReadError) => {
+    throw new OperatorError(
+      `${error.message}: ${String(error.cause)}\nIn a checkout, run "npm run build -w @grain/reader".`,
+    );
+  });
+  for (const file of files) {
+    const started = performance.now();
+    try {
+      const reading = await reader.read(file, { allText: text });
+      console.log(JSON.stringify({ file, ...reading, ms: Math.round(performance.now() - started) }));
+    } catch (error) {
+      if (!(error instanceof ReadError)) throw error;
+      console.log(
+        JSON.stringify({ file, error: existsSync(file) ? error.message : 'There is no such file' }),
+      );
+    }
+  }
+}

@@ -1,0 +1,3 @@
+import { buildModels } from './build-models';
+
+buildModels();

@@ -1,0 +1,131 @@
+import { distance } from 'fastest-levenshtein';
+import { median } from '../text/geometry';
+import { middleAt } from '../text/strips';
+import { tidyName, isTradeName } from './buyer-name';
+import { bestOf, type Finding } from './finding';
+import { sureOf, textOf, type Line } from './line';
+import type { Page } from './page';
+import { lettersOf } from './spelling';
+import type { Place } from './tokens';
+
+const ADDRESS = /\d{3}|\b(HWY|HIGHWAY|BOX|ROAD|STREET|AVE)\b|WWW|\.COM|@/i;
+const NOT_A_NAME =
+  /^(ORIGINAL|DUPLICATE|REPRINT|.*COPY|.*NEGOTIABLE.*|THANKYOU.*|.*TICKET|.*CERTIFICATE|.*RECEIPT|INBOUND|OUTBOUND)$/;
+
+function placeOf(line: Line): Place {
+  const { left, right, height } = line.strip;
+  return { line, left, right, height, y: middleAt(line.strip, (left + right) / 2) };
+}
+
+/** Lines that could be a firm's name: words, and neither labels, a title, an address nor the farmer. */
+function nameLines(page: Page): Line[] {
+  return page.lines.filter((line) => {
+    const text = textOf(line.glyphs);
+    const tokens = page.tokens.filter((token) => token.line === line);
+    const labelled = tokens.reduce((sum, token) => sum + (token.type === 'label' ? token.text.length : 0), 0);
+    const leads =
+      tokens[0]?.type === 'label' &&
+      (tokens[0].colon || (/person|title/.test(tokens[0].kind) && !isTradeName(text)));
+    const belongs = tokens.some((token) => page.chance(token, 'person', 'crop') > 0.6);
+    return (
+      lettersOf(text).length >= 2 &&
+      !ADDRESS.test(text) &&
+      !NOT_A_NAME.test(lettersOf(text)) &&
+      (labelled < 0.7 * text.length ||
+        (isTradeName(text) && !tokens.some((token) => token.type === 'label' && token.kind === 'title'))) &&
+      !leads &&
+      !belongs
+    );
+  });
+}
+
+/** The line with the rest of its name: pieces beside it, and a second line in the same large type. */
+function wholeName(first: Place, others: Place[], usualHeight: number): Place[] {
+  const parts = [first];
+  const continues = (part: Place, other: Place): boolean => {
+    const [rows, gap] = [
+      Math.abs(other.y - part.y) / part.height,
+      Math.max(other.left - part.right, part.left - other.right) / part.height,
+    ];
+    const ratio = Math.min(part.height, other.height) / Math.max(part.height, other.height);
+    if (rows < 0.5) return gap < 0.9 && ratio > 0.65;
+    const [upper, lower] = other.y < part.y ? [other, part] : [part, other];
+    const completes = isTradeName(textOf(lower.line.glyphs)) && !textOf(lower.line.glyphs).includes(',');
+    return (
+      rows < 1.5 &&
+      gap < 0 &&
+      completes &&
+      (ratio > 0.85 || (upper.height > 1.2 * usualHeight && ratio > 0.7))
+    );
+  };
+  for (const part of parts)
+    parts.push(...others.filter((other) => !parts.includes(other) && continues(part, other)));
+  return parts.sort((a, b) => (Math.abs(a.y - b.y) < 0.5 * a.height ? a.left - b.left : a.y - b.y));
+}
+
+function joined(parts: Place[]): string {
+  // Pieces of one line overlap, and both then read the letter that they share.
+  return parts
+    .map((part, index) => {
+      const before = parts[index - 1];
+      const shared =
+        before && Math.abs(before.y - part.y) < 0.5 * part.height
+          ? before.line.glyphs.at(-1)!.x + 0.2 * part.height
+          : -Infinity;
+      return textOf(part.line.glyphs.filter((glyph) => glyph.x > shared));
+    })
+    .join(' ');
+}
+
+function letterhead(page: Page): Finding<string> | null {
+  const places = nameLines(page).map(placeOf);
+  const usualHeight = median(page.lines.map((line) => line.strip.height));
+  const worth = (place: Place): number => {
+    const text = textOf(place.line.glyphs);
+    const above = page.lines.filter((line) => placeOf(line).y < place.y - 0.7 * place.height).length;
+    return (
+      Math.min(2, place.height / usualHeight) +
+      Number(isTradeName(text)) +
+      1.5 / (1 + above / 2) -
+      (lettersOf(text).length < 4 ? 0.6 : 0) -
+      (text.length > 45 ? 1 : 0)
+    );
+  };
+  const best = bestOf(places, worth);
+  if (!best || worth(best) < 1.9) return null;
+  const parts = wholeName(best, places, usualHeight);
+  const lead = worth(best) - Math.max(0, ...places.filter((place) => !parts.includes(place)).map(worth));
+  const name = tidyName(joined(parts));
+  const chance =
+    worth(best) < 2.7 || lead < 0.4 ? 0.6 : parts.length > 1 ? 0.88 : isTradeName(name) ? 0.99 : 0.85;
+  return {
+    value: name,
+    confidence: chance * sureOf(parts.flatMap((part) => part.line.glyphs)),
+    places: parts,
+  };
+}
+
+function named(page: Page): Finding<string> | null {
+  const pair = page.pairs.find(({ label, chance }) => label.kind === 'buyer' && chance > 0.6);
+  if (!pair) return null;
+  const { line, start, end, sure } = pair.value;
+  return {
+    value: tidyName(textOf(line.glyphs.slice(start, end))),
+    confidence: 0.85 * sure,
+    places: [pair.value],
+  };
+}
+
+/** The buyer is the letterhead; "Customer", "Vendor" and "Producer" are the farmer. */
+export function findBuyer(page: Page, knownBuyers: readonly string[]): Finding<string> | null {
+  const [head, stated] = [letterhead(page), named(page)];
+  const printed = head && stated && !isTradeName(head.value) ? stated : (head ?? stated);
+  if (!printed) return null;
+  const letters = lettersOf(printed.value);
+  const apart = (buyer: string): number => distance(lettersOf(buyer), letters);
+  const [nearest, next] = [...knownBuyers].sort((a, b) => apart(a) - apart(b));
+  if (nearest === undefined || apart(nearest) > letters.length / 6) return printed;
+  const isOnly =
+    apart(nearest) === 0 || ((next === undefined || apart(next) > apart(nearest) + 2) && apart(nearest) <= 2);
+  return { ...printed, value: nearest, confidence: isOnly ? 0.98 : 0.7 };
+}

@@ -1,0 +1,69 @@
+import { LABELS, type LabelKind } from './labels';
+import { slips, spell, type Spelling } from './spelling';
+
+/** A label found among letters, from `start` up to `end`. */
+export interface LabelMatch {
+  kind: LabelKind;
+  start: number;
+  end: number;
+  /** From 0 to 1. */
+  likeness: number;
+}
+
+const KNOWN = new Map<string, LabelKind>();
+const BY_LENGTH: (Spelling & { kind: LabelKind })[][] = [];
+for (const [kind, spellings] of Object.entries(LABELS) as [LabelKind, readonly string[]][]) {
+  for (const letters of spellings) {
+    if (KNOWN.has(letters)) continue;
+    KNOWN.set(letters, kind);
+    (BY_LENGTH[letters.length] ??= []).push({ ...spell(letters), kind });
+  }
+}
+
+/** Real words that are one slip from a label. */
+const NOT_LABELS = /^(FARMS|FARMERS|WHEAT|CROSSING|GRAINS|DURUM|PRODUCE|PRODUCTS|PRODUCERS|GROWERS|NOT|WET)$/;
+
+function closest(letters: string): { kind: LabelKind; slips: number } | null {
+  const exact = KNOWN.get(letters);
+  if (exact) return { kind: exact, slips: 0 };
+  if (NOT_LABELS.test(letters)) return null;
+  const read = spell(letters);
+  let best: ReturnType<typeof closest> = null;
+  for (let length = letters.length - 2; length <= letters.length + 3; length++) {
+    for (const known of BY_LENGTH[length] ?? []) {
+      const count = slips(read, known);
+      if (count < (best?.slips ?? Infinity)) best = { kind: known.kind, slips: count };
+    }
+  }
+  return best;
+}
+
+/**
+ * Splits letters into the labels that explain most of them. `breaks` holds where words start and end; the
+ * recogniser drops spaces, so a long label spelt exactly may also end inside a word.
+ */
+export function findLabels(letters: string, breaks: ReadonlySet<number>): LabelMatch[] {
+  const from = new Map<number, { worth: number; matches: LabelMatch[] }>();
+  function bestFrom(start: number): { worth: number; matches: LabelMatch[] } {
+    if (start >= letters.length) return { worth: 0, matches: [] };
+    let best = from.get(start);
+    if (best) return best;
+    let nextWord = start + 1;
+    while (!breaks.has(nextWord)) nextWord++;
+    best = bestFrom(nextWord);
+    for (let end = start + 1; end <= Math.min(letters.length, start + BY_LENGTH.length); end++) {
+      const part = letters.slice(start, end);
+      const whole = breaks.has(start) && breaks.has(end);
+      const exact = part.length >= 5 ? KNOWN.get(part) : undefined;
+      const match = whole ? closest(part) : exact && { kind: exact, slips: 0 };
+      if (!match || (!whole && NOT_LABELS.test(letters.slice(start, nextWord)))) continue;
+      const rest = bestFrom(end);
+      const worth = rest.worth + part.length - 2.2 * match.slips - (whole ? 0.6 : 1);
+      const found = { kind: match.kind, start, end, likeness: 1 - match.slips / part.length };
+      if (worth > best.worth) best = { worth, matches: [found, ...rest.matches] };
+    }
+    from.set(start, best);
+    return best;
+  }
+  return bestFrom(0).matches;
+}

@@ -1,0 +1,84 @@
+import { distance } from 'fastest-levenshtein';
+import { fitAsSerial } from './figures';
+import { confirmed, settle, type Finding } from './finding';
+import type { Page } from './page';
+import type { Figure, Place } from './tokens';
+
+function serialOf(figure: Figure): string {
+  return figure.prefix + figure.text.replace(/[ .,:]/g, '');
+}
+
+/** Nothing on a ticket can check its numbers, so their digits must be clear in themselves. */
+function candidate(
+  page: Page,
+  figure: Figure,
+  chance: number,
+): { value: string; chance: number; sure: number; place: Figure } {
+  const touching = page.tokens.find(
+    (token) => token.line === figure.line && token.start === figure.end && token.type !== 'label',
+  );
+  const suffix = touching?.type === 'words' && touching.text.length <= 2 ? touching.text : '';
+  const odd = touching || /^[IOLSBZ]$/.test(figure.prefix) ? 0.75 : 1;
+  return {
+    value: serialOf(figure) + suffix,
+    chance,
+    sure: figure.sure * odd * Math.max(0.5, fitAsSerial(figure)),
+    place: figure,
+  };
+}
+
+/** `taken` holds the figures that are already known to be something else. */
+export function findTicketNo(page: Page, taken: readonly Place[]): Finding<string> | null {
+  const figures = page.figures.filter((figure) => fitAsSerial(figure) > 0 && !taken.includes(figure));
+  const isNamed = figures.some((figure) => page.chance(figure, 'ticketNo') > 0.5);
+  const [top, bottom] = [Math.min, Math.max].map((end) => end(...page.tokens.map((token) => token.y))) as [
+    number,
+    number,
+  ];
+  return settle(
+    figures.map((figure) => {
+      const named =
+        page.chance(figure, 'ticketNo') + (isNamed ? 0.2 : 0.97) * page.chance(figure, 'number', 'title');
+      // A printer's serial number stands alone near the top, with no label.
+      const alone =
+        page.tokens.every((token) => token === figure || token.line !== figure.line) &&
+        /^[\d-]{4,}$/.test(figure.text);
+      const serial = alone && !isNamed ? (figure.y < top + 0.35 * (bottom - top) ? 0.7 : 0.3) : 0;
+      const unclaimed = 1 - page.chanceOfOther(figure, 'ticketNo', 'number', 'title');
+      return candidate(page, figure, named + (1 - named) * serial * unclaimed);
+    }),
+  );
+}
+
+function plain(number: string): string {
+  return number
+    .toUpperCase()
+    .replace(/[^A-Z0-9]/g, '')
+    .replace(/^0+/, '');
+}
+
+export function findContractNo(
+  page: Page,
+  taken: readonly Place[],
+  openNumbers: readonly string[],
+): Finding<string> | null {
+  const figures = page.figures.filter((figure) => fitAsSerial(figure) > 0 && !taken.includes(figure));
+  const openAs = (value: string, slips: number): string[] =>
+    openNumbers.filter((open) => distance(plain(open), plain(value)) <= slips);
+  const found = settle(
+    figures.flatMap((figure) => {
+      const isOpen = plain(serialOf(figure)).length >= 4 && openAs(serialOf(figure), 0).length > 0;
+      const chance = Math.max(
+        page.chance(figure, 'contractNo'),
+        isOpen ? 0.9 * (1 - page.chanceOfOther(figure, 'contractNo')) : 0,
+      );
+      return chance > 0.35 ? [candidate(page, figure, chance)] : [];
+    }),
+  );
+  if (!found) return null;
+  const [same] = openAs(found.value, 0);
+  const near = openAs(found.value, 1);
+  // A farm's contracts are often numbered in a row, and then a match is no proof.
+  if (same) return near.length === 1 ? confirmed({ ...found, value: same }) : { ...found, value: same };
+  return near.length === 1 && found.confidence < 0.9 ? { ...found, value: near[0]!, confidence: 0.7 } : found;
+}

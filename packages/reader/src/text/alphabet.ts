@@ -1,0 +1,2 @@
+/** The recogniser's classes: 0 is the blank between characters, and class n is ALPHABET[n], printable ASCII. */
+export const ALPHABET = ['', ...Array.from({ length: 95 }, (_, offset) => String.fromCharCode(32 + offset))];

@@ -1,0 +1,88 @@
+import type { Corners } from '../photo';
+import { findBlobs, type Blob } from './blobs';
+import { clamp, mapCorners, median, project, projectionOnto, sizeWithin } from './geometry';
+import { cut, wholeOf, type Picture, type View } from './picture';
+import { stripOf, type Strip } from './strips';
+
+export const USUAL_PIXELS = 280_000;
+const MOST_PIXELS = 1_300_000;
+/** The thickness of a line's core: below the first, small print is lost; the second is aimed for then. */
+const THINNEST_PX = 4.2;
+const GOOD_PX = 6;
+const MOST_TILT = 0.07;
+/** No ticket has more lines. A page of a book is cut short, so that it is refused soon. */
+const MOST_LINES = 400;
+
+/** Lines of print that run level in their view, though perhaps upside down. */
+export interface Layout {
+  view: View;
+  strips: Strip[];
+}
+
+function viewOf(picture: Picture, corners: Corners, pixels: number): View {
+  const { width, height } = sizeWithin(corners, picture);
+  const scale = Math.min(2, Math.sqrt(pixels / (width * height)));
+  const fit = (side: number): number => clamp(Math.round((side * scale) / 32), 1, 80) * 32;
+  return { corners, width: fit(width), height: fit(height) };
+}
+
+async function blobsIn(picture: Picture, view: View): Promise<Blob[]> {
+  const { mask } = await picture.run('detect', { page: await cut(picture, view, wholeOf(view), view) });
+  return findBlobs(mask).filter((blob) => blob.area >= 8 && blob.thickness >= 1.5);
+}
+
+/** The direction in which most of the print runs. */
+function tiltOf(lines: Blob[]): number {
+  const agreeing = (angle: number): Blob[] =>
+    lines.filter((line) => Math.cos(2 * (line.angle - angle)) > 0.8);
+  const total = (some: Blob[], part: (angle: number) => number): number =>
+    some.reduce((sum, line) => sum + line.length * part(2 * line.angle), 0);
+  const meanOf = (some: Blob[]): number => Math.atan2(total(some, Math.sin), total(some, Math.cos)) / 2;
+  return meanOf(agreeing(meanOf(lines)));
+}
+
+/** The tilted rectangle round all the print, as corners on the photo, and its area in the view. */
+function around(blobs: Blob[], tilt: number, view: View): { corners: Corners; area: number } {
+  const [cos, sin] = [Math.cos(tilt), Math.sin(tilt)];
+  const margin = 0.05 * Math.max(view.width, view.height);
+  const along = blobs.flatMap(({ x, y, length }) =>
+    [-1, 1].map((end) => x * cos + y * sin + end * (length / 2 + margin)),
+  );
+  const down = blobs.flatMap(({ x, y }) => [-1, 1].map((end) => y * cos - x * sin + end * margin));
+  const [left, right, top, bottom] = [
+    Math.min(...along),
+    Math.max(...along),
+    Math.min(...down),
+    Math.max(...down),
+  ];
+  const toPhoto = projectionOnto(view.corners);
+  const box: Corners = [
+    { x: left, y: top },
+    { x: right, y: top },
+    { x: right, y: bottom },
+    { x: left, y: bottom },
+  ];
+  const corners = mapCorners(box, ({ x, y }) =>
+    project(toPhoto, { x: (x * cos - y * sin) / view.width, y: (x * sin + y * cos) / view.height }),
+  );
+  return { corners, area: (right - left) * (bottom - top) };
+}
+
+/** Finds the lines inside `corners`, and looks again if they prove tilted, sideways or small. */
+export async function detectLines(picture: Picture, corners: Corners, pixels: number): Promise<Layout> {
+  let view = viewOf(picture, corners, pixels);
+  let blobs = await blobsIn(picture, view);
+  const lines = blobs.filter((blob) => blob.length > 3 * blob.thickness);
+  const tilt = tiltOf(lines);
+  const thickness = median(lines.map((line) => line.thickness));
+  if (lines.length > 0 && (Math.abs(tilt) > MOST_TILT || thickness < THINNEST_PX)) {
+    const print = around(blobs, tilt, view);
+    view = viewOf(
+      picture,
+      print.corners,
+      clamp(print.area * (GOOD_PX / thickness) ** 2, pixels, MOST_PIXELS),
+    );
+    blobs = await blobsIn(picture, view);
+  }
+  return { view, strips: blobs.slice(0, MOST_LINES).map(stripOf) };
+}

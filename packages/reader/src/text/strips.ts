@@ -1,0 +1,61 @@
+import type { Blob } from './blobs';
+import { clamp, type Size } from './geometry';
+
+/** Where one line of print lies in a view. */
+export interface Strip {
+  left: number;
+  right: number;
+  /** A little more than the height of a capital. */
+  height: number;
+  /** The line's middle at even steps from left to right. It bends with the paper. */
+  spine: number[];
+}
+
+export function middleAt({ left, right, spine }: Strip, x: number): number {
+  const steps = ((x - left) / (right - left)) * (spine.length - 1);
+  const step = clamp(Math.floor(steps), 0, spine.length - 2);
+  return spine[step]! + (steps - step) * (spine[step + 1]! - spine[step]!);
+}
+
+/** The detector marks a line's core, shrunk by this share of area ÷ perimeter on every side. */
+const GROWTH = 1.5;
+
+export function stripOf(blob: Blob): Strip {
+  const left = Math.min(...blob.runs.map((run) => run.left));
+  const right = Math.max(...blob.runs.map((run) => run.right));
+  const thickness = blob.area / (right - left);
+  const margin = (GROWTH * blob.area) / (2 * (right - left + thickness));
+  const height = thickness + 2 * margin;
+
+  // The middle of each piece of a few characters. A short line is too round to show its slope.
+  const pieces = Math.max(1, Math.floor((right - left) / (2 * height)));
+  const pieceWidth = (right - left) / pieces;
+  const areas = new Array<number>(pieces).fill(0);
+  const sums = new Array<number>(pieces).fill(0);
+  for (const run of blob.runs) {
+    for (let piece = Math.floor((run.left - left) / pieceWidth); piece < pieces; piece++) {
+      const overlap =
+        Math.min(run.right, left + (piece + 1) * pieceWidth) - Math.max(run.left, left + piece * pieceWidth);
+      if (overlap < 0) break;
+      areas[piece]! += overlap;
+      sums[piece]! += overlap * (run.y + 0.5);
+    }
+  }
+  const ends = { left: left - margin, right: right + margin, height };
+  if (pieces === 1) return { ...ends, spine: [blob.y, blob.y] };
+  const middles = sums.map((sum, piece) => sum / areas[piece]!);
+  const core = { left: left + pieceWidth / 2, right: right - pieceWidth / 2, height, spine: middles };
+  const spine = middles.map((_, step) =>
+    middleAt(core, ends.left + (step / (pieces - 1)) * (ends.right - ends.left)),
+  );
+  return { ...ends, spine };
+}
+
+export function upsideDown({ left, right, height, spine }: Strip, view: Size): Strip {
+  return {
+    left: view.width - right,
+    right: view.width - left,
+    height,
+    spine: spine.map((y) => view.height - y).reverse(),
+  };
+}
