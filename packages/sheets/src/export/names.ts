@@ -1,0 +1,38 @@
+import { allCrops, type Contract, entriesOf, type FarmReader } from '@grain/ledger';
+
+type Lookup<T> = (id: string | null) => T | undefined;
+
+/** What the ids in a record stand for. A file names things as the farmer does. */
+export interface Names {
+  buyer: Lookup<string>;
+  crop: Lookup<string>;
+  lbsPerBu: Lookup<number>;
+  bin: Lookup<string>;
+  field: Lookup<string>;
+  contract: Lookup<Contract['contractNo']>;
+}
+
+function lookup<Entry extends { id: string }, F extends keyof Entry>(
+  entries: Entry[],
+  field: F,
+): Lookup<Entry[F]> {
+  const values = new Map<string | null, Entry[F]>(entries.map((entry) => [entry.id, entry[field]]));
+  return (id) => values.get(id);
+}
+
+export async function namesIn(farm: FarmReader): Promise<Names> {
+  const crops = await allCrops(farm);
+  return {
+    buyer: lookup(await entriesOf(farm, 'buyers'), 'name'),
+    crop: lookup(crops, 'name'),
+    lbsPerBu: lookup(crops, 'standardLbsPerBu'),
+    bin: lookup(await farm.range('bins', { index: 'all' }), 'name'),
+    field: lookup(await entriesOf(farm, 'fields'), 'name'),
+    contract: lookup(await farm.range('contracts', { index: 'byEndDate' }), 'contractNo'),
+  };
+}
+
+/** `applied_to_account` as "Applied to account". */
+export function asWords(code: string): string {
+  return code === 'hta' ? 'HTA' : code.charAt(0).toUpperCase() + code.slice(1).replaceAll('_', ' ');
+}

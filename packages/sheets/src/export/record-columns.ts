@@ -1,0 +1,222 @@
+/** The columns of each exported list. Those of tickets, contracts and bins are ones that import knows by name. */
+import { DEDUCTION_KINDS, exact, remainingBu, type Row, sourceOfSale } from '@grain/ledger';
+import type { ExportColumn } from '../files/write-file';
+import { writeSplit } from '../split';
+import { asWords, type Names } from './names';
+
+export interface ColumnContext extends Names {
+  /** Looks at the tickets that the rows name. */
+  ticketNo: (id: string | null) => string | null | undefined;
+}
+
+export interface RecordColumn<Item> extends ExportColumn<Item> {
+  /** Left out for members without finance. Their rows are projected as well, so this only tidies the file. */
+  isMoney?: true;
+}
+
+type Columns<T extends ExportTable> = RecordColumn<Row<T>>[];
+
+const recordId = { title: 'Record ID', value: ({ id }: { id: string }) => id };
+const archived = { title: 'Archived', value: (row: { archived: boolean }) => yes(row.archived) };
+
+function yes(isSo: boolean): string | null {
+  return isSo ? 'Yes' : null;
+}
+
+function tickets(names: ColumnContext): Columns<'tickets'> {
+  return [
+    { title: 'Ticket Number', value: (row) => row.ticketNo },
+    { title: 'Date', kind: 'day', value: (row) => row.date },
+    { title: 'Buyer', value: (row) => names.buyer(row.buyerId) },
+    { title: 'Crop', value: (row) => names.crop(row.crop) },
+    { title: 'Crop Year', kind: 'number', value: (row) => row.cropYear },
+    { title: 'Status', value: (row) => asWords(row.status) },
+    { title: 'Gross Lbs', kind: 'pounds', value: (row) => row.grossLbs },
+    { title: 'Tare Lbs', kind: 'pounds', value: (row) => row.tareLbs },
+    { title: 'Net Lbs', kind: 'pounds', value: (row) => row.netLbs },
+    { title: 'Moisture %', kind: 'number', value: (row) => row.moisturePct },
+    { title: 'Test Weight', kind: 'number', value: (row) => row.testWeight },
+    { title: 'Dockage %', kind: 'number', value: (row) => row.dockagePct },
+    { title: 'Foreign Material %', kind: 'number', value: (row) => row.foreignMaterialPct },
+    { title: 'Net Bushels', kind: 'bushels', value: (row) => row.netBushels },
+    { title: 'Scale Bushels', kind: 'bushels', value: (row) => row.scaleBushels },
+    { title: 'Lbs per Bushel', kind: 'number', value: (row) => row.standardLbsPerBu },
+    { title: 'Contract', value: (row) => names.contract(row.contractId) },
+    { title: 'Spot Price', kind: 'price', isMoney: true, value: (row) => row.unitPrice },
+    { title: 'Split', value: (row) => writeSplit(row, names.contract) },
+    { title: 'Bin', value: (row) => names.bin(row.binId) },
+    { title: 'Field', value: (row) => names.field(row.fieldId) },
+    { title: 'Opening Balance', value: (row) => yes(row.isOpeningBalance) },
+    { title: 'Note', value: (row) => row.note },
+    { title: 'Void Reason', value: (row) => row.voidReason },
+    recordId,
+  ];
+}
+
+function contracts(names: ColumnContext): Columns<'contracts'> {
+  return [
+    { title: 'Contract Number', value: (row) => row.contractNo },
+    { title: 'Buyer', value: (row) => names.buyer(row.buyerId) },
+    { title: 'Crop', value: (row) => names.crop(row.crop) },
+    { title: 'Crop Year', kind: 'number', value: (row) => row.cropYear },
+    { title: 'Type', value: (row) => asWords(row.type) },
+    { title: 'Status', value: (row) => asWords(row.status) },
+    { title: 'Bushels', kind: 'bushels', value: (row) => row.bushels },
+    { title: 'Delivered', kind: 'bushels', value: (row) => row.deliveredBu },
+    { title: 'Remaining', kind: 'bushels', value: remainingBu },
+    { title: 'Delivery Start', kind: 'day', value: (row) => row.startDate },
+    { title: 'Delivery End', kind: 'day', value: (row) => row.endDate },
+    { title: 'Price', kind: 'price', isMoney: true, value: (row) => row.pricePerBu },
+    { title: 'Futures Price', kind: 'price', isMoney: true, value: (row) => row.futuresPrice },
+    { title: 'Basis', kind: 'price', isMoney: true, value: (row) => row.basis },
+    { title: 'Fee', kind: 'price', isMoney: true, value: (row) => row.feePerBu },
+    { title: 'Futures Month', isMoney: true, value: (row) => row.futuresMonth },
+    { title: 'Priced On', kind: 'day', isMoney: true, value: (row) => row.pricedOn },
+    { title: 'Signed On', kind: 'day', value: (row) => row.signedOn },
+    { title: 'Closed On', kind: 'day', value: (row) => row.closedOn },
+    { title: 'Lbs per Bushel', kind: 'number', value: (row) => names.lbsPerBu(row.crop) },
+    { title: 'Notes', isMoney: true, value: (row) => row.notes },
+    archived,
+    recordId,
+  ];
+}
+
+function bins(names: ColumnContext): Columns<'bins'> {
+  return [
+    { title: 'Bin', value: (row) => row.name },
+    { title: 'Capacity', kind: 'bushels', value: (row) => row.capacityBu },
+    { title: 'Crop', value: (row) => names.crop(row.crop) },
+    { title: 'Bushels', kind: 'bushels', value: (row) => row.currentBu },
+    { title: 'Lbs per Bushel', kind: 'number', value: (row) => names.lbsPerBu(row.crop) },
+    archived,
+    recordId,
+  ];
+}
+
+function movements(names: ColumnContext): Columns<'movements'> {
+  return [
+    { title: 'Date', kind: 'day', value: (row) => row.date },
+    { title: 'Bin', value: (row) => names.bin(row.binId) },
+    { title: 'Type', value: (row) => asWords(row.type) },
+    { title: 'Status', value: (row) => asWords(row.status) },
+    { title: 'Crop', value: (row) => names.crop(row.crop) },
+    { title: 'Crop Year', kind: 'number', value: (row) => row.cropYear },
+    { title: 'Bushels', kind: 'bushels', value: (row) => row.bushels },
+    { title: 'Change in Bin', kind: 'bushels', value: (row) => row.changeBu },
+    { title: 'Measured', kind: 'bushels', value: (row) => row.measuredBu },
+    { title: 'From Bin', value: (row) => names.bin(row.fromBinId) },
+    { title: 'To Bin', value: (row) => names.bin(row.toBinId) },
+    { title: 'Ticket Number', value: (row) => names.ticketNo(row.ticketId) },
+    { title: 'Field', value: (row) => names.field(row.fieldId) },
+    { title: 'Note', value: (row) => row.note },
+    { title: 'Void Reason', value: (row) => row.voidReason },
+    recordId,
+  ];
+}
+
+function saleName(saleId: string | null, names: ColumnContext): string | undefined {
+  const source = sourceOfSale(saleId ?? '');
+  if (!source) return undefined;
+  return 'contractId' in source
+    ? `Contract ${names.contract(source.contractId) ?? ''}`
+    : `Spot ticket ${names.ticketNo(source.ticketId) ?? ''}`;
+}
+
+function payments(names: ColumnContext): Columns<'payments'> {
+  const deductions: Columns<'payments'> = DEDUCTION_KINDS.map((kind) => ({
+    title: asWords(kind),
+    kind: 'dollars',
+    value: (row) => exact.sumOf(row.deductionLines, (line) => (line.kind === kind ? line.amount : 0)) || null,
+  }));
+  return [
+    { title: 'Date', kind: 'day', value: (row) => row.date },
+    { title: 'Buyer', value: (row) => names.buyer(row.buyerId) },
+    { title: 'Sale', value: (row) => saleName(row.saleId, names) },
+    { title: 'Status', value: (row) => asWords(row.status) },
+    { title: 'Method', value: (row) => row.method },
+    { title: 'Reference', value: (row) => row.reference },
+    { title: 'Amount', kind: 'dollars', value: (row) => row.amount },
+    { title: 'Deductions', kind: 'dollars', value: (row) => row.deductions },
+    ...deductions,
+    {
+      title: 'Tickets Paid',
+      value: (row) =>
+        row.tickets.map((paid) => `${names.ticketNo(paid.ticketId) ?? ''} (${paid.bushels} bu)`).join('; '),
+    },
+    { title: 'Reason', value: (row) => row.reason },
+    recordId,
+  ];
+}
+
+function sales(names: ColumnContext): Columns<'sales'> {
+  return [
+    { title: 'Date', kind: 'day', value: (row) => row.date },
+    { title: 'Buyer', value: (row) => names.buyer(row.buyerId) },
+    { title: 'Sale', value: (row) => saleName(row.id, names) },
+    { title: 'Crop', value: (row) => names.crop(row.crop) },
+    { title: 'Status', value: (row) => asWords(row.status) },
+    { title: 'Bushels', kind: 'bushels', value: (row) => row.bushels },
+    { title: 'Price', kind: 'price', value: (row) => row.pricePerBu },
+    { title: 'Amount Due', kind: 'dollars', value: (row) => row.amountDue },
+    { title: 'Paid', kind: 'dollars', value: (row) => row.paid },
+    { title: 'Deductions', kind: 'dollars', value: (row) => row.deductions },
+    { title: 'Balance', kind: 'dollars', value: (row) => row.balance },
+    recordId,
+  ];
+}
+
+function buyers(): Columns<'buyers'> {
+  return [
+    { title: 'Buyer', value: (row) => row.name },
+    { title: 'Location', value: (row) => row.location },
+    archived,
+    recordId,
+  ];
+}
+
+function crops(): Columns<'crops'> {
+  return [
+    { title: 'Crop', value: (row) => row.name },
+    { title: 'Lbs per Bushel', kind: 'number', value: (row) => row.standardLbsPerBu },
+    archived,
+    recordId,
+  ];
+}
+
+function fields(): Columns<'fields'> {
+  return [
+    { title: 'Field', value: (row) => row.name },
+    { title: 'Acres', kind: 'number', value: (row) => row.acres },
+    { title: 'Insurance Unit', value: (row) => row.insuranceUnit },
+    { title: 'Landlord', value: (row) => row.landlord },
+    { title: "Landlord's Share %", kind: 'number', value: (row) => row.landlordSharePct },
+    archived,
+    recordId,
+  ];
+}
+
+export const EXPORT_TABLES = [
+  'tickets',
+  'contracts',
+  'bins',
+  'movements',
+  'sales',
+  'payments',
+  'buyers',
+  'crops',
+  'fields',
+] as const;
+
+export type ExportTable = (typeof EXPORT_TABLES)[number];
+
+export const RECORD_COLUMNS: { [T in ExportTable]: (names: ColumnContext) => Columns<T> } = {
+  tickets,
+  contracts,
+  bins,
+  movements,
+  sales,
+  payments,
+  buyers,
+  crops,
+  fields,
+};

@@ -1,0 +1,39 @@
+import { type Actor, type FarmReader, may, project, type Row, sourceOfSale } from '@grain/ledger';
+import type { ExportList } from '../files/write-file';
+import { asWords, namesIn } from './names';
+import { type ExportTable, RECORD_COLUMNS } from './record-columns';
+
+function ticketIdsOf(row: Row): string[] {
+  const source = sourceOfSale('saleId' in row ? (row.saleId ?? '') : row.id);
+  return [
+    ...('tickets' in row ? row.tickets.map(({ ticketId }) => ticketId) : []),
+    ...('ticketId' in row && row.ticketId ? [row.ticketId] : []),
+    ...(source && 'ticketId' in source ? [source.ticketId] : []),
+  ];
+}
+
+/** The farm's records as a list to write, holding only what the viewer may see. */
+export async function recordList<T extends ExportTable>(
+  farm: FarmReader,
+  viewer: Actor,
+  table: T,
+  rows: Iterable<Row<T>> | AsyncIterable<Row<T>>,
+): Promise<ExportList<Row<T>>> {
+  const ticketNos = new Map<string | null, string | null | undefined>();
+  async function* items(): AsyncGenerator<Row<T>> {
+    for await (const row of rows) {
+      const shown = project(table, row, viewer);
+      if (!shown) continue;
+      for (const id of ticketIdsOf(shown)) {
+        if (!ticketNos.has(id)) ticketNos.set(id, (await farm.get('tickets', id))?.ticketNo);
+      }
+      yield shown;
+    }
+  }
+  const columns = RECORD_COLUMNS[table]({ ...(await namesIn(farm)), ticketNo: (id) => ticketNos.get(id) });
+  return {
+    name: asWords(table),
+    columns: columns.filter(({ isMoney }) => !isMoney || may(viewer, 'finance')),
+    items: items(),
+  };
+}

@@ -1,0 +1,47 @@
+/** A load's parts in one cell: `373.81 bu contract "F-101"; 584.4 bu spot at 4.52 sold 2026-11-02`. */
+import { type Part, sizedParts, type Ticket } from '@grain/ledger';
+
+export interface SplitPart extends Pick<Part, 'kind' | 'bushels' | 'unitPrice' | 'soldOn'> {
+  contractNo: string | null;
+}
+
+const PART =
+  /\s*(?:([\d.]+) bu )?(?:contract "((?:[^"]|"")*)"|(spot|storage|landlord))(?: at ([\d.]+))?(?: sold ([\d-]+))?\s*(?:;|$)/giy;
+
+/** Null for a load that the Contract and Price columns describe in full. */
+export function writeSplit(
+  ticket: Ticket,
+  contractNo: (id: string | null) => string | undefined,
+): string | null {
+  const parts = sizedParts(ticket);
+  const isPlain = ({ kind, unitPrice, soldOn }: Part): boolean =>
+    !soldOn && kind !== 'landlord' && (kind !== 'spot' || unitPrice !== null);
+  if (parts.length === 1 && parts.every(isPlain)) return null;
+  return parts
+    .map(({ kind, bushels, contractId, unitPrice, soldOn }) =>
+      [
+        bushels >= 0 && `${bushels} bu`,
+        kind,
+        contractId && `"${(contractNo(contractId) ?? '').replaceAll('"', '""')}"`,
+        unitPrice && `at ${unitPrice}`,
+        soldOn && `sold ${soldOn}`,
+      ]
+        .filter(Boolean)
+        .join(' '),
+    )
+    .join('; ');
+}
+
+/** Undefined when the text is not a split. */
+export function readSplit(text: string): SplitPart[] | undefined {
+  const matches = [...text.matchAll(PART)];
+  if (matches.reduce((length, [whole]) => length + whole.length, 0) < text.length) return undefined;
+  return matches.map(([, bushels, contractNo, kind = 'contract', price, soldOn = null], at) => ({
+    kind: kind.toLowerCase() as Part['kind'],
+    // The last part is whatever is left.
+    bushels: bushels && at < matches.length - 1 ? Number(bushels) : null,
+    contractNo: contractNo?.replaceAll('""', '"') ?? null,
+    unitPrice: price ? Number(price) : null,
+    soldOn,
+  }));
+}
