@@ -11,6 +11,7 @@ import {
   confirm,
   Form,
   FormSheet,
+  Inline,
   Notice,
   SegmentedField,
   SubmitButton,
@@ -74,7 +75,9 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
         ) : (
           <CheckboxField name="canFinance" {...FINANCE} />
         )}
-        <Button kind="danger" icon={UserX} label="Remove from the farm" onPress={remove} />
+        <Inline>
+          <Button kind="danger" size="small" icon={UserX} label="Remove from the farm" onPress={remove} />
+        </Inline>
       </FormSheet>
     </Form>
   );

@@ -1,16 +1,23 @@
 import { format, isValid, parse } from 'date-fns';
 
 const STORED = 'yyyy-MM-dd';
-const TYPED = ['M/d/yy', 'M/d/yyyy', 'yyyy/M/d', 'M/d', 'MMddyy', 'MMddyyyy'];
+/** date-fns alone is too willing: it reads a year half typed, "10/12/2", as 2002. */
+const TYPED: [shape: RegExp, pattern: string][] = [
+  [/^\d\d?\/\d\d?$/, 'M/d'],
+  [/^\d\d?\/\d\d?\/\d\d$/, 'M/d/yy'],
+  [/^\d\d?\/\d\d?\/\d{4}$/, 'M/d/yyyy'],
+  [/^\d{4}\/\d\d?\/\d\d?$/, 'yyyy/M/d'],
+  [/^\d{6}$/, 'MMddyy'],
+  [/^\d{8}$/, 'MMddyyyy'],
+];
 
 function parseAs(text: string, pattern: string): Date | undefined {
   const date = parse(text, pattern, new Date());
-  // date-fns takes "202" as a year, which is only a year half typed.
-  return isValid(date) && date.getFullYear() >= 1900 ? date : undefined;
+  return isValid(date) ? date : undefined;
 }
 
 export function toDate(day: string): Date | undefined {
-  return parseAs(day, STORED);
+  return /^\d{4}-\d\d-\d\d$/.test(day) ? parseAs(day, STORED) : undefined;
 }
 
 export function toDay(date: Date): string {
@@ -20,7 +27,8 @@ export function toDay(date: Date): string {
 /** The day that was typed, month first. Text that is no day is kept as it is, for the form to refuse. */
 export function readTypedDay(text: string): string {
   const slashed = text.trim().replace(/[-., ]+/g, '/');
-  const date = TYPED.map((pattern) => parseAs(slashed, pattern)).find(Boolean);
+  const pattern = TYPED.find(([shape]) => shape.test(slashed))?.[1];
+  const date = pattern && parseAs(slashed, pattern);
   return date ? toDay(date) : text;
 }
 
