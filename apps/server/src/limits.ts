@@ -5,6 +5,7 @@ export const LIMITS = {
   jsonBytes: MEGABYTE,
   photoBytes: 15 * MEGABYTE,
   pageRows: 1000,
+  usualPageRows: 200,
   passwordLength: 256,
   eventsPerRequest: 100,
 } as const;

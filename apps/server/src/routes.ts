@@ -2,6 +2,11 @@ import { accountRoutes } from './accounts/routes';
 import { farmRoutes, inviteRoutes } from './farms/routes';
 import type { App } from './http/app-type';
 import { monitoringRoutes } from './monitoring/routes';
+import { photoRoutes } from './photos/routes';
+import { historyRoutes } from './records/history';
+import { readRoutes } from './records/read-routes';
+import { summaryRoutes } from './records/summary-routes';
+import { writeRoutes } from './records/write-routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 import { webRoutes } from './web/routes';
@@ -11,6 +16,11 @@ export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] 
   accountRoutes,
   farmRoutes,
   inviteRoutes,
+  readRoutes,
+  writeRoutes,
+  summaryRoutes,
+  historyRoutes,
+  photoRoutes,
   syncRoutes,
   webRoutes,
 ];

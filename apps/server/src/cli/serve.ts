@@ -21,6 +21,7 @@ export async function serve(): Promise<void> {
   // For a person, so apart from the log.
   console.error(`\nGrain Tickets is running at ${server.url}\n`);
   await stopped;
+  log.info('stopping');
   await server.close();
   log.info('stopped');
 }

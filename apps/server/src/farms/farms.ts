@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { historyOf, entryOf, may, ROLES, type Change, type Member } from '@grain/ledger';
+import { entryOf, may, newMember, Posting, ROLES, type Member } from '@grain/ledger';
 import { z } from 'zod';
 import { userById } from '../accounts/users';
 import { fromSql } from '../db/columns';
@@ -61,15 +61,14 @@ export async function admit(
   { tx, farmId, version }: Commit,
   { userId, role, at }: { userId: string; role: Member['role']; at: string },
 ): Promise<Posted & { result: Farm }> {
-  const before = await new SqlFarm(tx, farmId).get('members', userId);
-  if (before?.status === 'active')
-    return { changes: [], history: [], result: await farmFor(tx, farmId, before) };
-
-  const user = await userById(tx, userId);
-  const after: Member = { ...user, role, canFinance: role === 'owner', joinedAt: at, status: 'active' };
-  const changes: Change[] = [{ table: 'members', id: userId, before, after }];
-  const history = historyOf(changes, { command: 'member.join', userId, at, entry: entryOf(version, 0) });
-  return { changes, history, result: await farmFor(tx, farmId, after) };
+  const posting = new Posting(new SqlFarm(tx, farmId));
+  let member = await posting.farm.get('members', userId);
+  if (member?.status !== 'active') {
+    member = newMember(await userById(tx, userId), role, at);
+    const why = role === 'owner' ? 'farm.create' : 'farm.join';
+    await posting.setMember(member, why, { actor: member, now: at, entry: entryOf(version, 0) });
+  }
+  return { ...(await posting.finish()), result: await farmFor(tx, farmId, member) };
 }
 
 export function createFarm(

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
-import { millisecondsInWeek } from 'date-fns/constants';
+import { INVITE_ALPHABET, INVITE_DAYS, INVITE_LENGTH, inviteCodeOf } from '@grain/ledger';
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { throttleGuess } from '../accounts/throttle';
 import type { Sql } from '../db/database';
@@ -10,15 +11,11 @@ import { commitToFarm } from './commit';
 import { admit, type Farm } from './farms';
 import { checkMember, type Caller } from './membership';
 
-// No 0 or O, 1, I or L, 2 or Z, 5 or S, 8 or B, U or V.
-const ALPHABET = '34679ACDEFGHJKMNPQRTWXY';
-const CODE_LENGTH = 8;
-
 /** A code as someone may type it: in any case, with spaces or a dash. */
 export const inviteCodeSchema = z
   .string({ error: 'Enter the invite code' })
-  .max(64, 'An invite code has 8 characters')
-  .transform((typed) => typed.replace(/[^a-z0-9]/gi, '').toUpperCase());
+  .regex(/^[^\0]{0,64}$/, `An invite code has ${INVITE_LENGTH} letters and digits`)
+  .transform(inviteCodeOf);
 
 export const inviteSchema = z
   .object({
@@ -37,14 +34,20 @@ function toInvite(stored: StoredInvite): Invite {
   return { ...stored, expiresAt: new Date(stored.expiresAt).toISOString() };
 }
 
+function newCode(): string {
+  return Array.from({ length: INVITE_LENGTH }, () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)]).join(
+    '',
+  );
+}
+
 export function createInvite(services: Services, caller: Caller): Promise<Invite> {
   const { farmId, userId: createdBy } = caller;
+  const expiresAt = services.now() + INVITE_DAYS * millisecondsInDay;
   return services.database.write(async (tx) => {
     for (;;) {
-      const code = Array.from({ length: CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
       const stored = await tx
         .insertInto('invites')
-        .values({ code, farmId, createdBy, expiresAt: services.now() + millisecondsInWeek, usedBy: null })
+        .values({ code: newCode(), farmId, createdBy, expiresAt, usedBy: null })
         .onConflict((conflict) => conflict.doNothing())
         .returningAll()
         .executeTakeFirst();
@@ -114,13 +117,17 @@ export async function joinFarm(
   if (!found) throw refusal;
 
   return commitToFarm(services, found.farmId, async (commit) => {
-    const invite = await usable(commit.tx);
+    if (!(await usable(commit.tx))) throw refusal;
     const admitted = await admit(commit, { userId, role: 'employee', at: new Date(now()).toISOString() });
-    const isNewcomer = admitted.changes.length > 0;
-    // A used code only repeats its answer, in case that was lost. It never lets a removed member back in.
-    if (!invite || (isNewcomer && invite.usedBy)) throw refusal;
-    if (isNewcomer)
-      await commit.tx.updateTable('invites').set({ usedBy: userId }).where('code', '=', code).execute();
+    // For a present member a code only repeats its answer, in case that was lost. Anyone else spends it.
+    if (admitted.changes.length === 0) return admitted;
+    const { numUpdatedRows } = await commit.tx
+      .updateTable('invites')
+      .set({ usedBy: userId })
+      .where('code', '=', code)
+      .where('usedBy', 'is', null)
+      .executeTakeFirst();
+    if (!numUpdatedRows) throw refusal;
     return admitted;
   });
 }

@@ -7,6 +7,7 @@ import { checkMember, notMember, type Caller } from './membership';
 
 export interface FarmRead {
   tx: Sql;
+  farmId: string;
   farm: FarmReader;
   member: Member;
   version: number;
@@ -25,6 +26,6 @@ export function readFarm<T>(
       tx.selectFrom('farms').select('version').where('id', '=', farmId),
     );
     if (!row) throw notMember();
-    return work({ tx, farm: new SqlFarm(tx, farmId), member, version: row.version });
+    return work({ tx, farmId, farm: new SqlFarm(tx, farmId), member, version: row.version });
   });
 }

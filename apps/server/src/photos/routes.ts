@@ -1,0 +1,103 @@
+import type { FarmReader, Permission } from '@grain/ledger';
+import { z } from 'zod';
+import { readFarm } from '../farms/read-farm';
+import { writeFarm, type FarmWrite } from '../farms/write-farm';
+import { callerOf } from '../http/access';
+import { ApiError } from '../http/api-error';
+import type { App } from '../http/app-type';
+import { LIMITS } from '../limits';
+import { findRecord, recordParams } from '../records/find-record';
+import { photoKeyIn } from '../records/present';
+import { accepted } from '../records/refusals';
+import { paymentsOfSettlement } from '../records/settlements';
+import type { Services } from '../services';
+import { photoTag } from './disk-photos';
+
+const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
+
+interface Subject {
+  folder: string;
+  access: Permission;
+  /** Throws if there is no such record. Only the id of one that exists ever becomes a file's name. */
+  mayHavePhoto(farm: FarmReader, id: string): Promise<boolean>;
+  attach?(write: FarmWrite, id: string): Promise<unknown>;
+}
+
+const SUBJECTS: Subject[] = [
+  {
+    folder: 'tickets',
+    access: 'member',
+    mayHavePhoto: async (farm, id) => (await findRecord(farm, 'tickets', id)).photoKey !== null,
+    async attach(write, id) {
+      const input = { id, isNew: false, changes: { hasPhoto: true } };
+      accepted(await write.run({ name: 'ticket.save', input }, { arrival: 'asked' }));
+    },
+  },
+  {
+    folder: 'settlements',
+    access: 'finance',
+    mayHavePhoto: async (farm, id) => (await paymentsOfSettlement(farm, id)).length > 0,
+  },
+];
+
+function addSubject(app: App, services: Services, { folder, access, mayHavePhoto, attach }: Subject): void {
+  const { photos } = services;
+  const url = `/farms/:farmId/${folder}/:id/photo`;
+  const about = { tags: [folder], params: recordParams };
+  const keyOf = ({ farmId, id }: z.infer<typeof recordParams>): string =>
+    photoKeyIn(farmId, `${folder}/${id}.jpg`);
+
+  app.put(
+    url,
+    {
+      config: { access },
+      bodyLimit: LIMITS.photoBytes,
+      schema: {
+        ...about,
+        summary: 'Store a photo, sent as image/jpeg. With `If-None-Match: *` it replaces nothing',
+        response: { 200: z.object({ photoKey: z.string() }) },
+      },
+    },
+    async (request, reply) => {
+      const { body: jpeg, params, headers } = request;
+      if (!Buffer.isBuffer(jpeg) || !JPEG_START.equals(jpeg.subarray(0, 3))) {
+        throw new ApiError(400, 'invalid', 'A photo must be a JPEG, sent as image/jpeg.');
+      }
+      const photoKey = keyOf(params);
+      // Under the farm's lock, so that of two photos sent at once, the one that loses is still kept.
+      const isStored = await writeFarm(services, callerOf(request), async (write) => {
+        if (!(await mayHavePhoto(write.farm, params.id))) await attach?.(write, params.id);
+        if (headers['if-none-match'] === '*' && (await photos.read(photoKey))) return false;
+        await photos.write(photoKey, jpeg);
+        return true;
+      });
+      if (!isStored) throw new ApiError(412, 'has_photo', 'There is a photo already.');
+      return reply.header('etag', `"${photoTag(jpeg)}"`).send({ photoKey });
+    },
+  );
+
+  app.get(
+    url,
+    { config: { access }, schema: { ...about, summary: 'The photo, as image/jpeg' } },
+    async (request, reply) => {
+      const { params, headers } = request;
+      const isExpected = await readFarm(services, callerOf(request), ({ farm }) =>
+        mayHavePhoto(farm, params.id),
+      );
+      const jpeg = isExpected && (await photos.read(keyOf(params)));
+      if (!jpeg) throw new ApiError(404, 'no_photo', 'No photo has arrived for this record.');
+      const etag = `"${photoTag(jpeg)}"`;
+      void reply.header('etag', etag);
+      return headers['if-none-match']?.includes(etag)
+        ? reply.status(304).send()
+        : reply.type('image/jpeg').send(jpeg);
+    },
+  );
+}
+
+export function photoRoutes(app: App, services: Services): void {
+  // A photo is judged by its bytes, whatever type its sender claims.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+  for (const subject of SUBJECTS) addSubject(app, services, subject);
+}

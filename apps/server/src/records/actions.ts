@@ -1,0 +1,59 @@
+import type { CommandName } from '@grain/ledger';
+
+/** A route under a farm that runs one of the ledger's commands, with that command's permission and input. */
+export interface Action {
+  method: 'POST' | 'PATCH' | 'DELETE';
+  /** With `:id` it acts on that record. Without, it creates one, whose id the body may name. */
+  path: string;
+  command: CommandName;
+  summary: string;
+}
+
+function saves(path: string, noun: string, command: CommandName): Action[] {
+  return [
+    { method: 'POST', path, command, summary: `Add a ${noun}` },
+    { method: 'PATCH', path: `${path}/:id`, command, summary: `Change a ${noun}` },
+  ];
+}
+
+function post(path: string, command: CommandName, summary: string): Action {
+  return { method: 'POST', path, command, summary };
+}
+
+function deletes(path: string, command: CommandName, summary: string): Action {
+  return { method: 'DELETE', path: `${path}/:id`, command, summary };
+}
+
+export const ACTIONS: Action[] = [
+  ...saves('tickets', 'ticket', 'ticket.save'),
+  post('tickets/:id/read', 'ticket.read', "Fill a Draft's untyped fields from a reader's result"),
+  post('tickets/:id/void', 'ticket.void', 'Void a ticket'),
+  post('tickets/:id/dismiss-flags', 'ticket.dismissFlags', "Clear a ticket's flags"),
+  deletes('tickets', 'ticket.delete', 'Delete a ticket that no payment is tied to'),
+
+  ...saves('bins', 'bin', 'bin.save'),
+  deletes('bins', 'bin.delete', 'Delete a bin that has no movements'),
+  post('movements', 'bin.move', 'Log an In, Out, Transfer, Adjust or count'),
+  post('movements/:id/void', 'movement.void', 'Void a manual movement'),
+
+  ...saves('contracts', 'contract', 'contract.save'),
+  post('contracts/:id/price', 'contract.price', 'Price all of a contract, or split off a priced part'),
+  deletes('contracts', 'contract.delete', 'Delete a contract that has no loads or payments'),
+  post('holdings/sell', 'stored.sell', 'Sell grain that is at an elevator, oldest loads first'),
+
+  post('payments', 'payment.record', 'Record a payment on one sale'),
+  { method: 'PATCH', path: 'payments/:id', command: 'payment.correct', summary: 'Correct a payment' },
+  post('payments/:id/void', 'payment.void', 'Void a payment'),
+  post('payments/:id/dismiss-flags', 'payment.dismissFlags', "Clear a payment's flags"),
+  post('settlements', 'settlement.record', 'Record one check that pays tickets over several sales'),
+
+  ...saves('buyers', 'buyer', 'buyer.save'),
+  post('buyers/:id/merge', 'buyer.merge', 'Merge a buyer into another'),
+  deletes('buyers', 'buyer.delete', 'Delete a buyer that has no records'),
+  ...saves('crops', 'crop', 'crop.save'),
+  ...saves('fields', 'field', 'field.save'),
+
+  { method: 'PATCH', path: 'members/:id', command: 'member.update', summary: 'Change a role or finance' },
+  post('members/:id/confirm', 'member.confirm', 'Let back in a member whom a restore suspended'),
+  deletes('members', 'member.remove', 'Remove a member'),
+];

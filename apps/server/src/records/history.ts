@@ -1,0 +1,122 @@
+import { input, maySee, projectHistory, TABLE_NAMES, type HistoryEntry, type TableName } from '@grain/ledger';
+import { z } from 'zod';
+import { readFarm, type FarmRead } from '../farms/read-farm';
+import { callerOf } from '../http/access';
+import { farmParams, pageSchema } from '../http/answers';
+import type { App } from '../http/app-type';
+import { pageQuery, readCursor, toPage } from '../http/paging';
+import type { Services } from '../services';
+
+const fields = z.record(z.string(), z.unknown());
+
+const entrySchema = z
+  .object({
+    table: z.enum(TABLE_NAMES),
+    recordId: z.string(),
+    command: z.string(),
+    action: z.enum(['created', 'changed', 'deleted']),
+    userId: z.string(),
+    displayName: z.string(),
+    at: z.string(),
+    before: fields,
+    after: fields,
+    version: z.int(),
+    position: z.int(),
+    entry: z.int(),
+  })
+  .meta({ id: 'HistoryEntry' });
+
+type Entry = z.infer<typeof entrySchema>;
+type Place = [version: number, position: number];
+
+interface Filter {
+  farmId: string;
+  table?: TableName;
+  recordId?: string;
+}
+
+async function storedEntries(
+  { tx, member }: FarmRead,
+  { farmId, table, recordId }: Filter,
+  before: Place | undefined,
+  limit: number,
+): Promise<Entry[]> {
+  const tables = TABLE_NAMES.filter((name) => maySee(member, name) && name === (table ?? name));
+  if (tables.length === 0) return [];
+  let query = tx
+    .selectFrom('history')
+    .select(['table', 'recordId', 'command', 'action', 'userId', 'at', 'before', 'after'])
+    .select(['version', 'position', 'entry'])
+    .where('farmId', '=', farmId)
+    .where('table', 'in', tables)
+    .orderBy('version', 'desc')
+    .orderBy('position', 'desc')
+    .limit(limit);
+  if (recordId) query = query.where('recordId', '=', recordId);
+  if (before) query = query.where((eb) => eb(eb.refTuple('version', 'position'), '<', eb.tuple(...before)));
+
+  const team = await tx
+    .selectFrom('members')
+    .select(['id', 'displayName'])
+    .where('farmId', '=', farmId)
+    .execute();
+  const names = new Map(team.map(({ id, displayName }) => [id, String(displayName)]));
+  return (await query.execute()).map((row) => ({
+    ...row,
+    displayName: names.get(row.userId) ?? '',
+    before: JSON.parse(row.before) as HistoryEntry['before'],
+    after: JSON.parse(row.after) as HistoryEntry['after'],
+  }));
+}
+
+function placeOf({ version, position }: Entry): Place {
+  return [version, position];
+}
+
+/** Entries that tell only of money drop out for some members, so it may take several reads to find enough. */
+async function visibleEntries(
+  read: FarmRead,
+  filter: Filter,
+  start: Place | undefined,
+  wanted: number,
+): Promise<Entry[]> {
+  const found: Entry[] = [];
+  const size = Math.max(wanted, 100);
+  for (let before = start; ;) {
+    const stored = await storedEntries(read, filter, before, size);
+    found.push(...stored.flatMap((entry) => projectHistory(entry, read.member) ?? []));
+    const last = stored[size - 1];
+    if (!last || found.length >= wanted) return found;
+    before = placeOf(last);
+  }
+}
+
+export function historyRoutes(app: App, services: Services): void {
+  app.get(
+    '/farms/:farmId/history',
+    {
+      config: { access: 'member' },
+      schema: {
+        tags: ['history'],
+        summary: 'Who changed what and when, newest first',
+        params: farmParams,
+        querystring: pageQuery.extend({
+          table: z.enum(TABLE_NAMES).optional(),
+          recordId: input.anyId.optional(),
+        }),
+        response: { 200: pageSchema(entrySchema) },
+      },
+    },
+    (request) => {
+      const { cursor, limit, ...filter } = request.query;
+      const start = readCursor(cursor, z.tuple([z.int(), z.int()]));
+      return readFarm(services, callerOf(request), async (read) =>
+        toPage(
+          await visibleEntries(read, { ...filter, ...request.params }, start, limit + 1),
+          limit,
+          placeOf,
+        ),
+      );
+    },
+  );
+}

@@ -1,0 +1,97 @@
+import { homeSummary, input, unpaidLoads, type Row, type TableName } from '@grain/ledger';
+import { z } from 'zod';
+import { readFarm } from '../farms/read-farm';
+import { callerOf } from '../http/access';
+import { farmParams, pageSchema } from '../http/answers';
+import type { App } from '../http/app-type';
+import type { Services } from '../services';
+import { present, RECORD_SCHEMAS } from './present';
+
+const tags = ['summaries'];
+const figure = z.number();
+
+const homeSchema = z.object({
+  bins: z.array(RECORD_SCHEMAS.bins),
+  crops: z.array(
+    z.object({
+      crop: z.string(),
+      inBinsBu: figure,
+      atElevatorBu: figure,
+      toDeliverBu: figure,
+      leftToSellBu: figure,
+    }),
+  ),
+  openContracts: z.array(RECORD_SCHEMAS.contracts),
+  openRemainingBu: figure,
+  drafts: z.array(RECORD_SCHEMAS.tickets),
+  flaggedTickets: z.array(RECORD_SCHEMAS.tickets),
+  flaggedPayments: z.array(RECORD_SCHEMAS.payments),
+  money: z
+    .object({
+      outstanding: figure,
+      overpaid: figure,
+      unpricedDeliveredBu: figure,
+      advancesOnUnpriced: figure,
+    })
+    .nullable()
+    .describe('Null without finance'),
+});
+
+const unpaidSchema = z.object({
+  ticket: RECORD_SCHEMAS.tickets,
+  saleId: z.string(),
+  bushels: figure,
+  paidBu: figure,
+  unpaidBu: figure,
+  unpaidDollars: figure.nullable(),
+});
+
+export function summaryRoutes(app: App, services: Services): void {
+  app.get(
+    '/farms/:farmId/home',
+    {
+      config: { access: 'member' },
+      schema: { tags, summary: "Home's figures", params: farmParams, response: { 200: homeSchema } },
+    },
+    (request) =>
+      readFarm(services, callerOf(request), async (read) => {
+        const home = await homeSummary(read.farm, read.member);
+        const all = <T extends TableName>(table: T, rows: Row<T>[]): Record<string, unknown>[] =>
+          rows.map((row) => present(table, row, read));
+        // Field by field, so that something new on Home cannot leave here unprojected.
+        return {
+          bins: all('bins', home.bins),
+          crops: home.crops.map((position) => ({ ...position, crop: position.crop.id })),
+          openContracts: all('contracts', home.openContracts),
+          openRemainingBu: home.openRemainingBu,
+          drafts: all('tickets', home.drafts),
+          flaggedTickets: all('tickets', home.flaggedTickets),
+          flaggedPayments: all('payments', home.flaggedPayments),
+          money: home.money,
+        };
+      }),
+  );
+
+  app.get(
+    '/farms/:farmId/unpaid',
+    {
+      config: { access: 'finance' },
+      schema: {
+        tags,
+        summary: 'Loads that were delivered and not paid, or paid short, oldest first',
+        params: farmParams,
+        querystring: z.object({ buyerId: input.anyId.optional() }),
+        response: { 200: pageSchema(unpaidSchema) },
+      },
+    },
+    (request) =>
+      readFarm(services, callerOf(request), async (read) => ({
+        items: (await unpaidLoads(read.farm, request.query.buyerId)).map(({ ticket, sale, ...figures }) => ({
+          ticket: present('tickets', ticket, read),
+          saleId: sale.id,
+          ...figures,
+        })),
+        next: null,
+      })),
+  );
+}
