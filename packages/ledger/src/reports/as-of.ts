@@ -1,0 +1,105 @@
+/** Records as they stood at the end of a day. Everything goes by its own date, not by when it was entered. */
+import { balanceOf } from '../bins/balance';
+import type { Bin } from '../bins/records';
+import type { Contract } from '../contracts/contract';
+import { statusOf } from '../contracts/terms';
+import type { Sale } from '../money/records';
+import { figureSale, saleFacts } from '../money/sale';
+import { contractSaleId } from '../money/sale-id';
+import type { FarmReader } from '../store/farm-reader';
+import { holdingId } from '../tickets/deliveries';
+import type { Delivery, Holding } from '../tickets/records';
+import { add, sumOf } from '../values/exact';
+import { groupsOf, ticketIdsOf, type Traced } from './grouping';
+
+/** The day a load began to count toward its sale: later than its delivery if it sat at the elevator first. */
+export function soldDay({ date, soldOn }: Delivery): string {
+  return soldOn && soldOn > date ? soldOn : date;
+}
+
+export function wasStored(delivery: Delivery, day: string): boolean {
+  return delivery.date <= day && (delivery.kind === 'storage' || soldDay(delivery) > day);
+}
+
+/** Its tickets are those hauled out since it was last empty. */
+export async function binOn(farm: FarmReader, bin: Bin, day: string): Promise<Bin & Traced> {
+  const draws = new Map<string, number>();
+  let [level, needsCount] = [0, false];
+  let crop: string | null = null;
+  for (const movement of await farm.range('movements', { index: 'byBin', key: [bin.id], to: day })) {
+    const { status, ticketId, changeBu, isCount } = movement;
+    if (status === 'held') needsCount = true;
+    if (status !== 'applied') continue;
+    if (isCount) needsCount = false;
+    if (level === 0) crop = movement.crop;
+    if (ticketId) draws.set(ticketId, add(draws.get(ticketId) ?? 0, changeBu));
+    level = add(level, changeBu);
+    if (level === 0) draws.clear();
+  }
+  // A load that was held and applied later keeps its own date, so the book can dip below zero. A bin cannot.
+  const bookBu = await balanceOf(farm, bin.id, day);
+  const currentBu = Math.max(0, bookBu);
+  needsCount ||= bookBu < 0;
+  const ticketIds = [...draws].flatMap(([ticketId, changeBu]) => (changeBu === 0 ? [] : [ticketId]));
+  return { ...bin, currentBu, crop: currentBu === 0 ? null : crop, needsCount, ticketIds };
+}
+
+export function holdingsOn(deliveries: Delivery[], day: string): (Holding & Traced)[] {
+  const stored = deliveries.filter((delivery) => wasStored(delivery, day));
+  return groupsOf(stored, holdingId).map((loads) => ({
+    id: holdingId(loads[0]),
+    buyerId: loads[0].buyerId,
+    crop: loads[0].crop,
+    bushels: sumOf(loads, (load) => load.bushels),
+    ticketIds: ticketIdsOf(loads),
+  }));
+}
+
+/** With no date on record, the cautious guess for a lender: as early as its crop year or its window allows. */
+function signedDay({ signedOn, startDate, cropYear }: Contract): string {
+  const newYear = `${cropYear}-01-01`;
+  return signedOn ?? (startDate < newYear ? startDate : newYear);
+}
+
+function pricedLater(contract: Contract | undefined, day: string): boolean {
+  return (contract?.pricedOn ?? day) > day;
+}
+
+/** Undefined if it was not yet signed. A load already delivered proves that it was. */
+export async function contractOn(
+  farm: FarmReader,
+  contract: Contract,
+  day: string,
+): Promise<(Contract & Traced) | undefined> {
+  const key = [contractSaleId(contract.id)];
+  const delivered = await farm.range('deliveries', { index: 'byDestination', key, to: day });
+  const loads = delivered.filter((delivery) => soldDay(delivery) <= day);
+  if (loads.length === 0 && signedDay(contract) > day) return undefined;
+
+  const laterHalf = contract.type === 'hta' ? { basis: null } : { futuresPrice: null };
+  const then = {
+    ...contract,
+    ...(pricedLater(contract, day) && { ...laterHalf, pricePerBu: null, pricedOn: null }),
+    deliveredBu: sumOf(loads, (load) => load.bushels),
+    closedOn: contract.closedOn && contract.closedOn <= day ? contract.closedOn : null,
+  };
+  return { ...then, status: statusOf(then), ticketIds: ticketIdsOf(loads) };
+}
+
+/** Undefined if it had no load or payment yet. `lastActive` is the day of its latest load, pricing or payment. */
+export async function saleOn(
+  farm: FarmReader,
+  saleId: string,
+  day: string,
+): Promise<(Sale & { lastActive: string }) | undefined> {
+  const facts = await saleFacts(farm, saleId);
+  if (!facts) return undefined;
+  const { contractId } = facts.terms;
+  const contract = contractId ? await farm.get('contracts', contractId) : undefined;
+  const terms = pricedLater(contract, day) ? { ...facts.terms, pricePerBu: null } : facts.terms;
+  const deliveries = facts.deliveries.filter((delivery) => soldDay(delivery) <= day);
+  const payments = facts.payments.filter((payment) => payment.date <= day);
+  const sale = figureSale({ terms, deliveries, payments });
+  const days = [...deliveries.map(soldDay), ...payments.map(({ date }) => date), contract?.pricedOn ?? ''];
+  return sale && { ...sale, lastActive: days.reduce((a, b) => (b > a && b <= day ? b : a), '') };
+}

@@ -1,0 +1,32 @@
+/** Both days are included. */
+export interface Period {
+  from: string;
+  to: string;
+}
+
+/** A total, with the tickets that a person would want to see behind it. */
+export interface Traced {
+  ticketIds: string[];
+}
+
+export function ticketIdsOf(rows: readonly { ticketId: string | null }[]): string[] {
+  return [...new Set(rows.flatMap((row) => row.ticketId ?? []))];
+}
+
+export function ticketsBehind(totals: readonly Traced[]): string[] {
+  return [...new Set(totals.flatMap((total) => total.ticketIds))];
+}
+
+export type Group<T> = [T, ...T[]];
+
+/** In the order that each group is first met. */
+export function groupsOf<T>(items: Iterable<T>, keyOf: (item: T) => unknown): Group<T>[] {
+  const groups = new Map<unknown, Group<T>>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return [...groups.values()];
+}

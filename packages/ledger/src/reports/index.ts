@@ -1,0 +1,8 @@
+export * from './buyer-returns';
+export * from './cash';
+export { groupsOf, type Period, ticketsBehind, type Traced } from './grouping';
+export * from './landlord';
+export * from './position';
+export * from './production';
+export * from './span';
+export * from './tie-out';

@@ -1,0 +1,96 @@
+/** The banker's page: what the farm held, had promised and was owed at the end of any day. */
+import type { Bin } from '../bins/records';
+import type { Contract } from '../contracts/contract';
+import { type CropPosition, cropPositions, moneySummary, type MoneySummary } from '../home/summary';
+import { allCrops } from '../lists/crops';
+import type { Sale } from '../money/records';
+import { contractSaleId } from '../money/sale-id';
+import type { FarmReader } from '../store/farm-reader';
+import { MemoryFarm } from '../store/memory-farm';
+import { type Actor, may } from '../team/permission';
+import type { Delivery, Holding } from '../tickets/records';
+import { binOn, contractOn, holdingsOn, saleOn, soldDay } from './as-of';
+import { ticketsBehind, type Traced } from './grouping';
+
+export interface FarmPosition {
+  day: string;
+  crops: (CropPosition & Traced)[];
+  bins: (Bin & Traced)[];
+  holdings: (Holding & Traced)[];
+  /** Those open on the day, and those that finished in its calendar year. */
+  contracts: (Contract & Traced)[];
+  /** Those unsettled on the day, and those settled in its calendar year. Null without the finance permission. */
+  money: (MoneySummary & { sales: Sale[] }) | null;
+}
+
+/** A sale that is paid now, and has not moved since before the year began, was already settled by then. */
+async function salesOn(farm: FarmReader, moved: Set<string | null>, day: string): Promise<Sale[]> {
+  const newYear = newYearOf(day);
+  const paidSince = await farm.range('payments', { index: 'byDate', from: newYear });
+  const paidInto = new Set(paidSince.map((payment) => payment.saleId));
+  const sales: Sale[] = [];
+  for (const { id, status } of await farm.range('sales', { index: 'byDate' })) {
+    if (status === 'paid' && !moved.has(id) && !paidInto.has(id)) continue;
+    const sale = await saleOn(farm, id, day);
+    if (sale && (sale.status !== 'paid' || sale.lastActive >= newYear)) sales.push(sale);
+  }
+  return sales;
+}
+
+function newYearOf(day: string): string {
+  return `${day.slice(0, 4)}-01-01`;
+}
+
+/** The sales that have had a load, a price or a closing since a day. */
+function movedSince(day: string, deliveries: Delivery[], contracts: Contract[]): Set<string | null> {
+  const moved = new Set<string | null>();
+  for (const delivery of deliveries) if (soldDay(delivery) >= day) moved.add(delivery.destination);
+  for (const { id, pricedOn, closedOn } of contracts) {
+    if ((pricedOn ?? '') >= day || (closedOn ?? '') >= day) moved.add(contractSaleId(id));
+  }
+  return moved;
+}
+
+export async function positionOn(
+  farm: FarmReader,
+  day: string,
+  viewer: Omit<Actor, 'id'>,
+): Promise<FarmPosition> {
+  const newYear = newYearOf(day);
+  const deliveries = await farm.range('deliveries', { index: 'byDate' });
+  const everyContract = await farm.range('contracts', { index: 'byEndDate' });
+  const moved = movedSince(newYear, deliveries, everyContract);
+  const thisYear = deliveries.filter((delivery) => soldDay(delivery) >= newYear && soldDay(delivery) <= day);
+  const hauledOn = new Set(thisYear.map((delivery) => delivery.destination));
+
+  const bins: FarmPosition['bins'] = [];
+  for (const bin of await farm.range('bins', { index: 'all' })) {
+    const then = await binOn(farm, bin, day);
+    if (!bin.archived || then.currentBu !== 0) bins.push(then);
+  }
+
+  const contracts: FarmPosition['contracts'] = [];
+  for (const contract of everyContract) {
+    const saleId = contractSaleId(contract.id);
+    const then = (contract.status === 'open' || moved.has(saleId)) && (await contractOn(farm, contract, day));
+    if (then && (then.status === 'open' || hauledOn.has(saleId) || (then.closedOn ?? '') >= newYear))
+      contracts.push(then);
+  }
+
+  const holdings = holdingsOn(deliveries, day);
+  const behind = [...bins, ...holdings, ...contracts.filter(({ status }) => status === 'open')];
+  const crops = cropPositions(await allCrops(farm), { bins, holdings, contracts }).map((position) => ({
+    ...position,
+    ticketIds: ticketsBehind(behind.filter(({ crop }) => crop === position.crop.id)),
+  }));
+
+  const sales = may(viewer, 'finance') ? await salesOn(farm, moved, day) : null;
+  return { day, crops, bins, holdings, contracts, money: sales && { ...(await summarise(sales)), sales } };
+}
+
+/** Home's own sums, over the sales as they stood. */
+function summarise(sales: Sale[]): Promise<MoneySummary> {
+  const then = new MemoryFarm();
+  for (const sale of sales) then.put('sales', sale);
+  return moneySummary(then);
+}
