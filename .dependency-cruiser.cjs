@@ -17,7 +17,7 @@ module.exports = {
     }),
     forbid('apps-never-import-each-other', '^apps/([^/]+)/', { path: '^apps/', pathNot: '^apps/$1/' }),
     forbid('ui-knows-no-grain', '^apps/mobile/src/ui/', {
-      path: '^(packages/|apps/mobile/src/(features|app)/)',
+      path: '^(packages/|(apps/mobile/src|@)/(features|app)\\b)',
     }),
     forbid('source-never-imports-tests', '^(packages|apps)/', { path: TESTS, pathNot: 'node_modules' }),
   ],
