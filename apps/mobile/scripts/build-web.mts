@@ -9,6 +9,8 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import { generateSW } from 'workbox-build';
 
+import { buildReader } from './build-reader.mjs';
+
 const APP = path.resolve(import.meta.dirname, '..');
 const COMPRESSIBLE = /\.(m?js|css|html|wasm|ttf|webmanifest)$/;
 
@@ -53,6 +55,7 @@ const target = path.resolve(process.argv[2] ?? path.join(APP, 'dist'));
 const out = await mkdtemp(path.join(tmpdir(), 'grain-web-'));
 try {
   exportApp(out);
+  await buildReader(out);
   await writeServiceWorker(out);
   const files = (await readdir(out, { recursive: true })).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(files.map((file) => precompress(path.join(out, file))));

@@ -1,5 +1,4 @@
 export { type TicketListing, useTicketListing } from './list/ticket-listing';
 export { TicketRow } from './list/ticket-row';
-export { type Names, useNames } from './names';
 export { openTicket, ticketTitle } from './open-ticket';
 export { TicketStatus } from './ticket-status';

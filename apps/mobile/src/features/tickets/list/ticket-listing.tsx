@@ -8,9 +8,9 @@ import {
 } from '@grain/ledger';
 import { type ReactElement, useMemo } from 'react';
 
+import { type Names, useNames } from '@/features/lists';
 import type { Column } from '@/ui';
 
-import { type Names, useNames } from '../names';
 import { openTicket } from '../open-ticket';
 import { TicketStatus } from '../ticket-status';
 import { TicketRow } from './ticket-row';
@@ -52,8 +52,8 @@ function columnsOf(names: Names, { totals, bushelsOf = netBushelsOf }: ListingOp
       total: totals && countOf(totals.loads, 'load'),
     }),
     column('Date', (ticket) => ticket.date, formatDay, { flex: 1.2 }),
-    column('Buyer', (ticket) => names.buyer(ticket.buyerId), String, { flex: 2 }),
-    column('Crop', (ticket) => names.crop(ticket.crop), String, {}),
+    column('Buyer', (ticket) => names.buyer(ticket.buyerId) || null, String, { flex: 2 }),
+    column('Crop', (ticket) => names.crop(ticket.crop) || null, String, {}),
     column('Net lbs', (ticket) => ticket.netLbs, formatNumber, {
       numeric: true,
       flex: 1.15,
@@ -83,9 +83,7 @@ export function useTicketListing({ totals, bushelsOf }: ListingOptions = {}): Ti
   return useMemo(
     () => ({
       keyOf: (ticket) => ticket.id,
-      row: (ticket) => (
-        <TicketRow key={ticket.id} ticket={ticket} names={names} bushels={bushelsOf?.(ticket)} />
-      ),
+      row: (ticket) => <TicketRow key={ticket.id} ticket={ticket} bushels={bushelsOf?.(ticket)} />,
       columns: columnsOf(names, { totals, bushelsOf }),
       onOpen: openTicket,
     }),

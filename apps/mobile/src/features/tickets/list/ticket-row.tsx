@@ -1,27 +1,26 @@
 import { formatDay, formatTwoDecimals, type Ticket } from '@grain/ledger';
 import type { ReactElement } from 'react';
 
+import { useNames } from '@/features/lists';
 import { Figure, Inline, Row, Stack, Text } from '@/ui';
 
-import type { Names } from '../names';
 import { openTicket } from '../open-ticket';
 import { TicketStatus } from '../ticket-status';
 
 interface TicketRowProps {
   ticket: Ticket;
-  /** From `useNames`. */
-  names: Names;
   /** The part of the load that this list counts, where that is not all of it. */
   bushels?: number | null;
 }
 
-export function TicketRow({ ticket, names, bushels = ticket.netBushels }: TicketRowProps): ReactElement {
+export function TicketRow({ ticket, bushels = ticket.netBushels }: TicketRowProps): ReactElement {
+  const names = useNames();
   const { ticketNo, isOpeningBalance, date, netBushels, status } = ticket;
   const number = ticketNo ? `#${ticketNo}` : isOpeningBalance && 'Opening balance';
   const facts = [date ? formatDay(date) : 'No date', names.crop(ticket.crop), number];
   return (
     <Row
-      title={names.buyer(ticket.buyerId) ?? String(ticket.aiFields.buyer?.value ?? 'No buyer yet')}
+      title={names.buyer(ticket.buyerId) || String(ticket.aiFields.buyer?.value ?? 'No buyer yet')}
       detail={facts.filter(Boolean).join(' · ')}
       onPress={() => openTicket(ticket)}
       testID="ticket-row"

@@ -1,0 +1,2 @@
+export type { Scan } from './scanner';
+export { useScan, useScanner } from './use-scanner';

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import type { PickedPhoto } from './photo';
+
+export interface Camera {
+  /** `missing`: there is no camera, another app has it, or the page is not on HTTPS. */
+  state: 'starting' | 'ready' | 'denied' | 'missing';
+  /** The live picture. It fills its parent. */
+  view: ReactNode;
+  hasTorch: boolean;
+  takePhoto(): Promise<PickedPhoto>;
+  /** Null where the app cannot open them, as in a browser. */
+  openSettings: (() => Promise<void>) | null;
+  tryAgain(): void;
+}
+
+export interface CameraOptions {
+  /** False turns the camera off: the screen is covered, or busy with a photo. */
+  isOn: boolean;
+  torch: boolean;
+}
