@@ -41,10 +41,6 @@ export class Outbox {
     return inSendingOrder([...this.accepted.values(), ...this.queued.values()]);
   }
 
-  all(): Entry[] {
-    return [...this.pending(), ...this.refused.values()];
-  }
-
   some(test: (entry: Entry) => boolean): boolean {
     return this.piles().some((pile) => [...pile.values()].some(test));
   }

@@ -1,7 +1,7 @@
 import type { Shelf } from '../device/shelf';
 import { type Entry, withoutEffects } from './entry';
 import type { Outbox } from './outbox';
-import { withoutMoney } from './without-money';
+import { holdsMoney, withoutMoney } from './without-money';
 
 /** How long a device keeps what the server has acknowledged, in case the server is restored from a backup. */
 export const KEEP_SENT_MS = 30 * 24 * 60 * 60 * 1000;
@@ -45,7 +45,7 @@ export class SentCommands {
   async dropMoney(): Promise<void> {
     for (const key of await this.shelf.keys()) {
       const entries = await this.shelf.readJson<Entry[]>(key);
-      if (entries) await this.shelf.writeJson(key, moneyless(entries));
+      if (entries?.some(holdsMoney)) await this.shelf.writeJson(key, moneyless(entries));
     }
   }
 

@@ -1,4 +1,11 @@
-import { definitionOf, type Command } from '@grain/ledger';
+import { definitionOf, project, type Command } from '@grain/ledger';
+import type { Entry } from './entry';
+
+const DRIVER = { role: 'employee', canFinance: false, status: 'active' } as const;
+
+function differ(a: unknown, b: unknown): boolean {
+  return JSON.stringify(a) !== JSON.stringify(b);
+}
 
 function unpriced<Priced extends { unitPrice?: unknown }>({
   unitPrice: _,
@@ -14,4 +21,13 @@ export function withoutMoney(command: Command): Command | undefined {
   const changes = unpriced(command.input.changes);
   if (changes.allocations) changes.allocations = changes.allocations.map(unpriced);
   return { ...command, input: { ...command.input, changes } };
+}
+
+export function holdsMoney({ command }: Entry): boolean {
+  return differ(command, withoutMoney(command));
+}
+
+/** Whether the rows that the command left behind have anything in them that a driver may not see. */
+export function showsMoney({ effects = [] }: Entry): boolean {
+  return effects.some(({ table, after }) => after && differ(after, project(table, after, DRIVER)));
 }

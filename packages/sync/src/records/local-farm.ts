@@ -7,6 +7,7 @@ import { Listeners } from '../listeners';
 import { type Entry, withoutEffects } from '../outbox/entry';
 import { Outbox } from '../outbox/outbox';
 import { SentCommands } from '../outbox/sent-commands';
+import { holdsMoney, showsMoney } from '../outbox/without-money';
 import type { Answer, Receipt } from '../protocol';
 import { Turns } from '../turns';
 import { ask, type Asked } from './ask';
@@ -77,6 +78,8 @@ export class LocalFarm {
     return (this.loading ??= this.turns
       .take(async () => {
         await this.copy.load();
+        // A second tab may have stored a price before it heard, and been closed.
+        if (this.lacksFinance) await this.dropMoney(this.standing.serverNow).catch(() => undefined);
         await this.rebase();
         this.announce();
       })
@@ -133,7 +136,7 @@ export class LocalFarm {
   /** For a command that the server would not even read. */
   refuse(entry: Entry, refusal: Receipt['refusal']): Promise<void> {
     return this.change(async () => {
-      await this.outbox.put([{ ...entry, receipt: { id: entry.id, version: 0, refusal } }]);
+      await this.outbox.put([{ ...withoutEffects(entry), receipt: { id: entry.id, version: 0, refusal } }]);
       await this.rebase();
     });
   }
@@ -148,7 +151,7 @@ export class LocalFarm {
       }
       const answered = receipts.flatMap((receipt) => {
         const entry = this.outbox.queued.get(receipt.id);
-        return entry ? [{ ...entry, receipt }] : [];
+        return entry ? [{ ...withoutEffects(entry), receipt }] : [];
       });
       await this.outbox.put(answered);
       if (page.fresh && !may(member, 'finance')) await this.dropMoney(now);
@@ -178,10 +181,10 @@ export class LocalFarm {
     return this.change(async () => {
       if (this.copy.isBehind) await this.rebase();
       this.announce();
-      const { member, serverNow } = this.standing;
+
       const reached = Math.min(this.copy.shownVersion, this.copy.storedVersion);
       const shown = [...this.outbox.accepted.values()].filter(({ receipt }) => receipt!.version <= reached);
-      await this.sent.keep(shown, serverNow, member !== null && may(member, 'finance'));
+      await this.sent.keep(shown, this.standing.serverNow, !this.lacksFinance);
     });
   }
 
@@ -211,13 +214,16 @@ export class LocalFarm {
     });
   }
 
+  private get lacksFinance(): boolean {
+    const { member, access } = this.standing;
+    return member ? !may(member, 'finance') : access === 'removed';
+  }
+
   /** Unsent and refused commands stay as they were typed: they may be the only record of a check. */
   private async dropMoney(serverNow: number): Promise<void> {
     await this.outbox.reload();
-    await this.sent.keep([...this.outbox.accepted.values()], serverNow, false);
-    await this.outbox.put(
-      this.outbox.all().flatMap((entry) => (entry.effects ? [withoutEffects(entry)] : [])),
-    );
+    await this.sent.keep([...this.outbox.accepted.values()].filter(holdsMoney), serverNow, false);
+    await this.outbox.put(this.outbox.pending().filter(showsMoney).map(withoutEffects));
     await this.sent.dropMoney();
     await this.belongings.dropMoney();
   }

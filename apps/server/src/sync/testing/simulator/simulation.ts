@@ -263,11 +263,9 @@ export class Simulation {
       refused = [];
       for (const [seat, person, at] of this.everyTab()) {
         if (seat.person !== person) await seat.handTo(person);
-        const { records: store, photos } = (await this.sync(seat, at))!.farm;
+        const { records: store } = (await this.sync(seat, at))!.farm;
         isQuiet &&=
-          stage.version() === version &&
-          store.status.access === 'member' &&
-          store.status.waiting + photos.status.waiting === 0;
+          stage.version() === version && store.status.access === 'member' && store.status.waiting === 0;
         if (isQuiet) await checkShows(store.farm, records, store.member!);
         refused.push(...store.refused);
       }

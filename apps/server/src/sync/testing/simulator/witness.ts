@@ -91,7 +91,12 @@ export class Witness {
           : null;
     if (!rows) return;
     const row = rows.find(({ id }) => id === input.id || id === `${input.id}:1`);
-    const refusal = refused.find(({ command }) => command.name === name && command.input.id === input.id);
+    const refusal = refused.find(
+      ({ command }) =>
+        command.name === name &&
+        command.input.id === input.id &&
+        !('isNew' in command.input && !command.input.isNew),
+    );
     if (row) {
       const wasBroughtBack = isNewTicket && refusal !== undefined;
       assert(
