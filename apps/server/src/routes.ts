@@ -1,3 +1,4 @@
+import { passwordRoutes } from './accounts/password-routes';
 import { accountRoutes } from './accounts/routes';
 import { farmRoutes, inviteRoutes } from './farms/routes';
 import type { App } from './http/app-type';
@@ -14,6 +15,7 @@ import { webRoutes } from './web/routes';
 export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] = [
   monitoringRoutes,
   accountRoutes,
+  passwordRoutes,
   farmRoutes,
   inviteRoutes,
   readRoutes,

@@ -81,6 +81,21 @@ describe('a session', () => {
     expect((await office.send('GET', '/farms')).status).toBe(200);
   });
 
+  test('is the only one left after it changes the password, which takes the old one', async () => {
+    const phone = await server.signUp();
+    const office = new Client(server.url, (await signIn(phone.email, PASSWORD)).body.token);
+    const change = (password: string) =>
+      phone.send('POST', '/auth/change-password', { password, newPassword: 'a new password' });
+    expect((await change('a guess')).body.error.problems[0].field).toBe('password');
+    expect((await change(PASSWORD)).status).toBe(200);
+    const after = [
+      await phone.send('GET', '/farms'),
+      await office.send('GET', '/farms'),
+      await signIn(phone.email, 'a new password'),
+    ];
+    expect(after.map(({ status }) => status)).toEqual([200, 401, 200]);
+  });
+
   test('lasts 90 days from its last use', async () => {
     const [busy, idle] = [await server.signUp(), await server.signUp()];
     server.advance(89 * DAY);
@@ -143,6 +158,6 @@ test('a closed server takes its first account, and after that only invited peopl
 
   const { code } = await owner.post('/invites');
   const { token } = (await signUp({ code: code.toLowerCase() })).body;
-  expect((await new Client(closed.url, token).post('/farms/join', { code })).id).toBe(farmId);
   expect((await signUp({ email: 'third@example.com', inviteCode: code })).status).toBe(403);
+  expect((await new Client(closed.url, token).post('/farms/join', { code })).id).toBe(farmId);
 });

@@ -29,15 +29,24 @@ export async function mailResetLink(
   });
 }
 
-/** Also ends every session and reset link of the account, and lets it try signing in again. */
-export async function setPassword(tx: Sql, userId: string, passwordHash: string): Promise<void> {
+/** Also ends the account's reset links and every session but the one to keep, and lets it try signing in again. */
+export async function setPassword(
+  tx: Sql,
+  userId: string,
+  passwordHash: string,
+  keptToken: string = '',
+): Promise<void> {
   const { email } = await tx
     .updateTable('users')
     .set({ passwordHash })
     .where('id', '=', userId)
     .returning('email')
     .executeTakeFirstOrThrow();
-  await tx.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await tx
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('tokenHash', '!=', hashToken(keptToken))
+    .execute();
   await tx.deleteFrom('resets').where('userId', '=', userId).execute();
   await forgiveSignIns(tx, email);
 }

@@ -56,14 +56,18 @@ export async function isSignUpOpen({ settings, database }: Services): Promise<bo
   return !(await database.read.selectFrom('users').select('id').limit(1).executeTakeFirst());
 }
 
+/** `save` runs the storing in a transaction of its choice, so that an invite can be spent in the same one. */
 export async function signUp(
   { database, now, passwordCost }: Services,
   { email, password, displayName }: Credentials & { displayName?: string | null },
+  save: (store: (tx: Sql) => Promise<void>, userId: string) => Promise<unknown> = (store) =>
+    database.write(store),
 ): Promise<Session> {
   const name = displayName || email.slice(0, email.indexOf('@')).slice(0, 64);
   const user = { id: randomUUID(), email, displayName: name };
   const passwordHash = await hashPassword(password, passwordCost);
-  return database.write(async (tx) => {
+  let token = '';
+  await save(async (tx) => {
     const added = await tx
       .insertInto('users')
       .values({ ...user, passwordHash, createdAt: now() })
@@ -72,28 +76,38 @@ export async function signUp(
       .executeTakeFirst();
     if (!added)
       throw new ApiError(409, 'email_taken', 'That e-mail address has an account. Sign in instead.');
-    return { token: await startSession(tx, user.id, now()), user };
-  });
+    token = await startSession(tx, user.id, now());
+  }, user.id);
+  return { token, user };
 }
 
-export async function signIn(
+/** The account, if the password is its own. Wrong ones are counted and throttled. */
+export function checkPassword(
   services: Services,
   { email, password }: Credentials,
   address: string,
-): Promise<Session> {
-  const { database, now, passwordCost } = services;
+): Promise<Schema['users'] | undefined> {
   const subjects = {
     signInByAccountAndAddress: `${email} ${address}`,
     signInByAccount: email,
     signInByAddress: address,
   };
-  const user = await throttleGuess(services, subjects, async () => {
-    const known = await userByEmail(database.read, email);
+  return throttleGuess(services, subjects, async () => {
+    const known = await userByEmail(services.database.read, email);
     if (known) return (await isPassword(password, known.passwordHash)) ? known : undefined;
     // An unknown address takes as long as a wrong password.
-    await hashPassword(password, passwordCost);
+    await hashPassword(password, services.passwordCost);
     return undefined;
   });
+}
+
+export async function signIn(
+  services: Services,
+  credentials: Credentials,
+  address: string,
+): Promise<Session> {
+  const { database, now } = services;
+  const user = await checkPassword(services, credentials, address);
   const wrong = new ApiError(401, 'wrong_password', 'Wrong e-mail address or password.');
   if (!user) throw wrong;
 

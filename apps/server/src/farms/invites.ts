@@ -82,13 +82,6 @@ export async function openInvites({ database, now }: Services, farmId: string): 
   return (await liveInvites(database.read, now(), { farmId, usedBy: null })).map(toInvite);
 }
 
-export async function findInvite(
-  { database, now }: Services,
-  code: string,
-): Promise<StoredInvite | undefined> {
-  return (await liveInvites(database.read, now(), { code, usedBy: null }))[0];
-}
-
 export function revokeInvite({ database }: Services, caller: Caller, code: string): Promise<void> {
   return database.write(async (tx) => {
     await checkMember(tx, caller);
@@ -101,14 +94,24 @@ export function revokeInvite({ database }: Services, caller: Caller, code: strin
   });
 }
 
+interface Joiner {
+  userId: string;
+  address: string;
+  /** Stores the account, for someone who has none yet. */
+  signUp?: (tx: Sql) => Promise<void>;
+}
+
 export async function joinFarm(
   services: Services,
-  userId: string,
   code: string,
-  address: string,
+  { userId, address, signUp }: Joiner,
 ): Promise<Farm> {
   const { database, now } = services;
-  const refusal = new ApiError(404, 'bad_invite', 'That code is wrong, used or expired. Ask for a new one.');
+  const refusal = new ApiError(
+    signUp ? 403 : 404,
+    'bad_invite',
+    'That code is wrong, used or expired. Ask for a new one.',
+  );
   const usable = async (tx: Sql): Promise<StoredInvite | undefined> =>
     (await liveInvites(tx, now(), { code })).find(({ usedBy }) => usedBy === null || usedBy === userId);
 
@@ -118,6 +121,7 @@ export async function joinFarm(
 
   return commitToFarm(services, found.farmId, async (commit) => {
     if (!(await usable(commit.tx))) throw refusal;
+    await signUp?.(commit.tx);
     const admitted = await admit(commit, { userId, role: 'employee', at: new Date(now()).toISOString() });
     // For a present member a code only repeats its answer, in case that was lost. Anyone else spends it.
     if (admitted.changes.length === 0) return admitted;

@@ -48,7 +48,7 @@ export function farmRoutes(app: App, services: Services): void {
         response: { 200: farmSchema },
       },
     },
-    ({ userId, body, ip }) => joinFarm(services, userId, body.code, ip),
+    ({ userId, body, ip }) => joinFarm(services, body.code, { userId, address: ip }),
   );
 
   app.get(

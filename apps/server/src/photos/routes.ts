@@ -54,24 +54,21 @@ function addSubject(app: App, services: Services, { folder, access, mayHavePhoto
       bodyLimit: LIMITS.photoBytes,
       schema: {
         ...about,
-        summary: 'Store a photo, sent as image/jpeg. With `If-None-Match: *` it replaces nothing',
+        summary: 'Store a photo, sent as image/jpeg',
         response: { 200: z.object({ photoKey: z.string() }) },
       },
     },
     async (request, reply) => {
-      const { body: jpeg, params, headers } = request;
+      const { body: jpeg, params } = request;
       if (!Buffer.isBuffer(jpeg) || !JPEG_START.equals(jpeg.subarray(0, 3))) {
         throw new ApiError(400, 'invalid', 'A photo must be a JPEG, sent as image/jpeg.');
       }
       const photoKey = keyOf(params);
       // Under the farm's lock, so that of two photos sent at once, the one that loses is still kept.
-      const isStored = await writeFarm(services, callerOf(request), async (write) => {
+      await writeFarm(services, callerOf(request), async (write) => {
         if (!(await mayHavePhoto(write.farm, params.id))) await attach?.(write, params.id);
-        if (headers['if-none-match'] === '*' && (await photos.read(photoKey))) return false;
         await photos.write(photoKey, jpeg);
-        return true;
       });
-      if (!isStored) throw new ApiError(412, 'has_photo', 'There is a photo already.');
       return reply.header('etag', `"${photoTag(jpeg)}"`).send({ photoKey });
     },
   );

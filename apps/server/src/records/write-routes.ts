@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { COMMANDS, type FarmReader, type Permission, type TableName } from '@grain/ledger';
+import { COMMANDS, input as inputs, type FarmReader, type Permission, type TableName } from '@grain/ledger';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { readFarm } from '../farms/read-farm';
-import { writeFarm } from '../farms/write-farm';
+import { writeFarm, type FarmWrite } from '../farms/write-farm';
 import { callerOf } from '../http/access';
 import { DONE, doneSchema, farmParams } from '../http/answers';
 import { ApiError } from '../http/api-error';
@@ -50,6 +50,17 @@ function answerTo({ method, command }: Action): Answer {
   };
 }
 
+/** Selling stored grain leaves no record under its own id, so a receipt is what tells a repeat. */
+async function isRepeatedSale({ tx, farmId, member, version }: FarmWrite, id: unknown): Promise<boolean> {
+  if (!inputs.id.safeParse(id).success) return false;
+  const { numInsertedOrUpdatedRows } = await tx
+    .insertInto('receipts')
+    .values({ farmId, userId: member.id, commandId: `sale:${String(id)}`, version, refusal: null })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirst();
+  return !numInsertedOrUpdatedRows;
+}
+
 function addAction(app: App, services: Services, action: Action): void {
   const { method, path, command: name, summary } = action;
   const { table, permission, input } = COMMANDS[name];
@@ -82,6 +93,7 @@ function addAction(app: App, services: Services, action: Action): void {
 
       const record = await writeFarm(services, callerOf(request), async (write) => {
         if (!isNew) await findRecord(write.farm, table, String(id));
+        if (name === 'stored.sell' && (await isRepeatedSale(write, id))) return DONE;
         const { id: written, notices } = accepted(await write.run(command, { arrival: 'asked' }));
         await write.finish();
         const shown = await answer.read(write.farm, { asked: String(id), written }, write);

@@ -1,0 +1,87 @@
+import type { AddressInfo } from 'node:net';
+import { z } from 'zod';
+import { bearerToken } from '../http/access';
+import { DONE, doneSchema } from '../http/answers';
+import type { App } from '../http/app-type';
+import { invalidInput } from '../http/errors';
+import { localUrl } from '../http/local-url';
+import type { Services } from '../services';
+import { mailResetLink, resetPassword, setPassword } from './password-reset';
+import { hashPassword } from './passwords';
+import { throttleTries } from './throttle';
+import { checkPassword, emailSchema, newPasswordSchema, passwordSchema, userById } from './users';
+
+const tags = ['accounts'];
+
+export function passwordRoutes(app: App, services: Services): void {
+  const { database, settings, mailer, log, passwordCost } = services;
+
+  app.post(
+    '/auth/change-password',
+    {
+      config: { access: 'account' },
+      schema: {
+        tags,
+        summary: 'Set a new password and end every other session',
+        body: z.object({ password: passwordSchema, newPassword: newPasswordSchema }),
+        response: { 200: doneSchema },
+      },
+    },
+    async (request) => {
+      const { userId, body, ip } = request;
+      const { email } = await userById(database.read, userId);
+      // Not a 401, which tells a device that its session is over.
+      if (!(await checkPassword(services, { email, password: body.password }, ip))) {
+        throw invalidInput([{ field: 'password', message: 'That is not your present password.' }]);
+      }
+      const passwordHash = await hashPassword(body.newPassword, passwordCost);
+      await database.write((tx) => setPassword(tx, userId, passwordHash, bearerToken(request)));
+      return DONE;
+    },
+  );
+
+  const mailing = new Set<Promise<unknown>>();
+  app.addHook('onClose', () => Promise.all(mailing));
+
+  app.post(
+    '/auth/request-reset',
+    {
+      config: { access: 'public' },
+      schema: {
+        tags,
+        summary: 'Mail a reset link. `mailed` is false when the server cannot send mail at all',
+        body: z.object({ email: emailSchema }),
+        response: { 200: z.object({ mailed: z.boolean() }) },
+      },
+    },
+    async ({ body: { email }, ip }) => {
+      if (!mailer) return { mailed: false };
+      await throttleTries(services, { resetByAccount: email, resetByAddress: ip });
+      // Never the Host header, by which the sender could point the link at a server of their own.
+      const publicUrl = settings.publicUrl ?? localUrl(app.server.address() as AddressInfo);
+      // Not awaited, so that the time taken does not tell who has an account.
+      const sending: Promise<unknown> = mailResetLink(services, email, publicUrl)
+        .catch((err: unknown) => log.error({ err }, 'could not mail a reset link'))
+        .finally(() => mailing.delete(sending));
+      mailing.add(sending);
+      return { mailed: true };
+    },
+  );
+
+  app.post(
+    '/auth/reset',
+    {
+      config: { access: 'public' },
+      schema: {
+        tags,
+        summary: 'Set a new password and end every session',
+        body: z.object({ token: z.string().max(200), password: newPasswordSchema }),
+        response: { 200: doneSchema },
+      },
+    },
+    async ({ body }) => {
+      await resetPassword(services, body.token, body.password);
+      return DONE;
+    },
+  );
+}

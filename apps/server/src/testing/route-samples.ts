@@ -1,0 +1,161 @@
+import { randomUUID } from 'node:crypto';
+import { COMMANDS } from '@grain/ledger';
+import type { Action } from '../records/actions';
+import { nestFor } from '../records/flat-input';
+import type { Answer, Client } from './client';
+import { AS_JPEG, JPEG, type PlantedFarm } from './planted-farm';
+
+/** A request that works on a planted farm. */
+export interface Sample {
+  /** The least that it takes. Written here, apart from the routes, so that a slip in either shows. */
+  needs: 'employee' | 'finance' | 'owner';
+  /** The address's parameters. `:employee` stands for that member's id, and `:invite` for the open code. */
+  params?: Record<string, string>;
+  query?: string;
+  body?: unknown;
+  headers?: Record<string, string>;
+  /** Its body names records of the farm. */
+  links?: true;
+}
+
+const employee = (id?: string, body?: unknown): Sample => ({
+  needs: 'employee',
+  params: id ? { id } : undefined,
+  body,
+});
+const finance = (id?: string, body?: unknown): Sample => ({ ...employee(id, body), needs: 'finance' });
+const owner = (id?: string, body?: unknown): Sample => ({ ...employee(id, body), needs: 'owner' });
+const linking = (sample: Sample): Sample => ({ ...sample, links: true });
+
+const reason = { reason: 'Entered twice' };
+const day = { date: '2026-10-15' };
+const corn = { buyerId: 'coop', crop: 'corn' };
+const load = { ...corn, ...day, status: 'reviewed', ticketNo: '77', grossLbs: 60_000, tareLbs: 32_000 };
+const terms = {
+  ...corn,
+  contractNo: 'C-9',
+  type: 'cash',
+  bushels: 100,
+  startDate: day.date,
+  endDate: day.date,
+};
+const saleId = 'contract:priced';
+
+/** One for each route under `/farms/:farmId`. The role tests fail on a route that has none. */
+export const SAMPLES: Record<string, Sample> = {
+  'GET ': employee(),
+  'PATCH ': owner(undefined, { name: 'Renamed' }),
+  'GET /home': employee(),
+  'GET /unpaid': finance(),
+  'GET /history': employee(),
+  'GET /pull': employee(),
+  'POST /push': employee(undefined, { commands: [] }),
+
+  'GET /invites': owner(),
+  'POST /invites': owner(),
+  'DELETE /invites/:code': { needs: 'owner', params: { code: ':invite' } },
+  'GET /members': employee(),
+  'GET /members/:id': employee(':finance'),
+  'PATCH /members/:id': owner(':employee', { role: 'owner', canFinance: true }),
+  'POST /members/:id/confirm': owner(':suspended'),
+  'DELETE /members/:id': owner(':finance'),
+
+  'GET /tickets': employee(),
+  'POST /tickets': linking(employee(undefined, { ...load, contractId: 'priced', binId: 'bin' })),
+  'GET /tickets/:id': employee('spot'),
+  'PATCH /tickets/:id': employee('spot', { moisturePct: 15.5 }),
+  'DELETE /tickets/:id': owner('stored'),
+  'POST /tickets/:id/read': employee('draft', { reading: { ticketNo: '88', confidence: { ticketNo: 0.9 } } }),
+  'POST /tickets/:id/void': employee('spot', reason),
+  'POST /tickets/:id/dismiss-flags': employee('spot'),
+  'PUT /tickets/:id/photo': { ...employee('stored', JPEG), headers: AS_JPEG },
+  'GET /tickets/:id/photo': employee('spot'),
+
+  'GET /bins': employee(),
+  'POST /bins': owner(undefined, { name: 'Bin 3', capacityBu: 3000 }),
+  'GET /bins/:id': employee('bin'),
+  'PATCH /bins/:id': owner('bin', { name: 'Big bin' }),
+  'DELETE /bins/:id': owner('unused'),
+  'GET /movements': employee(),
+  'POST /movements': linking(
+    employee(undefined, { binId: 'bin', toBinId: 'unused', type: 'transfer', bushels: 5 }),
+  ),
+  'GET /movements/:id': employee('harvest'),
+  'PATCH /movements/:id': employee('cleanings', { bushels: 1 }),
+  'DELETE /movements/:id': owner('cleanings'),
+  'POST /movements/:id/void': employee('cleanings', reason),
+
+  'GET /contracts': employee(),
+  'POST /contracts': linking(finance(undefined, { ...terms, pricePerBu: 4.5 })),
+  'GET /contracts/:id': employee('priced'),
+  'PATCH /contracts/:id': finance('priced', { bushels: 6000 }),
+  'DELETE /contracts/:id': owner('basis'),
+  'POST /contracts/:id/price': finance('hta', { bushels: 1000, basis: -0.2 }),
+  'GET /holdings': employee(),
+  'GET /holdings/:id': employee('stored:coop:corn'),
+  'POST /holdings/sell': linking(finance(undefined, { ...corn, ...day, bushels: 100, unitPrice: 4.4 })),
+
+  'GET /sales': finance(),
+  'GET /sales/:id': finance(saleId),
+  'GET /payments': finance(),
+  'POST /payments': linking(finance(undefined, { saleId, ...day, amount: 10, deductions: 1, method: 'ACH' })),
+  'GET /payments/:id': finance('payment'),
+  'PATCH /payments/:id': finance('payment', { ...reason, amount: 1200 }),
+  'DELETE /payments/:id': owner('payment'),
+  'POST /payments/:id/void': finance('payment', reason),
+  'POST /payments/:id/dismiss-flags': finance('payment'),
+  'POST /settlements': linking(
+    finance(undefined, { ...day, method: 'Check', checkTotal: 9, lines: [{ saleId }] }),
+  ),
+  'GET /settlements/:id': finance('check'),
+  'PUT /settlements/:id/photo': { ...finance('check', JPEG), headers: AS_JPEG },
+  'GET /settlements/:id/photo': finance('check'),
+
+  'GET /buyers': employee(),
+  'POST /buyers': employee(undefined, { name: 'Otter Bend', location: 'Highway 9' }),
+  'GET /buyers/:id': employee('coop'),
+  'PATCH /buyers/:id': finance('coop', { name: 'Riverside' }),
+  'DELETE /buyers/:id': owner('spare'),
+  'POST /buyers/:id/merge': owner('coop', { intoId: 'spare' }),
+  'GET /crops': employee(),
+  'POST /crops': employee(undefined, { name: 'Rye', standardLbsPerBu: 56 }),
+  'GET /crops/:id': employee('oats'),
+  'PATCH /crops/:id': finance('oats', { standardLbsPerBu: 34 }),
+  'GET /fields': employee(),
+  'POST /fields': employee(undefined, { name: 'Creek 80', acres: 80 }),
+  'GET /fields/:id': employee('home-place'),
+  'PATCH /fields/:id': finance('home-place', { acres: 160 }),
+};
+
+function paramsOf({ params = {} }: Sample, { code, crew }: PlantedFarm): Record<string, string> {
+  const valueOf = (value: string) => (value === ':invite' ? code : (crew[value.slice(1)]?.userId ?? value));
+  return Object.fromEntries(Object.entries(params).map(([name, value]) => [name, valueOf(value)]));
+}
+
+export function sendSample(
+  person: Client,
+  route: string,
+  farm: PlantedFarm,
+  sample = SAMPLES[route],
+): Promise<Answer> {
+  const [method, pattern] = route.split(' ');
+  const params = paramsOf(sample, farm);
+  const path = pattern.replace(/:(\w+)/g, (_whole, name) => encodeURIComponent(params[name]));
+  return person.send(
+    method,
+    `/farms/${farm.farmId}${path}${sample.query ?? ''}`,
+    sample.body,
+    sample.headers,
+  );
+}
+
+export function sampleOf({ method, path }: Action): Sample {
+  return SAMPLES[`${method} /${path}`];
+}
+
+/** The same request as a device would push it. */
+export function sampleCommand(action: Action, farm: PlantedFarm, { body } = sampleOf(action)) {
+  const ids = { id: randomUUID(), childId: randomUUID(), isNew: !action.path.includes(':id') };
+  const flat = { ...ids, ...paramsOf(sampleOf(action), farm), ...(body as object) };
+  return { id: randomUUID(), name: action.command, input: nestFor(COMMANDS[action.command].input, flat) };
+}
