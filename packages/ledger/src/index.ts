@@ -42,10 +42,12 @@ export * from './lists/names';
 export type { Buyer, Field, OtherCrop } from './lists/records';
 
 export { balanceBefore, balanceOf, fillPct, roomBu } from './bins/balance';
+export * from './bins/history';
 export * from './bins/measure';
 export { type Bin, type Movement, MOVEMENT_TYPES } from './bins/records';
 
 export { type Contract, CONTRACT_TYPES } from './contracts/contract';
+export * from './contracts/find';
 export * from './contracts/pace';
 export * from './contracts/terms';
 

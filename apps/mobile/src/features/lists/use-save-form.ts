@@ -8,8 +8,10 @@ import { useAddNewNames } from './new-names';
 
 type Texts = Record<string, string>;
 
+export type SavedKind = 'bin' | 'buyer' | 'contract' | 'crop' | 'field';
+
 interface SaveForm<Values> {
-  command: `${'bin' | 'buyer' | 'contract' | 'crop' | 'field'}.save`;
+  command: `${SavedKind}.save`;
   /** The record being edited. Without it a new one is made. */
   id: string | undefined;
   initialValues: Values;
@@ -39,7 +41,7 @@ export function useSaveForm<Values extends Texts>(options: SaveForm<Values>): Fo
       const values = await addNewNames(toSave(given), helpers);
       if (!values) return;
       const changed = Object.entries(values).filter(
-        ([name, value]) => isNew || value !== initialValues[name],
+        ([name, value]) => value !== (isNew ? '' : initialValues[name]),
       );
       const input = { id, isNew, changes: Object.fromEntries(changed) };
       const outcome = await run({ name: command, input } as Command, helpers);

@@ -1,0 +1,1 @@
+export { BinsScreen as default } from '@/features/bins/bins-screen';

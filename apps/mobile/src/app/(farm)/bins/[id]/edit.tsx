@@ -1,0 +1,1 @@
+export { EditBinScreen as default } from '@/features/bins/bin-form';

@@ -1,0 +1,1 @@
+export { NewBinScreen as default } from '@/features/bins/bin-form';

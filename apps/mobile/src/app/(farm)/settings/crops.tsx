@@ -1,0 +1,1 @@
+export { CropsScreen as default } from '@/features/lists/crops-screen';

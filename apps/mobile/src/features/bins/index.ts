@@ -1,0 +1,2 @@
+export { BinPicture } from './bin-picture';
+export { formatFill } from './bin-words';

@@ -1,0 +1,51 @@
+import { type Contract, formatDay, formatMonth, formatPrice, priceOf } from '@grain/ledger';
+import type { ReactElement } from 'react';
+
+import { useNames } from '@/features/lists';
+import { useMay } from '@/features/session';
+import { Fact, Panel, Row } from '@/ui';
+
+import { formatWindow, TYPE_NAMES } from './contract-words';
+import { PRICE_LABELS } from './price-fields';
+
+type Line = [label: string, value: string | null];
+
+const dollars = (price: number | null): string | null => (price === null ? null : formatPrice(price));
+
+function priceLines(contract: Contract): Line[] {
+  const { futuresPrice, futuresMonth, basis, feePerBu, pricedOn } = contract;
+  return [
+    [PRICE_LABELS.futuresMonth, futuresMonth && formatMonth(futuresMonth)],
+    [PRICE_LABELS.futuresPrice, dollars(futuresPrice)],
+    [PRICE_LABELS.basis, dollars(basis)],
+    [PRICE_LABELS.feePerBu, dollars(feePerBu)],
+    [PRICE_LABELS.pricePerBu, dollars(priceOf(contract)) ?? 'Unpriced'],
+    ['Priced on', pricedOn && formatDay(pricedOn)],
+  ];
+}
+
+export function ContractTerms({ contract }: { contract: Contract }): ReactElement {
+  const { type, crop, cropYear, signedOn, closedOn, notes } = contract;
+  const names = useNames();
+  const seesMoney = useMay('finance');
+  const lines: Line[] = [
+    ['Type', TYPE_NAMES[type]],
+    ['Crop', `${names.crop(crop)}, ${cropYear}`],
+    ['Delivery', formatWindow(contract)],
+    ...(seesMoney ? priceLines(contract) : []),
+    ['Signed on', signedOn && formatDay(signedOn)],
+    ['Closed on', closedOn && formatDay(closedOn)],
+  ];
+  return (
+    <Panel title="Terms" rows testID="contract-terms">
+      {lines.map(([label, value]) =>
+        value ? (
+          <Fact key={label} label={label}>
+            {value}
+          </Fact>
+        ) : null,
+      )}
+      {seesMoney && notes ? <Row title="Notes" detail={notes} /> : null}
+    </Panel>
+  );
+}

@@ -1,0 +1,20 @@
+import { type Contract, formatDay } from '@grain/ledger';
+import { router } from 'expo-router';
+
+export const TYPE_NAMES: Record<Contract['type'], string> = {
+  cash: 'Cash',
+  forward: 'Forward',
+  basis: 'Basis',
+  hta: 'HTA',
+};
+
+/** "Oct 1 – Oct 31, 2026", with both years only when they differ. */
+export function formatWindow({ startDate, endDate }: Contract): string {
+  if (startDate === endDate) return formatDay(endDate);
+  const start = formatDay(startDate).replace(`, ${endDate.slice(0, 4)}`, '');
+  return `${start} – ${formatDay(endDate)}`;
+}
+
+export function openContract({ id }: Pick<Contract, 'id'>): void {
+  router.push(`/contracts/${id}`);
+}

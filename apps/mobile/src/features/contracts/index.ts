@@ -1,0 +1,2 @@
+export { useHauling } from './contract-bar';
+export { ContractRow } from './contract-row';

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { BinPicture } from '@/features/bins';
+import { useMay } from '@/features/session';
+import { Button, EmptyState, Inline } from '@/ui';
+
+/** Drawn width, and percent full. */
+const YARD = [
+  [68, 35],
+  [104, 75],
+  [82, 55],
+] as const;
+
+/** Home, on a farm with nothing in it yet. */
+export function FirstSteps(): ReactElement {
+  const isOwner = useMay('owner');
+  const seesMoney = useMay('finance');
+  const picture = (
+    <Inline align="flex-end" gap="xs" wrap={false}>
+      {YARD.map(([width, currentBu]) => (
+        <BinPicture key={width} width={width} bin={{ currentBu, capacityBu: 100 }} />
+      ))}
+    </Inline>
+  );
+  return (
+    <EmptyState
+      picture={picture}
+      title={isOwner ? 'Start with a bin or a ticket' : 'Start with a ticket'}
+      message="Each ticket that you scan comes off its bin and its contract, and shows here what is left."
+    >
+      {isOwner && <Button label="Add your first bin" icon={Plus} onPress={() => router.push('/bins/new')} />}
+      {seesMoney && (
+        <Button kind="quiet" label="Import a spreadsheet" onPress={() => router.push('/import')} />
+      )}
+    </EmptyState>
+  );
+}

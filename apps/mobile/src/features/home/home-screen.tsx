@@ -1,0 +1,106 @@
+import { type Contract, first, homeSummary, type HomeSummary } from '@grain/ledger';
+import { router } from 'expo-router';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ContractRow, useHauling } from '@/features/contracts';
+import { useFarm, useFarmQuery, useStoreValue, useToday } from '@/features/session';
+import { Columns, Inline, Loading, Panel, Screen, Stack, useIsWide, useTextScale } from '@/ui';
+
+import { BinsCard } from './bins-card';
+import { ContractsCard, DraftsCard, OutstandingCard } from './figure-cards';
+import { FirstSteps } from './first-steps';
+import { LeftToSell } from './left-to-sell';
+import { NeedsALook } from './needs-a-look';
+
+const MOST_DUE = 3;
+
+function DueNext({ contracts }: { contracts: Contract[] }): ReactElement {
+  const hauling = useHauling();
+  return (
+    <Panel title="Due next" rows>
+      {contracts.slice(0, MOST_DUE).map((contract) => (
+        <ContractRow key={contract.id} contract={contract} hauling={hauling} brief />
+      ))}
+    </Panel>
+  );
+}
+
+function Dashboard({ home }: { home: HomeSummary }): ReactElement {
+  const today = useToday();
+  const scale = useTextScale();
+  const bins = <BinsCard bins={home.bins} crops={home.crops} />;
+  const figures = (
+    <>
+      <Inline gap="md" align="stretch">
+        <View style={{ flex: 3, minWidth: 200 * scale }}>
+          <ContractsCard home={home} />
+        </View>
+        <View style={{ flex: 2, minWidth: 130 * scale }}>
+          <DraftsCard count={home.drafts.length} />
+        </View>
+      </Inline>
+      {home.money && (
+        <View>
+          <OutstandingCard money={home.money} />
+        </View>
+      )}
+      <NeedsALook home={home} today={today} />
+    </>
+  );
+  const leftToSell = home.crops.length > 0 && <LeftToSell crops={home.crops} />;
+  const dueNext = home.openContracts.length > 0 && <DueNext contracts={home.openContracts} />;
+  return useIsWide() ? (
+    <Columns min={280}>
+      <Stack>
+        {bins}
+        {leftToSell}
+      </Stack>
+      <Stack>
+        {figures}
+        {dueNext}
+      </Stack>
+    </Columns>
+  ) : (
+    <Stack gap="md">
+      {bins}
+      {figures}
+      {leftToSell}
+      {dueNext}
+    </Stack>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const open = useFarm();
+  const { farm, member } = open;
+  const isDownloading = useStoreValue(open, () => open.records.status.downloading);
+  const home = useFarmQuery(async (reader) => {
+    const summary = await homeSummary(reader, member);
+    const hasRecords =
+      summary.bins[0] ??
+      summary.openContracts[0] ??
+      (await first(reader, 'tickets', { index: 'byDate', reverse: true }));
+    return hasRecords ? summary : null;
+  }, []);
+  return (
+    <Screen
+      title={farm.name}
+      mainAction={{
+        label: 'Scan a ticket',
+        icon: ScanLine,
+        size: 'main',
+        onPress: () => router.push('/scan'),
+      }}
+    >
+      {isDownloading ? (
+        <Loading label="Getting the farm’s records…" />
+      ) : home ? (
+        <Dashboard home={home} />
+      ) : (
+        home === null && <FirstSteps />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { countOf, entriesOf, type Field, formatNumber } from '@grain/ledger';
+import LandPlot from 'lucide-react-native/icons/land-plot';
+import type { ReactElement } from 'react';
+
+import { ExportButton } from '@/features/export';
+import { useFarmQuery } from '@/features/session';
+import { Columns, Form, FormSheet, NumberField, SubmitButton, TextField } from '@/ui';
+
+import { EntriesScreen, type EntrySheetProps } from './entries-screen';
+import { ArchiveButton } from './record-actions';
+import { typed, useSaveForm } from './use-save-form';
+
+function describeField({ acres, insuranceUnit, landlord, landlordSharePct }: Field): string {
+  const share = landlordSharePct
+    ? `${formatNumber(landlordSharePct)}% to ${landlord ?? 'the landlord'}`
+    : landlord;
+  return [acres && countOf(acres, 'acre'), insuranceUnit && `Unit ${insuranceUnit}`, share]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function FieldSheet({ entry: field, onClose }: EntrySheetProps<Field>): ReactElement {
+  const form = useSaveForm({
+    command: 'field.save',
+    id: field?.id,
+    initialValues: {
+      name: typed(field?.name),
+      acres: typed(field?.acres),
+      insuranceUnit: typed(field?.insuranceUnit),
+      landlord: typed(field?.landlord),
+      landlordSharePct: typed(field?.landlordSharePct),
+    },
+    onSaved: onClose,
+  });
+  return (
+    <Form form={form}>
+      <FormSheet
+        title={field ? `Edit ${field.name}` : 'Add a field'}
+        onClose={onClose}
+        footer={<SubmitButton label="Save field" />}
+      >
+        <TextField name="name" label="Name" autoFocus={!field} input={{ autoCapitalize: 'words' }} />
+        <Columns>
+          <NumberField name="acres" label="Acres" />
+          <TextField name="insuranceUnit" label="Insurance unit" />
+        </Columns>
+        <TextField name="landlord" label="Landlord" placeholder="None" input={{ autoCapitalize: 'words' }} />
+        <NumberField
+          name="landlordSharePct"
+          label="Landlord’s share"
+          unit="%"
+          hint="A load from this field will offer this part to the landlord. Leave it blank for cash rent."
+        />
+        {field && <ArchiveButton kind="field" record={field} onDone={onClose} />}
+      </FormSheet>
+    </Form>
+  );
+}
+
+export function FieldsScreen(): ReactElement {
+  return (
+    <EntriesScreen
+      title="Fields"
+      table="fields"
+      actions={<ExportButton name="Fields" table="fields" rows={(farm) => entriesOf(farm, 'fields')} />}
+      addLabel="Add field"
+      entries={useFarmQuery((farm) => entriesOf(farm, 'fields'), [])}
+      detailOf={describeField}
+      sheet={FieldSheet}
+      empty={{
+        icon: LandPlot,
+        title: 'No fields yet',
+        message: 'Add your fields to get yields for crop insurance, and to split loads with a landlord.',
+      }}
+    />
+  );
+}
