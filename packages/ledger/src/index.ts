@@ -54,7 +54,7 @@ export * from './contracts/terms';
 export { type TicketChanges, ticketFields, type TicketInput } from './tickets/changes';
 export { deliveriesOf, holdingId } from './tickets/deliveries';
 export { twinsOf } from './tickets/duplicates';
-export { blankTicket, figureTicket } from './tickets/figure';
+export { blankTicket, figureTicket, problemsWith } from './tickets/figure';
 export * from './tickets/find';
 export { numberKeyOf, plainNumber } from './tickets/number';
 export { AT_ELEVATOR, bushelsOnContract, type SizedPart, sizedParts } from './tickets/parts';

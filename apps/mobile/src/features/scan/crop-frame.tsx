@@ -11,7 +11,7 @@ import type { Crop, Scan } from './scanner';
 
 /** Room around the photo for the handles, which may stand on its very edge. */
 const MARGIN = space.xl;
-const NO_SCROLLING = Platform.select({ web: { touchAction: 'none', cursor: 'crosshair' } }) as ViewStyle;
+const NO_SCROLLING = Platform.select({ web: { touchAction: 'none' } }) as ViewStyle | undefined;
 
 interface CropFrameProps extends Crop {
   photo: Scan['original'];

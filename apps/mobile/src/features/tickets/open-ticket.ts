@@ -10,3 +10,7 @@ export function ticketTitle({ ticketNo, isOpeningBalance }: Ticket): string {
   if (ticketNo) return `Ticket ${ticketNo}`;
   return isOpeningBalance ? 'Opening balance' : 'Ticket with no number';
 }
+
+export function retakePhoto(id: string): void {
+  router.push(`/scan?for=${id}`);
+}

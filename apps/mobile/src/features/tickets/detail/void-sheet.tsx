@@ -1,0 +1,43 @@
+import type { Ticket } from '@grain/ledger';
+import { useFormik } from 'formik';
+import type { ReactElement } from 'react';
+
+import { useCommand } from '@/features/session';
+import { Button, Form, FormSheet, Inline, SubmitButton, Text, TextField } from '@/ui';
+
+const USUAL_REASONS = ['Entered twice', 'Load was turned away', 'Not our ticket'];
+
+export function VoidSheet({ ticket, onClose }: { ticket: Ticket; onClose: () => void }): ReactElement {
+  const run = useCommand();
+  const form = useFormik({
+    initialValues: { reason: '' },
+    async onSubmit({ reason }, helpers) {
+      if ((await run({ name: 'ticket.void', input: { id: ticket.id, reason } }, helpers)).ok) onClose();
+    },
+  });
+  return (
+    <Form form={form}>
+      <FormSheet
+        title="Void this ticket?"
+        onClose={onClose}
+        footer={<SubmitButton kind="danger" label="Void ticket" />}
+      >
+        <Text>
+          Its bushels come off the contract and go back to the bin. The ticket and its photo are kept. This
+          can’t be undone.
+        </Text>
+        <TextField name="reason" label="Reason" />
+        <Inline>
+          {USUAL_REASONS.map((reason) => (
+            <Button
+              key={reason}
+              size="small"
+              label={reason}
+              onPress={() => form.setFieldValue('reason', reason)}
+            />
+          ))}
+        </Inline>
+      </FormSheet>
+    </Form>
+  );
+}

@@ -1,0 +1,105 @@
+import {
+  countOf,
+  findTickets,
+  formatNumber,
+  formatTwoDecimals,
+  type TicketTotals,
+  totalTickets,
+} from '@grain/ledger';
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { ExportButton } from '@/features/export';
+import { useFarmPages } from '@/features/session';
+import { Button, EmptyState, IconButton, List, Screen, type Sort, Text, useIsWide } from '@/ui';
+import { sorted } from '@/ui/list/columns';
+
+import { HeldDraws } from './held-draws';
+import { TicketFilters } from './ticket-filters';
+import { useTicketListing } from './ticket-listing';
+import { useAllMatching } from './use-all-matching';
+import { useTicketFilter } from './use-ticket-filter';
+
+function describeTotals({ loads, netBushels, moisturePct }: TicketTotals): string {
+  const moisture = moisturePct === null ? '' : ` · ${formatNumber(moisturePct)}% moisture`;
+  return `${countOf(loads, 'load')} · ${formatTwoDecimals(netBushels)} bu${moisture}`;
+}
+
+function NoTickets(): ReactElement {
+  return (
+    <EmptyState
+      icon={ReceiptText}
+      title="No tickets yet"
+      message="Scan a scale ticket and its numbers are read for you. You can also type one in, or bring in a spreadsheet."
+    >
+      <Button label="Type one in" onPress={() => router.push('/tickets/new')} />
+      <Button label="Import a spreadsheet" onPress={() => router.push('/import?kind=tickets')} />
+    </EmptyState>
+  );
+}
+
+export function TicketsScreen(): ReactElement {
+  const isWide = useIsWide();
+  const filtering = useTicketFilter();
+  const { filter, isFiltered, clear } = filtering;
+  const [sort, setSort] = useState<Sort>();
+  const { items, more } = useFarmPages((farm, limit) => findTickets(farm, filter, { limit }), [filter]);
+  const all = useAllMatching(items && (isWide || isFiltered) ? filter : undefined);
+  const totals = useMemo(() => all && totalTickets(all), [all]);
+  const listing = useTicketListing({ totals });
+  const ordered = useMemo(
+    () => all && sort && sorted(all, listing.columns, sort),
+    [all, sort, listing.columns],
+  );
+  const addTicket = { label: 'New ticket', icon: Plus, onPress: () => router.push('/tickets/new') };
+
+  return (
+    <Screen
+      title="Tickets"
+      scroll={false}
+      mainAction={{ label: 'Scan', icon: Camera, size: 'main', onPress: () => router.push('/scan') }}
+      actions={
+        <>
+          <ExportButton name="Tickets" table="tickets" rows={(farm) => findTickets(farm, filter)} />
+          {isWide ? (
+            <Button kind="steel" size="small" {...addTicket} />
+          ) : (
+            <IconButton onSteel {...addTicket} />
+          )}
+        </>
+      }
+    >
+      <List
+        {...listing}
+        items={ordered ?? items}
+        onMore={ordered ? undefined : more}
+        sort={sort}
+        onSort={setSort}
+        header={
+          <>
+            <HeldDraws />
+            {(isFiltered || items?.length !== 0) && <TicketFilters {...filtering} />}
+            {!isWide && totals && totals.loads > 0 && (
+              <Text variant="caption" tabular testID="totals">
+                {describeTotals(totals)}
+              </Text>
+            )}
+          </>
+        }
+        empty={
+          isFiltered ? (
+            <EmptyState icon={SearchX} title="No tickets match" message="Try other words, or fewer filters.">
+              <Button label="Show all tickets" onPress={clear} />
+            </EmptyState>
+          ) : (
+            <NoTickets />
+          )
+        }
+      />
+    </Screen>
+  );
+}

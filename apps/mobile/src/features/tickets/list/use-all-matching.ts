@@ -1,0 +1,37 @@
+import { findTickets, type Ticket, type TicketFilter } from '@grain/ledger';
+import { useEffect, useRef } from 'react';
+
+import { useFarmQuery } from '@/features/session';
+
+const BATCH = 2000;
+
+function breathe(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}
+
+/**
+ * Every ticket that matches, for totals and sorting; undefined until then. It reads in batches after the first rows
+ * are drawn, and gives up once the filter has changed, so a long list never holds up a tap.
+ */
+export function useAllMatching(filter: TicketFilter | undefined): Ticket[] | undefined {
+  const wanted = useRef(filter);
+  useEffect(() => {
+    wanted.current = filter;
+    return () => (wanted.current = undefined);
+  }, [filter]);
+
+  const found = useFarmQuery(
+    async (farm) => {
+      const tickets: Ticket[] = [];
+      while (filter && wanted.current === filter) {
+        await breathe();
+        const batch = await findTickets(farm, filter, { limit: BATCH, after: tickets.at(-1) });
+        tickets.push(...batch);
+        if (batch.length < BATCH) return { filter, tickets };
+      }
+      return undefined;
+    },
+    [filter],
+  );
+  return found?.filter === filter ? found?.tickets : undefined;
+}

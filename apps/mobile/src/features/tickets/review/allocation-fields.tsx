@@ -1,0 +1,123 @@
+import { formatTwoDecimals } from '@grain/ledger';
+import Split from 'lucide-react-native/icons/split';
+import { Fragment, type ReactElement } from 'react';
+
+import { BinField, FieldField } from '@/features/lists';
+import { useMay } from '@/features/session';
+import {
+  Button,
+  Columns,
+  Figure,
+  Inline,
+  NumberField,
+  type Option,
+  Panel,
+  Seam,
+  SelectField,
+  Text,
+  TextField,
+} from '@/ui';
+
+import { LandlordOffer, LastLoadOffer } from './offers';
+import { ELSEWHERE, sized, splitLast } from './part-values';
+import type { LookOf } from './use-looks';
+import { useOpenTicket } from './use-ticket-form';
+
+interface AllocationProps {
+  lookOf: LookOf;
+  choices: Option[];
+}
+
+function PartFields({ at, lookOf, choices }: AllocationProps & { at: number }): ReactElement {
+  const { form, figured } = useOpenTicket();
+  const canFinance = useMay('finance');
+  const { allocations } = form.values;
+  const part = sized(allocations, figured.netBushels)[at];
+  const isSplit = allocations.length > 1;
+  const isLast = at === allocations.length - 1;
+  const numbered = (label: string): string => (isSplit ? `${label} ${at + 1}` : label);
+  const chosen = choices.find(({ value }) => value === allocations[at]?.contractId);
+  const others = allocations.filter((_, index) => index !== at);
+  return (
+    <>
+      {isSplit && (
+        <Inline spread>
+          <Text variant="strong">Part {at + 1}</Text>
+          <Button
+            kind="quiet"
+            size="small"
+            label="Remove"
+            spoken={`Remove part ${at + 1}`}
+            onPress={() => form.setFieldValue('allocations', others)}
+          />
+        </Inline>
+      )}
+      <SelectField
+        {...(at === 0 && lookOf('contractId'))}
+        name={`allocations.${at}.contractId`}
+        label={numbered('Contract')}
+        options={choices}
+        hint={chosen?.detail}
+      />
+      {isSplit && !isLast && (
+        <NumberField name={`allocations.${at}.bushels`} label={numbered('Bushels')} unit="bu" />
+      )}
+      {isSplit && isLast && part && (
+        <Figure
+          label="The rest of the load"
+          value={formatTwoDecimals(part.bushels)}
+          unit="bu"
+          size="medium"
+          color={part.bushels < 0 ? 'red' : 'ink'}
+        />
+      )}
+      {part?.kind === 'spot' && canFinance && (
+        <NumberField
+          name={`allocations.${at}.unitPrice`}
+          label={numbered('Spot price')}
+          prefix="$"
+          unit="a bushel"
+          hint="Leave it blank until you know it."
+        />
+      )}
+    </>
+  );
+}
+
+/** Where the load came from, and where its bushels go. */
+export function AllocationFields(props: AllocationProps): ReactElement {
+  const { form } = useOpenTicket();
+  const { allocations } = form.values;
+  return (
+    <>
+      <Panel title="Goes to">
+        {allocations.map((part, at) => (
+          <Fragment key={part.id}>
+            {at > 0 && <Seam />}
+            <PartFields at={at} {...props} />
+          </Fragment>
+        ))}
+        <LastLoadOffer />
+        <Inline>
+          <Button
+            size="small"
+            label="Split the load"
+            icon={Split}
+            onPress={() => form.setFieldValue('allocations', splitLast(allocations, null, ELSEWHERE.storage))}
+          />
+        </Inline>
+      </Panel>
+      <Panel title="Came from">
+        <Columns min={190}>
+          <BinField label="Source bin" none="No bin" />
+          <FieldField />
+        </Columns>
+        <LandlordOffer />
+        <Columns min={190}>
+          <NumberField name="cropYear" label="Crop year" whole />
+          <TextField name="note" label="Note" />
+        </Columns>
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { formatTwoDecimals } from '@grain/ledger';
+import type { ReactElement } from 'react';
+
+import { newNameIn, useNames } from '@/features/lists';
+import { Button, type ButtonProps, Inline, type Option, Stack, SubmitButton, useIsWide } from '@/ui';
+
+import { ELSEWHERE } from './part-values';
+import { useOpenTicket } from './use-ticket-form';
+
+interface SaveButtonsProps {
+  label: string;
+  choices: Option[];
+  second?: Pick<ButtonProps, 'label' | 'onPress'>;
+}
+
+/** Save says what it will do, since a contract or bin may have been chosen for the person, out of sight. */
+export function SaveButtons({ label, choices, second }: SaveButtonsProps): ReactElement {
+  const { form, figured } = useOpenTicket();
+  const names = useNames();
+  const isWide = useIsWide();
+  const { allocations, binId, fieldId } = form.values;
+  const homes = allocations.map(({ contractId }) =>
+    contractId === ELSEWHERE.storage ? 'storage' : choices.find(({ value }) => value === contractId)?.label,
+  );
+  const effects = [
+    figured.netBushels !== null && `${formatTwoDecimals(figured.netBushels)} bu to ${homes.join(' + ')}`,
+    binId && `out of ${names.bin(binId)}`,
+    fieldId && `from ${newNameIn(fieldId) ?? names.field(fieldId)}`,
+  ];
+  const save = <SubmitButton size="main" label={label} detail={effects.filter(Boolean).join(', ')} />;
+  const other = second && (
+    <Button {...second} size={isWide ? 'main' : 'small'} disabled={form.isSubmitting} />
+  );
+  return isWide ? (
+    <Inline wrap={false} align="flex-end" gap="lg">
+      {other && <Stack grow>{other}</Stack>}
+      <Stack grow gap="sm">
+        {save}
+      </Stack>
+    </Inline>
+  ) : (
+    <>
+      {other}
+      {save}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { countOf, type Ticket } from '@grain/ledger';
+import { type ReactElement, useRef } from 'react';
+
+import { useFarmQuery } from '@/features/session';
+import { Form, Screen, toast } from '@/ui';
+
+import { ticketTitle } from '../open-ticket';
+import { BesidePhoto, useTicketPhoto } from '../ticket-photo';
+import { AFTER_SAVE, draftsAfter, reviewNext } from './after-save';
+import { AllocationFields } from './allocation-fields';
+import { DiscardButton } from './discard-button';
+import { PrintedFields } from './printed-fields';
+import { ReadingNotices } from './reading-notices';
+import { SaveButtons } from './save-buttons';
+import { useContractChoices } from './use-contract-choices';
+import { useKeptDraft } from './use-kept-draft';
+import { useLooks } from './use-looks';
+import { useSaveTicket } from './use-save-ticket';
+import { TicketFormContext, useOpenTicket, useTicketForm } from './use-ticket-form';
+
+interface PageProps {
+  isStored: boolean;
+  /** The Drafts still to review after this one, when going through them in turn. */
+  queue: Ticket[] | undefined;
+  /** Saves, and then goes somewhere other than usual. */
+  saveThen: (go: () => void) => Promise<void>;
+}
+
+function TicketPage({ isStored, queue, saveThen }: PageProps): ReactElement {
+  const { ticket, isReview } = useOpenTicket();
+  const photo = useTicketPhoto(ticket);
+  const lookOf = useLooks(photo.photo);
+  const choices = useContractChoices();
+  const [next] = queue ?? [];
+  const hasPhoto = ticket.photoKey !== null;
+  const again = hasPhoto
+    ? { label: 'Save and scan next', onPress: () => saveThen(AFTER_SAVE.scan) }
+    : { label: 'Save and add another', onPress: () => saveThen(AFTER_SAVE.another) };
+  const skip = next && { label: 'Skip for now', onPress: () => reviewNext(next) };
+
+  return (
+    <Screen
+      title={isReview ? (isStored ? 'Review ticket' : 'New ticket') : 'Edit ticket'}
+      subtitle={next && `${countOf(queue?.length ?? 0, 'more Draft')} after this`}
+      scroll={false}
+      width={hasPhoto ? 'page' : 'form'}
+      actions={isReview && isStored && <DiscardButton onDiscarded={() => reviewNext(next)} />}
+      footer={
+        <SaveButtons
+          label={next ? 'Save and review next' : 'Save'}
+          choices={choices}
+          second={queue ? skip : isReview ? again : undefined}
+        />
+      }
+    >
+      <BesidePhoto ticket={ticket} photo={photo} notices={<ReadingNotices />}>
+        <PrintedFields lookOf={lookOf} />
+        <AllocationFields lookOf={lookOf} choices={choices} />
+      </BesidePhoto>
+    </Screen>
+  );
+}
+
+interface TicketFormProps {
+  id: string;
+  /** Null for a ticket that is not stored yet. */
+  stored: Ticket | null;
+  /** Save leads on to the next Draft. */
+  isInTurn?: boolean;
+}
+
+/** One form reviews a scan, enters a ticket by hand and edits a saved one. */
+export function TicketForm({ id, stored, isInTurn }: TicketFormProps): ReactElement {
+  const { save, keepDraft } = useSaveTicket();
+  const queue = useFarmQuery(async (farm) => (isInTurn ? draftsAfter(farm, id) : undefined), [id, isInTurn]);
+  const elsewhere = useRef<() => void>(undefined);
+
+  const open = useTicketForm(id, stored, async (saving, helpers) => {
+    if (!(await save(saving, helpers))) return;
+    toast.success(`${ticketTitle(saving.figured)} saved`);
+    if (elsewhere.current) elsewhere.current();
+    else if (saving.isReview) reviewNext(queue?.[0]);
+    else AFTER_SAVE.back();
+  });
+  useKeptDraft(open, keepDraft);
+
+  async function saveThen(go: () => void): Promise<void> {
+    elsewhere.current = go;
+    await open.form.submitForm();
+    elsewhere.current = undefined;
+  }
+
+  return (
+    <TicketFormContext value={open}>
+      <Form form={open.form} guard={!open.isReview}>
+        <TicketPage isStored={stored !== null} queue={queue} saveThen={saveThen} />
+      </Form>
+    </TicketFormContext>
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useEffectEvent } from 'react';
+import { AppState, Platform } from 'react-native';
+
+import { confirm, toast } from '@/ui';
+import { hasUnsavedWork } from '@/ui/fields/leave-guard';
+
+import type { TicketForm } from './use-ticket-form';
+
+/** Leaving a review keeps what was typed in the Draft, with no question unless the ledger cannot store it. */
+export function useKeptDraft(open: TicketForm, keepDraft: (open: TicketForm) => Promise<boolean>): void {
+  const navigation = useNavigation();
+  const isUnsaved = open.isReview && hasUnsavedWork(open.form);
+
+  async function mayLeave(): Promise<boolean> {
+    if (!(await keepDraft(open))) {
+      return confirm({
+        title: 'Leave without saving?',
+        message: 'Something typed here is not valid, so your changes could not be kept in the Draft.',
+        yes: 'Discard changes',
+        no: 'Keep editing',
+        danger: true,
+      });
+    }
+    toast.success('Kept as a Draft');
+    return true;
+  }
+  usePreventRemove(isUnsaved, ({ data }) => {
+    void mayLeave().then((isFree) => isFree && navigation.dispatch(data.action));
+  });
+
+  // A phone may close an app that is out of sight, and a browser gives no time to store anything as it closes.
+  const keepNow = useEffectEvent(() => keepDraft(open));
+  useEffect(() => {
+    if (!isUnsaved) return undefined;
+    const hiding = AppState.addEventListener('change', (state) => state === 'background' && void keepNow());
+    const closing = new AbortController();
+    if (Platform.OS === 'web')
+      window.addEventListener('beforeunload', (event) => event.preventDefault(), closing);
+    return () => {
+      hiding.remove();
+      closing.abort();
+    };
+  }, [isUnsaved]);
+}

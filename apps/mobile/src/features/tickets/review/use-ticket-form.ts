@@ -1,0 +1,86 @@
+import { allCrops, blankTicket, figureTicket, type Ticket } from '@grain/ledger';
+import { type FormikContextType, type FormikHelpers, useFormik } from 'formik';
+import { createContext, use, useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { useFarm, useFarmQuery, useToday } from '@/features/session';
+
+import { suggest } from './suggestions';
+import { changedNames, figureValues, rebase, type TicketValues, valuesOf } from './ticket-values';
+
+export interface TicketForm {
+  form: FormikContextType<TicketValues>;
+  /** As the farm has it, or blank while a new ticket is not stored. */
+  ticket: Ticket;
+  /** As it would be saved. */
+  figured: Ticket;
+  /** What the form would hold if nobody had typed: the ticket, and what is suggested for its blanks. */
+  untyped: TicketValues;
+  /** A Draft or a new ticket, as opposed to an edit. It stays so while the screen closes after Save. */
+  isReview: boolean;
+  isBuyerGuessed: boolean;
+}
+
+export const TicketFormContext = createContext<TicketForm | null>(null);
+
+export function useOpenTicket(): TicketForm {
+  const open = use(TicketFormContext);
+  if (!open) throw new Error('useOpenTicket is for the parts of the ticket form');
+  return open;
+}
+
+type Save = (open: TicketForm, helpers: FormikHelpers<TicketValues>) => Promise<void>;
+
+/** A late reading, a new suggestion or someone else's edit changes only the fields that this person has not. */
+export function useTicketForm(id: string, stored: Ticket | null, save: Save): TicketForm {
+  const userId = useFarm().member.id;
+  const today = useToday();
+  const [blank] = useState(() => blankTicket(id, { createdBy: userId, entry: 0, updatedAt: '' }));
+  const ticket = stored ?? blank;
+  const [isReview] = useState(ticket.status === 'draft');
+  // Only a ticket typed from nothing starts on today. A date that could not be read stays blank.
+  const [first] = useState(() => ({ ...valuesOf(ticket), ...(!stored && { date: today }) }));
+  const crops = useFarmQuery(allCrops, []);
+
+  function figure(values: TicketValues): ReturnType<typeof figureValues> {
+    const crop = crops?.find(({ id: cropId }) => cropId === values.crop);
+    return figureValues(ticket, values, crop?.standardLbsPerBu ?? null);
+  }
+  const formik: FormikContextType<TicketValues> = useFormik({
+    initialValues: first,
+    validate: (values) => figure(values).problems,
+    onSubmit: (_values, helpers) => save(open, helpers),
+  });
+  const figured = figure(formik.values).ticket;
+
+  const { buyerId, crop, date } = figured;
+  const suggested = useFarmQuery(
+    async (farm) => (isReview ? suggest(farm, { draft: ticket, load: figured, userId, today }) : undefined),
+    [ticket, buyerId, crop, date, today],
+  );
+  const untyped: TicketValues = {
+    ...(stored ? valuesOf(stored) : first),
+    ...suggested?.values,
+    cropYear: String(figureTicket(ticket, { crop, date }, null).cropYear ?? ''),
+  };
+
+  const followed = useRef<TicketValues>(first);
+  const follow = useEffectEvent(() => {
+    const before = followed.current;
+    followed.current = untyped;
+    formik.setFormikState((state) => ({ ...state, values: rebase(state.values, before, untyped) }));
+    if (formik.submitCount > 0) void formik.validateForm(rebase(formik.values, before, untyped));
+  });
+  const untypedText = JSON.stringify(untyped);
+  useEffect(() => follow(), [untypedText]);
+
+  const form = { ...formik, dirty: changedNames(formik.values, untyped).length > 0 };
+  const open: TicketForm = {
+    form,
+    ticket,
+    figured,
+    untyped,
+    isReview,
+    isBuyerGuessed: suggested?.isBuyerGuessed ?? false,
+  };
+  return open;
+}

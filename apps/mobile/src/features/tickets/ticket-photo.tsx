@@ -1,0 +1,73 @@
+import type { Ticket } from '@grain/ledger';
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import Crop from 'lucide-react-native/icons/crop';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { PhotoViewer, type StoredPhoto, useStoredPhoto } from '@/features/photos';
+import { useMay } from '@/features/session';
+import { Button, space, useIsWide, usePageStyle } from '@/ui';
+import { keyboardScrollable } from '@/ui/screen';
+
+import { retakePhoto } from './open-ticket';
+
+const PHONE_HEIGHT = 220;
+
+export function useTicketPhoto({ id, photoKey }: Ticket): StoredPhoto {
+  return useStoredPhoto(photoKey === null ? null : { kind: 'ticket', id });
+}
+
+/** A paid ticket is the office's to change, and a void one is nobody's. */
+export function useMayEdit({ status, locked }: Ticket): boolean {
+  return (useMay('finance') || !locked) && status !== 'void';
+}
+
+interface BesidePhotoProps {
+  ticket: Ticket;
+  photo: StoredPhoto;
+  /** Above everything on a phone. */
+  notices: ReactNode;
+  children: ReactNode;
+}
+
+/** A ticket's page: its photo above the content on a phone, and beside it, standing still, on a wide screen. */
+export function BesidePhoto({ ticket, photo, notices, children }: BesidePhotoProps): ReactElement {
+  const hasPhoto = ticket.photoKey !== null;
+  const isBeside = useIsWide() && hasPhoto;
+  const page = usePageStyle(hasPhoto ? 'page' : 'form');
+  const mayEdit = useMayEdit(ticket);
+  const retake = (): void => retakePhoto(ticket.id);
+  const crop = (): void => router.push(`/tickets/${ticket.id}/crop`);
+  const picture = hasPhoto ? (
+    <PhotoViewer photo={photo} height={isBeside ? undefined : PHONE_HEIGHT}>
+      {mayEdit && photo.photo && <Button kind="steel" size="small" label="Crop" icon={Crop} onPress={crop} />}
+      {mayEdit && <Button kind="steel" size="small" label="Retake" icon={Camera} onPress={retake} />}
+    </PhotoViewer>
+  ) : (
+    mayEdit && <Button label="Add a photo" icon={Camera} onPress={retake} />
+  );
+  return (
+    <View style={[styles.page, isBeside && { maxWidth: page.maxWidth }]}>
+      {isBeside && <View style={[styles.photo, { padding: page.padding }]}>{picture}</View>}
+      <ScrollView
+        style={styles.content}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[page, styles.stack, isBeside && styles.afterPhoto]}
+        {...keyboardScrollable}
+      >
+        {notices}
+        {!isBeside && picture}
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, flexDirection: 'row', width: '100%', alignSelf: 'center' },
+  photo: { width: '48%' },
+  content: { flex: 1 },
+  stack: { gap: space.lg },
+  afterPhoto: { paddingLeft: 0 },
+});
