@@ -104,6 +104,7 @@ test('selling grain at the elevator takes the oldest loads first, and Home says 
     }) as const;
   expect(await farm.run(sell('s', 1001, { unitPrice: 4 }))).toMatchObject(refused('not_enough_grain'));
   await farm.must(sell('s', 700, { unitPrice: 4 }));
+  await farm.must(sell('s', 700, { unitPrice: 4 }));
   await farm.must(sell('t', 100, { contractId: 'c' }));
   expect([farm.row('sales', 'spot:old:1').amountDue, farm.row('sales', 'spot:new:s').amountDue]).toEqual([
     2000, 800,

@@ -38,6 +38,8 @@ export const sellStored = defineCommand({
 
     const holding = holdingId({ buyerId: buyer.id, crop: crop.id });
     const stored = await farm.range('deliveries', { index: 'byDestination', key: [holding], to: date });
+    // If this very sale already cut a load in two, the rest of that load is now the oldest.
+    if (stored[0] && (await farm.get('deliveries', `${stored[0].ticketId}:${id}`))) return done(holding);
     const storedBu = sumOf(stored, (delivery) => delivery.bushels);
     if (bushels > storedBu) {
       const message = `${buyer.name} had only ${formatBushels(storedBu)} bu of yours unsold on ${formatDay(date)}`;

@@ -13,6 +13,7 @@ export interface TicketFilter {
   buyerId?: string;
   from?: string;
   to?: string;
+  flagged?: boolean;
   /** Words that must all match: the start of a ticket's number, or part of its buyer's or crop's name. */
   search?: string;
 }
@@ -36,6 +37,7 @@ async function searchWords(farm: FarmReader, search: string): Promise<SearchWord
 
 /** The index that leaves the fewest tickets to look through. */
 function narrowest(filter: TicketFilter, words: SearchWord[]): Selection<'tickets'> {
+  if (filter.flagged) return { index: 'byFlag', key: [true] };
   const numbers = words.filter(({ buyerIds, crops }) => buyerIds.length + crops.length === 0);
   const number = numbers.find(({ typed }) => /\d/.test(typed)) ?? numbers[0];
   if (number) return { index: 'byNumber', ...numberKeysStarting(number.typed) };

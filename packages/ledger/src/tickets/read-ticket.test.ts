@@ -78,3 +78,15 @@ test('a buyer matched on part of its name is highlighted', async () => {
   await read({ buyer: 'Riverside Co-op East Elevator' });
   expect(aiMarkOf(draft(), 'buyerId', 'coop')?.confidence).toBeLessThan(0.8);
 });
+
+test('the reader’s warnings stay with the Draft until a new reading clears them', async () => {
+  await read({
+    warnings: [
+      { code: 'weights_do_not_add_up', printedNetLbs: 55_000 },
+      { code: 'metric', unit: 'kg' },
+    ],
+  });
+  expect(draft().aiFields).toMatchObject({ printedNetLbs: { value: 55_000 }, weightUnit: { value: 'kg' } });
+  await read();
+  expect(draft().aiFields).not.toHaveProperty('printedNetLbs');
+});

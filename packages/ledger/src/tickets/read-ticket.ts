@@ -35,6 +35,10 @@ const readingSchema = z.object({
   >),
   confidence: z.record(z.string().max(40), z.number().min(0).max(1).optional()).default({}),
   boxes: z.record(z.string().max(40), boxSchema.optional()).default({}),
+  warnings: z
+    .array(z.object({ printedNetLbs: z.number().optional(), unit: z.enum(['kg', 't']).optional() }))
+    .max(10)
+    .default([]),
 });
 type Reading = z.output<typeof readingSchema>;
 
@@ -117,6 +121,13 @@ async function fill(farm: FarmReader, draft: Ticket, reading: Reading): Promise<
   if (buyer) mark('buyer', buyer, 'buyer');
   if (cropName && !crop) mark('cropName', cropName, 'crop');
   if (contractNo) mark('contractNo', contractNo, 'contractNo');
+  // The reader's warnings stay with the Draft, so that Review can say them later or on another phone.
+  delete aiFields.printedNetLbs;
+  delete aiFields.weightUnit;
+  for (const { printedNetLbs, unit } of reading.warnings) {
+    if (printedNetLbs) mark('printedNetLbs', printedNetLbs, 'netLbs');
+    if (unit) mark('weightUnit', unit, 'netLbs');
+  }
   offer('buyerId', match?.buyer.id, 'buyer', match?.sure ? 1 : GUESSED);
   offer('crop', crop?.id, 'crop');
 
