@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect, useId } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button, type ButtonKind } from './button';
 import { DialogFrame } from './dialog-frame';
+import { layers } from './layers';
 import { observable, useObservable } from './observable';
 import { Text } from './text';
 
@@ -12,7 +13,7 @@ export interface Question<T> {
 }
 
 const waiting = observable<(Question<unknown> & { answer: (value: unknown) => void })[]>([]);
-const hosts = observable<string[]>([]);
+const useIsTopmostHost = layers();
 
 /** Asks in a dialog. Answers the chosen value, or undefined if the dialog is closed. */
 export function ask<const T>(question: Question<T>): Promise<T | undefined> {
@@ -56,14 +57,8 @@ export async function confirm({
  * so the root and every open Sheet hold a host, and the newest host does the showing.
  */
 export function QuestionHost(): ReactElement | null {
-  const id = useId();
   const [question] = useObservable(waiting);
-  const isTopmost = useObservable(hosts).at(-1) === id;
-  useEffect(() => {
-    hosts.set([...hosts.get(), id]);
-    return () => hosts.set(hosts.get().filter((other) => other !== id));
-  }, [id]);
-
+  const isTopmost = useIsTopmostHost();
   if (!question || !isTopmost) return null;
   return (
     <DialogFrame title={question.title} onClose={() => question.answer(undefined)}>

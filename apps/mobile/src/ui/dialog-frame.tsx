@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button';
+import { layers } from './layers';
 import { keyboardScrollable } from './screen';
 import { Heading } from './text';
 import { makeStyles, useIsWide } from './theme';
@@ -19,10 +20,13 @@ export interface DialogFrameProps {
   flush?: boolean;
 }
 
+const useIsTopmostDialog = layers();
+
 /** A plate over the screen: at the bottom of a phone, in the middle of a wide screen. */
 export function DialogFrame({ title, onClose, children, footer, flush }: DialogFrameProps): ReactElement {
   const styles = useStyles();
   const isWide = useIsWide();
+  const isCovered = !useIsTopmostDialog();
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -31,6 +35,7 @@ export function DialogFrame({ title, onClose, children, footer, flush }: DialogF
       navigationBarTranslucent
       onRequestClose={onClose}
       aria-label={title}
+      aria-hidden={isCovered && Platform.OS === 'web'}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.centred]}>
         <View

@@ -16,6 +16,7 @@ export { type Glyph, type GlyphProps, Icon, Spinner } from './icon';
 export { Columns, Inline, Stack } from './layout';
 export type { Column, Sort } from './list/columns';
 export { List, Table } from './list/list';
+export { usePaged } from './list/use-paged';
 export { Mark } from './mark';
 export { type Observable, observable, useObservable } from './observable';
 export { Fact, Panel, Row, Seam } from './panel';

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useId, useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon } from '../icon';
@@ -16,7 +16,15 @@ const FEW = 7;
 // React Native has no such role, and browsers need it around options.
 const LISTBOX = Platform.select({ web: 'listbox' }) as ViewProps['role'];
 
-function Offers({ select, onClose }: { select: SelectProps; onClose: () => void }): ReactElement {
+function Offers({
+  id,
+  select,
+  onClose,
+}: {
+  id: string;
+  select: SelectProps;
+  onClose: () => void;
+}): ReactElement {
   const [search, setSearch] = useState('');
   const offers = offersFor(select, search);
 
@@ -40,7 +48,7 @@ function Offers({ select, onClose }: { select: SelectProps; onClose: () => void 
         </View>
       )}
       {offers.length > 0 ? (
-        <View role={LISTBOX} aria-label="Choices">
+        <View id={id} role={LISTBOX} aria-label="Choices">
           {offers.map((offer) => (
             <OfferRow
               key={offer.value}
@@ -67,6 +75,7 @@ function Offers({ select, onClose }: { select: SelectProps; onClose: () => void 
 export function SheetSelect(props: SelectProps): ReactElement {
   const { controlRef, disabled, placeholder = 'Choose…' } = props;
   const [open, setOpen] = useState(false);
+  const listId = useId();
   const box = useBoxStyle(props);
   const chosen = chosenLabel(props);
   return (
@@ -78,6 +87,7 @@ export function SheetSelect(props: SelectProps): ReactElement {
             ref={controlRef}
             role="combobox"
             aria-expanded={open}
+            aria-controls={open ? listId : undefined}
             accessibilityValue={{ text: chosen }}
             disabled={disabled}
             onPress={() => {
@@ -93,7 +103,7 @@ export function SheetSelect(props: SelectProps): ReactElement {
           </Touch>
         )}
       </FieldFrame>
-      {open && <Offers select={props} onClose={() => setOpen(false)} />}
+      {open && <Offers id={listId} select={props} onClose={() => setOpen(false)} />}
     </>
   );
 }
