@@ -2,8 +2,8 @@ export type { AuthService, Credentials, NewAccount, Session, User } from './acco
 export { createMemoryAuth } from './accounts/memory-auth';
 export { farmPath, type Api, type Farm, type Invite, type Page } from './api';
 export { createClient, type Client } from './client';
-export type { Changes } from './copy/changes';
-export { packColumn, unpackRows, type Columns } from './copy/columns';
+export { rowsOf, shareTicketIds, type Changes } from './copy/changes';
+export { cellsOf, packColumn, unpackRows, type Column, type Columns } from './copy/columns';
 export type { OpenFarm, OpenFarmOptions } from './open-farm';
 export * from './protocol';
 export { createMemoryRecordStore, type MemoryRecordStoreOptions } from './records/memory-record-store';

@@ -1,6 +1,7 @@
 import type { Device } from './device/device';
 import type { Shelf } from './device/shelf';
 import type { Send } from './http/connection';
+import type { Unsubscribe } from './listeners';
 import type { PhotoStore, PhotoSubject } from './photos/photo-store';
 import { SyncedPhotoStore } from './photos/synced-photo-store';
 import { targetOf } from './protocol';
@@ -10,6 +11,7 @@ import { SyncedRecordStore } from './records/synced-record-store';
 
 /** The first screen draws from the working set before the rest of a large farm starts to load. */
 const FIRST_SCREEN_MS = 500;
+const QUIET_MS = 500;
 
 export interface OpenFarm {
   records: RecordStore;
@@ -35,6 +37,23 @@ async function whereIs(local: LocalFarm, { kind, id }: PhotoSubject): Promise<'s
   return !place?.whole || local.outbox.some(({ command }) => targetOf(command) === id) ? 'device' : 'gone';
 }
 
+function ignore(): void {}
+
+/** Not between two quick saves, nor before the screen has drawn what just came. A failure leaves storage as it was. */
+function tidyWhenQuiet(local: LocalFarm): Unsubscribe {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isOpen = true;
+  const stop = local.onChange.add(() => {
+    clearTimeout(timer);
+    timer = setTimeout(() => local.tidy().then(() => local.copy.warmIndexes(() => isOpen), ignore), QUIET_MS);
+  });
+  return () => {
+    isOpen = false;
+    clearTimeout(timer);
+    stop();
+  };
+}
+
 /** Puts one person's records and photos of one farm together. */
 export async function openFarm(
   device: Device,
@@ -50,9 +69,9 @@ export async function openFarm(
   const [isLoaded] = await Promise.all([local.open(), photos.reload()]);
   const records = new SyncedRecordStore(local, server, device.clock);
 
-  const ignore = (): void => undefined;
   const stops = [
-    records.onSynced.add(() => photos.loop.nudge()),
+    records.onSynced.add((wasOffline) => (wasOffline ? photos.loop.wake() : photos.loop.nudge())),
+    live ? tidyWhenQuiet(local) : ignore,
     shelf.under('photos/own').watch(() => void photos.reload().catch(ignore)),
     shelf.under('outbox').watch(() => {
       local.reloadOutbox().then((hasNews) => hasNews && records.wake(), ignore);

@@ -1,85 +1,30 @@
-import { maySee, project, TABLE_NAMES, type Member, type Row, type TableName } from '@grain/ledger';
-import { packColumn, type Answer, type Changes, type Columns, type PulledPage } from '@grain/sync';
-import { COLUMNS, fromSqlValue } from '../db/columns';
+import { maySee, TABLE_NAMES, type Member } from '@grain/ledger';
+import type { Answer, PulledPage } from '@grain/sync';
+import { sql } from 'kysely';
 import { runCompiled } from '../db/compiled';
-import type { Sql } from '../db/database';
-import type { SqlValue } from '../db/schema';
 import type { Caller } from '../farms/membership';
 import { readFarm } from '../farms/read-farm';
 import type { Services } from '../services';
+import { changesIn, type Span } from './changes';
 import { type Claim, formatCursor, scopeOf, startOf } from './cursor';
 
 /** A page ends with the version that takes it past this many rows. */
 const PAGE_ROWS = 8_000;
 const PAGE_VERSIONS = 4_000;
 
-type StoredRow = Record<string, SqlValue>;
-
-/** The versions after `from`, up to and including `to`. */
-interface Span {
-  tx: Sql;
-  farmId: string;
-  from: number;
-  to: number;
-}
-
-/** Each distinct value of a column is converted and projected once, not once a row. */
-function columnsFor(member: Member, table: TableName, rows: StoredRow[]): Columns {
-  const columns: Columns['columns'] = {};
-  for (const column of COLUMNS[table]) {
-    const name = column.name as keyof Row;
-    const shown = (value: unknown): unknown =>
-      project(table, { [name]: fromSqlValue(column, value) } as Partial<Row>, member)?.[name];
-    const stored = rows.map((row) => row[name]);
-    // Packed again after projecting: otherwise the picks would tell which hidden prices are alike.
-    const seen = new Map<unknown, unknown>();
-    columns[name] = packColumn(
-      stored.map((value) => {
-        if (!seen.has(value)) seen.set(value, shown(value));
-        return seen.get(value);
-      }),
-    );
-  }
-  return { count: rows.length, columns };
-}
-
-async function changesIn(span: Span, tables: TableName[], member: Member): Promise<Changes> {
-  const { tx, farmId, from, to } = span;
-  const inSpan = (table: TableName | 'tombstones'): Promise<StoredRow[]> =>
-    runCompiled(tx, `pull ${table}`, [farmId, from, to], () =>
-      tx
-        .selectFrom(table as TableName)
-        .selectAll()
-        .where('farmId', '=', farmId)
-        .where('version', '>', from)
-        .where('version', '<=', to),
-    );
-
-  const changes: Changes = {};
-  const tombstones = from > 0 && tables.length > 0 ? await inSpan('tombstones') : [];
-  for (const table of tables) {
-    const rows = await inSpan(table);
-    const deleted = tombstones.filter((tombstone) => tombstone.table === table).map(({ id }) => id as string);
-    if (rows.length > 0) changes[table] = { rows: columnsFor(member, table, rows) };
-    if (deleted.length > 0) changes[table] = { ...changes[table], deleted };
-  }
-  return changes;
-}
-
 async function pageAfter(
-  tx: Sql,
-  farmId: string,
+  span: Omit<Span, 'to'>,
   member: Member,
-  from: number,
 ): Promise<Pick<PulledPage, 'cursor' | 'version' | 'changes'>> {
-  const commits = await runCompiled(tx, 'commits since', [farmId, from, PAGE_VERSIONS], () =>
+  const { tx, farmId, from } = span;
+  const commits = await runCompiled(tx, 'commits since', [farmId, from], () =>
     tx
       .selectFrom('commits')
       .select(['version', 'token', 'rowCount', 'tables'])
       .where('farmId', '=', farmId)
       .where('version', '>=', from)
       .orderBy('version')
-      .limit(PAGE_VERSIONS),
+      .limit(sql.lit(PAGE_VERSIONS)),
   );
   const touched = new Set<string>();
   let last = { version: from, token: '' };
@@ -93,7 +38,7 @@ async function pageAfter(
   }
   const { version, token } = last;
   const tables = TABLE_NAMES.filter((table) => touched.has(table) && maySee(member, table));
-  const changes = await changesIn({ tx, farmId, from, to: version }, tables, member);
+  const changes = await changesIn({ ...span, to: version }, tables, member);
   return { cursor: formatCursor({ version, token, scope: scopeOf(member) }), version, changes };
 }
 
@@ -101,7 +46,10 @@ async function pageAfter(
 export function pull(services: Services, caller: Caller, claim: Claim): Promise<Answer> {
   return readFarm(services, caller, async ({ tx, member, version: newest }) => {
     const { version: from, epoch, restored } = await startOf(tx, caller.farmId, member, claim);
-    const page = await pageAfter(tx, caller.farmId, member, from);
+    const page = await pageAfter(
+      { tx, dialect: services.database.dialect, farmId: caller.farmId, from },
+      member,
+    );
     const scope = `${epoch}.${scopeOf(member)}`;
     return {
       now: services.now(),

@@ -1,5 +1,5 @@
 import type { MemoryFarm, Row, TableName } from '@grain/ledger';
-import { type Columns, unpackRows } from './columns';
+import { type Columns, packAroundTickets, unpackRows } from './columns';
 
 export interface TableChanges {
   rows?: Columns;
@@ -11,6 +11,8 @@ export type Changes = Partial<Record<TableName, TableChanges>>;
 
 /** Past this many rows, building a table's indexes again beats keeping them in order. */
 const MANY_ROWS = 2_000;
+const MANY_TICKETS = 100;
+const NO_ROWS: Columns = { count: 0, columns: {} };
 
 export function tablesOf(changes: Changes): [TableName, TableChanges][] {
   return Object.entries(changes) as [TableName, TableChanges][];
@@ -23,10 +25,29 @@ export function sizeOf(changes: Changes): number {
   );
 }
 
+/** Says each ticket's id once in a large page. It changes the page in place. */
+export function shareTicketIds(changes: Changes): void {
+  const ids = changes.tickets?.rows?.columns.id;
+  if (!Array.isArray(ids) || ids.length < MANY_TICKETS) return;
+  const places = new Map(ids.map((id, place) => [id, place]));
+  for (const [, { rows: { columns } = NO_ROWS }] of tablesOf(changes)) {
+    for (const [name, column] of Object.entries(columns)) {
+      if (Array.isArray(column) && column !== ids) columns[name] = packAroundTickets(column, places);
+    }
+  }
+}
+
+export function rowsOf<T extends TableName>(changes: Changes, table: T): Row<T>[] {
+  return unpackRows(
+    changes[table]?.rows ?? NO_ROWS,
+    changes.tickets?.rows?.columns.id as string[] | undefined,
+  );
+}
+
 export function applyChanges(farm: MemoryFarm, changes: Changes): void {
-  for (const [table, { rows, deleted = [] }] of tablesOf(changes)) {
+  for (const [table, { deleted = [] }] of tablesOf(changes)) {
     for (const id of deleted) farm.delete(table, id);
-    const written = rows ? unpackRows<Row>(rows) : [];
+    const written = rowsOf(changes, table);
     if (written.length > MANY_ROWS) farm.load(table, written);
     else for (const row of written) farm.put(table, row);
   }

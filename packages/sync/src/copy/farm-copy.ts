@@ -67,7 +67,8 @@ export class FarmCopy {
       for (const index of Object.keys(indexesOf(table))) {
         if (this.farm.rows(table).size < SLOW_ROWS) break;
         await letScreenDraw();
-        if (isWanted()) this.farm.index(table, index).range({ limit: 1 });
+        if (!isWanted() || !this.place?.whole) return;
+        this.farm.index(table, index).range({ limit: 1 });
       }
     }
   }
@@ -101,7 +102,7 @@ export class FarmCopy {
   }
 
   async tidy(): Promise<void> {
-    if (!this.place || this.isBehind) return;
+    if (!this.place?.whole || this.isBehind) return;
     await this.stored.tidy(this.farm, this.place.cursor).catch((error: unknown) => {
       if (!(error instanceof CopyMoved)) throw error;
     });

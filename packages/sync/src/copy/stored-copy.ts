@@ -1,10 +1,10 @@
-import { TABLE_NAMES, type MemoryFarm, type Row, type TableName } from '@grain/ledger';
+import { TABLE_NAMES, type MemoryFarm, type TableName } from '@grain/ledger';
 import type { KeyChange } from '../device/device';
 import type { Shelf } from '../device/shelf';
 import type { PulledPage } from '../protocol';
 import { letScreenDraw } from '../turns';
-import { type Changes, sizeOf, tablesOf } from './changes';
-import { packRows, unpackRows } from './columns';
+import { type Changes, rowsOf, sizeOf, tablesOf } from './changes';
+import { packRows } from './columns';
 import { type WorkingSet, workingSetOf } from './working-set';
 
 const MANIFEST = 'manifest';
@@ -123,8 +123,8 @@ export class StoredCopy {
     const mentioned = new Map<TableName, Set<string>>(TABLE_NAMES.map((table) => [table, new Set()]));
     for (const { key, size } of segments) {
       const [changes = {}] = await this.read<Changes>([key]);
-      for (const [table, { rows, deleted = [] }] of tablesOf(changes)) {
-        const ids = rows ? unpackRows<Row>(rows).map(({ id }) => id) : [];
+      for (const [table, { deleted = [] }] of tablesOf(changes)) {
+        const ids = rowsOf(changes, table).map(({ id }) => id);
         for (const id of [...ids, ...deleted]) mentioned.get(table)?.add(id);
       }
       if (size > MOST_LATE_ROWS) await letScreenDraw();

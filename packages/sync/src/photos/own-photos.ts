@@ -1,5 +1,6 @@
 import type { Device } from '../device/device';
 import { segmentOf, type Shelf } from '../device/shelf';
+import { Turns } from '../turns';
 import type { PhotoSubject } from './photo-store';
 
 export interface OwnPhoto {
@@ -20,15 +21,18 @@ export function nameOf({ kind, id }: PhotoSubject): string {
 /** The photos taken on this device: one key and one file each. */
 export class OwnPhotos {
   private photos = new Map<string, OwnPhoto>();
+  private readonly turns = new Turns();
 
   constructor(
     private readonly device: Pick<Device, 'files' | 'newId'>,
     private readonly shelf: Shelf,
   ) {}
 
-  async reload(): Promise<void> {
-    const photos = await this.shelf.readAllJson<OwnPhoto>(await this.shelf.keys());
-    this.photos = new Map(photos.map((photo) => [nameOf(photo.subject), photo]));
+  reload(): Promise<void> {
+    return this.turns.take(async () => {
+      const photos = await this.shelf.readAllJson<OwnPhoto>(await this.shelf.keys());
+      this.photos = new Map(photos.map((photo) => [nameOf(photo.subject), photo]));
+    });
   }
 
   all(): OwnPhoto[] {
@@ -40,25 +44,29 @@ export class OwnPhotos {
   }
 
   /** The earlier file goes last, so a crash at any point leaves one whole photo. */
-  async save({ kind, id }: PhotoSubject, jpeg: Uint8Array): Promise<void> {
-    const subject = { kind, id };
-    const earlier = await this.shelf.readJson<OwnPhoto>(nameOf(subject));
-    const path = `${this.shelf.prefix}${this.device.newId()}.jpg`;
-    const photo: OwnPhoto = { subject, path, state: 'waiting' };
-    await this.device.files.write(path, jpeg);
-    await this.shelf.writeJson(nameOf(subject), photo);
-    this.photos.set(nameOf(subject), photo);
-    if (earlier) await this.device.files.remove(earlier.path);
+  save({ kind, id }: PhotoSubject, jpeg: Uint8Array): Promise<void> {
+    return this.turns.take(async () => {
+      const subject = { kind, id };
+      const earlier = await this.shelf.readJson<OwnPhoto>(nameOf(subject));
+      const path = `${this.shelf.prefix}${this.device.newId()}.jpg`;
+      const photo: OwnPhoto = { subject, path, state: 'waiting' };
+      await this.device.files.write(path, jpeg);
+      await this.shelf.writeJson(nameOf(subject), photo);
+      this.photos.set(nameOf(subject), photo);
+      if (earlier) await this.device.files.remove(earlier.path);
+    });
   }
 
   /** Does nothing if the photo was replaced meanwhile, here or in another tab. `null` removes it. */
-  async change(photo: OwnPhoto, next: OwnPhoto | null): Promise<void> {
-    const name = nameOf(photo.subject);
-    const guard = { key: name, value: JSON.stringify(photo) };
-    const changed = await this.shelf.write([[name, next && JSON.stringify(next)]], guard);
-    const stored = changed ? next : await this.shelf.readJson<OwnPhoto>(name);
-    if (stored) this.photos.set(name, stored);
-    else this.photos.delete(name);
-    if (changed && !next) await this.device.files.remove(photo.path);
+  change(photo: OwnPhoto, next: OwnPhoto | null): Promise<void> {
+    return this.turns.take(async () => {
+      const name = nameOf(photo.subject);
+      const guard = { key: name, value: JSON.stringify(photo) };
+      const changed = await this.shelf.write([[name, next && JSON.stringify(next)]], guard);
+      const stored = changed ? next : await this.shelf.readJson<OwnPhoto>(name);
+      if (stored) this.photos.set(name, stored);
+      else this.photos.delete(name);
+      if (changed && !next) await this.device.files.remove(photo.path);
+    });
   }
 }

@@ -6,12 +6,20 @@ import type { Entry } from '../outbox/entry';
 import { type Answer, answerSchema, LONGEST_WAIT_SECONDS, type PushedCommand, targetOf } from '../protocol';
 import type { LocalFarm } from './local-farm';
 
-const MOST_BATCH_CHARACTERS = 1_000_000;
+/** About 500 typed tickets, and well inside the time limit on one bar of signal. */
+const MOST_BATCH_CHARACTERS = 400_000;
 const read = jsonOf(answerSchema);
 
 interface Place {
   cursor?: string;
   epoch?: number;
+}
+
+export interface Manner {
+  /** With nothing else to do, it waits at the server for news. */
+  listens: boolean;
+  /** Ends a pull, so that a new save never waits behind one. */
+  signal?: AbortSignal;
 }
 
 function pushed({ id, command, today, firstVersion }: Entry): PushedCommand {
@@ -40,8 +48,7 @@ export class Exchange {
   constructor(
     private readonly local: LocalFarm,
     private readonly server: { send: Send; farmId: string; onAnswer(): void },
-    /** With this, an exchange that has nothing to do waits at the server for news, until the signal ends the wait. */
-    private readonly listen?: AbortSignal,
+    private readonly manner: Manner,
   ) {}
 
   async run(): Promise<void> {
@@ -51,7 +58,7 @@ export class Exchange {
       if (answer) await this.absorb(answer, batch);
       batch = this.nextBatch();
       // Held commands are tried again after the next news, so that an exchange never spins on them.
-      const owesListen = this.listen !== undefined && wasPush && this.held.size > 0;
+      const owesListen = this.manner.listens && wasPush && this.held.size > 0;
       if (batch.length === 0 && !answer?.page.more && !owesListen) return;
     }
   }
@@ -106,26 +113,22 @@ export class Exchange {
   }
 
   private async pull(): Promise<Answer | null> {
-    if (this.ahead) return this.ahead;
-    if (!this.listen) return this.request(this.place, 0);
     try {
-      return await this.request(this.place, LONGEST_WAIT_SECONDS, this.listen);
+      return await (this.ahead ?? this.request(this.place, this.manner.listens ? LONGEST_WAIT_SECONDS : 0));
     } catch (error) {
-      if (this.listen.aborted) return null;
+      if (this.manner.signal?.aborted) return null;
       throw error;
     }
   }
 
-  private request(place: Place, wait: number, signal?: AbortSignal): Promise<Answer> {
-    const { send, farmId } = this.server;
-    // A wait that runs far over has lost its connection. The pull after a failure has no wait, and gets longer.
-    const timeLimitMs = wait > 0 ? (wait + 15) * 1000 : LONG_TIME_LIMIT_MS;
-    return send({
+  private request(place: Place, wait: number): Promise<Answer> {
+    return this.server.send({
       method: 'GET',
-      path: farmPath(farmId, 'pull'),
+      path: farmPath(this.server.farmId, 'pull'),
       query: { ...place, wait },
-      timeLimitMs,
-      signal,
+      // A wait that runs far over has lost its connection. The pull after a failure has no wait, and gets longer.
+      timeLimitMs: wait > 0 ? (wait + 15) * 1000 : LONG_TIME_LIMIT_MS,
+      signal: this.manner.signal,
       read,
     });
   }

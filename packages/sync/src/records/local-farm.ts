@@ -39,7 +39,7 @@ export class LocalFarm {
   readonly copy: FarmCopy;
   readonly shown: ShownFarm;
   readonly onRecords = new Listeners();
-  readonly onOutbox = new Listeners();
+  readonly onChange = new Listeners();
   private readonly sent: SentCommands;
   private readonly turns = new Turns();
   private loading: Promise<void> | null = null;
@@ -230,7 +230,7 @@ export class LocalFarm {
 
   private async change<Result>(task: () => Promise<Result>): Promise<Result> {
     await this.load();
-    return this.turns.take(task).finally(this.onOutbox.call);
+    return this.turns.take(task).finally(this.onChange.call);
   }
 
   private rebase(): Promise<void> {

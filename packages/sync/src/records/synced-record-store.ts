@@ -7,13 +7,12 @@ import { inSendingOrder } from '../outbox/entry';
 import { RetryLoop } from '../retry-loop';
 import { Turns } from '../turns';
 import { inBatches } from './ask';
-import { Exchange } from './exchange';
+import { Exchange, type Manner } from './exchange';
 import type { LocalFarm } from './local-farm';
 import type { RecordStore, RefusedWrite, SubmitAllOptions, SyncStatus } from './record-store';
 
 /** Keeps a server that never holds a pull open from being asked without a pause. */
 const SHORTEST_QUIET_ROUND_MS = 1_000;
-const TIDY_AFTER_MS = 2_000;
 
 const ALREADY_DEALT_WITH: Outcome = {
   ok: false,
@@ -43,12 +42,12 @@ export class SyncedRecordStore implements RecordStore {
   private readonly statusListeners = new Listeners();
   readonly subscribeStatus = this.statusListeners.add;
   /** Called after each exchange that went through. */
-  readonly onSynced = new Listeners();
+  readonly onSynced = new Listeners<[wasOffline: boolean]>();
   readonly loop = new RetryLoop(() => this.round());
   private readonly exchanges = new Turns();
+  private readonly retries = new Turns();
   private link: Link = { online: null, signedOut: false, error: null };
-  private listening = new AbortController();
-  private tidyTimer: ReturnType<typeof setTimeout> | undefined;
+  private pulling = new AbortController();
   private closed = false;
 
   constructor(
@@ -58,7 +57,7 @@ export class SyncedRecordStore implements RecordStore {
   ) {
     this.farm = local.shown.farm;
     this.subscribe = local.onRecords.add;
-    local.onOutbox.add(() => this.report());
+    local.onChange.add(() => this.report());
     local.onRecords.add(() => this.report());
     this.report();
   }
@@ -80,32 +79,32 @@ export class SyncedRecordStore implements RecordStore {
 
   readonly isPending = (table: TableName, id: string): boolean => this.local.shown.isPending(table, id);
 
-  readonly retry = async (refusedId: string, corrected?: Command): Promise<Outcome> => {
-    const entry = this.local.outbox.refused.get(refusedId);
-    if (!entry) return ALREADY_DEALT_WITH;
-    const outcome = await this.submit(corrected ?? entry.command);
-    if (outcome.ok) await this.discard(refusedId);
-    return outcome;
-  };
+  readonly retry = (refusedId: string, corrected?: Command): Promise<Outcome> =>
+    this.retries.take(async () => {
+      const entry = this.local.outbox.refused.get(refusedId);
+      if (!entry) return ALREADY_DEALT_WITH;
+      const outcome = await this.submit(corrected ?? entry.command);
+      if (outcome.ok) await this.discard(refusedId);
+      return outcome;
+    });
 
   readonly discard = (refusedId: string): Promise<void> => this.local.discard(refusedId);
 
   readonly sync = async (): Promise<void> => {
-    this.listening.abort();
-    if (await this.exchange()) this.loop.wake();
+    this.pulling.abort();
+    if (await this.exchange({ listens: false })) this.loop.wake();
   };
 
   /** Ends any wait, at the server or between retries. */
   wake(): void {
-    this.listening.abort();
+    this.pulling.abort();
     this.loop.wake();
   }
 
   close(): void {
     this.closed = true;
     this.loop.stop();
-    this.listening.abort();
-    clearTimeout(this.tidyTimer);
+    this.pulling.abort();
   }
 
   private async submitBatch(commands: readonly Command[]): Promise<Outcome[]> {
@@ -115,40 +114,29 @@ export class SyncedRecordStore implements RecordStore {
   }
 
   private async round(): Promise<number | 'failed'> {
-    const { signal } = (this.listening = new AbortController());
-    const isListening = this.link.online === true && this.link.error === null;
+    const { signal } = (this.pulling = new AbortController());
+    const listens = this.link.online === true && this.link.error === null;
     const [startedAt, cursor] = [this.clock.now(), this.local.copy.place?.cursor];
-    if (!(await this.exchange(isListening ? signal : undefined))) return 'failed';
-    this.tidySoon();
-    const wasQuiet = isListening && !signal.aborted && cursor === this.local.copy.place?.cursor;
+    if (!(await this.exchange({ listens, signal }))) return 'failed';
+    const wasQuiet = listens && !signal.aborted && cursor === this.local.copy.place?.cursor;
     return wasQuiet && Math.abs(this.clock.now() - startedAt) < SHORTEST_QUIET_ROUND_MS
       ? SHORTEST_QUIET_ROUND_MS
       : 0;
   }
 
-  /** Not between two quick saves, and not before the screen has drawn what just came. */
-  private tidySoon(): void {
-    clearTimeout(this.tidyTimer);
-    if (this.closed) return;
-    this.tidyTimer = setTimeout(() => {
-      void this.local.copy.warmIndexes(() => !this.closed);
-      // A failure here leaves the stored copy as it was.
-      this.local.tidy().catch(() => undefined);
-    }, TIDY_AFTER_MS);
-  }
-
   /** Answers whether it went through. */
-  private exchange(listen?: AbortSignal): Promise<boolean> {
+  private exchange(manner: Manner): Promise<boolean> {
     const onAnswer = (): void => void (this.link = { online: true, signedOut: false, error: null });
     return this.exchanges.take(async () => {
       if (this.closed) return false;
+      const wasOffline = this.link.online === false;
       try {
         await this.local.load();
-        await new Exchange(this.local, { ...this.server, onAnswer }, listen)
+        await new Exchange(this.local, { ...this.server, onAnswer }, manner)
           .run()
           .catch((error: unknown) => this.heed(error))
           .finally(() => this.local.settle());
-        this.onSynced.call();
+        this.onSynced.call(wasOffline);
         return true;
       } catch (error) {
         this.link = linkAfter(error, this.link);

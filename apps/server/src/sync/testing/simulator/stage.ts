@@ -60,10 +60,13 @@ export async function createStage({ receipts = true } = {}) {
     return (await serve(URL + path, { method, headers, body: JSON.stringify(json) })).json();
   }
 
+  const tokens = new Map<Person, string>();
+
   /** REST as one of the people, on a session of its own. */
   async function rest(person: Person, method: string, path: string, json?: object) {
-    const { token } = await call('', 'POST', '/auth/sign-in', credentialsOf(person));
-    return call(token, method, path, json);
+    if (!tokens.has(person))
+      tokens.set(person, (await call('', 'POST', '/auth/sign-in', credentialsOf(person))).token);
+    return call(tokens.get(person)!, method, path, json);
   }
 
   const names = file.prepare("select name from sqlite_schema where type = 'table'").pluck().all() as string[];
@@ -81,6 +84,7 @@ export async function createStage({ receipts = true } = {}) {
     for (const { empty } of tables) empty.run();
     tables.forEach(({ add }, at) => backup.rows[at]!.forEach((row) => add.run(row)));
     state.photos = new Map(backup.photos);
+    tokens.clear();
   });
 
   const ids = {} as Record<Person, string>;
