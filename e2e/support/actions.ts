@@ -10,6 +10,10 @@ export function seen(scope: Scope, text: string | RegExp): Locator {
   return scope.getByText(text).filter({ visible: true }).first();
 }
 
+export function shown(scope: Scope, testId: string): Locator {
+  return scope.getByTestId(testId).filter({ visible: true });
+}
+
 export function button(scope: Scope, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
 }
@@ -39,6 +43,11 @@ export async function fill(scope: Scope, values: Record<string, string>): Promis
 export async function choose(page: Page, label: string, option: string | RegExp): Promise<void> {
   await page.getByRole('combobox', { name: label, exact: true }).click();
   await page.getByRole('option', { name: option }).first().click();
+}
+
+/** Picks one of a few choices that are all in sight. */
+export async function pick(scope: Scope, name: string): Promise<void> {
+  await scope.getByRole('radio', { name, exact: true }).click();
 }
 
 export async function submitSignIn(page: Page, email: string, password = PASSWORD): Promise<void> {

@@ -7,21 +7,17 @@ export interface HistoryLine {
   movement: Movement;
   /** The bin's balance after it. Null for a held or void movement, which moved nothing. */
   balanceBu: number | null;
-  /** It was held, and a later count has taken it in. */
-  isSettled: boolean;
 }
 
 /** A bin's latest movements, newest first. */
 export async function binHistory(farm: FarmReader, bin: Bin, limit?: number): Promise<HistoryLine[]> {
   const movements = await farm.range('movements', { index: 'byBin', key: [bin.id], reverse: true, limit });
   let balanceBu = bin.currentBu;
-  let isCounted = false;
+
   return movements.map((movement) => {
-    if (movement.status !== 'applied')
-      return { movement, balanceBu: null, isSettled: movement.status === 'held' && isCounted };
-    const line = { movement, balanceBu, isSettled: false };
+    if (movement.status !== 'applied') return { movement, balanceBu: null };
+    const line = { movement, balanceBu };
     balanceBu = subtract(balanceBu, movement.changeBu);
-    isCounted ||= movement.isCount;
     return line;
   });
 }

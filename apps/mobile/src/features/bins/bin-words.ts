@@ -1,4 +1,4 @@
-import { type Bin, fillPct, formatNumber, type Movement } from '@grain/ledger';
+import { type Bin, fillPct, formatNumber, type Movement, type Ticket } from '@grain/ledger';
 
 import type { Names } from '@/features/lists';
 
@@ -13,9 +13,10 @@ export function cropOf(bin: Bin, names: Names): string {
   return bin.crop ? names.crop(bin.crop) : 'Empty';
 }
 
-export function movementTitle(movement: Movement, names: Names): string {
+export function movementTitle(movement: Movement, names: Names, ticket?: Ticket): string {
   const { type, ticketId, toBinId, fromBinId, fieldId, measuredBu } = movement;
-  if (ticketId) return type === 'out' ? 'Hauled out' : 'Put back';
+  if (ticketId && type === 'in') return 'Put back';
+  if (ticket?.buyerId) return `To ${names.buyer(ticket.buyerId)}`;
   if (toBinId) return `Transfer to ${names.bin(toBinId)}`;
   if (fromBinId) return `Transfer from ${names.bin(fromBinId)}`;
   if (measuredBu !== null) return measuredBu === 0 ? 'Counted empty' : 'Counted';

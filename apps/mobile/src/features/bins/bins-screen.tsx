@@ -31,7 +31,7 @@ function BinRow({ bin }: { bin: Bin }): ReactElement {
     <Row
       leading={<BinPicture bin={bin} width={72} />}
       title={bin.name}
-      detail={`${cropOf(bin, useNames())} · holds ${formatBushels(bin.capacityBu)} bu`}
+      detail={`${cropOf(bin, useNames())} · ${formatBushels(bin.capacityBu)} bu bin`}
       onPress={() => openBin(bin)}
       testID="bin-row"
     >

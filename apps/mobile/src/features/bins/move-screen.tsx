@@ -1,4 +1,4 @@
-import type { Bin, Refusal } from '@grain/ledger';
+import type { Bin, Command, Refusal } from '@grain/ledger';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useFormik } from 'formik';
 import { type ReactElement, useState } from 'react';
@@ -44,12 +44,13 @@ function MoveForm({ bin }: { bin: Bin }): ReactElement {
     crop: bin.crop ?? '',
     date: today,
   });
+  const commandFor = (values: MoveValues): Command<'bin.move'> => moveCommand(id, bin, values);
   const form = useFormik({
     initialValues,
     async onSubmit(given, helpers) {
-      const values = given.type === 'in' ? await addNewNames(given, helpers) : given;
+      const values = given.type === 'in' ? await addNewNames(given, helpers, commandFor) : given;
       if (!values) return;
-      const outcome = await run(moveCommand(id, bin, values), helpers);
+      const outcome = await run(commandFor(values), helpers);
       if (outcome.ok) return router.dismissTo(`/bins/${bin.id}`);
       const field = fieldAtFault(outcome.refusal, values);
       if (field) setFormStatus(helpers, { fields: { [field]: outcome.refusal.message } });
@@ -64,7 +65,7 @@ function MoveForm({ bin }: { bin: Bin }): ReactElement {
         width="form"
         footer={<SubmitButton label="Save" size="main" />}
       >
-        <MovePreview bin={bin} command={moveCommand(id, bin, form.values)} />
+        <MovePreview bin={bin} command={commandFor(form.values)} />
         <Panel>
           <SegmentedField
             name="type"

@@ -34,17 +34,13 @@ async function readLines(farm: FarmReader, bin: Bin, limit: number): Promise<Lin
 }
 
 function MovementRow({ line, onOpen }: { line: Line; onOpen: () => void }): ReactElement {
-  const { movement, balanceBu, isSettled, ticket } = line;
+  const { movement, balanceBu, ticket } = line;
   const { changeBu, status } = movement;
   const names = useNames();
-  const facts = [
-    formatDay(movement.date),
-    ticket?.ticketNo && `#${ticket.ticketNo}`,
-    ticket ? names.buyer(ticket.buyerId) : movement.note,
-  ];
+  const facts = [formatDay(movement.date), ticket?.ticketNo && `#${ticket.ticketNo}`, movement.note];
   return (
     <Row
-      title={movementTitle(movement, names)}
+      title={movementTitle(movement, names, ticket)}
       detail={facts.filter(Boolean).join(' · ')}
       onPress={ticket ? () => router.push(`/tickets/${ticket.id}`) : movement.ticketId ? undefined : onOpen}
       testID="movement-row"
@@ -65,13 +61,11 @@ function MovementRow({ line, onOpen }: { line: Line; onOpen: () => void }): Reac
             </Text>
           )}
           {status === 'void' && <Chip label="Void" tone="danger" icon={Ban} />}
-          {status === 'held' && !isSettled && <Chip label="Held" tone="warning" icon={Pause} />}
+          {status === 'held' && <Chip label="Held" tone="warning" icon={Pause} />}
           <PendingMark table="movements" id={movement.id} compact />
         </Stack>
       }
-    >
-      {isSettled && <Chip label="Settled by a count" />}
-    </Row>
+    />
   );
 }
 

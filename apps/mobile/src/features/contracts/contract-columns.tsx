@@ -48,14 +48,14 @@ export function contractColumns({ contracts, names, hauling, seesMoney }: Table)
   return [
     {
       title: 'Contract',
-      flex: 1.45,
+      flex: 1.4,
       cell: (contract) => twoLines(contract.contractNo, termsOf(contract, seesMoney)),
       sortBy: (contract) => contract.contractNo,
       total: countOf(contracts.length, 'contract'),
     },
     {
       title: 'Buyer and crop',
-      flex: 1.7,
+      flex: 1.9,
       cell: ({ buyerId, crop }) => twoLines(names.buyer(buyerId), names.crop(crop)),
       sortBy: ({ buyerId, crop }) => `${names.buyer(buyerId)} ${names.crop(crop)}`,
     },
@@ -64,7 +64,7 @@ export function contractColumns({ contracts, names, hauling, seesMoney }: Table)
     bushels('Delivered', (contract) => contract.deliveredBu),
     {
       ...bushels('Remaining', leftToDeliverBu),
-      flex: 2,
+      flex: 2.3,
       cell: (contract) => (
         <Stack gap="xs" style={{ alignSelf: 'stretch' }}>
           <Text variant="caption" align="right" tabular>

@@ -19,11 +19,11 @@ export function ContractRow({ contract, hauling, brief }: ContractRowProps): Rea
   const { contractNo, buyerId, crop, type, bushels, deliveredBu, status } = contract;
   const names = useNames();
   const pace = paceOf(contract, hauling);
-  const terms = brief ? [] : [TYPE_NAMES[type], formatWindow(contract)];
+
   return (
     <Row
       title={`${contractNo} · ${names.buyer(buyerId)}`}
-      detail={[names.crop(crop), ...terms].join(' · ')}
+      detail={`${names.crop(crop)} · ${TYPE_NAMES[type]}${brief ? '' : `\n${formatWindow(contract)}`}`}
       onPress={() => openContract(contract)}
       testID="contract-row"
     >

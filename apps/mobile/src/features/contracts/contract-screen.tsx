@@ -1,4 +1,4 @@
-import { type Contract, formatBushels, leftToDeliverBu, priceOf } from '@grain/ledger';
+import { type Contract, contractSaleId, formatBushels, leftToDeliverBu, priceOf } from '@grain/ledger';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Tag from 'lucide-react-native/icons/tag';
@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 
 import { History } from '@/features/history';
 import { useNames, WithRecord } from '@/features/lists';
+import { SalePayments } from '@/features/payments';
 import { useFarmQuery, useMay } from '@/features/session';
 import { Button, Columns, Figure, Panel, Screen, Stack, Text, useIsWide } from '@/ui';
 
@@ -105,6 +106,7 @@ function ContractDetail({ contract }: { contract: Contract }): ReactElement {
           {isWide && upkeep}
         </Stack>
         <Stack>
+          <SalePayments saleId={contractSaleId(id)} />
           <ContractTickets contract={contract} />
         </Stack>
       </Columns>

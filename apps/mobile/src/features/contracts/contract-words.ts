@@ -12,7 +12,8 @@ export const TYPE_NAMES: Record<Contract['type'], string> = {
 export function formatWindow({ startDate, endDate }: Contract): string {
   if (startDate === endDate) return formatDay(endDate);
   const start = formatDay(startDate).replace(`, ${endDate.slice(0, 4)}`, '');
-  return `${start} – ${formatDay(endDate)}`;
+  // A narrow column may break the line at the dash, never inside a date.
+  return [start, formatDay(endDate)].map((day) => day.replaceAll(' ', '\u00A0')).join(' – ');
 }
 
 export function openContract({ id }: Pick<Contract, 'id'>): void {

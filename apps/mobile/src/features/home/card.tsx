@@ -25,7 +25,7 @@ export function Card({ title, onPress, children, testID }: CardProps): ReactElem
 
 export function CardTitle({ title }: { title: string }): ReactElement {
   return (
-    <Inline spread wrap={false} gap="xs">
+    <Inline spread wrap={false} gap="none" style={{ marginRight: -space.sm }}>
       <Text variant="label">{title}</Text>
       <Icon icon={ChevronRight} color="edge" size={20} />
     </Inline>

@@ -6,19 +6,23 @@ import { Figure, Text } from '@/ui';
 
 import { Card } from './card';
 
+/** In characters, on a card that shares a phone's width. */
+const WIDEST_LARGE_FIGURE = 9;
+
 export function ContractsCard({
   home: { openContracts, openRemainingBu },
 }: {
   home: HomeSummary;
 }): ReactElement {
   const count = openContracts.length;
+  const remaining = formatBushels(openRemainingBu);
   return (
     <Card
       title="Open contracts"
       testID="card-contracts"
       onPress={() => router.navigate('/contracts?show=open')}
     >
-      <Figure value={formatBushels(openRemainingBu)} />
+      <Figure value={remaining} size={remaining.length > WIDEST_LARGE_FIGURE ? 'medium' : 'large'} />
       <Text variant="secondary">{count > 0 ? `bu remaining on ${count}` : 'bu remaining'}</Text>
     </Card>
   );

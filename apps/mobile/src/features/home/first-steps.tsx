@@ -1,10 +1,18 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
 
 import { BinPicture } from '@/features/bins';
 import { useMay } from '@/features/session';
-import { Button, EmptyState, Inline } from '@/ui';
+import { Button, type ButtonProps, EmptyState, Inline } from '@/ui';
+
+export const SCAN: ButtonProps = {
+  label: 'Scan a ticket',
+  icon: ScanLine,
+  size: 'main',
+  onPress: () => router.push('/scan'),
+};
 
 /** Drawn width, and percent full. */
 const YARD = [
@@ -30,6 +38,7 @@ export function FirstSteps(): ReactElement {
       title={isOwner ? 'Start with a bin or a ticket' : 'Start with a ticket'}
       message="Each ticket that you scan comes off its bin and its contract, and shows here what is left."
     >
+      <Button kind="primary" {...SCAN} />
       {isOwner && <Button label="Add your first bin" icon={Plus} onPress={() => router.push('/bins/new')} />}
       {seesMoney && (
         <Button kind="quiet" label="Import a spreadsheet" onPress={() => router.push('/import')} />

@@ -1,6 +1,4 @@
 import { type Contract, first, homeSummary, type HomeSummary } from '@grain/ledger';
-import { router } from 'expo-router';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,7 +8,7 @@ import { Columns, Inline, Loading, Panel, Screen, Stack, useIsWide, useTextScale
 
 import { BinsCard } from './bins-card';
 import { ContractsCard, DraftsCard, OutstandingCard } from './figure-cards';
-import { FirstSteps } from './first-steps';
+import { FirstSteps, SCAN } from './first-steps';
 import { LeftToSell } from './left-to-sell';
 import { NeedsALook } from './needs-a-look';
 
@@ -75,6 +73,8 @@ function Dashboard({ home }: { home: HomeSummary }): ReactElement {
 export function HomeScreen(): ReactElement {
   const open = useFarm();
   const { farm, member } = open;
+  // The sidebar already names the farm.
+  const title = useIsWide() ? 'Home' : farm.name;
   const isDownloading = useStoreValue(open, () => open.records.status.downloading);
   const home = useFarmQuery(async (reader) => {
     const summary = await homeSummary(reader, member);
@@ -85,15 +85,7 @@ export function HomeScreen(): ReactElement {
     return hasRecords ? summary : null;
   }, []);
   return (
-    <Screen
-      title={farm.name}
-      mainAction={{
-        label: 'Scan a ticket',
-        icon: ScanLine,
-        size: 'main',
-        onPress: () => router.push('/scan'),
-      }}
-    >
+    <Screen title={title} mainAction={home === null && !isDownloading ? undefined : SCAN}>
       {isDownloading ? (
         <Loading label="Getting the farm’s records…" />
       ) : home ? (

@@ -35,17 +35,20 @@ export function useSaveForm<Values extends Texts>(options: SaveForm<Values>): Fo
     isNew: options.id === undefined,
     initialValues: options.initialValues,
   }));
+
+  function commandFor(values: Values): Command {
+    const changed = Object.entries(values).filter(
+      ([name, value]) => value !== (isNew ? '' : initialValues[name]),
+    );
+    return { name: command, input: { id, isNew, changes: Object.fromEntries(changed) } } as Command;
+  }
+
   return useFormik({
     initialValues,
     async onSubmit(given, helpers) {
-      const values = await addNewNames(toSave(given), helpers);
-      if (!values) return;
-      const changed = Object.entries(values).filter(
-        ([name, value]) => value !== (isNew ? '' : initialValues[name]),
-      );
-      const input = { id, isNew, changes: Object.fromEntries(changed) };
-      const outcome = await run({ name: command, input } as Command, helpers);
-      if (outcome.ok) onSaved(outcome.id);
+      const values = await addNewNames(toSave(given), helpers, commandFor);
+      const outcome = values && (await run(commandFor(values), helpers));
+      if (outcome?.ok) onSaved(outcome.id);
     },
   });
 }
