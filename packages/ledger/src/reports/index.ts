@@ -1,6 +1,6 @@
 export * from './buyer-returns';
 export * from './cash';
-export { groupsOf, type Period, ticketsBehind, type Traced } from './grouping';
+export { groupsOf, type Period, ticketIdsOf, ticketsBehind, type Traced } from './grouping';
 export * from './landlord';
 export * from './position';
 export * from './production';

@@ -1,0 +1,1 @@
+export { CorrectPaymentScreen as default } from '@/features/payments/payment/correct-screen';

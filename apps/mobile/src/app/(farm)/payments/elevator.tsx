@@ -1,0 +1,1 @@
+export { ElevatorScreen as default } from '@/features/payments/elevator/elevator-screen';

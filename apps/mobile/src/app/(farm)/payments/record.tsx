@@ -1,0 +1,1 @@
+export { RecordPaymentScreen as default } from '@/features/payments/payment/record-screen';

@@ -1,0 +1,1 @@
+export { UnpaidScreen as default } from '@/features/payments/unpaid/unpaid-screen';

@@ -1,0 +1,1 @@
+export { NamedReportScreen as default } from '@/features/reports/reports-screen';

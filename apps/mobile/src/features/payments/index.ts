@@ -1,0 +1,3 @@
+export { SalePayments } from './sale/sale-payments';
+export { saleHref, titled } from './sale-names';
+export { checkName, DEDUCTION_WORDS, UNPRICED } from './words';

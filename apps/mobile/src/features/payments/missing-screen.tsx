@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+
+import { Button, EmptyState, Loading, Screen } from '@/ui';
+
+/** For a sale or payment that is still being read, or is not there. */
+export function MissingScreen({
+  title,
+  loading,
+}: {
+  title: 'Sale' | 'Payment';
+  loading: boolean;
+}): ReactElement {
+  return (
+    <Screen title={title}>
+      {loading ? (
+        <Loading />
+      ) : (
+        <EmptyState
+          icon={SearchX}
+          title={`No such ${title.toLowerCase()}`}
+          message="It is not in this farm’s records, or has not reached this device yet."
+        >
+          <Button label="Go to Payments" onPress={() => router.dismissTo('/payments')} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

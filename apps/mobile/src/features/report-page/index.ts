@@ -1,0 +1,13 @@
+export {
+  bushelsColumn,
+  bushelsFigure,
+  type ColumnOf,
+  dollarsColumn,
+  type Exhibit,
+  type Report,
+  type Section,
+  section,
+} from './report';
+export { ReportScreen } from './report-screen';
+export { type Behind, TicketsSheet } from './tickets-sheet';
+export { useDay } from './use-day';

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import { ExportButton } from '@/features/export';
+import { Panel, useIsWide, usePaged } from '@/ui';
+
+import { NarrowHead, NarrowLine, WideHead, WideLine } from './line-views';
+import { type Line, type Section, showLine } from './report';
+import type { Behind } from './tickets-sheet';
+
+/** One table of a report: columns on a wide screen, and a short card for each line on a phone. */
+export function SectionView({
+  section,
+  onOpen,
+}: {
+  section: Section;
+  onOpen: (behind: Behind) => void;
+}): ReactElement {
+  const { title, columns, lines, total } = section;
+  const isWide = useIsWide();
+  const { shown, more } = usePaged(lines);
+  const LineView = isWide ? WideLine : NarrowLine;
+  const lead = columns.find((column) => column.lead);
+
+  function show(line: Line, key: number | 'total'): ReactElement {
+    const words = showLine(columns, line);
+    const open = (): void =>
+      onOpen({ title: line === total ? title : words.name, ticketIds: line.ticketIds });
+    return (
+      <LineView
+        key={key}
+        {...words}
+        isTotal={line === total}
+        onPress={line.ticketIds.length > 0 ? open : undefined}
+      />
+    );
+  }
+
+  const exported = columns.map(({ title, kind }, at) => ({
+    title,
+    kind,
+    value: (line: Line) => line.cells[at],
+  }));
+  return (
+    <Panel
+      title={title}
+      aside={<ExportButton kind="quiet" name={title} columns={exported} rows={() => lines} />}
+      rows
+      testID="report-section"
+    >
+      {isWide ? (
+        <WideHead columns={columns} />
+      ) : (
+        lead && <NarrowHead first={columns[0]?.title} lead={lead.title} />
+      )}
+      {shown.map(show)}
+      {more}
+      {total && show(total, 'total')}
+    </Panel>
+  );
+}

@@ -1,0 +1,162 @@
+import {
+  creditOf,
+  type FarmPosition,
+  type FarmReader,
+  fillPct,
+  formatDay,
+  formatDollars,
+  leftToDeliverBu,
+  type Member,
+  positionOn,
+  priceOf,
+  type Sale,
+  ticketsBehind,
+  valueOf,
+} from '@grain/ledger';
+
+import type { Names } from '@/features/lists';
+import { titled, UNPRICED } from '@/features/payments';
+import {
+  bushelsColumn,
+  bushelsFigure,
+  type ColumnOf,
+  dollarsColumn,
+  type Report,
+  type Section,
+  section,
+} from '@/features/report-page';
+
+type ContractThen = FarmPosition['contracts'][number];
+type Money = NonNullable<FarmPosition['money']>;
+
+const STATUS_WORDS = { open: 'Open', filled: 'Filled', closed: 'Closed' };
+const TYPE_WORDS = { cash: 'Cash', forward: 'Forward', basis: 'Basis', hta: 'HTA' };
+
+function grainSections({ crops, bins, holdings }: FarmPosition, names: Names): Section[] {
+  return [
+    section('Grain by crop', crops, [
+      { title: 'Crop', value: ({ crop }) => crop.name },
+      bushelsColumn('In bins', (crop) => crop.inBinsBu),
+      bushelsColumn('At the elevator', (crop) => crop.atElevatorBu),
+      bushelsColumn('Committed', (crop) => crop.toDeliverBu),
+      bushelsColumn('Left to sell', (crop) => crop.leftToSellBu, { lead: true }),
+    ]),
+    section('In bins', bins, [
+      { title: 'Bin', value: (bin) => bin.name },
+      { title: 'Crop', value: ({ crop }) => names.crop(crop) || 'Empty' },
+      bushelsColumn('Capacity', (bin) => bin.capacityBu),
+      { title: 'Full, %', kind: 'bushels', value: fillPct },
+      bushelsColumn('Bushels', (bin) => bin.currentBu, { lead: true }),
+    ]),
+    section('At the elevator, not sold', holdings, [
+      { title: 'Elevator', value: ({ buyerId }) => names.buyer(buyerId) },
+      { title: 'Crop', value: ({ crop }) => names.crop(crop) },
+      bushelsColumn('Bushels', (holding) => holding.bushels, { lead: true }),
+    ]),
+  ];
+}
+
+function contractSection({ contracts, money }: FarmPosition, names: Names): Section {
+  const prices: ColumnOf<ContractThen>[] = [
+    { title: 'Price', kind: 'price', blank: UNPRICED, value: priceOf },
+    dollarsColumn('Value to deliver', (contract) => valueOf(leftToDeliverBu(contract), priceOf(contract))),
+  ];
+  const openFirst = [...contracts].sort((a, b) => Number(b.status === 'open') - Number(a.status === 'open'));
+  return section('Contracts', openFirst, [
+    { title: 'Contract', value: ({ contractNo, buyerId }) => `${contractNo}, ${names.buyer(buyerId)}` },
+    { title: 'Crop', under: true, value: ({ crop }) => names.crop(crop) },
+    { title: 'Type', under: true, value: ({ type }) => TYPE_WORDS[type] },
+    {
+      title: 'Status',
+      under: true,
+      value: ({ status, endDate }) =>
+        status === 'open' ? `Open, due ${formatDay(endDate)}` : STATUS_WORDS[status],
+    },
+    bushelsColumn('Contracted', (contract) => contract.bushels),
+    bushelsColumn('Delivered', (contract) => contract.deliveredBu),
+    bushelsColumn<ContractThen>('To deliver', leftToDeliverBu, { lead: true }),
+    ...(money ? prices : []),
+  ]);
+}
+
+async function saleSections(farm: FarmReader, money: Money, names: Names, year: string): Promise<Section[]> {
+  const sales = await titled(farm, money.sales);
+  type Item = (typeof sales)[number];
+  const table = (title: string, status: Sale['status'], last: ColumnOf<Item>): Section =>
+    section(
+      title,
+      sales.filter((sale) => sale.status === status),
+      [
+        { title: 'Sale', value: (sale) => sale.title },
+        { title: 'Buyer', under: true, value: ({ buyerId }) => names.buyer(buyerId) },
+        { title: 'Crop', under: true, value: ({ crop }) => names.crop(crop) },
+        bushelsColumn('Bushels', (sale) => sale.bushels),
+        { title: 'Price', kind: 'price', blank: UNPRICED, value: (sale) => sale.pricePerBu },
+        ...(status === 'unpriced' ? [] : [dollarsColumn<Item>('Due', (sale) => sale.amountDue)]),
+        dollarsColumn('Paid', (sale) => sale.paid),
+        dollarsColumn('Deductions', (sale) => sale.deductions),
+        { ...last, lead: true },
+      ],
+    );
+  const balance = dollarsColumn<Item>('Balance', (sale) => sale.balance);
+  const advanced = dollarsColumn<Item>('Advanced', ({ paid, deductions }) =>
+    creditOf({ amount: paid, deductions }),
+  );
+  return [
+    table('Owed to the farm', 'owed', balance),
+    table('Delivered, not yet priced', 'unpriced', advanced),
+    table('Overpaid', 'overpaid', balance),
+    table(`Paid in full in ${year}`, 'paid', balance),
+  ];
+}
+
+function moneyFigures({ sales, outstanding, advancesOnUnpriced }: Money): Report['figures'] {
+  const behind = (status: Sale['status']): string[] =>
+    ticketsBehind(sales.filter((sale) => sale.status === status));
+  return [
+    { label: 'Owed to the farm', value: formatDollars(outstanding), ticketIds: behind('owed') },
+    { label: 'Advances', value: formatDollars(advancesOnUnpriced), ticketIds: behind('unpriced') },
+  ];
+}
+
+export async function positionReport(
+  farm: FarmReader,
+  names: Names,
+  day: string,
+  viewer: Member,
+): Promise<Report> {
+  const position = await positionOn(farm, day, viewer);
+  const { bins, holdings, contracts, money } = position;
+  return {
+    title: 'Grain position',
+    period: `As of ${formatDay(day)}`,
+    figures: [
+      bushelsFigure('In bins', bins, (bin) => bin.currentBu),
+      bushelsFigure('At the elevator', holdings, (holding) => holding.bushels),
+      bushelsFigure(
+        'Committed',
+        contracts.filter(({ status }) => status === 'open'),
+        leftToDeliverBu,
+      ),
+      ...(money ? moneyFigures(money) : []),
+    ],
+    cautions: bins.flatMap(({ name, needsCount }) =>
+      needsCount ? `${name} needed a count on this day: a movement did not fit its book figure.` : [],
+    ),
+    sections: [
+      ...grainSections(position, names),
+      contractSection(position, names),
+      ...(money ? await saleSections(farm, money, names, day.slice(0, 4)) : []),
+    ],
+    empty: 'The farm had no bins, contracts or loads on record on this day.',
+    notes: [
+      'Bins are book figures at the end of the day. Committed is what was left to deliver on open contracts. Left to sell is in bins, plus at the elevator, less committed.',
+      ...(money
+        ? [
+            'Unpriced grain is given no value. Advances are cash and deductions taken against it, and are not netted against what is owed.',
+          ]
+        : []),
+    ],
+    signed: true,
+  };
+}
