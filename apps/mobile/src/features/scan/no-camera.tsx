@@ -19,27 +19,28 @@ async function showBrowserSteps(camera: Camera): Promise<void> {
 
 export function NoCamera({ camera, onLibrary }: { camera: Camera; onLibrary: () => unknown }): ReactElement {
   const library = { label: 'Pick from library', icon: Images, onPress: onLibrary };
+  const settings = {
+    label: 'Open settings',
+    icon: Settings,
+    onPress: camera.openSettings ?? (() => showBrowserSteps(camera)),
+  };
   return camera.state === 'denied' ? (
     <EmptyState
       icon={CameraOff}
       title="Camera access is off"
       message="Grain Tickets needs the camera to photograph a ticket. Allow it in settings, or pick a photo that you already took."
     >
-      <Button
-        kind="primary"
-        label="Open settings"
-        icon={Settings}
-        onPress={camera.openSettings ?? (() => showBrowserSteps(camera))}
-      />
+      <Button kind="primary" {...settings} />
       <Button {...library} />
     </EmptyState>
   ) : (
     <EmptyState
       icon={CameraOff}
-      title="No camera here"
-      message="This device has no camera that the app can use. Pick one photo of a ticket, or a whole glovebox of them."
+      title="The camera won’t start"
+      message="There is none here, another app has it, or settings block it. You can still pick one photo of a ticket, or a whole glovebox of them."
     >
       <Button kind="primary" {...library} />
+      <Button {...settings} />
       <Button label="Try the camera again" onPress={camera.tryAgain} />
     </EmptyState>
   );

@@ -24,7 +24,7 @@ export function ScanScreen(): ReactElement {
   const isReaderOn = useFlags().ai_extraction_enabled;
   const [glovebox, setGlovebox] = useState<PickedPhoto[]>();
   const [torch, setTorch] = useState(false);
-  const { working, problem, setProblem, start, finish } = useCapture(forTicket, (id) =>
+  const { working, isTaking, problem, setProblem, start, finish } = useCapture(forTicket, (id) =>
     forTicket ? goBack() : router.replace(`/tickets/${id}/review`),
   );
   const camera = useCamera({ isOn: useIsFocused() && !working && !glovebox, torch });
@@ -102,6 +102,7 @@ export function ScanScreen(): ReactElement {
             label="Take photo"
             icon={Camera}
             disabled={!isReady}
+            busy={isTaking}
             onPress={() => start(camera.takePhoto)}
           />
         </>

@@ -9,6 +9,8 @@ import { useScanner } from './use-scanner';
 interface Capture {
   /** The photo in hand. It has a `ticketId` once it is stored. */
   working?: { uri?: string; ticketId?: string };
+  /** The shutter has been pressed, and the camera must stay on. */
+  isTaking: boolean;
   problem?: string;
   setProblem: (problem: string | undefined) => void;
   start: (take: () => Promise<PickedPhoto>) => Promise<void>;
@@ -20,6 +22,7 @@ interface Capture {
 export function useCapture(forTicket: string | undefined, onDone: (ticketId: string) => void): Capture {
   const scanner = useScanner();
   const [working, setWorking] = useState<Capture['working']>();
+  const [isTaking, setIsTaking] = useState(false);
   const [problem, setProblem] = useState<string>();
   /** The ticket that this screen waits for, while it does. */
   const awaited = useRef<string>(undefined);
@@ -35,6 +38,7 @@ export function useCapture(forTicket: string | undefined, onDone: (ticketId: str
     if (awaited.current) return;
     const ticketId = (awaited.current = forTicket ?? newId());
     setProblem(undefined);
+    setIsTaking(true);
     try {
       const picked = await take().catch(() => undefined);
       if (!picked) return setProblem('The camera did not take the photo. Try again.');
@@ -47,9 +51,10 @@ export function useCapture(forTicket: string | undefined, onDone: (ticketId: str
       setWorking(undefined);
       setProblem(whyNotKept(error));
     } finally {
+      setIsTaking(false);
       awaited.current = undefined;
     }
   }
 
-  return { working, problem, setProblem, start, finish };
+  return { working, isTaking, problem, setProblem, start, finish };
 }

@@ -2,7 +2,7 @@ import { formatDay, formatNumber, formatTwoDecimals, type Ticket } from '@grain/
 import type { ReactElement } from 'react';
 
 import { useNames } from '@/features/lists';
-import { Fact, Figure, Panel, Stack, Text } from '@/ui';
+import { Fact, Figure, Inline, Panel, Stack, Text } from '@/ui';
 
 import { describeOverride } from '../describe-override';
 import { TicketStatus } from '../ticket-status';
@@ -23,11 +23,12 @@ export function TicketHeadline({ ticket }: { ticket: Ticket }): ReactElement {
           />
         )}
         {override && <Text variant="secondary">{override}</Text>}
-        <Text variant="strong">
-          {names.buyer(buyerId) || 'No buyer yet'} · {date ? formatDay(date) : 'No date'}
-        </Text>
+        <Text variant="strong">{names.buyer(buyerId) || 'No buyer yet'}</Text>
       </Stack>
-      <TicketStatus ticket={ticket} />
+      <Inline spread>
+        <Text>{date ? formatDay(date) : 'No date'}</Text>
+        <TicketStatus ticket={ticket} />
+      </Inline>
     </Panel>
   );
 }

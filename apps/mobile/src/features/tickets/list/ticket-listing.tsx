@@ -52,11 +52,11 @@ function columnsOf(names: Names, { totals, bushelsOf = netBushelsOf }: ListingOp
       total: totals && countOf(totals.loads, 'load'),
     }),
     column('Date', (ticket) => ticket.date, formatDay, { flex: 1.2 }),
-    column('Buyer', (ticket) => names.buyer(ticket.buyerId) || null, String, { flex: 2 }),
+    column('Buyer', (ticket) => names.buyer(ticket.buyerId) || null, String, { flex: 2.5 }),
     column('Crop', (ticket) => names.crop(ticket.crop) || null, String, {}),
     column('Net lbs', (ticket) => ticket.netLbs, formatNumber, {
       numeric: true,
-      flex: 1.15,
+      flex: 1.1,
       total: totals && formatNumber(totals.netLbs),
     }),
     column('Moisture', (ticket) => ticket.moisturePct, percent, {
@@ -70,7 +70,7 @@ function columnsOf(names: Names, { totals, bushelsOf = netBushelsOf }: ListingOp
     }),
     {
       title: 'Status',
-      flex: 1.6,
+      flex: 1.55,
       cell: (ticket) => <TicketStatus ticket={ticket} compact />,
       sortBy: (ticket) => ticket.status,
     },

@@ -62,7 +62,7 @@ export function BushelsField({ look }: { look: FieldLook }): ReactElement {
           message={
             isStale
               ? 'The weights or crop changed after this figure was typed. Check it against the ticket.'
-              : 'The ticket’s own figure is the one that counts toward the contract and the bin.'
+              : 'The second figure is the one that counts.'
           }
         >
           <Button label="Use scale bushels" size="small" onPress={() => field.onChange('')} />

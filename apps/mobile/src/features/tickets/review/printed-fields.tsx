@@ -60,7 +60,7 @@ export function PrintedFields({ lookOf }: { lookOf: LookOf }): ReactElement {
           <TextField {...number} autoFocus={startsTyping} input={{ autoCapitalize: 'characters' }} />
           <DateField {...date} />
         </Pair>
-        <Pair looks={[buyer, crop]} min={190}>
+        <Pair looks={[buyer, crop]} min={280}>
           <BuyerField {...buyer} />
           <CropField {...crop} />
         </Pair>

@@ -8,7 +8,6 @@ import { useFlags } from '@/features/session';
 import { Button, ButtonRow, Notice } from '@/ui';
 
 import { retakePhoto } from '../open-ticket';
-import { doubtOf, LABELS, type ReadField } from './doubts';
 import { useOpenTicket } from './use-ticket-form';
 
 const ADVICE: Partial<Record<ReadErrorCode, string>> = {
@@ -61,13 +60,10 @@ function sumProblem({ aiFields, grossLbs, tareLbs, netLbs }: Ticket): string | u
 /** What to know about the read before trusting the fields below. */
 export function ReadingNotices(): ReactElement | null {
   const open = useOpenTicket();
-  const scan = useScan(open.ticket.id);
   if (!open.isReview) return null;
 
   const sum = sumProblem(open.figured);
   const unit = open.ticket.aiFields.weightUnit?.value;
-  const wasRead = Object.keys(open.ticket.aiFields).length > 0 && !scan?.isReading;
-  const doubtful = (Object.keys(LABELS) as ReadField[]).filter((field) => doubtOf(open, field).needsLook);
   return (
     <>
       <ReadingState />
@@ -77,12 +73,6 @@ export function ReadingNotices(): ReactElement | null {
           tone="warning"
           title={`This ticket is in ${unit === 'kg' ? 'kilograms' : 'tonnes'}`}
           message="Its weights were turned into pounds. Any that you type must be pounds too."
-        />
-      )}
-      {wasRead && doubtful.length > 0 && (
-        <Notice
-          tone="warning"
-          message={`Check ${doubtful.map((field) => LABELS[field].toLowerCase()).join(', ')}.`}
         />
       )}
     </>

@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import { newNameIn, useNames } from '@/features/lists';
 import { Button, type ButtonProps, Inline, type Option, Stack, SubmitButton, useIsWide } from '@/ui';
 
+import { DoubtLine } from './doubt-line';
 import { ELSEWHERE } from './part-values';
+import { useIsTyping } from './use-is-typing';
 import { useOpenTicket } from './use-ticket-form';
 
 interface SaveButtonsProps {
@@ -18,6 +20,7 @@ export function SaveButtons({ label, choices, second }: SaveButtonsProps): React
   const { form, figured } = useOpenTicket();
   const names = useNames();
   const isWide = useIsWide();
+  const isTyping = useIsTyping();
   const { allocations, binId, fieldId } = form.values;
   const homes = allocations.map(({ contractId }) =>
     contractId === ELSEWHERE.storage ? 'storage' : choices.find(({ value }) => value === contractId)?.label,
@@ -33,14 +36,16 @@ export function SaveButtons({ label, choices, second }: SaveButtonsProps): React
   );
   return isWide ? (
     <Inline wrap={false} align="flex-end" gap="lg">
-      {other && <Stack grow>{other}</Stack>}
+      <Stack grow>{other}</Stack>
       <Stack grow gap="sm">
+        <DoubtLine />
         {save}
       </Stack>
     </Inline>
   ) : (
     <>
-      {other}
+      {!isTyping && <DoubtLine />}
+      {!isTyping && other}
       {save}
     </>
   );

@@ -37,6 +37,9 @@ async function settleOverfill(
   });
 }
 
+// Keeping a Draft is not the form's Save, and must not lift its guard.
+const UNSHOWN: StatusTarget = { setStatus: () => undefined };
+
 interface Saving {
   /** Reviews a Draft or saves an edit, and answers whether it went through. */
   save: (open: TicketForm, helpers: StatusTarget) => Promise<boolean>;
@@ -71,13 +74,14 @@ export function useSaveTicket(): Saving {
     },
 
     async keepDraft({ form, ticket: { id }, untyped }) {
-      const typed = await addNewNames(editOf(form.values, untyped), form);
+      const typed = await addNewNames(editOf(form.values, untyped), UNSHOWN);
       if (!typed) return false;
       const isNew = await isUnstored(id);
       const changes = { ...(isNew && { status: 'draft', date: form.values.date }), ...typed };
       // Its review will ask about a twin.
-      return (await run({ name: 'ticket.save', input: { id, isNew, changes }, confirm: ['duplicate'] }, form))
-        .ok;
+      return (
+        await run({ name: 'ticket.save', input: { id, isNew, changes }, confirm: ['duplicate'] }, UNSHOWN)
+      ).ok;
     },
   };
 }
