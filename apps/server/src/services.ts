@@ -8,13 +8,15 @@ import { createLog } from './log';
 import { diskPhotos, type Photos } from './photos/disk-photos';
 import type { Settings } from './settings';
 
+type CommitEvents = Record<`farm:${string}`, [version: number]>;
+
 /** Everything outside the process that the routes use. */
 export interface Services {
   settings: Settings;
   database: Database;
   photos: Photos;
-  /** After each commit, emits the farm's id with its new version. */
-  commits: EventEmitter<Record<string, [version: number]>>;
+  /** Tells of each commit. The prefix keeps a farm whose id is `error` from being taken for one. */
+  commits: EventEmitter<CommitEvents>;
   mailer: Mailer | undefined;
   log: FastifyBaseLogger;
   passwordCost: PasswordCost;
@@ -26,7 +28,7 @@ export async function createServices(settings: Settings, given: Partial<Services
   return {
     settings,
     database: given.database ?? (await openDatabase(settings)),
-    commits: new EventEmitter<Record<string, [number]>>().setMaxListeners(0),
+    commits: new EventEmitter<CommitEvents>().setMaxListeners(0),
     log: given.log ?? createLog(settings.logLevel),
     photos: diskPhotos(settings.dataDir),
     mailer: createMailer(settings),

@@ -109,7 +109,8 @@ export class SqlFarm implements FarmReader {
     if (page) parameters.push(page.limit);
     return runCompiled(this.tx, shape, parameters, () => {
       const where = sql.join([sql`"farmId" = ${this.farmId}`, ...conditions.map(toWhere)], sql` and `);
-      const rest = page ? sql`order by ${sql.raw(page.order)} limit ${page.limit}` : sql``;
+      // Without the cast, SQLite plans the statement again whenever the limit is bound.
+      const rest = page ? sql`order by ${sql.raw(page.order)} limit cast(${page.limit} as bigint)` : sql``;
       return sql<Result>`select ${sql.raw(what)} from ${sql.table(table)} where ${where} ${rest}`;
     });
   }

@@ -23,7 +23,12 @@ export function openSqlite(source: string | BetterSqlite.Database): Database {
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
 
-  const openReader = (): BetterSqlite.Database => new BetterSqlite(file.name, { readonly: true });
+  const openReader = (): BetterSqlite.Database => {
+    const reader = new BetterSqlite(file.name, { readonly: true });
+    // Any write empties a reader's cache, so 2 MB each serves as well as the usual 16.
+    reader.pragma('cache_size = -2000');
+    return reader;
+  };
   const writer = connect({ size: 1, open: () => file, begin: 'begin immediate' });
   // A database in memory cannot be opened twice, so there everyone takes turns.
   const readers = (size: number): Sql =>

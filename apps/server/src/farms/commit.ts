@@ -48,6 +48,6 @@ export async function commitToFarm<T>(
     }
     return { version: commit.version, result: posted.result };
   });
-  commits.emit(farmId, version);
+  commits.emit(`farm:${farmId}`, version);
   return result;
 }

@@ -10,6 +10,8 @@ import { writeFarm } from './write-farm';
 
 const tags = ['farms'];
 const name = input.required(input.text('Farm name'), "Enter the farm's name");
+// It names the farm's photo folder, and on some disks two names that differ only in case are one folder.
+const newFarmId = input.id.lowercase("A farm's id has no capital letters");
 
 export function farmRoutes(app: App, services: Services): void {
   const { read } = services.database;
@@ -30,7 +32,7 @@ export function farmRoutes(app: App, services: Services): void {
       schema: {
         tags,
         summary: 'Create a farm and become its Owner',
-        body: z.object({ id: input.id.optional(), name }),
+        body: z.object({ id: newFarmId.optional(), name }),
         response: { 201: farmSchema },
       },
     },

@@ -31,10 +31,11 @@ describe('farms', () => {
 
   test("repeating a create leaves one farm, and naming another's id takes nothing", async () => {
     const [person, other] = [await server.signUp(), await server.signUp()];
-    const body = { id: 'north-field', name: 'North Field' };
+    const body = { id: 'error', name: 'North Field' };
     const [first, second] = await Promise.all([person.post('/farms', body), person.post('/farms', body)]);
     expect([second, await person.list('/farms')]).toEqual([first, [first]]);
     expect((await other.send('POST', '/farms', body)).status).toBe(409);
+    expect((await other.send('POST', '/farms', { ...body, id: 'ERROR' })).status).toBe(400);
     expect(await other.list('/farms')).toEqual([]);
   });
 });

@@ -19,6 +19,8 @@ const STORAGE_DOWN =
 // The pg client gives these no code.
 const CONNECTION_LOST = /^(Connection terminated|timeout exceeded when|Client .* not queryable)/;
 
+const MOST_BYTES_DISCARDED = 2 ** 28;
+
 function invalid(error: FastifyError): ApiError {
   const problems = (error.validation ?? []).map(({ instancePath, message = 'This is not valid.' }) => ({
     field: instancePath.slice(1).replaceAll('/', '.'),
@@ -64,6 +66,10 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
 
 export function answerError(thrown: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, details } = toApiError(thrown, request);
+  // Hanging up on a sender who is still sending can cost them the answer. The rest is thrown away instead.
+  if (status === 413 && Number(request.headers['content-length']) <= MOST_BYTES_DISCARDED) {
+    void reply.removeHeader('connection');
+  }
   if (status === 429) void reply.header('retry-after', details.retryAfterSeconds);
   void reply
     .status(status)

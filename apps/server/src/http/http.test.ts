@@ -82,3 +82,17 @@ test('OpenAPI describes every route, and each of its references resolves', async
     expect(document.components.schemas).toHaveProperty(name);
   }
 });
+
+test("OpenAPI gives a body's types and what it needs", async () => {
+  const { paths } = await server.stranger.get('/openapi.json');
+  const bodyOf = (path: string, method: string) =>
+    paths[`/farms/{farmId}/${path}`][method].requestBody.content['application/json'].schema;
+  expect(bodyOf('bins', 'post')).toMatchObject({
+    required: ['name', 'capacityBu'],
+    properties: { capacityBu: { type: 'number' } },
+  });
+  expect(bodyOf('payments/{id}', 'patch')).toMatchObject({
+    required: ['reason'],
+    properties: { method: { enum: ['Check', 'ACH', 'Wire', 'Other'] } },
+  });
+});

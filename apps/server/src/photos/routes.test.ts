@@ -67,8 +67,10 @@ test('what is no JPEG, too large, cut off or for no ticket stores nothing', asyn
   };
   const [cutOff, tooLarge] = [begin(1000), begin(LIMITS.photoBytes + 1)];
   // Refused on its headers, without waiting for the rest.
-  expect((await once(tooLarge, 'response'))[0].statusCode).toBe(413);
+  const [{ statusCode, headers }] = await once(tooLarge, 'response');
   for (const upload of [cutOff, tooLarge]) upload.destroy();
+  expect(statusCode).toBe(413);
+  expect(headers.connection).not.toBe('close');
 
   expect((await owner.get('/tickets/load')).photoKey).toBeNull();
   expect(readdirSync(folder)).toEqual([]);

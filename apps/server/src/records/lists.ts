@@ -89,7 +89,12 @@ const ticketPosition = z
   .transform(([sortDate, entry, numberKey, id]) => ({ sortDate, entry, numberKey, id }) as Ticket);
 
 const tickets: List = {
-  filters: { ...filtersOn('tickets', ['status', 'crop', 'buyerId']), ...dates, search: storable.max(200) },
+  filters: {
+    ...filtersOn('tickets', ['status', 'crop', 'buyerId']),
+    ...dates,
+    search: storable.max(200),
+    flagged: z.stringbool(),
+  },
   async page(farm, filter, { cursor, limit }) {
     const after = readCursor(cursor, ticketPosition);
     const rows = await findTickets(farm, filter as TicketFilter, { limit: limit + 1, after });

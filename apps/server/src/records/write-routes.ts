@@ -10,8 +10,9 @@ import { ApiError } from '../http/api-error';
 import type { App } from '../http/app-type';
 import type { Services } from '../services';
 import { ACTIONS, type Action } from './actions';
+import { describeBody } from './describe-body';
 import { findRecord, recordParams } from './find-record';
-import { flatShapeOf, nestFor } from './flat-input';
+import { nestFor } from './flat-input';
 import { present, RECORD_SCHEMAS, type Viewer } from './present';
 import { accepted } from './refusals';
 import { presentSettlement, settlementSchema } from './settlements';
@@ -68,8 +69,7 @@ function addAction(app: App, services: Services, action: Action): void {
   const status = isNew ? 201 : 200;
   const params = isNew ? farmParams : recordParams;
   const answer = answerTo(action);
-  const { id: idField, childId, ...fields } = flatShapeOf(input);
-  const ids = z.object({ ...(isNew && { id: idField }), ...(childId && { childId }) }).partial();
+  const described = envelope.extend(describeBody(name, isNew));
 
   app.route({
     method,
@@ -79,7 +79,7 @@ function addAction(app: App, services: Services, action: Action): void {
       tags: [path.replace(/\/.*/, '')],
       summary,
       params,
-      ...(method !== 'DELETE' && { body: z.object({ ...ids.shape, ...fields, ...envelope.shape }) }),
+      ...(method !== 'DELETE' && { body: described }),
       response: { [status]: answer.schema.extend({ notices: noticesSchema }) },
     },
     // The fields are listed above for OpenAPI. The ledger checks them, so that a script and a form are told the same.

@@ -18,12 +18,12 @@ export class Wakeups {
     const { commits } = this.services;
     return new Promise((resolve) => {
       const wake = (): void => {
-        commits.off(farmId, wake);
+        commits.off(`farm:${farmId}`, wake);
         signal.removeEventListener('abort', wake);
         this.sleepers.delete(wake);
         resolve();
       };
-      commits.on(farmId, wake);
+      commits.on(`farm:${farmId}`, wake);
       signal.addEventListener('abort', wake);
       this.sleepers.add(wake);
     });
@@ -47,7 +47,7 @@ export class Wakeups {
     };
     client.on('error', lost).on('notification', ({ payload = '' }) => {
       const [farmId = '', version] = payload.split(' ');
-      commits.emit(farmId, Number(version));
+      commits.emit(`farm:${farmId}`, Number(version));
     });
     try {
       await client.connect();
