@@ -9,6 +9,8 @@ import { readRoutes } from './records/read-routes';
 import { summaryRoutes } from './records/summary-routes';
 import { writeRoutes } from './records/write-routes';
 import type { Services } from './services';
+import { exportRoutes } from './sheets/export-routes';
+import { importRoutes } from './sheets/import-routes';
 import { syncRoutes } from './sync/routes';
 import { webRoutes } from './web/routes';
 
@@ -23,6 +25,8 @@ export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] 
   summaryRoutes,
   historyRoutes,
   photoRoutes,
+  importRoutes,
+  exportRoutes,
   syncRoutes,
   webRoutes,
 ];

@@ -1,10 +1,35 @@
 export { EXPORT_TABLES, type ExportTable } from './export/record-columns';
 export { recordList } from './export/record-list';
 export {
-  csvLines,
   type ExportColumn,
   type ExportList,
   FILE_TYPES,
   type FileFormat,
   writeFile,
 } from './files/write-file';
+
+export { pauses } from './pause';
+
+export { readText } from './files/read-csv';
+export { readFile } from './files/read-file';
+export { checkByteCount, type Sheet, SHEET_LIMITS, SheetError } from './files/sheet';
+export { DATE_ORDERS } from './reading/days';
+export type { Field, Matches } from './reading/field';
+export { DECIMAL_MARKS } from './reading/figures';
+export { findTable, rematch, type Table, withColumn } from './reading/find-table';
+export type { Spelling } from './reading/read-rows';
+
+export {
+  type ImportName,
+  type ImportOptions,
+  type ImportPlan,
+  IMPORTS,
+  planImport,
+  type RowProblem,
+} from './import/plan-import';
+
+export { type Audit, auditCheck, type Comparison, type Stray, type Unpaid } from './audit/audit-check';
+export { likelyBuyer } from './audit/match-lines';
+export { readSettlement, type SettlementSheet } from './audit/read-settlement';
+export { SETTLEMENT_FIELDS } from './audit/settlement-fields';
+export { verdictOf } from './audit/verdict';

@@ -26,6 +26,14 @@ const employee = (id?: string, body?: unknown): Sample => ({
 const finance = (id?: string, body?: unknown): Sample => ({ ...employee(id, body), needs: 'finance' });
 const owner = (id?: string, body?: unknown): Sample => ({ ...employee(id, body), needs: 'owner' });
 const linking = (sample: Sample): Sample => ({ ...sample, links: true });
+const csv = (who: typeof employee, text: string): Sample => ({
+  ...who(undefined, Buffer.from(text)),
+  headers: { 'content-type': 'text/csv' },
+});
+const exported = (who: typeof employee, ...tables: string[]): Record<string, Sample> =>
+  Object.fromEntries(
+    tables.flatMap((table) => ['csv', 'xlsx'].map((format) => [`GET /exports/${table}.${format}`, who()])),
+  );
 
 const reason = { reason: 'Entered twice' };
 const day = { date: '2026-10-15' };
@@ -125,6 +133,19 @@ export const SAMPLES: Record<string, Sample> = {
   'POST /fields': employee(undefined, { name: 'Creek 80', acres: 80 }),
   'GET /fields/:id': employee('home-place'),
   'PATCH /fields/:id': finance('home-place', { acres: 160 }),
+
+  'POST /imports/tickets': csv(
+    employee,
+    'Ticket,Date,Buyer,Crop,Bushels,Contract\n78,10/15/26,coop,Corn,9000,priced',
+  ),
+  'POST /imports/contracts': csv(
+    finance,
+    'Contract,Buyer,Crop,Bushels,Start,End\nC-9,coop,Corn,100,10/1/26,10/31/26',
+  ),
+  'POST /imports/bins': csv(owner, 'Bin,Capacity,Crop,Bushels\nBin 3,3000,Corn,2500'),
+  ...exported(employee, 'tickets', 'contracts', 'bins', 'movements', 'buyers', 'crops', 'fields'),
+  ...exported(finance, 'sales', 'payments'),
+  'GET /exports/everything.zip': owner(),
 };
 
 function paramsOf({ params = {} }: Sample, { code, crew }: PlantedFarm): Record<string, string> {

@@ -43,19 +43,13 @@ function csvLine(values: Value[]): string {
   return `${Papa.unparse([values], { escapeFormulae: NEEDS_GUARD })}\r\n`;
 }
 
-/** The file a line at a time, so that a server need never hold it whole. */
-export async function* csvLines<Item>({ columns, items }: ExportList<Item>): AsyncGenerator<string> {
+async function writeCsv<Item>({ columns, items }: ExportList<Item>): Promise<Uint8Array> {
   const pause = pauses();
-  yield BYTE_ORDER_MARK + csvLine(columns.map(({ title }) => title));
+  const lines = [BYTE_ORDER_MARK + csvLine(columns.map(({ title }) => title))];
   for await (const item of items) {
-    yield csvLine(columns.map(({ value }) => value(item)));
+    lines.push(csvLine(columns.map(({ value }) => value(item))));
     await pause();
   }
-}
-
-async function writeCsv<Item>(list: ExportList<Item>): Promise<Uint8Array> {
-  const lines: string[] = [];
-  for await (const line of csvLines(list)) lines.push(line);
   return new TextEncoder().encode(lines.join(''));
 }
 

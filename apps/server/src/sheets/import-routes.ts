@@ -1,0 +1,97 @@
+import { DATE_ORDERS, DECIMAL_MARKS, type ImportName, IMPORTS, SHEET_LIMITS } from '@grain/sheets';
+import { z } from 'zod';
+import { callerOf } from '../http/access';
+import { farmParams } from '../http/answers';
+import { ApiError } from '../http/api-error';
+import type { App } from '../http/app-type';
+import type { Services } from '../services';
+import { importFile } from './import-file';
+
+/** Larger files wait their turn, so that several at once cannot exhaust the memory. */
+const SMALL_FILE_BYTES = 256 * 1024;
+
+const name = z
+  .string()
+  .max(200)
+  .regex(/^[^\0]*$/);
+const column = z.string().max(300).regex(/^\w+:/, 'Give a column as field:heading');
+
+const querystring = z.object({
+  preview: z.stringbool().default(false).describe('Save nothing'),
+  tab: name.optional().describe("The workbook's tab. Otherwise the one whose headings fit best"),
+  buyer: name.optional().describe('For rows that name no buyer'),
+  crop: name.optional().describe('For rows that name no crop'),
+  dates: z.enum(DATE_ORDERS).optional(),
+  decimals: z.enum(DECIMAL_MARKS).optional(),
+  column: z
+    .union([column, z.array(column)])
+    .default([])
+    .describe('field:heading, once for each column to correct'),
+});
+
+const answerSchema = z.object({
+  rows: z.int(),
+  added: z.int(),
+  drafts: z.int(),
+  alreadyThere: z.int(),
+  skipped: z.int(),
+  bushels: z.number(),
+  problems: z.array(
+    z.object({
+      row: z.int(),
+      outcome: z.enum(['skipped', 'draft', 'saved']),
+      message: z.string(),
+      column: z.string().optional(),
+      value: z.string().optional(),
+      settledBy: z.enum(['dates', 'decimals']).optional(),
+    }),
+  ),
+  notes: z.array(z.string()),
+  columns: z.record(z.string(), z.string()),
+});
+
+function corrections(given: string | string[]): Record<string, string> {
+  return Object.fromEntries(
+    [given].flat().map((pair) => [pair.slice(0, pair.indexOf(':')), pair.slice(pair.indexOf(':') + 1)]),
+  );
+}
+
+export function importRoutes(app: App, services: Services): void {
+  // A file is judged by its bytes, whatever type its sender claims.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+  let lastLarge: Promise<unknown> = Promise.resolve();
+
+  for (const kind of Object.keys(IMPORTS) as ImportName[]) {
+    app.post(
+      `/farms/:farmId/imports/${kind}`,
+      {
+        config: { access: IMPORTS[kind].permission },
+        bodyLimit: SHEET_LIMITS.fileBytes,
+        schema: {
+          tags: ['imports'],
+          summary: `Import ${kind} from a CSV or XLSX file, sent as the body`,
+          params: farmParams,
+          querystring,
+          response: { 200: answerSchema },
+        },
+      },
+      (request) => {
+        const { body: bytes, headers } = request;
+        if (!Buffer.isBuffer(bytes) || headers['content-type']?.startsWith('multipart/')) {
+          throw new ApiError(400, 'invalid', 'Send the CSV or XLSX file itself as the body, not a form.');
+        }
+        const { column, ...options } = request.query;
+        const run = (): ReturnType<typeof importFile> =>
+          importFile(services, callerOf(request), { ...options, kind, bytes, columns: corrections(column) });
+        if (bytes.length <= SMALL_FILE_BYTES) return run();
+        const turn = lastLarge.then(run);
+        lastLarge = turn.then(
+          () => undefined,
+          () => undefined,
+        );
+        return turn;
+      },
+    );
+  }
+}

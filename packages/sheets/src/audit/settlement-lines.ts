@@ -1,0 +1,39 @@
+import { type Deduction, DEDUCTION_KINDS, exact, type SettlementLine, valueOf } from '@grain/ledger';
+import { totalOf } from './read-settlement';
+import { apportionDeductions, type Share } from './shares';
+
+/** One line for each kind. */
+export function byKind(deductions: Deduction[]): Deduction[] {
+  return DEDUCTION_KINDS.map((kind) => ({
+    kind,
+    amount: totalOf(deductions.filter((taken) => taken.kind === kind)),
+  })).filter(({ amount }) => amount !== 0);
+}
+
+function grouped(shares: Share[], keyOf: (share: Share) => string): [string, Share[]][] {
+  const groups = new Map<string, Share[]>();
+  for (const share of shares) groups.set(keyOf(share), [...(groups.get(keyOf(share)) ?? []), share]);
+  return [...groups];
+}
+
+/** The check as the buyer wrote it, for `settlement.record`. What it leaves unpaid stays owed. */
+export function settlementLines(shares: Share[], onWholeCheck: Deduction[]): SettlementLine[] {
+  const sales = grouped(shares, ({ load }) => load.sale.id);
+  const worth = ({ value, bushels, load }: Share): number | null =>
+    value ?? valueOf(bushels, load.sale.pricePerBu);
+  const spread = apportionDeductions(
+    onWholeCheck,
+    sales.map(([, paid]) => exact.sumOf(paid, worth)),
+  );
+  return sales.map(([saleId, paid], at) => {
+    const deductionLines = byKind([...paid.flatMap((share) => share.deductions), ...(spread[at] ?? [])]);
+    const tickets = grouped(paid, ({ load }) => load.ticket.id)
+      .map(([ticketId, parts]) => ({ ticketId, bushels: exact.sumOf(parts, (part) => part.bushels) }))
+      .filter(({ bushels }) => bushels > 0);
+    const isStated = paid.every(({ value }) => value !== null);
+    const amount = isStated
+      ? Math.max(0, exact.subtract(exact.sumOf(paid, worth), totalOf(deductionLines)))
+      : null;
+    return { saleId, tickets, deductionLines, amount };
+  });
+}

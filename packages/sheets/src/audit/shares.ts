@@ -1,0 +1,114 @@
+/** Lays a sheet's rows onto sales, since one load can be split over several. */
+import {
+  DECIMALS,
+  type Deduction,
+  exact,
+  type FarmReader,
+  plainNumber,
+  type SaleLoad,
+  valueOf,
+} from '@grain/ledger';
+import type { OpenTicket } from './match-lines';
+import type { SheetLine } from './read-settlement';
+
+/** A buyer rounds each ticket, where the farm rounds each sale. */
+const ROUNDING_DOLLARS = 0.02;
+
+/** What a sheet pays on one ticket's part of one sale. */
+export interface Share extends Pick<SheetLine, 'value' | 'deductions'> {
+  load: SaleLoad;
+  bushels: number;
+}
+
+export function isSameMoney(a: number, b: number): boolean {
+  return Math.abs(exact.subtract(a, b)) <= ROUNDING_DOLLARS;
+}
+
+/** In proportion to the weights, and summing to the amount exactly. */
+export function apportion(amount: number, weights: number[]): number[] {
+  const whole = exact.add(...weights);
+  const parts = weights
+    .slice(0, -1)
+    .map((weight) => (whole ? exact.ratio([amount, weight], [whole], DECIMALS.dollars) : 0));
+  return [...parts, exact.subtract(amount, ...parts)];
+}
+
+export function apportionDeductions(deductions: Deduction[], weights: number[]): Deduction[][] {
+  const parts = deductions.map(({ amount }) => apportion(amount, weights));
+  return weights.map((_, at) =>
+    deductions.map(({ kind }, which) => ({ kind, amount: parts[which]?.[at] ?? 0 })),
+  );
+}
+
+/** Many sheets show pounds and dollars but no bushels. */
+function bushelsOf({ bushels, netLbs, price, value }: SheetLine, loads: SaleLoad[]): number {
+  if (bushels !== null) return bushels;
+  const unpaidBu = exact.sumOf(loads, (load) => load.unpaidBu);
+  const { ticket, sale } = loads[0] as SaleLoad;
+  if (
+    value !== null &&
+    isSameMoney(
+      value,
+      exact.sumOf(loads, (load) => load.unpaidDollars),
+    )
+  )
+    return unpaidBu;
+  if (value !== null && price && isSameMoney(value, valueOf(unpaidBu, price) ?? 0)) return unpaidBu;
+  const weighed =
+    netLbs && ticket.standardLbsPerBu
+      ? exact.divide(netLbs, ticket.standardLbsPerBu, DECIMALS.bushels)
+      : null;
+  if (
+    weighed !== null &&
+    value !== null &&
+    isSameMoney(value, valueOf(weighed, price ?? sale.pricePerBu) ?? 0)
+  )
+    return weighed;
+  if (value !== null && price) return exact.divide(value, price, DECIMALS.bushels);
+  return weighed === null || netLbs === ticket.netLbs ? unpaidBu : weighed;
+}
+
+async function loadsPaidBy(farm: FarmReader, line: SheetLine, loads: SaleLoad[]): Promise<SaleLoad[]> {
+  for (const load of line.contractNo && loads.length > 1 && line.bushels !== loads[0]?.ticket.netBushels
+    ? loads
+    : []) {
+    const contract = await farm.get('contracts', load.sale.contractId ?? '');
+    if (contract && plainNumber(contract.contractNo) === plainNumber(line.contractNo ?? '')) return [load];
+  }
+  const sameSize = loads.find((load) => load.unpaidBu === line.bushels);
+  const samePrice = loads.filter(
+    (load) => load.sale.pricePerBu === line.price && (line.bushels ?? Infinity) <= load.unpaidBu,
+  );
+  return sameSize ? [sameSize] : samePrice.length === 1 ? samePrice : loads;
+}
+
+export async function sharesOf(farm: FarmReader, { loads, lines }: OpenTicket): Promise<Share[]> {
+  const shares: Share[] = [];
+  for (const line of lines) {
+    const paid = await loadsPaidBy(farm, line, loads);
+    let left = bushelsOf(line, paid);
+    const sizes = paid.map((load, at) => {
+      const taken = exact.sumOf(shares, (share) => (share.load === load ? share.bushels : 0));
+      const size =
+        at === paid.length - 1 ? left : Math.max(0, Math.min(left, exact.subtract(load.unpaidBu, taken)));
+      left = exact.subtract(left, size);
+      return size;
+    });
+    const weights = paid.map(
+      ({ sale }, at) => valueOf(sizes[at] ?? 0, sale.pricePerBu ?? line.price ?? 1) ?? 0,
+    );
+    const value = line.value ?? valueOf(exact.add(...sizes), line.price);
+    const values = value === null ? [] : apportion(value, weights);
+    const deductions = apportionDeductions(line.deductions, weights);
+    paid.forEach((load, at) => {
+      const share = {
+        load,
+        bushels: sizes[at] ?? 0,
+        value: values[at] ?? null,
+        deductions: deductions[at] ?? [],
+      };
+      if (share.bushels !== 0 || share.value) shares.push(share);
+    });
+  }
+  return shares;
+}

@@ -1,0 +1,71 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { analyse } from 'chardet';
+import { detectDelimiter } from 'hucre/csv';
+import Papa from 'papaparse';
+import { unguarded } from './formula-guard';
+import { checkByteCount, rowGatherer, type Sheet, SheetError } from './sheet';
+
+const SAMPLE_BYTES = 4096;
+const CHUNK_CHARACTERS = 512 * 1024;
+
+/** Excel writes UTF-8, Windows-1252, or UTF-16 with a byte-order mark, which the decoder obeys by itself. */
+export function decodeText(bytes: Uint8Array): string {
+  const from = Math.max(
+    0,
+    bytes.findIndex((byte) => byte > 127),
+  );
+  const possible = analyse(bytes.subarray(from, from + SAMPLE_BYTES));
+  return legacyHookDecode(bytes, possible.some(({ name }) => name === 'UTF-8') ? 'utf-8' : 'windows-1252');
+}
+
+/** Reads CSV, or rows pasted from a spreadsheet. */
+export async function readText(given: string): Promise<Sheet> {
+  checkByteCount(given.length);
+  // eslint-disable-next-line no-control-regex -- old programs end a file with Ctrl-Z
+  const text = given.replace(/\r\n?/g, '\n').replace(/\x1a\n?$/, '');
+  if (text.includes('\0') || /^\s*(%PDF|<)/.test(text)) {
+    throw new SheetError(
+      'This is not a CSV or Excel file. Open it in your spreadsheet and save it as .xlsx or .csv.',
+    );
+  }
+  const sheet: Sheet = { name: '', rows: [] };
+  const addRow = rowGatherer();
+  let number = 0;
+
+  function take({ data, errors }: Papa.ParseResult<string[]>): void {
+    // The parser would carry on, with every later row swallowed into one cell.
+    const unclosed = errors.find(({ type, row = 0 }) => type === 'Quotes' && row < data.length);
+    if (unclosed) {
+      const row = number + (unclosed.row ?? 0) + 1;
+      throw new SheetError(
+        `Row ${row} has a quotation mark (") that is not closed. Take it out and try again.`,
+      );
+    }
+    for (const cells of data)
+      addRow(
+        sheet,
+        ++number,
+        cells.map((cell) => unguarded(cell.trim())),
+      );
+  }
+
+  await new Promise<void>((resolve, reject) => {
+    Papa.parse<string[]>(text, {
+      // Excel's own way to declare it is a first line of `sep=;`.
+      delimiter: /^"?sep=([,;|\t])/i.exec(text)?.[1] ?? detectDelimiter(text.slice(0, CHUNK_CHARACTERS)),
+      newline: '\n',
+      chunkSize: CHUNK_CHARACTERS,
+      chunk(results: Papa.ParseResult<string[]>, parser: Papa.Parser) {
+        parser.pause();
+        try {
+          take(results);
+          setTimeout(() => parser.resume());
+        } catch (error) {
+          reject(error as Error);
+        }
+      },
+      complete: () => resolve(),
+    } as Papa.ParseConfig<string[]>);
+  });
+  return sheet;
+}

@@ -1,0 +1,81 @@
+import { formatNumber } from '@grain/ledger';
+
+/** Blank is `''`, and a workbook's date is `YYYY-MM-DD`. */
+export type Cell = string | number;
+
+export interface SheetRow {
+  /** As the spreadsheet numbers it, from 1. */
+  number: number;
+  /** Up to the last that holds something. */
+  cells: Cell[];
+  /** How many cells the file gave it, blank ones too. */
+  width: number;
+}
+
+/** A CSV file, or one tab of a workbook, without its blank rows. */
+export interface Sheet {
+  /** The tab's name. CSV has none. */
+  name: string;
+  rows: SheetRow[];
+}
+
+const MEGABYTE = 1024 * 1024;
+
+/** docs/import-export.md states these. */
+export const SHEET_LIMITS = {
+  rows: 100_000,
+  columns: 200,
+  cells: 5_000_000,
+  tabs: 30,
+  fileBytes: 64 * MEGABYTE,
+  unpackedBytes: 200 * MEGABYTE,
+  /** A workbook's shared text and styles, which are held in memory whole. */
+  unpackedTextBytes: 32 * MEGABYTE,
+} as const;
+
+/** Titles, headings and totals do not count against the limit on rows. */
+const SPARE_ROWS = 1000;
+
+/** The whole file is refused. The message is fit to show. */
+export class SheetError extends Error {
+  constructor(
+    message: string,
+    readonly code: 'invalid' | 'too_large' = 'invalid',
+  ) {
+    super(message);
+  }
+}
+
+export function tooLarge(limit: string): SheetError {
+  return new SheetError(
+    `This file is too large: the limit is ${limit}. Split it into smaller files.`,
+    'too_large',
+  );
+}
+
+export function checkRowCount(count: number, spare: number = 0): void {
+  if (count > SHEET_LIMITS.rows + spare) throw tooLarge(`${formatNumber(SHEET_LIMITS.rows)} rows`);
+}
+
+export function checkByteCount(
+  count: number,
+  limit: number = SHEET_LIMITS.fileBytes,
+  state: string = '',
+): void {
+  if (count > limit) throw tooLarge(`${limit / MEGABYTE} MB${state}`);
+}
+
+export type AddRow = (sheet: Sheet, number: number, cells: Cell[]) => void;
+
+/** Gathers one file's rows, and stops at the first that is past a limit. */
+export function rowGatherer(): AddRow {
+  let cellCount = 0;
+  return (sheet, number, cells) => {
+    cellCount += cells.length;
+    if (cellCount > SHEET_LIMITS.cells) throw tooLarge(`${formatNumber(SHEET_LIMITS.cells)} cells`);
+    const width = cells.length;
+    while (cells.at(-1) === '') cells.pop();
+    if (cells.length > SHEET_LIMITS.columns) throw tooLarge(`${SHEET_LIMITS.columns} columns`);
+    if (cells.length > 0) checkRowCount(sheet.rows.push({ number, cells, width }), SPARE_ROWS);
+  };
+}

@@ -1,0 +1,182 @@
+import { type Command, type Contract, exact, nameKeyOf, plainNumber } from '@grain/ledger';
+import type { Values } from '../reading/field';
+import type { CellProblem, ReadRow } from '../reading/read-rows';
+import { CONTRACT_FIELDS } from './contract-fields';
+import { cropYearOf } from './crop-names';
+import {
+  type ImportKind,
+  type ImportWork,
+  problemsIn,
+  type RowResult,
+  skipped,
+  unfound,
+} from './import-kind';
+import { OPENING_NOTE, openingTicketId } from './opening-balance';
+import { isYes } from './shared-fields';
+
+type ContractValues = Values<typeof CONTRACT_FIELDS>;
+type ContractRow = ReadRow<typeof CONTRACT_FIELDS>;
+
+const TYPES: [Contract['type'], RegExp][] = [
+  ['hta', /hta|hedge|futures(only|fixed|first)|nobasis/],
+  ['basis', /basis/],
+  ['forward', /forward|fwd|flat|fixed|^priced/],
+  ['cash', /cash|spot/],
+];
+
+/** With no type given, the prices tell it. One that is not known is left for the ledger to name. */
+function typeOf({ type, pricePerBu, futuresPrice, basis }: ContractValues): string {
+  if (type) return TYPES.find(([, spelling]) => spelling.test(nameKeyOf(type)))?.[0] ?? type;
+  if (pricePerBu || (basis === null) === !futuresPrice) return 'forward';
+  return futuresPrice ? 'hta' : 'basis';
+}
+
+function saveOf(id: string, values: ContractValues, buyerId: string | null, crop: string | null): Command {
+  const {
+    contractNo,
+    bushels,
+    startDate,
+    endDate,
+    basis,
+    feePerBu,
+    futuresMonth,
+    pricedOn,
+    signedOn,
+    closedOn,
+    notes,
+  } = values;
+  const isClosed = /^(closed|cancel)/i.test(values.status ?? '');
+  const changes = {
+    ...{
+      contractNo,
+      buyerId,
+      crop,
+      bushels,
+      startDate,
+      endDate,
+      basis,
+      feePerBu,
+      futuresMonth,
+      pricedOn,
+      signedOn,
+      notes,
+    },
+    // Books show an unpriced contract as $0.
+    ...{ pricePerBu: values.pricePerBu || null, futuresPrice: values.futuresPrice || null },
+    ...(isClosed && { status: 'closed', closedOn, archived: isYes(values.archived) }),
+    type: typeOf(values),
+    cropYear: cropYearOf(values),
+  };
+  return { name: 'contract.save', input: { id, isNew: true, changes } };
+}
+
+/** What was hauled before now becomes one marked ticket, with bushels and no weights. */
+async function openBalance(
+  { rehearsal, notes }: ImportWork,
+  row: ContractRow,
+  contract: Contract,
+): Promise<CellProblem[]> {
+  const { id, deliveredBu, remainingBu } = row.values;
+  const netBushels = deliveredBu ?? exact.subtract(contract.bushels, remainingBu ?? contract.bushels);
+  if (!netBushels) return [];
+  if (id !== null) {
+    notes.add(
+      'These contracts were exported from Grain Tickets, so their deliveries come with their tickets. Import those next.',
+    );
+    return [];
+  }
+  const { today } = rehearsal.importer;
+  const { buyerId, crop, cropYear, endDate } = contract;
+  const date = endDate < today ? endDate : today;
+  const changes = {
+    status: 'reviewed',
+    isOpeningBalance: true,
+    note: OPENING_NOTE,
+    contractId: contract.id,
+    buyerId,
+    crop,
+    cropYear,
+    date,
+    netBushels,
+  };
+  const attempt = await rehearsal.add({
+    name: 'ticket.save',
+    input: { id: openingTicketId(contract.id), isNew: true, changes },
+  });
+  if (!attempt.ok)
+    return [
+      row.about(
+        deliveredBu === null ? 'remainingBu' : 'deliveredBu',
+        `No opening balance was made. ${attempt.refusal.message}`,
+      ),
+    ];
+  notes.add(
+    'Bushels already delivered become one “Opening balance” ticket on each contract. They show as owed until you record what was paid.',
+  );
+  return [];
+}
+
+async function begin(work: ImportWork): Promise<(row: ContractRow, id: string) => Promise<RowResult>> {
+  const { farm, lists, rehearsal, claimed } = work;
+  const byNumber = new Map<string, Contract[]>();
+  for (const contract of await farm.range('contracts', { index: 'byEndDate' })) {
+    const number = plainNumber(contract.contractNo);
+    if (!claimed.has(contract.id)) byNumber.set(number, [...(byNumber.get(number) ?? []), contract]);
+  }
+
+  return async (row, id) => {
+    const { values } = row;
+    const isExported = values.id !== null;
+    if (await rehearsal.farm.get('contracts', id)) return { outcome: 'there' };
+    if (row.problems.length > 0) return skipped(...row.problems);
+    const buyer = await lists.buyer(values.buyer, isExported);
+    const crop = await lists.crop(values.crop, values.lbsPerBu);
+    const unknown = unfound(row, { buyer, crop });
+    if (unknown.length > 0) return skipped(...unknown);
+
+    const namesakes = (byNumber.get(plainNumber(values.contractNo ?? '')) ?? []).filter(
+      (other) => !claimed.has(other.id) && [buyer.id, buyer.like?.id].includes(other.buyerId),
+    );
+    const same = namesakes.find(
+      (other) => other.startDate === values.startDate && other.bushels === values.bushels,
+    );
+    if (same) {
+      claimed.add(same.id);
+      return { outcome: 'there' };
+    }
+    // A second copy would commit the same grain twice.
+    if (
+      namesakes.some(
+        (other) => other.startDate <= (values.endDate ?? '') && (values.startDate ?? '') <= other.endDate,
+      )
+    ) {
+      return skipped(
+        row.about('contractNo', 'The farm has this contract, with other bushels or dates. Edit it there'),
+      );
+    }
+
+    const attempt = await rehearsal.add(saveOf(id, values, buyer.id, crop.id), {
+      uses: [buyer.id, crop.id],
+      isExported,
+    });
+    if (!attempt.ok) return skipped(...problemsIn(row, attempt.refusal));
+    const contract = (await rehearsal.farm.get('contracts', id)) as Contract;
+    const { contractNo: name, endDate: date, bushels, type: status } = contract;
+    const added = { id, name, date, buyer: values.buyer, crop: contract.crop, bushels, status };
+    return { outcome: 'saved', problems: await openBalance(work, row, contract), added };
+  };
+}
+
+export const contractImport: ImportKind<typeof CONTRACT_FIELDS> = {
+  table: 'contracts',
+  permission: 'finance',
+  fields: CONTRACT_FIELDS,
+  needs: [['contractNo'], ['bushels'], ['startDate'], ['endDate']],
+  facts: ({ buyer, contractNo, startDate, bushels }) => [
+    nameKeyOf(buyer ?? ''),
+    plainNumber(contractNo ?? ''),
+    startDate,
+    bushels,
+  ],
+  begin,
+};

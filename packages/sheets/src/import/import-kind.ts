@@ -1,0 +1,66 @@
+import type { FarmReader, Permission, Refusal } from '@grain/ledger';
+import type { Fields, Values } from '../reading/field';
+import type { CellProblem, ReadRow } from '../reading/read-rows';
+import type { Found, Lists } from './lists';
+import type { Rehearsal } from './rehearsal';
+
+/** A record that a row becomes, as the preview shows it. */
+export interface Added {
+  id: string;
+  name: string | null;
+  date: string | null;
+  buyer: string | null;
+  crop: string | null;
+  bushels: number | null;
+  status: string;
+}
+
+export type RowResult =
+  | { outcome: 'there' }
+  | { outcome: 'skipped'; problems: CellProblem[] }
+  | { outcome: 'saved' | 'draft'; problems: CellProblem[]; added: Added };
+
+export interface ImportWork {
+  /** The farm as it was before the import. */
+  farm: FarmReader;
+  rehearsal: Rehearsal;
+  lists: Lists;
+  /** The ids that the file's rows stand for, and of the records that they were found to be. */
+  claimed: Set<string>;
+  /** Things to say about the file as a whole, each once. */
+  notes: Set<string>;
+}
+
+/** What differs between importing tickets, contracts and bins. */
+export interface ImportKind<F extends Fields = Fields> {
+  table: 'tickets' | 'contracts' | 'bins';
+  permission: Permission;
+  fields: F;
+  /** The file needs a column from each of these groups. */
+  needs: readonly (readonly (keyof F & string)[])[];
+  /** What makes two rows the same record. */
+  facts(values: Values<F>): (string | number | null)[];
+  begin(work: ImportWork): Promise<(row: ReadRow<F>, id: string) => Promise<RowResult>>;
+}
+
+type About = Pick<ReadRow<Fields>, 'about'>;
+
+export function skipped(...problems: CellProblem[]): RowResult {
+  return { outcome: 'skipped', problems };
+}
+
+export function problemsIn(row: About, refusal: Refusal): CellProblem[] {
+  const problems = refusal.problems ?? [{ field: '', message: refusal.message }];
+  // The ledger names a link `buyerId`, where a file has the buyer.
+  return problems.map(({ field, message }) =>
+    row.about(field === 'contractId' ? 'contractNo' : field.replace(/Id$/, ''), message),
+  );
+}
+
+export function unfound(row: About, found: Record<string, Found>): CellProblem[] {
+  return Object.entries(found).flatMap(([field, { problem }]) => (problem ? row.about(field, problem) : []));
+}
+
+export function remarksOf(remarks: string[]): CellProblem[] {
+  return remarks.map((message) => ({ message }));
+}

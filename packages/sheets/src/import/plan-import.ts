@@ -1,0 +1,153 @@
+import { type Command, countOf, exact, type FarmReader, findCrop, input } from '@grain/ledger';
+import { pauses } from '../pause';
+import { listed, requireColumns, tableNotes } from '../reading/check-columns';
+import { type Fields, quoted } from '../reading/field';
+import type { Table } from '../reading/find-table';
+import { type CellProblem, type ReadRow, rowReader, type Spelling } from '../reading/read-rows';
+import { binImport } from './bins';
+import { contractImport } from './contracts';
+import { type Added, type ImportKind, type ImportWork, skipped } from './import-kind';
+import { Lists } from './lists';
+import { type Importer, Rehearsal } from './rehearsal';
+import { occurrenceIds } from './row-ids';
+import { ticketImport } from './tickets';
+
+export const IMPORTS = {
+  tickets: ticketImport,
+  contracts: contractImport,
+  bins: binImport,
+} as unknown as Record<ImportKind['table'], ImportKind>;
+export type ImportName = keyof typeof IMPORTS;
+
+const SAMPLE_ROWS = 8;
+const MOST_NOTES = 30;
+
+export interface ImportOptions extends Importer, Spelling {
+  /** For rows that name none: an elevator's own list seldom names the elevator. */
+  buyer?: string;
+  crop?: string;
+  onProgress?(fraction: number): void;
+  signal?: AbortSignal;
+}
+
+export interface RowProblem extends CellProblem {
+  row: number;
+  /** What becomes of the row. */
+  outcome: 'skipped' | 'draft' | 'saved';
+}
+
+export interface ImportPlan {
+  /** Rows that hold a record: `added` + `alreadyThere` + `skipped`. */
+  rows: number;
+  added: number;
+  /** Those of `added` that are Drafts. */
+  drafts: number;
+  alreadyThere: number;
+  skipped: number;
+  /** In the added rows that count toward something. */
+  bushels: number;
+  problems: RowProblem[];
+  notes: string[];
+  /** The first few rows, as they will be saved. */
+  sample: Added[];
+  /** Run in this order, they are the import. */
+  commands: Command[];
+}
+
+function listNotes(commands: Command[], lists: Lists): string[] {
+  const notes = (['buyer', 'crop', 'field'] as const).flatMap((noun) => {
+    const names = commands.flatMap((command) =>
+      command.name === `${noun}.save` ? [String((command as Command<'buyer.save'>).input.changes.name)] : [],
+    );
+    return names.length > 0 ? [`New ${noun}${names.length > 1 ? 's' : ''}: ${listed(names)}.`] : [];
+  });
+  const merges = lists
+    .lookAlikes()
+    .map(([name, like]) => `If ${quoted(name)} is ${like}, merge the two under Settings, Buyers.`);
+  return [...notes, ...merges];
+}
+
+/** Works out what importing the table would do, by running it through the ledger. Nothing is saved. */
+export async function planImport(
+  farm: FarmReader,
+  name: ImportName,
+  table: Table,
+  options: ImportOptions,
+): Promise<ImportPlan> {
+  const kind = IMPORTS[name];
+  const pause = pauses(options.signal);
+  const reader = await rowReader(table, options, pause);
+  requireColumns(table, kind.needs);
+  const { records, summaries } = reader;
+
+  function read(at: number): ReadRow<Fields> {
+    const row = reader.read(records[at] as (typeof records)[number]);
+    for (const field of ['buyer', 'crop'] as const) row.values[field] ??= options[field] || null;
+    return row;
+  }
+
+  // Every row's id is known before any is matched, so that no row takes the record that is another's own.
+  const nextId = occurrenceIds();
+  const ids: string[] = [];
+  for (let at = 0; at < records.length; at++) {
+    const { values } = read(at);
+    ids.push(values.id ? String(values.id) : nextId(name, ...kind.facts(values)));
+    await pause();
+  }
+
+  const rehearsal = new Rehearsal(farm, options);
+  const work: ImportWork = {
+    farm,
+    rehearsal,
+    lists: new Lists(rehearsal),
+    claimed: new Set(ids),
+    notes: new Set(),
+  };
+  const importRow = await kind.begin(work);
+  const plan: ImportPlan = {
+    rows: records.length,
+    added: 0,
+    drafts: 0,
+    alreadyThere: 0,
+    skipped: 0,
+    bushels: 0,
+    problems: [],
+    notes: [],
+    sample: [],
+    commands: rehearsal.commands,
+  };
+  for (const [at, id] of ids.entries()) {
+    const row = read(at);
+    const result = input.id.safeParse(id).success
+      ? await importRow(row, id)
+      : skipped(row.about('id', 'That is not an id from an export'));
+    if (result.outcome === 'there') plan.alreadyThere++;
+    else
+      for (const problem of result.problems)
+        plan.problems.push({ row: row.number, outcome: result.outcome, ...problem });
+    if (result.outcome === 'skipped') plan.skipped++;
+    if (result.outcome === 'draft') plan.drafts++;
+    if ('added' in result) {
+      const { added } = result;
+      if (plan.added++ < SAMPLE_ROWS)
+        plan.sample.push({
+          ...added,
+          crop: (await findCrop(rehearsal.farm, added.crop ?? ''))?.name ?? null,
+        });
+      if (result.outcome === 'saved' && added.status !== 'void')
+        plan.bushels = exact.add(plan.bushels, added.bushels ?? 0);
+    }
+    const paused = pause();
+    if (paused) options.onProgress?.(at / ids.length);
+    await paused;
+  }
+
+  const leftOut = `${countOf(summaries.length, 'row')} of totals or remarks left out: row ${listed(summaries.map((row) => String(row.number)))}.`;
+  plan.notes = [
+    ...tableNotes(table),
+    ...(summaries.length > 0 ? [leftOut] : []),
+    ...listNotes(plan.commands, work.lists),
+    ...work.notes,
+  ].slice(0, MOST_NOTES);
+  return plan;
+}

@@ -1,0 +1,207 @@
+import {
+  type Command,
+  exact,
+  findCrop,
+  formatNumber,
+  nameKeyOf,
+  plainNumber,
+  type TicketInput,
+} from '@grain/ledger';
+import { SheetError } from '../files/sheet';
+import { quoted, type Values } from '../reading/field';
+import type { CellProblem, ReadRow } from '../reading/read-rows';
+import { cropYearOf } from './crop-names';
+import {
+  type ImportKind,
+  type ImportWork,
+  problemsIn,
+  remarksOf,
+  type RowResult,
+  skipped,
+  unfound,
+} from './import-kind';
+import { ticketClaimer } from './known-tickets';
+import { isYes } from './shared-fields';
+import { TICKET_FIELDS } from './ticket-fields';
+import { ticketLinks } from './ticket-links';
+
+type TicketValues = Values<typeof TICKET_FIELDS>;
+type TicketRow = ReadRow<typeof TICKET_FIELDS>;
+
+const MOST_REPEATS = 1000;
+/** Bushels figured from pounds, where the weights are kilograms, come to 2.2 times the weights' own. */
+const SUSPECT_RATIO = 1.8;
+
+/** Books fill the weights of a load that was never weighed with zeros. */
+function weightsOf({
+  grossLbs,
+  tareLbs,
+  netLbs,
+}: TicketValues): Record<'grossLbs' | 'tareLbs' | 'netLbs', number | null> {
+  const isWeighed = grossLbs && tareLbs !== null;
+  return {
+    grossLbs: grossLbs || null,
+    tareLbs: grossLbs ? tareLbs : tareLbs || null,
+    netLbs: isWeighed && grossLbs > tareLbs ? exact.subtract(grossLbs, tareLbs) : netLbs || null,
+  };
+}
+
+function statusOf({ status }: TicketValues): 'void' | 'draft' | 'reviewed' {
+  if (/^(void|cancel|delete|revers)/i.test(status ?? '')) return 'void';
+  return /^draft$/i.test(status ?? '') ? 'draft' : 'reviewed';
+}
+
+async function save(
+  { rehearsal }: ImportWork,
+  row: TicketRow,
+  id: string,
+  changes: TicketInput,
+  remarks: CellProblem[],
+): Promise<RowResult> {
+  const { values } = row;
+  const options = {
+    uses: [changes.buyerId, changes.crop, changes.fieldId] as (string | null)[],
+    isExported: values.id !== null,
+  };
+  const saveAs = (status: string): Command => ({
+    name: 'ticket.save',
+    input: { id, isNew: true, changes: { ...changes, status } },
+  });
+  const status = statusOf(values);
+  const reviewed = status === 'reviewed' ? await rehearsal.add(saveAs('reviewed'), options) : undefined;
+  // The ledger decides what is complete: a row that it takes only as a Draft is one.
+  const lacks = reviewed && !reviewed.ok ? reviewed.refusal : undefined;
+  const attempt =
+    !reviewed || lacks?.kind === 'invalid' ? await rehearsal.add(saveAs('draft'), options) : reviewed;
+  if (!attempt.ok) return skipped(...problemsIn(row, attempt.refusal));
+  if (status === 'void') {
+    const voidFor = (reason: string): Command => ({ name: 'ticket.void', input: { id, reason } });
+    const voided = values.voidReason ? await rehearsal.add(voidFor(values.voidReason)) : undefined;
+    if (!voided?.ok) await rehearsal.add(voidFor('Void in the imported file'));
+  }
+
+  const ticket = await rehearsal.farm.get('tickets', id);
+  const { ticketNo: name, date, buyer } = values;
+  const added = {
+    id,
+    name,
+    date,
+    buyer,
+    crop: ticket?.crop ?? null,
+    bushels: ticket?.netBushels ?? null,
+    status: ticket?.status ?? status,
+  };
+  const problems = [
+    ...(lacks ? problemsIn(row, lacks) : []),
+    ...remarks,
+    ...(status === 'void' ? [] : remarksOf(attempt.remarks)),
+  ];
+  return { outcome: added.status === 'draft' ? 'draft' : 'saved', problems, added };
+}
+
+async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => Promise<RowResult>> {
+  const { farm, lists, rehearsal } = work;
+  const claim = ticketClaimer(farm, work.claimed);
+  const links = await ticketLinks(work);
+  const repeats = new Map<string, number>();
+
+  function countRepeat(ticketNo: string): void {
+    const number = plainNumber(ticketNo);
+    const count = (repeats.get(number) ?? 0) + 1;
+    if (count > MOST_REPEATS)
+      throw new SheetError(
+        `More than ${formatNumber(MOST_REPEATS)} rows have the ticket number ${quoted(ticketNo)}. Check which column holds it.`,
+      );
+    repeats.set(number, count);
+  }
+
+  return async (row, id) => {
+    const { values } = row;
+    const { ticketNo, date, moisturePct, dockagePct, foreignMaterialPct, note } = values;
+    const isExported = values.id !== null;
+    if (await rehearsal.farm.get('tickets', id)) return { outcome: 'there' };
+    if (row.problems.length > 0) return skipped(...row.problems);
+    if (!isExported && links.binNamed(values.buyer)) {
+      return skipped(row.about('buyer', 'That is one of your bins. Log this load as grain moved into it'));
+    }
+    if (ticketNo) countRepeat(ticketNo);
+    const buyer = await lists.buyer(values.buyer, isExported);
+    const crop = await lists.crop(values.crop, values.lbsPerBu);
+    const field = await lists.field(values.field);
+    const unknown = unfound(row, { buyer, crop, field });
+    if (unknown.length > 0) return skipped(...unknown);
+
+    const weights = weightsOf(values);
+    const netBushels = weights.netLbs ? values.netBushels || null : values.netBushels;
+    const buyerIds = [buyer.id ?? [], buyer.like?.id ?? []].flat();
+    if (await claim({ ticketNo, date, netBushels, netLbs: weights.netLbs, buyerIds }))
+      return { outcome: 'there' };
+
+    const remarks: CellProblem[] = [];
+    if (!isExported && weights.netLbs) {
+      const lbsPerBu = crop.id ? (await findCrop(rehearsal.farm, crop.id))?.standardLbsPerBu : undefined;
+      if (lbsPerBu && netBushels && netBushels * lbsPerBu > weights.netLbs * SUSPECT_RATIO) {
+        return skipped(
+          row.about(
+            'netBushels',
+            `That is too many for ${formatNumber(weights.netLbs)} lb. Are the weights in kilograms?`,
+          ),
+        );
+      }
+      if (values.netLbs && values.netLbs !== weights.netLbs) {
+        remarks.push(
+          row.about(
+            'netLbs',
+            `Gross less tare is ${formatNumber(weights.netLbs)} lb, and that is what counts`,
+          ),
+        );
+      }
+    }
+    const { allocations, unknown: unknownContracts } = await links.allocate(values, {
+      buyerId: buyer.id,
+      crop: crop.id,
+      date,
+    });
+    for (const contractNo of unknownContracts) {
+      remarks.push({
+        message: `The farm has no contract ${quoted(contractNo)}, so this load is on none. Import contracts before their tickets`,
+      });
+    }
+    const source = links.sourceOf(values);
+    const changes: TicketInput = {
+      ...{
+        ticketNo,
+        date,
+        ...weights,
+        netBushels,
+        moisturePct,
+        dockagePct,
+        foreignMaterialPct,
+        note,
+        allocations,
+      },
+      ...{ buyerId: buyer.id, crop: crop.id, binId: source.binId, fieldId: field.id ?? source.fieldId },
+      testWeight: values.testWeight || null,
+      cropYear: cropYearOf(values),
+      isOpeningBalance: isYes(values.isOpeningBalance),
+    };
+    return save(work, row, id, changes, remarks);
+  };
+}
+
+export const ticketImport: ImportKind<typeof TICKET_FIELDS> = {
+  table: 'tickets',
+  permission: 'member',
+  fields: TICKET_FIELDS,
+  needs: [
+    ['ticketNo', 'date'],
+    ['netBushels', 'netLbs', 'grossLbs'],
+  ],
+  facts: (values) => [
+    nameKeyOf(values.buyer ?? ''),
+    plainNumber(values.ticketNo ?? ''),
+    values.date,
+    values.netBushels ?? `${weightsOf(values).netLbs} lb`,
+  ],
+  begin,
+};

@@ -1,0 +1,120 @@
+import { type Cell, type Sheet, SheetError, type SheetRow } from '../files/sheet';
+import type { Fields, Matches } from './field';
+import { isOtherUnit, wordsOf } from './headings';
+import { matchColumns } from './match-columns';
+
+/** How far down a header may stand, under titles and addresses. */
+const HEADER_WITHIN = 40;
+const SAMPLE_ROWS = 200;
+
+/** The rows of a sheet under their headings. `matches` is a guess, which a person may correct. */
+export interface Table<F extends Fields = Fields> {
+  fields: F;
+  tab: string;
+  /** Other tabs that look like the same kind of list. */
+  similarTabs: string[];
+  /** What stands above the headings. */
+  titles: SheetRow[];
+  header: SheetRow;
+  headings: string[];
+  matches: Matches<F>;
+  rows: SheetRow[];
+}
+
+function countOf(matches: Matches): number {
+  return Object.keys(matches).length;
+}
+
+function isUnit(cell: Cell): boolean {
+  return (
+    typeof cell === 'string' &&
+    wordsOf(cell).every((word) => /^(lbs|bushels)$/.test(word) || isOtherUnit(word, [word, '']))
+  );
+}
+
+/** A heading may go on in the row below: "Net" over "Bushels", or "Gross" over "kg". */
+function joined(upper: Cell[], lower: Cell[]): string[] {
+  const width = Math.max(upper.length, lower.length);
+  return Array.from({ length: width }, (_, at) => `${upper[at] ?? ''} ${lower[at] ?? ''}`.trim());
+}
+
+function tableIn<F extends Fields>({ name, rows }: Sheet, fields: F): Table<F> | undefined {
+  let best: { at: number; depth: number; headings: string[]; matches: Matches<F>; score: number } | undefined;
+  for (const [at, { cells }] of rows.slice(0, HEADER_WITHIN).entries()) {
+    const below = rows[at + 1]?.cells ?? [];
+    const readings = [cells.map(String)];
+    const mayGoOn = cells.length > 1 && below.length > 1 && !below.some((cell) => /\d/.test(String(cell)));
+    if (mayGoOn) readings.push(joined(cells, below));
+    for (const [more, headings] of readings.entries()) {
+      const depth = more + 1;
+      const matches = matchColumns(fields, headings, rows.slice(at + depth, at + depth + SAMPLE_ROWS));
+      // With no heading known, the widest row is the best guess to offer.
+      const tieBreak = more
+        ? below.every(isUnit)
+          ? 0.5
+          : -0.5
+        : countOf(matches) === 0
+          ? cells.length / 1000
+          : 0;
+      const score = countOf(matches) + tieBreak;
+      if (!best || score > best.score) best = { at, depth, headings, matches, score };
+    }
+  }
+  if (!best) return undefined;
+  const { at, depth, headings, matches } = best;
+  const [titles, header] = [rows.slice(0, at), rows[at] as SheetRow];
+  return {
+    fields,
+    tab: name,
+    similarTabs: [],
+    titles,
+    header,
+    headings,
+    matches,
+    rows: rows.slice(at + depth),
+  };
+}
+
+/** Finds the header, on the named tab or else on the one whose headings fit the fields best. */
+export function findTable<F extends Fields>(sheets: Sheet[], fields: F, tab?: string): Table<F> {
+  const tables = sheets.flatMap((sheet) => tableIn(sheet, fields) ?? []);
+  if (tables.length === 0) throw new SheetError('This file is empty.');
+  const fit = (table: Table<F>): number => (table.rows.length > 0 ? countOf(table.matches) : 0);
+  const chosen =
+    tab === undefined
+      ? [...tables].sort((a, b) => fit(b) - fit(a))[0]
+      : tables.find((table) => table.tab === tab);
+  if (!chosen)
+    throw new SheetError(
+      `There is no tab “${tab}”. The tabs are: ${tables.map((table) => table.tab).join(', ')}.`,
+    );
+  const similar = tables.filter((table) => table !== chosen && fit(table) >= Math.max(2, fit(chosen) - 1));
+  return { ...chosen, similarTabs: similar.map((table) => table.tab) };
+}
+
+/** The table with a field given to another column, or to none. A column holds one field, so its old one lets go. */
+export function withColumn<F extends Fields>(
+  table: Table<F>,
+  field: string,
+  column: number | undefined,
+): Table<F> {
+  const others = Object.entries(table.matches).filter(([name, at]) => name !== field && at !== column);
+  return {
+    ...table,
+    matches: Object.fromEntries(column === undefined ? others : [...others, [field, column]]) as Matches<F>,
+  };
+}
+
+/** The same by name, for a script: field to heading, where an empty heading means none. */
+export function rematch<F extends Fields>(table: Table<F>, corrections: Record<string, string>): Table<F> {
+  return Object.entries(corrections).reduce((corrected, [field, heading]) => {
+    if (!Object.hasOwn(table.fields, field)) {
+      throw new SheetError(
+        `There is no field “${field}”. The fields are: ${Object.keys(table.fields).join(', ')}.`,
+      );
+    }
+    const column = table.headings.findIndex((other) => other.toLowerCase() === heading.trim().toLowerCase());
+    if (heading && column < 0) throw new SheetError(`No column is headed “${heading}”.`);
+    return withColumn(corrected, field, heading ? column : undefined);
+  }, table);
+}
