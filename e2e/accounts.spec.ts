@@ -163,3 +163,21 @@ test('a revoked code is refused at its field', async ({ ownerPage: page, openDev
   await button(invitee, 'Join farm').click();
   await expect(invitee.getByTestId('field-Invite code').getByRole('alert')).toBeVisible();
 });
+
+test('Settings renames the farm and changes the password', async ({ ownerPage: page, farm }) => {
+  await tab(page, 'Settings').click();
+  await button(page, 'Rename the farm').click();
+  await fill(page, { 'Farm name': 'South Field' });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'South Field' })).toBeVisible();
+
+  await button(page, 'Change password').click();
+  await fill(page, { 'Current password': 'not the password', 'New password': 'a different password' });
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('field-Current password').getByRole('alert')).toBeVisible();
+  await fill(page, { 'Current password': PASSWORD });
+  await button(page, 'Save').click();
+  await button(page, 'Sign out').click();
+  await submitSignIn(page, farm.owner.email, 'a different password');
+  await expectSynced(page);
+});

@@ -12,13 +12,18 @@ test('a form asks before typed text is lost, and points at what is wrong', async
   await expectAccessible(page);
   await page.getByRole('option', { name: 'Wheat' }).click();
 
-  for (const leave of [() => button(page, 'Back').click(), () => page.evaluate(() => history.back())]) {
+  const devtools = await page.context().newCDPSession(page);
+  async function browserBack() {
+    const { entries, currentIndex } = await devtools.send('Page.getNavigationHistory');
+    await devtools.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1]!.id });
+  }
+  for (const leave of [() => button(page, 'Back').click(), browserBack]) {
     await leave();
     await button(page, 'Keep editing').click();
     await expect(field(page, 'Name')).toHaveValue('Bin 1');
     await expect(page).toHaveURL('/bins/new');
   }
-  await button(page, 'Back').click();
+  await browserBack();
   await button(page, 'Discard changes').click();
   await expect(seen(page, 'No bins yet')).toBeVisible();
 });

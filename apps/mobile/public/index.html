@@ -33,7 +33,7 @@
         background: url('/icon-192.png') center / 144px no-repeat;
       }
       /* One blue that shows on steel, on white and on the dark panels. */
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 3px solid #3b8fe0;
         outline-offset: -3px;
       }

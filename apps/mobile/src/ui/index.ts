@@ -1,5 +1,6 @@
 export { ask, confirm, type Question, QuestionHost } from './ask';
 export { Button, type ButtonProps, ButtonRow, IconButton } from './button';
+export { type FactLine, factRows } from './fact-rows';
 export { Checkbox, CheckboxField, Segmented, SegmentedField, SelectField } from './fields/choices';
 export { DateField, DateInput } from './fields/date-field';
 export { Form, SubmitButton } from './fields/form';

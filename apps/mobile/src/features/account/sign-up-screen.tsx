@@ -35,7 +35,6 @@ export function SignUpScreen(): ReactElement {
           if (isRefusal(error, 403)) setNeedsInvite(true);
           throw error;
         }
-        if (inviteCode && !invite.code) router.replace({ pathname: '/join', params: { code: inviteCode } });
       }, helpers),
   });
 

@@ -1,9 +1,9 @@
-import type { Permission } from '@grain/ledger';
-import { may } from '@grain/ledger';
+import { may, type Permission } from '@grain/ledger';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Download from 'lucide-react-native/icons/download';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -21,6 +21,7 @@ import { useFarm, useMay, useSession } from '@/features/session';
 import { MembersPanel } from '@/features/team/members-panel';
 import { Button, Columns, type Glyph, Heading, Inline, Panel, Row, Screen, Stack, Text } from '@/ui';
 
+import { ChangePasswordSheet } from './change-password-sheet';
 import { RenameFarmSheet } from './rename-farm-sheet';
 
 interface Link {
@@ -92,7 +93,8 @@ export function SettingsScreen(): ReactElement {
   const { farm, member } = useFarm();
   const { serverUrl } = useSession().client;
   const isOwner = useMay('owner');
-  const [isRenaming, setRenaming] = useState(false);
+  const [sheet, setSheet] = useState<'rename' | 'password'>();
+  const closeSheet = (): void => setSheet(undefined);
   return (
     <Screen title="Settings">
       <Columns min={380}>
@@ -105,7 +107,7 @@ export function SettingsScreen(): ReactElement {
                   label="Rename"
                   spoken="Rename the farm"
                   size="small"
-                  onPress={() => setRenaming(true)}
+                  onPress={() => setSheet('rename')}
                 />
               )}
             </Inline>
@@ -125,6 +127,7 @@ export function SettingsScreen(): ReactElement {
           <Links title="Records" links={RECORDS} />
           <Links title="This device" links={DEVICE} />
           <OtherFarms />
+          <Button label="Change password" icon={KeyRound} onPress={() => setSheet('password')} />
           <SignOutButton />
           <Text variant="secondary" align="center">
             {member.email} at {hostOf(serverUrl)}
@@ -132,7 +135,8 @@ export function SettingsScreen(): ReactElement {
           </Text>
         </Stack>
       </Columns>
-      {isRenaming && <RenameFarmSheet onClose={() => setRenaming(false)} />}
+      {sheet === 'rename' && <RenameFarmSheet onClose={closeSheet} />}
+      {sheet === 'password' && <ChangePasswordSheet onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -34,7 +34,7 @@ async function flaggedRecords(farm: FarmReader): Promise<Flagged[]> {
       id,
       flags,
       title: `Payment of ${formatDollars(amount)} on ${formatDay(date)}`,
-      href: '/payments',
+      href: `/payments/${encodeURIComponent(id)}`,
       dismiss: { name: 'payment.dismissFlags', input: { id } },
     })),
     ...bins.map(({ id, name }) => ({

@@ -1,9 +1,9 @@
-import { useNavigation } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect } from 'react';
-import { Platform } from 'react-native';
+import { useCallback } from 'react';
 
 import { confirm } from '../ask';
+import { holdBrowserExits } from './browser-exits';
 import { statusOf } from './form-status';
 
 export function hasUnsavedWork(form: { dirty: boolean; isSubmitting: boolean; status?: unknown }): boolean {
@@ -26,10 +26,5 @@ export function useLeaveGuard(unsaved: boolean): void {
   usePreventRemove(unsaved, ({ data }) => {
     void confirmDiscard().then((discard) => discard && navigation.dispatch(data.action));
   });
-  useEffect(() => {
-    if (!unsaved || Platform.OS !== 'web') return undefined;
-    const hold = (event: BeforeUnloadEvent): void => event.preventDefault();
-    window.addEventListener('beforeunload', hold);
-    return () => window.removeEventListener('beforeunload', hold);
-  }, [unsaved]);
+  useFocusEffect(useCallback(() => (unsaved ? holdBrowserExits(confirmDiscard) : undefined), [unsaved]));
 }
