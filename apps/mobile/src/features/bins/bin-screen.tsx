@@ -35,7 +35,7 @@ function Contents({ bin }: { bin: Bin }): ReactElement {
     <Panel testID="bin-contents">
       <Inline gap="lg">
         <BinPicture bin={bin} width={104} />
-        <Stack gap="xs" style={{ flex: 1, minWidth: 190 * useTextScale() }}>
+        <Stack gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 170 * useTextScale() }}>
           <Figure label={cropOf(bin, names)} value={formatBushels(bin.currentBu)} unit="bu" />
           <Text variant="strong">{formatFill(bin)} full</Text>
           <Text variant="secondary">

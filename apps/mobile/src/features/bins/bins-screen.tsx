@@ -18,6 +18,7 @@ import {
   Screen,
   Stack,
   Text,
+  useTextScale,
 } from '@/ui';
 
 import { BinPicture } from './bin-picture';
@@ -29,7 +30,7 @@ const openBin = (bin: Bin): void => router.push(`/bins/${bin.id}`);
 function BinRow({ bin }: { bin: Bin }): ReactElement {
   return (
     <Row
-      leading={<BinPicture bin={bin} width={72} />}
+      leading={<BinPicture bin={bin} width={72 / Math.max(1, useTextScale())} />}
       title={bin.name}
       detail={`${cropOf(bin, useNames())} · ${formatBushels(bin.capacityBu)} bu bin`}
       onPress={() => openBin(bin)}

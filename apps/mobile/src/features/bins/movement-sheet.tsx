@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useNames } from '@/features/lists';
 import { useCommand, useMay } from '@/features/session';
-import { Button, Fact, Form, FormSheet, space, Stack, SubmitButton, Text, TextField, toast } from '@/ui';
+import { Button, factRows, Form, FormSheet, space, Stack, SubmitButton, Text, TextField, toast } from '@/ui';
 
 import { movementTitle } from './bin-words';
 
@@ -46,13 +46,7 @@ export function MovementSheet({
   return (
     <Form form={form}>
       <FormSheet title={movementTitle(movement, names)} onClose={onClose} footer={footer} flush>
-        {Object.entries(facts).map(([label, value]) =>
-          value ? (
-            <Fact key={label} label={label}>
-              {value}
-            </Fact>
-          ) : null,
-        )}
+        {factRows(Object.entries(facts))}
         {isVoiding && (
           <Stack gap="md" style={{ padding: space.lg }}>
             <TextField name="reason" label="Reason" placeholder="Logged twice" autoFocus />

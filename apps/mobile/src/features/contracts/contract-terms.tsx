@@ -3,16 +3,14 @@ import type { ReactElement } from 'react';
 
 import { useNames } from '@/features/lists';
 import { useMay } from '@/features/session';
-import { Fact, Panel, Row } from '@/ui';
+import { type FactLine, factRows, Panel, Row } from '@/ui';
 
 import { formatWindow, TYPE_NAMES } from './contract-words';
 import { PRICE_LABELS } from './price-fields';
 
-type Line = [label: string, value: string | null];
-
 const dollars = (price: number | null): string | null => (price === null ? null : formatPrice(price));
 
-function priceLines(contract: Contract): Line[] {
+function priceLines(contract: Contract): FactLine[] {
   const { futuresPrice, futuresMonth, basis, feePerBu, pricedOn } = contract;
   return [
     [PRICE_LABELS.futuresMonth, futuresMonth && formatMonth(futuresMonth)],
@@ -28,7 +26,7 @@ export function ContractTerms({ contract }: { contract: Contract }): ReactElemen
   const { type, crop, cropYear, signedOn, closedOn, notes } = contract;
   const names = useNames();
   const seesMoney = useMay('finance');
-  const lines: Line[] = [
+  const lines: FactLine[] = [
     ['Type', TYPE_NAMES[type]],
     ['Crop', `${names.crop(crop)}, ${cropYear}`],
     ['Delivery', formatWindow(contract)],
@@ -38,13 +36,7 @@ export function ContractTerms({ contract }: { contract: Contract }): ReactElemen
   ];
   return (
     <Panel title="Terms" rows testID="contract-terms">
-      {lines.map(([label, value]) =>
-        value ? (
-          <Fact key={label} label={label}>
-            {value}
-          </Fact>
-        ) : null,
-      )}
+      {factRows(lines)}
       {seesMoney && notes ? <Row title="Notes" detail={notes} /> : null}
     </Panel>
   );

@@ -11,13 +11,16 @@ import { CardTitle } from './card';
 
 const [NARROWEST, WIDEST] = [62, 116];
 
+const openBins = (crop?: string): void => router.navigate({ pathname: '/bins', params: { crop } });
+
 /** The bins as they stand in the yard, larger ones drawn larger. As many as fit; the Bins tab has them all. */
 function Yard({ bins }: { bins: Bin[] }): ReactElement {
   const styles = useStyles();
   const [room, setRoom] = useState(0);
   const fitting = Math.floor(room / (NARROWEST * useTextScale()));
-  const shown = bins.slice(0, fitting);
-  const plot = Math.min(WIDEST, room / Math.max(1, shown.length));
+  const shown = bins.length > fitting ? bins.slice(0, Math.max(0, fitting - 1)) : bins;
+  const hidden = room > 0 ? bins.length - shown.length : 0;
+  const plot = Math.min(WIDEST, room / Math.max(1, Math.min(fitting, bins.length)));
   const largest = Math.max(...shown.map((bin) => bin.capacityBu));
   const widthOf = (bin: Bin): number =>
     (plot - space.xs) * Math.max(0.6, Math.cbrt(bin.capacityBu / largest));
@@ -39,6 +42,16 @@ function Yard({ bins }: { bins: Bin[] }): ReactElement {
           </Text>
         </Touch>
       ))}
+      {hidden > 0 && (
+        <Touch
+          aria-label={`+${hidden} more: see all bins`}
+          onPress={() => openBins()}
+          style={[styles.plot, styles.more, { width: plot }]}
+        >
+          <Text variant="heading">+{hidden}</Text>
+          <Text variant="secondary">more</Text>
+        </Touch>
+      )}
     </View>
   );
 }
@@ -46,7 +59,7 @@ function Yard({ bins }: { bins: Bin[] }): ReactElement {
 export function BinsCard({ bins, crops }: { bins: Bin[]; crops: CropPosition[] }): ReactElement {
   const styles = useStyles();
   const stored = crops.filter(({ inBinsBu }) => inBinsBu > 0);
-  const openBins = (crop?: string): void => router.navigate({ pathname: '/bins', params: { crop } });
+
   return (
     <Panel rows testID="card-bins">
       <View>
@@ -94,6 +107,7 @@ const useStyles = makeStyles(() => ({
     marginBottom: space.sm,
   },
   plot: { gap: 2, borderRadius: size.radius },
+  more: { alignItems: 'center', justifyContent: 'center' },
   pad: { alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
   crops: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.sm },
   crop: { flexGrow: 1, padding: space.sm, maxWidth: '100%' },

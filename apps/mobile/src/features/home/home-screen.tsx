@@ -13,6 +13,7 @@ import { LeftToSell } from './left-to-sell';
 import { NeedsALook } from './needs-a-look';
 
 const MOST_DUE = 3;
+const LARGE_TEXT = 1.3;
 
 function DueNext({ contracts }: { contracts: Contract[] }): ReactElement {
   const hauling = useHauling();
@@ -32,10 +33,10 @@ function Dashboard({ home }: { home: HomeSummary }): ReactElement {
   const figures = (
     <>
       <Inline gap="md" align="stretch">
-        <View style={{ flex: 3, minWidth: 200 * scale }}>
+        <View style={{ flexGrow: 3, flexShrink: 1, flexBasis: 198 * scale }}>
           <ContractsCard home={home} />
         </View>
-        <View style={{ flex: 2, minWidth: 130 * scale }}>
+        <View style={{ flexGrow: 2, flexShrink: 1, flexBasis: 118 * scale }}>
           <DraftsCard count={home.drafts.length} />
         </View>
       </Inline>
@@ -73,14 +74,15 @@ function Dashboard({ home }: { home: HomeSummary }): ReactElement {
 export function HomeScreen(): ReactElement {
   const open = useFarm();
   const { farm, member } = open;
-  // The sidebar already names the farm.
-  const title = useIsWide() ? 'Home' : farm.name;
+  const isLargeText = useTextScale() > LARGE_TEXT;
+  // The sidebar already names the farm, and large text has no room to.
+  const title = useIsWide() || isLargeText ? 'Home' : farm.name;
   const isDownloading = useStoreValue(open, () => open.records.status.downloading);
   const home = useFarmQuery(async (reader) => {
     const summary = await homeSummary(reader, member);
     const hasRecords =
       summary.bins[0] ??
-      summary.openContracts[0] ??
+      (await first(reader, 'contracts', { index: 'byEndDate', reverse: true })) ??
       (await first(reader, 'tickets', { index: 'byDate', reverse: true }));
     return hasRecords ? summary : null;
   }, []);

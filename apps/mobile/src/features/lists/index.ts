@@ -4,6 +4,6 @@ export { newName, newNameIn, useAddNewNames } from './new-names';
 export { PagedPanel } from './paged-panel';
 export { BinField, BuyerField, CropField, FieldField } from './pickers';
 export { ArchiveButton, DeleteButton } from './record-actions';
-export { type Names, useNames } from './use-names';
+export { type Names, readNames, useNames } from './use-names';
 export { typed, useSaveForm } from './use-save-form';
 export { WithRecord } from './with-record';

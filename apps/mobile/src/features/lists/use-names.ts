@@ -41,6 +41,11 @@ function namesIn(directory: Partial<Directory>): Names {
   };
 }
 
+/** The names as they stand, for a query that must not run ahead of them. */
+export async function readNames(farm: FarmReader): Promise<Names> {
+  return namesIn(await readDirectory(farm));
+}
+
 /** One reading of the lists serves every row on screen, and they draw again only when a name changes. */
 class NameBook {
   names = namesIn({});
