@@ -1,3 +1,4 @@
+export { CheckFields } from './check-fields';
 export { SalePayments } from './sale/sale-payments';
 export { saleHref, titled } from './sale-names';
 export { checkName, DEDUCTION_WORDS, UNPRICED } from './words';

@@ -1,0 +1,1 @@
+export { EverythingScreen as default } from '@/features/export/everything-screen';
