@@ -4,5 +4,6 @@ export { groupsOf, type Period, ticketIdsOf, ticketsBehind, type Traced } from '
 export * from './landlord';
 export * from './position';
 export * from './production';
+export * from './shortfalls';
 export * from './span';
 export * from './tie-out';

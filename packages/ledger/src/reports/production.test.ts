@@ -74,8 +74,8 @@ describe('production', () => {
       await farm.must(harvest(`${at}`, 2000, fieldId));
     const { units, crops } = await productionOf(farm, 2026);
     expect(units).toMatchObject([
-      { insuranceUnit: '0002', acres: null, buPerAcre: null },
       { insuranceUnit: '0001', acres: 30, loads: 3, buPerAcre: 200 },
+      { insuranceUnit: '0002', acres: null, buPerAcre: null },
       { insuranceUnit: null, bushels: 2000, buPerAcre: null },
     ]);
     expect(crops).toMatchObject([{ bushels: 10_000, buPerAcre: null }]);

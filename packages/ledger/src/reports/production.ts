@@ -43,6 +43,13 @@ function yieldOf(loads: Group<FieldLoad>): Yield {
   };
 }
 
+function byUnit(
+  { insuranceUnit: a }: Production['units'][number],
+  { insuranceUnit: b }: Production['units'][number],
+): number {
+  return a === null || b === null ? Number(a === null) - Number(b === null) : a.localeCompare(b);
+}
+
 export async function productionOf(farm: FarmReader, cropYear: number): Promise<Production> {
   const fields = await entriesOf(farm, 'fields');
   const byId = new Map(fields.map((field) => [field.id, field]));
@@ -60,7 +67,9 @@ export async function productionOf(farm: FarmReader, cropYear: number): Promise<
   return {
     cropYear,
     crops: crops.map(yieldOf),
-    units: eachCropBy(unitOf).map((group) => ({ insuranceUnit: unitOf(group[0]), ...yieldOf(group) })),
+    units: eachCropBy(unitOf)
+      .map((group) => ({ insuranceUnit: unitOf(group[0]), ...yieldOf(group) }))
+      .sort(byUnit),
     fields: eachCropBy(({ field }) => field).map((group) => ({ field: group[0].field, ...yieldOf(group) })),
     loads,
   };

@@ -3,7 +3,7 @@ import CircleDollarSign from 'lucide-react-native/icons/circle-dollar-sign';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
-import { Chip, Figure, type Glyph, Inline, type Tone } from '@/ui';
+import { Chip, Figure, type Glyph, Inline, Stack, Text, type Tone } from '@/ui';
 
 import { dollarsOrUnpriced, SALE_STATUS_WORDS } from './words';
 
@@ -18,15 +18,21 @@ export function SaleStatus({ sale }: { sale: Sale }): ReactElement {
   return <Chip label={SALE_STATUS_WORDS[sale.status]} {...LOOKS[sale.status]} />;
 }
 
-/** Due, paid and balance on one line. Deductions stand between them when there are any, so that the sum can be followed. */
 export function SaleFigures({ sale }: { sale: Sale }): ReactElement {
   const { amountDue, paid, deductions, balance } = sale;
   return (
-    <Inline spread gap="md" align="flex-start">
-      <Figure size="row" label="Due" value={dollarsOrUnpriced(amountDue)} />
-      <Figure size="row" label={balance === null ? 'Advanced' : 'Paid'} value={formatDollars(paid)} />
-      {deductions !== 0 && <Figure size="row" label="Deductions" value={formatDollars(deductions)} />}
-      {balance !== null && <Figure size="row" label="Balance" value={formatDollars(balance)} />}
-    </Inline>
+    <Stack gap="xs">
+      <Inline spread align="flex-start">
+        <Figure size="row" label="Due" value={dollarsOrUnpriced(amountDue)} />
+        {balance !== null && <Figure size="row" label="Paid" value={formatDollars(paid)} />}
+        <Figure
+          size="row"
+          align="right"
+          label={balance === null ? 'Advanced' : 'Balance'}
+          value={formatDollars(balance ?? paid)}
+        />
+      </Inline>
+      {deductions !== 0 && <Text variant="secondary">With {formatDollars(deductions)} of deductions</Text>}
+    </Stack>
   );
 }

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import { Figure, Icon, makeStyles, Row, space, Stack, Text, Touch, useTextScale } from '@/ui';
+import { Figure, Icon, Inline, makeStyles, Row, space, Stack, Text, Touch } from '@/ui';
 
 import { isNumeric, type ReportColumn, type Section, type ShownLine } from './report';
 
@@ -73,33 +73,35 @@ export function WideLine({ name, detail, cells, isTotal, onPress }: LineProps): 
 
 export function NarrowLine({ name, detail, cells, isTotal, onPress }: LineProps): ReactElement {
   const styles = useStyles();
-  const minWidth = 132 * useTextScale();
   const lead = cells.find(({ column }) => column.lead);
   const others = cells.filter((cell) => cell !== lead && !cell.isBlank);
+  const words = others.flatMap(({ column, text }) => (isNumeric(column) ? [] : text));
+  const about = [...words, detail].filter(Boolean).join(' · ');
+  const figures = others.filter(({ column }) => isNumeric(column));
   return (
     <View style={[isTotal && styles.total, !onPress && styles.noChevron]}>
       <Row
         title={name}
-        value={
-          lead && (
-            <Figure size="row" value={lead.text} unit={lead.column.kind === 'bushels' ? 'bu' : undefined} />
-          )
-        }
+        value={lead && <Figure size="row" value={lead.text} />}
         onPress={onPress}
         testID="report-line"
       >
-        {detail ? <Text variant="secondary">{detail}</Text> : null}
-        {others.length > 0 && (
-          <View style={styles.facts}>
-            {others.map(({ column, text }) => (
-              <View key={column.title} style={[styles.fact, { minWidth }]}>
+        {(about !== '' || figures.length > 0) && (
+          <Stack gap="none">
+            {about ? (
+              <Text variant="secondary" color="ink">
+                {about}
+              </Text>
+            ) : null}
+            {figures.map(({ column, text }) => (
+              <Inline key={column.title} spread>
                 <Text variant="secondary">{column.title}</Text>
-                <Text variant="caption" tabular>
+                <Text variant="secondary" tabular>
                   {text}
                 </Text>
-              </View>
+              </Inline>
             ))}
-          </View>
+          </Stack>
         )}
       </Row>
     </View>
@@ -138,6 +140,4 @@ const useStyles = makeStyles((colors) => ({
     paddingLeft: space.lg,
     paddingRight: space.lg + space.md + CHEVRON,
   },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
-  fact: { flexBasis: '50%', paddingRight: space.sm },
 }));

@@ -1,7 +1,7 @@
 import { formatDay } from '@grain/ledger';
 import escapeHtml from 'escape-html';
 
-import { PAGE_STYLE } from './page-style';
+import { pageStyle } from './page-style';
 import {
   type Exhibit,
   filledSections,
@@ -79,7 +79,7 @@ export function pageHtml(report: Report, { farmName, today, photos }: Letterhead
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${farmName}, ${title}, ${period}</title>
-<style>${{ markup: PAGE_STYLE }}</style>
+<style>${{ markup: pageStyle(`${farmName} · ${title} · ${period}`) }}</style>
 </head>
 <body>
 <header>
@@ -89,8 +89,8 @@ export function pageHtml(report: Report, { farmName, today, photos }: Letterhead
 ${figures.length > 0 && markup`<dl class="figures">${figures}</dl>`}
 ${cautions.map((caution) => markup`<p class="caution">${caution}</p>`)}
 ${tables.length > 0 ? tables : markup`<p class="empty">${report.empty}</p>`}
-${exhibits.map((each) => exhibit(each, photos))}
 <ul class="notes">${notes.map((note) => markup`<li>${note}</li>`)}</ul>
+${exhibits.map((each) => exhibit(each, photos))}
 ${signed && markup`<div class="signature small"><p>Signed, for ${farmName}</p><p>Date</p></div>`}
 </body>
 </html>`.markup;

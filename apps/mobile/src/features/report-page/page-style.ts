@@ -2,12 +2,8 @@ import { palettes } from '@/ui';
 
 const { ink, muted, seam, steel } = palettes.light;
 
-/** Black on white and ruled, so that it survives a photocopier. The margin boxes show where a browser knows them. */
-export const PAGE_STYLE = `
-@page {
-  margin: 0.6in;
-  @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 8pt Helvetica, Arial, sans-serif; color: ${muted} }
-}
+/** Black on white and ruled, so that it survives a photocopier. */
+const RULES = `
 * { box-sizing: border-box }
 body { margin: 0; font: 9.5pt/1.3 'Helvetica Neue', Helvetica, Arial, sans-serif; font-variant-numeric: tabular-nums; color: ${ink} }
 h1, h2, h3, p, dl, dd, ul { margin: 0 }
@@ -42,3 +38,18 @@ td.lead, .total td { font-weight: 700 }
 .signature p { flex: 1; padding-top: 3pt; border-top: 0.75pt solid ${ink} }
 .signature p:first-child { flex: 2.5 }
 `;
+
+/** Every character but a plain letter or digit is written as its number, so that no name can end the string. */
+function cssString(text: string): string {
+  return `'${text.replace(/[^a-z0-9]/giu, (character) => `\\${character.codePointAt(0)?.toString(16)} `)}'`;
+}
+
+/** The foot of each page says whose it is, where a browser knows margin boxes. */
+export function pageStyle(foot: string): string {
+  const small = `font: 8pt Helvetica, Arial, sans-serif; color: ${muted}`;
+  return `@page {
+  margin: 0.6in;
+  @bottom-left { content: ${cssString(foot)}; ${small} }
+  @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); ${small} }
+}${RULES}`;
+}

@@ -23,6 +23,8 @@ export interface ReportColumn {
   under?: true;
   /** The figure that the line is about: bold, and beside its name on a phone. */
   lead?: true;
+  /** Pads a figure's decimals, so that a column of them lines up. */
+  decimals?: number;
   /** What no value reads as, where that is more than a dash. */
   blank?: string;
 }
@@ -138,14 +140,12 @@ export function isNumeric({ kind = 'text' }: ReportColumn): boolean {
   return kind in FORMATS;
 }
 
-export function cellText(
-  { kind = 'text', blank = '–' }: ReportColumn,
-  value: Value | undefined = null,
-): string {
+function cellText({ kind = 'text', blank = '–', decimals }: ReportColumn, value: Value = null): string {
   if (value === null) return blank;
-  if (typeof value === 'number')
-    return kind === 'text' || kind === 'day' ? String(value) : FORMATS[kind](value);
-  return kind === 'day' && /^\d/.test(value) ? formatDay(value) : value;
+  if (typeof value === 'string') return kind === 'day' && value !== '' ? formatDay(value) : value;
+  if (kind === 'text' || kind === 'day') return String(value);
+  const [whole = '', fraction = ''] = FORMATS[kind](value).split('.');
+  return fraction || decimals ? `${whole}.${fraction.padEnd(decimals ?? 0, '0')}` : whole;
 }
 
 export interface ShownLine {

@@ -1,11 +1,12 @@
 import { buyerReturns, type FarmReader, groupsOf, type Period } from '@grain/ledger';
 
-import type { Names } from '@/features/lists';
-import { bushelsColumn, type Report, section } from '@/features/report-page';
+import { readNames } from '@/features/lists';
+import { type Report, section } from '@/features/report-page';
 
 import { periodWords } from './period';
 
-export async function buyersReport(farm: FarmReader, names: Names, period: Period): Promise<Report> {
+export async function buyersReport(farm: FarmReader, period: Period): Promise<Report> {
+  const names = await readNames(farm);
   const crops = groupsOf(await buyerReturns(farm, period), (row) => row.crop);
   return {
     title: 'What buyers really paid',
@@ -14,11 +15,11 @@ export async function buyersReport(farm: FarmReader, names: Names, period: Perio
     sections: crops.map((buyers) =>
       section(names.crop(buyers[0].crop), buyers, [
         { title: 'Buyer', value: ({ buyerId }) => names.buyer(buyerId) },
-        bushelsColumn('Scale bushels', (row) => row.scaleBu),
-        { title: 'Price', kind: 'price', value: (row) => row.pricePerBu },
-        { title: 'Less shrink', kind: 'price', value: (row) => row.shrinkPerBu },
-        { title: 'Less deductions', kind: 'price', value: (row) => row.deductionsPerBu },
-        { title: 'Really paid', kind: 'price', lead: true, value: (row) => row.cashPerScaleBu },
+        { title: 'Scale bushels', kind: 'bushels', value: (row) => row.scaleBu },
+        { title: 'Price', kind: 'price', decimals: 4, value: (row) => row.pricePerBu },
+        { title: 'Less shrink', kind: 'price', decimals: 4, value: (row) => row.shrinkPerBu },
+        { title: 'Less deductions', kind: 'price', decimals: 4, value: (row) => row.deductionsPerBu },
+        { title: 'Really paid', kind: 'price', decimals: 4, lead: true, value: (row) => row.cashPerScaleBu },
         { title: 'Days to pay', kind: 'number', value: (row) => row.daysToPay },
       ]),
     ),

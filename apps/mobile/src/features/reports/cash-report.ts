@@ -1,6 +1,6 @@
 import { type Cash, cashByYear, type FarmReader, formatDollars } from '@grain/ledger';
 
-import type { Names } from '@/features/lists';
+import { readNames } from '@/features/lists';
 import { checkName, DEDUCTION_WORDS } from '@/features/payments';
 import { type ColumnOf, dollarsColumn, type Report, section } from '@/features/report-page';
 
@@ -13,7 +13,8 @@ const CASH_COLUMNS: ColumnOf<Cash>[] = [
   dollarsColumn('Cash received', (row) => row.cash, { lead: true }),
 ];
 
-export async function cashReport(farm: FarmReader, names: Names, year: number): Promise<Report> {
+export async function cashReport(farm: FarmReader, year: number): Promise<Report> {
+  const names = await readNames(farm);
   const years = await cashByYear(farm, year - YEARS_COMPARED + 1, year);
   const chosen = years.find((each) => each.year === year);
   const {

@@ -1,16 +1,12 @@
 import { countOf, type FarmReader, groupsOf, landlordStatement } from '@grain/ledger';
 
-import type { Names } from '@/features/lists';
+import { readNames } from '@/features/lists';
 import { bushelsColumn, bushelsFigure, type Report, section } from '@/features/report-page';
 
 import { loadName } from './load-words';
 
-export async function landlordReport(
-  farm: FarmReader,
-  names: Names,
-  landlord: string,
-  cropYear: number,
-): Promise<Report> {
+export async function landlordReport(farm: FarmReader, landlord: string, cropYear: number): Promise<Report> {
+  const names = await readNames(farm);
   const { shares, loads, unplacedTicketIds } = await landlordStatement(farm, landlord, cropYear);
   const crops = groupsOf(shares, (share) => share.crop).map((ofCrop) => ({ crop: ofCrop[0].crop, ofCrop }));
   const traced = loads.map((load) => ({ ...load, ticketIds: load.ticketId ? [load.ticketId] : [] }));
@@ -49,7 +45,12 @@ export async function landlordReport(
             value: ({ ticket, binId }) => (ticket && binId ? `Out of ${names.bin(binId)}` : null),
           },
           { title: 'Date', kind: 'day', value: (load) => load.date },
-          { title: 'Moisture %', kind: 'number', value: ({ ticket }) => ticket?.moisturePct ?? null },
+          {
+            title: 'Moisture %',
+            kind: 'number',
+            decimals: 1,
+            value: ({ ticket }) => ticket?.moisturePct ?? null,
+          },
           bushelsColumn('Harvested', (load) => load.harvestedBu),
           bushelsColumn('Your share', (load) => load.shareBu, { lead: true }),
           bushelsColumn('Delivered for you', (load) => load.deliveredBu),

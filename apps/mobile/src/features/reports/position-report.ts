@@ -14,7 +14,8 @@ import {
   valueOf,
 } from '@grain/ledger';
 
-import type { Names } from '@/features/lists';
+import { TYPE_NAMES } from '@/features/contracts';
+import { type Names, readNames } from '@/features/lists';
 import { titled, UNPRICED } from '@/features/payments';
 import {
   bushelsColumn,
@@ -30,7 +31,6 @@ type ContractThen = FarmPosition['contracts'][number];
 type Money = NonNullable<FarmPosition['money']>;
 
 const STATUS_WORDS = { open: 'Open', filled: 'Filled', closed: 'Closed' };
-const TYPE_WORDS = { cash: 'Cash', forward: 'Forward', basis: 'Basis', hta: 'HTA' };
 
 function grainSections({ crops, bins, holdings }: FarmPosition, names: Names): Section[] {
   return [
@@ -45,7 +45,7 @@ function grainSections({ crops, bins, holdings }: FarmPosition, names: Names): S
       { title: 'Bin', value: (bin) => bin.name },
       { title: 'Crop', value: ({ crop }) => names.crop(crop) || 'Empty' },
       bushelsColumn('Capacity', (bin) => bin.capacityBu),
-      { title: 'Full, %', kind: 'bushels', value: fillPct },
+      { title: 'Full, %', kind: 'number', decimals: 2, value: fillPct },
       bushelsColumn('Bushels', (bin) => bin.currentBu, { lead: true }),
     ]),
     section('At the elevator, not sold', holdings, [
@@ -58,14 +58,14 @@ function grainSections({ crops, bins, holdings }: FarmPosition, names: Names): S
 
 function contractSection({ contracts, money }: FarmPosition, names: Names): Section {
   const prices: ColumnOf<ContractThen>[] = [
-    { title: 'Price', kind: 'price', blank: UNPRICED, value: priceOf },
+    { title: 'Price', kind: 'price', decimals: 4, blank: UNPRICED, value: priceOf },
     dollarsColumn('Value to deliver', (contract) => valueOf(leftToDeliverBu(contract), priceOf(contract))),
   ];
   const openFirst = [...contracts].sort((a, b) => Number(b.status === 'open') - Number(a.status === 'open'));
   return section('Contracts', openFirst, [
     { title: 'Contract', value: ({ contractNo, buyerId }) => `${contractNo}, ${names.buyer(buyerId)}` },
     { title: 'Crop', under: true, value: ({ crop }) => names.crop(crop) },
-    { title: 'Type', under: true, value: ({ type }) => TYPE_WORDS[type] },
+    { title: 'Type', under: true, value: ({ type }) => TYPE_NAMES[type] },
     {
       title: 'Status',
       under: true,
@@ -91,7 +91,7 @@ async function saleSections(farm: FarmReader, money: Money, names: Names, year: 
         { title: 'Buyer', under: true, value: ({ buyerId }) => names.buyer(buyerId) },
         { title: 'Crop', under: true, value: ({ crop }) => names.crop(crop) },
         bushelsColumn('Bushels', (sale) => sale.bushels),
-        { title: 'Price', kind: 'price', blank: UNPRICED, value: (sale) => sale.pricePerBu },
+        { title: 'Price', kind: 'price', decimals: 4, blank: UNPRICED, value: (sale) => sale.pricePerBu },
         ...(status === 'unpriced' ? [] : [dollarsColumn<Item>('Due', (sale) => sale.amountDue)]),
         dollarsColumn('Paid', (sale) => sale.paid),
         dollarsColumn('Deductions', (sale) => sale.deductions),
@@ -119,12 +119,8 @@ function moneyFigures({ sales, outstanding, advancesOnUnpriced }: Money): Report
   ];
 }
 
-export async function positionReport(
-  farm: FarmReader,
-  names: Names,
-  day: string,
-  viewer: Member,
-): Promise<Report> {
+export async function positionReport(farm: FarmReader, day: string, viewer: Member): Promise<Report> {
+  const names = await readNames(farm);
   const position = await positionOn(farm, day, viewer);
   const { bins, holdings, contracts, money } = position;
   return {
@@ -150,7 +146,7 @@ export async function positionReport(
     ],
     empty: 'The farm had no bins, contracts or loads on record on this day.',
     notes: [
-      'Bins are book figures at the end of the day. Committed is what was left to deliver on open contracts. Left to sell is in bins, plus at the elevator, less committed.',
+      'Bins are book figures at the end of the day. Committed is what was left to deliver on open contracts. Left to sell is in bins, plus at the elevator, less committed: below zero, more is promised than is on hand.',
       ...(money
         ? [
             'Unpriced grain is given no value. Advances are cash and deductions taken against it, and are not netted against what is owed.',

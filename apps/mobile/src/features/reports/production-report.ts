@@ -7,7 +7,7 @@ import {
   type Yield,
 } from '@grain/ledger';
 
-import type { Names } from '@/features/lists';
+import { type Names, readNames } from '@/features/lists';
 import {
   bushelsColumn,
   bushelsFigure,
@@ -27,7 +27,7 @@ const YIELD_COLUMNS: ColumnOf<Yield>[] = [
   { title: 'Into bins', kind: 'bushels', value: (row) => row.toBinsBu },
   { title: 'To buyers', kind: 'bushels', value: (row) => row.toBuyersBu },
   { title: 'Bushels', kind: 'bushels', lead: true, value: (row) => row.bushels },
-  { title: 'Bu an acre', kind: 'number', value: (row) => row.buPerAcre },
+  { title: 'Bu an acre', kind: 'number', decimals: 1, value: (row) => row.buPerAcre },
 ];
 
 function loadSection(crop: string, loads: FieldLoad[], names: Names): Section {
@@ -45,12 +45,13 @@ function loadSection(crop: string, loads: FieldLoad[], names: Names): Section {
     { title: 'Gross lbs', kind: 'pounds', value: ({ ticket }) => ticket?.grossLbs ?? null },
     { title: 'Tare lbs', kind: 'pounds', value: ({ ticket }) => ticket?.tareLbs ?? null },
     { title: 'Net lbs', kind: 'pounds', value: ({ ticket }) => ticket?.netLbs ?? null },
-    { title: 'Moisture %', kind: 'number', value: ({ ticket }) => ticket?.moisturePct ?? null },
+    { title: 'Moisture %', kind: 'number', decimals: 1, value: ({ ticket }) => ticket?.moisturePct ?? null },
     bushelsColumn('Bushels', (load) => load.bushels, { lead: true }),
   ]);
 }
 
-export async function productionReport(farm: FarmReader, names: Names, cropYear: number): Promise<Report> {
+export async function productionReport(farm: FarmReader, cropYear: number): Promise<Report> {
+  const names = await readNames(farm);
   const { crops, units, fields, loads } = await productionOf(farm, cropYear);
   const crop: ColumnOf<Yield> = { title: 'Crop', value: (row) => names.crop(row.crop) };
   const unplacedBu = exact.sumOf(fields, (row) => (row.field ? 0 : row.bushels));

@@ -2,7 +2,6 @@
 import { type FarmReader, landlordsOf, type Period } from '@grain/ledger';
 import { type ReactElement, useState } from 'react';
 
-import { type Names, useNames } from '@/features/lists';
 import { type Report, ReportScreen, useDay } from '@/features/report-page';
 import { useFarm, useFarmQuery, useToday } from '@/features/session';
 import { Button, ButtonRow, Columns, DateInput, Select, Stack } from '@/ui';
@@ -15,15 +14,14 @@ import { positionReport } from './position-report';
 import { productionReport } from './production-report';
 import { tieOutReport } from './tie-out-report';
 
-type Describe<Choice> = (farm: FarmReader, names: Names, choice: Choice) => Promise<Report>;
+type Describe<Choice> = (farm: FarmReader, choice: Choice) => Promise<Report>;
 
 export function PositionView({ title }: Opening): ReactElement {
   const { member } = useFarm();
-  const names = useNames();
   const today = useToday();
   const { day, field } = useDay(today);
   const lastYear = yearOf(today) - 1;
-  const report = useFarmQuery((farm) => positionReport(farm, names, day, member), [names, day]);
+  const report = useFarmQuery((farm) => positionReport(farm, day, member), [day]);
   return (
     <ReportScreen title={title} report={report}>
       <Stack gap="sm">
@@ -42,9 +40,8 @@ export function PositionView({ title }: Opening): ReactElement {
 }
 
 function PeriodView({ title, span, describe }: Opening & { describe: Describe<Period> }): ReactElement {
-  const names = useNames();
   const { period, inputs } = usePeriod(span);
-  const report = useFarmQuery((farm) => describe(farm, names, period), [names, period.from, period.to]);
+  const report = useFarmQuery((farm) => describe(farm, period), [period.from, period.to]);
   return (
     <ReportScreen title={title} report={report}>
       {inputs}
@@ -56,9 +53,8 @@ function YearView(
   props: Opening & { describe: Describe<number>; label: string; latest: number },
 ): ReactElement {
   const { title, span, describe, label, latest } = props;
-  const names = useNames();
   const [year, setYear] = useState(latest);
-  const report = useFarmQuery((farm) => describe(farm, names, year), [names, year]);
+  const report = useFarmQuery((farm) => describe(farm, year), [year]);
   return (
     <ReportScreen title={title} report={report}>
       <YearSelect label={label} span={span} year={year} onChange={setYear} />
@@ -87,12 +83,11 @@ export function CashView(opening: Opening): ReactElement {
 }
 
 export function LandlordView({ title, span }: Opening): ReactElement {
-  const names = useNames();
   const landlords = useFarmQuery(landlordsOf, []);
   const [chosen, setChosen] = useState<string>();
   const [year, setYear] = useState(span.lastCropYear);
   const landlord = chosen ?? landlords?.[0] ?? '';
-  const report = useFarmQuery((farm) => landlordReport(farm, names, landlord, year), [names, landlord, year]);
+  const report = useFarmQuery((farm) => landlordReport(farm, landlord, year), [landlord, year]);
   return (
     <ReportScreen title={title} report={landlords && report}>
       <Columns min={170} gap="sm">

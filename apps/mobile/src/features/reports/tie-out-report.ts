@@ -8,7 +8,7 @@ import {
   tieOut,
 } from '@grain/ledger';
 
-import type { Names } from '@/features/lists';
+import { readNames } from '@/features/lists';
 import { bushelsColumn, bushelsFigure, type ColumnOf, type Report, section } from '@/features/report-page';
 
 import { periodWords } from './period';
@@ -27,7 +27,8 @@ function binColumns(withTransfers: boolean): ColumnOf<Flow>[] {
   ];
 }
 
-export async function tieOutReport(farm: FarmReader, names: Names, period: Period): Promise<Report> {
+export async function tieOutReport(farm: FarmReader, period: Period): Promise<Report> {
+  const names = await readNames(farm);
   const { crops, bins, elevators, held } = await tieOut(farm, period);
   const heldBu = formatBushels(exact.sumOf(held, (movement) => Math.abs(movement.changeBu)));
   const untraced = bins.map((flow) => ({ ...flow, ticketIds: [] }));
@@ -44,7 +45,7 @@ export async function tieOutReport(farm: FarmReader, names: Names, period: Perio
     cautions:
       held.length > 0
         ? [
-            `Held, and in none of these figures: ${countOf(held.length, 'movement')} of ${heldBu} bu in all that did not fit a bin.`,
+            `Left out, and held because it did not fit its bin: ${heldBu} bu in ${countOf(held.length, 'movement')}.`,
           ]
         : [],
     sections: [

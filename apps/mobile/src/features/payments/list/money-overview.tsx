@@ -43,9 +43,9 @@ export function MoneyOverview(): ReactElement | null {
             <Fact label="Delivered, unpriced">{`${formatBushels(unpricedDeliveredBu)} bu`}</Fact>
           )}
           {advancesOnUnpriced > 0 && <Fact label="Advances">{formatDollars(advancesOnUnpriced)}</Fact>}
-          <Row icon={Truck} title="Delivered, not paid" onPress={() => router.push('/payments/unpaid')} />
         </Panel>
         <Panel rows style={styles.level}>
+          <Row icon={Truck} title="Delivered, not paid" onPress={() => router.push('/payments/unpaid')} />
           <Row
             icon={ListChecks}
             title="Record settlement"

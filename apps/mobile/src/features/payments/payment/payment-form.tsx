@@ -36,7 +36,8 @@ function PaidTicketFields({ tickets }: Pick<Payment, 'tickets'>): ReactElement {
 export function PaymentForm({ correcting }: { correcting?: Payment }): ReactElement {
   const form = useFormikContext<PaymentValues>();
   const { saleId, amount, deductionLines } = form.values;
-  const sale = useFarmQuery((farm) => farm.get('sales', saleId), [saleId]);
+  const found = useFarmQuery(async (farm) => ({ saleId, sale: await farm.get('sales', saleId) }), [saleId]);
+  const sale = found?.sale;
 
   const staysOnSale = correcting?.saleId === saleId;
   const deductions = exact.sumOf(deductionLines, (line) => figureTyped(line.amount));
@@ -67,7 +68,7 @@ export function PaymentForm({ correcting }: { correcting?: Payment }): ReactElem
       <Panel>
         <SaleField initialId={form.initialValues.saleId} />
         {sale && <SaleFigures sale={sale} />}
-        {saleId !== '' && balance === null && (
+        {Boolean(found?.saleId) && balance === null && (
           <Text variant="secondary">Nothing is due on this sale yet, so the payment is an advance.</Text>
         )}
       </Panel>
@@ -75,7 +76,7 @@ export function PaymentForm({ correcting }: { correcting?: Payment }): ReactElem
         <NumberField name="amount" label="Amount" prefix="$" hint="The cash received, after deductions." />
         {toSettle !== null && toSettle > 0 && toSettle !== figureTyped(amount) && (
           <Button
-            label={`Paid in full: ${formatDollars(toSettle)}`}
+            label={`Use the balance: ${formatDollars(toSettle)}`}
             size="small"
             onPress={() => form.setFieldValue('amount', formatTwoDecimals(toSettle))}
           />

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { useNames } from '@/features/lists';
 import { useFarmQuery } from '@/features/session';
+import { openTicket } from '@/features/tickets';
 import {
   Columns,
   Fact,
@@ -20,7 +21,7 @@ import {
   Text,
 } from '@/ui';
 
-import { loadKey, LoadRow } from '../load-row';
+import { loadColumns, loadKey, LoadRow } from '../load-listing';
 import { MissingScreen } from '../missing-screen';
 import { SaleStatus } from '../sale-figures';
 import { recordPaymentOn, saleTitle } from '../sale-names';
@@ -80,6 +81,8 @@ export function SaleScreen(): ReactElement {
         items={loads}
         keyOf={loadKey}
         row={(load) => <LoadRow load={load} />}
+        columns={loadColumns(names, loads).filter(({ title }) => title !== 'Buyer')}
+        onOpen={({ ticket }) => openTicket(ticket)}
         header={header}
         empty={<Text color="muted">No reviewed ticket counts toward this sale.</Text>}
       />

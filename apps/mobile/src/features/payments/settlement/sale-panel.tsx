@@ -18,7 +18,7 @@ import { Checkbox, Columns, Fact, Figure, NumberField, Panel, space, Stack, Text
 
 import { DeductionFields } from '../check-fields';
 import { figureTyped } from '../deduction-lines';
-import { loadKey } from '../load-row';
+import { loadKey } from '../load-listing';
 import { PriceButton } from '../sale/price-button';
 import { bushelsAtPrice, UNPRICED } from '../words';
 import { isTicked, type Payable, type SettlementValues, withTicks } from './settlement-values';

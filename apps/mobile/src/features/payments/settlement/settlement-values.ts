@@ -11,7 +11,7 @@ import {
 import { BLANK_DEDUCTION, figureTyped, linesToSave, type TypedDeduction } from '../deduction-lines';
 import type { FieldPaths } from '../field-paths';
 import { openSales } from '../list/queries';
-import { loadKey } from '../load-row';
+import { loadKey } from '../load-listing';
 import { titled, type Titled } from '../sale-names';
 
 export interface Payable {

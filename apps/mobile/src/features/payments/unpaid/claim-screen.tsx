@@ -19,10 +19,7 @@ export function ClaimScreen(): ReactElement {
     return [...new Set(priced.map(({ sale }) => sale.buyerId))];
   }, []);
   const buyerId = asked.buyerId || (owing?.[0] ?? '');
-  const report = useFarmQuery(
-    (farm) => claimReport(farm, names, buyerId, through.day),
-    [names, buyerId, through.day],
-  );
+  const report = useFarmQuery((farm) => claimReport(farm, buyerId, through.day), [buyerId, through.day]);
 
   return (
     <ReportScreen title="Page for the buyer" report={owing && report}>

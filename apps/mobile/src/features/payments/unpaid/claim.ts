@@ -13,7 +13,7 @@ import {
   unpaidLoads,
 } from '@grain/ledger';
 
-import type { Names } from '@/features/lists';
+import { readNames } from '@/features/lists';
 import {
   bushelsColumn,
   bushelsFigure,
@@ -43,7 +43,7 @@ function exhibitOf({ ticket, sale, title, bushels, paidBu, unpaidBu, unpaidDolla
     ['Net weight', lbs(ticket.netLbs)],
     [`Divided by ${standardLbsPerBu} lbs a bushel`, scaleBushels !== null && bu(scaleBushels)],
     ['Net bushels on the ticket', netBushels !== null && netBushels !== scaleBushels && bu(netBushels)],
-    [`The part on ${title}`, bushels !== netBushels && bu(bushels)],
+    [sale.contractId ? `The part on ${title}` : 'The part sold spot', bushels !== netBushels && bu(bushels)],
     ['Less bushels paid', bu(paidBu)],
     ['Not paid', bu(unpaidBu)],
     [`Owed at ${formatPrice(sale.pricePerBu ?? 0)} a bushel`, formatDollars(unpaidDollars ?? 0)],
@@ -55,12 +55,8 @@ function exhibitOf({ ticket, sale, title, bushels, paidBu, unpaidBu, unpaidDolla
   };
 }
 
-export async function claimReport(
-  farm: FarmReader,
-  names: Names,
-  buyerId: string,
-  through: string,
-): Promise<Report> {
+export async function claimReport(farm: FarmReader, buyerId: string, through: string): Promise<Report> {
+  const names = await readNames(farm);
   const loads: Claimed[] = [];
   for (const load of buyerId ? await unpaidLoads(farm, buyerId) : []) {
     if (load.unpaidDollars === null || load.ticket.sortDate > through) continue;
@@ -75,7 +71,7 @@ export async function claimReport(
       bushelsFigure('Not paid', loads, (load) => load.unpaidBu),
     ],
     sections: [
-      section('Tickets not paid, or paid short', loads, [
+      section('Not paid in full', loads, [
         { title: 'Ticket', value: ({ ticket }) => ticketTitle(ticket) },
         { title: 'Crop', under: true, value: ({ sale }) => names.crop(sale.crop) },
         { title: 'Sale', under: true, value: ({ sale, title }) => (sale.contractId ? title : 'Spot') },
@@ -92,8 +88,8 @@ export async function claimReport(
     notes: [
       'By our records these loads have not been paid in full. Please check them against yours.',
       loads.length > MOST_EXHIBITS
-        ? `The printed page shows the photo and arithmetic of the oldest ${MOST_EXHIBITS} tickets.`
-        : 'The printed page shows each ticket’s photo and arithmetic.',
+        ? `In print, the photo and arithmetic of the oldest ${MOST_EXHIBITS} tickets follow.`
+        : 'In print, each ticket’s photo and arithmetic follow.',
     ],
   };
 }

@@ -16,11 +16,12 @@ import { ExportButton, type ExportColumn } from '@/features/export';
 import { type Names, useNames } from '@/features/lists';
 import { useFarmQuery } from '@/features/session';
 import { openTicket, ticketTitle } from '@/features/tickets';
-import { type Column, EmptyState, Figure, Inline, List, Panel, Row, Screen, Text } from '@/ui';
+import { EmptyState, Figure, Inline, List, Panel, Row, Screen, Text } from '@/ui';
 
 import { BuyerFilter } from '../buyer-filter';
-import { loadKey, LoadStatus } from '../load-row';
+import { loadColumns, loadKey, LoadStatus } from '../load-listing';
 import { dollarsOrUnpriced } from '../words';
+import { ShortChecks } from './short-checks';
 
 function UnpaidRow({ load, buyer }: { load: SaleLoad; buyer: string }): ReactElement {
   const { ticket, unpaidBu, unpaidDollars } = load;
@@ -40,44 +41,6 @@ function UnpaidRow({ load, buyer }: { load: SaleLoad; buyer: string }): ReactEle
       </Inline>
     </Row>
   );
-}
-
-function tableColumns(names: Names, loads: SaleLoad[]): Column<SaleLoad>[] {
-  const bushels = (title: string, field: 'bushels' | 'unpaidBu'): Column<SaleLoad> => ({
-    title,
-    numeric: true,
-    flex: 1.1,
-    cell: (load) => formatTwoDecimals(load[field]),
-    sortBy: (load) => load[field],
-    total: formatTwoDecimals(exact.sumOf(loads, (load) => load[field])),
-  });
-  const buyerOf = ({ sale }: SaleLoad): string => names.buyer(sale.buyerId);
-  return [
-    {
-      title: 'Ticket',
-      cell: ({ ticket }) => ticket.ticketNo ?? '–',
-      sortBy: ({ ticket }) => ticket.ticketNo,
-      total: countOf(loads.length, 'load'),
-    },
-    {
-      title: 'Date',
-      flex: 1.15,
-      cell: ({ ticket }) => formatDay(ticket.sortDate),
-      sortBy: ({ ticket }) => ticket.sortDate,
-    },
-    { title: 'Buyer', flex: 2.2, cell: buyerOf, sortBy: buyerOf },
-    { title: 'Status', flex: 1.25, cell: (load) => <LoadStatus load={load} /> },
-    bushels('Delivered', 'bushels'),
-    bushels('Unpaid bu', 'unpaidBu'),
-    {
-      title: 'Unpaid',
-      numeric: true,
-      flex: 1.2,
-      cell: (load) => dollarsOrUnpriced(load.unpaidDollars),
-      sortBy: (load) => load.unpaidDollars,
-      total: formatDollars(exact.sumOf(loads, (load) => load.unpaidDollars)),
-    },
-  ];
 }
 
 function exportColumns(names: Names): ExportColumn<SaleLoad>[] {
@@ -117,7 +80,7 @@ export function UnpaidScreen(): ReactElement {
         items={found}
         keyOf={loadKey}
         row={(load) => <UnpaidRow load={load} buyer={names.buyer(load.sale.buyerId)} />}
-        columns={tableColumns(names, loads)}
+        columns={loadColumns(names, loads)}
         onOpen={({ ticket }) => openTicket(ticket)}
         header={
           <>
@@ -143,12 +106,13 @@ export function UnpaidScreen(): ReactElement {
                 )}
               </Panel>
             )}
+            <ShortChecks buyerId={buyerId} />
           </>
         }
         empty={
           <EmptyState
             icon={CircleCheck}
-            title="Every load is paid for"
+            title="No load has been left off a check"
             message="A ticket that a check misses or pays short will be listed here."
           />
         }
