@@ -55,6 +55,19 @@ export class Outbox {
     if (entries.some((entry) => entry.firstVersion !== undefined && !entry.receipt)) this.sort();
   }
 
+  /**
+   * Those of these accepted entries that storage still holds with the same receipt. Another tab has finished with
+   * the rest, or has queued them again after a restore, and its word stands.
+   */
+  async stillAccepted(entries: readonly Entry[]): Promise<Entry[]> {
+    const stored = await this.shelf.readAllJson<Entry>(entries.map(({ id }) => id));
+    const versions = new Map(entries.map(({ id, receipt }) => [id, receipt?.version]));
+    for (const { id } of entries) this.accepted.delete(id);
+    for (const entry of stored) this.file(entry);
+    if (stored.some(({ receipt }) => !receipt)) this.sort();
+    return stored.filter(({ id, receipt }) => receipt?.version === versions.get(id));
+  }
+
   async remove(ids: readonly string[]): Promise<void> {
     await this.shelf.remove(ids);
     for (const id of ids) for (const pile of this.piles()) pile.delete(id);

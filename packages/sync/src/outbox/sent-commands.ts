@@ -22,20 +22,26 @@ export class SentCommands {
   ) {}
 
   /** Takes accepted entries out of the outbox. */
-  async keep(entries: Entry[], serverNow: number, mayHoldMoney: boolean): Promise<void> {
+  async keep(accepted: Entry[], serverNow: number, mayHoldMoney: boolean): Promise<void> {
+    if (accepted.length === 0) return;
+    const entries = await this.outbox.stillAccepted(accepted);
     const kept = (mayHoldMoney ? entries : moneyless(entries)).map(withoutEffects);
     if (kept.length > 0) await this.shelf.writeJson(`${serverNow}_${this.newId()}`, kept);
     await this.outbox.remove(entries.map(({ id }) => id));
   }
 
-  /** Queues everything that was acknowledged again. The server's receipts tell which of it was lost. */
-  async resend(): Promise<void> {
+  /**
+   * Queues everything that was acknowledged again. The server's receipts tell which of it was lost.
+   * Without finance a ticket goes without its price, and a payment goes to be refused, so that a person sees it.
+   */
+  async resend(mayHoldMoney: boolean): Promise<void> {
     const keys = await this.shelf.keys();
     const batches = await this.shelf.readAllJson<Entry[]>(keys);
     const entries = [...batches.flat(), ...this.outbox.accepted.values()];
     await this.outbox.put(
       entries.map(({ receipt, ...entry }) => ({
         ...withoutEffects(entry),
+        command: (!mayHoldMoney && withoutMoney(entry.command)) || entry.command,
         firstVersion: entry.firstVersion ?? receipt?.version,
       })),
     );

@@ -146,7 +146,7 @@ export class LocalFarm {
     return this.change(async () => {
       if (restored) {
         await this.outbox.reload();
-        await this.sent.resend();
+        await this.sent.resend(may(member, 'finance'));
         await this.belongings.resend();
       }
       const answered = receipts.flatMap((receipt) => {
@@ -200,6 +200,12 @@ export class LocalFarm {
       if (access === this.standing.access) return;
       if (access === 'removed') {
         await this.dropMoney(this.standing.serverNow);
+        await this.outbox.put(
+          this.outbox
+            .pending()
+            .filter(({ effects }) => effects)
+            .map(withoutEffects),
+        );
         await this.belongings.dropCopy();
         await this.copy.drop();
       }
