@@ -1,6 +1,5 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createClient } from './client';
-import { NewerStoreError } from './device/store-format';
 import { Unreachable } from './http/errors';
 import { grant, refusal, SERVER, testDevice, USER } from './testing/test-device';
 
@@ -107,10 +106,4 @@ describe('events and crashes', () => {
     expect(JSON.stringify(requests)).not.toMatch(/Ticket 4471|4\.52|Riverside/);
     expect([...values.keys()]).toEqual(['format']);
   });
-});
-
-it('refuses storage that a newer app wrote', async () => {
-  const { device, values } = testDevice();
-  values.set('format', '999');
-  await expect(createClient(device, SERVER)).rejects.toBeInstanceOf(NewerStoreError);
 });

@@ -6,6 +6,8 @@ import type { UncheckedCommand } from '@grain/ledger';
 import { insertRows } from '../db/insert-rows';
 import type { Commit } from '../farms/save-commit';
 
+const MOST_FIELDS = 50;
+
 /** Ways of saying the same thing, which count as one field. */
 const SAME_AS = new Map([
   ['contractId', 'allocations'],
@@ -26,14 +28,24 @@ export function editOf({ name, input }: UncheckedCommand): Record<string, unknow
   return isEdit ? (changes ?? undefined) : undefined;
 }
 
+/** Deleting a record counts as writing this field of it. */
+export const DELETED = '(deleted)';
+
+function fieldsWrittenBy(command: UncheckedCommand): string[] {
+  if (command.name.endsWith('.delete')) return [DELETED];
+  // A photo's arrival is nobody's edit, and odd keys, which the ledger ignores, are not worth storing.
+  const keys = Object.keys(editOf(command) ?? {}).filter(
+    (key) => key !== 'hasPhoto' && /^[a-zA-Z]{1,30}$/.test(key),
+  );
+  return keys.slice(0, MOST_FIELDS).map(fieldOf);
+}
+
 /** Collects a commit's edits. */
 export class FieldWrites {
   private readonly rows = new Map<string, [recordId: string, field: string, version: number]>();
 
   add(command: UncheckedCommand, recordId: string, version: number): void {
-    // The ledger ignores keys that it does not know, and they are not worth storing.
-    const keys = Object.keys(editOf(command) ?? {}).filter((key) => /^[a-zA-Z]{1,30}$/.test(key));
-    for (const field of keys.slice(0, 50).map(fieldOf))
+    for (const field of fieldsWrittenBy(command))
       this.rows.set(`${field} ${recordId}`, [recordId, field, version]);
   }
 

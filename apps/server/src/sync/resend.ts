@@ -3,7 +3,7 @@ import { TABLE_NAMES, TABLES, type Refusal, type UncheckedCommand } from '@grain
 import { targetOf, type PushedCommand } from '@grain/sync';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { FarmWrite } from '../farms/write-farm';
-import { editOf, fieldOf, fieldsWrittenAfter } from './field-writes';
+import { DELETED, editOf, fieldOf, fieldsWrittenAfter } from './field-writes';
 
 /** How long after a restore a command waits for another device to bring back what it needs. Then it is pushed as any other. */
 export const RESEND_WINDOW_MS = 3 * millisecondsInDay;
@@ -30,11 +30,12 @@ export async function withoutLaterWrites(
   // Leaving it out is no way around a permission: nothing is changed, and the answer tells nothing.
   if (name.startsWith('member.') && (await isAboutOldTeam(write, name, id, epoch))) return undefined;
 
-  const edit = editOf(command);
-  const undoesEdits = /\.(delete|dismissFlags)$/.test(name);
-  const later = edit || undoesEdits ? await fieldsWrittenAfter(write, id, firstVersion) : [];
+  const later = await fieldsWrittenAfter(write, id, firstVersion);
   if (later.length === 0) return command;
-  const left = Object.entries(edit ?? {}).filter(([key]) => !later.includes(fieldOf(key)));
+  if (later.includes(DELETED) || /\.(delete|dismissFlags)$/.test(name)) return undefined;
+  const edit = editOf(command);
+  if (!edit) return command;
+  const left = Object.entries(edit).filter(([key]) => !later.includes(fieldOf(key)));
   return left.length > 0
     ? { ...command, input: { ...(input as object), changes: Object.fromEntries(left) } }
     : undefined;

@@ -62,7 +62,7 @@ async function setUp() {
     return new Client(`${server.url}/farms/${farmId}`, token);
   }
   const confirm = async () => (await rest()).post(`/members/${driver.userId}/confirm`);
-  return { farmId, owner, driver, links, old, office, cab, restore, comeBack, rest, confirm };
+  return { farmId, owner, hire, driver, links, old, office, cab, restore, comeBack, rest, confirm };
 }
 
 async function send(app: App, ...commands: Parameters<App['do']>[0][]) {
@@ -130,6 +130,35 @@ describe('after a restore', () => {
       await comeBack(office);
       expect(await office.ticket(old)).toMatchObject({ moisturePct, note: 'Lost' });
     }
+  });
+
+  it('a resent review does not bring back a ticket that was deleted after it', async () => {
+    const { old, office, cab, restore, comeBack, confirm } = await setUp();
+    await send(cab, editTicket(old, newTicket({}).input.changes));
+    await send(office, { name: 'ticket.delete', input: { id: old } });
+    await restore();
+    await confirm();
+
+    await comeBack(office, cab);
+
+    expect(await cab.ticket(old)).toBeUndefined();
+    expect(cab.records.refused).toEqual([]);
+  });
+
+  it('someone whose very account was lost signs up again, and their tickets follow', async () => {
+    const { farmId, links, hire, restore, rest } = await setUp();
+    const newcomer = await hire();
+    const app = await appOf(server.url, farmId, newcomer);
+    const id = await send(app, newTicket(links));
+    await restore();
+    await database.write((tx) => tx.deleteFrom('users').where('id', '=', newcomer.userId).execute());
+    app.close();
+
+    await app.client.auth.signUp({ email: newcomer.email, password: PASSWORD });
+    await app.client.api.joinFarm((await (await rest()).post('/invites')).code);
+    await appOf(server.url, farmId, newcomer, { phone: app.phone });
+
+    expect(await (await rest()).get(`/tickets/${id}`)).toMatchObject({ status: 'reviewed' });
   });
 
   it('work that was queued before it waits for what it names, and keeps its order', async () => {
