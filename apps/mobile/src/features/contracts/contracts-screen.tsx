@@ -3,16 +3,30 @@ import { router, useLocalSearchParams } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ExportButton } from '@/features/export';
 import { useNames } from '@/features/lists';
 import { useFarmPages, useFarmQuery, useMay } from '@/features/session';
-import { Button, Columns, EmptyState, List, type Option, Screen, Select, useIsWide } from '@/ui';
+import {
+  Button,
+  Columns,
+  EmptyState,
+  List,
+  type Option,
+  Screen,
+  Select,
+  useIsWide,
+  useTextScale,
+} from '@/ui';
 
 import { useHauling } from './contract-bar';
 import { contractColumns } from './contract-columns';
 import { ContractRow } from './contract-row';
 import { openContract } from './contract-words';
+
+/** Seven columns need more room than the other tables. A narrower window gets rows. */
+const TABLE_WIDTH = 1240;
 
 const SHOWN: Option<NonNullable<ContractFilter['show']>>[] = [
   { value: 'open', label: 'Open' },
@@ -79,7 +93,7 @@ export function ContractsScreen(): ReactElement {
   const { show, crop, buyerId } = useLocalSearchParams<Record<keyof ContractFilter, string>>();
   const filter = { show: SHOWN.find(({ value }) => value === show)?.value, crop, buyerId };
   const seesMoney = useMay('finance');
-  const isWide = useIsWide();
+  const isTable = useWindowDimensions().width >= TABLE_WIDTH * Math.max(1, useTextScale());
   const names = useNames();
   const hauling = useHauling();
   const hasAny = useFarmQuery(
@@ -88,8 +102,8 @@ export function ContractsScreen(): ReactElement {
   );
   // A table's totals and sorting need every row, though it draws only those in sight.
   const { items, more } = useFarmPages(
-    (farm, limit) => findContracts(farm, filter, isWide ? undefined : limit),
-    [show, crop, buyerId, isWide],
+    (farm, limit) => findContracts(farm, filter, isTable ? undefined : limit),
+    [show, crop, buyerId, isTable],
   );
   return (
     <Screen
@@ -108,9 +122,9 @@ export function ContractsScreen(): ReactElement {
         items={hasAny === undefined ? undefined : items}
         keyOf={(contract) => contract.id}
         row={(contract) => <ContractRow contract={contract} hauling={hauling} />}
-        columns={contractColumns({ contracts: items ?? [], names, hauling, seesMoney })}
+        columns={isTable ? contractColumns({ contracts: items ?? [], names, hauling, seesMoney }) : undefined}
         onOpen={openContract}
-        onMore={isWide ? undefined : more}
+        onMore={isTable ? undefined : more}
         header={hasAny && <Filters filter={filter} />}
         empty={
           hasAny ? (

@@ -25,7 +25,7 @@ export function Card({ title, onPress, children, testID }: CardProps): ReactElem
 
 export function CardTitle({ title }: { title: string }): ReactElement {
   return (
-    <Inline spread wrap={false} gap="none" style={{ marginRight: -space.sm }}>
+    <Inline spread wrap={false} gap="none" style={{ marginRight: -space.md }}>
       <Text variant="label">{title}</Text>
       <Icon icon={ChevronRight} color="edge" size={20} />
     </Inline>

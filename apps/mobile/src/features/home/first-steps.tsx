@@ -36,7 +36,7 @@ export function FirstSteps(): ReactElement {
     <EmptyState
       picture={picture}
       title={isOwner ? 'Start with a bin or a ticket' : 'Start with a ticket'}
-      message="Each ticket that you scan comes off its bin and its contract, and shows here what is left."
+      message="Each ticket that you scan comes off its bin and its contract. What is left shows here."
     >
       <Button kind="primary" {...SCAN} />
       {isOwner && <Button label="Add your first bin" icon={Plus} onPress={() => router.push('/bins/new')} />}
