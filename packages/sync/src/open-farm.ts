@@ -8,6 +8,7 @@ import { targetOf } from './protocol';
 import { LocalFarm } from './records/local-farm';
 import type { RecordStore } from './records/record-store';
 import { SyncedRecordStore } from './records/synced-record-store';
+import { coalesced } from './turns';
 
 /** The first screen draws from the working set before the rest of a large farm starts to load. */
 const FIRST_SCREEN_MS = 500;
@@ -72,10 +73,12 @@ export async function openFarm(
   const stops = [
     records.onSynced.add((wasOffline) => (wasOffline ? photos.loop.wake() : photos.loop.nudge())),
     live ? tidyWhenQuiet(local) : ignore,
-    shelf.under('photos/own').watch(() => void photos.reload().catch(ignore)),
-    shelf.under('outbox').watch(() => {
-      local.reloadOutbox().then((hasNews) => hasNews && records.wake(), ignore);
-    }),
+    shelf.under('photos/own').watch(coalesced(() => photos.reload())),
+    shelf.under('outbox').watch(
+      coalesced(async () => {
+        if (await local.reloadOutbox()) records.wake();
+      }),
+    ),
   ];
   const run = (): void => void Promise.all([records.loop.run(), photos.loop.run()]);
   const start = live ? setTimeout(run, isLoaded ? 0 : FIRST_SCREEN_MS) : undefined;

@@ -9,6 +9,21 @@ export class Turns {
   }
 }
 
+/** However often it is asked for during one run, the task runs once more. A failed run waits for the next asking. */
+export function coalesced(task: () => Promise<void>): () => void {
+  const turns = new Turns();
+  let isAsked = false;
+  return () => {
+    if (isAsked) return;
+    isAsked = true;
+    const run = (): Promise<void> => {
+      isAsked = false;
+      return task();
+    };
+    turns.take(run).catch(() => undefined);
+  };
+}
+
 /** Lets the screen draw and taps through, in the middle of a long job. */
 export function letScreenDraw(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));

@@ -1,6 +1,7 @@
 import type { KeyChange } from '../device/device';
 import type { Shelf } from '../device/shelf';
-import { type Entry, inSendingOrder } from './entry';
+import type { Receipt } from '../protocol';
+import { type Entry, inSendingOrder, withoutEffects } from './entry';
 
 /**
  * The commands that the farm's copy does not show yet, one key each. Memory changes only after storage has.
@@ -28,10 +29,6 @@ export class Outbox {
     return found.length + dismissed.length > 0;
   }
 
-  nextOrder(): number {
-    return ++this.lastOrder;
-  }
-
   /** What the screen shows on top of the copy. */
   get pendingCount(): number {
     return this.accepted.size + this.queued.size;
@@ -43,6 +40,26 @@ export class Outbox {
 
   some(test: (entry: Entry) => boolean): boolean {
     return this.piles().some((pile) => [...pile.values()].some(test));
+  }
+
+  add(entries: readonly Omit<Entry, 'order'>[]): Promise<void> {
+    return this.put(entries.map((entry) => ({ ...entry, order: ++this.lastOrder })));
+  }
+
+  answer(receipts: readonly Receipt[]): Promise<void> {
+    return this.put(
+      receipts.flatMap((receipt) => {
+        const entry = this.queued.get(receipt.id);
+        return entry ? [{ ...withoutEffects(entry), receipt }] : [];
+      }),
+    );
+  }
+
+  /** Effects hold rows of the farm, which must go when the right to see them does. */
+  dropEffects(test: (entry: Entry) => boolean): Promise<void> {
+    return this.put(
+      [...this.queued.values()].filter((entry) => entry.effects && test(entry)).map(withoutEffects),
+    );
   }
 
   /** Adds entries, or replaces those of the same id. */

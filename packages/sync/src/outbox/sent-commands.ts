@@ -6,6 +6,8 @@ import { holdsMoney, withoutMoney } from './without-money';
 /** How long a device keeps what the server has acknowledged, in case the server is restored from a backup. */
 export const KEEP_SENT_MS = 30 * 24 * 60 * 60 * 1000;
 
+const ENTRIES_A_KEY = 500;
+
 function moneyless(entries: Entry[]): Entry[] {
   return entries.flatMap((entry) => {
     const command = withoutMoney(entry.command);
@@ -26,7 +28,9 @@ export class SentCommands {
     if (accepted.length === 0) return;
     const entries = await this.outbox.stillAccepted(accepted);
     const kept = (mayHoldMoney ? entries : moneyless(entries)).map(withoutEffects);
-    if (kept.length > 0) await this.shelf.writeJson(`${serverNow}_${this.newId()}`, kept);
+    for (let at = 0; at < kept.length; at += ENTRIES_A_KEY) {
+      await this.shelf.writeJson(`${serverNow}_${this.newId()}`, kept.slice(at, at + ENTRIES_A_KEY));
+    }
     await this.outbox.remove(entries.map(({ id }) => id));
   }
 

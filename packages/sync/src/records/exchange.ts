@@ -107,7 +107,7 @@ export class Exchange {
       // The server would not read the batch. Halving finds the command at fault, so that it blocks no other.
       const [only] = batch.length === 1 ? batch : [];
       this.batchSize = only ? MAX_COMMANDS_PER_VERSION : Math.ceil(batch.length / 2);
-      if (only) await this.local.refuse(only, { code: error.code, message: error.message });
+      if (only) await this.local.refuse(only.id, { code: error.code, message: error.message });
       return null;
     }
   }

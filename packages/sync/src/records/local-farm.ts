@@ -1,10 +1,9 @@
-import { may, MAX_COMMANDS_PER_VERSION, type Command, type Member, type Outcome } from '@grain/ledger';
+import { may, MAX_COMMANDS_PER_VERSION, type Command, type Outcome } from '@grain/ledger';
 import { FarmCopy } from '../copy/farm-copy';
 import { StoredCopy } from '../copy/stored-copy';
 import type { Device } from '../device/device';
 import type { Shelf } from '../device/shelf';
 import { Listeners } from '../listeners';
-import { type Entry, withoutEffects } from '../outbox/entry';
 import { Outbox } from '../outbox/outbox';
 import { SentCommands } from '../outbox/sent-commands';
 import { holdsMoney, showsMoney } from '../outbox/without-money';
@@ -12,15 +11,7 @@ import type { Answer, Receipt } from '../protocol';
 import { Turns } from '../turns';
 import { ask, type Asked } from './ask';
 import { ShownFarm } from './shown-farm';
-
-/** What the server last said about this person and itself. It outlives the copy. */
-export interface Standing {
-  member: Member | null;
-  access: 'member' | 'suspended' | 'removed';
-  epoch?: number;
-  serverNow: number;
-  syncedAt: number | null;
-}
+import { lacksFinance, NEVER_SYNCED, type Standing, standingAfter } from './standing';
 
 /** The other things that a device keeps for a farm: its photos. Each call is repeated if a crash cuts it short. */
 export interface Belongings {
@@ -30,7 +21,6 @@ export interface Belongings {
 }
 
 const STANDING = 'standing';
-const NEVER_SYNCED: Standing = { member: null, access: 'member', serverNow: 0, syncedAt: null };
 
 /** All that one device holds of one farm for one person. Every change to it takes its turn here. */
 export class LocalFarm {
@@ -79,7 +69,7 @@ export class LocalFarm {
       .take(async () => {
         await this.copy.load();
         // A second tab may have stored a price before it heard, and been closed.
-        if (this.lacksFinance) await this.dropMoney(this.standing.serverNow).catch(() => undefined);
+        if (lacksFinance(this.standing)) await this.dropMoney(this.standing.serverNow).catch(() => undefined);
         await this.rebase();
         this.announce();
       })
@@ -99,19 +89,12 @@ export class LocalFarm {
       const { outcomes, changes, now, today } = await this.ask(commands);
       const effects =
         commands.length > 1 ? undefined : changes.map(({ table, id, after }) => ({ table, id, after }));
-      const entries = commands
-        .filter((_, at) => outcomes[at]?.ok)
-        .map((command) => ({
-          id: this.device.newId(),
-          order: this.outbox.nextOrder(),
-          command,
-          now,
-          today,
-          effects,
-        }));
-      await this.outbox.put(entries);
+      const accepted = commands.filter((_, at) => outcomes[at]?.ok);
+      await this.outbox.add(
+        accepted.map((command) => ({ id: this.device.newId(), command, now, today, effects })),
+      );
       this.shown.add(changes);
-      this.hasNews ||= entries.length > 0;
+      this.hasNews ||= accepted.length > 0;
       this.announce();
       return outcomes;
     });
@@ -134,43 +117,31 @@ export class LocalFarm {
   }
 
   /** For a command that the server would not even read. */
-  refuse(entry: Entry, refusal: Receipt['refusal']): Promise<void> {
+  refuse(id: string, refusal: Receipt['refusal']): Promise<void> {
     return this.change(async () => {
-      await this.outbox.put([{ ...withoutEffects(entry), receipt: { id: entry.id, version: 0, refusal } }]);
+      await this.outbox.answer([{ id, version: 0, refusal }]);
       await this.rebase();
     });
   }
 
   /** Each step is on storage before the one that would stop the server from telling us again. */
-  absorb({ now, epoch, restored, member, receipts, page }: Answer): Promise<void> {
+  absorb(answer: Answer): Promise<void> {
+    const { now, restored, member, receipts, page } = answer;
     return this.change(async () => {
       if (restored) {
         await this.outbox.reload();
         await this.sent.resend(may(member, 'finance'));
         await this.belongings.resend();
       }
-      const answered = receipts.flatMap((receipt) => {
-        const entry = this.outbox.queued.get(receipt.id);
-        return entry ? [{ ...withoutEffects(entry), receipt }] : [];
-      });
-      await this.outbox.put(answered);
+      await this.outbox.answer(receipts);
       if (page.fresh && !may(member, 'finance')) await this.dropMoney(now);
       await this.copy.receive(page);
-
-      const isSame = JSON.stringify(member) === JSON.stringify(this.standing.member);
-      const syncedAt = this.device.clock.now();
-      this.standing = {
-        member: isSame ? this.standing.member : member,
-        access: 'member',
-        epoch,
-        serverNow: now,
-        syncedAt,
-      };
+      this.standing = standingAfter(this.standing, answer, this.device.clock.now());
 
       // A long outbox is replayed once, when it is through, and not after each of its batches.
       const isThrough = this.outbox.queued.size === 0 && !page.more;
       const isWorthIt = isThrough || page.fresh || this.outbox.pendingCount <= MAX_COMMANDS_PER_VERSION;
-      if (isWorthIt && (this.copy.isBehind || answered.length > 0)) await this.rebase();
+      if (isWorthIt && (this.copy.isBehind || receipts.length > 0)) await this.rebase();
       if (page.fresh || !page.more) this.announce();
       await this.shelf.writeJson(STANDING, this.standing);
     });
@@ -184,7 +155,7 @@ export class LocalFarm {
 
       const reached = Math.min(this.copy.shownVersion, this.copy.storedVersion);
       const shown = [...this.outbox.accepted.values()].filter(({ receipt }) => receipt!.version <= reached);
-      await this.sent.keep(shown, this.standing.serverNow, !this.lacksFinance);
+      await this.sent.keep(shown, this.standing.serverNow, !lacksFinance(this.standing));
     });
   }
 
@@ -200,12 +171,7 @@ export class LocalFarm {
       if (access === this.standing.access) return;
       if (access === 'removed') {
         await this.dropMoney(this.standing.serverNow);
-        await this.outbox.put(
-          this.outbox
-            .pending()
-            .filter(({ effects }) => effects)
-            .map(withoutEffects),
-        );
+        await this.outbox.dropEffects(() => true);
         await this.belongings.dropCopy();
         await this.copy.drop();
       }
@@ -220,16 +186,11 @@ export class LocalFarm {
     });
   }
 
-  private get lacksFinance(): boolean {
-    const { member, access } = this.standing;
-    return member ? !may(member, 'finance') : access === 'removed';
-  }
-
   /** Unsent and refused commands stay as they were typed: they may be the only record of a check. */
   private async dropMoney(serverNow: number): Promise<void> {
     await this.outbox.reload();
     await this.sent.keep([...this.outbox.accepted.values()].filter(holdsMoney), serverNow, false);
-    await this.outbox.put(this.outbox.pending().filter(showsMoney).map(withoutEffects));
+    await this.outbox.dropEffects(showsMoney);
     await this.sent.dropMoney();
     await this.belongings.dropMoney();
   }

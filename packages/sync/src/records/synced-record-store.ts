@@ -2,6 +2,7 @@ import type { Command, FarmReader, Member, Outcome, TableName } from '@grain/led
 import type { Clock } from '../device/device';
 import type { Send } from '../http/connection';
 import { ApiRefusal, isRefusal, Unreachable } from '../http/errors';
+import { kept } from '../kept';
 import { Listeners } from '../listeners';
 import { inSendingOrder } from '../outbox/entry';
 import { RetryLoop } from '../retry-loop';
@@ -27,10 +28,6 @@ interface Link {
   online: boolean | null;
   signedOut: boolean;
   error: string | null;
-}
-
-function kept<Value>(old: Value, next: Value): Value {
-  return JSON.stringify(old) === JSON.stringify(next) ? old : next;
 }
 
 /** The real `RecordStore`: a local copy and an outbox, kept in step with the server. */
