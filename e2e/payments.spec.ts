@@ -146,9 +146,9 @@ test("the season's short-paid check names the light ticket and the missing one",
   await button(page, 'Tick all').click();
   await fill(page, { Deductions: '19.02' });
   await choose(page, 'Kind', 'Checkoff');
-  await expect(shown(page, 'difference')).toContainText('Check is $4,552.98 short');
+  await expect(shown(page, 'difference')).toContainText('$4,552.98 short');
   await page.getByRole('checkbox', { name: /Ticket 20533/ }).click();
-  await expect(shown(page, 'difference')).toContainText('Check is $93.60 short');
+  await expect(shown(page, 'difference')).toContainText('$93.60 short');
   await field(page, 'Bushels paid on ticket 20502').fill('936.43');
   await expect(shown(page, 'difference')).toContainText('Check agrees');
   const chooser = page.waitForEvent('filechooser');

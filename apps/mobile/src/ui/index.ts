@@ -15,7 +15,7 @@ export { Figure } from './figure';
 export { Corrugation, goBack } from './header';
 export { type Glyph, type GlyphProps, Icon, Spinner } from './icon';
 export { Columns, Inline, Stack } from './layout';
-export type { Column, Sort } from './list/columns';
+export { type Column, type Sort, sorted } from './list/columns';
 export { List, Table } from './list/list';
 export { usePaged } from './list/use-paged';
 export { Mark } from './mark';

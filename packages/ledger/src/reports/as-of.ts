@@ -9,7 +9,7 @@ import { contractSaleId } from '../money/sale-id';
 import type { FarmReader } from '../store/farm-reader';
 import { holdingId } from '../tickets/deliveries';
 import type { Delivery, Holding } from '../tickets/records';
-import { add, sumOf } from '../values/exact';
+import { sumOf, toUnits } from '../values/exact';
 import { groupsOf, ticketIdsOf, type Traced } from './grouping';
 
 /** The day a load began to count toward its sale: later than its delivery if it sat at the elevator first. */
@@ -32,15 +32,15 @@ export async function binOn(farm: FarmReader, bin: Bin, day: string): Promise<Bi
     if (status !== 'applied') continue;
     if (isCount) needsCount = false;
     if (level === 0) crop = movement.crop;
-    if (ticketId) draws.set(ticketId, add(draws.get(ticketId) ?? 0, changeBu));
-    level = add(level, changeBu);
+    if (ticketId) draws.set(ticketId, (draws.get(ticketId) ?? 0) + toUnits(changeBu));
+    level += toUnits(changeBu);
     if (level === 0) draws.clear();
   }
   // A load that was held and applied later keeps its own date, so the book can dip below zero. A bin cannot.
   const bookBu = await balanceOf(farm, bin.id, day);
   const currentBu = Math.max(0, bookBu);
   needsCount ||= bookBu < 0;
-  const ticketIds = [...draws].flatMap(([ticketId, changeBu]) => (changeBu === 0 ? [] : [ticketId]));
+  const ticketIds = [...draws.keys()].filter((ticketId) => draws.get(ticketId) !== 0);
   return { ...bin, currentBu, crop: currentBu === 0 ? null : crop, needsCount, ticketIds };
 }
 

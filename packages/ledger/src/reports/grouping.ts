@@ -10,11 +10,13 @@ export interface Traced {
 }
 
 export function ticketIdsOf(rows: readonly { ticketId: string | null }[]): string[] {
-  return [...new Set(rows.flatMap((row) => row.ticketId ?? []))];
+  return [...new Set(rows.map((row) => row.ticketId))].filter((id) => id !== null);
 }
 
 export function ticketsBehind(totals: readonly Traced[]): string[] {
-  return [...new Set(totals.flatMap((total) => total.ticketIds))];
+  const ids = new Set<string>();
+  for (const { ticketIds } of totals) for (const id of ticketIds) ids.add(id);
+  return [...ids];
 }
 
 export type Group<T> = [T, ...T[]];

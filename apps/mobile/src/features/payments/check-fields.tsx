@@ -63,7 +63,7 @@ export function DeductionFields({ name }: { name: string }): ReactElement {
           size="small"
           onPress={() => form.setFieldValue(name, [...lines, BLANK_DEDUCTION])}
         />
-        <Text variant="secondary">A premium is a minus.</Text>
+        {lines.length > 0 && <Text variant="secondary">A premium is a minus.</Text>}
       </Inline>
     </Stack>
   );

@@ -1,4 +1,4 @@
-import { countOf, exact, formatDay, formatDollars, formatTwoDecimals, type SaleLoad } from '@grain/ledger';
+import { countOf, exact, formatDay, formatTwoDecimals, type SaleLoad } from '@grain/ledger';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
@@ -6,7 +6,7 @@ import type { Names } from '@/features/lists';
 import { openTicket, ticketTitle } from '@/features/tickets';
 import { Chip, type Column, Figure, Inline, Row } from '@/ui';
 
-import { dollarsOrUnpriced } from './words';
+import { figureColumn } from './figure-column';
 
 export function loadKey({ sale, ticket }: SaleLoad): string {
   return `${sale.id}:${ticket.id}`;
@@ -40,14 +40,11 @@ export function LoadRow({ load }: { load: SaleLoad }): ReactElement {
 }
 
 export function loadColumns(names: Names, loads: SaleLoad[]): Column<SaleLoad>[] {
-  const bushels = (title: string, field: 'bushels' | 'unpaidBu'): Column<SaleLoad> => ({
-    title,
-    numeric: true,
-    flex: 1.1,
-    cell: (load) => formatTwoDecimals(load[field]),
-    sortBy: (load) => load[field],
-    total: formatTwoDecimals(exact.sumOf(loads, (load) => load[field])),
-  });
+  const totals = {
+    bushels: exact.sumOf(loads, (load) => load.bushels),
+    unpaidBu: exact.sumOf(loads, (load) => load.unpaidBu),
+    unpaidDollars: exact.sumOf(loads, (load) => load.unpaidDollars),
+  };
   const buyerOf = ({ sale }: SaleLoad): string => names.buyer(sale.buyerId);
   return [
     {
@@ -64,15 +61,8 @@ export function loadColumns(names: Names, loads: SaleLoad[]): Column<SaleLoad>[]
     },
     { title: 'Buyer', flex: 2.2, cell: buyerOf, sortBy: buyerOf },
     { title: 'Status', flex: 1.25, cell: (load) => <LoadStatus load={load} /> },
-    bushels('Delivered', 'bushels'),
-    bushels('Unpaid bu', 'unpaidBu'),
-    {
-      title: 'Unpaid',
-      numeric: true,
-      flex: 1.2,
-      cell: (load) => dollarsOrUnpriced(load.unpaidDollars),
-      sortBy: (load) => load.unpaidDollars,
-      total: formatDollars(exact.sumOf(loads, (load) => load.unpaidDollars)),
-    },
+    figureColumn('Delivered', 'bushels', 'bushels', totals),
+    figureColumn('Unpaid bu', 'bushels', 'unpaidBu', totals),
+    figureColumn('Unpaid', 'dollars', 'unpaidDollars', totals),
   ];
 }

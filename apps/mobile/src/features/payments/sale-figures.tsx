@@ -3,7 +3,7 @@ import CircleDollarSign from 'lucide-react-native/icons/circle-dollar-sign';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
-import { Chip, Figure, type Glyph, Inline, Stack, Text, type Tone } from '@/ui';
+import { Chip, Figure, type Glyph, Inline, Stack, Text, type Tone, useTextScale } from '@/ui';
 
 import { dollarsOrUnpriced, SALE_STATUS_WORDS } from './words';
 
@@ -14,20 +14,30 @@ const LOOKS: Record<Sale['status'], { tone: Tone; icon?: Glyph }> = {
   unpriced: { tone: 'neutral', icon: CircleDollarSign },
 };
 
+const FIRST_THIRD = { minWidth: '32%' } as const;
+const SECOND_THIRD = { flexGrow: 1 };
+
 export function SaleStatus({ sale }: { sale: Sale }): ReactElement {
   return <Chip label={SALE_STATUS_WORDS[sale.status]} {...LOOKS[sale.status]} />;
 }
 
 export function SaleFigures({ sale }: { sale: Sale }): ReactElement {
   const { amountDue, paid, deductions, balance } = sale;
+  const isStacked = useTextScale() > 1.2;
   return (
     <Stack gap="xs">
       <Inline spread align="flex-start">
-        <Figure size="row" label="Due" value={dollarsOrUnpriced(amountDue)} />
-        {balance !== null && <Figure size="row" label="Paid" value={formatDollars(paid)} />}
+        <Stack style={FIRST_THIRD}>
+          <Figure size="row" label="Due" value={dollarsOrUnpriced(amountDue)} />
+        </Stack>
+        {balance !== null && (
+          <Stack style={SECOND_THIRD}>
+            <Figure size="row" label="Paid" value={formatDollars(paid)} />
+          </Stack>
+        )}
         <Figure
           size="row"
-          align="right"
+          align={isStacked ? 'left' : 'right'}
           label={balance === null ? 'Advanced' : 'Balance'}
           value={formatDollars(balance ?? paid)}
         />

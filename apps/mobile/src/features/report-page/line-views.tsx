@@ -16,7 +16,7 @@ interface LineProps extends ShownLine {
 }
 
 function cellStyle(column: ReportColumn): ViewStyle {
-  return { flex: column.kind === 'number' ? 0.75 : 1, minWidth: 0 };
+  return { flex: column.kind === 'number' ? 0.85 : 1, minWidth: 0 };
 }
 
 export function WideHead({ columns }: Pick<Section, 'columns'>): ReactElement {

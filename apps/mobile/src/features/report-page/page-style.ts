@@ -1,4 +1,4 @@
-import { palettes } from '@/ui';
+import { palettes } from '@/ui/tokens';
 
 const { ink, muted, seam, steel } = palettes.light;
 

@@ -23,11 +23,13 @@ export function TicketsSheet({
     [ticketIds, shown.length],
   );
   const { row } = useTicketListing();
+  const anySplit = tickets?.some((ticket) => ticket && ticket.allocations.length > 1);
   if (!useIsFocused()) return null;
   return (
     <Sheet title={title} onClose={onClose} flush>
-      <Text variant="label" style={{ padding: space.lg }}>
+      <Text variant="secondary" style={{ padding: space.lg }}>
         {countOf(ticketIds.length, 'ticket')}
+        {anySplit && '. A split load shows all of its bushels.'}
       </Text>
       {tickets?.map(
         (ticket) =>

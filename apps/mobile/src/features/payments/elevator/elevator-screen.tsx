@@ -61,7 +61,7 @@ export function ElevatorScreen(): ReactElement {
               <Button
                 label="Sell bushels"
                 spoken={`Sell bushels of ${title}`}
-                kind="primary"
+                kind={stored.length === 1 ? 'primary' : 'secondary'}
                 onPress={() => setSelling(holding)}
               />
             </ButtonRow>

@@ -36,7 +36,7 @@ export function MoneyOverview(): ReactElement | null {
       <Columns min={320}>
         <Panel rows style={styles.level}>
           <Stack style={styles.headline}>
-            <Figure size="hero" label="Outstanding" value={formatDollars(outstanding)} testID="outstanding" />
+            <Figure label="Outstanding" value={formatDollars(outstanding)} testID="outstanding" />
           </Stack>
           {overpaid > 0 && <Fact label="Overpaid, apart">{formatDollars(overpaid)}</Fact>}
           {unpricedDeliveredBu > 0 && (

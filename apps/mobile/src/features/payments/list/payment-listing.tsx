@@ -7,6 +7,7 @@ import type { Names } from '@/features/lists';
 import { PendingMark } from '@/features/sync';
 import { Chip, type Column, Figure, Inline, Row, Text } from '@/ui';
 
+import { figureColumn } from '../figure-column';
 import type { Titled } from '../sale-names';
 import { checkName } from '../words';
 import type { PaymentTotals } from './queries';
@@ -48,14 +49,6 @@ export function PaymentRow({ payment, about }: { payment: Payment; about?: strin
 }
 
 export function paymentColumns(names: Names, totals: PaymentTotals | undefined): Column<Titled<Payment>>[] {
-  const dollars = (title: string, field: 'amount' | 'deductions'): Column<Payment> => ({
-    title,
-    numeric: true,
-    flex: 1.2,
-    cell: (payment) => formatDollars(payment[field]),
-    sortBy: (payment) => payment[field],
-    total: totals && formatDollars(totals[field]),
-  });
   return [
     {
       title: 'Payment',
@@ -77,7 +70,7 @@ export function paymentColumns(names: Names, totals: PaymentTotals | undefined):
       sortBy: ({ buyerId }) => names.buyer(buyerId),
     },
     { title: 'Sale', flex: 1.6, cell: ({ title }) => title, sortBy: ({ title }) => title },
-    dollars('Deductions', 'deductions'),
-    dollars('Amount', 'amount'),
+    figureColumn('Deductions', 'dollars', 'deductions', totals),
+    figureColumn('Amount', 'dollars', 'amount', totals),
   ];
 }

@@ -7,13 +7,31 @@ import { type ReactElement, useState } from 'react';
 import { ExportButton } from '@/features/export';
 import { useNames } from '@/features/lists';
 import { useFarmPages, useFarmQuery } from '@/features/session';
-import { type Column, Columns, EmptyState, List, Screen, Segmented, useIsWide } from '@/ui';
+import {
+  type Column,
+  Columns,
+  EmptyState,
+  List,
+  Screen,
+  Segmented,
+  type Sort,
+  sorted,
+  useIsWide,
+} from '@/ui';
 
 import { BuyerFilter } from '../buyer-filter';
 import { titled, type Titled } from '../sale-names';
 import { MoneyOverview } from './money-overview';
 import { openPayment, paymentColumns, PaymentRow } from './payment-listing';
-import { openSales, paidSales, paymentsReceived, totalPayments, totalSales } from './queries';
+import {
+  openSales,
+  paidSales,
+  paymentsReceived,
+  type PaymentTotals,
+  type SaleTotals,
+  totalPayments,
+  totalSales,
+} from './queries';
 import { openSale, saleColumns, SaleRow } from './sale-listing';
 
 const VIEWS = [
@@ -24,6 +42,7 @@ const VIEWS = [
 
 type View = (typeof VIEWS)[number]['value'];
 type Item = Titled<Sale | Payment>;
+type Totals = { sales?: SaleTotals; payments?: PaymentTotals };
 
 const EMPTY: Record<View, { title: string; message: string }> = {
   open: {
@@ -47,17 +66,29 @@ export function PaymentsScreen(): ReactElement {
   const [buyerId, setBuyerId] = useState('');
   const names = useNames();
   const isWide = useIsWide();
+  const [sort, setSort] = useState<Sort>();
+
+  // The columns follow the items, which are the last view's until the new ones are read.
+  const columnsFor = (shown: Item[] = [], totals: Totals = {}): Column<Item>[] =>
+    (shown.some(isPayment)
+      ? paymentColumns(names, totals.payments)
+      : saleColumns(names, totals.sales)) as Column<Item>[];
 
   const sales = async (farm: FarmReader, limit?: number): Promise<Sale[]> =>
     view === 'paid' ? paidSales(farm, buyerId, limit) : (await openSales(farm, buyerId)).slice(0, limit);
   const payments = (farm: FarmReader, limit?: number): Promise<Payment[]> =>
     paymentsReceived(farm, buyerId, limit);
   const { items, more } = useFarmPages<Item>(
-    async (farm, limit) =>
-      titled<Sale | Payment>(farm, await (view === 'payments' ? payments : sales)(farm, limit)),
-    [view, buyerId],
+    async (farm, limit) => {
+      const read = view === 'payments' ? payments : sales;
+      if (!sort) return titled<Sale | Payment>(farm, await read(farm, limit));
+      // No index runs in a column's order, so a sorted page is cut from all of the rows.
+      const all = await titled<Sale | Payment>(farm, await read(farm));
+      return sorted(all, columnsFor(all), sort).slice(0, limit);
+    },
+    [view, buyerId, sort],
   );
-  const totals = useFarmQuery(
+  const totals = useFarmQuery<Totals>(
     async (farm) => {
       if (!isWide) return {};
       return view === 'payments'
@@ -66,10 +97,6 @@ export function PaymentsScreen(): ReactElement {
     },
     [view, buyerId, isWide],
   );
-  // The columns follow the items, which are the last view's until the new ones are read.
-  const columns = items?.some(isPayment)
-    ? paymentColumns(names, totals?.payments)
-    : saleColumns(names, totals?.sales);
 
   return (
     <Screen
@@ -97,7 +124,9 @@ export function PaymentsScreen(): ReactElement {
             <SaleRow sale={item} />
           )
         }
-        columns={columns as Column<Item>[]}
+        columns={columnsFor(items, totals)}
+        sort={sort}
+        onSort={setSort}
         onOpen={(item) => (isPayment(item) ? openPayment(item) : openSale(item))}
         onMore={more}
         header={

@@ -1,13 +1,14 @@
-import { countOf, formatDay, formatDollars, formatTwoDecimals, type Sale } from '@grain/ledger';
+import { countOf, formatDay, formatDollars, type Sale } from '@grain/ledger';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { type Names, useNames } from '@/features/lists';
 import { type Column, Row, Stack, Text } from '@/ui';
 
+import { figureColumn } from '../figure-column';
 import { SaleFigures, SaleStatus } from '../sale-figures';
 import { saleHref, type Titled } from '../sale-names';
-import { bushelsAtPrice, dollarsOrUnpriced } from '../words';
+import { bushelsAtPrice } from '../words';
 import type { SaleTotals } from './queries';
 
 type Item = Titled<Sale>;
@@ -36,14 +37,6 @@ export function SaleRow({ sale }: { sale: Item }): ReactElement {
 }
 
 export function saleColumns(names: Names, totals: SaleTotals | undefined): Column<Item>[] {
-  const dollars = (title: string, field: 'paid' | 'deductions' | 'amountDue'): Column<Item> => ({
-    title,
-    numeric: true,
-    flex: 1.3,
-    cell: (sale) => dollarsOrUnpriced(sale[field]),
-    sortBy: (sale) => sale[field],
-    total: totals && formatDollars(totals[field]),
-  });
   return [
     {
       title: 'Sale',
@@ -70,17 +63,10 @@ export function saleColumns(names: Names, totals: SaleTotals | undefined): Colum
       ),
       sortBy: (sale) => sale.date,
     },
-    {
-      title: 'Bushels',
-      numeric: true,
-      flex: 1.15,
-      cell: (sale) => formatTwoDecimals(sale.bushels),
-      sortBy: (sale) => sale.bushels,
-      total: totals && formatTwoDecimals(totals.bushels),
-    },
-    dollars('Due', 'amountDue'),
-    dollars('Paid', 'paid'),
-    dollars('Deductions', 'deductions'),
+    figureColumn('Bushels', 'bushels', 'bushels', totals),
+    figureColumn('Due', 'dollars', 'amountDue', totals),
+    figureColumn('Paid', 'dollars', 'paid', totals),
+    figureColumn('Deductions', 'dollars', 'deductions', totals),
     {
       title: 'Balance',
       numeric: true,

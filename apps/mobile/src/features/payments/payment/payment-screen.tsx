@@ -74,12 +74,7 @@ function PaymentDetail({ payment, others }: CheckLine): ReactElement {
       )}
       <Panel rows>
         <Inline spread align="flex-start" style={{ padding: space.lg }}>
-          <Figure
-            size="hero"
-            label="Received"
-            value={formatDollars(payment.amount)}
-            color={stands ? 'ink' : 'muted'}
-          />
+          <Figure label="Received" value={formatDollars(payment.amount)} color={stands ? 'ink' : 'muted'} />
           <PaymentMarks payment={payment} />
         </Inline>
         <Fact label="Date">{formatDay(payment.date)}</Fact>

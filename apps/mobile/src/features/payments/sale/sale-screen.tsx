@@ -53,7 +53,7 @@ export function SaleScreen(): ReactElement {
       <Columns min={340}>
         <Panel rows>
           <Inline spread align="flex-start" style={{ padding: space.lg }}>
-            <Figure size="hero" label="Balance" value={dollarsOrUnpriced(sale.balance)} testID="balance" />
+            <Figure label="Balance" value={dollarsOrUnpriced(sale.balance)} testID="balance" />
             <SaleStatus sale={sale} />
           </Inline>
           <Fact label={names.crop(sale.crop)}>{bushelsAtPrice(sale.bushels, sale.pricePerBu)}</Fact>

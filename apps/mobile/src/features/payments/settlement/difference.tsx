@@ -12,13 +12,13 @@ export function Difference({
   hasTotal: boolean;
 }): ReactElement {
   const { expected, difference } = figured;
-  const gap = `Check is ${formatDollars(Math.abs(difference))} ${difference < 0 ? 'short' : 'over'}`;
+  const gap = `${formatDollars(Math.abs(difference))} ${difference < 0 ? 'short' : 'over'}`;
   return (
     <Inline spread testID="difference">
-      <Figure size="medium" label="Ticked, less deductions" value={formatDollars(expected)} />
+      <Figure size="medium" label="Check should be" value={formatDollars(expected)} />
       <Inline>
         {!hasTotal ? (
-          <Chip label="No check total yet" />
+          <Chip label="Enter its total" />
         ) : difference === 0 ? (
           <Chip label="Check agrees" tone="good" />
         ) : (

@@ -135,7 +135,7 @@ export function SalePanel({ payable, line }: { payable: Payable; line?: FiguredL
           <DeductionFields name={`deductions.${sale.id}`} />
         </Stack>
       )}
-      {isPaid && line && line.expected !== null && (
+      {isPaid && line && line.expected !== null && line.deductions !== 0 && (
         <Fact label="Should bring">{formatDollars(line.expected)}</Fact>
       )}
     </Panel>

@@ -64,7 +64,8 @@ export function withTicks(
 ): SettlementValues {
   const [ticked, deductions] = [{ ...values.ticked }, { ...values.deductions }];
   for (const payable of payables) {
-    deductions[payable.sale.id] ??= [BLANK_DEDUCTION];
+    // A check may pay dozens of spot loads, each a sale of its own, so those start with no line.
+    deductions[payable.sale.id] ??= payable.sale.contractId ? [BLANK_DEDUCTION] : [];
     for (const [key, figure] of ticksOf(payable)) {
       if (only !== undefined && key !== only) continue;
       if (on) ticked[key] ??= figure;
