@@ -5,6 +5,7 @@ const TRANSFORMED = [
   '@expo',
   'standard-navigation',
   'sonner-native',
+  'onnxruntime-react-native',
 ];
 
 /** Every test runs as iOS and as Android would resolve the app's modules. */

@@ -70,7 +70,7 @@ const useStyles = makeStyles((colors) => ({
     alignContent: 'center',
     columnGap: space.sm,
     minHeight: 64,
-    paddingVertical: 6,
+    paddingVertical: 5,
   },
   lead: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, flexBasis: 170 },
   words: { flex: 1 },

@@ -12,8 +12,12 @@ import { type ColorName, fonts } from './tokens';
 
 export const MAX_TEXT_SCALE = 2;
 
-function face(fontFamily: string, points: number, line: number): TextStyle {
-  return { fontFamily, fontSize: scalable(points), lineHeight: scalable(line) };
+/** As on the phones themselves, what is large already grows less, so that a title or a figure stays on its line. */
+const LARGE_TEXT_SCALE = 1.5;
+const LARGE_VARIANTS: TextVariant[] = ['title', 'figure', 'hero'];
+
+function face(fontFamily: string, points: number, line: number, most = MAX_TEXT_SCALE): TextStyle {
+  return { fontFamily, fontSize: scalable(points, most), lineHeight: scalable(line, most) };
 }
 
 export const textStyles = StyleSheet.create({
@@ -23,9 +27,9 @@ export const textStyles = StyleSheet.create({
   caption: face(fonts.strong, 16, 22),
   label: { ...face(fonts.strong, 15, 20), textTransform: 'uppercase', letterSpacing: 1 },
   heading: face(fonts.heavy, 21, 27),
-  title: face(fonts.heavy, 26, 31),
-  figure: face(fonts.heavy, 32, 38),
-  hero: face(fonts.heavy, 40, 46),
+  title: face(fonts.heavy, 26, 31, LARGE_TEXT_SCALE),
+  figure: face(fonts.heavy, 32, 38, LARGE_TEXT_SCALE),
+  hero: face(fonts.heavy, 40, 46, LARGE_TEXT_SCALE),
 });
 
 export type TextVariant = keyof typeof textStyles;
@@ -43,7 +47,7 @@ export function Text({ variant = 'body', color, align, tabular, style, ...rest }
   const quiet = variant === 'secondary' || variant === 'label';
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? LARGE_TEXT_SCALE : MAX_TEXT_SCALE}
       style={[
         textStyles[variant],
         styles.text,

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, size, space, Text, tones, Touch, useColors } from '@/ui';
+import { Icon, size, space, Text, tones, Touch, useColors, useTextScale } from '@/ui';
 
 import { useSyncSummary } from './use-sync-summary';
 
@@ -10,6 +10,8 @@ import { useSyncSummary } from './use-sync-summary';
 export function StatusLine({ onSteel }: { onSteel?: boolean }): ReactElement {
   const colors = useColors();
   const { headline, lastSynced, icon, tone } = useSyncSummary();
+  // With large text, a second line is worth its room only when something is amiss.
+  const isCramped = useTextScale() > 1.3 && tone === 'neutral';
   const calm = onSteel
     ? ({ ink: 'onSteelMuted', wash: 'steel' } as const)
     : ({ ink: 'muted', wash: 'panel' } as const);
@@ -30,8 +32,7 @@ export function StatusLine({ onSteel }: { onSteel?: boolean }): ReactElement {
         <Text variant="caption" color={ink}>
           {headline}
         </Text>
-        {onSteel ? '\n' : ' · '}
-        {lastSynced}
+        {!isCramped && `${onSteel ? '\n' : ' · '}${lastSynced}`}
       </Text>
     </Touch>
   );

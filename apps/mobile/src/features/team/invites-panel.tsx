@@ -43,7 +43,7 @@ function OpenInvite({
     <Stack gap="md">
       <Seam />
       <Stack gap="xs">
-        <Text variant="figure" selectable testID="invite-code" style={{ letterSpacing: 3 }}>
+        <Text variant="figure" selectable testID="invite-code" style={{ letterSpacing: 1 }}>
           {code}
         </Text>
         <Text variant="secondary">

@@ -43,7 +43,7 @@ export function Segmented<Value extends string>(
                 aria-checked={chosen}
                 disabled={disabled}
                 onPress={choose}
-                {...pressedBySpace(choose)}
+                {...pressedBySpace(choose, props.onNext)}
                 pressedColor={chosen ? null : 'pressed'}
                 style={[styles.segment, chosen && styles.chosen]}
               >

@@ -2,6 +2,8 @@ import { createContext } from 'react';
 
 export interface Focusable {
   focus(): void;
+  /** Browsers only. */
+  scrollIntoView?(options: { block: 'center' }): void;
   compareDocumentPosition?(other: never): number;
 }
 
@@ -10,14 +12,20 @@ const FOLLOWING = 4;
 /** A form's controls by field name, so that Enter and a failed save can move the focus. */
 export class FieldOrder {
   private readonly controls = new Map<string, Focusable>();
+  private readonly labels = new Map<string, string>();
 
-  register(name: string, control: Focusable | null): void {
+  register(name: string, label: string, control: Focusable | null): void {
+    this.labels.set(name, label);
     if (control) this.controls.set(name, control);
     else this.controls.delete(name);
   }
 
   has(name: string): boolean {
     return this.controls.has(name);
+  }
+
+  labelsOf(wanted: (name: string) => boolean): string[] {
+    return [...this.controls.keys()].filter(wanted).flatMap((name) => this.labels.get(name) ?? []);
   }
 
   /** False if `name` is the last field. */
@@ -29,9 +37,9 @@ export class FieldOrder {
   }
 
   focusFirst(wanted: (name: string) => boolean): void {
-    this.ordered()
-      .find(([name]) => wanted(name))?.[1]
-      .focus();
+    const control = this.ordered().find(([name]) => wanted(name))?.[1];
+    control?.focus();
+    control?.scrollIntoView?.({ block: 'center' });
   }
 
   /** As they stand on the screen: a field that appears later is not last for that. */

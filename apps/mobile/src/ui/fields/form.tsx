@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, use, useEffect, useEffectEvent, useS
 
 import { Button, type ButtonProps } from '../button';
 import { Notice } from '../status';
+import { Text } from '../text';
 import { FieldOrder, FieldOrderContext } from './field-order';
 import { statusOf } from './form-status';
 import { hasUnsavedWork, useLeaveGuard } from './leave-guard';
@@ -15,14 +16,16 @@ interface FormProps<Values> {
   children: ReactNode;
 }
 
+function hasProblem(form: { errors: object; status?: unknown }, name: string): boolean {
+  return Boolean(getIn(form.errors, name) ?? statusOf(form).fields?.[name]);
+}
+
 /** Goes around a whole Screen or FormSheet, footer included. It draws nothing itself. */
 export function Form<Values>({ form, guard = true, children }: FormProps<Values>): ReactElement {
   const [order] = useState(() => new FieldOrder());
   useLeaveGuard(guard && hasUnsavedWork(form));
 
-  const focusFirstProblem = useEffectEvent(() =>
-    order.focusFirst((name) => Boolean(getIn(form.errors, name) ?? statusOf(form).fields?.[name])),
-  );
+  const focusFirstProblem = useEffectEvent(() => order.focusFirst((name) => hasProblem(form, name)));
   useEffect(() => {
     if (form.submitCount > 0 && !form.isSubmitting) focusFirstProblem();
   }, [form.submitCount, form.isSubmitting]);
@@ -34,15 +37,21 @@ export function Form<Values>({ form, guard = true, children }: FormProps<Values>
   );
 }
 
-/** The form's green button. Above it stands any refusal that no field on the screen shows. */
+/** The form's green button. Above it stands any refusal that no field shows, or which fields to look at: they may be scrolled away. */
 export function SubmitButton(props: Omit<ButtonProps, 'onPress' | 'busy'>): ReactElement {
   const form = useFormikContext();
   const order = use(FieldOrderContext);
   const { problem, fields = {} } = statusOf(form);
   const message = problem ?? Object.entries(fields).find(([name, text]) => text && !order?.has(name))?.[1];
+  const faulty = (form.submitCount > 0 && order?.labelsOf((name) => hasProblem(form, name))) || [];
   return (
     <>
       {message ? <Notice tone="danger" message={message} /> : null}
+      {faulty.length > 0 && (
+        <Text variant="caption" color="red" numberOfLines={2}>
+          Check {faulty.join(', ')}
+        </Text>
+      )}
       <Button kind="primary" {...props} busy={form.isSubmitting} onPress={form.submitForm} />
     </>
   );

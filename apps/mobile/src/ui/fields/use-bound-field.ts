@@ -37,6 +37,7 @@ export interface Binding<Value> {
 
 export function useBoundField<Value>({
   name,
+  label,
   onChange,
   error,
 }: FieldProps<Value>): Binding<Value> & { error?: string } {
@@ -48,7 +49,10 @@ export function useBoundField<Value>({
   return {
     value: meta.value,
     error: error ?? invalid ?? fields?.[name],
-    controlRef: useCallback((control: Focusable | null) => order?.register(name, control), [order, name]),
+    controlRef: useCallback(
+      (control: Focusable | null) => order?.register(name, label, control),
+      [order, name, label],
+    ),
     onChange(value) {
       void form.setFieldValue(name, value);
       if (saved || problem || fields?.[name])

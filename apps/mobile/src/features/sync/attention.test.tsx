@@ -1,0 +1,25 @@
+import type { MemoryFarm } from '@grain/ledger';
+
+import { press, renderApp, screen } from '@/testing/render-app';
+
+test('a flagged ticket waits under Needs attention until someone says that it is right', async () => {
+  const { records } = await renderApp({
+    seed: [
+      {
+        name: 'ticket.save',
+        input: { id: 't1', isNew: true, changes: { status: 'draft', ticketNo: '1001' } },
+      },
+    ],
+  });
+  const flags = [{ code: 'duplicate', message: 'Ticket 1001 was saved twice' }];
+  (records.farm as MemoryFarm).put('tickets', {
+    ...(await records.farm.get('tickets', 't1'))!,
+    flags,
+    flagged: true,
+  });
+
+  await press(/All saved/);
+  expect(screen.getByText('Ticket 1001 was saved twice')).toBeVisible();
+  await press('It is right: Ticket 1001');
+  expect(screen.getByText('Nothing needs you')).toBeVisible();
+});

@@ -1,0 +1,31 @@
+import type { MemoryFarm } from '@grain/ledger';
+
+import { press, renderApp, screen } from '@/testing/render-app';
+
+test('an Owner confirms a member whom a restore suspended, and can give them finance in the same step', async () => {
+  const { records } = await renderApp();
+  const driver = {
+    ...records.member!,
+    id: 'driver',
+    displayName: 'Driver',
+    role: 'employee',
+    canFinance: false,
+  } as const;
+  (records.farm as MemoryFarm).put('members', { ...driver, status: 'suspended' });
+
+  await press('Settings', 'tab');
+  await press(/Needs confirming/);
+  await press(/Finance/, 'checkbox');
+  await press('Confirm member');
+
+  expect(await records.farm.get('members', 'driver')).toMatchObject({ status: 'active', canFinance: true });
+  expect(screen.queryByText('Needs confirming')).toBeNull();
+});
+
+test('an employee sees the team, and nothing that changes it', async () => {
+  await renderApp({ url: '/settings', member: { role: 'employee', canFinance: true } });
+  expect(screen.getByText('Employee')).toBeVisible();
+  for (const name of [/\(you\)/, 'Invite someone', 'Rename the farm', /Download everything/]) {
+    expect(screen.queryByRole('button', { name })).toBeNull();
+  }
+});
