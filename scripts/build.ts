@@ -1,12 +1,11 @@
 // Builds what is missing or out of date under dist/: the reader's models, the command line and the web app.
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { cpSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { buildModels } from '@grain/reader/build';
-import { build } from 'esbuild';
 import { globSync } from 'tinyglobby';
-import manifest from '../package.json' with { type: 'json' };
+import { buildCommandLine } from './build-command-line';
 
 const ROOT = resolve(import.meta.dirname, '..');
 const DIST = join(ROOT, 'dist');
@@ -15,26 +14,6 @@ const WEB_SOURCES = [
   'packages/*/{src,models}/**',
   'apps/mobile/{*.{js,json},{src,assets,public,scripts}/**}',
 ];
-
-/** Workspaces are inlined, so the package installs with only the root's dependencies. */
-async function buildCommandLine(): Promise<void> {
-  const outdir = join(DIST, 'cli');
-  rmSync(outdir, { recursive: true, force: true });
-  await build({
-    entryPoints: [join(ROOT, 'apps/server/src/cli/main.ts')],
-    outdir,
-    bundle: true,
-    splitting: true,
-    format: 'esm',
-    platform: 'node',
-    target: 'node20',
-    external: Object.keys(manifest.dependencies),
-    // An inlined CommonJS library still requires Node's own modules.
-    banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },
-  });
-  // The reader looks for its models in ../models, here as in its own package.
-  cpSync(join(ROOT, 'packages/reader/models'), join(DIST, 'models'), { recursive: true });
-}
 
 function fingerprint(patterns: string[]): string {
   const hash = createHash('sha256');
@@ -58,5 +37,5 @@ function buildWeb(): void {
 }
 
 buildModels();
-await buildCommandLine();
+await buildCommandLine(DIST);
 buildWeb();
