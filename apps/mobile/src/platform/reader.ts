@@ -18,6 +18,6 @@ const bundled = createTicketReader<Photo>({
 export const reader: PhotoReader = {
   warmUp: () => bundled.warmUp(),
   read: (photo, options) => bundled.read(photo, options),
-  findCorners: (photo) => bundled.findCorners(photo),
+
   crop: async (photo, corners, turns) => pixels().encodeJpeg(await bundled.straighten(photo, corners, turns)),
 };

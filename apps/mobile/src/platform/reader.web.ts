@@ -5,6 +5,7 @@ import type { Call, Reply } from './reader-worker';
 
 /** The worker starts at the first call, so no screen before the camera waits for the models. */
 let worker: Worker | undefined;
+let hasAnswered = false;
 let lastId = 0;
 const waiting = new Map<number, (reply: Reply) => void>();
 
@@ -12,6 +13,7 @@ const waiting = new Map<number, (reply: Reply) => void>();
 function stop(failure: ReadErrorCode): void {
   worker?.terminate();
   worker = undefined;
+  hasAnswered = false;
   for (const [id, settle] of waiting) settle({ id, failure });
 }
 
@@ -22,6 +24,7 @@ function start(): Worker {
     stop('unavailable');
   };
   started.onmessage = ({ data }: MessageEvent<Reply>) => {
+    hasAnswered = true;
     waiting.get(data.id)?.(data);
     // The runtime never tries again once its WebAssembly has failed to load.
     if ('failure' in data && data.failure === 'unavailable') stop('unavailable');
@@ -41,24 +44,19 @@ function send<T>(method: Call['method'], args: unknown[]): Promise<T> {
   });
 }
 
-let isWarm = false;
-
 async function call<T>(method: Call['method'], args: unknown[], signal?: AbortSignal): Promise<T> {
   try {
     return await withTimeLimit(() => send<T>(method, args), signal);
   } catch (error) {
     // On a weak signal the time goes on fetching the models, and stopping would only start that again.
-    if (isWarm && error instanceof ReadError && error.code === 'timeout') stop('timeout');
+    if (hasAnswered && error instanceof ReadError && error.code === 'timeout') stop('timeout');
     throw error;
   }
 }
 
 export const reader: PhotoReader = {
-  async warmUp() {
-    await send('warmUp', []);
-    isWarm = true;
-  },
+  warmUp: () => send('warmUp', []),
   read: (photo, { signal, ...options } = {}) => call('read', [photo, options], signal),
-  findCorners: (photo) => call('findCorners', [photo]),
+
   crop: (photo, corners, turns) => call('crop', [photo, corners, turns]),
 };

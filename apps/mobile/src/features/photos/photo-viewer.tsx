@@ -2,7 +2,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { Image, Pressable, StyleSheet, View } from 'react-native';
+import { Image, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
 import { Button, Icon, IconButton, makeStyles, size, space, Spinner, Text } from '@/ui';
@@ -49,12 +49,13 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement {
               style={StyleSheet.flatten([styles.fill, styles.stretch])}
               maxScale={CLOSEST}
               extendGestures
+              panEnabled={isClose}
               onGestureEnd={() => setScale(zoom.current?.getState().scale ?? 1)}
             >
               <Image source={{ uri: photo.uri }} style={fit} accessibilityLabel={label} testID="photo" />
             </ResumableZoom>
-            {/* Until the photo is enlarged, a drag across it scrolls the screen and a tap enlarges it. */}
-            {!isClose && (
+            {/* In a browser the gestures would swallow a drag meant to scroll the screen, so they wait under this. */}
+            {Platform.OS === 'web' && !isClose && (
               <Pressable
                 aria-hidden
                 tabIndex={-1}

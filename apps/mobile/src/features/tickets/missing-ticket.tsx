@@ -2,12 +2,15 @@ import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
+import { useFarm, useStoreValue } from '@/features/session';
 import { Button, EmptyState, Loading, Screen } from '@/ui';
 
 export function MissingTicket({ isLoading }: { isLoading: boolean }): ReactElement {
+  const farm = useFarm();
+  const isDownloading = useStoreValue(farm, () => farm.records.status.downloading);
   return (
     <Screen title="Ticket">
-      {isLoading ? (
+      {isLoading || isDownloading ? (
         <Loading />
       ) : (
         <EmptyState

@@ -2,7 +2,7 @@ import { formatDay, formatNumber, formatTwoDecimals, type Ticket } from '@grain/
 import type { ReactElement } from 'react';
 
 import { useNames } from '@/features/lists';
-import { Fact, Figure, Inline, Panel, Stack, Text } from '@/ui';
+import { factRows, Figure, Inline, Panel, Stack, Text } from '@/ui';
 
 import { describeOverride } from '../describe-override';
 import { TicketStatus } from '../ticket-status';
@@ -53,13 +53,7 @@ export function TicketFacts({ ticket }: { ticket: Ticket }): ReactElement {
   };
   return (
     <Panel title="On the ticket" rows>
-      {Object.entries(facts).map(([label, value]) =>
-        value ? (
-          <Fact key={label} label={label}>
-            {value}
-          </Fact>
-        ) : null,
-      )}
+      {factRows(Object.entries(facts))}
     </Panel>
   );
 }

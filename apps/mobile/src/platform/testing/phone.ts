@@ -1,0 +1,18 @@
+/** Import this first, and the phone's native photo libraries are doubles. */
+import { rmSync } from 'node:fs';
+
+import { MODEL_NAMES } from '@grain/reader';
+
+import { ROOT } from './files';
+
+jest.mock('expo-file-system', () => require('./files').expoFileSystem);
+jest.mock('expo-asset', () => require('./files').expoAsset);
+jest.mock('expo-image-manipulator', () => require('./images').expoImageManipulator);
+jest.mock('react-native-nitro-image', () => require('./images').nitroImage);
+
+for (const name of MODEL_NAMES) {
+  const file = require.resolve(`@grain/reader/models/${name}.onnx`);
+  jest.doMock(file, () => file);
+}
+
+afterAll(() => rmSync(ROOT, { recursive: true }));
