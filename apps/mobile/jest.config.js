@@ -5,6 +5,10 @@ const TRANSFORMED = [
   '@expo',
   'standard-navigation',
   'sonner-native',
+  'hucre',
+  '@exodus/bytes',
+  'uuid',
+  'fflate',
   'onnxruntime-react-native',
 ];
 
@@ -17,7 +21,7 @@ function project(platform) {
     testMatch: ['**/*.test.ts?(x)'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['<rootDir>/src/testing/setup.ts'],
-    transform: { '\\.onnx$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transform: { '\\.mjs$': 'babel-jest', '\\.onnx$': 'jest-expo/src/preset/assetFileTransformer.js' },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED.join('|')}))`,
       '/node_modules/@react-native/babel-preset/',

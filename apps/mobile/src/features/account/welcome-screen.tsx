@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useFormik } from 'formik';
 import { type ReactElement, useState } from 'react';
 
-import { newId, request, useSession } from '@/features/session';
+import { newId, request, useFarms, useSession } from '@/features/session';
 import { Button, Form, Panel, SubmitButton, Text, TextField } from '@/ui';
 
 import { Door } from './door';
@@ -11,6 +11,7 @@ import { useEnterFarm } from './use-enter-farm';
 
 export function WelcomeScreen(): ReactElement {
   const { client, account } = useSession();
+  const { current } = useFarms();
   const enter = useEnterFarm();
   // Made once, so that a second try after a lost reply makes no second farm.
   const [id] = useState(newId);
@@ -22,6 +23,10 @@ export function WelcomeScreen(): ReactElement {
   return (
     <Form form={form} guard={false}>
       <Door title="Set up your farm" lead={account ? `Signed in as ${account.user.email}` : undefined} back>
+        {/* The account got a farm on another device while this screen was open. */}
+        {current && !form.isSubmitting && !router.canGoBack() && (
+          <Button label={`Open ${current.farm.name}`} onPress={() => router.replace('/')} />
+        )}
         <Panel title="I run the farm">
           <TextField name="name" label="Farm name" input={{ autoCapitalize: 'words' }} />
           <SubmitButton label="Create farm" />

@@ -49,7 +49,7 @@ export function FixSheet({
   return (
     <Form form={form}>
       <FormSheet title={title} onClose={onClose} footer={<SubmitButton label="Save and send again" />}>
-        <Notice tone="warning" message={write.message} />
+        {form.submitCount === 0 && <Notice tone="warning" message={write.message} />}
         {fields.map(({ name, label, kind }) => {
           const Control = CONTROLS[kind];
           return <Control key={name} name={name} label={label} signed={MAY_BE_NEGATIVE.includes(name)} />;

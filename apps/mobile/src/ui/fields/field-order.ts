@@ -8,6 +8,7 @@ export interface Focusable {
 }
 
 const FOLLOWING = 4;
+const ALWAYS_IN_SIGHT = 4;
 
 /** A form's controls by field name, so that Enter and a failed save can move the focus. */
 export class FieldOrder {
@@ -24,7 +25,9 @@ export class FieldOrder {
     return this.controls.has(name);
   }
 
+  /** None for a form so short that every field is in sight. */
   labelsOf(wanted: (name: string) => boolean): string[] {
+    if (this.controls.size <= ALWAYS_IN_SIGHT) return [];
     return [...this.controls.keys()].filter(wanted).flatMap((name) => this.labels.get(name) ?? []);
   }
 

@@ -49,7 +49,7 @@ export function SubmitButton(props: Omit<ButtonProps, 'onPress' | 'busy'>): Reac
       {message ? <Notice tone="danger" message={message} /> : null}
       {faulty.length > 0 && (
         <Text variant="caption" color="red" numberOfLines={2}>
-          Check {faulty.join(', ')}
+          To check: {faulty.join(', ')}
         </Text>
       )}
       <Button kind="primary" {...props} busy={form.isSubmitting} onPress={form.submitForm} />
