@@ -18,6 +18,8 @@ export interface Settings {
   /** The addresses whose X-Forwarded-For is believed. */
   trustProxy: string[];
   requestsPerMinute: number;
+  /** How many daily snapshots of SQLite to keep. 0 takes none. */
+  snapshotDays: number;
   logLevel: string;
 }
 
@@ -50,6 +52,7 @@ const environment = z.object({
     .pipe(z.array(proxyAddress))
     .default([]),
   REQUESTS_PER_MINUTE: wholeNumber(1, 1e9).default(60_000),
+  SNAPSHOT_DAYS: wholeNumber(0, 3650).default(14),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], {
       error: 'must be debug, info, warn, error or silent',
@@ -80,6 +83,7 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     signUp: given.SIGN_UP,
     trustProxy: given.TRUST_PROXY,
     requestsPerMinute: given.REQUESTS_PER_MINUTE,
+    snapshotDays: given.SNAPSHOT_DAYS,
     logLevel: given.LOG_LEVEL,
   };
 }

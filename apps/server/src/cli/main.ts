@@ -15,6 +15,7 @@ Settings, as environment variables:
   SIGN_UP                open; invited lets in only people with an invite code
   TRUST_PROXY            Addresses of your proxies, such as loopback
   REQUESTS_PER_MINUTE    60000, for each account or address
+  SNAPSHOT_DAYS          14 daily snapshots of SQLite are kept; 0 takes none
   WEB_DIR                Another build of the web app
   LOG_LEVEL              info`;
 
@@ -43,6 +44,19 @@ program
   .command('demo')
   .description('serve a temporary farm with a season in it, and print its sign-in')
   .action(async () => (await import('./demo')).demo());
+
+program
+  .command('backup')
+  .description('write the database and photos to one file; the server may be running')
+  .argument('<file>')
+  .action(async (file: string) => (await import('./backups')).backupTo(file));
+
+program
+  .command('restore')
+  .description('check a backup or a daily snapshot, and restore it')
+  .argument('<file>')
+  .option('--replace', 'restore over existing data, which is kept in DATA_DIR/before-restore')
+  .action(async (file: string, options) => (await import('./backups')).restoreFrom(file, options));
 
 program
   .command('reset-password')

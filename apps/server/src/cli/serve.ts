@@ -1,16 +1,7 @@
+import { keepSnapshots } from '../backups/snapshots';
 import { startServer } from '../server';
 import { readSettings } from '../settings';
-
-/** Resolves at Ctrl-C or a service manager's stop. A second one ends the process at once. */
-export function stopSignal(): Promise<void> {
-  return new Promise((resolve) => {
-    const stop = (): void => {
-      process.off('SIGINT', stop).off('SIGTERM', stop);
-      resolve();
-    };
-    process.on('SIGINT', stop).on('SIGTERM', stop);
-  });
-}
+import { stopSignal } from './stop-signal';
 
 export async function serve(): Promise<void> {
   const settings = readSettings(process.env);
@@ -20,8 +11,10 @@ export async function serve(): Promise<void> {
   log.info({ url: server.url, database: database.dialect, dataDir: settings.dataDir }, 'started');
   // For a person, so apart from the log.
   console.error(`\nGrain Tickets is running at ${server.url}\n`);
+  const stopSnapshots = keepSnapshots(server.services);
   await stopped;
   log.info('stopping');
+  await stopSnapshots();
   await server.close();
   log.info('stopped');
 }

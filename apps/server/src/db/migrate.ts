@@ -12,11 +12,22 @@ export const FORMAT_VERSION: number = MIGRATIONS.length;
 
 const POSTGRES_LOCK = 0x677261696e;
 
+export async function formatOf(tx: Sql): Promise<number> {
+  return (await tx.selectFrom('migrations').select('version').execute()).length;
+}
+
+export function refuseNewer(name: string, format: number): void {
+  if (format <= FORMAT_VERSION) return;
+  throw new OperatorError(
+    `${name} is in format ${format}, newer than this server's ${FORMAT_VERSION}. Upgrade grain-tickets.`,
+  );
+}
+
 /**
  * Applies what is missing in one transaction, under a lock, so that several processes may start at once.
  * Kysely's migrator gives SQLite neither a transaction nor a lock.
  */
-export async function migrate(database: Database): Promise<void> {
+export async function migrate(database: Database, toFormat: number = FORMAT_VERSION): Promise<void> {
   await database.write(async (tx) => {
     if (database.dialect === 'postgres')
       await sql`select pg_advisory_xact_lock(${POSTGRES_LOCK})`.execute(tx);
@@ -26,13 +37,9 @@ export async function migrate(database: Database): Promise<void> {
       .addColumn('version', 'integer', (column) => column.primaryKey())
       .execute();
 
-    const applied = (await tx.selectFrom('migrations').select('version').execute()).length;
-    if (applied > FORMAT_VERSION) {
-      throw new OperatorError(
-        `The database is in format ${applied}, newer than this server's ${FORMAT_VERSION}. Upgrade grain-tickets.`,
-      );
-    }
-    for (const [index, migration] of MIGRATIONS.entries()) {
+    const applied = await formatOf(tx);
+    refuseNewer('The database', applied);
+    for (const [index, migration] of MIGRATIONS.slice(0, toFormat).entries()) {
       if (index < applied) continue;
       await migration(tx, database.dialect);
       await tx

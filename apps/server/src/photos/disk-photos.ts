@@ -13,7 +13,7 @@ export function photoTag(jpeg: Buffer): string {
   return createHash('sha256').update(jpeg).digest('hex').slice(0, 32);
 }
 
-async function syncFolder(path: string): Promise<void> {
+export async function syncFolder(path: string): Promise<void> {
   // Windows cannot open a folder.
   if (process.platform === 'win32') return;
   const folder = await open(path);

@@ -1,0 +1,104 @@
+// A backup file is a tar: backup.json, grain.sqlite.gz, the photos under farms/, and last SHA256SUMS.
+import { createHash } from 'node:crypto';
+import { appendFileSync, createReadStream, createWriteStream } from 'node:fs';
+import { open } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+import { extract, pack } from 'tar-stream';
+import { OperatorError } from '../operator-error';
+
+const SUMS = 'SHA256SUMS';
+
+export type Bytes = AsyncIterable<Buffer>;
+
+export interface Entry {
+  name: string;
+  /** Where it is on disk. */
+  path: string;
+}
+
+export class DamagedBackup extends OperatorError {
+  constructor(file: string, fault: string) {
+    super(`${file} is damaged or cut short: ${fault}. Try another backup.`);
+  }
+}
+
+/** Passes the bytes on, and then gives their line of SHA256SUMS. */
+async function* summed(name: string, bytes: Bytes, addLine: (line: string) => void): Bytes {
+  const hash = createHash('sha256');
+  for await (const chunk of bytes) {
+    hash.update(chunk);
+    yield chunk;
+  }
+  addLine(`${hash.digest('hex')}  ${name}\n`);
+}
+
+export async function writeArchive(file: string, entries: AsyncIterable<Entry>): Promise<void> {
+  const tar = pack();
+  const sums = `${file}.sums`;
+
+  async function add({ name, path }: Entry): Promise<void> {
+    // The size and the bytes come from one handle, since a photo may be replaced at any moment.
+    const source = await open(path);
+    try {
+      const { size, mtime } = await source.stat();
+      const bytes = source.createReadStream({ highWaterMark: 2 ** 19 });
+      await pipeline(
+        name === SUMS ? bytes : summed(name, bytes, (line) => appendFileSync(sums, line)),
+        tar.entry({ name, size, mtime, mode: 0o600 }) as unknown as NodeJS.WritableStream,
+      );
+    } finally {
+      await source.close();
+    }
+  }
+
+  async function fill(): Promise<void> {
+    for await (const entry of entries) await add(entry);
+    await add({ name: SUMS, path: sums });
+    tar.finalize();
+  }
+
+  const written = pipeline(tar as Bytes, createWriteStream(file, { mode: 0o600, flush: true }));
+  fill().catch((error: Error) => tar.destroy(error));
+  await written;
+}
+
+/**
+ * Hands each entry to `take`, which must read it to its end. Nothing that it was given can be trusted until
+ * this resolves, because the checksums come last.
+ */
+export async function readArchive(
+  file: string,
+  take: (name: string, bytes: Bytes) => Promise<void>,
+): Promise<void> {
+  const source = createReadStream(file, { highWaterMark: 2 ** 19 });
+  const tar = extract();
+  source.on('error', (error) => tar.destroy(error)).pipe(tar as unknown as NodeJS.WritableStream);
+
+  // Tells a fault in the file from one of `take`'s own, such as a full disk.
+  async function* fromFile<T>(parts: AsyncIterable<T>): AsyncIterable<T> {
+    try {
+      yield* parts;
+    } catch {
+      throw source.errored ?? new DamagedBackup(file, 'it cannot be read to its end');
+    }
+  }
+
+  const [found, listed] = [createHash('sha256'), createHash('sha256')];
+  let last = '';
+  try {
+    for await (const entry of fromFile(tar)) {
+      last = entry.header.name;
+      const bytes = fromFile(entry as Bytes);
+      if (last === SUMS) for await (const chunk of bytes) listed.update(chunk);
+      else
+        await take(
+          last,
+          summed(last, bytes, (line) => found.update(line)),
+        );
+    }
+  } finally {
+    source.destroy();
+  }
+  if (last !== SUMS) throw new DamagedBackup(file, 'its end is missing');
+  if (found.digest('hex') !== listed.digest('hex')) throw new DamagedBackup(file, 'a checksum is wrong');
+}
