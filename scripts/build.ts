@@ -6,11 +6,12 @@ import { join, resolve } from 'node:path';
 import { buildModels } from '@grain/reader/build';
 import { globSync } from 'tinyglobby';
 import { buildCommandLine } from './build-command-line';
+import { licencesOfPackages } from './licences';
 
 const ROOT = resolve(import.meta.dirname, '..');
 const DIST = join(ROOT, 'dist');
 const WEB_SOURCES = [
-  'package-lock.json',
+  '{package-lock.json,THIRD-PARTY-NOTICES.md}',
   'packages/*/{src,models}/**',
   'apps/mobile/{*.{js,json},{src,assets,public,scripts}/**}',
 ];
@@ -33,6 +34,8 @@ function buildWeb(): void {
     cwd: ROOT,
     stdio: ['ignore', process.stderr, process.stderr],
   });
+  // It goes with the web app, so that whoever is served the code can get its licences too.
+  writeFileSync(join(web, 'licences.txt'), licencesOfPackages(ROOT));
   writeFileSync(stampFile, stamp);
 }
 
