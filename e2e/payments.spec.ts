@@ -65,7 +65,7 @@ test('check 8: $2,000 and $50 of deductions leave $200 of a $2,250 sale', async 
 
   await expect(shown(page, 'outstanding')).toHaveText('$200.00');
   await expect(shown(page, 'sale-row')).toContainText(
-    /Due\$2,250\.00Paid\$2,000\.00Balance\$200\.00With \$50\.00 of deductions/,
+    /Due\$2,250\.00Paid\$2,000\.00Deductions\$50\.00Balance\$200\.00/,
   );
   await expectSynced(page);
   expect(await farm.owner.list('/sales')).toMatchObject([{ balance: 200 }]);

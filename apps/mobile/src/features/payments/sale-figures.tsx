@@ -3,7 +3,7 @@ import CircleDollarSign from 'lucide-react-native/icons/circle-dollar-sign';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
-import { Chip, Figure, type Glyph, Inline, Stack, Text, type Tone, useTextScale } from '@/ui';
+import { Chip, type Glyph, Inline, Stack, Text, type Tone } from '@/ui';
 
 import { dollarsOrUnpriced, SALE_STATUS_WORDS } from './words';
 
@@ -14,35 +14,30 @@ const LOOKS: Record<Sale['status'], { tone: Tone; icon?: Glyph }> = {
   unpriced: { tone: 'neutral', icon: CircleDollarSign },
 };
 
-const FIRST_THIRD = { minWidth: '32%' } as const;
-const SECOND_THIRD = { flexGrow: 1 };
-
 export function SaleStatus({ sale }: { sale: Sale }): ReactElement {
   return <Chip label={SALE_STATUS_WORDS[sale.status]} {...LOOKS[sale.status]} />;
 }
 
+function Amount({ label, value, isLast }: { label: string; value: string; isLast?: boolean }): ReactElement {
+  return (
+    <Inline spread>
+      <Text variant={isLast ? 'strong' : 'secondary'}>{label}</Text>
+      <Text variant={isLast ? 'strong' : 'secondary'} color="ink" tabular>
+        {value}
+      </Text>
+    </Inline>
+  );
+}
+
+/** From what is due down to the balance, as a column that can be followed. */
 export function SaleFigures({ sale }: { sale: Sale }): ReactElement {
   const { amountDue, paid, deductions, balance } = sale;
-  const isStacked = useTextScale() > 1.2;
   return (
-    <Stack gap="xs">
-      <Inline spread align="flex-start">
-        <Stack style={FIRST_THIRD}>
-          <Figure size="row" label="Due" value={dollarsOrUnpriced(amountDue)} />
-        </Stack>
-        {balance !== null && (
-          <Stack style={SECOND_THIRD}>
-            <Figure size="row" label="Paid" value={formatDollars(paid)} />
-          </Stack>
-        )}
-        <Figure
-          size="row"
-          align={isStacked ? 'left' : 'right'}
-          label={balance === null ? 'Advanced' : 'Balance'}
-          value={formatDollars(balance ?? paid)}
-        />
-      </Inline>
-      {deductions !== 0 && <Text variant="secondary">With {formatDollars(deductions)} of deductions</Text>}
+    <Stack gap="none">
+      <Amount label="Due" value={dollarsOrUnpriced(amountDue)} />
+      <Amount label={balance === null ? 'Advanced' : 'Paid'} value={formatDollars(paid)} />
+      {deductions !== 0 && <Amount label="Deductions" value={formatDollars(deductions)} />}
+      {balance !== null && <Amount label="Balance" value={formatDollars(balance)} isLast />}
     </Stack>
   );
 }
