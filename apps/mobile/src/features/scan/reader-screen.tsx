@@ -27,7 +27,7 @@ function Verdict({ startMs, readMs, fields, uri }: Result): ReactElement {
       <Panel>
         <Columns min={130}>
           <Figure label="To read a ticket" value={seconds(readMs)} unit="s" />
-          <Figure label="To start, once" value={seconds(startMs)} unit="s" />
+          {startMs >= 100 && <Figure label="To start, once" value={seconds(startMs)} unit="s" />}
         </Columns>
         <Image
           source={{ uri }}

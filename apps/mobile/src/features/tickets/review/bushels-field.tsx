@@ -17,6 +17,16 @@ function workingOf({ netLbs, standardLbsPerBu, overriddenBy }: Ticket): string |
   return `${formatNumber(netLbs)} lbs ÷ ${formatNumber(standardLbsPerBu)} lbs a bushel`;
 }
 
+/** The bushels printed after shrink, when they have been set aside but the weights are still those of the photo. */
+function unusedPrinted(
+  read: Ticket,
+  { overriddenBy, scaleBushels, grossLbs, tareLbs }: Ticket,
+): number | undefined {
+  const printed = read.overriddenBy === 'reader' ? read.netBushels : null;
+  const isSameLoad = grossLbs === read.grossLbs && tareLbs === read.tareLbs;
+  return printed && isSameLoad && !overriddenBy && printed < (scaleBushels ?? 0) ? printed : undefined;
+}
+
 /** Net bushels: worked out live from the weights, until a printed or typed figure stands in for them. */
 export function BushelsField({ look }: { look: FieldLook }): ReactElement {
   const { ticket, figured } = useOpenTicket();
@@ -29,9 +39,17 @@ export function BushelsField({ look }: { look: FieldLook }): ReactElement {
   const worked = netBushels === null ? '' : formatTwoDecimals(netBushels);
   const isTyped = field.value !== null && (field.value !== '' || isFocused);
   const override = describeOverride(figured);
+  const printed = unusedPrinted(ticket, figured);
   const isStale = overriddenBy === 'person' && scaleBushels !== checkedAgainst;
+
+  function type(text: string): void {
+    setCheckedAgainst(scaleBushels);
+    field.onChange(text);
+  }
+
   return (
     <>
+      {' '}
       <Input
         {...look}
         {...field}
@@ -40,10 +58,7 @@ export function BushelsField({ look }: { look: FieldLook }): ReactElement {
         value={isTyped ? (field.value ?? '') : worked}
         placeholder={worked}
         suffix="bu"
-        onChange={(text) => {
-          setCheckedAgainst(scaleBushels);
-          field.onChange(text);
-        }}
+        onChange={type}
         onBlur={() => {
           setIsFocused(false);
           field.onBlur?.();
@@ -67,6 +82,13 @@ export function BushelsField({ look }: { look: FieldLook }): ReactElement {
         >
           <Button label="Use scale bushels" size="small" onPress={() => field.onChange('')} />
         </Notice>
+      )}
+      {printed && (
+        <Button
+          label={`Use the printed ${formatTwoDecimals(printed)} bu`}
+          size="small"
+          onPress={() => type(formatTwoDecimals(printed))}
+        />
       )}
     </>
   );

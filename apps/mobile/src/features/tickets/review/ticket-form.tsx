@@ -2,7 +2,7 @@ import { countOf, type Ticket } from '@grain/ledger';
 import { type ReactElement, useRef } from 'react';
 
 import { useFarmQuery } from '@/features/session';
-import { Form, Screen, toast } from '@/ui';
+import { Form, Screen, Stack, toast, useTextScale } from '@/ui';
 
 import { ticketTitle } from '../open-ticket';
 import { BesidePhoto, useTicketPhoto } from '../ticket-photo';
@@ -17,6 +17,9 @@ import { useKeptDraft } from './use-kept-draft';
 import { useLooks } from './use-looks';
 import { useSaveTicket } from './use-save-ticket';
 import { TicketFormContext, useOpenTicket, useTicketForm } from './use-ticket-form';
+
+/** Past this size of text, Save would cover the form, so it follows the last field instead. */
+const LARGE_TEXT = 1.4;
 
 interface PageProps {
   isStored: boolean;
@@ -38,6 +41,15 @@ function TicketPage({ isStored, queue, saveThen }: PageProps): ReactElement {
     : { label: 'Save and add another', onPress: () => saveThen(AFTER_SAVE.another) };
   const skip = next && { label: 'Skip for now', onPress: () => reviewNext(next) };
 
+  const isPinned = useTextScale() < LARGE_TEXT;
+  const buttons = (
+    <SaveButtons
+      label={next ? 'Save and review next' : 'Save'}
+      choices={choices}
+      second={queue ? skip : isReview ? again : undefined}
+    />
+  );
+
   return (
     <Screen
       title={isReview ? (isStored ? 'Review ticket' : 'New ticket') : 'Edit ticket'}
@@ -45,17 +57,12 @@ function TicketPage({ isStored, queue, saveThen }: PageProps): ReactElement {
       scroll={false}
       width={hasPhoto ? 'page' : 'form'}
       actions={isReview && isStored && <DiscardButton onDiscarded={() => reviewNext(next)} />}
-      footer={
-        <SaveButtons
-          label={next ? 'Save and review next' : 'Save'}
-          choices={choices}
-          second={queue ? skip : isReview ? again : undefined}
-        />
-      }
+      footer={isPinned && buttons}
     >
       <BesidePhoto ticket={ticket} photo={photo} notices={<ReadingNotices />}>
         <PrintedFields lookOf={lookOf} />
         <AllocationFields lookOf={lookOf} choices={choices} />
+        {!isPinned && <Stack gap="sm">{buttons}</Stack>}
       </BesidePhoto>
     </Screen>
   );
