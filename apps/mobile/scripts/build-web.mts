@@ -34,7 +34,7 @@ async function writeServiceWorker(out: string): Promise<void> {
     maximumFileSizeToCacheInBytes: 50 * 1024 * 1024,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(auth|farms|health|flags|openapi\.json)\b/],
+    navigateFallbackDenylist: [/^\/(auth|farms|health|flags|openapi\.json|licences\.txt)\b/],
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,
