@@ -118,11 +118,19 @@ export async function auditCheck(
   const comparisons: Comparison[] = [];
   for (const entry of listed) {
     const paid = await sharesOf(farm, entry);
-    shares.push(...paid);
-    comparisons.push(compare(entry, paid));
+    // A ticket that was paid short is still open when the same sheet is loaded again.
+    if (
+      paid.length > 0 &&
+      paid.every(({ bushels, load }) => bushels === load.paidBu && bushels !== load.unpaidBu)
+    ) {
+      strays.push(...entry.lines.map((line) => ({ line, ticket: entry.ticket })));
+    } else {
+      shares.push(...paid);
+      comparisons.push(compare(entry, paid));
+    }
   }
 
-  const covered = [...listed, ...strays].flatMap(({ ticket }) => ticket ?? []);
+  const covered = [...comparisons, ...strays].flatMap(({ ticket }) => ticket ?? []);
   const days = [...sheet.lines, ...covered].flatMap(({ date }) => date ?? []).sort();
   const [firstDay = checkDate, lastDay = ''] = [days[0], days.at(-1)];
   const crops = new Set(covered.map(({ crop }) => crop));

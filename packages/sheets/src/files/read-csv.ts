@@ -6,6 +6,7 @@ import { unguarded } from './formula-guard';
 import { checkByteCount, rowGatherer, type Sheet, SheetError } from './sheet';
 
 const SAMPLE_BYTES = 4096;
+const SAMPLE_LINES = 50;
 const CHUNK_CHARACTERS = 512 * 1024;
 
 /** Excel writes UTF-8, Windows-1252, or UTF-16 with a byte-order mark, which the decoder obeys by itself. */
@@ -16,6 +17,13 @@ export function decodeText(bytes: Uint8Array): string {
   );
   const possible = analyse(bytes.subarray(from, from + SAMPLE_BYTES));
   return legacyHookDecode(bytes, possible.some(({ name }) => name === 'UTF-8') ? 'utf-8' : 'windows-1252');
+}
+
+/** The library judges by the first lines that it is shown, and a report's are short titles with commas of their own. */
+function belowTitles(text: string): string {
+  const lines = text.slice(0, CHUNK_CHARACTERS).split('\n', SAMPLE_LINES);
+  const long = lines.map(({ length }) => length).sort((a, b) => b - a)[lines.length >> 2] ?? 0;
+  return lines.slice(lines.findIndex(({ length }) => length >= long / 2)).join('\n');
 }
 
 /** Reads CSV, or rows pasted from a spreadsheet. */
@@ -52,7 +60,7 @@ export async function readText(given: string): Promise<Sheet> {
   await new Promise<void>((resolve, reject) => {
     Papa.parse<string[]>(text, {
       // Excel's own way to declare it is a first line of `sep=;`.
-      delimiter: /^"?sep=([,;|\t])/i.exec(text)?.[1] ?? detectDelimiter(text.slice(0, CHUNK_CHARACTERS)),
+      delimiter: /^"?sep=([,;|\t])/i.exec(text)?.[1] ?? detectDelimiter(belowTitles(text)),
       newline: '\n',
       chunkSize: CHUNK_CHARACTERS,
       chunk(results: Papa.ParseResult<string[]>, parser: Papa.Parser) {

@@ -64,6 +64,6 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
     }
     return sheets;
   } catch (error) {
-    throw error instanceof SheetError ? error : new SheetError(DAMAGED);
+    throw error instanceof SheetError ? error : new SheetError(DAMAGED, 'invalid', { cause: error });
   }
 }

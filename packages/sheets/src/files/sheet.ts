@@ -41,8 +41,9 @@ export class SheetError extends Error {
   constructor(
     message: string,
     readonly code: 'invalid' | 'too_large' = 'invalid',
+    options?: ErrorOptions,
   ) {
-    super(message);
+    super(message, options);
   }
 }
 

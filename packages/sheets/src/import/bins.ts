@@ -84,9 +84,8 @@ async function begin({
       date,
       note: OPENING_NOTE,
     };
-    const counted = measuredBu
-      ? await rehearsal.add({ name: 'bin.move', input: count }, { uses })
-      : undefined;
+    const isCounted = Boolean(measuredBu) || (measuredBu === 0 && !crop.id);
+    const counted = isCounted ? await rehearsal.add({ name: 'bin.move', input: count }, { uses }) : undefined;
     const problems = counted && !counted.ok ? problemsIn(row, counted.refusal) : [];
     if (known && problems.length > 0) return skipped(...problems);
     const bushels = counted?.ok ? measuredBu : 0;

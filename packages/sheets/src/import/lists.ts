@@ -9,7 +9,7 @@ import {
   USUAL_LBS_PER_BU,
 } from '@grain/ledger';
 import { SheetError } from '../files/sheet';
-import { quoted } from '../reading/field';
+
 import { plainCropName } from './crop-names';
 import type { Rehearsal } from './rehearsal';
 import { idFor } from './row-ids';
@@ -61,7 +61,7 @@ export class Lists {
       if (typeof standardLbsPerBu !== 'number') {
         return {
           id: null,
-          problem: `Add ${quoted(written)} and its pounds a bushel under Settings, Crops, then import again`,
+          problem: 'Add this crop and its pounds a bushel under Settings, Crops, then import again',
         };
       }
       return this.findOrAdd('crops', name, (id) => ({

@@ -69,7 +69,8 @@ export async function ticketLinks({ farm, notes }: ImportWork): Promise<TicketLi
       if (bin && !binId) notes.add(`The farm has no bin ${quoted(bin)}, so those loads come out of no bin.`);
       return { binId, fieldId: fieldNamed(source) ?? null };
     },
-    async allocate({ split, contractNo, unitPrice }, load) {
+    async allocate({ id, split, contractNo, unitPrice }, load) {
+      if (!split && !contractNo && !unitPrice) return { unknown: [] };
       const whole: SplitPart = {
         kind: unitPrice ? 'spot' : 'storage',
         bushels: null,
@@ -79,7 +80,7 @@ export async function ticketLinks({ farm, notes }: ImportWork): Promise<TicketLi
       };
       const allocations: Allocated['allocations'] = [];
       const unknown: string[] = [];
-      for (const { contractNo, ...part } of (split && readSplit(split)) || [whole]) {
+      for (const { contractNo, ...part } of (split && id && readSplit(split)) || [whole]) {
         const contract = contractNo ? await contractFor(contractNo, load) : undefined;
         if (contractNo && !contract && !NO_CONTRACT.test(contractNo)) unknown.push(contractNo);
         if (contract)

@@ -185,7 +185,11 @@ async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => 
       cropYear: cropYearOf(values),
       isOpeningBalance: isYes(values.isOpeningBalance),
     };
-    return save(work, row, id, changes, remarks);
+    // A new ticket's fields start blank, and a long import should not carry a million nulls to the server.
+    const given = Object.entries(changes).filter(
+      ([, value]) => value !== null && value !== undefined && value !== false,
+    );
+    return save(work, row, id, Object.fromEntries(given), remarks);
   };
 }
 

@@ -18,6 +18,7 @@ const OWN_UNIT: Record<FigureKind, RegExp> = {
   price: /^us(d|(?=\$))|(usd|\$)?((\/|per)bu(shel)?\.?)?$/gi,
   dollars: /^us(d|(?=\$))|(usd|\$)$/gi,
 };
+const PLAIN = /^\d+(\.\d\d?)?$/;
 /** One mark with three digits after it: 1.234 or 1,234. */
 const EITHER_WAY = /^([-+$]*[1-9]\d{0,2})([.,])(\d{3})$/;
 const DOTTED_THOUSANDS = /^[-+$]*[1-9]\d{0,2}(\.\d{3}){2,}$/;
@@ -26,6 +27,7 @@ const SCIENTIFIC = /^-?\d([.,]\d+)?e[-+]?\d\d?$/i;
 /** Without spaces or its unit, and with an accountant's (0.35) or 0.35- as -0.35. */
 function bare(text: string, kind: FigureKind): string {
   return text
+    .normalize('NFKC')
     .replace(/\s|['’](?=\d{3})/g, '')
     .replace(OWN_UNIT[kind], '')
     .replace(/^\$?\((.+)\)$|^(.+)-$/, '-$1$2');
@@ -35,7 +37,8 @@ function bare(text: string, kind: FigureKind): string {
 export function markIn(cell: Cell, kind: FigureKind): DecimalMark | undefined {
   if (typeof cell === 'number' || cell.length > LONGEST_FIGURE) return undefined;
   const text = bare(cell, kind);
-  const mark = EITHER_WAY.test(text) || /([.,])\d{3}\1/.test(text) ? undefined : /([.,])\d+$/.exec(text)?.[1];
+  const mark =
+    EITHER_WAY.test(text) || /([.,])\d{3}\1/.test(text) ? undefined : /^[-+$\d.,]*([.,])\d+$/.exec(text)?.[1];
   return mark ? (mark === ',' ? 'comma' : 'point') : undefined;
 }
 
@@ -63,6 +66,7 @@ function isDecimal(
 
 function readWritten(cell: string, kind: FigureKind, clues: MarkClues): Reading<number> {
   if (cell.length > LONGEST_FIGURE) return NaN;
+  if (PLAIN.test(cell)) return Number(cell);
   const text = bare(cell, kind);
   if (OTHER_UNIT.test(text)) return { cause: NOT_POUNDS };
   if (SCIENTIFIC.test(text)) return Number(text.replace(',', '.'));

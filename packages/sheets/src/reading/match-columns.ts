@@ -1,6 +1,6 @@
-import { parseNumber } from '@grain/ledger';
 import type { Cell, SheetRow } from '../files/sheet';
 import { type Field, type Fields, isFigure, type Matches } from './field';
+import { type MarkClues, markIn, readFigure } from './figures';
 import { isOtherUnit, wordsOf } from './headings';
 
 const SAMPLE_ROWS = 200;
@@ -28,11 +28,14 @@ function headingOf(cell: Cell, { kind }: Field): Heading {
 }
 
 function middleFigure(rows: SheetRow[], column: number): number {
+  // Among decimal commas, 54.080 is a weight in pounds and not 54 bushels.
+  const hasCommas = rows.some(({ cells }) => cells.some((cell) => markIn(cell, 'dollars') === 'comma'));
+  const marks: MarkClues = { chosen: hasCommas ? 'comma' : 'point', seen: new Set() };
   const figures = rows
-    .map(({ cells: { [column]: cell = '' } }) =>
-      typeof cell === 'number' ? cell : parseNumber(cell.slice(0, 40)),
+    .map(({ cells }) =>
+      readFigure(String(cells[column] ?? '').replace(/[a-z%. ]{1,12}$/i, ''), 'dollars', marks),
     )
-    .filter((figure): figure is number => figure !== null && !Number.isNaN(figure))
+    .filter((figure) => typeof figure === 'number')
     .sort((a, b) => a - b);
   return figures[(figures.length - 1) >> 1] ?? NaN;
 }

@@ -65,7 +65,8 @@ function readCode(cell: Cell): Reading<string> {
   const text = String(cell);
   if (/^\d([.,]\d+)?e\+\d+$/i.test(text))
     return { cause: 'lost its digits in Excel. Format the column as text and type it again' };
-  return text;
+  // A number format makes 20481 into 20,481 or 20481.00.
+  return /^(\d+|[1-9]\d{0,2}(,\d{3})+)(\.00?)?$/.test(text) ? text.replace(/,|\..*/g, '') : text;
 }
 
 /** Excel stores a cell that shows 15.5% as 0.155. No grain is that dry, and no column of dockage that clean. */

@@ -119,7 +119,7 @@ export function Findings({ audit }: { audit: Audit }): ReactElement {
     <>
       <Group title="Missing from the check" items={audit.missing} row={(found) => unpaidRow(found, true)} />
       <Group title="Paid differently" items={audit.differing} row={comparisonRow} />
-      <Group title="On the sheet, but not owed to you" items={audit.strays} row={strayRow} />
+      <Group title="Not matched" items={audit.strays} row={strayRow} />
       <Group
         title="Deductions"
         items={audit.deductions}

@@ -1,3 +1,4 @@
+import { formatTwoDecimals } from '@grain/ledger';
 import type { SETTLEMENT_FIELDS, SettlementSheet, Table } from '@grain/sheets';
 import { router } from 'expo-router';
 import { useFormik } from 'formik';
@@ -55,7 +56,7 @@ function AuditForm({
     enableReinitialize: true,
     initialValues: {
       buyerId,
-      checkTotal: settlement?.checkTotal?.toFixed(2) ?? '',
+      checkTotal: settlement?.checkTotal ? formatTwoDecimals(settlement.checkTotal) : '',
       date: settlement?.paidOn ?? today,
       method: 'Check',
       reference: settlement?.reference ?? '',

@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { makeStyles, size, space, Text } from '@/ui';
+import { makeStyles, size, space, Text, useIsWide } from '@/ui';
+
+const PHONE_COLUMNS = 4;
 
 /** A drawing of a few spreadsheet rows: the first is the headings. */
 export function ExampleSheet({ rows }: { rows: string[][] }): ReactElement {
   const styles = useStyles();
+  const isWide = useIsWide();
   return (
     <View
       style={styles.sheet}
       role="img"
       aria-label={`A spreadsheet with the headings ${rows[0]?.join(', ')}`}
     >
-      {rows[0]?.map((heading, column) => (
+      {rows[0]?.slice(0, isWide ? undefined : PHONE_COLUMNS).map((heading, column) => (
         <View key={heading} style={styles.column}>
           {rows.map((row, at) => (
             <View key={at} style={[styles.cell, at === 0 && styles.heading]}>
@@ -28,7 +31,7 @@ export function ExampleSheet({ rows }: { rows: string[][] }): ReactElement {
 }
 
 const useStyles = makeStyles((colors) => ({
-  // Like a real sheet, it runs off the edge of a narrow screen.
+  // With large text it runs off the edge, as a real sheet does.
   sheet: {
     flexDirection: 'row',
     gap: 1,

@@ -28,9 +28,9 @@ export const KINDS: Record<ImportName, Kind> = {
     permission: 'finance',
     advice: 'One row a contract. Fill in Delivered only for loads whose tickets you will not be bringing in.',
     example: [
-      ['Contract #', 'Buyer', 'Crop', 'Bushels', 'Price', 'Start', 'End', 'Delivered'],
-      ['F-101', 'Co-op', 'Corn', '5,000', '4.52', '10/1/26', '10/31/26', '1,876'],
-      ['F-102', 'Co-op', 'Beans', '2,000', '10.40', '11/1/26', '11/30/26', '0'],
+      ['Contract', 'Crop', 'Bushels', 'Price', 'Buyer', 'Start', 'End', 'Delivered'],
+      ['F-101', 'Corn', '5,000', '4.52', 'Co-op', '10/1/26', '10/31/26', '1,876'],
+      ['F-102', 'Beans', '2,000', '10.40', 'Co-op', '11/1/26', '11/30/26', '0'],
     ],
   },
   tickets: {
@@ -40,9 +40,9 @@ export const KINDS: Record<ImportName, Kind> = {
     advice:
       'One row a load, with its weights or just its bushels. Bring in bins and contracts first, so that loads can name them.',
     example: [
-      ['Ticket #', 'Date', 'Buyer', 'Crop', 'Bushels', 'Contract'],
-      ['4471', '10/12/26', 'Co-op', 'Corn', '555.89', 'F-101'],
-      ['4480', '10/12/26', 'Co-op', 'Corn', '948.21', 'F-101'],
+      ['Ticket #', 'Date', 'Crop', 'Bushels', 'Buyer', 'Contract'],
+      ['4471', '10/12/26', 'Corn', '555.89', 'Co-op', 'F-101'],
+      ['4480', '10/12/26', 'Corn', '948.21', 'Co-op', 'F-101'],
     ],
   },
 };

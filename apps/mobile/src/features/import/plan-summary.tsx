@@ -15,7 +15,14 @@ export function PlanSummary({ plan, noun }: { plan: ImportPlan; noun: string }):
           unit={added === 1 ? noun : `${noun}s`}
           size="hero"
         />
-        {bushels > 0 && <Figure label="They come to" value={formatBushels(bushels)} unit="bu" size="hero" />}
+        {bushels > 0 && (
+          <Figure
+            label={drafts > 0 ? 'Without the Drafts' : 'They come to'}
+            value={formatBushels(bushels)}
+            unit="bu"
+            size="hero"
+          />
+        )}
       </Inline>
       <Inline>
         {added > drafts && <Chip tone="good" label={`${formatNumber(added - drafts)} complete`} />}
@@ -50,8 +57,8 @@ export function PlanSample({ plan, noun }: { plan: ImportPlan; noun: string }): 
       {plan.sample.map(({ id, name, date, buyer, crop, bushels }) => (
         <Row
           key={id}
-          title={name ?? `No ${noun} number`}
-          detail={[date && `${noun === 'contract' ? 'By ' : ''}${formatDay(date)}`, buyer, crop]
+          title={[name ?? 'No number', crop].filter(Boolean).join(' · ')}
+          detail={[date && `${noun === 'contract' ? 'By ' : ''}${formatDay(date)}`, buyer]
             .filter(Boolean)
             .join(' · ')}
           value={bushels !== null && <Figure value={formatTwoDecimals(bushels)} unit="bu" size="row" />}

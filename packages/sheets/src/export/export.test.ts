@@ -1,0 +1,137 @@
+import { type Member, type Row } from '@grain/ledger';
+import {
+  addBuyer,
+  addContract,
+  addTicket,
+  DRIVER,
+  OWNER,
+  seasonFarm,
+  TestFarm,
+  voidTicket,
+} from '@grain/ledger/testing';
+import { strFromU8, unzipSync } from 'fflate';
+import { describe, expect, test } from 'vitest';
+import { type ExportTable, type FileFormat, readFile, recordList, writeFile } from '..';
+import { importInto } from '../testing/import-into';
+
+async function exported(
+  farm: TestFarm,
+  table: ExportTable,
+  format: FileFormat = 'csv',
+  viewer: Member = OWNER,
+) {
+  const rows = [...farm.rows(table).values()] as Row<ExportTable>[];
+  return writeFile(
+    await recordList(
+      farm,
+      viewer,
+      table,
+      rows.sort((a, b) => a.id.localeCompare(b.id)),
+    ),
+    format,
+  );
+}
+
+const text = async (...args: Parameters<typeof exported>) => strFromU8(await exported(...args));
+
+/** The season, and everything that a spreadsheet is likely to spoil. */
+async function awkwardFarm() {
+  const farm = await seasonFarm();
+  const save = (name: string, id: string, changes: object) =>
+    farm.must({ name, input: { id, isNew: true, changes } } as never);
+  await farm.must(addBuyer('coop', '=SUM(A1)'));
+  await farm.must(addBuyer('totals', 'Total'));
+  await farm.must(addBuyer('quoted', '\'+1, "Ltd"; née'));
+  await save('crop.save', 'white', { name: 'White corn', standardLbsPerBu: 57.5 });
+  await save('field.save', 'creek', { name: '-Creek 80' });
+  await farm.must(addContract('odd', { contractNo: '007; "A"', pricePerBu: 452, notes: '@home\nline two' }), {
+    confirm: ['unusual_price'],
+  });
+  await farm.must(
+    addTicket('zeros', {
+      ticketNo: '00123',
+      crop: 'white',
+      fieldId: 'creek',
+      dockagePct: 0.01,
+      cropYear: 2019,
+    }),
+  );
+  await farm.must(
+    addTicket('sci', {
+      ticketNo: '1E+5',
+      buyerId: 'quoted',
+      note: 'N/A',
+      grossLbs: null,
+      tareLbs: null,
+      netBushels: 1.25,
+    }),
+  );
+  const allocations = [
+    { contractId: 'odd', bushels: 100.5 },
+    { unitPrice: 4.125, bushels: 200, soldOn: '2026-11-02' },
+    { kind: 'landlord', bushels: 50 },
+    { kind: 'storage' },
+  ];
+  await farm.must(addTicket('split', { allocations }));
+  await farm.must(addTicket('opening', { ticketNo: null, isOpeningBalance: true, contractId: 'odd' }));
+  await save('ticket.save', 'blank', { status: 'draft' });
+  await save('ticket.save', 'junk', { status: 'draft', buyerId: 'totals' });
+  await farm.must(voidTicket('junk'));
+  return farm;
+}
+
+const farm = await awkwardFarm();
+
+describe.each(['csv', 'xlsx'] as const)('an export to %s', (format) => {
+  const kinds = ['bins', 'contracts', 'tickets'] as const;
+
+  test('adds nothing to its own farm', async () => {
+    for (const kind of kinds) {
+      expect(await importInto(farm, kind, await exported(farm, kind, format))).toMatchObject({
+        rows: farm.rows(kind).size,
+        commands: [],
+        problems: [],
+      });
+    }
+  });
+
+  test('makes the same records in an empty farm', async () => {
+    const copy = new TestFarm();
+    for (const kind of kinds)
+      expect((await importInto(copy, kind, await exported(farm, kind, format))).problems).toEqual([]);
+    for (const kind of kinds) expect(await text(copy, kind)).toEqual(await text(farm, kind));
+    expect(copy.row('tickets', 'split').allocations).toEqual(farm.row('tickets', 'split').allocations);
+    expect(copy.row('tickets', 'T03')).toMatchObject({ overriddenBy: 'person', scaleBushels: 983.57 });
+    expect(copy.row('buyers', copy.row('tickets', 'zeros').buyerId!).name).toBe('=SUM(A1)');
+  });
+});
+
+test('text stays text: guarded in CSV, and a string cell in XLSX', async () => {
+  const csv = await text(farm, 'tickets');
+  expect(csv).toContain(`"'=SUM(A1)"`);
+  expect(csv).not.toMatch(/(^|,)"?[=+@]/m);
+  expect(await text(farm, 'contracts')).toContain(',-0.35,');
+
+  const xlsx = await exported(farm, 'tickets', 'xlsx');
+  expect(strFromU8(unzipSync(xlsx)['xl/worksheets/sheet1.xml']!)).not.toContain('<f');
+  const cells = (await readFile(xlsx))[0]!.rows.map((row) => row.cells.slice(0, 3));
+  expect(cells).toContainEqual(['00123', '2026-10-12', '=SUM(A1)']);
+});
+
+test('without finance, no price is written, even from rows that hold one', async () => {
+  const prices = /4\.125|9\.865|4\.5225|10\.845|-0\.35|@home|Price/;
+  for (const table of ['tickets', 'contracts'] as const) {
+    expect(await text(farm, table)).toMatch(prices);
+    expect(await text(farm, table, 'csv', DRIVER)).not.toMatch(prices);
+  }
+  expect((await text(farm, 'payments', 'csv', DRIVER)).trim().split('\n')).toHaveLength(1);
+});
+
+test('payments and movements name their sales, tickets and bins', async () => {
+  expect(await text(farm, 'payments')).toContain(
+    'Spot ticket 1001,Recorded,Check,88107,8686.88,43.65,,,43.65,,,,,,1001 (885 bu)',
+  );
+  expect(await text(farm, 'movements')).toContain(
+    '2026-01-14,Bin 2,Out,Applied,Corn,,952.86,-952.86,,,,20533',
+  );
+});

@@ -1,0 +1,55 @@
+import { readFileSync } from 'node:fs';
+import { findCrop, findTickets, type Member } from '@grain/ledger';
+import { OWNER, TestFarm } from '@grain/ledger/testing';
+import { findTable, type ImportName, type ImportOptions, IMPORTS, planImport, readFile } from '..';
+
+export type Upload = string | Uint8Array;
+
+export const bytesOf = (file: Upload) => (typeof file === 'string' ? new TextEncoder().encode(file) : file);
+
+export const sample = (name: string) => readFileSync(new URL(`samples/${name}.csv`, import.meta.url), 'utf8');
+
+export async function preview(
+  farm: TestFarm,
+  kind: ImportName,
+  file: Upload,
+  options: Partial<ImportOptions> = {},
+) {
+  const table = findTable(await readFile(bytesOf(file)), IMPORTS[kind].fields);
+  return planImport(farm, kind, table, { actor: OWNER, today: '2026-12-01', ...options });
+}
+
+export async function importInto(
+  farm: TestFarm,
+  kind: ImportName,
+  file: Upload,
+  options: Partial<ImportOptions> = {},
+) {
+  const plan = await preview(farm, kind, file, options);
+  for (const command of plan.commands)
+    await farm.must(command, { actor: (options.actor ?? OWNER) as Member });
+  return plan;
+}
+
+/** What a file comes to in an empty farm, oldest first, with names in place of ids. */
+export async function resultOf(kind: ImportName, file: Upload, options?: Partial<ImportOptions>) {
+  const farm = new TestFarm();
+  const { problems } = await importInto(farm, kind, file, options);
+  const named = async <
+    Row extends { id: string; entry: number; buyerId: string | null; crop: string | null },
+  >(
+    rows: Row[],
+  ) =>
+    Promise.all(
+      rows.map(async ({ id: _id, entry: _entry, buyerId, ...row }) => ({
+        ...row,
+        buyer: buyerId && farm.row('buyers', buyerId).name,
+        crop: row.crop && (await findCrop(farm, row.crop))?.name,
+      })),
+    );
+  return {
+    problems: problems.map(({ row, outcome, message }) => `${row} ${outcome}: ${message}`),
+    tickets: await named((await findTickets(farm, {})).reverse()),
+    contracts: await named(await farm.range('contracts', { index: 'byEndDate' })),
+  };
+}
