@@ -50,7 +50,12 @@ function writeWhole(name: string, content: Uint8Array | string): void {
 
 /** Writes the models, unless this very code has written them already. */
 export function buildModels(): void {
-  const sources = [...readdirSync(HERE).sort(), '../src/text/alphabet.ts'];
+  const sources = [
+    ...readdirSync(HERE)
+      .filter((name) => !name.endsWith('.test.ts'))
+      .sort(),
+    '../src/text/alphabet.ts',
+  ];
   const stamp = `${sha256(Buffer.concat(sources.map((name) => readFileSync(join(HERE, name)))))}\n`;
   const files = ['stamp', ...MODEL_NAMES.map((name) => `${name}.onnx`)];
   const complete = files.every((name) => existsSync(join(FOLDER, name)));

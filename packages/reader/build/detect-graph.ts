@@ -10,7 +10,7 @@ const PRINT_ODDS = 0.3;
  * The head doubles the map twice with 2 × 2 transposed convolutions. Each is a pointwise convolution
  * onto four times the channels, so the same result can be had at a sixteenth of the pixels. Answers logits.
  */
-function shrinkHead(network: Network, graph: Graph): Rewrite {
+export function shrinkHead(network: Network, graph: Graph): Rewrite {
   return (index, valueOf) => {
     if (!network.runs(index, HEAD)) return null;
     const first = network.operand(index).values;
@@ -58,12 +58,10 @@ function shrinkHead(network: Network, graph: Graph): Rewrite {
 export function detectGraph(network: Network): Graph {
   const graph = new Graph(network.opset);
   const page = graph.input('page', FLOAT, [1, 1, 'rows', 'columns']);
-  const small = graph.op('MaxPool', [page], { kernel_shape: [2, 2], strides: [2, 2] });
-  const paper = graph.op(
-    'Resize',
-    [barePaper(graph, small, 5), graph.floats([]), graph.floats([1, 1, 2, 2])],
-    { mode: 'nearest' },
-  );
+  const small = graph.op('MaxPool', [page], { kernel_shape: [4, 4], strides: [4, 4] });
+  const paper = graph.op('Resize', [barePaper(graph, small), graph.floats([]), graph.floats([1, 1, 4, 4])], {
+    mode: 'nearest',
+  });
   const evenlyLit = graph.op('Div', [page, graph.op('Add', [paper, graph.scalar(4)])]);
   const input = graph.op('Sub', [graph.op('Mul', [evenlyLit, graph.scalar(6)]), graph.scalar(4)]);
   const rewrites = [takeGrey(network, graph), foldBlocks(network, graph), shrinkHead(network, graph)];

@@ -1,5 +1,5 @@
 import proto from 'onnx-proto';
-import type { Graph, Node, Weights } from './graph';
+import { FLOAT, type Graph, type Node, type Weights } from './graph';
 
 /** A published model, opened for rewriting. */
 export class Network {
@@ -26,7 +26,11 @@ export class Network {
   weights(name: string): Weights {
     const { dims, rawData, floatData } = this.constants.get(name)!;
     const values = rawData?.length ? new Float32Array(Uint8Array.from(rawData).buffer) : floatData!;
-    return { dims: dims!.map(Number), values: Float32Array.from(values) };
+    // Training left thousands of weights so small that many processors take a slow path for them.
+    return {
+      dims: dims!.map(Number),
+      values: Float32Array.from(values, (value) => (Math.abs(value) < 1e-15 ? 0 : value)),
+    };
   }
 
   /** Whether the nodes from `start` on are of these types. */
@@ -49,7 +53,13 @@ export type Rewrite = (
 /** Copies a network into a graph, fed by `input`, and answers its result. */
 export function copyNetwork(network: Network, graph: Graph, input: string, rewrites: Rewrite[]): string {
   const values = new Map([[network.input, input]]);
-  const valueOf = (name: string): string => values.get(name) ?? graph.constant(network.constant(name)!);
+  const copyConstant = (name: string): string => {
+    const tensor = network.constant(name)!;
+    if (tensor.dataType !== FLOAT) return graph.constant(tensor);
+    const weights = network.weights(name);
+    return graph.floats(weights.values, weights.dims);
+  };
+  const valueOf = (name: string): string => values.get(name) ?? copyConstant(name);
   let result = input;
   for (let index = 0; index < network.nodes.length;) {
     const node = network.nodes[index]!;

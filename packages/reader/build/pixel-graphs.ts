@@ -3,15 +3,11 @@ import { FLOAT, Graph, INT64, UINT8 } from './graph';
 /** The first with GridSample. */
 const OPSET = 16;
 
-function spread(graph: Graph, image: string, size: number): string {
-  const half = size >> 1;
-  const across = graph.op('MaxPool', [image], { kernel_shape: [1, size], pads: [0, half, 0, half] });
-  return graph.op('MaxPool', [across], { kernel_shape: [size, 1], pads: [half, 0, half, 0] });
-}
-
 /** A morphological closing: the paper with its print wiped off, and its edges and shadows in place. */
-export function barePaper(graph: Graph, image: string, size: number): string {
-  return graph.op('Neg', [spread(graph, graph.op('Neg', [spread(graph, image, size)]), size)]);
+export function barePaper(graph: Graph, image: string): string {
+  const lightest = (of: string): string =>
+    graph.op('MaxPool', [of], { kernel_shape: [3, 3], pads: [1, 1, 1, 1] });
+  return graph.op('Neg', [lightest(graph.op('Neg', [lightest(image)]))]);
 }
 
 /**
@@ -82,7 +78,7 @@ export function prepareGraph(): Graph {
 
   const small = planes(graph, graph.op('Resize', [photo, '', shrink], { mode: 'nearest' }), channels);
   const thumbnail = graph.op('AveragePool', [small], { kernel_shape: [3, 3], strides: [3, 3] });
-  const logColour = graph.op('Log', [graph.op('Add', [barePaper(graph, thumbnail, 5), graph.scalar(12)])]);
+  const logColour = graph.op('Log', [graph.op('Add', [barePaper(graph, thumbnail), graph.scalar(12)])]);
   const size = [1, 1, 'smallHeight', 'smallWidth'];
   graph.output(
     'across',

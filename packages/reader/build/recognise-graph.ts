@@ -1,8 +1,10 @@
-import { ALPHABET } from '../src/text/alphabet';
+import { ALPHABET, TAPS } from '../src/text/alphabet';
 import { foldBlocks, takeGrey } from './fold';
 import { FLOAT, Graph, UINT8 } from './graph';
 import { copyNetwork, type Network, type Rewrite } from './network';
-import { barePaper } from './pixel-graphs';
+
+/** In grey levels. Keeps the grain of blank paper from being stretched into print. */
+const LEAST_CONTRAST = 5;
 
 const PUNCTUATION: Record<string, string> = {
   '。': '.',
@@ -55,17 +57,18 @@ function anyHeight(network: Network, graph: Graph): Rewrite {
 export function recogniseGraph(network: Network, keys: string[]): Graph {
   const graph = new Graph(network.opset);
   const line = graph.input('line', FLOAT, [1, 1, 'rows', 'columns']);
-  const blur = graph.input('blur', FLOAT, [1, 1, 3, 3]);
-  // Ink is measured against the paper beside it, which takes out shadows and the paper's colour.
-  const paper = graph.op('Add', [barePaper(graph, line, 11), graph.scalar(1)]);
-  const ink = graph.op('Conv', [graph.op('Div', [graph.op('Sub', [paper, line]), paper]), blur], {
-    pads: [1, 1, 1, 1],
-  });
-  const darkest = graph.op('Add', [graph.op('ReduceMax', [ink]), graph.scalar(0.03)]);
-  const input = graph.op('Sub', [
-    graph.scalar(0.8),
-    graph.op('Mul', [ink, graph.op('Div', [graph.scalar(1.7), darkest])]),
-  ]);
+  const taps = graph.input('taps', FLOAT, [TAPS]);
+  const [white, black] = [graph.input('white', FLOAT, [1]), graph.input('black', FLOAT, [1])];
+  const filter = (image: string, shape: number[], pads: number[]): string =>
+    graph.op('Conv', [image, graph.op('Reshape', [taps, graph.ints([1, 1, ...shape])])], { pads });
+  // Measured from the mean, so that the zeros with which a convolution pads are a middling grey.
+  const level = graph.op('Sub', [line, graph.op('ReduceMean', [line])]);
+  const across = filter(level, [1, TAPS], [0, TAPS >> 1, 0, TAPS >> 1]);
+  const soft = filter(across, [TAPS, 1], [TAPS >> 1, 0, TAPS >> 1, 0]);
+  const [lightest, darkest] = [graph.op('ReduceMax', [soft]), graph.op('ReduceMin', [soft])];
+  const contrast = graph.op('Add', [graph.op('Sub', [lightest, darkest]), graph.scalar(LEAST_CONTRAST)]);
+  const gain = graph.op('Div', [graph.op('Sub', [white, black]), contrast]);
+  const input = graph.op('Add', [graph.op('Mul', [graph.op('Sub', [soft, lightest]), gain]), white]);
   const odds = copyNetwork(network, graph, input, [
     takeGrey(network, graph),
     foldBlocks(network, graph),

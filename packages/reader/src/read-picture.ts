@@ -4,12 +4,17 @@ import { findFields, type Ticket } from './fields/find-fields';
 import { Page } from './fields/page';
 import { WHOLE_PHOTO, type Corners } from './photo';
 import type { FarmHints } from './reading';
-import { amongFields, smallPrint } from './small-print';
-import { detectLines, USUAL_PIXELS } from './text/detect';
+import { amongFields, nextToFields, smallPrint, startsAsField } from './small-print';
+import { detectLines, USUAL_PIXELS, type Layout } from './text/detect';
+import { findPaper } from './text/paper-edges';
 import type { Picture } from './text/picture';
 import { LOOKS } from './text/recognise';
 import { Sheet } from './text/sheet';
+import type { Strip } from './text/strips';
 import { standUpright } from './text/upright';
+
+/** Times the usual pixels, to find lines that the first pass missed. */
+const CLOSER = 2.3;
 
 export interface Attempt {
   sheet: Sheet;
@@ -19,19 +24,24 @@ export interface Attempt {
 
 /** Reads as little as will settle the ticket: the short lines, then small print if need be, then the doubtful again. */
 async function readSheet(sheet: Sheet, hints: FarmHints, allText: boolean): Promise<Attempt> {
-  const unread = (strips: Sheet['strips']): Sheet['strips'] =>
-    strips.filter((strip) => sheet.looksAt(strip) === 0);
-  const after = async (strips: Iterable<Sheet['strips'][number]>): Promise<Attempt> => {
+  const unread = (strips: Strip[]): Strip[] => strips.filter((strip) => sheet.looksAt(strip) === 0);
+  const after = async (strips: Iterable<Strip>): Promise<Attempt> => {
     await sheet.lookAt(strips);
     const page = new Page(sheet.lines);
     return { sheet, page, ticket: findFields(page, hints) };
   };
   const waiting = allText ? [] : smallPrint(sheet.strips);
   let attempt = await after(unread(sheet.strips.filter((strip) => !waiting.includes(strip))));
+  const peeked = new Set<Strip>();
   for (;;) {
-    const margins = attempt.page.labels.filter(({ start }) => start === 0).map(({ line }) => line.strip.left);
-    const among = amongFields(unread(waiting), attempt.ticket, margins);
-    const wanted = among.length === 0 && missingFields(attempt.ticket).length > 0 ? unread(waiting) : among;
+    const wanted = amongFields(unread(waiting), attempt.ticket);
+    if (wanted.length === 0) {
+      for (const strip of nextToFields(unread(waiting), attempt.ticket).filter((each) => !peeked.has(each))) {
+        peeked.add(strip);
+        if (await startsAsField(sheet, strip)) wanted.push(strip);
+      }
+    }
+    if (wanted.length === 0 && missingFields(attempt.ticket).length > 0) wanted.push(...unread(waiting));
     if (wanted.length === 0) break;
     attempt = await after(wanted);
   }
@@ -52,23 +62,30 @@ function worthOf({ ticket }: Attempt): number {
   );
 }
 
+/**
+ * Reads the ticket inside `crop`, or wherever it is. Answers the corners that hold all of it: an edge
+ * that was found may prove to be a fold or a shadow.
+ */
 export async function readPicture(
   picture: Picture,
-  paper: Corners,
+  crop: Corners | undefined,
   hints: FarmHints,
   allText: boolean,
-): Promise<Attempt> {
-  const attempt = async (corners: Corners, pixels: number): Promise<Attempt> =>
-    readSheet(
-      await standUpright(new Sheet(picture, await detectLines(picture, corners, pixels))),
-      hints,
-      allText,
-    );
-  const first = await attempt(paper, USUAL_PIXELS);
-  if (missingFields(first.ticket).length + emptyLabels(first.page, first.ticket).length === 0) return first;
-  const second = await attempt(
-    missingFields(first.ticket).length > 2 ? WHOLE_PHOTO : paper,
-    2.2 * USUAL_PIXELS,
-  );
-  return worthOf(second) > worthOf(first) ? second : first;
+): Promise<Attempt & { corners: Corners }> {
+  let corners = crop ?? findPaper(picture);
+  const pixels = allText ? CLOSER * USUAL_PIXELS : USUAL_PIXELS;
+  let layout = await detectLines(picture, corners, pixels);
+  if (layout.runsOff && !crop && corners !== WHOLE_PHOTO) {
+    corners = WHOLE_PHOTO;
+    layout = await detectLines(picture, corners, 1.5 * pixels);
+  }
+  const read = async (lines: Layout): Promise<Attempt> =>
+    readSheet(await standUpright(new Sheet(picture, lines)), hints, allText);
+  const first = await read(layout);
+  const missing = missingFields(first.ticket).length;
+  if (missing + emptyLabels(first.page, first.ticket).length === 0) return { ...first, corners };
+
+  const wider = missing > 1 ? (crop ?? WHOLE_PHOTO) : corners;
+  const second = await read(await detectLines(picture, wider, CLOSER * pixels));
+  return worthOf(second) > worthOf(first) + 0.5 ? { ...second, corners: wider } : { ...first, corners };
 }

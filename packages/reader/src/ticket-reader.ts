@@ -69,10 +69,14 @@ export function createTicketReader<Photo>(platform: ReaderPlatform<Photo>): Bund
         async (run, pixels) => {
           if (isSliver(pixels)) throw new ReadError('unreadable');
           const picture = await preparePicture(run, pixels);
-          const paper = typeof crop === 'object' ? usable(crop) : findPaper(picture);
-          const attempt = await readPicture(picture, paper, hints, allText);
+          const attempt = await readPicture(
+            picture,
+            typeof crop === 'object' ? usable(crop) : undefined,
+            hints,
+            allText,
+          );
           if (!allText && !isScaleTicket(attempt.ticket)) throw new ReadError('unreadable');
-          return toReading(attempt, crop ? paper : WHOLE_PHOTO, allText);
+          return toReading(attempt, crop ? attempt.corners : WHOLE_PHOTO, allText);
         },
         signal,
       );

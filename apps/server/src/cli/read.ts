@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { localDay } from '@grain/ledger';
 import { createTicketReader, ReadError } from '@grain/reader';
 import { MODELS_DIR, nodePlatform } from '@grain/reader/node';
 import { OperatorError } from '../operator-error';
@@ -29,7 +30,7 @@ export async function read(
   for (const file of files) {
     const started = performance.now();
     try {
-      const reading = await reader.read(file, { allText: text });
+      const reading = await reader.read(file, { allText: text, hints: { today: localDay(new Date()) } });
       console.log(JSON.stringify({ file, ...reading, ms: Math.round(performance.now() - started) }));
     } catch (error) {
       if (!(error instanceof ReadError)) throw error;

@@ -80,8 +80,13 @@ export function findNetBushels(
     confidence: 0.5,
     places: place ? [place] : [],
   });
-  if (mended !== null && expected.some((each) => agree(each, mended))) return confirmed(mend(mended), 0.95);
-  if (mended !== null && (!found || (slipsTo(mended) <= 1 && found.confidence < 0.9))) return mend(mended);
+  if (mended !== null && expected.some((each) => agree(each, mended))) return confirmed(mend(mended), 0.88);
+  if (
+    mended !== null &&
+    (!found || (slipsTo(mended) <= 1 && (found.confidence < 0.6 || !isPlausible(found.value))))
+  )
+    return mend(mended);
+  if (mended !== null && found && slipsTo(mended) <= 1) return doubted(found, 0.7);
   const near = expected.find((value) => slipsTo(value) <= 1);
   if (found && near !== undefined) return found.confidence < 0.7 ? mend(near) : doubted(found, 0.75);
   return found;

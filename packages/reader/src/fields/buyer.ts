@@ -1,14 +1,15 @@
 import { distance } from 'fastest-levenshtein';
 import { median } from '../text/geometry';
 import { middleAt } from '../text/strips';
-import { tidyName, isTradeName } from './buyer-name';
+import { isAllKnownWords, isTradeName, tidyName } from './buyer-name';
+import { isCropName } from './crop';
 import { bestOf, type Finding } from './finding';
 import { sureOf, textOf, type Line } from './line';
 import type { Page } from './page';
 import { lettersOf } from './spelling';
 import type { Place } from './tokens';
 
-const ADDRESS = /\d{3}|\b(HWY|HIGHWAY|BOX|ROAD|STREET|AVE)\b|WWW|\.COM|@/i;
+const ADDRESS = /\d{3}|\d.*\b(HWY|HIGHWAY|ROAD|RD|STREET|ST|AVE)\b|\bBOX\b|WWW|\.COM|@/i;
 const NOT_A_NAME =
   /^(ORIGINAL|DUPLICATE|REPRINT|.*COPY|.*NEGOTIABLE.*|THANKYOU.*|.*TICKET|.*CERTIFICATE|.*RECEIPT|INBOUND|OUTBOUND)$/;
 
@@ -26,7 +27,16 @@ function nameLines(page: Page): Line[] {
     const leads =
       tokens[0]?.type === 'label' &&
       (tokens[0].colon || (/person|title/.test(tokens[0].kind) && !isTradeName(text)));
-    const belongs = tokens.some((token) => page.chance(token, 'person', 'crop') > 0.6);
+    const isCrop = tokens.some((token) => token.type === 'words' && isCropName(token)) && !isTradeName(text);
+    const belongs =
+      isCrop ||
+      page.pairs.some(
+        ({ label, value, chance }) =>
+          value.line === line &&
+          chance > 0.6 &&
+          (label.kind === 'person' ||
+            (label.kind === 'crop' && label.line !== line && !isTradeName(textOf(label.line.glyphs)))),
+      );
     return (
       lettersOf(text).length >= 2 &&
       !ADDRESS.test(text) &&
@@ -50,13 +60,12 @@ function wholeName(first: Place, others: Place[], usualHeight: number): Place[] 
     const ratio = Math.min(part.height, other.height) / Math.max(part.height, other.height);
     if (rows < 0.5) return gap < 0.9 && ratio > 0.65;
     const [upper, lower] = other.y < part.y ? [other, part] : [part, other];
-    const completes = isTradeName(textOf(lower.line.glyphs)) && !textOf(lower.line.glyphs).includes(',');
-    return (
-      rows < 1.5 &&
-      gap < 0 &&
-      completes &&
-      (ratio > 0.85 || (upper.height > 1.2 * usualHeight && ratio > 0.7))
-    );
+    const [upperText, lowerText] = [textOf(upper.line.glyphs), textOf(lower.line.glyphs).trim()];
+    const isTown = /, ?[A-Z]{2}$/.test(lowerText);
+    // "Kettle Creek" wants a second line; "Kettle Creek Grain" takes one only in the same large type.
+    const inLargeType = upper.height > 1.2 * usualHeight ? 0.88 : 1;
+    const leastRatio = isTradeName(upperText) ? inLargeType : isTradeName(lowerText) ? 0.68 : 0.88;
+    return rows < 1.6 && gap < 0 && !isTown && ratio > leastRatio;
   };
   for (const part of parts)
     parts.push(...others.filter((other) => !parts.includes(other) && continues(part, other)));
@@ -96,11 +105,31 @@ function letterhead(page: Page): Finding<string> | null {
   const parts = wholeName(best, places, usualHeight);
   const lead = worth(best) - Math.max(0, ...places.filter((place) => !parts.includes(place)).map(worth));
   const name = tidyName(joined(parts));
-  const chance =
-    worth(best) < 2.7 || lead < 0.4 ? 0.6 : parts.length > 1 ? 0.88 : isTradeName(name) ? 0.99 : 0.85;
+  const last = parts.at(-1)!;
+  const beside = page.lines.map(placeOf).filter((other) => !parts.some((part) => part.line === other.line));
+  const isAddressed = beside.some(
+    ({ line, y }) => y > last.y && y < last.y + 2.5 * last.height && ADDRESS.test(textOf(line.glyphs)),
+  );
+  // Something else in the name's row, and close, may be a part of it that was misread.
+  const isCrowded = beside.some(
+    (other) =>
+      Math.abs(other.y - best.y) < 0.5 * best.height &&
+      Math.max(other.left - best.right, best.left - other.right) < best.height,
+  );
+  const startsWithTrade =
+    /^(grain|co-?op|bean|feed|farmers? elev|renewable|river term|elevator|ag |inc|llc)/i.test(name) &&
+    name.split(' ').length <= 3;
+  const isPlain =
+    worth(best) + 0.5 * Number(isAddressed) >= 2.7 &&
+    lead >= 0.4 &&
+    !isCrowded &&
+    !startsWithTrade &&
+    !/[,&-]\s*$/.test(joined(parts));
+  const chance = !isPlain ? 0.6 : parts.length > 1 || !isTradeName(name) ? 0.88 : 0.99;
+  const sure = sureOf(parts.flatMap((part) => part.line.glyphs));
   return {
     value: name,
-    confidence: chance * sureOf(parts.flatMap((part) => part.line.glyphs)),
+    confidence: chance * (isAllKnownWords(name) ? Math.max(0.95, sure) : 0.93 * sure ** 1.5),
     places: parts,
   };
 }

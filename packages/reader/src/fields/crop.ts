@@ -1,9 +1,9 @@
 import { STANDARD_LBS_PER_BU, USUAL_LBS_PER_BU } from '@grain/ledger';
 import type { FarmHints } from '../reading';
 import { settle, type Finding } from './finding';
-import type { Line } from './line';
+import { textOf, type Line } from './line';
 import type { Page } from './page';
-import { lettersOf, slips, spell } from './spelling';
+import { lettersOf, slips, spell, type Spelling } from './spelling';
 import type { Words } from './tokens';
 
 const NAMES: Record<string, string> = {
@@ -26,8 +26,23 @@ const NAMES: Record<string, string> = {
   buckwheat: 'BUCKWHEAT',
   'dry beans': 'DRY BEANS, PINTO BEANS, NAVY BEANS, BLACK BEANS, EDIBLE BEANS',
 };
-const QUALIFIERS =
-  /^(?:US|NO|YELLO[WNHM]|YEL|YLW|Y|WHITE|HARD|SOFT|RED|WINTER|SPRING|DARK|NORTHERN|SHELLED|GRAIN|BULK|NON|GMO|ORGANIC|FEED|MALTING|DENT|FIELD|WET|DRY|HRW|SRW|HRS|GRADE)+/;
+const QUALIFIER =
+  'US|NO|YELLO[WNHM]?|YEL|YLW|Y|WHITE|HARD|SOFT|RE[DO]|WINTER|SPRING|DARK|NORTHERN|SHELLED|GRAIN|BULK|NON|GMO|ORGANIC|FEED|MALTING|DENT|FIELD|WET|DRY|HRW|SRW|HRS|GRADE';
+const QUALIFIERS = new RegExp(`^(?:${QUALIFIER})+|(?:${QUALIFIER})+$`, 'g');
+const LEADING_QUALIFIERS = new RegExp(`^(?:${QUALIFIER})+`);
+const COMMON = Object.keys(STANDARD_LBS_PER_BU);
+
+interface Name extends Spelling {
+  crop: string;
+}
+
+function nameOf(crop: string, printed: string): Name {
+  return { crop, ...spell(lettersOf(printed)) };
+}
+
+const USUAL_NAMES = Object.entries(NAMES).flatMap(([crop, list]) =>
+  list.split(',').map((name) => nameOf(crop, name)),
+);
 
 export function lbsPerBushel(crop: string, hints: FarmHints): number | null {
   const own = hints.otherCrops?.find(({ name }) => name.toLowerCase() === crop);
@@ -36,23 +51,33 @@ export function lbsPerBushel(crop: string, hints: FarmHints): number | null {
 }
 
 /** The crops that some words could name. `alone` if nothing but qualifiers stand with the name. */
-function cropsIn(
-  words: Words,
-  names: [crop: string, letters: string][],
-): { crop: string; likeness: number; alone: boolean }[] {
-  const all = lettersOf(words.text);
-  const parts = words.text.split(/[^A-Z]+/);
-  const bare = [all, all.replace(QUALIFIERS, '')];
-  return names.flatMap(([crop, letters]) => {
-    const name = spell(letters);
-    const among = (readings: string[]): number =>
-      Math.min(...readings.map((read) => slips(spell(read), name)));
+function cropsIn(words: Words, names: Name[]): { crop: string; likeness: number; alone: boolean }[] {
+  // In small print, rn closes up into m.
+  const text = words.text.replace(/CO[MN](?![A-Z])/, 'CORN');
+  const all = lettersOf(text);
+  const parts = text.split(/[^A-Z]+/).map(spell);
+  const bare = [all, all.replace(QUALIFIERS, ''), all.replace(LEADING_QUALIFIERS, '')].map(spell);
+  const ends = Array.from({ length: Math.max(0, all.length - 1) }, (_, length) =>
+    length > 3 && length < 12 ? [all.slice(-length), all.slice(0, length)].map(spell) : [],
+  );
+  return names.flatMap((name) => {
+    const { crop, letters } = name;
+    const among = (readings: Spelling[]): number =>
+      readings.reduce((least, read) => Math.min(least, slips(read, name)), Infinity);
     const alone = among(bare);
-    const ending = letters.length > 3 && all.length > letters.length + 2 ? [all.slice(-letters.length)] : [];
-    const count = Math.min(alone, among([...parts, ...ending]));
-    if (count === Infinity || (letters.length < 4 && count > 0)) return [];
+    const count = Math.min(alone, among(parts), among(ends[letters.length] ?? []));
+    if (
+      count === Infinity ||
+      (count > 0 && (letters.length < 4 || !(alone === count || COMMON.includes(crop))))
+    )
+      return [];
     return [{ crop, likeness: 1 - count / letters.length, alone: alone === count }];
   });
+}
+
+/** Whether words are a crop's name and nothing else, as "Yellow Corn" is and "Corn Belt Grain" is not. */
+export function isCropName(words: Words): boolean {
+  return cropsIn(words, USUAL_NAMES).some(({ alone, likeness }) => alone && likeness === 1);
 }
 
 /** Crops named on the ticket. `fits` says whether the printed bushels were figured at a crop's pounds, if that can be told. */
@@ -63,20 +88,23 @@ export function findCrop(
   fits: (crop: string) => boolean | null,
 ): Finding<string> | null {
   const names = [
-    ...(hints.otherCrops ?? []).map(({ name }): [string, string] => [name.toLowerCase(), lettersOf(name)]),
-    ...Object.entries(NAMES).flatMap(([crop, list]) =>
-      list.split(',').map((name): [string, string] => [crop, lettersOf(name)]),
-    ),
+    ...(hints.otherCrops ?? []).map(({ name }) => nameOf(name.toLowerCase(), name)),
+    ...USUAL_NAMES,
   ];
   const candidates = page.words.flatMap((words) => {
-    if (letterhead.includes(words.line) || words.text.length > 40) return [];
+    const inAddress =
+      /\d{5}\W*$|^\W*\d{3,} /.test(textOf(words.line.glyphs)) && page.chance(words, 'crop') < 0.5;
+    if (letterhead.includes(words.line) || inAddress || words.text.length > 40) return [];
     const [best] = cropsIn(words, names).sort(
       (a, b) => Number(b.alone) - Number(a.alone) || b.likeness - a.likeness,
     );
     if (!best) return [];
-    const labelled = page.chance(words, 'crop');
+    // "US No. 2 Yellow Corn" is several tokens, of which the label takes only the first.
+    const labelled = Math.max(
+      ...page.words.filter(({ line }) => line === words.line).map((each) => page.chance(each, 'crop')),
+    );
     const unlabelled =
-      (best.alone ? (words.text.length > 2 ? 0.92 : 0.5) : 0.55) *
+      (best.alone ? (words.text.length > 2 ? 0.93 : 0.7) : words.line.glyphs.length > 32 ? 0.02 : 0.5) *
       (1 - 0.9 * page.chance(words, 'person', 'buyer'));
     const chance = (1 - (1 - labelled) * (1 - unlabelled)) * best.likeness ** 0.5;
     const fit = fits(best.crop);
@@ -89,5 +117,9 @@ export function findCrop(
       },
     ];
   });
-  return settle(candidates);
+  // Of the three great crops, only corn is figured at 56 lb.
+  return (
+    settle(candidates.filter(({ chance }) => chance > 0.15)) ??
+    (fits('corn') ? { value: 'corn', confidence: 0.6, places: [] } : null)
+  );
 }

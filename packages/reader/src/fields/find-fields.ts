@@ -4,12 +4,12 @@ import { agree, findNetBushels, printedBushels } from './bushels';
 import { findBuyer } from './buyer';
 import { findCrop, lbsPerBushel } from './crop';
 import { findDate } from './date';
-import { confirmed, doubted, type Finding } from './finding';
+import { doubted, type Finding } from './finding';
 import { findGrade } from './grades';
 import { inPounds, metricUnit } from './metric';
 import type { Page } from './page';
 import { findContractNo, findTicketNo } from './serials';
-import { isShrunk, usualNetBushels } from './shrink';
+import { crossCheck, usualNetBushels } from './shrink';
 import { findWeights } from './weights';
 
 export type Findings = { [Field in FieldName]: Finding<NonNullable<TicketFields[Field]>> | null };
@@ -23,27 +23,16 @@ export interface Ticket {
 
 const COMMON_LBS_PER_BU = [56, 60];
 
-/** Lets moisture, dockage and net bushels vouch for each other. */
-function crossCheck(findings: Findings, scale: number): void {
-  const { crop, moisturePct, dockagePct, netBushels } = findings;
-  if (!crop || !moisturePct || !netBushels) return;
-  const explains = (moisture: number, dockage: number): boolean =>
-    usualNetBushels(crop.value, scale, moisture, dockage).some((each) => agree(each, netBushels.value));
-  const tenths = (value: number): number[] => [value, Math.floor(value * 10 + 1e-6) / 10];
-  for (const moisture of tenths(moisturePct.value)) {
-    const dockage = [...tenths(dockagePct?.value ?? 0), 0].find((each) => explains(moisture, each));
-    if (dockage === undefined) continue;
-    if (isShrunk(crop.value, moisture)) findings.moisturePct = confirmed({ ...moisturePct, value: moisture });
-    if (dockagePct && dockage > 0) findings.dockagePct = confirmed({ ...dockagePct, value: dockage });
-    if (!agree(netBushels.value, scale)) findings.netBushels = confirmed(netBushels);
-    return;
-  }
-}
-
 /** With no bushels printed, a load's bushels are its scale bushels, unless there is a sign that some were missed. */
 function scaleAsNet(page: Page, scale: number, { netLbs, crop }: Findings): Finding<number> {
   const finding = { value: scale, confidence: Math.min(netLbs!.confidence, crop!.confidence), places: [] };
-  return page.has('netBushels', 'shrink', 'grossBushels') ? doubted(finding) : finding;
+  return page.has('netBushels', 'shrink', 'grossBushels', 'bushels') ? doubted(finding) : finding;
+}
+
+/** A power for every confidence. Where many digits are unclear, the clear-looking ones are wrong more often too. */
+function cautionFor(page: Page): number {
+  const unclear = page.figures.filter((figure) => figure.sure < 0.75 && figure.text.length > 2).length;
+  return 1.25 + Math.min(1.5, (4 * unclear) / Math.max(1, page.figures.length));
 }
 
 export function findFields(page: Page, hints: FarmHints): Ticket {
@@ -87,9 +76,18 @@ export function findFields(page: Page, hints: FarmHints): Ticket {
     contractNo,
   };
   if (scale) {
-    crossCheck(findings, scale);
+    Object.assign(findings, crossCheck(findings, scale));
     findings.netBushels ??= scaleAsNet(page, scale, findings);
   }
+  // Bushels are printed to two decimals. With one, a thin last digit may have been lost.
+  if (
+    findings.netBushels &&
+    page.figures.some((figure) => netBushels?.places.includes(figure) && /\.\d$/.test(figure.text))
+  ) {
+    findings.netBushels = doubted(findings.netBushels, 0.75);
+  }
+  const caution = cautionFor(page);
+  for (const finding of Object.values(findings)) if (finding) finding.confidence **= caution;
   const warnings: ReadingWarning[] = unit ? [{ code: 'metric', unit }] : [];
   if (atOdds && gross && tare && net) {
     warnings.push({
@@ -114,8 +112,6 @@ export function isScaleTicket({ findings, printedBushels: bushels }: Ticket): bo
     testWeight,
     bushels === null ? null : findings.netBushels,
   ];
-  return (
-    signs.filter((sign) => sign && sign.confidence >= 0.5 && sign.places.length > 0).length >= 2 ||
-    signs.filter(Boolean).length >= 5
-  );
+  const seen = signs.filter((sign) => sign !== null).filter(({ places }) => places.length > 0);
+  return seen.length >= 4 || seen.reduce((sum, { confidence }) => sum + confidence, 0) >= 1.5;
 }

@@ -21,7 +21,8 @@ for (const [kind, spellings] of Object.entries(LABELS) as [LabelKind, readonly s
 }
 
 /** Real words that are one slip from a label. */
-const NOT_LABELS = /^(FARMS|FARMERS|WHEAT|CROSSING|GRAINS|DURUM|PRODUCE|PRODUCTS|PRODUCERS|GROWERS|NOT|WET)$/;
+const NOT_LABELS =
+  /^(FARMS|FARMERS|WHEAT|CROSSING|GRAINS|DURUM|PRODUCE|PRODUCTS|PRODUCERS|GROWERS|RIVER|MILLST|NOT|WET)$/;
 
 function closest(letters: string): { kind: LabelKind; slips: number } | null {
   const exact = KNOWN.get(letters);
@@ -54,7 +55,11 @@ export function findLabels(letters: string, breaks: ReadonlySet<number>): LabelM
     for (let end = start + 1; end <= Math.min(letters.length, start + BY_LENGTH.length); end++) {
       const part = letters.slice(start, end);
       const whole = breaks.has(start) && breaks.has(end);
-      const exact = part.length >= 5 ? KNOWN.get(part) : undefined;
+      // CUSTOMER NO is not in CUSTOMER NORTHFIELD.
+      const exact =
+        part.length >= 5 && (end <= nextWord || breaks.has(end) || !part.endsWith('NO'))
+          ? KNOWN.get(part)
+          : undefined;
       const match = whole ? closest(part) : exact && { kind: exact, slips: 0 };
       if (!match || (!whole && NOT_LABELS.test(letters.slice(start, nextWord)))) continue;
       const rest = bestFrom(end);

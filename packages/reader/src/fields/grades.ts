@@ -1,5 +1,5 @@
 import { asGrade, type Grade } from './figures';
-import { doubted, settle, type Finding } from './finding';
+import { settle, type Finding } from './finding';
 import type { Page } from './page';
 
 /** Where nearly every load falls. A figure outside is possible, but a misreading is likelier. */
@@ -17,42 +17,36 @@ function isIn(range: [number, number] | undefined, value: number): boolean {
 }
 
 export function findGrade(page: Page, grade: Grade): Finding<number> | null {
+  const isNamed = page.pairs.some((pair) => pair.label.kind === grade && pair.chance > 0.5);
   const hasPercents = page.figures.some((figure) => figure.unit === '%');
-  const candidates = page.figures.flatMap((figure) => {
-    const amount = asGrade(figure, grade);
-    if (!amount) return [];
-    const hasPoint = figure.form === 'number' && /^\d\d\.\d+$/.test(figure.text);
-    const stray =
-      hasPoint && isIn(TELLING[grade], amount.value) ? 0.55 * (1 - page.chanceOfOther(figure, grade)) : 0;
-    const named = page.chance(figure, grade);
-    // Meters read to a tenth, and a worn % sign passes for a digit.
-    const endsOddly =
-      !figure.unit &&
-      /\.\d[1-9]$/.test(figure.text) &&
-      (grade === 'moisture' || (hasPercents && grade === 'dockage'));
-    const sure =
-      figure.sure * amount.fit * (isIn(USUAL[grade], amount.value) ? 1 : 0.7) * (endsOddly ? 0.75 : 1);
-    return [
-      {
-        value: amount.value,
-        chance:
-          named +
-          (1 - named) *
-            stray *
-            Number(named > 0.3 || !page.pairs.some((pair) => pair.label.kind === grade && pair.chance > 0.5)),
-        sure,
-        place: figure,
-      },
-    ];
-  });
-  const found = settle(candidates);
-  if (
-    !found ||
-    (grade !== 'moisture' &&
-      grade !== 'testWeight' &&
-      found.confidence < 0.3 &&
-      page.chance(candidates.find(({ place }) => place === found.places[0])!.place, grade) < 0.35)
-  )
-    return null;
-  return found.value === 0 && grade === 'moisture' ? doubted(found) : found;
+  const grades = page.figures.filter(
+    (figure) =>
+      page.chance(figure, 'moisture', 'testWeight', 'dockage', 'foreignMaterial', 'otherGrade') > 0.5,
+  );
+  const inTenths = grades.some(({ text }) => /\.\d$/.test(text));
+  return settle(
+    page.figures.flatMap((figure) => {
+      const amount = asGrade(figure, grade);
+      if (!amount) return [];
+      const named = page.chance(figure, grade);
+      const isTelling = /^\d\d?\.\d+$/.test(figure.text) && isIn(TELLING[grade], amount.value);
+      const unclaimed = 1 - page.chanceOfOther(figure, grade);
+      const byRange =
+        isTelling && (named > 0.3 || !isNamed) ? (grade === 'testWeight' ? 0.75 : 0.55) * unclaimed : 0;
+      const chance = named + (1 - named) * byRange;
+      // Meters read to a tenth, and a worn % sign passes for a digit.
+      const endsOddly =
+        !figure.unit &&
+        /\.\d[1-9]$/.test(figure.text) &&
+        (grade === 'moisture' || grade === 'testWeight' || hasPercents || (inTenths && grade === 'dockage'));
+      const sure =
+        figure.sure * amount.fit * (isIn(USUAL[grade], amount.value) ? 1 : 0.7) * (endsOddly ? 0.75 : 1);
+      const isPercentSign =
+        endsOddly &&
+        (hasPercents || figure.sure < 0.9) &&
+        (grade === 'moisture' || (inTenths && grade !== 'testWeight'));
+      const value = isPercentSign ? Number(amount.value.toFixed(2).slice(0, -1)) : amount.value;
+      return chance > 0.3 ? [{ value, chance, sure, place: figure }] : [];
+    }),
+  );
 }

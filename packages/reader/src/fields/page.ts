@@ -2,15 +2,9 @@ import { parseDay } from './dates';
 import { asBushels, asGrade, asWeight, fitAsSerial } from './figures';
 import type { LabelKind } from './labels';
 import type { Line } from './line';
-import { placementOdds, rowDrop } from './placement';
+import { matchUp, type Pair } from './match-up';
+import { placement, rowDrop } from './placement';
 import { tokensOf, type Figure, type Label, type Token, type Words } from './tokens';
-
-/** That a value belongs to a label, and how likely that is given every other pair. */
-export interface Pair {
-  label: Label;
-  value: Figure | Words;
-  chance: number;
-}
 
 /** A ticket's print, with its values matched to their labels. */
 export class Page {
@@ -29,11 +23,13 @@ export class Page {
     const candidates = this.labels.flatMap((label) =>
       [...this.figures, ...this.words].flatMap((value) => {
         const fit = fitOf(label.kind, value);
-        const odds = fit && fit * label.likeness ** 4 * placementOdds(label, value, this.tokens, drop);
-        return odds > 0.01 ? [{ label, value, odds }] : [];
+        if (fit === 0) return [];
+        const { side, odds } = placement(label, value, this.tokens, drop);
+        const likeness = fit * label.likeness ** 3;
+        return odds * likeness > 0.01 ? [{ label, value, side, odds: odds * likeness }] : [];
       }),
     );
-    this.pairs = match(candidates);
+    this.pairs = matchUp(candidates);
   }
 
   /** The chance that a value has a label of one of these kinds. */
@@ -69,10 +65,16 @@ function fitOf(kind: LabelKind, value: Figure | Words): number {
     case 'number':
       return fitAsSerial(value);
     case 'title':
-      return 0.1 * fitAsSerial(value);
+      return 0.05 * fitAsSerial(value);
     case 'date':
     case 'otherDate':
-      return value.form === 'date' ? (parseDay(value.text) ? 2 : 0.5) : stray;
+      return value.form === 'date'
+        ? parseDay(value.text)
+          ? 2
+          : 0.5
+        : value.text.length > 3
+          ? 3 * stray
+          : stray;
     case 'gross':
     case 'net':
       return Math.max(
@@ -106,30 +108,4 @@ function fitOf(kind: LabelKind, value: Figure | Words): number {
     case 'filler':
       return 0;
   }
-}
-
-const ROUNDS = 20;
-
-/**
- * A label has one value and a value one label. Belief propagation over that rule (Williams and Lau, 2014)
- * turns each pair's odds into its chance, so a row that could be read two ways comes out doubtful.
- */
-function match(candidates: (Omit<Pair, 'chance'> & { odds: number })[]): Pair[] {
-  const links = candidates.map((candidate) => ({ ...candidate, wanted: 0, free: 1 }));
-  const totals = (
-    key: 'label' | 'value',
-    of: (link: (typeof links)[number]) => number,
-  ): Map<Token, number> => {
-    const sums = new Map<Token, number>();
-    for (const link of links) sums.set(link[key], (sums.get(link[key]) ?? 1) + of(link));
-    return sums;
-  };
-  for (let round = 0; round < ROUNDS; round++) {
-    const choices = totals('label', (link) => link.odds * link.free);
-    for (const link of links) link.wanted = link.odds / (choices.get(link.label)! - link.odds * link.free);
-    const claims = totals('value', (link) => link.wanted);
-    for (const link of links) link.free = 1 / (claims.get(link.value)! - link.wanted);
-  }
-  const claims = totals('value', (link) => link.wanted);
-  return links.map(({ label, value, wanted }) => ({ label, value, chance: wanted / claims.get(value)! }));
 }

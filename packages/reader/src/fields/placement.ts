@@ -39,6 +39,8 @@ export function rowDrop(lines: readonly Line[]): Drop {
 function passes(token: Token): number {
   if (token.type === 'label') return token.kind === 'filler' ? 1 : token.kind === 'number' ? 0.5 : 0.002;
   if (token.type === 'words') return token.text.length <= 2 ? 0.4 : 0.01;
+  // The grade before a crop's name: #2 Yellow Corn.
+  if (/^0?[1-3]$/.test(token.text) && token.end < token.line.glyphs.length - 2) return 0.8;
   return token.form === 'time' || token.form === 'date' ? 0.6 : token.text.length === 1 ? 0.1 : 0.02;
 }
 
@@ -66,16 +68,16 @@ function downColumn(upper: Token, lower: Token, tokens: readonly Token[], drop: 
   const height = (upper.height + lower.height) / 2;
   if (upper.line === lower.line || lower.y < upper.y || lower.y - upper.y > 6 * height) return 0;
   const apart = Math.max(lower.left - upper.right, upper.left - lower.right) / height;
-  if (apart > 12) return 0;
+  if (apart > 20) return 0;
   const rows = (lower.y - upper.y - drop(upper, lower)) / height;
   if (rows < 0.45) return 0;
   const offsets = [lower.left - upper.left, middle(lower) - middle(upper), lower.right - upper.right];
   const offset = Math.min(...offsets.map(Math.abs)) / height;
   // In a form's box the label is at the top left, and the value anywhere below.
-  const inBox = lower.left > upper.left ? 0.12 * Math.exp(-Math.max(0, apart) / 5) : 0;
-  let odds =
-    Math.max(Math.exp(-(offset ** 2) / 3), apart < 0 ? 0.4 : inBox) *
-    Math.exp(-(Math.max(0, rows - 1.9) ** 2));
+  const inBox =
+    lower.left > upper.left && upper.type === 'label' ? 0.3 * Math.exp(-Math.max(0, apart) / 10) : 0;
+  const aligned = Math.max(Math.exp(-(offset ** 2) / 1.5) * (apart > 0 ? 0.2 : 1), apart < 0 ? 0.35 : inBox);
+  let odds = aligned * Math.exp(-0.5 * Math.max(0, rows - 1.5) ** 2 - 0.3 * Math.max(0, rows - 1));
   for (const token of tokens) {
     if (token === upper || token === lower) continue;
     const between = token.y > upper.y + 0.5 * height && token.y < lower.y - 0.5 * height;
@@ -97,13 +99,24 @@ function standsBetween(token: Token, upper: Token, lower: Token, height: number)
   );
 }
 
+export const SIDES = ['right', 'under', 'left', 'over'] as const;
+export type Side = (typeof SIDES)[number];
+
 /** The odds, by place alone, that `value` belongs to `label`: right of it, under it, or more rarely before or over it. */
-export function placementOdds(label: Label, value: Token, tokens: readonly Token[], drop: Drop): number {
+export function placement(
+  label: Label,
+  value: Token,
+  tokens: readonly Token[],
+  drop: Drop,
+): { side: Side; odds: number } {
   const leadsRight = label.colon ? 0.3 : 1;
-  return Math.max(
+  const isUnder = value.y > label.y;
+  const odds = [
     100 * alongRow(label, value, tokens, drop),
-    50 * leadsRight * downColumn(label, value, tokens, drop),
-    (label.colon ? 0 : 2) * alongRow(value, label, tokens, drop),
-    2 * leadsRight * downColumn(value, label, tokens, drop),
-  );
+    isUnder ? 70 * leadsRight * downColumn(label, value, tokens, drop) : 0,
+    label.colon ? 0 : 5 * alongRow(value, label, tokens, drop),
+    isUnder ? 0 : 12 * leadsRight * downColumn(value, label, tokens, drop),
+  ];
+  const most = Math.max(...odds);
+  return { side: SIDES[odds.indexOf(most)]!, odds: most };
 }

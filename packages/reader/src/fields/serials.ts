@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { median } from '../text/geometry';
 import { fitAsSerial } from './figures';
 import { confirmed, settle, type Finding } from './finding';
 import type { Page } from './page';
@@ -18,9 +19,19 @@ function candidate(
     (token) => token.line === figure.line && token.start === figure.end && token.type !== 'label',
   );
   const suffix = touching?.type === 'words' && touching.text.length <= 2 ? touching.text : '';
-  const odd = touching || /^[IOLSBZ]$/.test(figure.prefix) ? 0.75 : 1;
+  // Letters a space before it, which the detector took for a line of their own: BI 110366.
+  const apart =
+    figure.start > 0 || figure.prefix
+      ? undefined
+      : page.words.find(
+          ({ text, right, y }) =>
+            /^[A-Z]{1,3}$/.test(text) &&
+            Math.abs(y - figure.y) < 0.4 * figure.height &&
+            Math.abs(figure.left - right - figure.height) < figure.height,
+        );
+  const odd = touching || apart || /^[IOLSBZ]$/.test(figure.prefix) ? 0.75 : 1;
   return {
-    value: serialOf(figure) + suffix,
+    value: (apart ? `${apart.text} ` : '') + serialOf(figure) + suffix,
     chance,
     sure: figure.sure * odd * Math.max(0.5, fitAsSerial(figure)),
     place: figure,
@@ -31,20 +42,23 @@ function candidate(
 export function findTicketNo(page: Page, taken: readonly Place[]): Finding<string> | null {
   const figures = page.figures.filter((figure) => fitAsSerial(figure) > 0 && !taken.includes(figure));
   const isNamed = figures.some((figure) => page.chance(figure, 'ticketNo') > 0.5);
+  const usualHeight = median(page.tokens.map((token) => token.height));
   const [top, bottom] = [Math.min, Math.max].map((end) => end(...page.tokens.map((token) => token.y))) as [
     number,
     number,
   ];
   return settle(
     figures.map((figure) => {
-      const named =
-        page.chance(figure, 'ticketNo') + (isNamed ? 0.2 : 0.97) * page.chance(figure, 'number', 'title');
+      const loosely = (isNamed ? 0.2 : 0.98) * page.chance(figure, 'number', 'title') * fitAsSerial(figure);
+      const named = page.chance(figure, 'ticketNo') + loosely;
       // A printer's serial number stands alone near the top, with no label.
       const alone =
-        page.tokens.every((token) => token === figure || token.line !== figure.line) &&
+        page.tokens.every((token) => token === figure || token.line !== figure.line || token.text === '#') &&
         /^[\d-]{4,}$/.test(figure.text);
-      const serial = alone && !isNamed ? (figure.y < top + 0.35 * (bottom - top) ? 0.7 : 0.3) : 0;
-      const unclaimed = 1 - page.chanceOfOther(figure, 'ticketNo', 'number', 'title');
+      const isLarge = figure.height > 1.1 * usualHeight;
+      const serial =
+        alone && !isNamed ? (figure.y > top + 0.4 * (bottom - top) ? 0.3 : isLarge ? 0.9 : 0.7) : 0;
+      const unclaimed = 1 - page.chanceOfOther(figure, 'ticketNo', 'number', 'title', 'weighing');
       return candidate(page, figure, named + (1 - named) * serial * unclaimed);
     }),
   );

@@ -61,8 +61,11 @@ const FIGURE = new RegExp(
 const UNIT =
   /^ ?(?:(%)|(LBS? ?\/ ?BU)|(L[BE8D]S?|POUNDS|#(?! ?\d))|(KGS?)|(TONNES?|MT(?! ?[:\d]))|(BU(?:SHELS|S)?(?![A-Z])))\.?/;
 const UNITS: (Unit | null)[] = ['%', null, 'lb', 'kg', 't', 'bu'];
-const STAMP = /^ ?\(?(?:(GR?|GS)|(TA?|TR|PT)|(NT?))\)?(?![A-Z.])/;
+const STAMP = /^ ?\(?(?:(GROSS\W*$|GR?|GS)|(TARE\W*$|TA?|TR|PT)|(NET\W*$|NT?))\)?(?![A-Z.]| (?!MAN)[A-Z]{3})/;
 const STAMPS = ['gross', 'tare', 'net'] as const;
+
+/** Labels that keep their sense after a word that is not known, as in ORIG. CONTRACT. */
+const HEADS: LabelKind[] = ['contractNo', 'date', 'moisture', 'dockage', 'testWeight'];
 
 function printed(line: Line, text: string, start: number, end: number): Printed {
   const { strip, glyphs } = line;
@@ -92,15 +95,22 @@ function wordsBetween(line: Line, text: string, from: number, to: number): Token
     const amongWords =
       start - done > 2 ||
       (tokens.at(-1)?.type === 'label' && /person|buyer|crop/.test((tokens.at(-1) as Label).kind));
-    if (amongWords && !colon && !figureNext && kind !== 'title') continue;
+    const endsHeading =
+      start - done <= 8 &&
+      tokens.length === 0 &&
+      end === places.length &&
+      HEADS.includes(kind) &&
+      end - start >= 4 &&
+      likeness === 1;
+    if (amongWords && !colon && !figureNext && !endsHeading && kind !== 'title') continue;
     if (start > done) tokens.push({ ...span(done, start), type: 'words' });
     tokens.push({ ...label, type: 'label', kind, likeness, colon });
     done = end;
   }
   if (done < places.length) tokens.push({ ...span(done, places.length), type: 'words' });
   const hash = text.lastIndexOf('#', to);
-  if (places.length === 0 && hash >= from && /^\d{3}/.test(text.slice(to))) {
-    tokens.push({
+  if (hash >= from && /^ ?[A-Z]{0,3}[ -]?\d{3}/.test(text.slice(hash + 1)) && !(places[0]! < hash)) {
+    tokens.unshift({
       ...printed(line, text, hash, hash + 1),
       type: 'label',
       kind: 'number',
@@ -144,11 +154,20 @@ export function tokensOf(line: Line): Token[] {
       figure.unit = UNITS[unit.slice(1).findIndex(Boolean)] ?? null;
       done += unit[0].length;
     }
-    if (/\$ ?$/.test(text.slice(0, figure.start))) figure.unit = '$';
-    const stamp =
-      figure.text.length >= 4 && figure.unit !== '%' && form === 'number'
-        ? STAMP.exec(text.slice(done))
+    // After 30.110, a capital T is more likely a scale's stamp for the tare.
+    const tonnes =
+      /^\d\d?\.\d{2,3}$/.test(figure.text) && !unit
+        ? /^ ?[tT](?![a-zA-Z.])/.exec(textOf(line.glyphs.slice(done)))
         : null;
+    if (tonnes && (tonnes[0].endsWith('t') || /\.\d\d$/.test(figure.text))) {
+      figure.unit = 't';
+      done += tonnes[0].length;
+    }
+    if (/\$ ?$/.test(text.slice(0, figure.start))) figure.unit = '$';
+    const stampable = figure.text.length >= 4 && figure.unit !== '%' && form === 'number';
+    // In "TARE 20640 NET", with its figure on the next line, NET is a label.
+    const stamp =
+      stampable && (before?.type !== 'label' || figure.unit) ? STAMP.exec(text.slice(done)) : null;
     if (stamp) {
       figure.stamp = STAMPS[stamp.slice(1).findIndex(Boolean)]!;
       done += stamp[0].length;

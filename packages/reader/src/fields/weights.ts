@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { asWeight, digitsOf } from './figures';
 import { bestOf, type Finding } from './finding';
+import { mendDigits } from './mend-digits';
 import type { Page } from './page';
 import type { Figure } from './tokens';
 
@@ -34,14 +35,16 @@ function each<Value>(make: (role: Role) => Value): Each<Value> {
 }
 
 function candidates(page: Page): Weight[] {
+  const inTonnes = page.tokens.some(({ text }) => /TONNE/.test(text));
   const weights = page.figures.flatMap((figure): Weight[] => {
     const weighing = page.chance(figure, 'weighing');
     const chances = each((role) =>
       figure.stamp === role ? 0.99 : page.chance(figure, role) + (role === 'net' ? 0 : 0.9 * weighing),
     );
-    const value = asWeight(figure)?.value ?? null;
-    const garbled =
-      figure.unit !== 'bu' && !/\.\d\d?$/.test(figure.text) && ROLES.some((role) => chances[role] > 0.3);
+    const isNamed = ROLES.some((role) => chances[role] > 0.3);
+    const value =
+      asWeight(inTonnes && isNamed && !figure.unit ? { ...figure, unit: 't' } : figure)?.value ?? null;
+    const garbled = figure.unit !== 'bu' && !/\d{3}\.\d\d?$/.test(figure.text) && isNamed;
     const foreign = figure.unit ? 0 : page.chanceOfOther(figure, ...ROLES, 'weighing');
     return value === null && !garbled ? [] : [{ figure, value, chances, foreign }];
   });
@@ -73,6 +76,7 @@ function addingUp(weights: Weight[], checksNet: NetCheck): Weights | null {
       trios.push(...nets.map((net) => ({ gross, tare, net })));
     }
   }
+  const inBoth = trios.some(({ gross }) => gross.figure.unit === 'lb');
   const named = ({ tare, net }: Each<Weight>): number =>
     tare.chances.tare + net.chances.net + Number(checksNet(net.value!));
   const worth = (trio: Each<Weight>): number =>
@@ -84,6 +88,7 @@ function addingUp(weights: Weight[], checksNet: NetCheck): Weights | null {
         sum +
         0.3 * onStep(trio[role].value!) +
         0.3 * Number(trio[role].figure.unit === 'lb') -
+        1.2 * Number(inBoth && trio[role].figure.unit === 'kg') -
         0.5 * trio[role].foreign,
       0,
     ) -
@@ -107,27 +112,32 @@ function addingUp(weights: Weight[], checksNet: NetCheck): Weights | null {
 }
 
 function labelled(weights: Weight[]): Each<Weight | null> {
-  const pick = (role: Role, taken: (Weight | null)[], lean: (value: number) => number): Weight | null =>
+  const pick = (role: Role, taken: (Weight | null)[]): Weight | null =>
     bestOf(weights, (weight) =>
-      taken.includes(weight) || weight.chances[role] < 0.4
-        ? 0
-        : weight.chances[role] + lean(weight.value ?? 0) / 1e6,
+      taken.includes(weight) || weight.chances[role] < 0.4 ? 0 : weight.chances[role],
     );
-  const net = pick('net', [], () => 0);
-  // Of "weigh in" and "weigh out", the heavier is the gross. One alone could be either, so it is judged by the net.
-  const gross = pick('gross', [net], (value) => value);
-  const tare = pick('tare', [net, gross], (value) => -value);
-  const isLight = gross && !tare && gross.chances.tare > 0.4 && (gross.value ?? 0) < (net?.value ?? 0);
-  return isLight ? { gross: null, tare: gross, net } : { gross, tare, net };
+  const net = pick('net', []);
+  const gross = pick('gross', [net]);
+  const tare = pick('tare', [net, gross]);
+  // Of "weigh in" and "weigh out", the heavier is the gross. Beside an unread one, the net says which this is.
+  const isEither = [gross, tare].every(
+    (weight) => !weight || (weight.chances.gross > 0.3 && weight.chances.tare > 0.3),
+  );
+  const isHeavy = (weight: Weight | null): boolean => (weight?.value ?? 0) > (net?.value ?? 0);
+  const swap =
+    gross?.value && tare?.value ? tare.value > gross.value : gross?.value ? !isHeavy(gross) : isHeavy(tare);
+  return isEither && swap ? { gross: tare, tare: gross, net } : { gross, tare, net };
+}
+
+interface Repair {
+  weights: Weights;
+  worth: number;
+  /** The figure as read has one digit too few or too many, and is otherwise right. */
+  restoresDigit: boolean;
 }
 
 /** Supposes that one weight was misread or missed, and works it out from the other two. */
-function repair(
-  read: Each<Weight | null>,
-  wrong: Role,
-  page: Page,
-  checksNet: NetCheck,
-): { weights: Weights; worth: number } | null {
+function repair(read: Each<Weight | null>, wrong: Role, page: Page, checksNet: NetCheck): Repair | null {
   const { gross, tare, net } = each((role) => read[role]?.value ?? NaN);
   const values = {
     gross,
@@ -146,19 +156,23 @@ function repair(
   const weakest = Math.min(...ROLES.filter((role) => role !== wrong).map((role) => read[role]!.figure.sure));
   const borneOut = checksNet(values.net);
   const steps = ROLES.reduce((sum, role) => sum + onStep(values[role]), 0);
-  const worth = 10 - slips + 3 * Number(borneOut) + steps + 2 * weakest;
+  const overruled = figure && digitsOf(figure).length === String(values[wrong]).length ? figure.sure : 0;
+  const worth =
+    10 - slips - 1.5 * overruled - Number(values.tare < 3000) + 3 * Number(borneOut) + steps + 2 * weakest;
   const confidence = (role: Role): number => {
-    if (role === 'net' && borneOut) return 0.98;
+    if (role === 'net' && borneOut && onStep(values.net) > 0) return 0.98;
     if (wrong === 'net' && borneOut) return 0.6 + 0.38 * weakest;
-    if (slips <= 1) return 0.95 * weakest;
+    if (slips <= 1) return (steps > 1.7 ? 0.95 : 0.7) * weakest;
     return role === wrong
       ? 0.7 * weakest
       : 0.88 * read[role]!.figure.sure ** 2 * read[role]!.chances[role] ** 0.3;
   };
   const places = (role: Role): Figure[] =>
     [role === wrong ? figure : read[role]!.figure].filter((place) => place !== undefined);
+  const restoresDigit = !!figure && slips === 1 && digitsOf(figure).length !== String(values[wrong]).length;
   return {
     worth,
+    restoresDigit,
     weights: {
       ...each((role) => ({ value: values[role], confidence: confidence(role), places: places(role) })),
       atOdds: false,
@@ -169,14 +183,18 @@ function repair(
 export function findWeights(page: Page, checksNet: NetCheck): Weights {
   const weights = candidates(page);
   const exact = addingUp(weights, checksNet);
-  if (exact) return exact;
+  if (exact && ROLES.every((role) => onStep(exact[role]!.value) > 0 || exact[role]!.confidence > 0.97))
+    return exact;
 
   const read = labelled(weights);
   const asRead = (most: number): Each<Finding<number> | null> =>
     each((role) => {
       const { value, figure, chances } = read[role] ?? {};
       if (!value || !figure || !chances) return null;
-      const confidence = role === 'net' && checksNet(value) ? 0.98 : chances[role] * figure.sure ** 2;
+      const confidence =
+        role === 'net' && checksNet(value)
+          ? 0.98
+          : chances[role] * figure.sure ** 2 * (onStep(value) > 0 ? 1 : 0.7);
       return { value, confidence: Math.min(most, confidence), places: [figure] };
     });
   const isClear = (weight: Weight | null): boolean =>
@@ -186,6 +204,20 @@ export function findWeights(page: Page, checksNet: NetCheck): Weights {
   const [best, next] = ROLES.flatMap((role) => repair(read, role, page, checksNet) ?? []).sort(
     (a, b) => b.worth - a.worth,
   );
+  const trio = ROLES.map((role) => read[role]?.figure);
+  const mended =
+    trio.every((figure) => figure !== undefined) && best && !best.restoresDigit
+      ? mendDigits(trio, checksNet)
+      : null;
+  if (mended) {
+    const finding = (role: Role): Finding<number> => ({
+      ...mended[ROLES.indexOf(role)]!,
+      places: [read[role]!.figure],
+    });
+    return { ...each(finding), atOdds: false };
+  }
+  if (exact) return exact;
+
   if (!best) return { ...asRead(page.has('gross', 'tare', 'weighing') ? 0.7 : 0.98), atOdds: false };
   if (!next || best.worth - next.worth > 0.7) return best.weights;
   const hedge = (role: Role): Finding<number> => {

@@ -2,14 +2,15 @@ import type { Corners } from '../photo';
 import { findBlobs, type Blob } from './blobs';
 import { clamp, mapCorners, median, project, projectionOnto, sizeWithin } from './geometry';
 import { cut, wholeOf, type Picture, type View } from './picture';
-import { stripOf, type Strip } from './strips';
+import { stripsOf, type Strip } from './strips';
 
-export const USUAL_PIXELS = 280_000;
+export const USUAL_PIXELS = 230_000;
 const MOST_PIXELS = 1_300_000;
 /** The thickness of a line's core: below the first, small print is lost; the second is aimed for then. */
-const THINNEST_PX = 4.2;
+const THINNEST_PX = 3.8;
 const GOOD_PX = 6;
 const MOST_TILT = 0.07;
+const EDGE_PX = 7;
 /** No ticket has more lines. A page of a book is cut short, so that it is refused soon. */
 const MOST_LINES = 400;
 
@@ -29,6 +30,14 @@ function viewOf(picture: Picture, corners: Corners, pixels: number): View {
 async function blobsIn(picture: Picture, view: View): Promise<Blob[]> {
   const { mask } = await picture.run('detect', { page: await cut(picture, view, wholeOf(view), view) });
   return findBlobs(mask).filter((blob) => blob.area >= 8 && blob.thickness >= 1.5);
+}
+
+/** Whether a line ends at the view's edge. One that runs along it is more likely the paper's own edge. */
+function touchesEdge({ runs, angle }: Blob, view: View): boolean {
+  const isLevel = Math.abs(angle) < Math.PI / 4;
+  return runs.some(({ left, right, y }) =>
+    isLevel ? left < EDGE_PX || right > view.width - EDGE_PX : y < EDGE_PX || y >= view.height - EDGE_PX,
+  );
 }
 
 /** The direction in which most of the print runs. */
@@ -68,11 +77,16 @@ function around(blobs: Blob[], tilt: number, view: View): { corners: Corners; ar
   return { corners, area: (right - left) * (bottom - top) };
 }
 
-/** Finds the lines inside `corners`, and looks again if they prove tilted, sideways or small. */
-export async function detectLines(picture: Picture, corners: Corners, pixels: number): Promise<Layout> {
+/** Finds the lines inside `corners`, and looks again if they prove tilted, sideways or small. `runsOff` if the corners cut through print. */
+export async function detectLines(
+  picture: Picture,
+  corners: Corners,
+  pixels: number,
+): Promise<Layout & { runsOff: boolean }> {
   let view = viewOf(picture, corners, pixels);
   let blobs = await blobsIn(picture, view);
   const lines = blobs.filter((blob) => blob.length > 3 * blob.thickness);
+  const runsOff = lines.filter((line) => touchesEdge(line, view)).length >= 2;
   const tilt = tiltOf(lines);
   const thickness = median(lines.map((line) => line.thickness));
   if (lines.length > 0 && (Math.abs(tilt) > MOST_TILT || thickness < THINNEST_PX)) {
@@ -84,5 +98,5 @@ export async function detectLines(picture: Picture, corners: Corners, pixels: nu
     );
     blobs = await blobsIn(picture, view);
   }
-  return { view, strips: blobs.slice(0, MOST_LINES).map(stripOf) };
+  return { view, strips: stripsOf(blobs.slice(0, MOST_LINES)), runsOff };
 }

@@ -6,6 +6,10 @@ export interface Values<Data extends Float32Array | Uint8Array = Float32Array> {
 }
 type Bytes = Values<Uint8Array>;
 
+export function vector(values: readonly number[]): Values {
+  return { data: Float32Array.from(values), dims: [values.length] };
+}
+
 /** See `sampleGrid` in the build. */
 export type Grid = { tops: Values; drops: Values; rows: Values };
 
@@ -17,7 +21,7 @@ interface Signatures {
   warp: [{ grey: Values } & Grid, { warped: Values }];
   straighten: [{ photo: Bytes; channels: Bytes } & Grid, { pixels: Bytes }];
   detect: [{ page: Values }, { mask: Bytes }];
-  recognise: [{ line: Values; blur: Values }, { odds: Values; best: Bytes }];
+  recognise: [Record<'line' | 'taps' | 'white' | 'black', Values>, { odds: Values; best: Bytes }];
 }
 
 export type RunModel = <Name extends ModelName>(

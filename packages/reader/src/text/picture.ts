@@ -1,6 +1,6 @@
 import { STORED_SIDE_PX, type Corners, type Pixels } from '../photo';
 import { projectionOnto, sizeWithin, type Size } from './geometry';
-import type { Grid, RunModel, Values } from './models';
+import { vector, type Grid, type RunModel, type Values } from './models';
 
 /** Three times the long side of the thumbnail in which the paper's edges are sought. */
 const SMALL_SIDE_PX = 480;
@@ -43,7 +43,7 @@ function photoFeeds({
 export async function preparePicture(run: RunModel, pixels: Pixels): Promise<Picture> {
   const { width, height } = pixels;
   const shrink = SMALL_SIDE_PX / Math.max(width, height);
-  const feeds = { ...photoFeeds(pixels), shrink: { data: Float32Array.of(shrink, shrink, 1), dims: [3] } };
+  const feeds = { ...photoFeeds(pixels), shrink: vector([shrink, shrink, 1]) };
   return { run, width, height, ...(await run('prepare', feeds)) };
 }
 

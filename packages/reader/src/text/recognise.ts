@@ -1,5 +1,6 @@
 import { ALPHABET } from './alphabet';
 import { clamp } from './geometry';
+import { vector } from './models';
 import { cut, type Picture, type View } from './picture';
 import { middleAt, type Strip } from './strips';
 
@@ -18,21 +19,44 @@ export interface Look {
   stretch: number;
   /** How much of the paper above and below is shown, as a multiple of the strip's height. */
   room: number;
-  /** From 0 to 1. A blur joins the dots of dot-matrix print. */
-  blur: number;
+  /** A blur, which joins the dots of dot-matrix print. */
+  taps: number[];
+  /** The levels that paper and ink are stretched to. Small print out of focus reads best when it is left faint. */
+  white: number;
+  black: number;
   /** Its say among the looks. */
   trust: number;
 }
 
 /** In the order they are taken. The first is for every line, and the rest for those in doubt. */
 export const LOOKS: Look[] = [
-  { rows: 32, stretch: 1, room: 0.9, blur: 0.8, trust: 0.8 },
-  { rows: 48, stretch: 0.9, room: 1, blur: 1, trust: 1.2 },
-  { rows: 48, stretch: 1.1, room: 0.85, blur: 0.3, trust: 1 },
+  {
+    rows: 32,
+    stretch: 1.05,
+    room: 0.95,
+    taps: [0, 0.27, 0.46, 0.27, 0],
+    white: 0.8,
+    black: -0.8,
+    trust: 0.8,
+  },
+  {
+    rows: 48,
+    stretch: 0.85,
+    room: 1.05,
+    taps: [0.08, 0.26, 0.32, 0.26, 0.08],
+    white: 0.4,
+    black: -0.6,
+    trust: 1.2,
+  },
+  { rows: 48, stretch: 1.15, room: 1.3, taps: [0, 0.2, 0.6, 0.2, 0], white: 0.2, black: -0.25, trust: 1 },
 ];
 
 const WIDEST_PX = 2400;
+/** In heights of the line, from the middle of its last character. */
+const UNREAD_END = 0.85;
 const CLASSES = ALPHABET.length;
+const SPACE = ALPHABET.indexOf(' ');
+const FAINT_SPACE = 0.06;
 
 /** The classes that a ticket's rules take for the same character, so doubt between them is no doubt. */
 const TWINS = ALPHABET.map((char) => {
@@ -52,8 +76,9 @@ export function decode(best: Uint8Array, odds: Float32Array, xAt: (frame: number
   for (let frame = 0, end = 0; frame < best.length; frame = end) {
     const at = best[frame]!;
     while (best[end] === at) end++;
-    let sure = 0;
+    let [sure, space] = [0, 0];
     for (let each = frame; each < end; each++) {
+      space = Math.max(space, odds[each * CLASSES + SPACE]!);
       if (at > 0) sure = Math.max(sure, oddsOf(each, TWINS[at]!));
       else if (odds[each * CLASSES]! < 0.9) {
         const unseen = DIGITS.filter((digit) => digit !== best[each - 1] && digit !== best[each + 1]);
@@ -61,6 +86,13 @@ export function decode(best: Uint8Array, odds: Float32Array, xAt: (frame: number
       }
     }
     if (at > 0) glyphs.push({ char: ALPHABET[at]!, x: xAt((frame + end) / 2), sure: Math.min(1, sure) });
+    // The model was raised on Chinese, which has no spaces, and a slight wish for one is enough.
+    else if (
+      space > FAINT_SPACE &&
+      /^[a-z]{2}$/i.test(ALPHABET[best[frame - 1] ?? 0]! + ALPHABET[best[end] ?? 0]!)
+    ) {
+      glyphs.push({ char: ' ', x: xAt((frame + end) / 2), sure: space });
+    }
   }
   for (const { after, doubt } of gaps) {
     for (const glyph of [glyphs[after], glyphs[after + 1]])
@@ -79,8 +111,13 @@ export async function recognise(picture: Picture, view: View, strip: Strip, look
   );
   const band = { left, right, height, middleAt: (x: number): number => middleAt(strip, x) };
   const line = await cut(picture, view, band, { width: columns, height: look.rows });
-  const taps = [look.blur / 3, 1 - (2 * look.blur) / 3, look.blur / 3];
-  const blur = { data: Float32Array.from(taps.flatMap((a) => taps.map((b) => a * b))), dims: [1, 1, 3, 3] };
-  const { best, odds } = await picture.run('recognise', { line, blur });
-  return decode(best.data, odds.data, (frame) => left + (frame / best.data.length) * (right - left));
+  const [taps, white, black] = [vector(look.taps), vector([look.white]), vector([look.black])];
+  const { best, odds } = await picture.run('recognise', { line, taps, white, black });
+  const glyphs = decode(best.data, odds.data, (frame) => left + (frame / best.data.length) * (right - left));
+  // The model sometimes gives up before the end of a line, and is sure of what it did read.
+  const last = glyphs.at(-1);
+  if (last && strip.right - last.x > UNREAD_END * strip.height) {
+    for (const glyph of glyphs.slice(-2)) glyph.sure = Math.min(glyph.sure, 0.8);
+  }
+  return glyphs;
 }

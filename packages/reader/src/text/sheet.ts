@@ -3,13 +3,15 @@ import type { Layout } from './detect';
 import { turned } from './geometry';
 import type { Picture, View } from './picture';
 import { LOOKS, recognise, type Glyph } from './recognise';
-import { upsideDown, type Strip } from './strips';
+import { middleAt, upsideDown, type Strip } from './strips';
 
 /** A line of print, read and placed on an upright page. */
 export interface Line {
   strip: Strip;
   glyphs: Glyph[];
 }
+
+const PEEK_HEIGHTS = 4;
 
 /** The lines of one view, read only as far and as closely as they are asked for. */
 export class Sheet {
@@ -49,6 +51,13 @@ export class Sheet {
       const opinions = [...(this.read.get(strip)?.opinions ?? []), { glyphs, trust: look.trust }];
       this.read.set(strip, { opinions, line: { strip, glyphs: consensus(opinions) } });
     }
+  }
+
+  /** The first word or so of a line, which is not kept. */
+  async peekAt(strip: Strip): Promise<Line> {
+    const right = Math.min(strip.right, strip.left + PEEK_HEIGHTS * strip.height);
+    const start = { ...strip, right, spine: [strip.spine[0]!, middleAt(strip, right)] };
+    return { strip: start, glyphs: await recognise(this.picture, this.view, start, LOOKS[0]!) };
   }
 
   flipped(): Sheet {

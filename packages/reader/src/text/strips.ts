@@ -20,7 +20,7 @@ export function middleAt({ left, right, spine }: Strip, x: number): number {
 /** The detector marks a line's core, shrunk by this share of area ÷ perimeter on every side. */
 const GROWTH = 1.5;
 
-export function stripOf(blob: Blob): Strip {
+function stripOf(blob: Pick<Blob, 'runs' | 'area' | 'y'>): Strip {
   const left = Math.min(...blob.runs.map((run) => run.left));
   const right = Math.max(...blob.runs.map((run) => run.right));
   const thickness = blob.area / (right - left);
@@ -49,6 +49,38 @@ export function stripOf(blob: Blob): Strip {
     middleAt(core, ends.left + (step / (pieces - 1)) * (ends.right - ends.left)),
   );
   return { ...ends, spine };
+}
+
+function runsInto(first: Strip, second: Strip): boolean {
+  const [lower, higher] = [Math.min(first.height, second.height), Math.max(first.height, second.height)];
+  const step = Math.abs(first.spine.at(-1)! - second.spine[0]!);
+  return (
+    second.left < first.right &&
+    second.left > first.right - higher &&
+    second.right > first.right &&
+    lower > 0.7 * higher &&
+    step < 0.25 * lower
+  );
+}
+
+/** A strip for each blob, or for several that the detector broke a line into. */
+export function stripsOf(blobs: readonly Blob[]): Strip[] {
+  const pieces = blobs
+    .map((blob) => ({ blob, strip: stripOf(blob) }))
+    .sort((a, b) => a.strip.left - b.strip.left);
+  const lines: (typeof pieces)[] = [];
+  for (const piece of pieces) {
+    const line = lines.find((each) => runsInto(each.at(-1)!.strip, piece.strip));
+    if (line) line.push(piece);
+    else lines.push([piece]);
+  }
+  return lines.map((line) => {
+    if (line.length === 1) return line[0]!.strip;
+    const parts = line.map(({ blob }) => blob);
+    const area = parts.reduce((sum, part) => sum + part.area, 0);
+    const whole = stripOf({ runs: parts.flatMap((part) => part.runs), area, y: parts[0]!.y });
+    return { ...whole, height: Math.max(...line.map(({ strip }) => strip.height)) };
+  });
 }
 
 export function upsideDown({ left, right, height, spine }: Strip, view: Size): Strip {
