@@ -1,19 +1,27 @@
 // A backup file is a tar: backup.json, grain.sqlite.gz, the photos under farms/, and last SHA256SUMS.
 import { createHash } from 'node:crypto';
-import { appendFileSync, createReadStream, createWriteStream } from 'node:fs';
-import { open } from 'node:fs/promises';
+import { appendFileSync, createReadStream, createWriteStream, statSync } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { extract, pack } from 'tar-stream';
 import { OperatorError } from '../operator-error';
 
 const SUMS = 'SHA256SUMS';
+export const BIG_CHUNKS = { highWaterMark: 2 ** 20 };
 
 export type Bytes = AsyncIterable<Buffer>;
 
 export interface Entry {
   name: string;
-  /** Where it is on disk. */
-  path: string;
+  size: number;
+  bytes: Bytes | Buffer[];
+}
+
+export function bufferEntry(name: string, content: Buffer): Entry {
+  return { name, size: content.length, bytes: [content] };
+}
+
+export function fileEntry(name: string, path: string): Entry {
+  return { name, size: statSync(path).size, bytes: createReadStream(path, BIG_CHUNKS) };
 }
 
 export class DamagedBackup extends OperatorError {
@@ -23,7 +31,7 @@ export class DamagedBackup extends OperatorError {
 }
 
 /** Passes the bytes on, and then gives their line of SHA256SUMS. */
-async function* summed(name: string, bytes: Bytes, addLine: (line: string) => void): Bytes {
+async function* summed(name: string, bytes: Entry['bytes'], addLine: (line: string) => void): Bytes {
   const hash = createHash('sha256');
   for await (const chunk of bytes) {
     hash.update(chunk);
@@ -32,32 +40,26 @@ async function* summed(name: string, bytes: Bytes, addLine: (line: string) => vo
   addLine(`${hash.digest('hex')}  ${name}\n`);
 }
 
-export async function writeArchive(file: string, entries: AsyncIterable<Entry>): Promise<void> {
+export async function writeArchive(file: string, entries: Iterable<Entry>): Promise<void> {
   const tar = pack();
   const sums = `${file}.sums`;
 
-  async function add({ name, path }: Entry): Promise<void> {
-    // The size and the bytes come from one handle, since a photo may be replaced at any moment.
-    const source = await open(path);
-    try {
-      const { size, mtime } = await source.stat();
-      const bytes = source.createReadStream({ highWaterMark: 2 ** 19 });
-      await pipeline(
-        name === SUMS ? bytes : summed(name, bytes, (line) => appendFileSync(sums, line)),
-        tar.entry({ name, size, mtime, mode: 0o600 }) as unknown as NodeJS.WritableStream,
-      );
-    } finally {
-      await source.close();
-    }
+  async function add({ name, size, bytes }: Entry): Promise<void> {
+    await pipeline(bytes, tar.entry({ name, size, mode: 0o600 }) as unknown as NodeJS.WritableStream);
   }
 
   async function fill(): Promise<void> {
-    for await (const entry of entries) await add(entry);
-    await add({ name: SUMS, path: sums });
+    for (const entry of entries) {
+      await add({ ...entry, bytes: summed(entry.name, entry.bytes, (line) => appendFileSync(sums, line)) });
+    }
+    await add(fileEntry(SUMS, sums));
     tar.finalize();
   }
 
-  const written = pipeline(tar as Bytes, createWriteStream(file, { mode: 0o600, flush: true }));
+  const written = pipeline(
+    tar as Bytes,
+    createWriteStream(file, { ...BIG_CHUNKS, mode: 0o600, flush: true }),
+  );
   fill().catch((error: Error) => tar.destroy(error));
   await written;
 }
@@ -70,7 +72,7 @@ export async function readArchive(
   file: string,
   take: (name: string, bytes: Bytes) => Promise<void>,
 ): Promise<void> {
-  const source = createReadStream(file, { highWaterMark: 2 ** 19 });
+  const source = createReadStream(file, BIG_CHUNKS);
   const tar = extract();
   source.on('error', (error) => tar.destroy(error)).pipe(tar as unknown as NodeJS.WritableStream);
 

@@ -6,7 +6,7 @@ import { migrate, refuseNewer } from '../db/migrate';
 import { openSqlite } from '../db/sqlite';
 import { OperatorError } from '../operator-error';
 import { diskPhotos } from '../photos/disk-photos';
-import { DamagedBackup, readArchive } from './archive';
+import { BIG_CHUNKS, DamagedBackup, readArchive, type Bytes } from './archive';
 import {
   DATABASE_ENTRY,
   LABEL_ENTRY,
@@ -17,6 +17,13 @@ import {
   type Label,
 } from './contents';
 import { closing } from './database-copy';
+
+// Each waits for the disk twice, and a disk serves several such waits as one.
+const PHOTOS_AT_ONCE = 16;
+
+async function skip(bytes: Bytes): Promise<void> {
+  for await (const chunk of bytes) void chunk;
+}
 
 export async function refuseOtherFiles(file: string): Promise<void> {
   if (!statSync(file, { throwIfNoEntry: false })?.isFile())
@@ -38,7 +45,7 @@ export async function unpackDatabase(file: string, to: string): Promise<Contents
     } else if (name === DATABASE_ENTRY) {
       await pipeline(bytes, createWriteStream(packed));
     } else if (PHOTO_ENTRY.test(name)) {
-      await buffer(bytes);
+      await skip(bytes);
       photos++;
     } else {
       throw new DamagedBackup(file, `it holds ${JSON.stringify(name)}, which no backup does`);
@@ -47,8 +54,8 @@ export async function unpackDatabase(file: string, to: string): Promise<Contents
   if (!label || !existsSync(packed)) throw new DamagedBackup(file, 'it holds no database');
 
   await pipeline(
-    createReadStream(packed),
-    createGunzip(),
+    createReadStream(packed, BIG_CHUNKS),
+    createGunzip({ chunkSize: BIG_CHUNKS.highWaterMark }),
     createWriteStream(to, { mode: 0o600, flush: true }),
   );
   await closing(openSqlite(to), migrate);
@@ -58,12 +65,20 @@ export async function unpackDatabase(file: string, to: string): Promise<Contents
 /** Adds the photos of a checked backup. One that differs is kept among the replaced, so none is lost. */
 export async function unpackPhotos(file: string, dataDir: string): Promise<void> {
   const photos = diskPhotos(dataDir);
+  const waiting = new Map<string, Buffer>();
+  async function writeWaiting(): Promise<void> {
+    await Promise.all(
+      [...waiting].map(async ([name, jpeg]) => {
+        if (!(await photos.read(name))?.equals(jpeg)) await photos.write(name, jpeg);
+      }),
+    );
+    waiting.clear();
+  }
+
   await readArchive(file, async (name, bytes) => {
-    if (!PHOTO_ENTRY.test(name)) {
-      for await (const chunk of bytes) void chunk;
-      return;
-    }
-    const jpeg = await buffer(bytes);
-    if (!(await photos.read(name))?.equals(jpeg)) await photos.write(name, jpeg);
+    if (PHOTO_ENTRY.test(name)) waiting.set(name, await buffer(bytes));
+    else await skip(bytes);
+    if (waiting.size === PHOTOS_AT_ONCE) await writeWaiting();
   });
+  await writeWaiting();
 }

@@ -48,7 +48,7 @@ function refuseIfInUse(path: string): void {
     file.exec('pragma locking_mode = exclusive; begin exclusive');
   } catch (error) {
     // Any other failure is damage, which is what a restore is for.
-    if ((error as BetterSqlite.SqliteError).code.startsWith('SQLITE_BUSY')) {
+    if (error instanceof BetterSqlite.SqliteError && error.code.startsWith('SQLITE_BUSY')) {
       throw new OperatorError(`${path} is in use. Stop the server, then restore.`);
     }
   } finally {

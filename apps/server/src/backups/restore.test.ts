@@ -10,7 +10,7 @@ import { jpegOf } from '../sync/testing/jpeg';
 import { AS_JPEG, JPEG, plantFarm, signUpCrew } from '../testing/planted-farm';
 import { spawnCli } from '../testing/server-process';
 import { POSTGRES_URL } from '../testing/test-database';
-import { writeArchive } from './archive';
+import { bufferEntry, writeArchive } from './archive';
 import { backUp } from './back-up';
 import { restore } from './restore';
 import { filesUnder, newFile, newStorage, rowsIn, signInTo } from './testing/storage';
@@ -225,13 +225,10 @@ describe('restore over data', () => {
 describe('a bad file', () => {
   async function archiveOf(entries: Record<string, string>) {
     const file = await newFile();
-    async function* written() {
-      for (const [name, text] of Object.entries(entries)) {
-        writeFileSync(`${file}.entry`, text);
-        yield { name, path: `${file}.entry` };
-      }
-    }
-    await writeArchive(file, written());
+    await writeArchive(
+      file,
+      Object.entries(entries).map(([name, text]) => bufferEntry(name, Buffer.from(text))),
+    );
     return file;
   }
   const label = (format: number) =>

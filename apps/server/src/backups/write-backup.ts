@@ -1,11 +1,11 @@
-import { createReadStream, createWriteStream, existsSync } from 'node:fs';
-import { readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { createReadStream, createWriteStream, existsSync, readdirSync, readFileSync } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { PACKAGE } from '../package-info';
 import { syncFolder } from '../photos/disk-photos';
-import { writeArchive, type Entry } from './archive';
+import { BIG_CHUNKS, bufferEntry, fileEntry, writeArchive, type Entry } from './archive';
 import {
   DATABASE_ENTRY,
   LABEL_ENTRY,
@@ -24,14 +24,15 @@ export interface BackupSource {
   now: number;
 }
 
-async function* photosUnder(dataDir: string, folder: string): AsyncIterable<Entry> {
+/** Each photo is read whole, since the server may replace it at any moment. */
+function* photosUnder(dataDir: string, folder: string): Iterable<Entry> {
   const path = join(dataDir, folder);
-  for (const file of await readdir(path)) {
+  for (const file of readdirSync(path)) {
     const name = `${folder}/${file}`;
-    if (PHOTO_ENTRY.test(name)) yield { name, path: join(path, file) };
+    if (PHOTO_ENTRY.test(name)) yield bufferEntry(name, readFileSync(join(path, file)));
   }
   // Folders are listed afterwards, so a photo that was replaced meanwhile is found in replaced/.
-  for (const inner of await readdir(path, { withFileTypes: true })) {
+  for (const inner of readdirSync(path, { withFileTypes: true })) {
     if (inner.isDirectory() || inner.isSymbolicLink()) yield* photosUnder(dataDir, `${folder}/${inner.name}`);
   }
 }
@@ -42,20 +43,24 @@ async function* photosUnder(dataDir: string, folder: string): AsyncIterable<Entr
  */
 export function writeBackup(file: string, { copyDatabase, photosIn, now }: BackupSource): Promise<Contents> {
   return withWorkFolder(file, async (folder) => {
-    const inFolder = (name: string): Entry => ({ name, path: join(folder, name) });
+    const packed = join(folder, DATABASE_ENTRY);
     const [copy, archive] = [join(folder, 'grain.sqlite'), join(folder, 'backup.tar')];
 
     const format = await copyDatabase(copy);
     const label: Label = { format, takenAt: new Date(now).toISOString(), version: PACKAGE.version };
-    await writeFile(inFolder(LABEL_ENTRY).path, JSON.stringify(label));
-    await pipeline(createReadStream(copy), createGzip(), createWriteStream(inFolder(DATABASE_ENTRY).path));
+    await pipeline(
+      createReadStream(copy, BIG_CHUNKS),
+      createGzip({ level: 3, chunkSize: BIG_CHUNKS.highWaterMark }),
+      createWriteStream(packed),
+    );
     await rm(copy);
 
     let photos = 0;
-    async function* entries(): AsyncIterable<Entry> {
-      yield* [LABEL_ENTRY, DATABASE_ENTRY].map(inFolder);
+    function* entries(): Iterable<Entry> {
+      yield bufferEntry(LABEL_ENTRY, Buffer.from(JSON.stringify(label)));
+      yield fileEntry(DATABASE_ENTRY, packed);
       if (!photosIn || !existsSync(join(photosIn, PHOTOS_FOLDER))) return;
-      for await (const photo of photosUnder(photosIn, PHOTOS_FOLDER)) {
+      for (const photo of photosUnder(photosIn, PHOTOS_FOLDER)) {
         photos++;
         yield photo;
       }
