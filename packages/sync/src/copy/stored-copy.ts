@@ -58,9 +58,8 @@ export class StoredCopy {
     return values;
   }
 
-  /** Adds the page that follows version `from`. Answers the version that storage has reached. */
+  /** Adds the page that follows version `from`. A fresh page needs `clear` first. Answers the version that storage has reached. */
   async append(page: PulledPage, from: number): Promise<number> {
-    if (page.fresh) await this.clear();
     for (;;) {
       const old = await this.manifest();
       if (old && old.scope !== page.scope) return 0;

@@ -134,9 +134,15 @@ export class LocalFarm {
         await this.belongings.resend();
       }
       await this.outbox.answer(receipts);
-      if (page.fresh && !may(member, 'finance')) await this.dropMoney(now);
+      const standing = standingAfter(this.standing, answer, this.device.clock.now());
+      if (page.fresh) {
+        // No crash may leave a copy beside a member whom it was not made for.
+        if (lacksFinance(standing)) await this.dropMoney(now);
+        await this.copy.drop();
+        await this.shelf.writeJson(STANDING, standing);
+      }
+      this.standing = standing;
       await this.copy.receive(page);
-      this.standing = standingAfter(this.standing, answer, this.device.clock.now());
 
       // A long outbox is replayed once, when it is through, and not after each of its batches.
       const isThrough = this.outbox.queued.size === 0 && !page.more;
