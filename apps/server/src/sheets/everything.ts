@@ -19,7 +19,6 @@ photos/   Each is named by the Record ID of its ticket, or by its check's settle
 `;
 
 function photoKeysOf(row: Row): string[] {
-  if ('settlementId' in row) return row.settlementId ? [`settlements/${row.settlementId}.jpg`] : [];
   return 'photoKey' in row && row.photoKey ? [row.photoKey] : [];
 }
 

@@ -5,6 +5,7 @@ import {
   type ImportName,
   type ImportPlan,
   IMPORTS,
+  pauses,
   planImport,
   readFile,
   rematch,
@@ -33,11 +34,15 @@ export type ImportAnswer = Omit<ImportPlan, 'commands' | 'sample'> & { columns: 
 
 /** One version at a time, so that others may write to the farm between them. */
 async function save(services: Services, caller: Caller, commands: Command[]): Promise<void> {
+  const pause = pauses();
   for (let at = 0; at < commands.length; at += MAX_COMMANDS_PER_VERSION) {
     await writeFarm(services, caller, async (write) => {
-      for (const command of commands.slice(at, at + MAX_COMMANDS_PER_VERSION)) {
+      const batch = commands.slice(at, at + MAX_COMMANDS_PER_VERSION);
+      await write.expect(batch);
+      for (const command of batch) {
         // These were rehearsed, so a refusal means that the farm changed meanwhile. Sending the file again carries on.
         accepted(await write.run(command, { arrival: 'asked' }));
+        await pause();
       }
     });
     await setImmediate();

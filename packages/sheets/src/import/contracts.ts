@@ -17,6 +17,19 @@ import { isYes } from './shared-fields';
 type ContractValues = Values<typeof CONTRACT_FIELDS>;
 type ContractRow = ReadRow<typeof CONTRACT_FIELDS>;
 
+const AS_WRITTEN = [
+  'contractNo',
+  'bushels',
+  'startDate',
+  'endDate',
+  'basis',
+  'feePerBu',
+  'futuresMonth',
+  'pricedOn',
+  'signedOn',
+  'notes',
+] as const;
+
 const TYPES: [Contract['type'], RegExp][] = [
   ['hta', /hta|hedge|futures(only|fixed|first)|nobasis/],
   ['basis', /basis/],
@@ -32,38 +45,15 @@ function typeOf({ type, pricePerBu, futuresPrice, basis }: ContractValues): stri
 }
 
 function saveOf(id: string, values: ContractValues, buyerId: string | null, crop: string | null): Command {
-  const {
-    contractNo,
-    bushels,
-    startDate,
-    endDate,
-    basis,
-    feePerBu,
-    futuresMonth,
-    pricedOn,
-    signedOn,
-    closedOn,
-    notes,
-  } = values;
+  const terms = Object.fromEntries(AS_WRITTEN.map((field) => [field, values[field]]));
   const isClosed = /^(closed|cancel)/i.test(values.status ?? '');
   const changes = {
-    ...{
-      contractNo,
-      buyerId,
-      crop,
-      bushels,
-      startDate,
-      endDate,
-      basis,
-      feePerBu,
-      futuresMonth,
-      pricedOn,
-      signedOn,
-      notes,
-    },
+    ...terms,
+    buyerId,
+    crop,
     // Books show an unpriced contract as $0.
     ...{ pricePerBu: values.pricePerBu || null, futuresPrice: values.futuresPrice || null },
-    ...(isClosed && { status: 'closed', closedOn, archived: isYes(values.archived) }),
+    ...(isClosed && { status: 'closed', closedOn: values.closedOn, archived: isYes(values.archived) }),
     type: typeOf(values),
     cropYear: cropYearOf(values),
   };

@@ -48,20 +48,25 @@ function tableIn<F extends Fields>({ name, rows }: Sheet, fields: F): Table<F> |
     for (const [more, headings] of readings.entries()) {
       const depth = more + 1;
       const matches = matchColumns(fields, headings, rows.slice(at + depth, at + depth + SAMPLE_ROWS));
-      // With no heading known, the widest row is the best guess to offer.
+      // With no heading known, the first row that is wider than a title is the best guess to offer.
       const tieBreak = more
         ? below.every(isUnit)
           ? 0.5
           : -0.5
         : countOf(matches) === 0
-          ? cells.length / 1000
+          ? Math.min(cells.length, 3) / 10
           : 0;
       const score = countOf(matches) + tieBreak;
       if (!best || score > best.score) best = { at, depth, headings, matches, score };
     }
   }
   if (!best) return undefined;
-  const { at, depth, headings, matches } = best;
+  const { at, matches } = best;
+  // Rows that were pasted without their headings must not lose the first of them.
+  const isHeaded = countOf(matches) > 0 || best.headings.filter((cell) => /\d/.test(cell)).length < 2;
+  const [depth, headings] = isHeaded
+    ? [best.depth, best.headings]
+    : [0, best.headings.map((_, column) => `Column ${column + 1}`)];
   const [titles, header] = [rows.slice(0, at), rows[at] as SheetRow];
   return {
     fields,

@@ -140,6 +140,14 @@ test.each([
   );
 });
 
+test('rows with no headings keep their first row, and have columns to match by hand', async () => {
+  const { headings, rows } = findTable(
+    [await readText('20481\t1/12/26\t965.71\n20502\t1/12/26\t936.43\tx')],
+    SETTLEMENT_FIELDS,
+  );
+  expect([headings, rows.length]).toEqual([['Column 1', 'Column 2', 'Column 3'], 2]);
+});
+
 test('a match can be corrected, and a column then holds only its new field', async () => {
   const table = findTable([await readText('Ticket,Location,Through,Bushels')], tickets.fields);
   expect(rematch(table, { buyer: 'through', note: 'Ticket', netBushels: '' }).matches).toEqual({

@@ -1,0 +1,73 @@
+import { findTickets } from '@grain/ledger';
+import { strFromU8, strToU8 } from 'fflate';
+
+import { press, renderApp, screen, settle } from '@/testing/render-app';
+
+const mockDisk = new Map<string, Uint8Array>();
+const mockShared: { uri: string; mimeType: string }[] = [];
+let mockPicked = '';
+
+// Jest cannot run `import()`.
+jest.mock('@/features/export/load-sheets', () => ({ loadSheets: async () => require('@grain/sheets') }));
+jest.mock('expo-sharing', () => ({
+  shareAsync: async (uri: string, { mimeType }: { mimeType: string }) => mockShared.push({ uri, mimeType }),
+}));
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: async () => ({ canceled: false, assets: [{ uri: mockPicked, name: 'picked' }] }),
+}));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: jest.fn((...path: string[]) => {
+    const uri = path.join('/');
+    return {
+      uri,
+      bytes: async () => mockDisk.get(uri),
+      create: () => mockDisk.set(uri, new Uint8Array()),
+      delete: () => mockDisk.delete(uri),
+      open: () => ({ writeBytes: (bytes: Uint8Array) => mockDisk.set(uri, bytes), close() {} }),
+    };
+  }),
+}));
+
+// Hermes has no compression streams, so the workbook library must manage without.
+Object.assign(globalThis, { CompressionStream: undefined, DecompressionStream: undefined });
+
+// Nor has it Node's Buffer, from which the text decoder, as it loads, would conclude that it runs on Node.
+beforeAll(() => {
+  const { Buffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
+  require('@exodus/bytes/encoding-lite.js');
+  Object.assign(globalThis, { Buffer });
+});
+
+async function importFile(uri: string) {
+  mockPicked = uri;
+  await press('Choose a file');
+  await settle();
+}
+
+test('a phone imports a Windows file, shares it as CSV and as a workbook, and knows the workbook again', async () => {
+  const { records } = await renderApp({ url: '/import' });
+  mockDisk.set('file:///book', strToU8('Ticket;Date;Buyer;Crop;Bushels\n00123;5/8/26;Peña;YC;555,89', true));
+  await importFile('file:///book');
+  await press('Import 1 ticket');
+  expect(await findTickets(records.farm, {})).toMatchObject([
+    { ticketNo: '00123', date: '2026-05-08', netBushels: 555.89 },
+  ]);
+
+  await press('See tickets');
+  for (const format of ['CSV', 'Excel (.xlsx)']) {
+    await press('Export');
+    await press(format);
+  }
+  expect(mockShared.map(({ mimeType }) => mimeType)).toEqual([
+    'text/csv',
+    expect.stringContaining('spreadsheetml'),
+  ]);
+  expect(strFromU8(mockDisk.get(mockShared[0].uri)!)).toContain('00123,2026-05-08,Peña,Corn');
+
+  await press('Settings', 'tab');
+  await press(/^Import/);
+  await importFile(mockShared[1].uri);
+  expect(await screen.findByText('1 already in the farm')).toBeTruthy();
+});
