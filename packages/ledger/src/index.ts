@@ -41,7 +41,7 @@ export * from './lists/match-buyer';
 export * from './lists/names';
 export type { Buyer, Field, OtherCrop } from './lists/records';
 
-export { balanceBefore, balanceOf, fillPct, roomBu } from './bins/balance';
+export { balanceOf, fillPct, roomBu } from './bins/balance';
 export * from './bins/history';
 export * from './bins/measure';
 export { type Bin, type Movement, MOVEMENT_TYPES } from './bins/records';
@@ -56,6 +56,7 @@ export { deliveriesOf, holdingId } from './tickets/deliveries';
 export { twinsOf } from './tickets/duplicates';
 export { blankTicket, figureTicket, problemsWith } from './tickets/figure';
 export * from './tickets/find';
+export * from './tickets/new-keys';
 export { numberKeyOf, plainNumber } from './tickets/number';
 export { AT_ELEVATOR, bushelsOnContract, type SizedPart, sizedParts } from './tickets/parts';
 export { aiMarkOf, HIGHLIGHT_BELOW } from './tickets/read-ticket';

@@ -25,7 +25,7 @@ export async function insertRows(
     for (; rows.length - done >= size; done += size) {
       const batch = rows.slice(done, done + size);
       const shape = `insert ${table} ${columns.join()} ${size} ${replaceOn?.join()}`;
-      await runCompiled(tx, shape, batch.flat(), () => {
+      await runCompiled(tx, shape, ([] as SqlValue[]).concat(...batch), () => {
         const values = sql.join(batch.map((row) => sql`(${sql.join(row)})`));
         const updates = columns
           .filter((name) => !replaceOn?.includes(name))

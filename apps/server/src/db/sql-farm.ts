@@ -2,12 +2,14 @@ import {
   indexOf,
   type FarmReader,
   type FigureField,
+  type NewKeys,
   type Query,
   type Row,
   type Selection,
   type TableName,
 } from '@grain/ledger';
 import { sql, type RawBuilder } from 'kysely';
+import { isAmong } from './among';
 import { columnOf, fromSql, fromSqlValue, toSqlValue } from './columns';
 import { runCompiled } from './compiled';
 import type { Sql } from './database';
@@ -65,12 +67,33 @@ function shapeOf(conditions: Condition[]): string {
 
 /** One farm's records in SQL. */
 export class SqlFarm implements FarmReader {
+  /** Values that no row holds, by table and field. */
+  private readonly absent = new Map<string, Set<unknown>>();
+
   constructor(
     private readonly tx: Sql,
     private readonly farmId: string,
   ) {}
 
+  /** Finds out in one query which of many values are absent. The farm must not change while this reader is in use. */
+  async expect({ table, field, values }: NewKeys): Promise<void> {
+    if (values.length < 2) return;
+    const { tx, farmId } = this;
+    const list = JSON.stringify(values);
+    const found = await runCompiled(tx, `among ${table} ${field}`, [farmId, list], () =>
+      tx
+        .selectFrom(table)
+        .select(field)
+        .where('farmId', '=', farmId)
+        .where(isAmong(tx, field, list)),
+    );
+    const absent = new Set<unknown>(values);
+    for (const row of found) absent.delete(row[field]);
+    this.absent.set(`${table} ${field}`, absent);
+  }
+
   async get<T extends TableName>(table: T, id: string): Promise<Row<T> | undefined> {
+    if (this.isAbsent(table, 'id', id)) return undefined;
     const [row] = await this.select<RecordRow>(table, '*', [
       { columns: ['id'], operator: '=', values: [id] },
     ]);
@@ -78,8 +101,11 @@ export class SqlFarm implements FarmReader {
   }
 
   async range<T extends TableName>(table: T, query: Query<T>): Promise<Row<T>[]> {
+    const index = indexOf(table, query.index);
+    const only = index.by[0] ? query.key?.[0] : query.from === query.to ? query.from : undefined;
+    if (this.isAbsent(table, index.by[0] ?? index.order[0], only)) return [];
     const direction = query.reverse ? 'desc' : 'asc';
-    const order = [...indexOf(table, query.index).order, 'id'].map((name) => `"${name}" ${direction}`);
+    const order = [...index.order, 'id'].map((name) => `"${name}" ${direction}`);
     const limit = Math.min(query.limit ?? Infinity, Number.MAX_SAFE_INTEGER);
     const conditions = conditionsOf(table, query as Selection);
     const rows = await this.select<RecordRow>(table, '*', conditions, { order: order.join(), limit });
@@ -95,6 +121,10 @@ export class SqlFarm implements FarmReader {
       conditionsOf(table, selection as Selection),
     );
     return fromSqlValue(column, row?.total) as number;
+  }
+
+  private isAbsent(table: TableName, field: string | undefined, value: unknown): boolean {
+    return this.absent.get(`${table} ${field}`)?.has(value) ?? false;
   }
 
   /** `what` and `order` are SQL, made only of the ledger's own column names. */

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { TABLE_NAMES, type Change, type HistoryEntry, type TableName } from '@grain/ledger';
+import { isAmong } from '../db/among';
 import { COLUMNS, toSql } from '../db/columns';
 import { runCompiled } from '../db/compiled';
 import type { Sql } from '../db/database';
@@ -41,16 +42,15 @@ async function saveTable(
 
   // A record can come back under its old id, as a sale does. It must not be both there and deleted.
   const created = changes.filter(({ before }) => !before).map(({ id }) => id);
-  for (let at = 0; at < created.length; at += 500) {
-    const ids = created.slice(at, at + 500);
-    await runCompiled(tx, `clear tombstones ${ids.length}`, [farmId, table, ...ids], () =>
-      tx
-        .deleteFrom('tombstones')
-        .where('farmId', '=', farmId)
-        .where('table', '=', table)
-        .where('id', 'in', ids),
-    );
-  }
+  if (created.length === 0) return;
+  const ids = JSON.stringify(created);
+  await runCompiled(tx, 'clear tombstones', [farmId, table, ids], () =>
+    tx
+      .deleteFrom('tombstones')
+      .where('farmId', '=', farmId)
+      .where('table', '=', table)
+      .where(isAmong(tx, 'id', ids)),
+  );
 }
 
 const HISTORY_COLUMNS = [

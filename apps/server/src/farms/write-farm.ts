@@ -1,5 +1,6 @@
 import {
   entryOf,
+  newKeysOf,
   Posting,
   type Context,
   type FarmReader,
@@ -28,6 +29,8 @@ export interface FarmWrite extends Commit {
   member: Member;
   /** The farm with the commands so far laid over it. Totals are only final after `finish`. */
   farm: FarmReader;
+  /** Makes a batch of commands quicker to run, by asking the database about them all at once. */
+  expect(commands: readonly UncheckedCommand[]): Promise<void>;
   /** A refused command changes nothing, and others may follow it. */
   run(command: UncheckedCommand, options: RunOptions): Promise<Outcome>;
   /** Re-sums the totals. Call it only to read them; no command may follow. */
@@ -42,7 +45,8 @@ export function writeFarm<T>(
 ): Promise<T> {
   return commitToFarm(services, caller.farmId, async (commit) => {
     const member = await checkMember(commit.tx, caller);
-    const posting = new Posting(new SqlFarm(commit.tx, commit.farmId));
+    const stored = new SqlFarm(commit.tx, commit.farmId);
+    const posting = new Posting(stored);
     const moment = new Date(services.now());
     const [now, serverToday] = [moment.toISOString(), lightFormat(moment, 'yyyy-MM-dd')];
     const fieldWrites = new FieldWrites();
@@ -53,6 +57,9 @@ export function writeFarm<T>(
       ...commit,
       member,
       farm: posting.farm,
+      async expect(commands) {
+        for (const keys of newKeysOf(commands)) await stored.expect(keys);
+      },
       async run(command, { arrival, today = serverToday, firstVersion = Infinity }) {
         if (finished) throw new Error('This write is finished.');
         // A resent command takes its old place, so that a load stays on its side of that day's count.

@@ -61,6 +61,7 @@ export async function push(
     const mayWait = services.now() - epoch < RESEND_WINDOW_MS;
 
     const receipts = await readReceipts(write, commands);
+    await write.expect(commands);
     const added: Receipt[] = [];
     const held = new Set<string | undefined>();
     for (const command of commands) {

@@ -1,4 +1,5 @@
 import type { Receipt } from '@grain/sync';
+import { isAmong } from '../db/among';
 import { runCompiled } from '../db/compiled';
 import { insertRows } from '../db/insert-rows';
 import type { FarmWrite } from '../farms/write-farm';
@@ -8,15 +9,14 @@ export async function readReceipts(
   { tx, farmId, member }: FarmWrite,
   commands: readonly { id: string }[],
 ): Promise<Map<string, Receipt>> {
-  const ids = commands.map(({ id }) => id);
-  if (ids.length === 0) return new Map();
-  const rows = await runCompiled(tx, `receipts ${ids.length}`, [farmId, member.id, ...ids], () =>
+  const ids = JSON.stringify(commands.map(({ id }) => id));
+  const rows = await runCompiled(tx, 'receipts', [farmId, member.id, ids], () =>
     tx
       .selectFrom('receipts')
       .select(['commandId', 'version', 'refusal'])
       .where('farmId', '=', farmId)
       .where('userId', '=', member.id)
-      .where('commandId', 'in', ids),
+      .where(isAmong(tx, 'commandId', ids)),
   );
   return new Map(
     rows.map(({ commandId: id, version, refusal }) => [

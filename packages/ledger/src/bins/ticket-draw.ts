@@ -7,6 +7,10 @@ import type { Movement } from './records';
 
 type Draw = Pick<Movement, 'binId' | 'crop' | 'date' | 'changeBu'>;
 
+export function drawSourceId(ticketId: string): string {
+  return `ticket:${ticketId}`;
+}
+
 export function drawOf(ticket: Ticket | undefined): Draw | undefined {
   if (ticket?.status !== 'reviewed' || !ticket.binId || !ticket.date || !ticket.netBushels) return undefined;
   return { binId: ticket.binId, crop: ticket.crop, date: ticket.date, changeBu: -ticket.netBushels };
@@ -29,7 +33,7 @@ function corrections(applied: Draw[], wanted: Draw | undefined): Draw[] {
  */
 export async function drawForTicket(work: Work, ticket: Ticket): Promise<Notice[]> {
   const { farm } = work;
-  const sourceId = `ticket:${ticket.id}`;
+  const sourceId = drawSourceId(ticket.id);
   const earlier = await farm.range('movements', { index: 'bySource', key: [sourceId] });
   const having = (status: Movement['status']): Movement[] => earlier.filter((leg) => leg.status === status);
   await setStatus(farm, having('held'), 'void');

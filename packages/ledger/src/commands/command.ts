@@ -76,6 +76,7 @@ export function saveOf<Fields extends z.ZodObject>(
 
 /** An undefined field does not survive the trip to the server, so it must mean "not given" on the device too. */
 export function withoutUndefined<Given extends object>(given: Given): Given {
+  if (!Object.values(given).includes(undefined)) return given;
   return Object.fromEntries(Object.entries(given).filter(([, value]) => value !== undefined)) as Given;
 }
 

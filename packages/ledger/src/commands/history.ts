@@ -28,20 +28,22 @@ const UNTOLD = new Set([
 ]);
 
 function isBlank(value: unknown): boolean {
-  return value === undefined || value === null || value === false || dequal(value, []);
+  return value === undefined || value === null || value === false || (Array.isArray(value) && !value.length);
 }
 
 function differences(was: Fields, now: Fields): Pick<HistoryEntry, 'before' | 'after'> | undefined {
   const before: Fields = {};
   const after: Fields = {};
   let differs = false;
-  for (const field of Object.keys({ ...was, ...now })) {
-    if (UNTOLD.has(field) || (isBlank(was[field]) && isBlank(now[field])) || dequal(was[field], now[field]))
-      continue;
-    if (field in was) before[field] = was[field];
-    if (field in now) after[field] = now[field];
+  const compare = (field: string): void => {
+    const [old, value] = [was[field], now[field]];
+    if (old === value || UNTOLD.has(field) || (isBlank(old) && isBlank(value)) || dequal(old, value)) return;
+    if (old !== undefined) before[field] = old;
+    if (value !== undefined) after[field] = value;
     differs = true;
-  }
+  };
+  for (const field in was) compare(field);
+  for (const field in now) if (!(field in was)) compare(field);
   return differs ? { before, after } : undefined;
 }
 

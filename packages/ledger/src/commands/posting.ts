@@ -41,7 +41,7 @@ export class Posting {
     return this.staged;
   }
 
-  /** Runs one command, wholly or not at all. */
+  /** Runs one command, wholly or not at all. Await it before running the next. */
   async run(command: UncheckedCommand, context: Context): Promise<Outcome> {
     const definition = definitionOf(command.name);
     if (!definition) return invalidField('name', 'There is no such command');
@@ -50,9 +50,15 @@ export class Posting {
     if (!parsed.success) return invalid(problemsOf(parsed.error));
 
     if (!definition.defersTotals) await this.resumTotals();
-    const farm = new StagedFarm(this.staged);
-    const outcome = await definition.run({ ...context, farm, confirmed: command.confirm ?? [] }, parsed.data);
-    if (outcome.ok) this.keep(farm, command.name, context);
+    const farm = this.staged;
+    let outcome: Outcome;
+    farm.begin();
+    try {
+      outcome = await definition.run({ farm, confirmed: command.confirm ?? [], ...context }, parsed.data);
+      if (outcome.ok) this.keep(command.name, context);
+    } finally {
+      farm.rollBack();
+    }
     if (!definition.defersTotals) await this.resumTotals();
     return outcome;
   }
@@ -63,9 +69,9 @@ export class Posting {
     why: string,
     context: Pick<Context, 'actor' | 'now' | 'entry'>,
   ): Promise<void> {
-    const farm = new StagedFarm(this.staged);
-    await farm.put('members', member);
-    this.keep(farm, why, context);
+    this.staged.begin();
+    await this.staged.put('members', member);
+    this.keep(why, context);
   }
 
   /** May be called again after more commands: it always answers everything since the posting began. */
@@ -74,9 +80,8 @@ export class Posting {
     return { changes: this.staged.changes(), history: this.history };
   }
 
-  private keep(farm: StagedFarm, command: string, context: Pick<Context, 'actor' | 'now' | 'entry'>): void {
-    const changes = farm.changes();
-    this.staged.apply(changes);
+  private keep(command: string, context: Pick<Context, 'actor' | 'now' | 'entry'>): void {
+    const changes = this.staged.commit();
     for (const id of changes.flatMap(totalsMovedBy)) this.staleTotals.add(id);
     const authorship = { command, userId: context.actor.id, at: context.now, entry: context.entry };
     for (const entry of historyOf(changes, authorship)) this.history.push(entry);

@@ -32,7 +32,7 @@ export function standardCrop(name: string): Crop | undefined {
 }
 
 export async function findCrop(farm: FarmReader, idOrName: string): Promise<Crop | undefined> {
-  const standard = standardCrop(idOrName);
+  const standard = STANDARD_CROPS.find(({ id }) => id === idOrName) ?? standardCrop(idOrName);
   if (standard) return standard;
   const other = (await farm.get('crops', idOrName)) ?? (await entryByName(farm, 'crops', idOrName));
   return other?.aliasOf ? findCrop(farm, other.aliasOf) : other;

@@ -4,8 +4,9 @@ import type { FarmReader } from './farm-reader';
 export function remembering(farm: FarmReader): FarmReader {
   const answers = new Map<string, Promise<unknown>>();
   const once = <Answer>(question: string, ask: () => Promise<Answer>): Promise<Answer> => {
-    if (!answers.has(question)) answers.set(question, ask());
-    return answers.get(question) as Promise<Answer>;
+    let answer = answers.get(question);
+    if (!answer) answers.set(question, (answer = ask()));
+    return answer as Promise<Answer>;
   };
   return {
     get: (table, id) => once(`${table} ${id}`, () => farm.get(table, id)),

@@ -14,6 +14,8 @@ export class StagedFarm implements FarmReader {
   /** The rows underneath that were replaced or deleted. */
   private readonly covered = new MemoryFarm();
   private readonly touched = new Map<TableName, Set<string>>();
+  /** Each row written since `begin`, as it was then and as it is now. */
+  private journal: Map<string, Change> | undefined;
 
   constructor(private readonly base: FarmReader) {}
 
@@ -25,13 +27,16 @@ export class StagedFarm implements FarmReader {
     return (this.isTouched(table, id) ? this.written : this.base).get(table, id);
   }
 
-  async range<T extends TableName>(table: T, query: Query<T>): Promise<Row<T>[]> {
-    if (!this.touched.has(table)) return this.base.range(table, query);
+  range<T extends TableName>(table: T, query: Query<T>): Promise<Row<T>[]> {
+    return this.touched.has(table) ? this.mergedRange(table, query) : this.base.range(table, query);
+  }
+
+  private async mergedRange<T extends TableName>(table: T, query: Query<T>): Promise<Row<T>[]> {
     const { limit } = query;
-    const hidden = this.covered.index(table, query.index).count(query);
+    const hidden = this.covered.rows(table).size && this.covered.index(table, query.index).count(query);
     const below = await this.base.range(
       table,
-      limit === undefined ? query : { ...query, limit: limit + hidden },
+      limit === undefined || hidden === 0 ? query : { ...query, limit: limit + hidden },
     );
     const kept = hidden > 0 ? below.filter((row) => !this.isTouched(table, row.id)) : below;
     const above = this.written.index(table, query.index).range(query);
@@ -55,6 +60,11 @@ export class StagedFarm implements FarmReader {
     this.stage(table, row.id, await this.get(table, row.id), row);
   }
 
+  /** As `put`, for a row that the caller knows is not there. It saves asking the farm underneath. */
+  add<T extends TableName>(table: T, row: Row<T>): void {
+    this.stage(table, row.id, undefined, row);
+  }
+
   async delete(table: TableName, id: string): Promise<void> {
     this.stage(table, id, await this.get(table, id), undefined);
   }
@@ -62,6 +72,23 @@ export class StagedFarm implements FarmReader {
   /** Takes on changes that were worked out on top of this farm. */
   apply(changes: Iterable<Change>): void {
     for (const { table, id, before, after } of changes) this.stage(table, id, before, after);
+  }
+
+  /** Starts a step that can be taken back. */
+  begin(): void {
+    this.journal = new Map();
+  }
+
+  /** Ends the step, and answers the rows that it changed. */
+  commit(): Change[] {
+    const changes = [...(this.journal?.values() ?? [])];
+    this.journal = undefined;
+    return changes.filter(({ before, after }) => !dequal(before, after));
+  }
+
+  /** Takes back a step that was not committed. */
+  rollBack(): void {
+    for (const { table, id, before, after } of this.commit()) this.stage(table, id, after, before);
   }
 
   /** The rows that now differ from the farm underneath. */
@@ -78,6 +105,11 @@ export class StagedFarm implements FarmReader {
   }
 
   private stage(table: TableName, id: string, before: Row | undefined, after: Row | undefined): void {
+    if (this.journal) {
+      const key = `${table} ${id}`;
+      const earlier = this.journal.get(key);
+      this.journal.set(key, { table, id, before: earlier ? earlier.before : before, after } as Change);
+    }
     if (!this.isTouched(table, id)) {
       this.touched.set(table, (this.touched.get(table) ?? new Set<string>()).add(id));
       if (before) this.covered.put(table, before);

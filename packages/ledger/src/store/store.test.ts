@@ -33,6 +33,28 @@ function byHand(rows: Delivery[], { key, from, to, reverse, after }: Query<'deli
   return reverse ? found.reverse() : found;
 }
 
+test('a step answers only its own changes, and one that is rolled back leaves none', async () => {
+  const load = (id: string, bushels: number) => ({ id, bushels, date: '2026-01-01', entry: 1 }) as Delivery;
+  const memory = new MemoryFarm();
+  memory.load('deliveries', [load('old', 1), load('other', 2)]);
+  const farm = new StagedFarm(memory);
+  await farm.put('deliveries', load('old', 10));
+
+  farm.begin();
+  await farm.put('deliveries', load('old', 20));
+  await farm.put('deliveries', load('old', 30));
+  const kept = { table: 'deliveries', id: 'old', after: load('old', 30) };
+  expect(farm.commit()).toEqual([{ ...kept, before: load('old', 10) }]);
+
+  farm.begin();
+  farm.add('deliveries', load('new', 400));
+  await farm.delete('deliveries', 'other');
+  await farm.put('deliveries', load('old', 50));
+  farm.rollBack();
+  expect(farm.changes()).toEqual([{ ...kept, before: load('old', 1) }]);
+  expect(await farm.sum('deliveries', { index: 'byDate' }, 'bushels')).toBe(32);
+});
+
 test('memory, and writes staged over it, answer as a plain filter and sort would', async () => {
   const steps = fc.array(fc.tuple(write, query), { minLength: 10, maxLength: 30 });
   const property = fc.asyncProperty(steps, steps, async (stored, staged) => {

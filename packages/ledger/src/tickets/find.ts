@@ -48,6 +48,7 @@ function narrowest(filter: TicketFilter, words: SearchWord[]): Selection<'ticket
   const crop = filter.crop ?? words.find((word) => word.crops.length === 1 && !word.buyerIds[0])?.crops[0];
   if (filter.status && filter.status !== 'reviewed')
     return { index: 'byStatus', key: [filter.status], ...newestFirst };
+  if (buyerId && crop) return { index: 'byBuyerAndCrop', key: [buyerId, crop], ...newestFirst };
   if (buyerId) return { index: 'byBuyer', key: [buyerId], ...newestFirst };
   return crop ? { index: 'byCrop', key: [crop], ...newestFirst } : { index: 'byDate', ...newestFirst };
 }

@@ -90,3 +90,12 @@ test('the reader’s warnings stay with the Draft until a new reading clears the
   await read();
   expect(draft().aiFields).not.toHaveProperty('printedNetLbs');
 });
+
+test('a reviewed ticket keeps what was read, and no longer where it is printed', async () => {
+  const box = { x: 0.1, y: 0.2, width: 0.3, height: 0.05 };
+  await read({ boxes: { moisturePct: box } });
+  await farm.must(editTicket('1', { note: 'Still a Draft' }));
+  expect(draft().aiFields.moisturePct?.box).toEqual(box);
+  await farm.must(editTicket('1', { status: 'reviewed' }));
+  expect(draft().aiFields.moisturePct).toEqual({ value: 18.5, confidence: 0.5 });
+});

@@ -90,6 +90,7 @@ export const tickets = defineTable({
     byStatus: { by: ['status'], order: byDay },
     byBuyer: { by: ['buyerId'], order: byDay },
     byCrop: { by: ['crop'], order: byDay },
+    byBuyerAndCrop: { by: ['buyerId', 'crop'], order: byDay },
     byNumber: { by: [], order: ['numberKey'] },
     byFlag: { by: ['flagged'], order: [] },
   },
@@ -119,6 +120,7 @@ export const deliveries = defineTable({
   indexes: {
     byDate: { by: [], order: ['date', 'entry'] },
     byDestination: { by: ['destination'], order: ['date', 'entry'] },
+    byPart: { by: ['partId'], order: [] },
   },
   open: 'all',
   derived: true,

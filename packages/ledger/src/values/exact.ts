@@ -8,14 +8,21 @@ export const DECIMALS = { pounds: 0, bushels: 2, dollars: 2, percent: 2, price: 
 const FINEST = DECIMALS.price;
 const ONE = 10n ** BigInt(FINEST);
 
+const SCALES = [1, 10, 100, 1000, 10_000, 100_000];
+
+/** A power takes longer than all the rest of a conversion. */
+function scaleOf(decimals: number): number {
+  return SCALES[decimals] ?? 10 ** decimals;
+}
+
 /** The figure as a whole number of its smallest unit: 4.75 at two decimals is 475. */
 export function toUnits(value: number, decimals: number = FINEST): number {
   // Adding zero turns -0 into 0.
-  return Math.round(value * 10 ** decimals) + 0;
+  return Math.round(value * scaleOf(decimals)) + 0;
 }
 
 export function fromUnits(units: number, decimals: number = FINEST): number {
-  return units / 10 ** decimals + 0;
+  return units / scaleOf(decimals) + 0;
 }
 
 export function sumOf<T>(items: Iterable<T>, figure: (item: T) => number | null): number {
@@ -25,7 +32,9 @@ export function sumOf<T>(items: Iterable<T>, figure: (item: T) => number | null)
 }
 
 export function add(...values: number[]): number {
-  return sumOf(values, (value) => value);
+  let units = 0;
+  for (const value of values) units += toUnits(value);
+  return fromUnits(units);
 }
 
 export function subtract(from: number, ...values: number[]): number {

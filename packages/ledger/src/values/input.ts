@@ -6,10 +6,12 @@ import { parseNumber } from './parse-number';
 
 export const TEXT_LIMITS = { name: 120, note: 2000 } as const;
 
+const ANY_ID = /^[\w:-]{1,200}$/;
+
 /** The id of a record that a person creates. It is safe in a path and in a file name. */
 export const id = z.string().regex(/^[\w-]{1,64}$/, 'An id is 1 to 64 letters, digits, - or _');
 /** The id of any record. Those of derived records join their sources' ids with colons. */
-export const anyId = z.string().regex(/^[\w:-]{1,200}$/, 'That is not an id');
+export const anyId = z.string().regex(ANY_ID, 'That is not an id');
 
 type Typed = string | number | null;
 type Optional<T, Given = Typed> = z.ZodType<T | null, Given>;
@@ -57,15 +59,15 @@ function matching(problem: string, isValid: (value: string) => boolean): Optiona
 }
 
 export function reference(label: string): Optional<string> {
-  return matching(`Choose a ${label} from the list`, (value) => anyId.safeParse(value).success);
+  return matching(`Choose a ${label} from the list`, (value) => ANY_ID.test(value));
 }
 
-const isoDay = z.iso.date().regex(/^(19|20)/);
+function isDay(value: string): boolean {
+  return /^(19|20)/.test(value) && z.regexes.date.test(value);
+}
 
-export const day = matching('Enter a real date, like 2026-10-12', (value) => isoDay.safeParse(value).success);
-export const month = matching('Enter a month with its year, like 2026-12', (value) => {
-  return isoDay.safeParse(`${value}-01`).success;
-});
+export const day = matching('Enter a real date, like 2026-10-12', isDay);
+export const month = matching('Enter a month with its year, like 2026-12', (value) => isDay(`${value}-01`));
 
 /** One of a few words, in any letter case. */
 export function choice<const T extends string>(label: string, options: readonly T[]): z.ZodType<T, Typed> {

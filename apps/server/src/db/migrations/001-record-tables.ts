@@ -69,6 +69,7 @@ export const RECORD_TABLES: Record<string, Omit<TablePlan, 'key'>> = {
       byStatus: 'farmId status sortDate entry id',
       byBuyer: 'farmId buyerId sortDate entry id',
       byCrop: 'farmId crop sortDate entry id',
+      byBuyerAndCrop: 'farmId buyerId crop sortDate entry id',
       byNumber: 'farmId numberKey id',
       byFlag: 'farmId flagged id',
     },
@@ -77,7 +78,11 @@ export const RECORD_TABLES: Record<string, Omit<TablePlan, 'key'>> = {
   deliveries: {
     text: 'ticketId partId kind destination? buyerId crop date soldOn?',
     integer: 'bushels entry',
-    indexes: { byDate: 'farmId date entry id', byDestination: 'farmId destination date entry id bushels' },
+    indexes: {
+      byDate: 'farmId date entry id',
+      byDestination: 'farmId destination date entry id bushels',
+      byPart: 'farmId partId id',
+    },
   },
   holdings: {
     text: 'buyerId crop',
