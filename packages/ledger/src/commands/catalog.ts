@@ -7,7 +7,7 @@ import { deleteBuyer, mergeBuyer } from '../lists/buyers';
 import { saveBuyer, saveCrop, saveField } from '../lists/save-entry';
 import { correctPayment, recordPayment, voidPayment } from '../money/record-payment';
 import { sellStored } from '../money/sell-stored';
-import { recordSettlement } from '../money/settlement';
+import { attachSettlementPhoto, recordSettlement } from '../money/settlement';
 import { confirmMember, removeMember, updateMember } from '../team/commands';
 import { readTicket } from '../tickets/read-ticket';
 import { saveTicket } from '../tickets/save-ticket';
@@ -35,6 +35,7 @@ export const COMMANDS = {
   'payment.void': voidPayment,
   'payment.dismissFlags': dismissFlags('payments', 'finance'),
   'settlement.record': recordSettlement,
+  'settlement.attachPhoto': attachSettlementPhoto,
   'buyer.save': saveBuyer,
   'buyer.merge': mergeBuyer,
   'buyer.delete': deleteBuyer,

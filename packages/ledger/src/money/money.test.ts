@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { homeSummary } from '../home/summary';
 import {
+  addBuyer,
   addContract,
   addTicket,
   BOOKKEEPER,
@@ -25,6 +26,11 @@ const sale = () => farm.row('sales', saleId);
 const refused = (code: string) => ({ refusal: { code } });
 const pay = (amount: number, more = {}) =>
   ({ name: 'payment.record', input: { id: 'p', saleId, amount, ...more } }) as const;
+const sell = (id: string, bushels: number, terms: object) =>
+  ({
+    name: 'stored.sell',
+    input: { id, buyerId: 'coop', crop: 'corn', date: '2026-10-20', bushels, ...terms },
+  }) as const;
 
 describe('payments', () => {
   test('$2,000 with $50 of deductions leaves $200 of $2,250, however often it is repeated', async () => {
@@ -73,6 +79,28 @@ describe('payments', () => {
     await farm.must({ name: 'payment.void', input: { id: 'p', reason: 'Bounced' } });
     expect([sale().balance, farm.row('tickets', '1').locked]).toEqual([4500, false]);
   });
+
+  test('a paid ticket that is voided still cannot be deleted', async () => {
+    await farm.must(pay(2250));
+    await farm.must(voidTicket('1'));
+    expect(await farm.run({ name: 'ticket.delete', input: { id: '1' } })).toMatchObject(refused('locked'));
+  });
+
+  test('an advance on a spot load with no price yet locks it', async () => {
+    await farm.must(addTicket('2', { allocations: [{ kind: 'spot' }] }));
+    await farm.must(pay(1000, { saleId: 'spot:2:1' }), { confirm: ['advance_on_unpriced'] });
+    expect(await farm.run(voidTicket('2'), { actor: DRIVER })).toMatchObject(refused('forbidden'));
+  });
+
+  test('follow their sale when its buyer is corrected', async () => {
+    await farm.must(pay(100));
+    await farm.must(addBuyer('mill'));
+    await farm.must({
+      name: 'contract.save',
+      input: { id: 'c', isNew: false, changes: { buyerId: 'mill' } },
+    });
+    expect(farm.row('payments', 'p').buyerId).toBe('mill');
+  });
 });
 
 test('a check that differs from its tickets asks, and then its shares still sum to it', async () => {
@@ -97,20 +125,35 @@ test('a check that differs from its tickets asks, and then its shares still sum 
 test('selling grain at the elevator takes the oldest loads first, and Home says what is left to sell', async () => {
   await farm.must(addTicket('new', { date: '2026-10-11' }));
   await farm.must(addTicket('old', { date: '2026-10-10' }));
-  const sell = (id: string, bushels: number, terms: object) =>
-    ({
-      name: 'stored.sell',
-      input: { id, buyerId: 'coop', crop: 'corn', date: '2026-10-20', bushels, ...terms },
-    }) as const;
   expect(await farm.run(sell('s', 1001, { unitPrice: 4 }))).toMatchObject(refused('not_enough_grain'));
   await farm.must(sell('s', 700, { unitPrice: 4 }));
-  await farm.must(sell('s', 700, { unitPrice: 4 }));
   await farm.must(sell('t', 100, { contractId: 'c' }));
-  expect([farm.row('sales', 'spot:old:1').amountDue, farm.row('sales', 'spot:new:s').amountDue]).toEqual([
-    2000, 800,
+  expect([...farm.rows('sales').values()].filter(({ contractId }) => !contractId)).toMatchObject([
+    { ticketIds: ['old'], amountDue: 2000 },
+    { ticketIds: ['new'], amountDue: 800 },
   ]);
   expect((await homeSummary(farm, OWNER)).crops).toMatchObject([
     { inBinsBu: 8000, atElevatorBu: 200, toDeliverBu: 4400, leftToSellBu: 3800 },
   ]);
   expect((await homeSummary(farm, DRIVER)).money).toBeNull();
+});
+
+test.each([
+  ['a whole load', 500, { unitPrice: 4 }],
+  ['part of a load', 200, { unitPrice: 4 }],
+  ['a load and a half, on a contract', 750, { contractId: 'c' }],
+])(
+  'repeating the sale of %s sells it once, even with the id that parts begin with',
+  async (_, bushels, terms) => {
+    for (const id of 'abcd') await farm.must(addTicket(id));
+    await farm.must(sell('1', bushels, terms));
+    await farm.must(sell('1', bushels, terms), { arrival: 'pushed' });
+    expect(farm.row('holdings', 'stored:coop:corn').bushels).toBe(2000 - bushels);
+  },
+);
+
+test('one sale can take two stored parts of one ticket', async () => {
+  await farm.must(addTicket('a', { allocations: [{ bushels: 100 }, {}] }));
+  await farm.must(sell('s', 450, { unitPrice: 4 }));
+  expect((await homeSummary(farm, OWNER)).money?.outstanding).toBe(2250 + 1800);
 });

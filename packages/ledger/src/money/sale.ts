@@ -57,6 +57,13 @@ function statusOf(balance: number | null): Sale['status'] {
   return balance > 0 ? 'owed' : balance < 0 ? 'overpaid' : 'paid';
 }
 
+function paidTicketIdsOf({ terms, deliveries, payments }: SaleFacts): string[] {
+  const source = sourceOfSale(terms.id);
+  // Any money on a spot sale is for its one load, whether or not that has a price yet.
+  if (source && 'ticketId' in source) return payments.length > 0 ? [source.ticketId] : [];
+  return [...paidBushels(deliveries, payments, terms.pricePerBu).keys()];
+}
+
 /** Undefined until the sale has a reviewed ticket or a payment. */
 export function figureSale(facts: SaleFacts): Sale | undefined {
   const { terms, deliveries, payments } = facts;
@@ -70,9 +77,19 @@ export function figureSale(facts: SaleFacts): Sale | undefined {
   const deductions = sumOf(payments, (payment) => payment.deductions);
   const balance = amountDue === null ? null : subtract(amountDue, paid, deductions);
   return {
-    ...{ id, contractId, buyerId, crop, date, bushels, pricePerBu, amountDue, paid, deductions, balance },
+    id,
+    contractId,
+    buyerId,
+    crop,
+    date,
+    bushels,
+    pricePerBu,
+    amountDue,
+    paid,
+    deductions,
+    balance,
     ticketIds: [...new Set(deliveries.map((delivery) => delivery.ticketId))],
-    paidTicketIds: [...paidBushels(deliveries, payments, pricePerBu).keys()],
+    paidTicketIds: paidTicketIdsOf(facts),
     status: statusOf(balance),
   };
 }

@@ -4,6 +4,7 @@ import { blocked, done, invalidField, isRefused } from '../commands/outcome';
 import { cropMismatch, oddities, overDelivery } from '../contracts/delivery-warnings';
 import { findCrop } from '../lists/crops';
 import { entryById } from '../lists/names';
+import { first } from '../store/scan';
 import { holdingId } from '../tickets/deliveries';
 import { reassignOldest } from '../tickets/reassign';
 import { sumOf } from '../values/exact';
@@ -37,9 +38,11 @@ export const sellStored = defineCommand({
     if (mismatch) return blocked('crop_mismatch', mismatch, 'contractId');
 
     const holding = holdingId({ buyerId: buyer.id, crop: crop.id });
+    // The sale has no record of its own. The parts that it sold bear its id, and that tells a repeat.
+    const partId = `sale-${id}`;
+    if (await first(farm, 'deliveries', { index: 'byPart', key: [partId] })) return done(holding);
+
     const stored = await farm.range('deliveries', { index: 'byDestination', key: [holding], to: date });
-    // If this very sale already cut a load in two, the rest of that load is now the oldest.
-    if (stored[0] && (await farm.get('deliveries', `${stored[0].ticketId}:${id}`))) return done(holding);
     const storedBu = sumOf(stored, (delivery) => delivery.bushels);
     if (bushels > storedBu) {
       const message = `${buyer.name} had only ${formatBushels(storedBu)} bu of yours unsold on ${formatDay(date)}`;
@@ -57,7 +60,7 @@ export const sellStored = defineCommand({
     const sold = contract
       ? ({ kind: 'contract', contractId } as const)
       : ({ kind: 'spot', unitPrice } as const);
-    await reassignOldest(work, stored, bushels, id, { ...sold, soldOn: date });
+    await reassignOldest(work, stored, bushels, partId, { ...sold, soldOn: date });
     return done(holding);
   },
 });

@@ -1,7 +1,7 @@
 /** One check that pays many tickets over several sales. It is stored as one payment for each sale. */
 import { z } from 'zod';
-import { defineCommand, question } from '../commands/command';
-import { done, invalidField, isRefused, type Warning } from '../commands/outcome';
+import { byId, defineCommand, question } from '../commands/command';
+import { done, invalidField, isRefused, notFound, type Warning } from '../commands/outcome';
 import type { FarmReader } from '../store/farm-reader';
 import { first } from '../store/scan';
 import { add, subtract, sumOf } from '../values/exact';
@@ -81,6 +81,10 @@ function differenceWarning({ expected, difference }: FiguredSettlement): Warning
   return [{ code: 'settlement_difference', message }];
 }
 
+function photoKeyOf(settlementId: string): string {
+  return `settlements/${settlementId}.jpg`;
+}
+
 export const recordSettlement = defineCommand({
   table: 'payments',
   permission: 'finance',
@@ -100,7 +104,7 @@ export const recordSettlement = defineCommand({
     }
 
     const settlement = await figureSettlement(work.farm, lines, checkTotal);
-    const shared = { ...check, settlementId, photoKey: hasPhoto ? `settlements/${settlementId}.jpg` : null };
+    const shared = { ...check, settlementId, photoKey: hasPhoto ? photoKeyOf(settlementId) : null };
     const warnings = differenceWarning(settlement);
     for (const [at, { saleId, tickets, deductionLines, amount }] of settlement.lines.entries()) {
       const payment = {
@@ -119,5 +123,18 @@ export const recordSettlement = defineCommand({
     if (isRefused(unanswered)) return unanswered;
     await flagPayment(work, paymentId(0), unanswered);
     return done(paymentId(0));
+  },
+});
+
+/** For a sheet that is photographed after its check was recorded. */
+export const attachSettlementPhoto = defineCommand({
+  table: 'payments',
+  permission: 'finance',
+  input: byId,
+  async run({ farm }, { id }) {
+    const payments = await farm.range('payments', { index: 'bySettlement', key: [id] });
+    if (!payments[0]) return notFound('settlement');
+    for (const payment of payments) await farm.put('payments', { ...payment, photoKey: photoKeyOf(id) });
+    return done(payments[0].id);
   },
 });

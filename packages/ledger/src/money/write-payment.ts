@@ -13,9 +13,22 @@ const SALE_GONE = {
 
 export function blankPayment(work: Work, id: string): Payment {
   return {
-    ...{ id, saleId: null, buyerId: null, amount: 0, deductions: 0, deductionLines: [], tickets: [] },
-    ...{ date: work.today, method: 'Check', reference: null, settlementId: null, photoKey: null },
-    ...{ status: 'recorded', reason: null, flags: [], flagged: false },
+    id,
+    saleId: null,
+    buyerId: null,
+    amount: 0,
+    deductions: 0,
+    deductionLines: [],
+    tickets: [],
+    date: work.today,
+    method: 'Check',
+    reference: null,
+    settlementId: null,
+    photoKey: null,
+    status: 'recorded',
+    reason: null,
+    flags: [],
+    flagged: false,
     ...stamp(work),
   };
 }

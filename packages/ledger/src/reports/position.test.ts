@@ -7,6 +7,7 @@ import {
   addContract,
   addTicket,
   DRIVER,
+  editTicket,
   farmWithCorn,
   move,
   OWNER,
@@ -123,6 +124,19 @@ describe('a position', () => {
       holdings: [{ bushels: 300 }],
       money: { outstanding: 800 },
     });
+  });
+
+  it('stays as it was when a stored load is priced later on its ticket, unless the sale is backdated', async () => {
+    const farm = await farmWithCorn();
+    await farm.must(addTicket('1'));
+    const yearEnd = () => positionOn(farm, '2026-12-31', OWNER);
+    const signed = await yearEnd();
+    await farm.must(editTicket('1', { unitPrice: 4 }), { today: '2027-02-01' });
+    await farm.must(editTicket('1', { unitPrice: 4.1 }), { today: '2027-03-01' });
+    expect(await yearEnd()).toEqual(signed);
+    expect((await positionOn(farm, '2027-02-01', OWNER)).money?.outstanding).toBe(2050);
+    await farm.must(editTicket('1', { allocations: [{ kind: 'spot', soldOn: '2026-12-30' }] }));
+    expect((await yearEnd()).money?.outstanding).toBe(2050);
   });
 
   it('owes a deferred check at year end, and drops the sale once a later year has begun', async () => {

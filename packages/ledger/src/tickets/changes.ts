@@ -6,13 +6,17 @@ export const MAX_PARTS = 100;
 
 const partInput = z.object({
   /** Its position, counted from 1, if none is given. Keep a part's id when editing: its sale is named after it. */
-  id: input.id.optional(),
+  id: z
+    .string()
+    .regex(/^[\w-]{1,80}$/, "A part's id is 1 to 80 letters, digits, - or _")
+    .optional(),
   /** Follows from `contractId` or `unitPrice`, if none is given. */
   kind: input.choice('Where it goes', PART_KINDS).optional(),
   bushels: input.bushels('Bushels').default(null),
   contractId: input.reference('contract').default(null),
   /** Left out or null, the part keeps the price that it has. */
   unitPrice: input.price('Price').default(null),
+  /** Left out or null, the part keeps the day that it has. Stored grain that goes to spot takes today. */
   soldOn: input.day.default(null),
 });
 

@@ -32,31 +32,40 @@ export function bushelsOnContract(ticket: Ticket, contractId: string): number {
   return sumOf(sizedParts(ticket), (part) => (part.contractId === contractId ? part.bushels : 0));
 }
 
+function withRemainder(parts: Part[]): Part[] {
+  return parts.map((part, at) => (at === parts.length - 1 ? { ...part, bushels: null } : part));
+}
+
 /** Parts that fit within the ticket: the first to overrun becomes the remainder, and those after it go. */
 export function trimParts({ allocations, netBushels }: Allocated): Part[] {
   let taken = 0;
   const overrun = allocations.findIndex(
     (part) => (taken = add(taken, part.bushels ?? 0)) > (netBushels ?? 0),
   );
-  if (overrun < 0) return allocations;
-  return allocations
-    .slice(0, overrun + 1)
-    .map((part, at) => (at === overrun ? { ...part, bushels: null } : part));
+  return overrun < 0 ? allocations : withRemainder(allocations.slice(0, overrun + 1));
 }
 
-function partFrom(given: PartChange, at: number, isLast: boolean, stored: Part[]): Part {
+/** Grain that sat at the elevator is sold on the day that this is said, so that earlier statements stand. */
+function spotDay(before: Ticket, earlier: Part | undefined, today: string): string | null {
+  const wasStored = (earlier ? [earlier] : before.allocations).some((part) => part.kind === 'storage');
+  return wasStored && before.status === 'reviewed' && today > before.sortDate ? today : null;
+}
+
+function partFrom(given: PartChange, at: number, before: Ticket, today: string): Part {
   const id = given.id ?? String(at + 1);
-  const earlier = stored.find((part) => part.id === id);
+  const earlier = before.allocations.find((part) => part.id === id);
   const kind = given.kind ?? (given.contractId ? 'contract' : given.unitPrice ? 'spot' : 'storage');
   const isSold = kind === 'contract' || kind === 'spot';
+  const soldOn =
+    given.soldOn ?? earlier?.soldOn ?? (kind === 'spot' ? spotDay(before, earlier, today) : null);
   return {
     id,
     kind,
-    bushels: isLast ? null : given.bushels,
+    bushels: given.bushels,
     contractId: kind === 'contract' ? given.contractId : null,
     // A driver's form never held the price, so a missing one must not blank it.
     unitPrice: kind === 'spot' ? (given.unitPrice ?? earlier?.unitPrice ?? null) : null,
-    soldOn: isSold ? (given.soldOn ?? earlier?.soldOn ?? null) : null,
+    soldOn: isSold ? soldOn : null,
   };
 }
 
@@ -71,7 +80,7 @@ function shorthand(before: Ticket, { contractId, unitPrice }: TicketChanges): Pa
   return isCleared ? [whole] : undefined;
 }
 
-export function partsAfter(before: Ticket, changes: TicketChanges): Part[] | Refused {
+export function partsAfter(before: Ticket, changes: TicketChanges, today: string): Part[] | Refused {
   if (
     changes.unitPrice &&
     changes.unitPrice !== before.unitPrice &&
@@ -85,7 +94,7 @@ export function partsAfter(before: Ticket, changes: TicketChanges): Part[] | Ref
   }
   const given = shorthand(before, changes) ?? changes.allocations;
   if (!given) return before.allocations;
-  const parts = given.map((part, at) => partFrom(part, at, at === given.length - 1, before.allocations));
+  const parts = withRemainder(given.map((part, at) => partFrom(part, at, before, today)));
   if (new Set(parts.map((part) => part.id)).size < parts.length) {
     return invalidField('allocations', 'Each part needs an id of its own');
   }
@@ -98,6 +107,11 @@ export function partsAfter(before: Ticket, changes: TicketChanges): Part[] | Ref
     }
   }
   return parts;
+}
+
+export function dropsPrice(before: Part[], after: Part[]): boolean {
+  const priced = new Set(after.filter((part) => part.unitPrice).map((part) => part.id));
+  return before.some((part) => part.unitPrice && !priced.has(part.id));
 }
 
 /** Parts that were just typed must add up. The last may leave its bushels out. */

@@ -3,9 +3,15 @@ import { subtract } from '../values/exact';
 import type { Delivery, Part } from './records';
 import { writeTicket } from './write-ticket';
 
+function unusedId(parts: Part[], wanted: string): string {
+  let id = wanted;
+  for (let count = 2; parts.some((part) => part.id === id); count++) id = `${wanted}-${count}`;
+  return id;
+}
+
 /**
- * Gives up to `bushels` of these deliveries a new home, oldest first.
- * The last load may be cut in two, and then its new part is named `newPartId`.
+ * Gives up to `bushels` of these deliveries a new home, oldest first, as parts named `newPartId`.
+ * The last load may be cut in two.
  */
 export async function reassignOldest(
   work: Work,
@@ -21,9 +27,10 @@ export async function reassignOldest(
     const taken = Math.min(left, delivery.bushels);
     const allocations = ticket.allocations.flatMap((part): Part[] => {
       if (part.id !== delivery.partId) return [part];
-      if (taken === delivery.bushels) return [{ ...part, ...home }];
+      const moved = { ...part, ...home, id: unusedId(ticket.allocations, newPartId) };
+      if (taken === delivery.bushels) return [moved];
       const rest = { ...part, bushels: part.bushels === null ? null : subtract(part.bushels, taken) };
-      return [{ ...part, ...home, id: newPartId, bushels: taken }, rest];
+      return [{ ...moved, bushels: taken }, rest];
     });
     await writeTicket(work, { ...ticket, allocations });
     left = subtract(left, taken);

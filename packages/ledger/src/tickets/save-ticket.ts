@@ -17,14 +17,19 @@ import { flagTwins } from './duplicates';
 import { blankTicket, figureTicket, problemsWith } from './figure';
 import { resolveContracts, resolveLinks } from './links';
 import { mergeTicket } from './merge';
-import { partsAfter, trimParts, unevenParts } from './parts';
-import type { Ticket } from './records';
+import { dropsPrice, partsAfter, trimParts, unevenParts } from './parts';
+import type { Part, Ticket } from './records';
 import { ticketWarnings } from './warnings';
 import { writeTicket } from './write-ticket';
 
 const TRIMMED: Flag = {
   code: 'parts_trimmed',
   message: 'The load became smaller than its parts, so the last of them were cut. Check the split.',
+};
+const ALREADY_SOLD: Flag = {
+  code: 'already_sold',
+  message:
+    'An edit sent this load elsewhere, but it was already sold, so the sale stands. Check where it goes.',
 };
 const BROUGHT_BACK: Flag = {
   code: 'was_deleted',
@@ -49,32 +54,44 @@ function notAllowed(work: Work, before: Ticket, changes: TicketChanges): Refused
   return lockedOut(work, before);
 }
 
+/** A member without finance sees no price, so nothing that they send may take one away. */
+function permittedParts(
+  work: Work,
+  before: Ticket,
+  changes: TicketChanges,
+): Refused | { parts: Part[]; flags: Flag[] } {
+  const seesPrices = may(work.actor, 'finance');
+  const parts = partsAfter(before, seesPrices ? changes : { ...changes, unitPrice: undefined }, work.today);
+  if (isRefused(parts)) return parts;
+  if (seesPrices || !dropsPrice(before.allocations, parts)) return { parts, flags: [] };
+  return work.arrival === 'asked'
+    ? forbidden('this load is sold, and undoing that takes the finance permission')
+    : { parts: before.allocations, flags: [ALREADY_SOLD] };
+}
+
 async function allocate(
   work: Work,
   before: Ticket,
   figured: Ticket,
   changes: TicketChanges,
 ): Promise<Refused | { ticket: Ticket; flags: Flag[] }> {
-  const { unitPrice, ...withoutPrice } = changes;
-  const parts = partsAfter(
-    before,
-    unitPrice === null && !may(work.actor, 'finance') ? withoutPrice : changes,
-  );
-  if (isRefused(parts)) return parts;
-  const ticket = { ...figured, allocations: parts };
-  const isDormant = ticket.status !== 'reviewed' && parts === before.allocations;
-  if (isDormant) return { ticket, flags: [] };
+  const permitted = permittedParts(work, before, changes);
+  if (isRefused(permitted)) return permitted;
+  const ticket = { ...figured, allocations: permitted.parts };
+  const isDormant = ticket.status !== 'reviewed' && permitted.parts === before.allocations;
+  if (isDormant) return { ticket, flags: permitted.flags };
 
   const linked = await resolveContracts(work, ticket);
   if (isRefused(linked)) return linked;
   ticket.allocations = linked.parts;
-  if (ticket.status !== 'reviewed') return { ticket, flags: linked.flags };
+  const flags = [...permitted.flags, ...linked.flags];
+  if (ticket.status !== 'reviewed') return { ticket, flags };
 
   const typed = work.arrival === 'asked' && changes.allocations;
   const uneven = typed && unevenParts(typed, ticket.netBushels ?? 0);
   if (uneven) return uneven;
   ticket.allocations = trimParts(ticket);
-  return { ticket, flags: ticket.allocations === linked.parts ? linked.flags : [...linked.flags, TRIMMED] };
+  return { ticket, flags: ticket.allocations === linked.parts ? flags : [...flags, TRIMMED] };
 }
 
 async function changeTicket(work: Work, before: Ticket, given: TicketChanges): Promise<Outcome> {

@@ -195,6 +195,16 @@ describe('parts', () => {
     expect(farm.row('sales', 'spot:1:1')).toMatchObject({ bushels: 400, amountDue: 1800 });
   });
 
+  test('a driver who saw no price cannot undo a priced sale, but the rest of a pushed edit lands', async () => {
+    await farm.must(addTicket('1', { unitPrice: 4 }));
+    expect(await farm.run(editTicket('1', { contractId: 'c' }), { actor: DRIVER })).toMatchObject(
+      refused('forbidden'),
+    );
+    const staleReview = { status: 'reviewed', moisturePct: 16, allocations: [{ id: '1', kind: 'storage' }] };
+    await farm.must(editTicket('1', staleReview), { ...PUSHED, actor: DRIVER });
+    expect([ticket().unitPrice, ticket().moisturePct, flags()]).toEqual([4, 16, ['already_sold']]);
+  });
+
   test('the last load of a contract offers what fills it, and the next contract for the rest', async () => {
     await farm.must(addContract('next', { endDate: '2026-12-31' }));
     await farm.must(addTicket('1', { contractId: 'c', netBushels: 4626.19 }));

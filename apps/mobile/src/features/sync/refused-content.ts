@@ -23,6 +23,7 @@ const ACTIONS: Record<CommandName, string> = {
   'payment.void': 'Voiding a payment',
   'payment.dismissFlags': 'Clearing a payment’s flag',
   'settlement.record': 'Recording a settlement',
+  'settlement.attachPhoto': 'Adding a settlement’s photo',
   'buyer.save': 'Saving a buyer',
   'buyer.merge': 'Merging buyers',
   'buyer.delete': 'Deleting a buyer',

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { typed } from '@/features/lists';
 import { useCommand } from '@/features/session';
-import { Form, FormSheet, NumberField, SubmitButton } from '@/ui';
+import { DateField, Form, FormSheet, NumberField, SubmitButton } from '@/ui';
 
 import { figureTyped } from '../deduction-lines';
 import { throughPaths } from '../field-paths';
@@ -21,16 +21,18 @@ interface PriceSpotSheetProps {
 export function PriceSpotSheet({ ticket, partId, bushels, onClose }: PriceSpotSheetProps): ReactElement {
   const run = useCommand();
   const at = ticket.allocations.findIndex((part) => part.id === partId);
+  const sold = ticket.allocations[at];
+  const initialValues = { unitPrice: typed(sold?.unitPrice), soldOn: sold?.soldOn ?? ticket.sortDate };
   const form = useFormik({
-    initialValues: { unitPrice: typed(ticket.allocations[at]?.unitPrice) },
+    initialValues,
     validate: ({ unitPrice }) => (unitPrice.trim() ? {} : { unitPrice: 'Enter the price' }),
-    async onSubmit({ unitPrice }, helpers) {
-      const allocations = ticket.allocations.map((part) =>
-        part.id === partId ? { ...part, unitPrice } : part,
-      );
+    async onSubmit({ unitPrice, soldOn }, helpers) {
+      const changed = soldOn === initialValues.soldOn ? { unitPrice } : { unitPrice, soldOn };
+      const allocations = ticket.allocations.map((part) => (part === sold ? { ...part, ...changed } : part));
+      const paths = Object.keys(initialValues).map((name) => [`allocations.${at}.${name}`, name] as const);
       const outcome = await run(
         { name: 'ticket.save', input: { id: ticket.id, isNew: false, changes: { allocations } } },
-        throughPaths(helpers, new Map([[`allocations.${at}.unitPrice`, 'unitPrice']])),
+        throughPaths(helpers, new Map(paths)),
       );
       if (outcome.ok) onClose();
     },
@@ -49,6 +51,7 @@ export function PriceSpotSheet({ ticket, partId, bushels, onClose }: PriceSpotSh
           hint={`${bushelsAtPrice(bushels, price)}${due === null ? '' : ` is ${formatDollars(due)}`}`}
           autoFocus
         />
+        <DateField name="soldOn" label="Sold on" />
       </FormSheet>
     </Form>
   );
