@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import type { Command } from './commands/catalog';
+import { positionOn, tieOut } from './reports';
 import { TABLE_NAMES, TABLES } from './store/tables';
 import {
   addBin,
@@ -9,6 +10,7 @@ import {
   editTicket,
   farmWithCorn,
   move,
+  OWNER,
   type TestFarm,
   voidTicket,
 } from './testing';
@@ -159,4 +161,21 @@ test('a void restores every total', async () => {
     expect(totals(farm)).toEqual(before);
   });
   await fc.assert(property, { seed: 5, numRuns: 60 });
+});
+
+test('on any day, the tie-out has on hand what the position has in bins, and nothing is below zero', async () => {
+  const property = fc.asyncProperty(commands, date, async (list, day) => {
+    const farm = await farmAfter(list);
+    const { crops } = await tieOut(farm, { from: '2026-10-05', to: day });
+    const { bins } = await positionOn(farm, day, OWNER);
+    for (const { crop, openingBu, inBu, outBu, transferredBu, adjustedBu, onHandBu } of crops) {
+      expect(onHandBu).toBeGreaterThanOrEqual(0);
+      expect(total([openingBu, inBu, -outBu, transferredBu, adjustedBu])).toBe(hundredths(onHandBu));
+      expect(total(bins.map((bin) => (bin.crop === crop ? bin.currentBu : 0)))).toBe(hundredths(onHandBu));
+    }
+    expect((await positionOn(farm, '2026-12-31', OWNER)).bins).toMatchObject(
+      all(farm, 'bins').map(({ crop, currentBu }) => ({ crop, currentBu })),
+    );
+  });
+  await fc.assert(property, { seed: 6, numRuns: 100 });
 });

@@ -6,7 +6,7 @@ import type { FarmReader, Position } from '../store/farm-reader';
 import { compareRows, positionOf } from '../store/position';
 import { first } from '../store/scan';
 import { indexOf } from '../store/tables';
-import { ratio, subtract } from '../values/exact';
+import { fromUnits, ratio, subtract, toUnits } from '../values/exact';
 import type { Bin, Movement } from './records';
 
 export function placeOf(movement: Movement): Position {
@@ -18,8 +18,28 @@ export function balanceOf(farm: FarmReader, binId: string, day?: string): Promis
   return farm.sum('movements', { index: 'byStatus', key: [binId, 'applied'], to: day }, 'changeBu');
 }
 
+/**
+ * What a bin is said to have held when its book stood at this figure. A load that was held and applied later keeps
+ * its own date, so a past book figure can be below zero. Then the bin was empty, and had held more than the book knew.
+ */
+export function levelOf(bookBu: number): number {
+  return Math.max(0, bookBu);
+}
+
+/** What a bin held after these applied movements, which are all of its own up to some point, oldest first. */
+export function contentsAfter(movements: Movement[]): Pick<Bin, 'crop' | 'currentBu'> & { bookBu: number } {
+  let units = 0;
+  let crop: string | null = null;
+  for (const movement of movements) {
+    if (units <= 0 || movement.isCount) crop = movement.crop ?? crop;
+    units += toUnits(movement.changeBu);
+  }
+  const bookBu = fromUnits(units);
+  return { crop: bookBu > 0 ? crop : null, currentBu: levelOf(bookBu), bookBu };
+}
+
 /** The book balance just before a movement's place in its bin's history. */
-export function balanceBefore(farm: FarmReader, movement: Movement): Promise<number> {
+function balanceBefore(farm: FarmReader, movement: Movement): Promise<number> {
   const earlier = { key: [movement.binId, 'applied'], reverse: true, after: placeOf(movement) };
   return farm.sum('movements', { index: 'byStatus', ...earlier }, 'changeBu');
 }

@@ -71,6 +71,14 @@ describe('manual movements', () => {
     expect([bin().currentBu, bin('small').currentBu]).toEqual([8000, 0]);
   });
 
+  test('an Out that names no crop is held, not refused, when the bin was emptied meanwhile', async () => {
+    await farm.must(draw('1', 8000));
+    const feed = move('feed', { binId: 'bin', type: 'out', bushels: 100 });
+    expect(await farm.run(feed)).toMatchObject(refused('not_enough_grain', 'Bin 1 is empty'));
+    await farm.must(feed, { arrival: 'pushed' });
+    expect(farm.row('movements', 'feed')).toMatchObject({ status: 'held', crop: 'corn' });
+  });
+
   test('a void that would overdraw is blocked, and a ticket’s movement is voided through its ticket', async () => {
     await farm.must(draw('1', 500));
     expect(await farm.run(undo('harvest'))).toMatchObject(refused('not_enough_grain'));

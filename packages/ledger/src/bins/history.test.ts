@@ -27,10 +27,15 @@ test('the running balance goes by date, and passes over void and held movements'
   ]);
 
   await farm.must(move('count', { binId: 'bin', type: 'adjust', measuredBu: 0, date: '2026-10-13' }));
-  expect(await lines(2)).toEqual([
-    ['applied', 0],
-    ['applied', -100.25],
+  const bin = farm.row('bins', 'bin');
+  expect(await binHistory(farm, bin, 2)).toMatchObject([
+    { balanceBu: 0, overdrawnBu: 0 },
+    { balanceBu: 0, overdrawnBu: 100.25 },
   ]);
+  expect(await binLevels(farm, bin, '2026-10-12')).toMatchObject({
+    levels: [{ bushels: 0 }, { bushels: 0 }],
+  });
+  expect((await binLevels(farm, bin, '2026-10-13')).openingBu).toBe(0);
 });
 
 test('levels are those at the end of each day, from an opening level', async () => {

@@ -1,23 +1,25 @@
 /** Both of these work back from the present balance, so they read only the movements that they show. */
 import type { FarmReader } from '../store/farm-reader';
 import { subtract } from '../values/exact';
+import { levelOf } from './balance';
 import type { Bin, Movement } from './records';
 
 export interface HistoryLine {
   movement: Movement;
   /** The bin's balance after it. Null for a held or void movement, which moved nothing. */
   balanceBu: number | null;
+  /** How much more had left the bin by then than the book had in it. */
+  overdrawnBu: number;
 }
 
 /** A bin's latest movements, newest first. */
 export async function binHistory(farm: FarmReader, bin: Bin, limit?: number): Promise<HistoryLine[]> {
   const movements = await farm.range('movements', { index: 'byBin', key: [bin.id], reverse: true, limit });
-  let balanceBu = bin.currentBu;
-
+  let bookBu = bin.currentBu;
   return movements.map((movement) => {
-    if (movement.status !== 'applied') return { movement, balanceBu: null };
-    const line = { movement, balanceBu };
-    balanceBu = subtract(balanceBu, movement.changeBu);
+    if (movement.status !== 'applied') return { movement, balanceBu: null, overdrawnBu: 0 };
+    const line = { movement, balanceBu: levelOf(bookBu), overdrawnBu: subtract(levelOf(bookBu), bookBu) };
+    bookBu = subtract(bookBu, movement.changeBu);
     return line;
   });
 }
@@ -46,9 +48,9 @@ export async function binLevels(farm: FarmReader, bin: Bin, from?: string): Prom
   const levels: Level[] = [];
   let bushels = bin.currentBu;
   for (const { date, changeBu } of movements) {
-    if (date !== levels.at(-1)?.day) levels.push({ day: date, bushels });
+    if (date !== levels.at(-1)?.day) levels.push({ day: date, bushels: levelOf(bushels) });
     bushels = subtract(bushels, changeBu);
   }
   const stride = Math.ceil(levels.length / MOST_LEVELS);
-  return { openingBu: bushels, levels: levels.filter((_, at) => at % stride === 0).reverse() };
+  return { openingBu: levelOf(bushels), levels: levels.filter((_, at) => at % stride === 0).reverse() };
 }

@@ -3,11 +3,13 @@ import { defineCommand, missing, stamp, withReason } from '../commands/command';
 import { blocked, done, forbidden, invalid, invalidField, notFound, type Problem } from '../commands/outcome';
 import { defaultCropYear, findCrop } from '../lists/crops';
 import { entryById } from '../lists/names';
+import type { FarmReader } from '../store/farm-reader';
+import { scan } from '../store/scan';
 import { may } from '../team/permission';
 import * as input from '../values/input';
 import { misfitOf, notEnoughGrain } from './fit';
 import { applyOrHold, BLANK_MOVEMENT, legsOf, releaseHeld, setStatus } from './post';
-import { type Movement, MOVEMENT_TYPES } from './records';
+import { type Bin, type Movement, MOVEMENT_TYPES } from './records';
 
 const moveInput = z.object({
   id: input.id,
@@ -41,6 +43,13 @@ function problemsWith({ type, bushels, measuredBu, binId, toBinId }: z.output<ty
   return problems;
 }
 
+/** Grain taken from a bin that the book calls empty is what the bin last held. */
+async function unnamedCrop(farm: FarmReader, bin: Bin, changeBu: number): Promise<string | null> {
+  if (bin.crop || changeBu >= 0) return bin.crop;
+  const latest = { index: 'byStatus', key: [bin.id, 'applied'], reverse: true, limit: 1 } as const;
+  return (await scan(farm, 'movements', latest, ({ crop }) => crop !== null))[0]?.crop ?? null;
+}
+
 export const moveGrain = defineCommand({
   table: 'movements',
   permission: 'member',
@@ -60,11 +69,10 @@ export const moveGrain = defineCommand({
     if (!bin) return missing(work, 'binId', 'bin');
     if (toBinId && !(await farm.get('bins', toBinId))) return missing(work, 'toBinId', 'bin');
     if (field === undefined) return missing(work, 'fieldId', 'field');
-    const crop = move.crop ? (await findCrop(farm, move.crop))?.id : bin.crop;
-    if (crop === undefined) return missing(work, 'crop', 'crop');
-
     const bushels = measuredBu === null ? (move.bushels ?? 0) : 0;
     const changeBu = type === 'out' || type === 'transfer' ? -bushels : bushels;
+    const crop = move.crop ? (await findCrop(farm, move.crop))?.id : await unnamedCrop(farm, bin, changeBu);
+    if (crop === undefined) return missing(work, 'crop', 'crop');
     if (crop === null && changeBu < 0)
       return blocked('not_enough_grain', notEnoughGrain(bin).message, 'bushels');
     if (crop === null && measuredBu !== 0) return invalidField('crop', 'Choose the crop');

@@ -1,5 +1,5 @@
 /** Records as they stood at the end of a day. Everything goes by its own date, not by when it was entered. */
-import { balanceOf } from '../bins/balance';
+import { contentsAfter } from '../bins/balance';
 import type { Bin } from '../bins/records';
 import type { Contract } from '../contracts/contract';
 import { statusOf } from '../contracts/terms';
@@ -23,25 +23,20 @@ export function wasStored(delivery: Delivery, day: string): boolean {
 
 /** Its tickets are those hauled out since it was last empty. */
 export async function binOn(farm: FarmReader, bin: Bin, day: string): Promise<Bin & Traced> {
+  const movements = await farm.range('movements', { index: 'byBin', key: [bin.id], to: day });
   const draws = new Map<string, number>();
-  let [level, needsCount] = [0, false];
-  let crop: string | null = null;
-  for (const movement of await farm.range('movements', { index: 'byBin', key: [bin.id], to: day })) {
-    const { status, ticketId, changeBu, isCount } = movement;
-    if (status === 'held') needsCount = true;
+  let [level, isHeld] = [0, false];
+  for (const { status, ticketId, changeBu, isCount } of movements) {
+    if (status === 'held') isHeld = true;
     if (status !== 'applied') continue;
-    if (isCount) needsCount = false;
-    if (level === 0) crop = movement.crop;
+    if (isCount) isHeld = false;
     if (ticketId) draws.set(ticketId, (draws.get(ticketId) ?? 0) + toUnits(changeBu));
     level += toUnits(changeBu);
     if (level === 0) draws.clear();
   }
-  // A load that was held and applied later keeps its own date, so the book can dip below zero. A bin cannot.
-  const bookBu = await balanceOf(farm, bin.id, day);
-  const currentBu = Math.max(0, bookBu);
-  needsCount ||= bookBu < 0;
+  const { crop, currentBu, bookBu } = contentsAfter(movements.filter(({ status }) => status === 'applied'));
   const ticketIds = [...draws.keys()].filter((ticketId) => draws.get(ticketId) !== 0);
-  return { ...bin, currentBu, crop: currentBu === 0 ? null : crop, needsCount, ticketIds };
+  return { ...bin, crop, currentBu, needsCount: isHeld || bookBu < 0, ticketIds };
 }
 
 export function holdingsOn(deliveries: Delivery[], day: string): (Holding & Traced)[] {

@@ -58,7 +58,11 @@ async function settledPart(farm: FarmReader, sale: Sale): Promise<SettledSale | 
   const paidShare = (figure: number): number => ratio([figure, credit], [value], DECIMALS.bushels);
   const { buyerId, crop, paid: cash, deductions } = sale;
   return {
-    ...{ buyerId, crop, cash, deductions, ticketIds: ticketIdsOf(loads) },
+    buyerId,
+    crop,
+    cash,
+    deductions,
+    ticketIds: ticketIdsOf(loads),
     netBu: paidShare(namedBu),
     scaleBu: paidShare(sumOf(loads, (load) => load.scaleBu)),
     bushelDays: paidShare(sumOf(loads, (load) => load.bushelDays)),
@@ -78,8 +82,15 @@ function returnOf(sales: Group<SettledSale>): BuyerReturn {
   const afterShrink = divide(add(cash, deductions), scaleBu, PRICE_DECIMALS);
   const cashPerScaleBu = divide(cash, scaleBu, PRICE_DECIMALS);
   return {
-    ...{ buyerId: sales[0].buyerId, crop: sales[0].crop, netBu, scaleBu, cash, deductions },
-    ...{ pricePerBu, cashPerScaleBu, ticketIds: ticketsBehind(sales) },
+    buyerId: sales[0].buyerId,
+    crop: sales[0].crop,
+    netBu,
+    scaleBu,
+    cash,
+    deductions,
+    pricePerBu,
+    cashPerScaleBu,
+    ticketIds: ticketsBehind(sales),
     shrinkPerBu: subtract(pricePerBu, afterShrink),
     deductionsPerBu: subtract(afterShrink, cashPerScaleBu),
     daysToPay: divide(total('bushelDays'), netBu, 0),

@@ -4,7 +4,8 @@ import type { Field } from '../lists/records';
 import type { FarmReader } from '../store/farm-reader';
 import { sizedParts } from '../tickets/parts';
 import type { Ticket } from '../tickets/records';
-import { DECIMALS, percentOf, subtract, sumOf } from '../values/exact';
+import { landlordShareBu } from '../tickets/suggest';
+import { subtract, sumOf } from '../values/exact';
 import { type Group, groupsOf, ticketIdsOf, type Traced } from './grouping';
 import { type HarvestLoad, harvestOf, ticketsOfCropYear } from './harvest';
 
@@ -77,7 +78,7 @@ export async function landlordStatement(
     const field = byId.get(fieldId ?? '');
     if (!field || nameKeyOf(field.landlord ?? '') !== nameKeyOf(landlord)) return [];
     // Rounded load by load, as the ticket's own part is, so that a fully split harvest leaves nothing due.
-    const shareBu = percentOf(bushels, field.landlordSharePct ?? 0, DECIMALS.bushels);
+    const shareBu = landlordShareBu(field, bushels);
     const figures = { harvestedBu: bushels, shareBu, deliveredBu: landlordsPart(ticket) };
     return [{ date, crop, ticket, ticketId: ticket?.id ?? null, binId, field, ...figures }];
   });

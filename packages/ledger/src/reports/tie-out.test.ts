@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { addTicket, farmWithCorn, seasonFarm } from '../testing';
+import { addTicket, farmWithCorn, move, seasonFarm } from '../testing';
 import { add } from '../values/exact';
 import { tieOut } from './tie-out';
 
@@ -53,4 +53,26 @@ it('follows grain into and out of storage at the elevator, and leaves a held dra
   });
   const december = await tieOut(farm, { from: '2026-12-01', to: '2026-12-31' });
   expect(december.elevators).toMatchObject([{ openingBu: 9300, inBu: 0, outBu: 0, onHandBu: 9300 }]);
+});
+
+it('counts grain hauled beyond the book as adjusted on the day that it left, so no bin is below zero', async () => {
+  const farm = await farmWithCorn();
+  await farm.must(addTicket('1', { binId: 'bin', netBushels: 8100 }));
+  await farm.must(move('count', { binId: 'bin', type: 'adjust', measuredBu: 30, date: '2026-11-05' }));
+  const october = { inBu: 8000, outBu: 8100, adjustedBu: 100, onHandBu: 0 };
+  const november = { openingBu: 0, adjustedBu: 30, onHandBu: 30 };
+  expect([
+    await tieOut(farm, { from: '2026-10-01', to: '2026-10-31' }),
+    await tieOut(farm, { from: '2026-11-01', to: '2026-11-30' }),
+  ]).toMatchObject([october, november].map((flow) => ({ bins: [flow], crops: [flow] })));
+});
+
+it('leaves each crop as counted when a count takes in a load of another crop', async () => {
+  const farm = await farmWithCorn();
+  await farm.must(addTicket('1', { binId: 'bin', crop: 'wheat', netBushels: 900 }));
+  await farm.must(move('count', { binId: 'bin', type: 'adjust', measuredBu: 8000, date: '2026-10-20' }));
+  expect((await tieOut(farm, { from: '2026-10-01', to: '2026-10-31' })).crops).toMatchObject([
+    { crop: 'corn', inBu: 8000, adjustedBu: 0, onHandBu: 8000 },
+    { crop: 'wheat', outBu: 900, adjustedBu: 900, onHandBu: 0 },
+  ]);
 });

@@ -1,10 +1,10 @@
 /** Opening + in − out ± transferred ± adjusted = on hand. */
-import { balanceOf } from '../bins/balance';
+import { contentsAfter } from '../bins/balance';
 import type { Bin, Movement } from '../bins/records';
 import type { FarmReader } from '../store/farm-reader';
 import { holdingId } from '../tickets/deliveries';
 import type { Delivery, Holding } from '../tickets/records';
-import { subtract, sumOf } from '../values/exact';
+import { add, subtract, sumOf } from '../values/exact';
 import { soldDay, wasStored } from './as-of';
 import { groupsOf, type Period, ticketIdsOf, type Traced } from './grouping';
 
@@ -14,6 +14,7 @@ export interface Flow extends Traced {
   outBu: number;
   /** Between the farm's own bins: below zero where more left than arrived. */
   transferredBu: number;
+  /** Adjusts, and grain that left a bin without ever having been on its book. */
   adjustedBu: number;
   onHandBu: number;
 }
@@ -37,16 +38,23 @@ function change(movements: Movement[]): number {
   return sumOf(movements, (movement) => movement.changeBu);
 }
 
-function binFlow(movements: Movement[], from: string, onHandBu: number): Flow {
+type Contents = ReturnType<typeof contentsAfter>;
+
+/** Some applied movements up to the period's end, and what the bins held of that grain at its start and end. */
+function binFlow(movements: Movement[], from: string, opening: Contents[], closing: Contents[]): Flow {
   const during = movements.filter(({ date }) => date >= from);
   const going = (way: Movement['type']): number => change(during.filter((leg) => wayOf(leg) === way));
   const draws = groupsOf(during, (leg) => leg.ticketId).filter((legs) => change(legs) !== 0);
+  const openingBu = sumOf(opening, (bin) => bin.currentBu);
+  const onHandBu = sumOf(closing, (bin) => bin.currentBu);
+  const offBookBefore = subtract(openingBu, change(movements.filter(({ date }) => date < from)));
+  const offBookAfter = subtract(onHandBu, change(movements));
   return {
-    openingBu: change(movements.filter(({ date }) => date < from)),
+    openingBu,
     inBu: going('in'),
     outBu: subtract(0, going('out')),
     transferredBu: going('transfer'),
-    adjustedBu: going('adjust'),
+    adjustedBu: add(going('adjust'), offBookAfter, -offBookBefore),
     onHandBu,
     ticketIds: ticketIdsOf(draws.flat()),
   };
@@ -74,16 +82,23 @@ export async function tieOut(farm: FarmReader, period: Period): Promise<TieOut> 
   const { from, to } = period;
   const movements = await farm.range('movements', { index: 'byDate', to });
   const applied = movements.filter(({ status }) => status === 'applied');
-  const crops = groupsOf(applied, (leg) => leg.crop).map((legs) => ({
-    crop: legs[0].crop,
-    ...binFlow(legs, from, change(legs)),
-  }));
 
   const bins: TieOut['bins'] = [];
+  const opening: Contents[] = [];
+  const closing: Contents[] = [];
   for (const bin of await farm.range('bins', { index: 'all' })) {
     const legs = await farm.range('movements', { index: 'byStatus', key: [bin.id, 'applied'], to });
-    bins.push({ bin, ...binFlow(legs, from, await balanceOf(farm, bin.id, to)) });
+    const [start, end] = [contentsAfter(legs.filter(({ date }) => date < from)), contentsAfter(legs)];
+    bins.push({ bin, ...binFlow(legs, from, [start], [end]) });
+    opening.push(start);
+    closing.push(end);
   }
+
+  const crops = groupsOf(applied, (leg) => leg.crop).map((legs) => {
+    const { crop } = legs[0];
+    const ofCrop = (contents: Contents[]): Contents[] => contents.filter((bin) => bin.crop === crop);
+    return { crop, ...binFlow(legs, from, ofCrop(opening), ofCrop(closing)) };
+  });
 
   const stored = (await farm.range('deliveries', { index: 'byDate', to })).filter(
     (load) => load.kind === 'storage' || (load.soldOn !== null && soldDay(load) >= from),

@@ -39,7 +39,7 @@ function Plot({
   const bushels = [openingBu, ...levels.map((level) => level.bushels)];
   const top = Math.max(bin.capacityBu, ...bushels);
   const days = daysBetween(start, end) + 1;
-  const y = (level: number): number => 2 + (HEIGHT - 3) * (1 - Math.max(0, level) / top);
+  const y = (level: number): number => 2 + (HEIGHT - 3) * (1 - level / top);
   const steps = levels.map(
     (level) => `H${(width * daysBetween(start, level.day)) / days}V${y(level.bushels)}`,
   );

@@ -44,6 +44,7 @@ export function moveCommand(id: string, bin: Bin, values: MoveValues): Command<'
     measured: { measuredBu },
     empty: { measuredBu: 0 },
   }[action];
-  const crop = asksForCrop(action, bin) ? values.crop : null;
+  // The crop is always named: by the time this reaches the server, the bin may hold another.
+  const crop = asksForCrop(action, bin) ? values.crop : bin.crop;
   return { name: 'bin.move', input: { id, binId: bin.id, type, crop, date, note, ...particulars } };
 }

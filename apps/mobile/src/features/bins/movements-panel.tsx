@@ -34,10 +34,15 @@ async function readLines(farm: FarmReader, bin: Bin, limit: number): Promise<Lin
 }
 
 function MovementRow({ line, onOpen }: { line: Line; onOpen: () => void }): ReactElement {
-  const { movement, balanceBu, ticket } = line;
+  const { movement, balanceBu, overdrawnBu, ticket } = line;
   const { changeBu, status } = movement;
   const names = useNames();
-  const facts = [formatDay(movement.date), ticket?.ticketNo && `#${ticket.ticketNo}`, movement.note];
+  const facts = [
+    formatDay(movement.date),
+    ticket?.ticketNo && `#${ticket.ticketNo}`,
+    overdrawnBu > 0 && `${formatBushels(overdrawnBu)} bu more than the book had`,
+    movement.note,
+  ];
   return (
     <Row
       title={movementTitle(movement, names, ticket)}

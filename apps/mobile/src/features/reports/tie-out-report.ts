@@ -66,6 +66,7 @@ export async function tieOutReport(farm: FarmReader, period: Period): Promise<Re
     empty: 'No grain was held or moved between these dates.',
     notes: [
       'Opening is the start of the first day, and on hand is the end of the last. A voided ticket is in neither In nor Out.',
+      'Adjusted includes any grain that was hauled from a bin beyond its book figure.',
     ],
   };
 }
