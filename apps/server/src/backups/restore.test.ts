@@ -89,7 +89,7 @@ test.each(DIRECTIONS)('every row and photo goes from %s to %s', async (fromKind,
     await crew.owner.ok('PUT', `/farms/${farmId}/tickets/spot/photo`, jpegOf(label), AS_JPEG);
   }
   const photos = filesUnder(join(from.dataDir, 'farms'));
-  writeFileSync(join(from.dataDir, 'farms', farmId, 'tickets/spot.jpg.1.partial'), 'half a photo');
+  writeFileSync(join(from.dataDir, 'farms', farmId, 'incoming/1.partial'), 'half a photo');
   // Enough to be copied in several pages.
   const many = Array.from({ length: 2500 }, (_, at) => ({
     farmId,

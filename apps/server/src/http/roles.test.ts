@@ -24,7 +24,9 @@ const ALLOWED: Record<Sample['needs'], Role[]> = {
   owner: ['owner'],
 };
 const DENIAL = { suspended: 'suspended', removed: 'not_member', outsider: 'not_member' };
-const ALWAYS_REFUSED = ['PATCH /movements/:id', 'DELETE /movements/:id', 'DELETE /payments/:id'];
+const ALWAYS_REFUSED = ['PATCH /movements/:id'];
+/** REST runs it when a photo is PUT. */
+const ATTACH = { id: crypto.randomUUID(), name: 'settlement.attachPhoto', input: { id: 'check' } };
 
 const plantedIn = (text: string) => PLANTED.filter((secret) => text.includes(secret));
 
@@ -47,7 +49,9 @@ test('no route or command escapes these tests', () => {
   expect(onFarm.map(({ method, url }) => `${method} ${url.slice(FARM.length)}`).sort()).toEqual(
     Object.keys(SAMPLES).sort(),
   );
-  expect(new Set(ACTIONS.map(({ command }) => command))).toEqual(new Set(Object.keys(COMMANDS)));
+  expect(new Set([...ACTIONS.map(({ command }) => command), ATTACH.name])).toEqual(
+    new Set(Object.keys(COMMANDS)),
+  );
   expect(
     routes
       .filter(({ access }) => access === 'public')
@@ -92,8 +96,8 @@ test.each(Object.entries(SAMPLES))('%s', async (route, { needs, params, links })
 
 test('an employee who pushes every command is allowed just what REST allows, and sees no price', async () => {
   const farm = await plantFarm(server, crew);
-  const samples = ACTIONS.map(sampleOf);
-  const commands = ACTIONS.map((action) => sampleCommand(action, farm));
+  const samples = [...ACTIONS.map(sampleOf), SAMPLES['PUT /settlements/:id/photo']];
+  const commands = [...ACTIONS.map((action) => sampleCommand(action, farm)), ATTACH];
   const { body, text } = await crew.employee.send('POST', `/farms/${farm.farmId}/push`, { commands });
   expect(body.receipts.map(({ refusal }, at) => [commands[at].name, refusal?.code])).toEqual(
     commands.map(({ name }, at) => [name, samples[at].needs === 'employee' ? undefined : 'forbidden']),

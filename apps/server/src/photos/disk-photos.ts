@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
+import { millisecondsInHour } from 'date-fns/constants';
 
 /** Photos by key, such as `farms/{farmId}/tickets/{ticketId}.jpg`. */
 export interface Photos {
@@ -20,10 +21,21 @@ export async function syncFolder(path: string): Promise<void> {
   await folder.sync().finally(() => folder.close());
 }
 
+/** A killed server leaves its half-written photos here. A recent one may be another process's, still being written. */
+async function clearAbandoned(incoming: string): Promise<void> {
+  for (const name of await readdir(incoming)) {
+    const file = await stat(join(incoming, name)).catch(() => undefined);
+    if (file && Date.now() - file.mtimeMs > millisecondsInHour)
+      await rm(join(incoming, name), { force: true });
+  }
+}
+
 /** After a crash or a power cut, `path` holds the old bytes or the new, never a part. */
-async function writeWhole(path: string, bytes: Buffer): Promise<void> {
+async function writeWhole(path: string, bytes: Buffer, incoming: string): Promise<void> {
   const firstCreated = await mkdir(dirname(path), { recursive: true });
-  const partial = `${path}.${randomUUID()}.partial`;
+  await mkdir(incoming, { recursive: true });
+  await clearAbandoned(incoming);
+  const partial = join(incoming, `${randomUUID()}.partial`);
   try {
     await writeFile(partial, bytes, { flush: true });
     await rename(partial, path);
@@ -49,14 +61,13 @@ export function diskPhotos(dataDir: string): Photos {
 
   async function write(key: string, jpeg: Buffer): Promise<void> {
     const path = join(dataDir, key);
+    const incoming = join(path, '../../incoming');
     const old = await read(key);
     if (old && !old.equals(jpeg)) {
-      await writeWhole(
-        join(dirname(path), 'replaced', `${basename(path, '.jpg')}.${photoTag(old)}.jpg`),
-        old,
-      );
+      const keptAs = join(dirname(path), 'replaced', `${basename(path, '.jpg')}.${photoTag(old)}.jpg`);
+      await writeWhole(keptAs, old, incoming);
     }
-    await writeWhole(path, jpeg);
+    await writeWhole(path, jpeg, incoming);
   }
 
   return { read, write };

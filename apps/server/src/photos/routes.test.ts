@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, utimesSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { once } from 'node:events';
 import { join } from 'node:path';
@@ -41,6 +41,18 @@ test("a photo is stored under its farm, named on its ticket, and sent again only
   );
 });
 
+test("a settlement's photo is named on each of its payments", async () => {
+  const { owner, farmId } = await server.createFarm();
+  await owner.post('/buyers', { id: 'coop', name: 'Riverside Co-op' });
+  const load = { status: 'reviewed', date: '2026-10-12', buyerId: 'coop', crop: 'corn', netBushels: 1 };
+  for (const ticketNo of ['1', '2']) await owner.post('/tickets', { ...load, ticketNo, unitPrice: 4 });
+  const lines = (await owner.list('/sales')).map(({ id }) => ({ saleId: id, amount: 4 }));
+  await owner.post('/settlements', { id: 'check', date: load.date, method: 'Check', checkTotal: 8, lines });
+  await owner.ok('PUT', '/settlements/check/photo', JPEG, AS_JPEG);
+  const photoKey = `farms/${farmId}/settlements/check.jpg`;
+  expect(await owner.list('/payments')).toMatchObject([{ photoKey }, { photoKey }]);
+});
+
 test('every photo that is replaced is kept, even when they race, and a retry adds no copy', async () => {
   const { owner, folder } = await farmWithTicket();
   const photos = ['a', 'b', 'c', 'd'].map(photoOf);
@@ -74,6 +86,16 @@ test('what is no JPEG, too large, cut off or for no ticket stores nothing', asyn
 
   expect((await owner.get('/tickets/load')).photoKey).toBeNull();
   expect(readdirSync(folder)).toEqual([]);
+});
+
+test('the next upload clears away what a killed server half wrote, but not what is being written', async () => {
+  const { owner, folder } = await farmWithTicket();
+  const incoming = join(folder, '../incoming');
+  mkdirSync(incoming);
+  for (const name of ['killed.partial', 'busy.partial']) writeFileSync(join(incoming, name), 'half a photo');
+  utimesSync(join(incoming, 'killed.partial'), 0, 0);
+  await owner.ok('PUT', PATH, JPEG, AS_JPEG);
+  expect(readdirSync(incoming)).toEqual(['busy.partial']);
 });
 
 test("a deleted ticket's photo does not come back with its id", async () => {

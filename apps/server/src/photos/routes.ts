@@ -1,7 +1,7 @@
-import type { FarmReader, Permission } from '@grain/ledger';
+import type { Command, FarmReader, Permission } from '@grain/ledger';
 import { z } from 'zod';
 import { readFarm } from '../farms/read-farm';
-import { writeFarm, type FarmWrite } from '../farms/write-farm';
+import { writeFarm } from '../farms/write-farm';
 import { callerOf } from '../http/access';
 import { ApiError } from '../http/api-error';
 import type { App } from '../http/app-type';
@@ -20,7 +20,7 @@ interface Subject {
   access: Permission;
   /** Throws if there is no such record. Only the id of one that exists ever becomes a file's name. */
   mayHavePhoto(farm: FarmReader, id: string): Promise<boolean>;
-  attach?(write: FarmWrite, id: string): Promise<unknown>;
+  attach(id: string): Command;
 }
 
 const SUBJECTS: Subject[] = [
@@ -28,15 +28,13 @@ const SUBJECTS: Subject[] = [
     folder: 'tickets',
     access: 'member',
     mayHavePhoto: async (farm, id) => (await findRecord(farm, 'tickets', id)).photoKey !== null,
-    async attach(write, id) {
-      const input = { id, isNew: false, changes: { hasPhoto: true } };
-      accepted(await write.run({ name: 'ticket.save', input }, { arrival: 'asked' }));
-    },
+    attach: (id) => ({ name: 'ticket.save', input: { id, isNew: false, changes: { hasPhoto: true } } }),
   },
   {
     folder: 'settlements',
     access: 'finance',
-    mayHavePhoto: async (farm, id) => (await paymentsOfSettlement(farm, id)).length > 0,
+    mayHavePhoto: async (farm, id) => (await paymentsOfSettlement(farm, id)).some(({ photoKey }) => photoKey),
+    attach: (id) => ({ name: 'settlement.attachPhoto', input: { id } }),
   },
 ];
 
@@ -66,7 +64,8 @@ function addSubject(app: App, services: Services, { folder, access, mayHavePhoto
       const photoKey = keyOf(params);
       // Under the farm's lock, so that of two photos sent at once, the one that loses is still kept.
       await writeFarm(services, callerOf(request), async (write) => {
-        if (!(await mayHavePhoto(write.farm, params.id))) await attach?.(write, params.id);
+        if (!(await mayHavePhoto(write.farm, params.id)))
+          accepted(await write.run(attach(params.id), { arrival: 'asked' }));
         await photos.write(photoKey, jpeg);
       });
       return reply.header('etag', `"${photoTag(jpeg)}"`).send({ photoKey });

@@ -1,9 +1,29 @@
-import { entryById, type FarmReader, type Row, type TableName } from '@grain/ledger';
+import {
+  type Crop,
+  entryById,
+  findCrop,
+  type OtherCrop,
+  type FarmReader,
+  type Row,
+  type TableName,
+} from '@grain/ledger';
 import { z } from 'zod';
 import { farmParams } from '../http/answers';
 import { notFound } from '../http/api-error';
 
 export const recordParams = farmParams.extend({ id: z.string() });
+
+/** Corn, soybeans and wheat have no row, and are shown as if they had. */
+export function asCropRow(crop: Crop): OtherCrop {
+  return { nameKey: crop.id, aliasOf: null, ...crop };
+}
+
+async function lookUp(farm: FarmReader, table: TableName, id: string): Promise<Row | undefined> {
+  if (table === 'buyers' || table === 'fields') return entryById(farm, table, id);
+  if (table !== 'crops') return farm.get(table, id);
+  const crop = await findCrop(farm, id);
+  return crop && asCropRow(crop);
+}
 
 /** The record that an address names. A merged or respelled name leads to the entry that stands for it. */
 export async function findRecord<T extends TableName>(
@@ -11,8 +31,7 @@ export async function findRecord<T extends TableName>(
   table: T,
   id: string,
 ): Promise<Row<T>> {
-  const isListed = table === 'buyers' || table === 'crops' || table === 'fields';
-  const row = isListed ? await entryById(farm, table, id) : await farm.get(table, id);
+  const row = await lookUp(farm, table, id);
   if (!row) throw notFound(table.slice(0, -1));
   return row as Row<T>;
 }

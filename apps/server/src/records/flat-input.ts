@@ -1,4 +1,5 @@
 /** REST takes a command's fields side by side, where the command itself may nest some under `changes`. */
+import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 
 type Shape = Record<string, z.ZodType>;
@@ -16,12 +17,19 @@ export function flatShapeOf(input: z.ZodType): Shape {
   return { ...outer, ...shapeOf(changes) };
 }
 
-/** Other fields are dropped, so that a record as it was answered can be sent back. */
-export function nestFor(input: z.ZodType, flat: Fields): Fields {
-  const pick = (shape: Shape): Fields =>
-    Object.fromEntries(
-      Object.keys(shape).flatMap((name) => (flat[name] === undefined ? [] : [[name, flat[name]]])),
-    );
+function pick(shape: Shape, flat: Fields, unless: Fields = {}): Fields {
+  const given = Object.keys(shape).filter(
+    (name) => flat[name] !== undefined && !isDeepStrictEqual(flat[name], unless[name]),
+  );
+  return Object.fromEntries(given.map((name) => [name, flat[name]]));
+}
+
+/**
+ * A record can be sent back as it was `fetched`. Fields that the command does not take are dropped, and so are
+ * changes that only repeat it: a ticket's old bushels beside a new weight are no override.
+ */
+export function nestFor(input: z.ZodType, flat: Fields, fetched?: Fields): Fields {
   const outer = shapeOf(input);
-  return outer.changes ? { ...pick(outer), changes: pick(shapeOf(outer.changes)) } : pick(outer);
+  const fields = pick(outer, flat);
+  return outer.changes ? { ...fields, changes: pick(shapeOf(outer.changes), flat, fetched) } : fields;
 }

@@ -20,6 +20,7 @@ import { z } from 'zod';
 import { columnOf } from '../db/columns';
 import type { Page } from '../http/answers';
 import { readCursor, toPage } from '../http/paging';
+import { asCropRow } from './find-record';
 
 type Filter = Record<string, string | undefined>;
 
@@ -116,7 +117,7 @@ const members: List = {
 const crops: List = {
   filters: {},
   page: async (farm) => ({
-    items: (await allCrops(farm)).map((crop) => ({ nameKey: crop.id, aliasOf: null, ...crop })),
+    items: (await allCrops(farm)).map(asCropRow),
     next: null,
   }),
 };

@@ -93,6 +93,17 @@ describe('a ticket', () => {
     expect([(await owner.send('GET', `/tickets/${id}`)).status, await totals()]).toEqual([404, [5000, 8000]]);
   });
 
+  test('that is fetched, changed and sent back whole changes only in that', async () => {
+    const { owner, hauled, totals } = await farmWithContract();
+    const ticket = await owner.post('/tickets', hauled);
+    const path = `/tickets/${ticket.id}`;
+    const reweighed = await owner.patch(path, { ...ticket, grossLbs: 65_600 });
+    expect([reweighed.overriddenBy, await totals()]).toEqual([null, [4400, 7400]]);
+    // Given on their own, the same bushels are meant.
+    await owner.patch(path, { grossLbs: 71_200, netBushels: 600 });
+    expect(await owner.get(path)).toMatchObject({ scaleBushels: 700, netBushels: 600 });
+  });
+
   test('with a bad value is a 400 in the words of the form', async () => {
     const { owner, load } = await farmWithContract();
     const { status, body } = await owner.send('POST', '/tickets', { ...load, moisturePct: 41 });
@@ -140,6 +151,30 @@ test('a payment takes its deductions as one number, and is corrected with a reas
   );
   await owner.patch(`/payments/${id}`, { amount: 2200, reason: 'Misread' });
   expect((await owner.get(`/sales/${sale.id}`)).balance).toBe(0);
+
+  const deductionLines = [{ kind: 'drying', amount: 30 }];
+  const whole = { ...(await owner.get(`/payments/${id}`)), deductionLines };
+  expect(await owner.patch(`/payments/${id}`, whole)).toMatchObject({ deductions: 30, deductionLines });
+});
+
+test('deleting a movement or a payment voids it', async () => {
+  const { owner, bin, hauled, totals } = await farmWithContract();
+  await owner.post('/tickets', hauled);
+  const [sale] = await owner.list('/sales');
+  await owner.post('/payments', { id: 'check', saleId: sale.id, amount: 2000 });
+  await owner.post('/movements', { id: 'feed', binId: bin.id, type: 'out', bushels: 100 });
+  for (const path of ['/payments/check', '/movements/feed']) {
+    await owner.delete(path);
+    expect((await owner.get(path)).status).toBe('void');
+  }
+  expect([await owner.list('/sales'), await totals()]).toEqual([[sale], [4500, 7500]]);
+});
+
+test('a standard crop is a record like any other to read or add again', async () => {
+  const { owner } = await server.createFarm();
+  const [corn] = await owner.list('/crops');
+  expect(await owner.get('/crops/corn')).toEqual(corn);
+  expect(await owner.post('/crops', { name: 'Corn', standardLbsPerBu: 56 })).toEqual(corn);
 });
 
 test('repeating a sale of stored grain sells it once, and a refused one may be tried again', async () => {

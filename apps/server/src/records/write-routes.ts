@@ -1,18 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { COMMANDS, input as inputs, type FarmReader, type Permission, type TableName } from '@grain/ledger';
+import { COMMANDS, type FarmReader } from '@grain/ledger';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { readFarm } from '../farms/read-farm';
-import { writeFarm, type FarmWrite } from '../farms/write-farm';
+import { writeFarm } from '../farms/write-farm';
 import { callerOf } from '../http/access';
 import { DONE, doneSchema, farmParams } from '../http/answers';
-import { ApiError } from '../http/api-error';
 import type { App } from '../http/app-type';
 import type { Services } from '../services';
 import { ACTIONS, type Action } from './actions';
 import { describeBody } from './describe-body';
 import { findRecord, recordParams } from './find-record';
 import { nestFor } from './flat-input';
+import { keptRoutes } from './kept-routes';
 import { present, RECORD_SCHEMAS, type Viewer } from './present';
 import { accepted } from './refusals';
 import { presentSettlement, settlementSchema } from './settlements';
@@ -51,17 +50,6 @@ function answerTo({ method, command }: Action): Answer {
   };
 }
 
-/** Selling stored grain leaves no record under its own id, so a receipt is what tells a repeat. */
-async function isRepeatedSale({ tx, farmId, member, version }: FarmWrite, id: unknown): Promise<boolean> {
-  if (!inputs.id.safeParse(id).success) return false;
-  const { numInsertedOrUpdatedRows } = await tx
-    .insertInto('receipts')
-    .values({ farmId, userId: member.id, commandId: `sale:${String(id)}`, version, refusal: null })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  return !numInsertedOrUpdatedRows;
-}
-
 function addAction(app: App, services: Services, action: Action): void {
   const { method, path, command: name, summary } = action;
   const { table, permission, input } = COMMANDS[name];
@@ -89,11 +77,12 @@ function addAction(app: App, services: Services, action: Action): void {
       const { confirm, ...body } = (method === 'DELETE' ? {} : request.body) as z.infer<typeof envelope>;
       const { id = body.id ?? randomUUID() } = request.params as { id?: string };
       const flat = { ...body, id, isNew, childId: body.childId ?? randomUUID() };
-      const command = { name, input: nestFor(input, flat), confirm: confirm ?? [] };
 
       const record = await writeFarm(services, callerOf(request), async (write) => {
-        if (!isNew) await findRecord(write.farm, table, String(id));
-        if (name === 'stored.sell' && (await isRepeatedSale(write, id))) return DONE;
+        const stored = isNew ? undefined : await findRecord(write.farm, table, String(id));
+        // Only a record that was fetched has a farmId.
+        const fetched = stored && 'farmId' in body ? present(table, stored, write) : undefined;
+        const command = { name, input: nestFor(input, flat, fetched), confirm: confirm ?? [] };
         const { id: written, notices } = accepted(await write.run(command, { arrival: 'asked' }));
         await write.finish();
         const shown = await answer.read(write.farm, { asked: String(id), written }, write);
@@ -104,28 +93,7 @@ function addAction(app: App, services: Services, action: Action): void {
   });
 }
 
-/** Movements and payments are reversed, never rewritten or erased. Asking says how. */
-const KEPT: [method: 'PATCH' | 'DELETE', table: TableName, access: Permission][] = [
-  ['PATCH', 'movements', 'member'],
-  ['DELETE', 'movements', 'owner'],
-  ['DELETE', 'payments', 'owner'],
-];
-
 export function writeRoutes(app: App, services: Services): void {
   for (const action of ACTIONS) addAction(app, services, action);
-
-  for (const [method, table, access] of KEPT) {
-    app.route({
-      method,
-      url: `/farms/:farmId/${table}/:id`,
-      config: { access },
-      schema: { tags: [table], summary: 'Always 409: void it instead', params: recordParams },
-      handler: (request) =>
-        readFarm(services, callerOf(request), async ({ farm }) => {
-          await findRecord(farm, table, request.params.id);
-          const how = `POST a reason to ${table}/{id}/void`;
-          throw new ApiError(409, 'void_instead', `The farm's ${table} are corrected by voiding: ${how}.`);
-        }),
-    });
-  }
+  keptRoutes(app, services);
 }

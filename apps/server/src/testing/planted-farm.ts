@@ -55,6 +55,7 @@ const RECORDS: Command[] = [
   {
     name: 'settlement.record',
     input: {
+      hasPhoto: true,
       id: 'check',
       date: '2026-10-14',
       method: 'Check',
