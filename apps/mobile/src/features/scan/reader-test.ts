@@ -28,7 +28,8 @@ export interface ReaderTest {
 
 /** Takes the bundled ticket through every step that a real photo takes. It stores nothing. */
 export async function testReader(): Promise<ReaderTest> {
-  const { localUri, uri } = await Asset.fromModule(sampleTicket).downloadAsync();
+  // On Android a bundled image counts as downloaded while it is only a resource's name. By address, it becomes a file.
+  const { localUri, uri } = await Asset.fromURI(Asset.fromModule(sampleTicket).uri).downloadAsync();
   const began = performance.now();
   await reader.warmUp();
   const warm = performance.now();
