@@ -3,6 +3,7 @@ export { DECIMALS } from './values/exact';
 export * from './values/day';
 export * from './values/format';
 export * as input from './values/input';
+export * from './values/parse-month';
 export { parseNumber } from './values/parse-number';
 
 export type * from './store/farm-reader';

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { DECIMALS, fromUnits, toUnits } from './exact';
 import { formatNumber } from './format';
+import { parseMonth } from './parse-month';
 import { parseNumber } from './parse-number';
 
 export const TEXT_LIMITS = { name: 120, note: 2000 } as const;
@@ -17,7 +18,10 @@ type Typed = string | number | null;
 type Optional<T, Given = Typed> = z.ZodType<T | null, Given>;
 type Reading<T> = { value: T | null } | { problem: string };
 
-function typed<T>(wrongType: string, read: (given: string | number) => Reading<T>): Optional<T> {
+/** What to say of a value that is neither text nor a number. */
+type WrongType = string | { error: (issue: { input: unknown }) => string };
+
+function typed<T>(wrongType: WrongType, read: (given: string | number) => Reading<T>): Optional<T> {
   return z.union([z.string(), z.number(), z.null()], wrongType).transform((given, context) => {
     const reading = given === null ? { value: null } : read(given);
     if ('value' in reading) return reading.value;
@@ -39,7 +43,9 @@ export function required<T>(schema: Optional<T>, whenBlank: string): z.ZodType<T
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
 export function text(label: string, limit: number = TEXT_LIMITS.name): Optional<string> {
-  return typed<string>(`${label} must be text`, (given) => {
+  const error = ({ input }: { input: unknown }): string =>
+    `${label} ${input === undefined ? 'is missing' : 'must be text'}`;
+  return typed<string>({ error }, (given) => {
     const value = String(given).trim();
     if (value.length > limit) return { problem: `${label} can be ${formatNumber(limit)} characters at most` };
     if (UNSTORABLE.test(value)) return { problem: `${label} has a character that can't be stored` };
@@ -67,7 +73,9 @@ function isDay(value: string): boolean {
 }
 
 export const day = matching('Enter a real date, like 2026-10-12', isDay);
-export const month = matching('Enter a month with its year, like 2026-12', (value) => isDay(`${value}-01`));
+export const month = matching('Enter a month with its year, like 2026-12', (value) =>
+  Boolean(parseMonth(value)),
+).transform((value) => (value && parseMonth(value)) ?? null);
 
 /** One of a few words, in any letter case. */
 export function choice<const T extends string>(label: string, options: readonly T[]): z.ZodType<T, Typed> {

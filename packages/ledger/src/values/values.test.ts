@@ -62,10 +62,16 @@ describe('numbers as people type them', () => {
     [input.bushels('Bushels'), 500.125, 'Bushels can have 2 decimals at most'],
     [input.day, '2026-02-30', 'Enter a real date, like 2026-10-12'],
     [input.month, 'Dec', 'Enter a month with its year, like 2026-12'],
+    [input.month, '2026', 'Enter a month with its year, like 2026-12'],
+    [input.note('Reason'), undefined, 'Reason is missing'],
     [input.text('Name'), 'a\0b', "Name has a character that can't be stored"],
     [input.text('Name'), '\ud83c', "Name has a character that can't be stored"],
   ])('bad input %# says what is wrong', (schema, given, message) => {
     expect(schema.safeParse(given).error?.issues[0]?.message).toBe(message);
+  });
+
+  test.each(['2026-12', 'Dec 2026', "december '26", '12/26', 'CZ26'])('%s is a futures month', (typed) => {
+    expect(input.month.parse(typed)).toBe('2026-12');
   });
 
   test('text keeps its emoji and its leading zeros', () => {

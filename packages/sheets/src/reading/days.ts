@@ -1,15 +1,11 @@
 /** Dates as people write them. They are read as text, so no time zone can move one. */
-import { input } from '@grain/ledger';
+import { fullYear, input, monthNumber, parseMonth } from '@grain/ledger';
 import type { Cell } from '../files/sheet';
 import { quoted, type Reading } from './field';
 
 export const DATE_ORDERS = ['month-first', 'day-first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-const MONTHS = 'january february march april may june july august september october november december'.split(
-  ' ',
-);
-const FUTURES_CODES = 'FGHJKMNQUVXZ';
 const LONGEST_DATE = 60;
 
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
@@ -31,14 +27,6 @@ function bare(cell: Cell): string {
     .replace(/\s+/g, ' ')
     .replace(WEEKDAY, '')
     .replace(TIME, '');
-}
-
-function monthNumber(name: string): number {
-  return name.length < 3 ? 0 : MONTHS.findIndex((month) => month.startsWith(name)) + 1;
-}
-
-function fullYear(year: string): string {
-  return year.length === 4 ? year : `${Number(year) < 70 ? 20 : 19}${year}`;
 }
 
 function dayOf(year: string, month: string | number, day: string | number): Reading<string> {
@@ -99,19 +87,12 @@ export function readDay(cell: Cell, clues: DateClues = {}, chosen?: DateOrder): 
   return { cause: 'is not a date with a day, a month and a year, like 10/12/2026' };
 }
 
-/** A futures month: `2026-12`, `Dec 26`, `12/2026`, `CZ26`, or the date that Excel makes of one. */
+/** A futures month as it is typed, or the date that Excel makes of one. */
 export function readMonth(cell: Cell): Reading<string> {
   const text = bare(cell);
-  const [, code = '', codeYear] = /^(?:z?[cswk]|[km]w?e?)?([fghjkmnquvxz]) ?(\d\d|\d{4})$/.exec(text) ?? [];
-  const [, name = '', nameYear] = /^([a-z]+|\d\d?)[-/., ]*'?(\d{4}|\d\d)$/.exec(text) ?? [];
-  const [, isoYear, isoMonth = ''] = /^(\d{4})[-/](\d\d?)$/.exec(text) ?? [];
-  const day = isoYear
-    ? dayOf(isoYear, isoMonth, 1)
-    : codeYear
-      ? dayOf(codeYear, FUTURES_CODES.indexOf(code.toUpperCase()) + 1, 1)
-      : nameYear && !SERIAL.test(text)
-        ? dayOf(nameYear, Number(name) || monthNumber(name), 1)
-        : readDay(cell);
+  const month = SERIAL.test(text) ? undefined : parseMonth(text);
+  if (month) return month;
+  const day = readDay(cell);
   // Excel takes a typed "Dec 26" for the 26th of December, in whatever year it happens to be.
   return typeof day === 'string' && day.endsWith('-01')
     ? day.slice(0, 7)
