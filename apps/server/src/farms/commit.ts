@@ -1,10 +1,11 @@
+import type { Posted } from '@grain/ledger';
 import { sql } from 'kysely';
 import { runCompiled } from '../db/compiled';
 import type { Sql } from '../db/database';
 import type { Schema } from '../db/schema';
 import type { Services } from '../services';
 import { notMember } from './membership';
-import { saveCommit, type Commit, type Posted } from './save-commit';
+import { saveCommit, type Commit } from './save-commit';
 
 /** PostgreSQL tells the other processes of each commit here, as "<farmId> <version>". */
 export const COMMITS_CHANNEL = 'farm_commits';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { entryOf, may, newMember, Posting, ROLES, type Member } from '@grain/ledger';
+import { entryOf, may, newMember, Posting, ROLES, type Member, type Posted } from '@grain/ledger';
 import { z } from 'zod';
 import { userById } from '../accounts/users';
 import { fromSql } from '../db/columns';
@@ -9,7 +9,7 @@ import { ApiError } from '../http/api-error';
 import type { Services } from '../services';
 import { commitToFarm } from './commit';
 import { notMember } from './membership';
-import type { Commit, Posted } from './save-commit';
+import type { Commit } from './save-commit';
 
 /** A farm, and the asker's place in it. */
 export const farmSchema = z

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { TABLE_NAMES, type Change, type HistoryEntry, type TableName } from '@grain/ledger';
+import { TABLE_NAMES, type Change, type Posted, type TableName } from '@grain/ledger';
 import { isAmong } from '../db/among';
 import { COLUMNS, toSql } from '../db/columns';
 import { runCompiled } from '../db/compiled';
@@ -11,11 +11,6 @@ export interface Commit {
   tx: Sql;
   farmId: string;
   version: number;
-}
-
-export interface Posted {
-  changes: Change[];
-  history: HistoryEntry[];
 }
 
 async function saveTable(
@@ -54,9 +49,19 @@ async function saveTable(
 }
 
 const HISTORY_COLUMNS = [
-  ...(['farmId', 'version', 'position', 'before', 'after'] as const),
-  ...(['table', 'recordId', 'command', 'action', 'userId', 'at', 'entry'] as const),
-];
+  'farmId',
+  'version',
+  'position',
+  'before',
+  'after',
+  'table',
+  'recordId',
+  'command',
+  'action',
+  'userId',
+  'at',
+  'entry',
+] as const;
 
 export async function saveCommit(commit: Commit, { changes, history }: Posted): Promise<void> {
   const { tx, farmId, version } = commit;

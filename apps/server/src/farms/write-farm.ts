@@ -1,6 +1,8 @@
 import {
   entryOf,
   newKeysOf,
+  localDay,
+  type Posted,
   Posting,
   type Context,
   type FarmReader,
@@ -8,13 +10,12 @@ import {
   type Outcome,
   type UncheckedCommand,
 } from '@grain/ledger';
-import { lightFormat } from 'date-fns/lightFormat';
 import { SqlFarm } from '../db/sql-farm';
 import type { Services } from '../services';
 import { FieldWrites } from '../sync/field-writes';
 import { commitToFarm } from './commit';
 import { checkMember, type Caller } from './membership';
-import type { Commit, Posted } from './save-commit';
+import type { Commit } from './save-commit';
 
 export interface RunOptions {
   arrival: Context['arrival'];
@@ -48,7 +49,7 @@ export function writeFarm<T>(
     const stored = new SqlFarm(commit.tx, commit.farmId);
     const posting = new Posting(stored);
     const moment = new Date(services.now());
-    const [now, serverToday] = [moment.toISOString(), lightFormat(moment, 'yyyy-MM-dd')];
+    const [now, serverToday] = [moment.toISOString(), localDay(moment)];
     const fieldWrites = new FieldWrites();
     let position = 0;
     let finished: Promise<Posted> | undefined;

@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { userIdOfToken } from '../accounts/sessions';
 import { checkMember, type Caller } from '../farms/membership';
 import type { Services } from '../services';
-import { ApiError, tooFast } from './api-error';
+import { signedOut, tooFast } from './api-error';
 import type { App } from './app-type';
 import { errorSchema } from './errors';
 
@@ -87,7 +87,7 @@ export async function guardRoutes(app: App, services: Services): Promise<void> {
     if (!rate.isAllowed && rate.isExceeded)
       throw tooFast('Too many requests. Wait a minute.', rate.ttlInSeconds);
     if (isOpen) return;
-    if (!request.userId) throw new ApiError(401, 'signed_out', 'You are signed out. Sign in again.');
+    if (!request.userId) throw signedOut();
     if (access === 'account') return;
 
     request.member = await checkMember(services.database.read, callerOf(request));

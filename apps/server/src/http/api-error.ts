@@ -14,6 +14,10 @@ export function notFound(what: string): ApiError {
   return new ApiError(404, 'not_found', `There is no such ${what}.`);
 }
 
+export function signedOut(): ApiError {
+  return new ApiError(401, 'signed_out', 'You are signed out. Sign in again.');
+}
+
 export function tooFast(message: string, retryAfterSeconds: number): ApiError {
   return new ApiError(429, 'too_fast', message, { retryAfterSeconds });
 }

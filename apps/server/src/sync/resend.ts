@@ -1,5 +1,5 @@
 /** What becomes of commands that reach a restored server, where the devices return in no particular order. */
-import { TABLE_NAMES, TABLES, type Refusal, type UncheckedCommand } from '@grain/ledger';
+import { input as inputs, TABLE_NAMES, TABLES, type Refusal, type UncheckedCommand } from '@grain/ledger';
 import { targetOf, type PushedCommand } from '@grain/sync';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { FarmWrite } from '../farms/write-farm';
@@ -8,7 +8,6 @@ import { DELETED, editOf, fieldOf, fieldsWrittenAfter } from './field-writes';
 /** How long after a restore a command waits for another device to bring back what it needs. Then it is pushed as any other. */
 export const RESEND_WINDOW_MS = 3 * millisecondsInDay;
 
-const RECORD_ID = /^[\w:-]{1,200}$/;
 const MOST_NAMED_IDS = 500;
 
 /** A confirmation belongs to the restore that asked for it, and nobody who joined since answers for the old team. */
@@ -26,7 +25,7 @@ export async function withoutLaterWrites(
 ): Promise<UncheckedCommand | undefined> {
   const { name, input, firstVersion } = command;
   const id = targetOf(command) ?? '';
-  if (firstVersion === undefined || !RECORD_ID.test(id)) return command;
+  if (firstVersion === undefined || !inputs.anyId.safeParse(id).success) return command;
   // Leaving it out is no way around a permission: nothing is changed, and the answer tells nothing.
   if (name.startsWith('member.') && (await isAboutOldTeam(write, name, id, epoch))) return undefined;
 

@@ -2,7 +2,7 @@ import { answerSchema, MOST_PUSH_BYTES, pullQuerySchema, pushSchema } from '@gra
 import { userIdOfToken } from '../accounts/sessions';
 import { bearerToken, callerOf } from '../http/access';
 import { farmParams } from '../http/answers';
-import { ApiError } from '../http/api-error';
+import { signedOut } from '../http/api-error';
 import type { App } from '../http/app-type';
 import type { Services } from '../services';
 import { pull } from './pull';
@@ -63,7 +63,7 @@ export function syncRoutes(app: App, services: Services): void {
           await woken;
           if (reply.raw.destroyed) return answer;
           if (!(await userIdOfToken(services, bearerToken(request)))) {
-            throw new ApiError(401, 'signed_out', 'You are signed out. Sign in again.');
+            throw signedOut();
           }
         }
       } finally {

@@ -23,8 +23,22 @@ type Authorship = Pick<HistoryEntry, 'command' | 'userId' | 'at' | 'entry'>;
 
 /** Bookkeeping, and figures that follow from other fields. */
 const UNTOLD = new Set([
-  ...['id', 'createdBy', 'entry', 'updatedAt', 'nameKey', 'numberKey', 'sortDate', 'flagged', 'aiFields'],
-  ...['currentBu', 'needsCount', 'changeBu', 'sourceId', 'isCount', 'scaleBushels', 'deliveredBu'],
+  'id',
+  'createdBy',
+  'entry',
+  'updatedAt',
+  'nameKey',
+  'numberKey',
+  'sortDate',
+  'flagged',
+  'aiFields',
+  'currentBu',
+  'needsCount',
+  'changeBu',
+  'sourceId',
+  'isCount',
+  'scaleBushels',
+  'deliveredBu',
 ]);
 
 function isBlank(value: unknown): boolean {

@@ -40,7 +40,12 @@ function MoveForm({ bin }: { bin: Bin }): ReactElement {
   const [id] = useState(newId);
   const [initialValues] = useState<MoveValues>({
     ...(count && isOwner ? { type: 'adjust', adjustment: 'measured' } : { type: 'in', adjustment: 'add' }),
-    ...{ bushels: '', measuredBu: '', toBinId: '', fieldId: '', cropYear: '', note: '' },
+    bushels: '',
+    measuredBu: '',
+    toBinId: '',
+    fieldId: '',
+    cropYear: '',
+    note: '',
     crop: bin.crop ?? '',
     date: today,
   });
