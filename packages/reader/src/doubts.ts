@@ -1,6 +1,6 @@
 import type { Ticket } from './fields/find-fields';
 import type { LabelKind } from './fields/labels';
-import { sureOf } from './fields/line';
+import { sureOf, textOf } from './fields/line';
 import type { Page } from './fields/page';
 import type { Figure, Label, Place } from './fields/tokens';
 import type { FieldName } from './reading';
@@ -69,6 +69,11 @@ export function doubtfulStrips(sheet: Sheet, page: Page, ticket: Ticket): Set<St
       .flatMap(({ places }) => places.map(({ line }) => line.strip)),
   );
 
+  // Nothing on a ticket can check its date, and a thin 1 is lost without a trace: 4/12 is read as 4/2.
+  for (const { line } of ticket.findings.date?.places ?? []) {
+    if (sheet.looksAt(line.strip) === 1 && /(?<!\d)\d[/-]/.test(textOf(line.glyphs))) strips.add(line.strip);
+  }
+
   // A figure with no label, or a label with no figure: the other may be garbled.
   const firstRow = Math.min(...page.labels.filter(({ kind }) => FIELD_OF[kind]).map(({ y }) => y));
   const isStray = (figure: Figure): boolean =>
@@ -91,7 +96,10 @@ export function doubtfulStrips(sheet: Sheet, page: Page, ticket: Ticket): Set<St
     const field = label.kind === 'weighing' ? 'grossLbs' : FIELD_OF[label.kind];
     return !!field && (ticket.findings[field]?.confidence ?? 0) < SETTLED;
   };
-  for (const { label, value, chance } of page.pairs)
-    if (chance > 0.1 && isOpen(label)) strips.add(value.line.strip);
+  for (const { label, value, chance } of page.pairs) {
+    if (chance < 0.1 || !isOpen(label)) continue;
+    strips.add(value.line.strip);
+    if (label.ambiguous) strips.add(label.line.strip);
+  }
   return strips;
 }

@@ -1,6 +1,7 @@
 import { HIGHLIGHT_BELOW } from '@grain/ledger';
 import { doubtfulStrips, emptyLabels, missingFields } from './doubts';
 import { findFields, type Ticket } from './fields/find-fields';
+import { sureOf } from './fields/line';
 import { Page } from './fields/page';
 import { WHOLE_PHOTO, type Corners } from './photo';
 import type { FarmHints } from './reading';
@@ -25,13 +26,15 @@ export interface Attempt {
 /** Reads as little as will settle the ticket: the short lines, then small print if need be, then the doubtful again. */
 async function readSheet(sheet: Sheet, hints: FarmHints, allText: boolean): Promise<Attempt> {
   const unread = (strips: Strip[]): Strip[] => strips.filter((strip) => sheet.looksAt(strip) === 0);
+  let page: Page | undefined;
   const after = async (strips: Iterable<Strip>): Promise<Attempt> => {
     await sheet.lookAt(strips);
-    const page = new Page(sheet.lines);
+    page = new Page(sheet.lines, page);
     return { sheet, page, ticket: findFields(page, hints) };
   };
   const waiting = allText ? [] : smallPrint(sheet.strips);
   let attempt = await after(unread(sheet.strips.filter((strip) => !waiting.includes(strip))));
+  if (allText) attempt = await after(sheet.strips.filter((strip) => sureOf(sheet.glyphsOf(strip)) < 0.95));
   const peeked = new Set<Strip>();
   for (;;) {
     const wanted = amongFields(unread(waiting), attempt.ticket);

@@ -22,7 +22,7 @@ function placeOf(line: Line): Place {
 function nameLines(page: Page): Line[] {
   return page.lines.filter((line) => {
     const text = textOf(line.glyphs);
-    const tokens = page.tokens.filter((token) => token.line === line);
+    const tokens = page.tokensIn(line);
     const labelled = tokens.reduce((sum, token) => sum + (token.type === 'label' ? token.text.length : 0), 0);
     const leads =
       tokens[0]?.type === 'label' &&

@@ -8,6 +8,8 @@ export interface LabelMatch {
   end: number;
   /** From 0 to 1. */
   likeness: number;
+  /** Misspelt, and about as like a label of another kind. */
+  ambiguous: boolean;
 }
 
 const KNOWN = new Map<string, LabelKind>();
@@ -24,19 +26,22 @@ for (const [kind, spellings] of Object.entries(LABELS) as [LabelKind, readonly s
 const NOT_LABELS =
   /^(FARMS|FARMERS|WHEAT|CROSSING|GRAINS|DURUM|PRODUCE|PRODUCTS|PRODUCERS|GROWERS|RIVER|MILLST|NOT|WET)$/;
 
-function closest(letters: string): { kind: LabelKind; slips: number } | null {
+function closest(letters: string): { kind: LabelKind; slips: number; ambiguous?: boolean } | null {
   const exact = KNOWN.get(letters);
   if (exact) return { kind: exact, slips: 0 };
   if (NOT_LABELS.test(letters)) return null;
   const read = spell(letters);
-  let best: ReturnType<typeof closest> = null;
+  const near: { kind: LabelKind; slips: number }[] = [];
   for (let length = letters.length - 2; length <= letters.length + 3; length++) {
     for (const known of BY_LENGTH[length] ?? []) {
       const count = slips(read, known);
-      if (count < (best?.slips ?? Infinity)) best = { kind: known.kind, slips: count };
+      if (count < Infinity) near.push({ kind: known.kind, slips: count });
     }
   }
-  return best;
+  const [best] = near.sort((a, b) => a.slips - b.slips);
+  return best
+    ? { ...best, ambiguous: near.some((other) => other.kind !== best.kind && other.slips === best.slips) }
+    : null;
 }
 
 /**
@@ -60,11 +65,19 @@ export function findLabels(letters: string, breaks: ReadonlySet<number>): LabelM
         part.length >= 5 && (end <= nextWord || breaks.has(end) || !part.endsWith('NO'))
           ? KNOWN.get(part)
           : undefined;
-      const match = whole ? closest(part) : exact && { kind: exact, slips: 0 };
+      const match: ReturnType<typeof closest> | undefined = whole
+        ? closest(part)
+        : exact && { kind: exact, slips: 0 };
       if (!match || (!whole && NOT_LABELS.test(letters.slice(start, nextWord)))) continue;
       const rest = bestFrom(end);
       const worth = rest.worth + part.length - 2.2 * match.slips - (whole ? 0.6 : 1);
-      const found = { kind: match.kind, start, end, likeness: 1 - match.slips / part.length };
+      const found = {
+        kind: match.kind,
+        start,
+        end,
+        likeness: 1 - match.slips / part.length,
+        ambiguous: !!match.ambiguous,
+      };
       if (worth > best.worth) best = { worth, matches: [found, ...rest.matches] };
     }
     from.set(start, best);

@@ -18,7 +18,7 @@ export function settleLookAlikes(text: string): string {
     text
       .replace(/(?<=\d)l(?![a-z])|(?<![a-z])l(?=[\d.]\d)/gi, (char) => (char === 'l' ? '1' : char))
       .toUpperCase()
-      .replace(/[}\]!|](?=[\d/-])(?<=[\d/-].)|(?<=\d[/.-]?)[}!]/g, '1')
+      .replace(/[}\]!|](?=[\d/-])(?<=[\d/-].)|(?<=\d[/.-]?)[}!]|(?<=\d)V(?=\/)/g, '1')
       .replace(/\bH2[O0](?!\d)/g, 'HZO')
       .replace(/\bGR[O0][S5]{2}/g, 'GROSS')
       // Pounds, as 1b, Ibs, L85 or 16s.

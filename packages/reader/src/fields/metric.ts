@@ -1,6 +1,6 @@
 import type { Finding } from './finding';
 import type { Page } from './page';
-import type { Weights } from './weights';
+import type { Weights } from './weight-candidates';
 
 const LBS_PER_KG = 2.20462262;
 
@@ -20,7 +20,7 @@ export function metricUnit(page: Page, { gross, tare, net }: Weights): 'kg' | 't
       );
     });
   for (const near of [true, false]) {
-    if (says(/(^|[^DO]|WT|WEIGHT)KGS?\b|KILO/, near)) return 'kg';
+    if (says(/(^|[^A-Z]|WT|WEIGHT|GROSS|TARE|NET)KGS?\b|KILO/, near)) return 'kg';
     if (says(/TONNE|METRIC|^T$/, near) && says(/TONNE|METRIC/, false)) return 't';
     if (says(/LBS?$|POUNDS/, near)) return null;
   }

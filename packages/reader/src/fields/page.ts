@@ -14,8 +14,15 @@ export class Page {
   readonly words: Words[];
   readonly pairs: Pair[];
 
-  constructor(readonly lines: readonly Line[]) {
-    this.tokens = lines.flatMap(tokensOf);
+  private readonly tokensByLine = new Map<Line, Token[]>();
+
+  /** Lines that an `earlier` page had are not split again. */
+  constructor(
+    readonly lines: readonly Line[],
+    earlier?: Page,
+  ) {
+    this.tokens = lines.flatMap((line) => earlier?.tokensByLine.get(line) ?? tokensOf(line));
+    for (const token of this.tokens) this.tokensByLine.set(token.line, [...this.tokensIn(token.line), token]);
     this.labels = this.tokens.filter((token) => token.type === 'label');
     this.figures = this.tokens.filter((token) => token.type === 'figure');
     this.words = this.tokens.filter((token) => token.type === 'words');
@@ -29,7 +36,13 @@ export class Page {
         return odds * likeness > 0.01 ? [{ label, value, side, odds: odds * likeness }] : [];
       }),
     );
-    this.pairs = matchUp(candidates);
+    this.pairs = matchUp(candidates).map((pair) =>
+      pair.label.ambiguous ? { ...pair, chance: 0.65 * pair.chance } : pair,
+    );
+  }
+
+  tokensIn(line: Line): Token[] {
+    return this.tokensByLine.get(line) ?? [];
   }
 
   /** The chance that a value has a label of one of these kinds. */

@@ -15,9 +15,9 @@ function candidate(
   figure: Figure,
   chance: number,
 ): { value: string; chance: number; sure: number; place: Figure } {
-  const touching = page.tokens.find(
-    (token) => token.line === figure.line && token.start === figure.end && token.type !== 'label',
-  );
+  const touching = page
+    .tokensIn(figure.line)
+    .find((token) => token.start === figure.end && token.type !== 'label');
   const suffix = touching?.type === 'words' && touching.text.length <= 2 ? touching.text : '';
   // Letters a space before it, which the detector took for a line of their own: BI 110366.
   const apart =
@@ -53,7 +53,7 @@ export function findTicketNo(page: Page, taken: readonly Place[]): Finding<strin
       const named = page.chance(figure, 'ticketNo') + loosely;
       // A printer's serial number stands alone near the top, with no label.
       const alone =
-        page.tokens.every((token) => token === figure || token.line !== figure.line || token.text === '#') &&
+        page.tokensIn(figure.line).every((token) => token === figure || token.text === '#') &&
         /^[\d-]{4,}$/.test(figure.text);
       const isLarge = figure.height > 1.1 * usualHeight;
       const serial =

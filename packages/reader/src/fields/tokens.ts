@@ -26,6 +26,7 @@ export interface Label extends Printed {
   type: 'label';
   kind: LabelKind;
   likeness: number;
+  ambiguous: boolean;
   colon: boolean;
 }
 
@@ -87,7 +88,10 @@ function wordsBetween(line: Line, text: string, from: number, to: number): Token
     printed(line, text, places[start]!, places[end - 1]! + 1);
   const tokens: Token[] = [];
   let done = 0;
-  for (const { kind, start, end, likeness } of findLabels(places.map((at) => text[at]).join(''), breaks)) {
+  for (const { kind, start, end, likeness, ambiguous } of findLabels(
+    places.map((at) => text[at]).join(''),
+    breaks,
+  )) {
     const label = span(start, end);
     const colon = /^[ .%]*[:#]/.test(text.slice(label.end));
     const figureNext = end === places.length && to < text.length;
@@ -104,7 +108,7 @@ function wordsBetween(line: Line, text: string, from: number, to: number): Token
       likeness === 1;
     if (amongWords && !colon && !figureNext && !endsHeading && kind !== 'title') continue;
     if (start > done) tokens.push({ ...span(done, start), type: 'words' });
-    tokens.push({ ...label, type: 'label', kind, likeness, colon });
+    tokens.push({ ...label, type: 'label', kind, likeness, ambiguous, colon });
     done = end;
   }
   if (done < places.length) tokens.push({ ...span(done, places.length), type: 'words' });
@@ -115,6 +119,7 @@ function wordsBetween(line: Line, text: string, from: number, to: number): Token
       type: 'label',
       kind: 'number',
       likeness: 1,
+      ambiguous: false,
       colon: true,
     });
   }

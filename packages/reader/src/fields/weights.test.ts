@@ -8,6 +8,7 @@ describe('weights', () => {
     ['stamped, value first', '61240 LB G\n30110 LB T\n31130 LB N'],
     ['with gross printed twice', '61240 lb INBOUND\n61240 lb GROSS RECALLED\n30110 lb TARE\n31130 lb NET'],
     ['with no labels', 'Truck 4471\n\n61240\n30110\n31130'],
+    ['with no labels and a doubtful digit', '6124{9}\n30110\n31130'],
     ['net first', 'Net 31130\nGross 61240\nTare 30110'],
     ['outbound, so lighter first', 'Weigh In 30110\nWeigh Out 61240\nNet 31130'],
     ['with a comma read as a point, and lb as 1b', 'Gross 61.240 1b\nTare 30,110 1b\nNet 31.1301bs'],
@@ -91,6 +92,8 @@ describe('kilograms are never taken for pounds', () => {
       'Gross  27778 kg   61240 lb\nTare   13658 kg   30110 lb\nNet    14120 kg   31130 lb',
     );
     expect(both.fields).toMatchObject(WEIGHTS);
-    expect(readTyped('Gross 61240\nTare 30110\nNet 31130\nDKG 0.5').warnings).toEqual([]);
+    for (const dockage of ['DKG', 'CKG']) {
+      expect(readTyped(`Gross 61240\nTare 30110\nNet 31130\n${dockage} 0.5`).warnings).toEqual([]);
+    }
   });
 });

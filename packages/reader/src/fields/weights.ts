@@ -1,62 +1,24 @@
-import { distance } from 'fastest-levenshtein';
-import { asWeight, digitsOf } from './figures';
-import { bestOf, type Finding } from './finding';
+import { bestOf, doubted, type Finding } from './finding';
 import { mendDigits } from './mend-digits';
 import type { Page } from './page';
 import type { Figure } from './tokens';
+import {
+  candidates,
+  each,
+  labelled,
+  onStep,
+  ROLES,
+  stacked,
+  type Each,
+  type NetCheck,
+  type Role,
+  type Weight,
+  type Weights,
+} from './weight-candidates';
+import { repair } from './weight-repair';
 
-const ROLES = ['gross', 'tare', 'net'] as const;
-type Role = (typeof ROLES)[number];
-type Each<Value> = Record<Role, Value>;
-
-/** In the ticket's own unit. */
-export interface Weights extends Each<Finding<number> | null> {
-  /** Each was read clearly, and gross − tare is not net. */
-  atOdds: boolean;
-}
-
-interface Weight {
-  figure: Figure;
-  value: number | null;
-  /** The chance of each role, by labels and stamps alone. */
-  chances: Each<number>;
-  /** The chance that it is a truck's number, or the like. */
-  foreign: number;
-}
-
-/** Whether bushels printed on the ticket agree with this net weight. */
-export type NetCheck = (net: number) => boolean;
-
+/** A weight read this surely is not overruled by the other two. */
 const CLEAR = 0.97;
-const MOST_CANDIDATES = 24;
-
-function each<Value>(make: (role: Role) => Value): Each<Value> {
-  return { gross: make('gross'), tare: make('tare'), net: make('net') };
-}
-
-function candidates(page: Page): Weight[] {
-  const inTonnes = page.tokens.some(({ text }) => /TONNE/.test(text));
-  const weights = page.figures.flatMap((figure): Weight[] => {
-    const weighing = page.chance(figure, 'weighing');
-    const chances = each((role) =>
-      figure.stamp === role ? 0.99 : page.chance(figure, role) + (role === 'net' ? 0 : 0.9 * weighing),
-    );
-    const isNamed = ROLES.some((role) => chances[role] > 0.3);
-    const value =
-      asWeight(inTonnes && isNamed && !figure.unit ? { ...figure, unit: 't' } : figure)?.value ?? null;
-    const garbled = figure.unit !== 'bu' && !/\d{3}\.\d\d?$/.test(figure.text) && isNamed;
-    const foreign = figure.unit ? 0 : page.chanceOfOther(figure, ...ROLES, 'weighing');
-    return value === null && !garbled ? [] : [{ figure, value, chances, foreign }];
-  });
-  const promise = ({ chances, foreign, figure }: Weight): number =>
-    chances.gross + chances.tare + chances.net - foreign + Number(!!figure.unit);
-  return weights.sort((a, b) => promise(b) - promise(a)).slice(0, MOST_CANDIDATES);
-}
-
-/** Scales step by 20 lb, or by 10. It is a hint only. */
-function onStep(value: number): number {
-  return value % 20 === 0 ? 1 : value % 10 === 0 ? 0.6 : 0;
-}
 
 function precedes(first: Figure, second: Figure): boolean {
   const rows = (second.y - first.y) / first.height;
@@ -111,82 +73,14 @@ function addingUp(weights: Weight[], checksNet: NetCheck): Weights | null {
   return { ...each(finding), atOdds: false };
 }
 
-function labelled(weights: Weight[]): Each<Weight | null> {
-  const pick = (role: Role, taken: (Weight | null)[]): Weight | null =>
-    bestOf(weights, (weight) =>
-      taken.includes(weight) || weight.chances[role] < 0.4 ? 0 : weight.chances[role],
-    );
-  const net = pick('net', []);
-  const gross = pick('gross', [net]);
-  const tare = pick('tare', [net, gross]);
-  // Of "weigh in" and "weigh out", the heavier is the gross. Beside an unread one, the net says which this is.
-  const isEither = [gross, tare].every(
-    (weight) => !weight || (weight.chances.gross > 0.3 && weight.chances.tare > 0.3),
-  );
-  const isHeavy = (weight: Weight | null): boolean => (weight?.value ?? 0) > (net?.value ?? 0);
-  const swap =
-    gross?.value && tare?.value ? tare.value > gross.value : gross?.value ? !isHeavy(gross) : isHeavy(tare);
-  return isEither && swap ? { gross: tare, tare: gross, net } : { gross, tare, net };
-}
-
-interface Repair {
-  weights: Weights;
-  worth: number;
-  /** The figure as read has one digit too few or too many, and is otherwise right. */
-  restoresDigit: boolean;
-}
-
-/** Supposes that one weight was misread or missed, and works it out from the other two. */
-function repair(read: Each<Weight | null>, wrong: Role, page: Page, checksNet: NetCheck): Repair | null {
-  const { gross, tare, net } = each((role) => read[role]?.value ?? NaN);
-  const values = {
-    gross,
-    tare,
-    net,
-    [wrong]: { gross: tare + net, tare: gross - net, net: gross - tare }[wrong],
-  };
-  if (!(values.tare > 0 && values.net > 0 && values.gross > 0)) return null;
-  const slipsFrom = (figure: Figure): number => distance(digitsOf(figure), String(values[wrong]));
-  const figure =
-    read[wrong]?.figure ??
-    page.figures.find(
-      (stray) => slipsFrom(stray) <= 1 && ROLES.every((role) => read[role]?.figure !== stray),
-    );
-  const slips = figure ? slipsFrom(figure) : 2;
-  const weakest = Math.min(...ROLES.filter((role) => role !== wrong).map((role) => read[role]!.figure.sure));
-  const borneOut = checksNet(values.net);
-  const steps = ROLES.reduce((sum, role) => sum + onStep(values[role]), 0);
-  const overruled = figure && digitsOf(figure).length === String(values[wrong]).length ? figure.sure : 0;
-  const worth =
-    10 - slips - 1.5 * overruled - Number(values.tare < 3000) + 3 * Number(borneOut) + steps + 2 * weakest;
-  const confidence = (role: Role): number => {
-    if (role === 'net' && borneOut && onStep(values.net) > 0) return 0.98;
-    if (wrong === 'net' && borneOut) return 0.6 + 0.38 * weakest;
-    if (slips <= 1) return (steps > 1.7 ? 0.95 : 0.7) * weakest;
-    return role === wrong
-      ? 0.7 * weakest
-      : 0.88 * read[role]!.figure.sure ** 2 * read[role]!.chances[role] ** 0.3;
-  };
-  const places = (role: Role): Figure[] =>
-    [role === wrong ? figure : read[role]!.figure].filter((place) => place !== undefined);
-  const restoresDigit = !!figure && slips === 1 && digitsOf(figure).length !== String(values[wrong]).length;
-  return {
-    worth,
-    restoresDigit,
-    weights: {
-      ...each((role) => ({ value: values[role], confidence: confidence(role), places: places(role) })),
-      atOdds: false,
-    },
-  };
-}
-
 export function findWeights(page: Page, checksNet: NetCheck): Weights {
   const weights = candidates(page);
   const exact = addingUp(weights, checksNet);
   if (exact && ROLES.every((role) => onStep(exact[role]!.value) > 0 || exact[role]!.confidence > 0.97))
     return exact;
 
-  const read = labelled(weights);
+  const named = labelled(weights);
+  const read = ROLES.some((role) => named[role]) ? named : (stacked(weights) ?? named);
   const asRead = (most: number): Each<Finding<number> | null> =>
     each((role) => {
       const { value, figure, chances } = read[role] ?? {};
@@ -214,7 +108,9 @@ export function findWeights(page: Page, checksNet: NetCheck): Weights {
       ...mended[ROLES.indexOf(role)]!,
       places: [read[role]!.figure],
     });
-    return { ...each(finding), atOdds: false };
+    const hedged = (role: Role): Finding<number> =>
+      read === named ? finding(role) : doubted(finding(role), 0.7);
+    return { ...each(hedged), atOdds: false };
   }
   if (exact) return exact;
 

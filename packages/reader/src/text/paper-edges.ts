@@ -6,8 +6,9 @@ import type { Picture } from './picture';
 /** A step in log colour: the least that counts as an edge, and what counts as a full one. */
 const FAINT = 0.05;
 const STRONG = 0.22;
-const SLOPES = Array.from({ length: 49 }, (_, step) => (step - 24) * 0.025);
+const SLOPES = Float32Array.from({ length: 41 }, (_, step) => (step - 20) * 0.03);
 const SIDES_TRIED = 4;
+const LEAST_VOTES = 6;
 /** The share of a side's length that must be seen. */
 const LEAST_SEEN = 0.55;
 /** Bent paper bulges past its straight sides. In thumbnail pixels. */
@@ -71,16 +72,19 @@ function likelySides(map: Steps): Side[] {
         points.push([along, off, evidence(step)]);
     }
   }
-  for (const point of points) vote(...point);
+  for (const [along, off, weight] of points) vote(along, off, weight);
   const sides: Side[] = [];
   while (sides.length < SIDES_TRIED) {
-    let [peak, most] = [0, 0];
+    let peak = 0;
+    let most = LEAST_VOTES;
     for (let cell = 1; cell < votes.length - 1; cell++) {
       if (votes[cell]! * 3 < most) continue;
       const total = votes[cell]! + 0.7 * (votes[cell - 1]! + votes[cell + 1]!);
-      if (total > most) [peak, most] = [cell, total];
+      if (total <= most) continue;
+      peak = cell;
+      most = total;
     }
-    if (most < 6) break;
+    if (peak === 0) break;
     const [start, slope] = [(peak % span) - length, SLOPES[Math.floor(peak / span)]!];
     sides.push(sideAlong(map, start, slope));
     points = points.filter(([along, off, weight]) => {

@@ -31,9 +31,9 @@ export interface Look {
 /** In the order they are taken. The first is for every line, and the rest for those in doubt. */
 export const LOOKS: Look[] = [
   {
-    rows: 32,
-    stretch: 1.05,
-    room: 0.95,
+    rows: 28,
+    stretch: 1.08,
+    room: 0.85,
     taps: [0, 0.27, 0.46, 0.27, 0],
     white: 0.8,
     black: -0.8,

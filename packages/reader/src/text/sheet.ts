@@ -1,8 +1,8 @@
 import { consensus, type Opinion } from './consensus';
 import type { Layout } from './detect';
-import { turned } from './geometry';
+import { clamp, turned } from './geometry';
 import type { Picture, View } from './picture';
-import { LOOKS, recognise, type Glyph } from './recognise';
+import { LOOKS, recognise, type Glyph, type Look } from './recognise';
 import { middleAt, upsideDown, type Strip } from './strips';
 
 /** A line of print, read and placed on an upright page. */
@@ -12,6 +12,8 @@ export interface Line {
 }
 
 const PEEK_HEIGHTS = 4;
+/** The recogniser steps 8 pixels, and needs a step between twin characters. */
+const CHARACTER_PX = 14.5;
 
 /** The lines of one view, read only as far and as closely as they are asked for. */
 export class Sheet {
@@ -45,7 +47,7 @@ export class Sheet {
   /** Gives each strip its next look, if it has one left. */
   async lookAt(strips: Iterable<Strip>): Promise<void> {
     for (const strip of strips) {
-      const look = LOOKS[this.looksAt(strip)];
+      const look = this.looksAt(strip) === 0 ? this.quickLookFor(strip) : LOOKS[this.looksAt(strip)];
       if (!look) continue;
       const glyphs = await recognise(this.picture, this.view, strip, look);
       const opinions = [...(this.read.get(strip)?.opinions ?? []), { glyphs, trust: look.trust }];
@@ -57,7 +59,24 @@ export class Sheet {
   async peekAt(strip: Strip): Promise<Line> {
     const right = Math.min(strip.right, strip.left + PEEK_HEIGHTS * strip.height);
     const start = { ...strip, right, spine: [strip.spine[0]!, middleAt(strip, right)] };
-    return { strip: start, glyphs: await recognise(this.picture, this.view, start, LOOKS[0]!) };
+    return {
+      strip: start,
+      glyphs: await recognise(this.picture, this.view, start, this.quickLookFor(strip)),
+    };
+  }
+
+  /** Time goes by width, so wide type is squeezed. Lines of the same height that were read say how wide it is. */
+  private quickLookFor(strip: Strip): Look {
+    const look = LOOKS[0]!;
+    const pitches = [...this.read.values()].flatMap(({ line: { glyphs, strip: other } }) =>
+      glyphs.length >= 5 && Math.abs(other.height / strip.height - 1) < 0.2
+        ? [(glyphs.at(-1)!.x - glyphs[0]!.x) / (glyphs.length - 1)]
+        : [],
+    );
+    if (pitches.length < 3) return look;
+    const narrow = pitches.sort((a, b) => a - b)[pitches.length >> 2]!;
+    const unsqueezedPx = (narrow * look.rows) / (strip.height * look.room);
+    return { ...look, stretch: clamp(CHARACTER_PX / unsqueezedPx, 0.8, look.stretch) };
   }
 
   flipped(): Sheet {
