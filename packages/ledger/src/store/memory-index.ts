@@ -14,7 +14,8 @@ interface Group<R> {
 type Bounds = Omit<Selection, 'index'>;
 
 function groupKey(values: readonly KeyValue[]): KeyValue {
-  return values.length === 1 ? (values[0] ?? null) : values.join('\0');
+  // Not `join`, which would file a null with the empty text.
+  return values.length === 1 ? (values[0] ?? null) : JSON.stringify(values);
 }
 
 /** One index of one table, in memory. */
