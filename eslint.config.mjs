@@ -53,6 +53,19 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/mobile/src/**', 'packages/*/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message: "Metro would bundle all of it. Import one function: 'date-fns/format'.",
+        },
+      ],
+    },
+  },
+  {
     files: TESTS,
     // Jest hoists a mock's factory above the imports, so a factory has to require what it uses.
     rules: {

@@ -2,6 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Glyph, Icon, Spinner } from './icon';
+import { steady } from './steady';
 import { Text } from './text';
 import { useTextScale } from './text-scale';
 import { useColors } from './theme';
@@ -34,7 +35,7 @@ export interface ButtonProps {
   disabled?: boolean;
 }
 
-export function Button(props: ButtonProps): ReactElement {
+export const Button = steady(function Button(props: ButtonProps): ReactElement {
   const {
     label,
     onPress,
@@ -89,7 +90,7 @@ export function Button(props: ButtonProps): ReactElement {
       </View>
     </Touch>
   );
-}
+});
 
 interface IconButtonProps {
   icon: Glyph;
@@ -99,7 +100,13 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, onSteel, disabled }: IconButtonProps): ReactElement {
+export const IconButton = steady(function IconButton({
+  icon,
+  label,
+  onPress,
+  onSteel,
+  disabled,
+}: IconButtonProps): ReactElement {
   return (
     <Touch
       aria-label={label}
@@ -111,7 +118,7 @@ export function IconButton({ icon, label, onPress, onSteel, disabled }: IconButt
       <Icon icon={icon} color={onSteel ? 'onSteel' : 'ink'} size={26} />
     </Touch>
   );
-}
+});
 
 /** Buttons side by side that share the width, and wrap when their words need the room. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {

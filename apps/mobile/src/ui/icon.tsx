@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, memo, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useColors } from './theme';
@@ -20,13 +20,13 @@ interface IconProps {
 }
 
 /** Icons are always beside a word or inside a labelled control, so screen readers skip them. */
-export function Icon({ icon: Drawing, size = 24, color = 'ink' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ icon: Drawing, size = 24, color = 'ink' }: IconProps): ReactElement {
   return (
     <View aria-hidden>
       <Drawing size={size} color={useColors()[color]} strokeWidth={2.1} />
     </View>
   );
-}
+});
 
 export function Spinner({ label, color = 'muted' }: { label: string; color?: ColorName }): ReactElement {
   return <ActivityIndicator aria-label={label} color={useColors()[color]} size={24} />;

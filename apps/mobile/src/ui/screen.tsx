@@ -29,6 +29,12 @@ export function usePageTitle(title: string): void {
   );
 }
 
+/** Following the focus draws a component again, so it is this one and not the whole screen. */
+function PageTitle({ title }: { title: string }): null {
+  usePageTitle(title);
+  return null;
+}
+
 interface ScreenProps {
   title: string;
   subtitle?: string;
@@ -67,7 +73,6 @@ export function Screen(props: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const homeBar = isTab && !isWide ? 0 : insets.bottom;
   const bottomAction = !isWide && mainAction && <Button kind="primary" {...mainAction} />;
-  usePageTitle(title);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen} role="main">
@@ -84,6 +89,7 @@ export function Screen(props: ScreenProps): ReactElement {
           </View>
         )}
       </Header>
+      <PageTitle title={title} />
       {banner}
       {scroll ? (
         <ScrollView

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 
 import { scalable } from './text-scale';
-import { useColors } from './theme';
+import { makeStyles } from './theme';
 import { type ColorName, fonts } from './tokens';
 
 export const MAX_TEXT_SCALE = 2;
@@ -42,8 +42,15 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
-export function Text({ variant = 'body', color, align, tabular, style, ...rest }: TextProps): ReactElement {
-  const colors = useColors();
+export const Text = memo(function Text({
+  variant = 'body',
+  color,
+  align,
+  tabular,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  const inks = useInks();
   const quiet = variant === 'secondary' || variant === 'label';
   return (
     <NativeText
@@ -52,18 +59,28 @@ export function Text({ variant = 'body', color, align, tabular, style, ...rest }
         textStyles[variant],
         styles.text,
         tabular && styles.tabular,
-        { color: colors[color ?? (quiet ? 'muted' : 'ink')], textAlign: align },
+        inks[color ?? (quiet ? 'muted' : 'ink')],
+        align && { textAlign: align },
         style,
       ]}
       {...rest}
     />
   );
-}
+});
 
 /** A heading that screen readers can jump to. */
 export function Heading({ level = 2, ...rest }: TextProps & { level?: 1 | 2 | 3 }): ReactElement {
   return <Text variant="heading" role="heading" aria-level={level} {...rest} />;
 }
+
+// A sheet's styles are compiled once. One written inline is compiled again for each piece of text.
+const useInks = makeStyles(
+  (colors) =>
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])) as Record<
+      ColorName,
+      TextStyle
+    >,
+);
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },

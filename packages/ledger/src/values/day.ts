@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 /** The calendar day where this code runs. Days are `YYYY-MM-DD` and never pass through UTC. */
 export function localDay(moment: Date): string {

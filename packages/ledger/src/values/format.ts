@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 function formatter(options: Intl.NumberFormatOptions): (value: number) => string {
   const numbers = new Intl.NumberFormat('en-US', options);

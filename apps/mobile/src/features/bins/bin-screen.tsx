@@ -14,6 +14,7 @@ import {
   Columns,
   Figure,
   Inline,
+  Later,
   Notice,
   Panel,
   Screen,
@@ -71,7 +72,7 @@ function BinDetail({ bin }: { bin: Bin }): ReactElement {
   const isOwner = useMay('owner');
   const isWide = useIsWide();
   const upkeep = (
-    <>
+    <Later>
       <History table="bins" id={bin.id} />
       {isOwner && (
         <ButtonRow>
@@ -79,7 +80,7 @@ function BinDetail({ bin }: { bin: Bin }): ReactElement {
           <DeleteButton kind="bin" record={bin} onDone={() => router.dismissTo('/bins')} />
         </ButtonRow>
       )}
-    </>
+    </Later>
   );
   return (
     <Screen
@@ -108,7 +109,9 @@ function BinDetail({ bin }: { bin: Bin }): ReactElement {
           <LevelChart bin={bin} />
           {isWide && upkeep}
         </Stack>
-        <MovementsPanel bin={bin} />
+        <Later>
+          <MovementsPanel bin={bin} />
+        </Later>
       </Columns>
       {!isWide && upkeep}
     </Screen>

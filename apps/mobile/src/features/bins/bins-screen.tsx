@@ -1,7 +1,7 @@
 import { type Bin, countOf, exact, fillPct, formatBushels, formatTwoDecimals, roomBu } from '@grain/ledger';
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { ExportButton } from '@/features/export';
 import { type Names, useNames } from '@/features/lists';
@@ -88,7 +88,7 @@ function columnsOf(bins: Bin[], names: Names): Column<Bin>[] {
   ];
 }
 
-export function BinsScreen(): ReactElement {
+export const BinsScreen = memo(function BinsScreen(): ReactElement {
   const { crop } = useLocalSearchParams<{ crop?: string }>();
   const names = useNames();
   const isOwner = useMay('owner');
@@ -141,9 +141,17 @@ export function BinsScreen(): ReactElement {
                 ? 'Add a bin with its capacity, then log the grain that is in it.'
                 : 'The farm’s Owner adds the bins. They will show here.'
             }
-          />
+          >
+            {isOwner && (
+              <Button
+                kind="quiet"
+                label="Import a spreadsheet"
+                onPress={() => router.push('/import?kind=bins')}
+              />
+            )}
+          </EmptyState>
         }
       />
     </Screen>
   );
-}
+});

@@ -7,13 +7,15 @@ import {
   type Levels,
   localDay,
 } from '@grain/ledger';
-import { parseISO, subDays, subMonths } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
+import { subMonths } from 'date-fns/subMonths';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useFarmQuery, useToday } from '@/features/session';
-import { Inline, Panel, Segmented, Stack, Text, useColors } from '@/ui';
+import { Inline, Panel, Segmented, Stack, Text, useColors, useWidth } from '@/ui';
 
 const HEIGHT = 150;
 const SPANS = [
@@ -30,7 +32,7 @@ function Plot({
   today,
 }: Levels & { bin: Bin; from?: string; today: string }): ReactElement {
   const colors = useColors();
-  const [width, setWidth] = useState(0);
+  const [width, onLayout] = useWidth();
   // The empty time before a bin's first grain would only squeeze the rest.
   const firstMove = levels[0]?.day ?? today;
   const start =
@@ -55,7 +57,7 @@ function Plot({
         role="img"
         aria-label={`Since ${formatDay(start)}, ${bin.name} has held ${range}`}
         style={{ height: HEIGHT }}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={onLayout}
       >
         <Svg width="100%" height={HEIGHT}>
           <Path d={`${outline}V${y(0)}H0z`} fill={colors.grain} />

@@ -8,7 +8,7 @@ import { History } from '@/features/history';
 import { useNames, WithRecord } from '@/features/lists';
 import { SalePayments } from '@/features/payments';
 import { useFarmQuery, useMay } from '@/features/session';
-import { Button, Columns, Figure, Panel, Screen, Stack, Text, useIsWide } from '@/ui';
+import { Button, Columns, Figure, Later, Panel, Screen, Stack, Text, useIsWide } from '@/ui';
 
 import { ContractBar, type Hauling, paceOf, useHauling } from './contract-bar';
 import { ContractRow } from './contract-row';
@@ -74,10 +74,10 @@ function ContractDetail({ contract }: { contract: Contract }): ReactElement {
   const [isPricing, setPricing] = useState(false);
   const mayPrice = seesMoney && priceOf(contract) === null;
   const upkeep = (
-    <>
+    <Later>
       <History table="contracts" id={id} />
       <ContractUpkeep contract={contract} />
-    </>
+    </Later>
   );
   return (
     <Screen
@@ -106,8 +106,10 @@ function ContractDetail({ contract }: { contract: Contract }): ReactElement {
           {isWide && upkeep}
         </Stack>
         <Stack>
-          <SalePayments saleId={contractSaleId(id)} />
-          <ContractTickets contract={contract} />
+          <Later>
+            <SalePayments saleId={contractSaleId(id)} />
+            <ContractTickets contract={contract} />
+          </Later>
         </Stack>
       </Columns>
       {!isWide && upkeep}

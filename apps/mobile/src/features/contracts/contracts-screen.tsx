@@ -2,7 +2,7 @@ import { allCrops, type ContractFilter, entriesOf, findContracts, first } from '
 import { router, useLocalSearchParams } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { ExportButton } from '@/features/export';
@@ -81,7 +81,7 @@ function NoContracts({ mayAdd }: { mayAdd: boolean }): ReactElement {
       {mayAdd && (
         <Button
           kind="quiet"
-          label="Import from a spreadsheet"
+          label="Import a spreadsheet"
           onPress={() => router.push('/import?kind=contracts')}
         />
       )}
@@ -89,7 +89,7 @@ function NoContracts({ mayAdd }: { mayAdd: boolean }): ReactElement {
   );
 }
 
-export function ContractsScreen(): ReactElement {
+export const ContractsScreen = memo(function ContractsScreen(): ReactElement {
   const { show, crop, buyerId } = useLocalSearchParams<Record<keyof ContractFilter, string>>();
   const filter = { show: SHOWN.find(({ value }) => value === show)?.value, crop, buyerId };
   const seesMoney = useMay('finance');
@@ -140,4 +140,4 @@ export function ContractsScreen(): ReactElement {
       />
     </Screen>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { type Contract, formatMonth, formatPrice, localDay, parseNumber, priceOf } from '@grain/ledger';
-import { addMonths, parseISO } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { parseISO } from 'date-fns/parseISO';
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 

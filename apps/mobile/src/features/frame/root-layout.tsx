@@ -1,11 +1,11 @@
 import { DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ServerLink, SessionContext, useFarms, useSession } from '@/features/session';
 import { startWatchingUpdates } from '@/features/sync/update-line';
-import { QuestionHost, Toasts, useColors, useObservable, useTypeface } from '@/ui';
+import { GestureRoot } from '@/platform/gestures';
+import { Look, QuestionHost, Toasts, useColors, useObservable, useTypeface } from '@/ui';
 
 import { Breakdown, CrashBoundary } from './crash-boundary';
 
@@ -32,7 +32,7 @@ function Routes(): ReactElement {
   );
 }
 
-export function RootLayout(): ReactElement | null {
+function Root(): ReactElement | null {
   const [link] = useState(() => new ServerLink());
   const state = useObservable(link.state);
   const isReady = useTypeface() && state !== null;
@@ -58,7 +58,7 @@ export function RootLayout(): ReactElement | null {
   if (state instanceof Error)
     return <Breakdown title="This device’s storage cannot be opened" message={state.message} />;
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureRoot style={{ flex: 1 }}>
       <StatusBar style="light" />
       <ThemeProvider value={theme}>
         <SessionContext value={session}>
@@ -69,6 +69,14 @@ export function RootLayout(): ReactElement | null {
       </ThemeProvider>
       <QuestionHost />
       <Toasts />
-    </GestureHandlerRootView>
+    </GestureRoot>
+  );
+}
+
+export function RootLayout(): ReactElement {
+  return (
+    <Look>
+      <Root />
+    </Look>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +8,7 @@ import { Corrugation, Icon, makeStyles, Mark, size, space, Text, Touch, useTextS
 
 import { goTo, useDestinations } from './destinations';
 
-export function Sidebar(): ReactElement {
+export const Sidebar = memo(function Sidebar(): ReactElement {
   const styles = useStyles();
   const { farm } = useFarm();
   const destinations = useDestinations();
@@ -54,7 +54,7 @@ export function Sidebar(): ReactElement {
       <StatusLine onSteel />
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   sidebar: { backgroundColor: colors.steel, borderRightWidth: 1, borderColor: colors.steelLine },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,7 +6,7 @@ import { fonts, Icon, makeStyles, size, Touch } from '@/ui';
 
 import { goTo, useDestinations } from './destinations';
 
-export function TabBar(): ReactElement {
+export const TabBar = memo(function TabBar(): ReactElement {
   const styles = useStyles();
   const tabs = useDestinations().filter(({ isTab }) => isTab);
   return (
@@ -37,7 +37,7 @@ export function TabBar(): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   bar: { backgroundColor: colors.steel },

@@ -1,6 +1,6 @@
 import type { TableName } from '@grain/ledger';
 import { Unreachable } from '@grain/sync';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
 

@@ -1,11 +1,11 @@
 import { type Bin, type CropPosition, formatBushels } from '@grain/ledger';
 import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BinPicture, formatFill } from '@/features/bins';
-import { Figure, Icon, makeStyles, Panel, size, space, Text, Touch, useTextScale } from '@/ui';
+import { Figure, Icon, makeStyles, Panel, size, space, Text, Touch, useTextScale, useWidth } from '@/ui';
 
 import { CardTitle } from './card';
 
@@ -16,7 +16,7 @@ const openBins = (crop?: string): void => router.navigate({ pathname: '/bins', p
 /** The bins as they stand in the yard, larger ones drawn larger. As many as fit; the Bins tab has them all. */
 function Yard({ bins }: { bins: Bin[] }): ReactElement {
   const styles = useStyles();
-  const [room, setRoom] = useState(0);
+  const [room, onLayout] = useWidth();
   const fitting = Math.floor(room / (NARROWEST * useTextScale()));
   const shown = bins.length > fitting ? bins.slice(0, Math.max(0, fitting - 1)) : bins;
   const hidden = room > 0 ? bins.length - shown.length : 0;
@@ -25,7 +25,7 @@ function Yard({ bins }: { bins: Bin[] }): ReactElement {
   const widthOf = (bin: Bin): number =>
     (plot - space.xs) * Math.max(0.6, Math.cbrt(bin.capacityBu / largest));
   return (
-    <View style={styles.yard} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+    <View style={styles.yard} onLayout={onLayout}>
       {shown.map((bin) => (
         <Touch
           key={bin.id}

@@ -1,9 +1,9 @@
 import type { Box } from '@grain/reader';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
 
 import type { Photo } from '@/platform/photo';
-import { makeStyles, size } from '@/ui';
+import { makeStyles, size, useWidth } from '@/ui';
 
 const HEIGHT = 60;
 /** Large enough to read at arm's length, with the lines above and below just showing. */
@@ -18,7 +18,7 @@ function offset(middle: number, photoSide: number, stripSide: number): number {
 /** The strip of a photo that a value was read from. */
 export function PhotoStrip({ photo, box, label }: { photo: Photo; box: Box; label: string }): ReactElement {
   const styles = useStyles();
-  const [room, setRoom] = useState(0);
+  const [room, onLayout] = useWidth();
   const scale = Math.min(
     PRINT_HEIGHT / (box.height * photo.height),
     (0.94 * room) / (box.width * photo.width),
@@ -27,13 +27,7 @@ export function PhotoStrip({ photo, box, label }: { photo: Photo; box: Box; labe
   const left = offset(box.x + box.width / 2, width, room);
   const top = offset(box.y + box.height / 2, height, HEIGHT);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${label}, as printed`}
-      style={styles.strip}
-      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
-    >
+    <View accessible role="img" aria-label={`${label}, as printed`} style={styles.strip} onLayout={onLayout}>
       {scale > 0 && Number.isFinite(scale) && (
         <Image source={{ uri: photo.uri }} style={{ position: 'absolute', left, top, width, height }} />
       )}

@@ -3,12 +3,13 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { Image, Platform, Pressable, StyleSheet, View } from 'react-native';
-import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
 import { Button, Icon, IconButton, makeStyles, size, space, Spinner, Text } from '@/ui';
 
 import { useFit } from './use-fit';
 import type { StoredPhoto } from './use-stored-photo';
+import { Zoom } from './zoom';
+import type { Zooming } from './zoom-port';
 
 const STEP = 1.75;
 const CLOSEST = STEP ** 4;
@@ -29,7 +30,7 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement {
   const { photo, problem, reload } = props.photo;
   const styles = useStyles();
   const { fit, onLayout } = useFit(photo);
-  const zoom = useRef<ResumableZoomRefType>(null);
+  const zoom = useRef<Zooming>(null);
   const [scale, setScale] = useState(1);
   const isClose = scale > 1.01;
 
@@ -44,16 +45,9 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement {
       <View style={[styles.window, height === undefined ? styles.fill : { height }]} onLayout={onLayout}>
         {photo && fit ? (
           <>
-            <ResumableZoom
-              ref={zoom}
-              style={StyleSheet.flatten([styles.fill, styles.stretch])}
-              maxScale={CLOSEST}
-              extendGestures
-              panEnabled={isClose}
-              onGestureEnd={() => setScale(zoom.current?.getState().scale ?? 1)}
-            >
+            <Zoom ref={zoom} maxScale={CLOSEST} isClose={isClose} onScale={setScale}>
               <Image source={{ uri: photo.uri }} style={fit} accessibilityLabel={label} testID="photo" />
-            </ResumableZoom>
+            </Zoom>
             {/* In a browser the gestures would swallow a drag meant to scroll the screen, so they wait under this. */}
             {Platform.OS === 'web' && !isClose && (
               <Pressable
@@ -106,7 +100,6 @@ const useStyles = makeStyles((colors) => ({
     overflow: 'hidden',
   },
   fill: { flex: 1 },
-  stretch: { alignSelf: 'stretch' },
   window: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   problem: { alignItems: 'center', gap: space.sm, padding: space.lg },
   bar: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1, borderColor: colors.steelLine },

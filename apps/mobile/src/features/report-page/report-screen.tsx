@@ -12,6 +12,7 @@ import {
   Figure,
   Icon,
   IconButton,
+  Later,
   Loading,
   makeStyles,
   Notice,
@@ -66,6 +67,9 @@ function ReportBody({ report }: { report: Report }): ReactElement {
       </>
     );
   }
+  const tables = sections.map((section) => (
+    <SectionView key={section.title} section={section} onOpen={setBehind} />
+  ));
   return (
     <>
       {report.figures.length > 0 && (
@@ -76,16 +80,17 @@ function ReportBody({ report }: { report: Report }): ReactElement {
         </Columns>
       )}
       {cautions}
-      {sections.map((section) => (
-        <SectionView key={section.title} section={section} onOpen={setBehind} />
-      ))}
-      <Stack gap="sm">
-        {report.notes.map((note) => (
-          <Text key={note} variant="secondary">
-            {note}
-          </Text>
-        ))}
-      </Stack>
+      {tables[0]}
+      <Later>
+        {tables.slice(1)}
+        <Stack gap="sm">
+          {report.notes.map((note) => (
+            <Text key={note} variant="secondary">
+              {note}
+            </Text>
+          ))}
+        </Stack>
+      </Later>
       {behind && <TicketsSheet {...behind} onClose={() => setBehind(undefined)} />}
     </>
   );

@@ -1,5 +1,7 @@
 import { localDay, type Period, type RecordSpan, recordSpan } from '@grain/ledger';
-import { parseISO, startOfMonth, subYears } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { subYears } from 'date-fns/subYears';
 import type { ReactElement } from 'react';
 
 import { useDay } from '@/features/report-page';

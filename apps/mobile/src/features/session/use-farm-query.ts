@@ -1,6 +1,7 @@
 import type { FarmReader } from '@grain/ledger';
 import { useNavigation } from 'expo-router';
 import { type DependencyList, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import isEqual from 'react-fast-compare';
 
 import { useFarm } from './use-farm';
 
@@ -18,6 +19,7 @@ export function useFarmQuery<T>(read: (farm: FarmReader) => Promise<T>, deps: De
     let live = true;
     let running = false;
     let stale = false;
+    let shown: typeof result;
 
     // Changes that arrive during a run are answered by one more run, however many they are.
     async function run(): Promise<void> {
@@ -29,7 +31,8 @@ export function useFarmQuery<T>(read: (farm: FarmReader) => Promise<T>, deps: De
       );
       running = false;
       if (!live) return;
-      setResult(next);
+      // Most changes to the farm leave a given answer as it was, and then its screen is not drawn again.
+      if (!isEqual(next, shown)) setResult((shown = next));
       runIfDue();
     }
     function runIfDue(): void {

@@ -12,14 +12,14 @@ import Store from 'lucide-react-native/icons/store';
 import Upload from 'lucide-react-native/icons/upload';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Wheat from 'lucide-react-native/icons/wheat';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { hostOf } from '@/features/account/addresses';
 import { OtherFarms } from '@/features/account/other-farms';
 import { SignOutButton } from '@/features/account/sign-out';
 import { useFarm, useMay, useSession } from '@/features/session';
 import { MembersPanel } from '@/features/team/members-panel';
-import { Button, Columns, type Glyph, Heading, Inline, Panel, Row, Screen, Stack, Text } from '@/ui';
+import { Button, Columns, type Glyph, Heading, Inline, Later, Panel, Row, Screen, Stack, Text } from '@/ui';
 
 import { ChangePasswordSheet } from './change-password-sheet';
 import { RenameFarmSheet } from './rename-farm-sheet';
@@ -89,7 +89,7 @@ function Links({ title, links }: { title: string; links: Link[] }): ReactElement
   );
 }
 
-export function SettingsScreen(): ReactElement {
+export const SettingsScreen = memo(function SettingsScreen(): ReactElement {
   const { farm, member } = useFarm();
   const { serverUrl } = useSession().client;
   const isOwner = useMay('owner');
@@ -124,19 +124,21 @@ export function SettingsScreen(): ReactElement {
           <Links title="Lists" links={LISTS} />
         </Stack>
         <Stack>
-          <Links title="Records" links={RECORDS} />
-          <Links title="This device" links={DEVICE} />
-          <OtherFarms />
-          <Button label="Change password" icon={KeyRound} onPress={() => setSheet('password')} />
-          <SignOutButton />
-          <Text variant="secondary" align="center">
-            {member.email} at {hostOf(serverUrl)}
-            {'\n'}Grain Tickets {Constants.expoConfig?.version}
-          </Text>
+          <Later>
+            <Links title="Records" links={RECORDS} />
+            <Links title="This device" links={DEVICE} />
+            <OtherFarms />
+            <Button label="Change password" icon={KeyRound} onPress={() => setSheet('password')} />
+            <SignOutButton />
+            <Text variant="secondary" align="center">
+              {member.email} at {hostOf(serverUrl)}
+              {'\n'}Grain Tickets {Constants.expoConfig?.version}
+            </Text>
+          </Later>
         </Stack>
       </Columns>
       {sheet === 'rename' && <RenameFarmSheet onClose={closeSheet} />}
       {sheet === 'password' && <ChangePasswordSheet onClose={closeSheet} />}
     </Screen>
   );
-}
+});

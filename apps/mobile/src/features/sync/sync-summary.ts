@@ -1,6 +1,6 @@
 import { countOf } from '@grain/ledger';
 import type { PhotoStatus, SyncStatus } from '@grain/sync';
-import { formatDistanceStrict } from 'date-fns';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 export type SyncState = 'attention' | 'downloading' | 'offline' | 'sending' | 'synced';
 

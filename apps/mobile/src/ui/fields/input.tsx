@@ -5,6 +5,7 @@ import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'reac
 
 import { IconButton } from '../button';
 import { Icon } from '../icon';
+import { steady } from '../steady';
 import { MAX_TEXT_SCALE, Text, textStyles } from '../text';
 import { useColors } from '../theme';
 import { size, space } from '../tokens';
@@ -37,7 +38,7 @@ function affix(content: ReactNode): ReactNode {
 }
 
 /** A labelled text box that is not tied to a form. */
-export function Input(props: InputProps): ReactElement {
+export const Input = steady(function Input(props: InputProps): ReactElement {
   const { value, onChange, onBlur, onNext, controlRef, prefix, suffix, multiline, input } = props;
   const colors = useColors();
   const [focused, setFocused] = useState(false);
@@ -86,7 +87,7 @@ export function Input(props: InputProps): ReactElement {
       )}
     </FieldFrame>
   );
-}
+});
 
 type SearchBoxProps = Pick<
   InputProps,

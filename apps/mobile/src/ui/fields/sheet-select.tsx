@@ -4,6 +4,7 @@ import { Keyboard, Platform, StyleSheet, View, type ViewProps } from 'react-nati
 
 import { Icon } from '../icon';
 import { Sheet } from '../sheet';
+import { steady } from '../steady';
 import { Text } from '../text';
 import { space } from '../tokens';
 import { Touch } from '../touch';
@@ -72,7 +73,7 @@ function Offers({
 }
 
 /** The picker for thumbs: a box that opens a sheet of large rows. */
-export function SheetSelect(props: SelectProps): ReactElement {
+export const SheetSelect = steady(function SheetSelect(props: SelectProps): ReactElement {
   const { controlRef, disabled, placeholder = 'Choose…' } = props;
   const [open, setOpen] = useState(false);
   const listId = useId();
@@ -106,7 +107,7 @@ export function SheetSelect(props: SelectProps): ReactElement {
       {open && <Offers id={listId} select={props} onClose={() => setOpen(false)} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },

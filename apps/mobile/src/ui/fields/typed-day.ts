@@ -1,4 +1,6 @@
-import { format, isValid, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
 
 const STORED = 'yyyy-MM-dd';
 /** date-fns alone is too willing: it reads a year half typed, "10/12/2", as 2002. */

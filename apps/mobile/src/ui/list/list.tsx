@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { FlatList, Platform, View, type ViewStyle } from 'react-native';
 
 import { keyboardScrollable, usePageStyle } from '../screen';
+import { WhenChanged } from '../steady';
 import { makeStyles, useIsWide } from '../theme';
 import { size, space } from '../tokens';
 import { type Column, type Sort, sorted } from './columns';
@@ -30,6 +31,8 @@ interface ListProps<Item> {
 }
 
 const HEAD = Symbol('the table’s head, an item so that it can stick');
+/** Drawn in the first frame. The rest follow at once. */
+const ROWS_IN_SIGHT = { phone: 6, table: 12 };
 const STUCK_TO_BOTTOM = Platform.select({ web: { position: 'sticky', bottom: 0 } }) as ViewStyle | undefined;
 
 /** A virtualised list: rows on a phone, a sortable table with totals on a wide screen. Fills `<Screen scroll={false}>`. */
@@ -56,7 +59,11 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
           index === data.length - 1 && !hasTotals && styles.last,
         ]}
       >
-        {columns ? <TableRow columns={columns} item={item} onOpen={onOpen} /> : row(item)}
+        {columns ? (
+          <TableRow columns={columns} item={item} onOpen={onOpen} />
+        ) : (
+          <WhenChanged>{row(item)}</WhenChanged>
+        )}
       </View>
     );
   }
@@ -78,7 +85,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
       ListFooterComponentStyle={footer ? undefined : STUCK_TO_BOTTOM}
       onEndReached={onMore}
       onEndReachedThreshold={1}
-      initialNumToRender={14}
+      initialNumToRender={columns ? ROWS_IN_SIGHT.table : ROWS_IN_SIGHT.phone}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={page}

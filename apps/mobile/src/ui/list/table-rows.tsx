@@ -1,6 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import isEqual from 'react-fast-compare';
 import { View, type ViewStyle } from 'react-native';
 
 import { Icon } from '../icon';
@@ -14,23 +15,20 @@ function cellStyle({ flex = 1, numeric }: Pick<Column<never>, 'flex' | 'numeric'
   return { flex, minWidth: 0, paddingHorizontal: space.sm, alignItems: numeric ? 'flex-end' : 'stretch' };
 }
 
-function Cell({
-  column,
-  strong,
-  children,
-}: {
-  column: Column<never>;
+interface CellProps extends Pick<Column<never>, 'flex' | 'numeric'> {
   strong?: boolean;
   children: ReactNode;
-}): ReactElement {
+}
+
+const Cell = memo(function Cell({ flex, numeric, strong, children }: CellProps): ReactElement {
   return (
-    <View style={cellStyle(column)}>
+    <View style={cellStyle({ flex, numeric })}>
       {typeof children === 'string' || typeof children === 'number' ? (
         <Text
           variant={strong ? 'caption' : 'secondary'}
           color="ink"
-          tabular={column.numeric}
-          align={column.numeric ? 'right' : 'left'}
+          tabular={numeric}
+          align={numeric ? 'right' : 'left'}
         >
           {children}
         </Text>
@@ -39,7 +37,7 @@ function Cell({
       )}
     </View>
   );
-}
+}, isEqual);
 
 interface HeadProps {
   columns: Column<never>[];
@@ -89,7 +87,7 @@ interface TableRowProps<Item> {
 export function TableRow<Item>({ columns, item, onOpen }: TableRowProps<Item>): ReactElement {
   const styles = useStyles();
   const cells = columns.map((column, index) => (
-    <Cell key={column.title} column={column} strong={index === 0}>
+    <Cell key={column.title} flex={column.flex} numeric={column.numeric} strong={index === 0}>
       {column.cell(item)}
     </Cell>
   ));
@@ -107,7 +105,7 @@ export function TableTotals({ columns }: { columns: Column<never>[] }): ReactEle
   return (
     <View style={[styles.row, styles.body, styles.totals]} testID="totals">
       {columns.map((column) => (
-        <Cell key={column.title} column={column} strong>
+        <Cell key={column.title} flex={column.flex} numeric={column.numeric} strong>
           {column.total}
         </Cell>
       ))}

@@ -1,8 +1,8 @@
-import type { FarmReader, Payment, Sale } from '@grain/ledger';
+import { type FarmReader, first, type Payment, type Sale } from '@grain/ledger';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { ExportButton } from '@/features/export';
 import { useNames } from '@/features/lists';
@@ -59,9 +59,24 @@ const EMPTY: Record<View, { title: string; message: string }> = {
   },
 };
 
+const BLANK = {
+  title: 'No sales yet',
+  message: 'Save a ticket on a contract or as a spot sale, and what you are owed for it shows here.',
+};
+
+/** Nothing sold, paid or stored: the overview would be all zeros, and push the way on below the fold. */
+async function hasNoMoney(farm: FarmReader): Promise<boolean> {
+  const found = await Promise.all([
+    first(farm, 'sales', { index: 'byDate' }),
+    first(farm, 'payments', { index: 'byDate' }),
+    first(farm, 'holdings', { index: 'all' }),
+  ]);
+  return !found.some(Boolean);
+}
+
 const isPayment = (item: Item): item is Titled<Payment> => 'method' in item;
 
-export function PaymentsScreen(): ReactElement {
+export const PaymentsScreen = memo(function PaymentsScreen(): ReactElement {
   const [view, setView] = useState<View>('open');
   const [buyerId, setBuyerId] = useState('');
   const names = useNames();
@@ -98,6 +113,8 @@ export function PaymentsScreen(): ReactElement {
     [view, buyerId, isWide],
   );
 
+  const isBlank = useFarmQuery(hasNoMoney, []);
+
   return (
     <Screen
       title="Payments"
@@ -130,16 +147,18 @@ export function PaymentsScreen(): ReactElement {
         onOpen={(item) => (isPayment(item) ? openPayment(item) : openSale(item))}
         onMore={more}
         header={
-          <>
-            <MoneyOverview />
-            <Columns min={320}>
-              <Segmented label="Show" hideLabel options={VIEWS} value={view} onChange={setView} />
-              <BuyerFilter value={buyerId} onChange={setBuyerId} />
-            </Columns>
-          </>
+          !isBlank && (
+            <>
+              <MoneyOverview />
+              <Columns min={320}>
+                <Segmented label="Show" hideLabel options={VIEWS} value={view} onChange={setView} />
+                <BuyerFilter value={buyerId} onChange={setBuyerId} />
+              </Columns>
+            </>
+          )
         }
-        empty={<EmptyState icon={Banknote} {...EMPTY[view]} />}
+        empty={<EmptyState icon={Banknote} {...(isBlank ? BLANK : EMPTY[view])} />}
       />
     </Screen>
   );
-}
+});

@@ -7,7 +7,7 @@ import { type ReactElement, useState } from 'react';
 
 import { History } from '@/features/history';
 import { useMay } from '@/features/session';
-import { Button, ButtonRow, confirm, goBack, Screen, toast } from '@/ui';
+import { Button, ButtonRow, confirm, goBack, Later, Screen, toast } from '@/ui';
 
 import { MissingTicket } from '../missing-ticket';
 import { ticketTitle } from '../open-ticket';
@@ -16,7 +16,7 @@ import { useDeleteTicket } from '../use-delete-ticket';
 import { useTicket } from '../use-ticket';
 import { TicketEffects } from './ticket-effects';
 import { TicketFacts, TicketHeadline } from './ticket-facts';
-import { TicketNotices } from './ticket-notices';
+import { LockedNotice, TicketNotices } from './ticket-notices';
 import { VoidSheet } from './void-sheet';
 
 function TicketDetail({ ticket }: { ticket: Ticket }): ReactElement {
@@ -57,12 +57,15 @@ function TicketDetail({ ticket }: { ticket: Ticket }): ReactElement {
         }
       >
         <TicketEffects ticket={ticket} />
-        <TicketFacts ticket={ticket} />
-        <ButtonRow>
-          {mayEdit && <Button kind="danger" label="Void" icon={Ban} onPress={() => setIsVoiding(true)} />}
-          {mayDelete && <Button kind="danger" label="Delete" icon={Trash} onPress={askToDelete} />}
-        </ButtonRow>
-        <History table="tickets" id={ticket.id} />
+        {ticket.locked && <LockedNotice />}
+        <Later>
+          <TicketFacts ticket={ticket} />
+          <ButtonRow>
+            {mayEdit && <Button kind="danger" label="Void" icon={Ban} onPress={() => setIsVoiding(true)} />}
+            {mayDelete && <Button kind="danger" label="Delete" icon={Trash} onPress={askToDelete} />}
+          </ButtonRow>
+          <History table="tickets" id={ticket.id} />
+        </Later>
       </BesidePhoto>
       {isVoiding && <VoidSheet ticket={ticket} onClose={() => setIsVoiding(false)} />}
     </Screen>

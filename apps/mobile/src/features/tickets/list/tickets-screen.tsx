@@ -7,11 +7,11 @@ import {
   totalTickets,
 } from '@grain/ledger';
 import { router } from 'expo-router';
-import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 
 import { ExportButton } from '@/features/export';
 import { useFarmPages } from '@/features/session';
@@ -37,12 +37,12 @@ function NoTickets(): ReactElement {
       message="Scan a scale ticket and its numbers are read for you. You can also type one in, or bring in a spreadsheet."
     >
       <Button label="Type one in" onPress={() => router.push('/tickets/new')} />
-      <Button label="Import a spreadsheet" onPress={() => router.push('/import?kind=tickets')} />
+      <Button kind="quiet" label="Import a spreadsheet" onPress={() => router.push('/import?kind=tickets')} />
     </EmptyState>
   );
 }
 
-export function TicketsScreen(): ReactElement {
+export const TicketsScreen = memo(function TicketsScreen(): ReactElement {
   const isWide = useIsWide();
   const filtering = useTicketFilter();
   const { filter, isFiltered, clear } = filtering;
@@ -61,7 +61,7 @@ export function TicketsScreen(): ReactElement {
     <Screen
       title="Tickets"
       scroll={false}
-      mainAction={{ label: 'Scan', icon: Camera, size: 'main', onPress: () => router.push('/scan') }}
+      mainAction={{ label: 'Scan', icon: ScanLine, size: 'main', onPress: () => router.push('/scan') }}
       actions={
         <>
           <ExportButton name="Tickets" table="tickets" rows={(farm) => findTickets(farm, filter)} />
@@ -102,4 +102,4 @@ export function TicketsScreen(): ReactElement {
       />
     </Screen>
   );
-}
+});

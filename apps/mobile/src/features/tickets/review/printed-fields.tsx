@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { BuyerField, CropField, CropSheet, typed } from '@/features/lists';
-import { Button, Columns, DateField, Input, NumberField, Panel, TextField, useIsWide } from '@/ui';
+import { Button, Columns, DateField, Input, Later, NumberField, Panel, TextField, useIsWide } from '@/ui';
 
 import { BushelsField } from './bushels-field';
 import type { LookOf } from './use-looks';
@@ -78,16 +78,18 @@ export function PrintedFields({ lookOf }: { lookOf: LookOf }): ReactElement {
         )}
         <BushelsField look={lookOf('netBushels')} />
       </Panel>
-      <Panel title="Grade">
-        <Pair looks={[moisture, testWeight]}>
-          <NumberField {...moisture} unit="%" />
-          <NumberField {...testWeight} unit="lbs/bu" />
-        </Pair>
-        <Pair looks={[dockage, foreign]}>
-          <NumberField {...dockage} unit="%" />
-          <NumberField {...foreign} unit="%" />
-        </Pair>
-      </Panel>
+      <Later>
+        <Panel title="Grade">
+          <Pair looks={[moisture, testWeight]}>
+            <NumberField {...moisture} unit="%" />
+            <NumberField {...testWeight} unit="lbs/bu" />
+          </Pair>
+          <Pair looks={[dockage, foreign]}>
+            <NumberField {...dockage} unit="%" />
+            <NumberField {...foreign} unit="%" />
+          </Pair>
+        </Panel>
+      </Later>
     </>
   );
 }

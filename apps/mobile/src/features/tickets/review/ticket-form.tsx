@@ -1,10 +1,9 @@
 import { countOf, type Ticket } from '@grain/ledger';
 import { type ReactElement, useRef } from 'react';
 
-import { useFarmQuery } from '@/features/session';
-import { Form, Screen, Stack, toast, useTextScale } from '@/ui';
+import { useFarm, useFarmQuery } from '@/features/session';
+import { Form, Later, Screen, Stack, useTextScale } from '@/ui';
 
-import { ticketTitle } from '../open-ticket';
 import { BesidePhoto, useTicketPhoto } from '../ticket-photo';
 import { AFTER_SAVE, draftsAfter, reviewNext } from './after-save';
 import { AllocationFields } from './allocation-fields';
@@ -12,6 +11,7 @@ import { DiscardButton } from './discard-button';
 import { PrintedFields } from './printed-fields';
 import { ReadingNotices } from './reading-notices';
 import { SaveButtons } from './save-buttons';
+import { saySaved } from './say-saved';
 import { useContractChoices } from './use-contract-choices';
 import { useKeptDraft } from './use-kept-draft';
 import { useLooks } from './use-looks';
@@ -61,7 +61,9 @@ function TicketPage({ isStored, queue, saveThen }: PageProps): ReactElement {
     >
       <BesidePhoto ticket={ticket} photo={photo} notices={<ReadingNotices />}>
         <PrintedFields lookOf={lookOf} />
-        <AllocationFields lookOf={lookOf} choices={choices} />
+        <Later>
+          <AllocationFields lookOf={lookOf} choices={choices} />
+        </Later>
         {!isPinned && <Stack gap="sm">{buttons}</Stack>}
       </BesidePhoto>
     </Screen>
@@ -78,13 +80,14 @@ interface TicketFormProps {
 
 /** One form reviews a scan, enters a ticket by hand and edits a saved one. */
 export function TicketForm({ id, stored, isInTurn }: TicketFormProps): ReactElement {
+  const { records } = useFarm();
   const { save, keepDraft } = useSaveTicket();
   const queue = useFarmQuery(async (farm) => (isInTurn ? draftsAfter(farm, id) : undefined), [id, isInTurn]);
   const elsewhere = useRef<() => void>(undefined);
 
   const open = useTicketForm(id, stored, async (saving, helpers) => {
     if (!(await save(saving, helpers))) return;
-    toast.success(`${ticketTitle(saving.figured)} saved`);
+    void saySaved(records.farm, id);
     if (elsewhere.current) elsewhere.current();
     else if (saving.isReview) reviewNext(queue?.[0]);
     else AFTER_SAVE.back();

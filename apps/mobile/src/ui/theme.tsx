@@ -1,0 +1,49 @@
+import { Archivo_400Regular } from '@expo-google-fonts/archivo/400Regular';
+import { Archivo_600SemiBold } from '@expo-google-fonts/archivo/600SemiBold';
+import { Archivo_800ExtraBold } from '@expo-google-fonts/archivo/800ExtraBold';
+import { useFonts } from 'expo-font';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+
+import { useTextScale } from './text-scale';
+import { type Colors, palettes, size } from './tokens';
+
+const Scheme = createContext<keyof typeof palettes>('light');
+const IsWide = createContext(false);
+
+/** Follows the system's colours and the window's width once, for every piece of text under it. */
+export function Look({ children }: { children: ReactNode }): ReactElement {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  // Large text needs more room, so it keeps the one-column layout for longer.
+  const isWide = useWindowDimensions().width >= size.wide * Math.max(1, useTextScale());
+  return (
+    <Scheme value={scheme}>
+      <IsWide value={isWide}>{children}</IsWide>
+    </Scheme>
+  );
+}
+
+export function useColors(): Colors {
+  return palettes[use(Scheme)];
+}
+
+/** Builds a style sheet for each palette, and answers the hook that picks the current one. */
+export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: Colors) => T): () => T {
+  const sheets = {
+    light: StyleSheet.create(build(palettes.light)),
+    dark: StyleSheet.create(build(palettes.dark)),
+  };
+  return function useStyles(): T {
+    return sheets[use(Scheme)];
+  };
+}
+
+export function useIsWide(): boolean {
+  return use(IsWide);
+}
+
+/** True once the typeface has loaded, or has failed to and the system's will stand in. */
+export function useTypeface(): boolean {
+  const [loaded, error] = useFonts({ Archivo_400Regular, Archivo_600SemiBold, Archivo_800ExtraBold });
+  return loaded || error !== null;
+}
