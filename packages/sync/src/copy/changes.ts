@@ -44,11 +44,13 @@ export function rowsOf<T extends TableName>(changes: Changes, table: T): Row<T>[
   );
 }
 
+export function applyTable(farm: MemoryFarm, changes: Changes, table: TableName): void {
+  for (const id of changes[table]?.deleted ?? []) farm.delete(table, id);
+  const written = rowsOf(changes, table);
+  if (written.length > MANY_ROWS) farm.load(table, written);
+  else for (const row of written) farm.put(table, row);
+}
+
 export function applyChanges(farm: MemoryFarm, changes: Changes): void {
-  for (const [table, { deleted = [] }] of tablesOf(changes)) {
-    for (const id of deleted) farm.delete(table, id);
-    const written = rowsOf(changes, table);
-    if (written.length > MANY_ROWS) farm.load(table, written);
-    else for (const row of written) farm.put(table, row);
-  }
+  for (const [table] of tablesOf(changes)) applyTable(farm, changes, table);
 }

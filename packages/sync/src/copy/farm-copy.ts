@@ -1,11 +1,11 @@
 import { indexesOf, MemoryFarm, TABLE_NAMES, type FarmReader } from '@grain/ledger';
 import type { PulledPage } from '../protocol';
 import { letScreenDraw } from '../turns';
-import { applyChanges, type Changes } from './changes';
+import { applyChanges, applyTable, type Changes, tablesOf } from './changes';
 import { CopyMoved, type Manifest, type StoredCopy } from './stored-copy';
 import { type WorkingSet, WorkingSetFarm } from './working-set';
 
-/** A table or a segment this large takes long enough to hold up a frame. */
+/** This many rows take long enough to hold up a frame. */
 const SLOW_ROWS = 1_000;
 
 /** The server's records as this device last pulled them. Pages are stored as they come, and applied when the caller is ready. */
@@ -41,14 +41,17 @@ export class FarmCopy {
     }
   }
 
-  /** Loads every row, a segment at a time. A damaged copy is dropped, since the server has another. */
+  /** Loads every row, a segment's table at a time. A damaged copy is dropped, since the server has another. */
   async load(): Promise<void> {
     const manifest = await this.stored.manifest();
     const farm = new MemoryFarm();
     try {
-      for (const { key, size } of manifest?.segments ?? []) {
-        for (const changes of await this.stored.read<Changes>([key])) applyChanges(farm, changes);
-        if (size > SLOW_ROWS) await letScreenDraw();
+      for (const { key } of manifest?.segments ?? []) {
+        const [changes = {}] = await this.stored.read<Changes>([key]);
+        for (const [table, { rows }] of tablesOf(changes)) {
+          if (rows && rows.count > SLOW_ROWS) await letScreenDraw();
+          applyTable(farm, changes, table);
+        }
       }
     } catch (error) {
       if (!(error instanceof CopyMoved || error instanceof SyntaxError)) throw error;
