@@ -78,7 +78,7 @@ test('Scan, shutter and Save move the contract and the bin', async () => {
   await until(() => screen.queryByLabelText('Buyer, as printed'));
 
   await fill({ Gross: '60,000', Tare: '32,000' });
-  await choose('Source bin', /Bin 1/);
+  await choose('Source bin', /^Bin 1/);
   await press(/500\.00 bu to F-101, out of Bin 1/);
   expect(app.pathname()).toBe('/tickets');
   const [ticket] = await ticketsOf(app);
