@@ -35,6 +35,12 @@ function mapColumn(column: Column, change: (value: unknown) => unknown): Column 
   return Array.isArray(column) ? column.map(change) : { ...column, values: column.values.map(change) };
 }
 
+/** The projection hands back the very value that it was given only where it hides nothing of the field. */
+function seesWhole(member: Member, table: TableName, field: Field): boolean {
+  const probe: unknown = [];
+  return project(table, { [field.name]: probe } as Partial<Row>, member)?.[field.name as keyof Row] === probe;
+}
+
 /** Packs a column as this member may see it. Each distinct value is projected once. */
 function projected(member: Member, table: TableName, field: Field, cells: unknown[]): Column {
   const name = field.name as keyof Row;
@@ -53,11 +59,11 @@ async function rowsIn(span: Span, table: TableName, member: Member): Promise<Col
     table,
     fields.map(({ name }) => name),
   );
-  const anyRow = {};
-  const seesAll = project(table, anyRow, member) === anyRow;
   const columns = fields.map((field, at): [string, Column] => {
     const cells = stored[at] ?? [];
-    const packed = seesAll ? packColumn(cells) : projected(member, table, field, cells);
+    const packed = seesWhole(member, table, field)
+      ? packColumn(cells)
+      : projected(member, table, field, cells);
     return [field.name, mapColumn(packed, (value) => fromSqlValue(field, value))];
   });
   return { count: stored[0]?.length ?? 0, columns: Object.fromEntries(columns) };

@@ -12,10 +12,18 @@ import { type Claim, formatCursor, scopeOf, startOf } from './cursor';
 const PAGE_ROWS = 8_000;
 const PAGE_VERSIONS = 4_000;
 
-async function pageAfter(
-  span: Omit<Span, 'to'>,
-  member: Member,
-): Promise<Pick<PulledPage, 'cursor' | 'version' | 'changes'>> {
+type Page = Pick<PulledPage, 'cursor' | 'version' | 'changes'>;
+
+/** Pages that are being read. One commit wakes all of a farm's devices, and those of one scope want the same page. */
+const beingRead = new Map<string, Promise<Page>>();
+
+function shared(key: string, read: () => Promise<Page>): Promise<Page> {
+  let page = beingRead.get(key);
+  if (!page) beingRead.set(key, (page = read().finally(() => beingRead.delete(key))));
+  return page;
+}
+
+async function pageAfter(span: Omit<Span, 'to'>, member: Member): Promise<Page> {
   const { tx, farmId, from } = span;
   const commits = await runCompiled(tx, 'commits since', [farmId, from], () =>
     tx
@@ -45,12 +53,16 @@ async function pageAfter(
 /** The next page of changes past a device's cursor, from one snapshot. */
 export function pull(services: Services, caller: Caller, claim: Claim): Promise<Answer> {
   return readFarm(services, caller, async ({ tx, member, version: newest }) => {
-    const { version: from, epoch, restored } = await startOf(tx, caller.farmId, member, claim);
-    const page = await pageAfter(
-      { tx, dialect: services.database.dialect, farmId: caller.farmId, from },
-      member,
-    );
+    const { farmId } = caller;
+    const { version: from, epoch, restored } = await startOf(tx, farmId, member, claim);
     const scope = `${epoch}.${scopeOf(member)}`;
+    const read = (): Promise<Page> =>
+      pageAfter({ tx, dialect: services.database.dialect, farmId, from }, member);
+    let page: Page;
+    if (from === 0 || !claim.cursor) page = await read();
+    else if (from === newest) page = { cursor: claim.cursor, version: from, changes: {} };
+    // The cursor's token was just found in this database, so the key can mean no other farm's rows.
+    else page = await shared(`${farmId} ${claim.cursor} ${newest} ${scope}`, read);
     return {
       now: services.now(),
       epoch,

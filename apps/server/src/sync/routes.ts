@@ -51,8 +51,10 @@ export function syncRoutes(app: App, services: Services): void {
       if (query.wait === 0) return pull(services, caller, query);
 
       const over = new AbortController();
-      const timer = setTimeout(() => over.abort(), query.wait * 1000);
-      reply.raw.once('close', () => over.abort());
+      // Given no reason, `abort` makes an error with a stack trace, which costs more than a query.
+      const end = (): void => over.abort('over');
+      const timer = setTimeout(end, query.wait * 1000);
+      reply.raw.once('close', end);
       try {
         for (;;) {
           const isLast = over.signal.aborted || wakeups.isClosed;
@@ -68,7 +70,7 @@ export function syncRoutes(app: App, services: Services): void {
         }
       } finally {
         clearTimeout(timer);
-        over.abort();
+        end();
       }
     },
   );

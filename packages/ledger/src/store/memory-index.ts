@@ -70,7 +70,9 @@ export class MemoryIndex<R extends Identified> {
   }
 
   private keyOf(row: R): KeyValue {
-    return groupKey(this.index.by.map((field) => valueAt(row, field)));
+    const { by } = this.index;
+    if (by.length < 2) return by[0] ? (valueAt(row, by[0]) ?? null) : '';
+    return groupKey(by.map((field) => valueAt(row, field)));
   }
 
   private moveSums({ sums }: Group<R>, row: R, sign: 1 | -1): void {

@@ -32,10 +32,11 @@ export function compareToPosition(index: Index, row: Identified, position: Posit
   return 0;
 }
 
-export function compareRows(index: Index, a: Identified, b: Identified): number {
-  for (const field of index.order) {
-    const order = compare(valueAt(a, field), valueAt(b, field));
-    if (order !== 0) return order;
+/** Sorting a large table is a phone's longest pause, and without a JIT each call or iterator here would add to it. */
+export function compareRows({ order }: Index, a: Identified, b: Identified): number {
+  for (let at = 0; at < order.length; at++) {
+    const field = order[at] as keyof Identified;
+    if (a[field] !== b[field]) return a[field] < b[field] ? -1 : 1;
   }
   return compare(a.id, b.id);
 }

@@ -37,7 +37,10 @@ export function packColumn(cells: unknown[]): Column {
 export function cellsOf(column: Column, count: number): unknown[] {
   if (Array.isArray(column)) return column;
   const { values, picks } = column;
-  return picks ? picks.map((pick) => values[pick]) : new Array<unknown>(count).fill(values[0]);
+  const cells = new Array<unknown>(count).fill(values[0]);
+  // Plain loops, here and in `unpackRows`: a phone would pay for a call at each of millions of cells.
+  if (picks) for (let at = 0; at < count; at++) cells[at] = values[picks[at]!];
+  return cells;
 }
 
 /** A random id is most of a page's bytes, and each ticket's comes eight times, too far apart for gzip to notice. */
@@ -90,6 +93,6 @@ export function unpackRows<Row>({ count, columns }: Columns, ticketIds: readonly
   // Copying one template gives every row the same shape, which engines store most compactly.
   const template = Object.fromEntries(shared);
   const rows = Array.from({ length: count }, () => ({ ...template }));
-  for (const [name, cells] of varying) rows.forEach((row, at) => (row[name] = cells[at]));
+  for (const [name, cells] of varying) for (let at = 0; at < count; at++) rows[at]![name] = cells[at];
   return rows as Row[];
 }

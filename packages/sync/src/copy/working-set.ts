@@ -17,16 +17,21 @@ import { packRows } from './columns';
 const RECENT_ROWS = 300;
 
 /**
- * The tables that grow with every load, and the values that mark one of their rows as still open.
+ * The tables that grow with the years, and the values that mark one of their rows as still open.
  * Every other table is small, and is kept whole.
  */
 const OPEN_ROWS: Partial<Record<TableName, Record<string, KeyValue[]>>> = {
   tickets: { status: ['draft'], flagged: [true] },
   movements: { status: ['held'] },
   deliveries: {},
+  contracts: { status: ['open'] },
   sales: { status: ['owed', 'overpaid', 'unpriced'] },
   payments: { flagged: [true] },
 };
+
+function byAge(table: TableName): string {
+  return table === 'contracts' ? 'byEndDate' : 'byDate';
+}
 
 /** What start-up loads first: small tables whole, and the open and the recent rows of the others. */
 export interface WorkingSet {
@@ -39,7 +44,9 @@ export async function workingSetOf(farm: MemoryFarm): Promise<WorkingSet> {
   const set: WorkingSet = { changes: {}, edges: {} };
   for (const table of TABLE_NAMES) {
     const open = OPEN_ROWS[table] && Object.entries(OPEN_ROWS[table]);
-    const recent = open ? farm.index(table, 'byDate').range({ reverse: true, limit: RECENT_ROWS + 1 }) : [];
+    const recent = open
+      ? farm.index(table, byAge(table)).range({ reverse: true, limit: RECENT_ROWS + 1 })
+      : [];
     const edge = recent[RECENT_ROWS];
     const kept = new Set(edge ? recent : farm.rows(table).values());
     for (const [field, values] of (edge && open) || []) {
@@ -88,7 +95,7 @@ export class WorkingSetFarm implements FarmReader {
     if (!edge) return true;
     const index = indexOf(table, name);
     if (index.by.some((field, at) => OPEN_ROWS[table]?.[field]?.includes(key[at] ?? null))) return true;
-    const { order } = indexOf(table, 'byDate');
+    const { order } = indexOf(table, byAge(table));
     if (index.order.join() !== order.join()) return false;
     if (from !== undefined && from > edge[order[0] as keyof Row]) return true;
     return last !== undefined && compareRows(index, last, edge) >= 0;
