@@ -14,8 +14,11 @@ interface Group<R> {
 type Bounds = Omit<Selection, 'index'>;
 
 function groupKey(values: readonly KeyValue[]): KeyValue {
-  // Not `join`, which would file a null with the empty text.
-  return values.length === 1 ? (values[0] ?? null) : JSON.stringify(values);
+  if (values.length < 2) return values[0] ?? null;
+  // No text holds a NUL, so this keeps a null apart from any text, the empty one included.
+  let key = '';
+  for (let at = 0; at < values.length; at++) key += values[at] === null ? '\0-' : `${values[at]}\0,`;
+  return key;
 }
 
 /** One index of one table, in memory. */
@@ -71,8 +74,9 @@ export class MemoryIndex<R extends Identified> {
 
   private keyOf(row: R): KeyValue {
     const { by } = this.index;
-    if (by.length < 2) return by[0] ? (valueAt(row, by[0]) ?? null) : '';
-    return groupKey(by.map((field) => valueAt(row, field)));
+    const values: KeyValue[] = [];
+    for (let at = 0; at < by.length; at++) values.push(valueAt(row, by[at]!));
+    return groupKey(values);
   }
 
   private moveSums({ sums }: Group<R>, row: R, sign: 1 | -1): void {
