@@ -10,7 +10,6 @@ const FIXTURES = path.join(import.meta.dirname, '../../packages/reader/fixtures'
 
 /** Ticket 9428688 of 2025-12-21: 43,180 less 10,620 lbs of corn, 530.50 bu after shrink, on contract 651219. */
 export const CLEAR_CORN = path.join(FIXTURES, 'clear-corn.jpg');
-export const THERMAL = path.join(FIXTURES, 'creased-thermal.jpg');
 export const BUYER = 'Cedar Bluff Grain Terminal';
 
 export interface PhotoFile {

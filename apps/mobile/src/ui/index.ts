@@ -18,7 +18,7 @@ export { type Glyph, type GlyphProps, Icon, Spinner } from './icon';
 export { Later } from './later';
 export { Columns, Inline, Stack } from './layout';
 export { type Column, type Sort, sorted } from './list/columns';
-export { List, Table } from './list/list';
+export { List } from './list/list';
 export { usePaged } from './list/use-paged';
 export { Mark } from './mark';
 export { type Observable, observable, useObservable } from './observable';

@@ -94,26 +94,6 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
   );
 }
 
-/** A short table inside a scrolling screen, such as a report's. Its rows are all drawn. */
-export function Table<Item>(
-  props: Pick<ListProps<Item>, 'keyOf' | 'onOpen'> & { items: readonly Item[]; columns: Column<Item>[] },
-): ReactElement {
-  const { items, columns, keyOf, onOpen } = props;
-  const styles = useStyles();
-  const [sort, setSort] = useState<Sort>();
-  return (
-    <View>
-      <TableHead columns={columns} sort={sort} onSort={setSort} />
-      {sorted(items, columns, sort).map((item) => (
-        <View key={keyOf(item)} style={styles.item}>
-          <TableRow columns={columns} item={item} onOpen={onOpen} />
-        </View>
-      ))}
-      {columns.some(({ total }) => total !== undefined) && <TableTotals columns={columns} />}
-    </View>
-  );
-}
-
 const useStyles = makeStyles((colors) => ({
   item: { backgroundColor: colors.panel, borderColor: colors.seam, borderWidth: 1, borderTopWidth: 0 },
   first: { borderTopWidth: 1, borderTopLeftRadius: size.radius, borderTopRightRadius: size.radius },
