@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useEffect, useEffectEvent } from 'react';
 import { Text } from 'react-native';
 
 import { steady } from './steady';
@@ -19,4 +20,18 @@ test('a steady control draws again only for a new look, and still calls the late
   expect(drawn).toEqual(['Bin 1', 'Bin 2']);
   expect(first).not.toHaveBeenCalled();
   expect(latest).toHaveBeenCalledTimes(1);
+});
+
+test('an effect event inside it sees the latest props', () => {
+  const read = jest.fn();
+  const List = steady(function List({ crop }: { crop: string }) {
+    const query = useEffectEvent(() => read(crop));
+    useEffect(() => void query(), [crop]);
+    return null;
+  });
+
+  render(<List crop="corn" />);
+  screen.rerender(<List crop="wheat" />);
+
+  expect(read.mock.calls).toEqual([['corn'], ['wheat']]);
 });

@@ -31,8 +31,9 @@ class Relay {
 }
 
 /**
- * A control that draws again only when it would look different, so that a key redraws one field and not the form.
- * Props are compared by value, and a new `on…` handler is no change.
+ * A component that draws again only when it would look different, so that a key redraws one field and not the form.
+ * Props are compared by value, and a new `on…` handler is no change. Use it in place of a bare `memo`, inside which
+ * React 19.2 never updates `useEffectEvent`, so that a query would keep its first filter.
  */
 export function steady<Props extends object>(Control: ComponentType<Props>): (props: Props) => ReactElement {
   const Memo = memo(Control, isEqual) as ComponentType<Props>;

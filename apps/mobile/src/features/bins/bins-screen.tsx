@@ -1,7 +1,7 @@
 import { type Bin, countOf, exact, fillPct, formatBushels, formatTwoDecimals, roomBu } from '@grain/ledger';
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ExportButton } from '@/features/export';
 import { type Names, useNames } from '@/features/lists';
@@ -17,6 +17,7 @@ import {
   Row,
   Screen,
   Stack,
+  steady,
   Text,
   useTextScale,
 } from '@/ui';
@@ -88,7 +89,7 @@ function columnsOf(bins: Bin[], names: Names): Column<Bin>[] {
   ];
 }
 
-export const BinsScreen = memo(function BinsScreen(): ReactElement {
+export const BinsScreen = steady(function BinsScreen(): ReactElement {
   const { crop } = useLocalSearchParams<{ crop?: string }>();
   const names = useNames();
   const isOwner = useMay('owner');

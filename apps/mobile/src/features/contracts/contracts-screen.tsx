@@ -2,7 +2,7 @@ import { allCrops, type ContractFilter, entriesOf, findContracts, first } from '
 import { router, useLocalSearchParams } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { ExportButton } from '@/features/export';
@@ -16,6 +16,7 @@ import {
   type Option,
   Screen,
   Select,
+  steady,
   useIsWide,
   useTextScale,
 } from '@/ui';
@@ -89,7 +90,7 @@ function NoContracts({ mayAdd }: { mayAdd: boolean }): ReactElement {
   );
 }
 
-export const ContractsScreen = memo(function ContractsScreen(): ReactElement {
+export const ContractsScreen = steady(function ContractsScreen(): ReactElement {
   const { show, crop, buyerId } = useLocalSearchParams<Record<keyof ContractFilter, string>>();
   const filter = { show: SHOWN.find(({ value }) => value === show)?.value, crop, buyerId };
   const seesMoney = useMay('finance');

@@ -1,14 +1,14 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFarm } from '@/features/session';
 import { StatusLine } from '@/features/sync/status-line';
-import { Corrugation, Icon, makeStyles, Mark, size, space, Text, Touch, useTextScale } from '@/ui';
+import { Corrugation, Icon, makeStyles, Mark, size, space, steady, Text, Touch, useTextScale } from '@/ui';
 
 import { goTo, useDestinations } from './destinations';
 
-export const Sidebar = memo(function Sidebar(): ReactElement {
+export const Sidebar = steady(function Sidebar(): ReactElement {
   const styles = useStyles();
   const { farm } = useFarm();
   const destinations = useDestinations();

@@ -1,12 +1,12 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { fonts, Icon, makeStyles, size, Touch } from '@/ui';
+import { fonts, Icon, makeStyles, size, steady, Touch } from '@/ui';
 
 import { goTo, useDestinations } from './destinations';
 
-export const TabBar = memo(function TabBar(): ReactElement {
+export const TabBar = steady(function TabBar(): ReactElement {
   const styles = useStyles();
   const tabs = useDestinations().filter(({ isTab }) => isTab);
   return (

@@ -1,10 +1,10 @@
 import { type Contract, first, homeSummary, type HomeSummary } from '@grain/ledger';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ContractRow, useHauling } from '@/features/contracts';
 import { useFarm, useFarmQuery, useStoreValue, useToday } from '@/features/session';
-import { Columns, Inline, Later, Loading, Panel, Screen, Stack, useIsWide, useTextScale } from '@/ui';
+import { Columns, Inline, Later, Loading, Panel, Screen, Stack, steady, useIsWide, useTextScale } from '@/ui';
 
 import { BinsCard } from './bins-card';
 import { ContractsCard, DraftsCard, OutstandingCard } from './figure-cards';
@@ -73,7 +73,7 @@ function Dashboard({ home }: { home: HomeSummary }): ReactElement {
   );
 }
 
-export const HomeScreen = memo(function HomeScreen(): ReactElement {
+export const HomeScreen = steady(function HomeScreen(): ReactElement {
   const open = useFarm();
   const { farm, member } = open;
   const isLargeText = useTextScale() > LARGE_TEXT;

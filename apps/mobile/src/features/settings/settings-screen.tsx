@@ -12,14 +12,27 @@ import Store from 'lucide-react-native/icons/store';
 import Upload from 'lucide-react-native/icons/upload';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Wheat from 'lucide-react-native/icons/wheat';
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { hostOf } from '@/features/account/addresses';
 import { OtherFarms } from '@/features/account/other-farms';
 import { SignOutButton } from '@/features/account/sign-out';
 import { useFarm, useMay, useSession } from '@/features/session';
 import { MembersPanel } from '@/features/team/members-panel';
-import { Button, Columns, type Glyph, Heading, Inline, Later, Panel, Row, Screen, Stack, Text } from '@/ui';
+import {
+  Button,
+  Columns,
+  type Glyph,
+  Heading,
+  Inline,
+  Later,
+  Panel,
+  Row,
+  Screen,
+  Stack,
+  steady,
+  Text,
+} from '@/ui';
 
 import { ChangePasswordSheet } from './change-password-sheet';
 import { RenameFarmSheet } from './rename-farm-sheet';
@@ -89,7 +102,7 @@ function Links({ title, links }: { title: string; links: Link[] }): ReactElement
   );
 }
 
-export const SettingsScreen = memo(function SettingsScreen(): ReactElement {
+export const SettingsScreen = steady(function SettingsScreen(): ReactElement {
   const { farm, member } = useFarm();
   const { serverUrl } = useSession().client;
   const isOwner = useMay('owner');

@@ -2,7 +2,7 @@ import { type FarmReader, first, type Payment, type Sale } from '@grain/ledger';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ExportButton } from '@/features/export';
 import { useNames } from '@/features/lists';
@@ -16,6 +16,7 @@ import {
   Segmented,
   type Sort,
   sorted,
+  steady,
   useIsWide,
 } from '@/ui';
 
@@ -76,7 +77,7 @@ async function hasNoMoney(farm: FarmReader): Promise<boolean> {
 
 const isPayment = (item: Item): item is Titled<Payment> => 'method' in item;
 
-export const PaymentsScreen = memo(function PaymentsScreen(): ReactElement {
+export const PaymentsScreen = steady(function PaymentsScreen(): ReactElement {
   const [view, setView] = useState<View>('open');
   const [buyerId, setBuyerId] = useState('');
   const names = useNames();

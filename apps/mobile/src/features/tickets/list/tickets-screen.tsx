@@ -11,11 +11,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { ExportButton } from '@/features/export';
 import { useFarmPages } from '@/features/session';
-import { Button, EmptyState, IconButton, List, Screen, type Sort, Text, useIsWide } from '@/ui';
+import { Button, EmptyState, IconButton, List, Screen, type Sort, steady, Text, useIsWide } from '@/ui';
 import { sorted } from '@/ui/list/columns';
 
 import { HeldDraws } from './held-draws';
@@ -42,7 +42,7 @@ function NoTickets(): ReactElement {
   );
 }
 
-export const TicketsScreen = memo(function TicketsScreen(): ReactElement {
+export const TicketsScreen = steady(function TicketsScreen(): ReactElement {
   const isWide = useIsWide();
   const filtering = useTicketFilter();
   const { filter, isFiltered, clear } = filtering;
