@@ -100,18 +100,25 @@ test('two tabs with no signal see each other’s work, send it once, and sign ou
   await expect(title(two, 'Sign in')).toBeVisible();
 });
 
+/** Answers the function that ends this page's session at the server. */
+async function sessionOf(page: Page, serverUrl: string): Promise<() => Promise<unknown>> {
+  const request = page.waitForRequest(/\/pull/);
+  await page.reload();
+  const { authorization } = (await request).headers();
+  await expectSynced(page);
+  return () =>
+    fetch(`${serverUrl}/auth/sign-out`, { method: 'POST', headers: { authorization: authorization! } });
+}
+
 test('work queued when the session expires arrives after signing in again', async ({
   farm,
   server,
   ownerPage: page,
 }) => {
-  const request = page.waitForRequest(/\/pull/);
-  await page.reload();
-  const { authorization } = (await request).headers();
-  await expectSynced(page);
+  const endSession = await sessionOf(page, server.url);
   await page.context().setOffline(true);
   for (const name of ['Bin 1', 'Bin 2', 'Bin 3']) await addBin(page, name);
-  await fetch(`${server.url}/auth/sign-out`, { method: 'POST', headers: { authorization: authorization! } });
+  await endSession();
 
   await page.context().setOffline(false);
   await expect(seen(page, 'Your session has ended')).toBeVisible();
@@ -120,6 +127,25 @@ test('work queued when the session expires arrives after signing in again', asyn
   await submitSignIn(page, farm.owner.email);
   await expectSynced(page);
   expect(namesOf(await farm.owner.list('/bins'))).toEqual(['Bin 1', 'Bin 2', 'Bin 3']);
+});
+
+test('a form that is open when the session expires is finished first, and its work arrives', async ({
+  farm,
+  server,
+  ownerPage: page,
+}) => {
+  const endSession = await sessionOf(page, server.url);
+  await page.goto('/bins/new');
+  await fill(page, { Name: 'Half typed' });
+  await endSession();
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+  await expect(seen(page, 'Save this, and then sign in again')).toBeVisible();
+  await fill(page, { Capacity: '5,000' });
+  await button(page, 'Save').click();
+
+  await submitSignIn(page, farm.owner.email);
+  await expectSynced(page);
+  expect(namesOf(await farm.owner.list('/bins'))).toEqual(['Half typed']);
 });
 
 test('signing out keeps unsent work, and the next person neither sees nor sends it', async ({

@@ -3,12 +3,14 @@ import { Toaster } from 'sonner-native';
 
 import { textStyles } from './text';
 import { useColors } from './theme';
+import { useRoomForBack } from './toast-place';
 import { size } from './tokens';
 
 export { toast } from 'sonner-native';
 
 export function Toasts(): ReactElement {
   const colors = useColors();
+  const marginLeft = useRoomForBack();
   return (
     <Toaster
       position="top-center"
@@ -21,8 +23,7 @@ export function Toasts(): ReactElement {
           borderColor: colors.edge,
           borderWidth: 1,
           borderRadius: size.radius,
-          // A toast covers the header; Back must still work under it.
-          marginLeft: size.control,
+          ...(marginLeft > 0 && { marginLeft }),
         },
         titleStyle: { ...textStyles.caption, fontWeight: 'normal', color: colors.ink },
         descriptionStyle: { ...textStyles.secondary, color: colors.muted },

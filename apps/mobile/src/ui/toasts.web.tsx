@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
 import { Toaster } from 'sonner';
 
 import { useColors } from './theme';
+import { useRoomForBack } from './toast-place';
 import { fonts, size } from './tokens';
 
 export { toast } from 'sonner';
@@ -9,11 +11,13 @@ export { toast } from 'sonner';
 /** sonner-native's authors advise this one in a browser, where theirs would bring Reanimated and its megabyte. */
 export function Toasts(): ReactElement {
   const colors = useColors();
+  const marginLeft = useRoomForBack();
   return (
     <Toaster
       position="top-center"
       duration={3000}
       visibleToasts={2}
+      theme={useColorScheme() === 'dark' ? 'dark' : 'light'}
       offset={8}
       mobileOffset={8}
       toastOptions={{
@@ -24,10 +28,11 @@ export function Toasts(): ReactElement {
           color: colors.ink,
           fontFamily: fonts.strong,
           fontSize: '1rem',
-          // A toast covers the header, whose buttons must still work. Back stays in sight.
+          whiteSpace: 'pre-line',
+          // A toast covers the header, whose buttons must still work.
           pointerEvents: 'none',
-          marginLeft: size.control,
-          maxWidth: `calc(100vw - ${size.control + 16}px)`,
+          marginLeft,
+          maxWidth: `calc(100vw - ${marginLeft + 16}px)`,
         },
       }}
     />

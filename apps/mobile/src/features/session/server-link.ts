@@ -4,7 +4,7 @@ import { device } from '@/platform/device';
 import { homeServer } from '@/platform/home-server';
 import { onUncaught, onWake } from '@/platform/lifecycle';
 import { askToKeepStorage } from '@/platform/storage';
-import { observable } from '@/ui';
+import { afterTyping, NOTICE_MS, observable, toast } from '@/ui';
 
 import { Account } from './account';
 import { readPreference, watchPreference, writePreference } from './preferences';
@@ -54,14 +54,22 @@ export class ServerLink {
     const client = await createClient(device, chosen ?? homeServer.url);
     this.disconnect();
     this.stopListening = client.auth.onSessionChange((session, expired) => {
-      const left = this.connected?.account;
-      left?.close();
-      this.takeSession(client, expired ? left?.user.email : undefined);
-      void writePreference('user', session?.user.id ?? null);
+      if (!expired) this.changeSession(client, false);
+      // Saving needs no session, so an open form is finished first, and its work waits with the rest.
+      else if (afterTyping(() => this.changeSession(client, true)))
+        toast.warning('Your session has ended. Save this, and then sign in again.', { duration: NOTICE_MS });
       if (session) askToKeepStorage();
     });
     this.takeSession(client);
     return client;
+  }
+
+  private changeSession(client: Client, expired: boolean): void {
+    if (this.connected?.client !== client) return;
+    const left = this.connected.account;
+    left?.close();
+    this.takeSession(client, expired ? left?.user.email : undefined);
+    void writePreference('user', client.auth.session?.user.id ?? null);
   }
 
   private takeSession(client: Client, expiredEmail?: string): void {

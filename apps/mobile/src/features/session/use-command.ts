@@ -2,11 +2,9 @@ import type { Command, Outcome, Refusal, Warning, WarningCode } from '@grain/led
 import { router } from 'expo-router';
 import { useCallback } from 'react';
 
-import { ask, setFormStatus, type StatusTarget, toast } from '@/ui';
+import { ask, NOTICE_MS, setFormStatus, type StatusTarget, toast } from '@/ui';
 
 import { useFarm } from './use-farm';
-
-const NOTICE_MS = 9000;
 
 const WARNING_TITLES: Partial<Record<WarningCode, string>> = {
   duplicate: 'Duplicate ticket',

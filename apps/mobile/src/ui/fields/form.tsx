@@ -6,7 +6,8 @@ import { Notice } from '../status';
 import { Text } from '../text';
 import { FieldOrder, FieldOrderContext } from './field-order';
 import { statusOf } from './form-status';
-import { hasUnsavedWork, useLeaveGuard } from './leave-guard';
+import { hasUnsavedWork, isInUse, useLeaveGuard } from './leave-guard';
+import { useFormInUse } from './typing';
 
 interface FormProps<Values> {
   /** From `useFormik`. */
@@ -24,6 +25,7 @@ function hasProblem(form: { errors: object; status?: unknown }, name: string): b
 export function Form<Values>({ form, guard = true, children }: FormProps<Values>): ReactElement {
   const [order] = useState(() => new FieldOrder());
   useLeaveGuard(guard && hasUnsavedWork(form));
+  useFormInUse(guard && isInUse(form));
 
   const focusFirstProblem = useEffectEvent(() => order.focusFirst((name) => hasProblem(form, name)));
   useEffect(() => {

@@ -10,6 +10,11 @@ export function hasUnsavedWork(form: { dirty: boolean; isSubmitting: boolean; st
   return form.dirty && !form.isSubmitting && !statusOf(form).saved;
 }
 
+/** Unlike `hasUnsavedWork`, it stays true through the save itself. */
+export function isInUse(form: Parameters<typeof hasUnsavedWork>[0]): boolean {
+  return form.isSubmitting || hasUnsavedWork(form);
+}
+
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
     title: 'Leave without saving?',

@@ -4,7 +4,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { AppState, Platform } from 'react-native';
 
 import { confirm, toast } from '@/ui';
-import { hasUnsavedWork } from '@/ui/fields/leave-guard';
+import { hasUnsavedWork, isInUse } from '@/ui/fields/leave-guard';
+import { useFormInUse } from '@/ui/fields/typing';
 
 import type { TicketForm } from './use-ticket-form';
 
@@ -12,6 +13,7 @@ import type { TicketForm } from './use-ticket-form';
 export function useKeptDraft(open: TicketForm, keepDraft: (open: TicketForm) => Promise<boolean>): void {
   const navigation = useNavigation();
   const isUnsaved = open.isReview && hasUnsavedWork(open.form);
+  useFormInUse(open.isReview && isInUse(open.form));
 
   async function mayLeave(): Promise<boolean> {
     if (!(await keepDraft(open))) {
