@@ -49,7 +49,6 @@ export function BushelsField({ look }: { look: FieldLook }): ReactElement {
 
   return (
     <>
-      {' '}
       <Input
         {...look}
         {...field}

@@ -2,8 +2,18 @@ import { formatTwoDecimals } from '@grain/ledger';
 import type { ReactElement } from 'react';
 
 import { newNameIn, useNames } from '@/features/lists';
-import { Button, type ButtonProps, Inline, type Option, Stack, SubmitButton, useIsWide } from '@/ui';
+import {
+  Button,
+  type ButtonProps,
+  ButtonRow,
+  Inline,
+  type Option,
+  Stack,
+  SubmitButton,
+  useIsWide,
+} from '@/ui';
 
+import { BinPrompt, useLikelyBins } from './bin-prompt';
 import { DoubtLine } from './doubt-line';
 import { ELSEWHERE } from './part-values';
 import { useIsTyping } from './use-is-typing';
@@ -21,6 +31,7 @@ export function SaveButtons({ label, choices, second }: SaveButtonsProps): React
   const names = useNames();
   const isWide = useIsWide();
   const isTyping = useIsTyping();
+  const bins = useLikelyBins();
   const { allocations, binId, fieldId } = form.values;
   const homes = allocations.map(({ contractId }) =>
     contractId === ELSEWHERE.storage ? 'storage' : choices.find(({ value }) => value === contractId)?.label,
@@ -31,8 +42,12 @@ export function SaveButtons({ label, choices, second }: SaveButtonsProps): React
     fieldId && `from ${newNameIn(fieldId) ?? names.field(fieldId)}`,
   ];
   const save = <SubmitButton size="main" label={label} detail={effects.filter(Boolean).join(', ')} />;
-  const other = second && (
-    <Button {...second} size={isWide ? 'main' : 'small'} disabled={form.isSubmitting} />
+  const size = isWide ? 'control' : 'small';
+  const other = (bins.length > 0 || second) && (
+    <ButtonRow>
+      {bins.length > 0 && <BinPrompt bins={bins} size={size} />}
+      {second && <Button {...second} size={size} disabled={form.isSubmitting} />}
+    </ButtonRow>
   );
   return isWide ? (
     <Inline wrap={false} align="flex-end" gap="lg">
