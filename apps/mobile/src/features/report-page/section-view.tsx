@@ -43,7 +43,7 @@ export function SectionView({
   return (
     <Panel
       title={title}
-      aside={<ExportButton kind="quiet" name={title} columns={exported} rows={() => lines} />}
+      aside={<ExportButton kind="secondary" name={title} columns={exported} rows={() => lines} />}
       rows
       testID="report-section"
     >

@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 
 import { Guarded } from '@/features/frame/guarded';
 import { useFarm } from '@/features/session';
-import { type Glyph, Panel, Row, Screen } from '@/ui';
+import { type Glyph, Panel, Row, Screen, useIsWide } from '@/ui';
 
 import { OnLatest, type Opening } from './choices';
 import { BuyersView, CashView, LandlordView, PositionView, ProductionView, TieOutView } from './report-views';
@@ -78,7 +78,7 @@ const REPORTS: Entry[] = [
 export function ReportsScreen(): ReactElement {
   const { member } = useFarm();
   return (
-    <Screen title="Reports" width="form">
+    <Screen title="Reports" width="form" back={useIsWide() ? false : undefined}>
       <Panel rows>
         {REPORTS.filter(({ needs }) => may(member, needs)).map(({ name, title, purpose, icon }) => (
           <Row

@@ -30,12 +30,13 @@ async function flaggedRecords(farm: FarmReader): Promise<Flagged[]> {
       href: `/tickets/${id}`,
       dismiss: { name: 'ticket.dismissFlags', input: { id } },
     })),
-    ...payments.map(({ id, amount, date, flags }): Flagged => ({
+    ...payments.map(({ id, saleId, amount, date, flags }): Flagged => ({
       id,
       flags,
       title: `Payment of ${formatDollars(amount)} on ${formatDay(date)}`,
       href: `/payments/${encodeURIComponent(id)}`,
-      dismiss: { name: 'payment.dismissFlags', input: { id } },
+      // Money with no sale is never right: dismissed, it would count toward nothing and be forgotten.
+      dismiss: saleId ? { name: 'payment.dismissFlags', input: { id } } : undefined,
     })),
     ...bins.map(({ id, name }) => ({
       id,
@@ -54,7 +55,7 @@ export function useFlagged(): Flagged[] | undefined {
 export function FlaggedPanel({ records }: { records: Flagged[] }): ReactElement {
   const run = useCommand();
   return (
-    <Panel title="Saved, but worth a look" rows>
+    <Panel title="Saved, but needs a look" rows>
       {records.map(({ id, title, flags, href, dismiss }) => (
         <Row key={id} title={title} detail={flags.map(({ message }) => message).join('\n')}>
           <ButtonRow>

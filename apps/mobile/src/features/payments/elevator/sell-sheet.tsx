@@ -1,4 +1,5 @@
 import {
+  type Contract,
   formatBushels,
   formatDollars,
   formatPrice,
@@ -55,6 +56,14 @@ export function SellSheet({ holding, onClose }: { holding: Holding; onClose: () 
     return { value: contract.id, label: `Contract ${contract.contractNo}`, detail };
   });
 
+  /** Until the person types a figure, it is all that is stored or all that the contract has room for. */
+  function fitBushels(contractId: string): void {
+    const mostFor = (contract?: Contract): string =>
+      typed(Math.min(holding.bushels, contract ? leftToDeliverBu(contract) : Infinity));
+    if (form.values.bushels !== mostFor(chosen)) return;
+    void form.setFieldValue('bushels', mostFor(contracts?.find((contract) => contract.id === contractId)));
+  }
+
   return (
     <Form form={form}>
       <FormSheet
@@ -74,7 +83,13 @@ export function SellSheet({ holding, onClose }: { holding: Holding; onClose: () 
           hint={`${formatBushels(holding.bushels)} bu are stored. The oldest loads go first.`}
         />
         {options.length > 0 && (
-          <SelectField name="contractId" label="Sold on" none="A spot price" options={options} />
+          <SelectField
+            name="contractId"
+            label="Sold on"
+            none="A spot price"
+            options={options}
+            onChange={fitBushels}
+          />
         )}
         <Columns min={190}>
           {!chosen && <NumberField name="unitPrice" label="Price" prefix="$" />}

@@ -61,7 +61,7 @@ export function MoneyOverview(): ReactElement | null {
         </Panel>
       </Columns>
       {flagged.length > 0 && (
-        <Panel title="Worth a look" rows>
+        <Panel title="Needs a look" rows>
           {flagged.map((payment) => (
             <PaymentRow
               key={payment.id}

@@ -57,7 +57,7 @@ function PaymentDetail({ payment, others }: CheckLine): ReactElement {
       mainAction={stands ? { label: 'Correct', icon: Pencil, onPress: correct } : undefined}
     >
       {flags.length > 0 && (
-        <Notice tone="warning" title="Worth a look" message={flags.map(({ message }) => message).join('\n')}>
+        <Notice tone="warning" title="Needs a look" message={flags.map(({ message }) => message).join('\n')}>
           {saleId ? (
             <Button
               label="It is right"
@@ -88,7 +88,7 @@ function PaymentDetail({ payment, others }: CheckLine): ReactElement {
         ))}
         {saleId && <Row title={payment.title} onPress={() => router.navigate(saleHref(saleId))} />}
       </Panel>
-      <PaidTickets payment={payment} />
+      {saleId && <PaidTickets payment={payment} />}
       {others.length > 0 && (
         <Panel title={`Also on this check of ${formatDollars(checkTotal)}`} rows>
           {others.map((other) => (

@@ -28,7 +28,7 @@ export function FlagNotice({ ticket }: { ticket: Ticket }): ReactElement | null 
         {twin && <Button size="small" label="Open the other" onPress={() => openTicket(twin)} />}
         <Button
           size="small"
-          label="It’s fine as it is"
+          label="It is right"
           onPress={() => run({ name: 'ticket.dismissFlags', input: { id: ticket.id } })}
         />
       </ButtonRow>
@@ -37,7 +37,7 @@ export function FlagNotice({ ticket }: { ticket: Ticket }): ReactElement | null 
 }
 
 export function TicketNotices({ ticket }: { ticket: Ticket }): ReactElement {
-  const { status, voidReason, locked } = ticket;
+  const { status, voidReason } = ticket;
   return (
     <>
       {status === 'void' && (
@@ -49,13 +49,16 @@ export function TicketNotices({ ticket }: { ticket: Ticket }): ReactElement {
         />
       )}
       <FlagNotice ticket={ticket} />
-      {locked && (
-        <Notice
-          icon={Lock}
-          title="Locked"
-          message="A payment is tied to this ticket. Only people with the finance permission can edit or void it, and nobody can delete it."
-        />
-      )}
     </>
+  );
+}
+
+export function LockedNotice(): ReactElement {
+  return (
+    <Notice
+      icon={Lock}
+      title="Locked"
+      message="A payment is tied to this ticket. Only people with the finance permission can edit or void it, and nobody can delete it."
+    />
   );
 }

@@ -1,27 +1,26 @@
-import { formatBushels } from '@grain/ledger';
 import { router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import { useFarmQuery } from '@/features/session';
-import { Button, Notice } from '@/ui';
+import { Icon, Panel, Row } from '@/ui';
 
 /** Save ends on this list, so a draw that did not fit its bin is said here for as long as it is held. */
-export function HeldDraws(): ReactElement {
+export function HeldDraws(): ReactElement | null {
   const bins = useFarmQuery((farm) => farm.range('bins', { index: 'all' }), []) ?? [];
+  const uncounted = bins.filter((bin) => bin.needsCount);
+  if (uncounted.length === 0) return null;
   return (
-    <>
-      {bins
-        .filter((bin) => bin.needsCount)
-        .map(({ id, name, currentBu }) => (
-          <Notice
-            key={id}
-            tone="warning"
-            title={`${name} needs a count`}
-            message={`A load does not fit the ${formatBushels(currentBu)} bu on its book, so the movement is held. Its ticket still counts.`}
-          >
-            <Button size="small" label={`Open ${name}`} onPress={() => router.push(`/bins/${id}`)} />
-          </Notice>
-        ))}
-    </>
+    <Panel rows>
+      {uncounted.map(({ id, name }) => (
+        <Row
+          key={id}
+          leading={<Icon icon={TriangleAlert} color="amber" />}
+          title={`${name} needs a count`}
+          detail="Its tickets are saved all the same"
+          onPress={() => router.push(`/bins/${id}`)}
+        />
+      ))}
+    </Panel>
   );
 }

@@ -30,7 +30,9 @@ export interface TicketListing {
 }
 
 const netBushelsOf = (ticket: Ticket): number | null => ticket.netBushels;
-const percent = (value: number): string => `${formatNumber(value)}%`;
+/** 15.0%, so that it lines up under 14.1%. */
+const percent = (value: number): string =>
+  `${Number.isInteger(value) ? value.toFixed(1) : formatNumber(value)}%`;
 
 function column<Value extends string | number>(
   title: string,

@@ -1,5 +1,6 @@
 import { formatDay, formatTwoDecimals, type Ticket } from '@grain/ledger';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useNames } from '@/features/lists';
 import { Figure, Inline, Row, Stack, Text } from '@/ui';
@@ -28,7 +29,7 @@ export function TicketRow({ ticket, bushels = ticket.netBushels }: TicketRowProp
       <Inline spread>
         <TicketStatus ticket={ticket} />
         {bushels !== null && (
-          <Stack gap="none" align="flex-end">
+          <Stack gap="none" align="flex-end" style={styles.atEnd}>
             <Figure
               value={formatTwoDecimals(bushels)}
               unit="bu"
@@ -44,3 +45,6 @@ export function TicketRow({ ticket, bushels = ticket.netBushels }: TicketRowProp
     </Row>
   );
 }
+
+// It stays in its column when the chips push it onto a line of its own.
+const styles = StyleSheet.create({ atEnd: { marginLeft: 'auto' } });
