@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { spawnServer } from '../../apps/server/src/testing/server-process';
+import { spawnCli, spawnServer } from '../../apps/server/src/testing/server-process';
 import { WEB_DIR } from './browser';
 
 export interface Server {
@@ -27,6 +27,25 @@ export async function startServer(settings: Record<string, string> = {}): Promis
       child.kill('SIGKILL');
       await exited;
       await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}
+
+/** `grain-tickets demo` in its own process, once its season is in. */
+export async function startDemo(): Promise<Omit<Server, 'dataDir'>> {
+  const { child, output, exited } = spawnCli(['demo'], { PORT: '0', WEB_DIR });
+  const url = await new Promise<string>((resolve, reject) => {
+    child.stdout!.on('data', () => {
+      const found = /running at (\S+)\n/.exec(output.stdout)?.[1];
+      if (found) resolve(found);
+    });
+    void exited.then(({ stderr }) => reject(new Error(`The demo did not start: ${stderr}`)));
+  });
+  return {
+    url,
+    async stop() {
+      child.kill('SIGINT');
+      await exited;
     },
   };
 }
