@@ -14,6 +14,7 @@ export function Toasts(): ReactElement {
   const marginLeft = useRoomForBack();
   return (
     <Toaster
+      theme="system"
       position="top-center"
       duration={3000}
       visibleToasts={2}
@@ -28,6 +29,7 @@ export function Toasts(): ReactElement {
           color: colors.ink,
           fontFamily: fonts.strong,
           fontSize: '1rem',
+          whiteSpace: 'pre-line',
           whiteSpace: 'pre-line',
           // A toast covers the header, whose buttons must still work.
           pointerEvents: 'none',
