@@ -134,6 +134,7 @@ test('a refused camera leads to settings or the library, and with reading off th
   await untilShown('Review ticket');
   expect(reader.warmUp).not.toHaveBeenCalled();
   expect(reader.read).not.toHaveBeenCalled();
-  expect(screen.queryByText(/Couldn't read/)).toBeNull();
+  expect(screen.getByText(/Reading is turned off/)).toBeVisible();
+  expect(screen.queryAllByText(/Couldn't read|Not read/)).toEqual([]);
   expect(await ticketsOf(app)).toMatchObject([{ status: 'draft', photoKey: expect.any(String), date: null }]);
 });

@@ -12,7 +12,7 @@ const MOST_NAMED = 3;
 export function DoubtLine(): ReactElement | null {
   const open = useOpenTicket();
   const doubtful = (Object.keys(LABELS) as ReadField[]).filter((field) => doubtOf(open, field).needsLook);
-  if (doubtful.length === 0 || Object.keys(open.ticket.aiFields).length === 0) return null;
+  if (doubtful.length === 0) return null;
   const named = doubtful.map((field) => LABELS[field].toLowerCase()).join(', ');
   return (
     <Inline wrap={false} testID="doubts">

@@ -34,6 +34,11 @@ export interface Doubt {
   box?: AiField['box'];
 }
 
+/** Where nothing at all was read, one notice says so, and no field is singled out. */
+export function wasRead({ aiFields }: Ticket): boolean {
+  return Object.keys(aiFields).length > 0;
+}
+
 export function doubtOf(
   { form, ticket, figured, untyped, isReview, isBuyerGuessed }: TicketForm,
   field: ReadField,
@@ -46,7 +51,7 @@ export function doubtOf(
   const note = ticket.aiFields[field] ?? printed;
   const isGuess = note && (note.confidence < HIGHLIGHT_BELOW || (field === 'buyerId' && isBuyerGuessed));
   const isBlank = NEEDED.includes(field) && Reflect.get(form.values, field) === '';
-  const isUnread = isBlank && ticket.photoKey !== null && !(field.endsWith('Lbs') && figured.netBushels);
+  const isUnread = isBlank && wasRead(ticket) && !(field.endsWith('Lbs') && figured.netBushels);
   return {
     isRead,
     needsLook: isReview && Boolean(isUnread || (isRead && isGuess)),

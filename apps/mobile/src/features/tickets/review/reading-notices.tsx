@@ -8,6 +8,7 @@ import { useFlags } from '@/features/session';
 import { Button, ButtonRow, Notice } from '@/ui';
 
 import { retakePhoto } from '../open-ticket';
+import { wasRead } from './doubts';
 import { useOpenTicket } from './use-ticket-form';
 
 const ADVICE: Partial<Record<ReadErrorCode, string>> = {
@@ -40,7 +41,8 @@ function ReadingState(): ReactElement | null {
       </Notice>
     );
   }
-  if (!isReaderOn || ticket.photoKey === null || Object.keys(ticket.aiFields).length > 0) return null;
+  if (ticket.photoKey === null || wasRead(ticket)) return null;
+  if (!isReaderOn) return <Notice message="Reading is turned off. The photo is kept: type the ticket in." />;
   return (
     <Notice icon={ScanText} message="This photo has not been read.">
       <Button size="small" label="Read it now" onPress={read} />
