@@ -10,8 +10,11 @@ import { router } from 'expo-router';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Flag from 'lucide-react-native/icons/flag';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 
+import { useMay } from '@/features/session';
+import { useMembers } from '@/features/team/members-panel';
 import { type Glyph, Icon, Panel, Row } from '@/ui';
 
 interface Concern {
@@ -63,8 +66,18 @@ function concernsOf(
   ];
 }
 
+/** After a restore the crew cannot work until an Owner confirms them. */
+function useLockedOut(): Concern[] {
+  const { length } = useMembers('suspended');
+  if (!useMay('owner') || length === 0) return [];
+  const detail = 'Locked out since the server was restored';
+  return [
+    { title: `${countOf(length, 'employee')} to confirm`, detail, icon: UserCheck, href: '/settings/team' },
+  ];
+}
+
 export function NeedsALook({ home, today }: { home: HomeSummary; today: string }): ReactElement | null {
-  const concerns = concernsOf(home, today);
+  const concerns = [...useLockedOut(), ...concernsOf(home, today)];
   if (concerns.length === 0) return null;
   return (
     <Panel title="Needs a look" rows testID="needs-a-look">

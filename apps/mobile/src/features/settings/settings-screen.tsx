@@ -13,6 +13,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Wheat from 'lucide-react-native/icons/wheat';
 import { type ReactElement, useState } from 'react';
+import { Linking } from 'react-native';
 
 import { hostOf } from '@/features/account/addresses';
 import { OtherFarms } from '@/features/account/other-farms';
@@ -147,6 +148,12 @@ export const SettingsScreen = steady(function SettingsScreen(): ReactElement {
               {member.email} at {hostOf(serverUrl)}
               {'\n'}Grain Tickets {Constants.expoConfig?.version}
             </Text>
+            <Button
+              kind="quiet"
+              size="small"
+              label="Open-source licences"
+              onPress={() => Linking.openURL(`${serverUrl}/licences.txt`)}
+            />
           </Later>
         </Stack>
       </Columns>

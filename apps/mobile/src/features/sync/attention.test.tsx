@@ -1,6 +1,6 @@
 import type { MemoryFarm } from '@grain/ledger';
 
-import { press, renderApp, screen } from '@/testing/render-app';
+import { fireEvent, press, renderApp, screen } from '@/testing/render-app';
 
 test('a flagged ticket waits under Needs attention until someone says that it is right', async () => {
   const { records } = await renderApp({
@@ -22,4 +22,23 @@ test('a flagged ticket waits under Needs attention until someone says that it is
   expect(screen.getByText('Ticket 1001 was saved twice')).toBeVisible();
   await press('It is right: Ticket 1001');
   expect(screen.getByText('Nothing needs you')).toBeVisible();
+});
+
+test('Home tells the Owner of employees that a restore has locked out', async () => {
+  const { records } = await renderApp({
+    seed: [
+      { name: 'bin.save', input: { id: 'b1', isNew: true, changes: { name: 'Bin 1', capacityBu: 100 } } },
+    ],
+    url: '/bins',
+  });
+  (records.farm as MemoryFarm).put('members', {
+    ...records.member!,
+    id: 'driver',
+    role: 'employee',
+    status: 'suspended',
+  });
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Home' }));
+  fireEvent.press(await screen.findByText('1 employee to confirm'));
+  expect(await screen.findByText('Needs confirming')).toBeVisible();
 });
