@@ -29,7 +29,7 @@ export { Chip, EmptyState, Loading, Notice, ProgressBar } from './status';
 export { steady, WhenChanged } from './steady';
 export { Heading, Text } from './text';
 export { useTextScale } from './text-scale';
-export { Look, makeStyles, useColors, useIsWide, useTypeface } from './theme';
+export { Look, makeStyles, useColors, useHasTables, useIsWide, useTypeface } from './theme';
 export { NOTICE_MS } from './toast-place';
 export { toast, Toasts } from './toasts';
 export { type ColorName, type Colors, fonts, palettes, size, space, type Tone, tones } from './tokens';

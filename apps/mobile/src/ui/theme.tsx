@@ -10,15 +10,18 @@ import { type Colors, palettes, size } from './tokens';
 
 const Scheme = createContext<keyof typeof palettes>('light');
 const IsWide = createContext(false);
+const HasTables = createContext(false);
 
 /** Follows the system's colours and the window's width once, for every piece of text under it. */
 export function Look({ children }: { children: ReactNode }): ReactElement {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   // Large text needs more room, so it keeps the one-column layout for longer.
-  const isWide = useWindowDimensions().width >= size.wide * Math.max(1, useTextScale());
+  const room = useWindowDimensions().width / Math.max(1, useTextScale());
   return (
     <Scheme value={scheme}>
-      <IsWide value={isWide}>{children}</IsWide>
+      <IsWide value={room >= size.wide}>
+        <HasTables value={room >= size.tables}>{children}</HasTables>
+      </IsWide>
     </Scheme>
   );
 }
@@ -40,6 +43,10 @@ export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: 
 
 export function useIsWide(): boolean {
   return use(IsWide);
+}
+
+export function useHasTables(): boolean {
+  return use(HasTables);
 }
 
 /** True once the typeface has loaded, or has failed to and the system's will stand in. */

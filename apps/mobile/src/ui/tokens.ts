@@ -58,8 +58,10 @@ export const size = {
   small: 44,
   control: 56,
   main: 76,
-  /** From this width, tabs become a sidebar and lists become tables. */
+  /** From this width, tabs become a sidebar. */
   wide: 900,
+  /** From this one, seven columns of figures fit beside it, and lists become tables. */
+  tables: 1240,
   form: 720,
   page: 1240,
 };

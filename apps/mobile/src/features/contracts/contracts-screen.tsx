@@ -3,7 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { ExportButton } from '@/features/export';
 import { useNames } from '@/features/lists';
@@ -17,17 +16,14 @@ import {
   Screen,
   Select,
   steady,
+  useHasTables,
   useIsWide,
-  useTextScale,
 } from '@/ui';
 
 import { useHauling } from './contract-bar';
 import { contractColumns } from './contract-columns';
 import { ContractRow } from './contract-row';
 import { openContract } from './contract-words';
-
-/** Seven columns need more room than the other tables. A narrower window gets rows. */
-const TABLE_WIDTH = 1240;
 
 const SHOWN: Option<NonNullable<ContractFilter['show']>>[] = [
   { value: 'open', label: 'Open' },
@@ -94,7 +90,7 @@ export const ContractsScreen = steady(function ContractsScreen(): ReactElement {
   const { show, crop, buyerId } = useLocalSearchParams<Record<keyof ContractFilter, string>>();
   const filter = { show: SHOWN.find(({ value }) => value === show)?.value, crop, buyerId };
   const seesMoney = useMay('finance');
-  const isTable = useWindowDimensions().width >= TABLE_WIDTH * Math.max(1, useTextScale());
+  const isTable = useHasTables();
   const names = useNames();
   const hauling = useHauling();
   const hasAny = useFarmQuery(

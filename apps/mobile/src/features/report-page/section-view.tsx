@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ExportButton } from '@/features/export';
-import { Panel, useIsWide, usePaged } from '@/ui';
+import { Panel, useHasTables, usePaged } from '@/ui';
 
 import { NarrowHead, NarrowLine, WideHead, WideLine } from './line-views';
 import { type Line, type Section, showLine } from './report';
@@ -16,9 +16,9 @@ export function SectionView({
   onOpen: (behind: Behind) => void;
 }): ReactElement {
   const { title, columns, lines, total } = section;
-  const isWide = useIsWide();
+  const isTable = useHasTables();
   const { shown, more } = usePaged(lines);
-  const LineView = isWide ? WideLine : NarrowLine;
+  const LineView = isTable ? WideLine : NarrowLine;
   const lead = columns.find((column) => column.lead);
 
   function show(line: Line, key: number | 'total'): ReactElement {
@@ -47,7 +47,7 @@ export function SectionView({
       rows
       testID="report-section"
     >
-      {isWide ? (
+      {isTable ? (
         <WideHead columns={columns} />
       ) : (
         lead && <NarrowHead first={columns[0]?.title} lead={lead.title} />

@@ -3,7 +3,7 @@ import { FlatList, Platform, View, type ViewStyle } from 'react-native';
 
 import { keyboardScrollable, usePageStyle } from '../screen';
 import { WhenChanged } from '../steady';
-import { makeStyles, useIsWide } from '../theme';
+import { makeStyles, useHasTables } from '../theme';
 import { size, space } from '../tokens';
 import { type Column, type Sort, sorted } from './columns';
 import { TableHead, TableRow, TableTotals } from './table-rows';
@@ -40,7 +40,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
   const { items, keyOf, row, onOpen, onMore, onSort, header, footer, empty } = props;
   const styles = useStyles();
   const page = usePageStyle();
-  const columns = useIsWide() && items?.length ? props.columns : undefined;
+  const columns = useHasTables() && items?.length ? props.columns : undefined;
   const [ownSort, setOwnSort] = useState<Sort>();
   const data = useMemo<readonly (Item | typeof HEAD)[]>(
     () => (columns ? [HEAD, ...sorted(items ?? [], columns, ownSort)] : (items ?? [])),

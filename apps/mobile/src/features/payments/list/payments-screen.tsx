@@ -17,7 +17,7 @@ import {
   type Sort,
   sorted,
   steady,
-  useIsWide,
+  useHasTables,
 } from '@/ui';
 
 import { BuyerFilter } from '../buyer-filter';
@@ -81,7 +81,7 @@ export const PaymentsScreen = steady(function PaymentsScreen(): ReactElement {
   const [view, setView] = useState<View>('open');
   const [buyerId, setBuyerId] = useState('');
   const names = useNames();
-  const isWide = useIsWide();
+  const isTable = useHasTables();
   const [sort, setSort] = useState<Sort>();
 
   // The columns follow the items, which are the last view's until the new ones are read.
@@ -106,12 +106,12 @@ export const PaymentsScreen = steady(function PaymentsScreen(): ReactElement {
   );
   const totals = useFarmQuery<Totals>(
     async (farm) => {
-      if (!isWide) return {};
+      if (!isTable) return {};
       return view === 'payments'
         ? { payments: totalPayments(await payments(farm)) }
         : { sales: totalSales(await sales(farm)) };
     },
-    [view, buyerId, isWide],
+    [view, buyerId, isTable],
   );
 
   const isBlank = useFarmQuery(hasNoMoney, []);

@@ -17,7 +17,7 @@ export function HeldDraws(): ReactElement | null {
           key={id}
           leading={<Icon icon={TriangleAlert} color="amber" />}
           title={`${name} needs a count`}
-          detail="Its tickets are saved all the same"
+          detail="Its tickets are still saved"
           onPress={() => router.push(`/bins/${id}`)}
         />
       ))}

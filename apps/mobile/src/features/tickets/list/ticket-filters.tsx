@@ -15,7 +15,7 @@ import {
   Select,
   Sheet,
   Stack,
-  useIsWide,
+  useHasTables,
 } from '@/ui';
 
 import { STATUS_CHIPS } from '../ticket-status';
@@ -114,7 +114,7 @@ function FiltersInForce({ filter, change }: TicketFiltering): ReactElement | nul
 
 export function TicketFilters(filtering: TicketFiltering): ReactElement {
   const { texts, isFiltered, change, clear } = filtering;
-  const isWide = useIsWide();
+  const isTable = useHasTables();
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
   return (
@@ -123,15 +123,15 @@ export function TicketFilters(filtering: TicketFiltering): ReactElement {
         <Stack grow>
           <SearchBox
             label="Search tickets"
-            placeholder={isWide ? 'Search by ticket number, buyer or crop' : 'Search'}
+            placeholder={isTable ? 'Search by ticket number, buyer or crop' : 'Search'}
             value={texts.search}
             onChange={(search) => change({ search })}
           />
         </Stack>
-        {!isWide && <Button label="Filter" icon={ListFilter} onPress={() => setIsOpen(true)} />}
-        {isWide && isFiltered && <Button label="Clear filters" onPress={clear} />}
+        {!isTable && <Button label="Filter" icon={ListFilter} onPress={() => setIsOpen(true)} />}
+        {isTable && isFiltered && <Button label="Clear filters" onPress={clear} />}
       </Inline>
-      {isWide ? <FilterFields {...filtering} min={170} /> : <FiltersInForce {...filtering} />}
+      {isTable ? <FilterFields {...filtering} min={170} /> : <FiltersInForce {...filtering} />}
       {isOpen && (
         <Sheet
           title="Filter tickets"

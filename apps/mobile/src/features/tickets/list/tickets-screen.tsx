@@ -15,7 +15,18 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { ExportButton } from '@/features/export';
 import { useFarmPages } from '@/features/session';
-import { Button, EmptyState, IconButton, List, Screen, type Sort, steady, Text, useIsWide } from '@/ui';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  List,
+  Screen,
+  type Sort,
+  steady,
+  Text,
+  useHasTables,
+  useIsWide,
+} from '@/ui';
 import { sorted } from '@/ui/list/columns';
 
 import { HeldDraws } from './held-draws';
@@ -44,11 +55,12 @@ function NoTickets(): ReactElement {
 
 export const TicketsScreen = steady(function TicketsScreen(): ReactElement {
   const isWide = useIsWide();
+  const isTable = useHasTables();
   const filtering = useTicketFilter();
   const { filter, isFiltered, clear } = filtering;
   const [sort, setSort] = useState<Sort>();
   const { items, more } = useFarmPages((farm, limit) => findTickets(farm, filter, { limit }), [filter]);
-  const all = useAllMatching(items && (isWide || isFiltered) ? filter : undefined);
+  const all = useAllMatching(items && (isTable || isFiltered) ? filter : undefined);
   const totals = useMemo(() => all && totalTickets(all), [all]);
   const listing = useTicketListing({ totals });
   const ordered = useMemo(
@@ -83,7 +95,7 @@ export const TicketsScreen = steady(function TicketsScreen(): ReactElement {
           <>
             <HeldDraws />
             {(isFiltered || items?.length !== 0) && <TicketFilters {...filtering} />}
-            {!isWide && totals && totals.loads > 0 && (
+            {!isTable && totals && totals.loads > 0 && (
               <Text variant="caption" tabular testID="totals">
                 {describeTotals(totals)}
               </Text>
