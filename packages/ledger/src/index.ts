@@ -42,7 +42,7 @@ export * from './lists/match-buyer';
 export * from './lists/names';
 export type { Buyer, Field, OtherCrop } from './lists/records';
 
-export { balanceOf, fillPct, roomBu } from './bins/balance';
+export { balanceOf, fillPct, latestCount, roomBu } from './bins/balance';
 export * from './bins/history';
 export * from './bins/measure';
 export { type Bin, type Movement, MOVEMENT_TYPES } from './bins/records';

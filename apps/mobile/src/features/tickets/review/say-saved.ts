@@ -1,4 +1,4 @@
-import { type FarmReader, formatBushels, leftToDeliverBu } from '@grain/ledger';
+import { type FarmReader, formatBushels, formatDay, latestCount, leftToDeliverBu } from '@grain/ledger';
 
 import { toast } from '@/ui';
 
@@ -19,7 +19,14 @@ export async function saySaved(farm: FarmReader, id: string): Promise<void> {
   }
   const bin = ticket.binId ? await farm.get('bins', ticket.binId) : undefined;
   // A held draw has a notice of its own.
-  if (bin && !bin.needsCount) lines.push(`${formatBushels(bin.currentBu)} bu left in ${bin.name}`);
+  if (bin && !bin.needsCount) {
+    const count = await latestCount(farm, bin.id);
+    lines.push(
+      count && ticket.sortDate < count.date
+        ? `${bin.name} is unchanged: it was counted since, on ${formatDay(count.date)}`
+        : `${formatBushels(bin.currentBu)} bu left in ${bin.name}`,
+    );
+  }
   toast.success(
     `${ticketTitle(ticket)} saved`,
     lines.length > 0 ? { description: lines.join('\n'), duration: TIME_TO_READ_MS } : undefined,
