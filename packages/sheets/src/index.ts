@@ -1,5 +1,5 @@
 export { EXPORT_TABLES, type ExportTable } from './export/record-columns';
-export { recordList } from './export/record-list';
+export { recordList, type TicketNumbers } from './export/record-list';
 export {
   type ExportColumn,
   type ExportList,

@@ -2,7 +2,7 @@
 import { once } from 'node:events';
 import { PassThrough, Readable } from 'node:stream';
 import type { Row } from '@grain/ledger';
-import { EXPORT_TABLES, pauses } from '@grain/sheets';
+import { EXPORT_TABLES, pauses, type TicketNumbers } from '@grain/sheets';
 import { ZipFile } from 'yazl';
 import type { Caller } from '../farms/membership';
 import { type FarmRead, readFarm } from '../farms/read-farm';
@@ -35,10 +35,11 @@ async function jsonLines(rows: Row[]): Promise<Buffer> {
 /** The records come from one snapshot, which ends before the slow part begins. Answers the photos that they name. */
 async function addRecords(zip: ZipFile, read: FarmRead): Promise<Set<string>> {
   const photoKeys = new Set<string>();
+  const ticketNos: TicketNumbers = new Map();
   zip.addBuffer(Buffer.from(READ_ME), 'README.txt');
   for (const table of EXPORT_TABLES) {
     const rows = await allRows(read.farm, table);
-    zip.addBuffer(await exportRows(read, table, rows, 'csv'), `lists/${table}.csv`);
+    zip.addBuffer(await exportRows(read, table, rows, 'csv', ticketNos), `lists/${table}.csv`);
     zip.addBuffer(await jsonLines(rows), `records/${table}.jsonl`);
     for (const key of rows.flatMap(photoKeysOf)) photoKeys.add(key);
   }

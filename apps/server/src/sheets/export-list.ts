@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { FarmReader, Row } from '@grain/ledger';
-import { type ExportTable, type FileFormat, recordList, writeFile } from '@grain/sheets';
+import { type ExportTable, type FileFormat, recordList, type TicketNumbers, writeFile } from '@grain/sheets';
 import type { FarmRead } from '../farms/read-farm';
 import { LIMITS } from '../limits';
 import { type List, LISTS } from '../records/lists';
@@ -34,7 +34,11 @@ export async function exportRows(
   table: ExportTable,
   rows: Row[],
   format: FileFormat,
+  ticketNos?: TicketNumbers,
 ): Promise<Buffer> {
-  const bytes = await writeFile(await recordList(farm, member, table, rows as Row<ExportTable>[]), format);
+  const bytes = await writeFile(
+    await recordList(farm, member, table, rows as Row<ExportTable>[], ticketNos),
+    format,
+  );
   return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
 }

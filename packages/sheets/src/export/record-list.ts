@@ -3,6 +3,9 @@ import type { ExportList } from '../files/write-file';
 import { asWords, namesIn } from './names';
 import { type ExportTable, RECORD_COLUMNS } from './record-columns';
 
+/** By ticket id. Lists that are written together share one, so that no ticket is looked up again. */
+export type TicketNumbers = Map<string | null, string | null | undefined>;
+
 function ticketIdsOf(row: Row): string[] {
   const source = sourceOfSale('saleId' in row ? (row.saleId ?? '') : row.id);
   return [
@@ -18,12 +21,13 @@ export async function recordList<T extends ExportTable>(
   viewer: Actor,
   table: T,
   rows: Iterable<Row<T>> | AsyncIterable<Row<T>>,
+  ticketNos: TicketNumbers = new Map(),
 ): Promise<ExportList<Row<T>>> {
-  const ticketNos = new Map<string | null, string | null | undefined>();
   async function* items(): AsyncGenerator<Row<T>> {
     for await (const row of rows) {
       const shown = project(table, row, viewer);
       if (!shown) continue;
+      if (table === 'tickets') ticketNos.set(shown.id, (shown as Row<'tickets'>).ticketNo);
       for (const id of ticketIdsOf(shown)) {
         if (!ticketNos.has(id)) ticketNos.set(id, (await farm.get('tickets', id))?.ticketNo);
       }
