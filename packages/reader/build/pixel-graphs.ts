@@ -59,15 +59,11 @@ export function prepareGraph(): Graph {
   const graph = new Graph(OPSET);
   const { photo, channels } = photoInputs(graph);
   const shrink = graph.input('shrink', FLOAT, [3]);
-  const plane = (byte: number, weight: number): string => {
-    const bytes = graph.op(
-      'Gather',
-      [
-        graph.op('Transpose', [photo], { perm: [2, 0, 1] }),
-        graph.op('Gather', [channels, graph.ints([byte])]),
-      ],
-      { axis: 0 },
-    );
+  const byPlane = graph.op('Transpose', [photo], { perm: [2, 0, 1] });
+  const plane = (colour: number, weight: number): string => {
+    const bytes = graph.op('Gather', [byPlane, graph.op('Gather', [channels, graph.ints([colour])])], {
+      axis: 0,
+    });
     return graph.op('Mul', [graph.op('Cast', [bytes], { to: FLOAT }), graph.scalar(weight)]);
   };
   // Blue is left out: it is the noisiest channel, and the one in which yellow paper and blue ink look alike.

@@ -55,6 +55,19 @@ function sideAlong({ length, at }: Steps, start: number, slope: number): Side {
   return { start, slope, seen };
 }
 
+/** The cell with the most votes, counting its neighbours' too, since paper bends. 0 if none has enough. */
+function peakOf(votes: Float32Array): number {
+  let peak = 0;
+  let most = LEAST_VOTES;
+  for (let cell = 1; cell < votes.length - 1; cell++) {
+    const total = votes[cell]! + 0.7 * (votes[cell - 1]! + votes[cell + 1]!);
+    if (total <= most) continue;
+    peak = cell;
+    most = total;
+  }
+  return peak;
+}
+
 /** The straightest edges, by a Hough transform. Each line found takes its points out of the vote. */
 function likelySides(map: Steps): Side[] {
   const { length, depth, at } = map;
@@ -62,7 +75,7 @@ function likelySides(map: Steps): Side[] {
   const votes = new Float32Array(SLOPES.length * span);
   const vote = (along: number, off: number, weight: number): void => {
     for (let row = 0; row < SLOPES.length; row++)
-      votes[row * span + Math.round(off - SLOPES[row]! * along) + length]! += weight;
+      votes[row * span + ((off + length + 0.5 - SLOPES[row]! * along) | 0)]! += weight;
   };
   let points: [along: number, off: number, weight: number][] = [];
   for (let along = 0; along < length; along += 2) {
@@ -75,15 +88,7 @@ function likelySides(map: Steps): Side[] {
   for (const [along, off, weight] of points) vote(along, off, weight);
   const sides: Side[] = [];
   while (sides.length < SIDES_TRIED) {
-    let peak = 0;
-    let most = LEAST_VOTES;
-    for (let cell = 1; cell < votes.length - 1; cell++) {
-      if (votes[cell]! * 3 < most) continue;
-      const total = votes[cell]! + 0.7 * (votes[cell - 1]! + votes[cell + 1]!);
-      if (total <= most) continue;
-      peak = cell;
-      most = total;
-    }
+    const peak = peakOf(votes);
     if (peak === 0) break;
     const [start, slope] = [(peak % span) - length, SLOPES[Math.floor(peak / span)]!];
     sides.push(sideAlong(map, start, slope));

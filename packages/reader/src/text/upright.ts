@@ -2,7 +2,8 @@ import type { Sheet } from './sheet';
 import type { Strip } from './strips';
 
 const SAMPLES = 5;
-const PLAINLY_UPRIGHT = 0.7;
+/** Upright print scores about 0.5 to 1, and upside-down print under 0.3. */
+const PLAINLY_UPRIGHT = 0.45;
 
 function lengthOf({ left, right, height }: Strip): number {
   return (right - left) / height;
