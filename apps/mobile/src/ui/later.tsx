@@ -1,6 +1,12 @@
 import { type ReactNode, useDeferredValue } from 'react';
 
+interface LaterProps {
+  children: ReactNode;
+  /** For fields that a typist may reach first: typing holds them back, and Enter would save without them. */
+  atOnce?: boolean;
+}
+
 /** What starts below the fold: it is drawn just after the top of the screen, so that the top shows sooner. */
-export function Later({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) ? children : null;
+export function Later({ children, atOnce = false }: LaterProps): ReactNode {
+  return useDeferredValue(true, atOnce) ? children : null;
 }

@@ -47,7 +47,8 @@ function UnlistedCrop(): ReactElement | null {
 
 export function PrintedFields({ lookOf }: { lookOf: LookOf }): ReactElement {
   const { form, figured, ticket, isReview } = useOpenTicket();
-  const startsTyping = useIsWide() && isReview && ticket.photoKey === null;
+  const isWide = useIsWide();
+  const startsTyping = isWide && isReview && ticket.photoKey === null;
   const [number, date, buyer, crop] = [lookOf('ticketNo'), lookOf('date'), lookOf('buyerId'), lookOf('crop')];
   const [gross, tare, net] = [lookOf('grossLbs'), lookOf('tareLbs'), lookOf('netLbs')];
   const [moisture, testWeight] = [lookOf('moisturePct'), lookOf('testWeight')];
@@ -78,7 +79,7 @@ export function PrintedFields({ lookOf }: { lookOf: LookOf }): ReactElement {
         )}
         <BushelsField look={lookOf('netBushels')} />
       </Panel>
-      <Later>
+      <Later atOnce={isWide}>
         <Panel title="Grade">
           <Pair looks={[moisture, testWeight]}>
             <NumberField {...moisture} unit="%" />

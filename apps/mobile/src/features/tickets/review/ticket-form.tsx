@@ -2,7 +2,7 @@ import { countOf, type Ticket } from '@grain/ledger';
 import { type ReactElement, useRef } from 'react';
 
 import { useFarm, useFarmQuery } from '@/features/session';
-import { Form, Later, Screen, Stack, useTextScale } from '@/ui';
+import { Form, Later, Screen, Stack, useIsWide, useTextScale } from '@/ui';
 
 import { BesidePhoto, useTicketPhoto } from '../ticket-photo';
 import { AFTER_SAVE, draftsAfter, reviewNext } from './after-save';
@@ -41,6 +41,7 @@ function TicketPage({ isStored, queue, saveThen }: PageProps): ReactElement {
     : { label: 'Save and add another', onPress: () => saveThen(AFTER_SAVE.another) };
   const skip = next && { label: 'Skip for now', onPress: () => reviewNext(next) };
 
+  const isWide = useIsWide();
   const isPinned = useTextScale() < LARGE_TEXT;
   const buttons = (
     <SaveButtons
@@ -61,7 +62,7 @@ function TicketPage({ isStored, queue, saveThen }: PageProps): ReactElement {
     >
       <BesidePhoto ticket={ticket} photo={photo} notices={<ReadingNotices />}>
         <PrintedFields lookOf={lookOf} />
-        <Later>
+        <Later atOnce={isWide}>
           <AllocationFields lookOf={lookOf} choices={choices} />
         </Later>
         {!isPinned && <Stack gap="sm">{buttons}</Stack>}
