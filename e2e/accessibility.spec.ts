@@ -54,8 +54,18 @@ function whenStill(): Promise<void> {
   });
 }
 
+/** As the browser's Forward does, which saves starting the app for each screen. */
+async function open(page: Page, address: string): Promise<void> {
+  const left = await page.getByRole('heading', { level: 1 }).elementHandle();
+  await page.evaluate((to) => {
+    history.pushState(null, '', to);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, address);
+  await left?.waitForElementState('hidden');
+}
+
 async function check(page: Page, address: string): Promise<void> {
-  await page.goto(address);
+  if (new URL(page.url()).pathname !== address) await open(page, address);
   await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
   await page.evaluate(whenStill);
   await expect(page.getByRole('progressbar', { name: /^(Loading|Getting)/ })).toHaveCount(0);
@@ -85,6 +95,7 @@ for (const [look, options] of [
       for (const address of addresses) await test.step(address, () => check(page, address));
     };
 
+    await page.goto('/sign-in');
     await walk(SIGNED_OUT);
     await page.goto('/sign-in');
     await submitSignIn(page, DEMO_EMAILS.owner, DEMO_PASSWORD);
