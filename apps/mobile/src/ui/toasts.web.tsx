@@ -14,7 +14,6 @@ export function Toasts(): ReactElement {
   const marginLeft = useRoomForBack();
   return (
     <Toaster
-      theme="system"
       position="top-center"
       duration={3000}
       visibleToasts={2}
