@@ -29,7 +29,6 @@ export function Toasts(): ReactElement {
           fontFamily: fonts.strong,
           fontSize: '1rem',
           whiteSpace: 'pre-line',
-          whiteSpace: 'pre-line',
           // A toast covers the header, whose buttons must still work.
           pointerEvents: 'none',
           marginLeft,
