@@ -110,6 +110,8 @@ export class LocalFarm {
   reloadOutbox(): Promise<boolean> {
     return this.change(async () => {
       const hasNews = await this.outbox.reload();
+      // That tab may not have heard yet that this person lost finance.
+      if (hasNews && lacksFinance(this.standing)) await this.outbox.dropEffects(showsMoney);
       if (hasNews) await this.rebase();
       this.announce();
       return hasNews;
