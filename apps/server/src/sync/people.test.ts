@@ -56,6 +56,18 @@ describe('finance', () => {
     ]);
   });
 
+  it('takes a price back off when a tab that has not heard yet stores one', async () => {
+    const { app, owner, person, links, farmId } = await setUp(true);
+    const stale = await appOf(server.url, farmId, person, { phone: app.phone });
+    await owner.patch(`/members/${person.userId}`, { canFinance: false });
+    await app.sync();
+
+    await stale.do(newTicket(links));
+
+    await expect.poll(() => app.records.status.waiting).toBe(1);
+    expect(app.phone.dump(/\/outbox\//)).not.toContain(PRICE);
+  });
+
   it('leaves a check that was typed but never accepted in Needs attention, until it is discarded', async () => {
     const { app, owner, person, links } = await setUp(true);
     await app.do(newTicket(links));
