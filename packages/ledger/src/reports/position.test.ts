@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { fillPct } from '../bins/balance';
 import type { Command } from '../commands/catalog';
-import { overageBu, priceOf, remainingBu } from '../contracts/terms';
 import { homeSummary } from '../home/summary';
 import {
+  seasonContractsOf,
   addContract,
   addTicket,
   DRIVER,
@@ -39,17 +39,7 @@ describe("the season's statement at 31 December, printed in March", async () => 
   });
 
   it('has the contracts, with B-202 still unpriced', () => {
-    const figures = contracts.map((contract) => [
-      contract.contractNo,
-      {
-        deliveredBu: fixed(contract.deliveredBu),
-        remainingBu: fixed(remainingBu(contract)),
-        overageBu: fixed(overageBu(contract)),
-        pricePerBu: fixed(priceOf(contract), 4),
-        status: contract.status,
-      },
-    ]);
-    expect(Object.fromEntries(figures)).toEqual(expected.contracts);
+    expect(seasonContractsOf(contracts)).toEqual(expected.contracts);
   });
 
   it('has the sales and their tickets', () => {

@@ -1,6 +1,7 @@
 /** One invented season, as commands, with the exact state to expect after each. */
 import { fillPct } from '../bins/balance';
 import type { Command } from '../commands/catalog';
+import type { Contract } from '../contracts/contract';
 import { overageBu, priceOf, remainingBu } from '../contracts/terms';
 import { homeSummary } from '../home/summary';
 import { contractSaleId, sourceOfSale, spotSaleId } from '../money/sale-id';
@@ -112,6 +113,20 @@ export async function seasonFarm(throughStep?: number): Promise<TestFarm> {
 
 const fixed = (value: number | null | undefined, decimals = 2) => value?.toFixed(decimals) ?? null;
 
+export const seasonContractsOf = (contracts: Contract[]) =>
+  Object.fromEntries(
+    contracts.map((contract) => [
+      contract.contractNo,
+      {
+        deliveredBu: fixed(contract.deliveredBu),
+        remainingBu: fixed(remainingBu(contract)),
+        overageBu: fixed(overageBu(contract)),
+        pricePerBu: fixed(priceOf(contract), 4),
+        status: contract.status,
+      },
+    ]),
+  );
+
 /** A farm's figures in the fixture's own shape, to compare with a step's `state`. */
 export async function seasonStateOf(farm: FarmReader): Promise<SeasonStep['state']> {
   const { bins, crops, money, ...home } = await homeSummary(farm, OWNER);
@@ -129,18 +144,7 @@ export async function seasonStateOf(farm: FarmReader): Promise<SeasonStep['state
         { currentBu: fixed(bin.currentBu), crop: bin.crop, fillPct: fixed(fillPct(bin)) },
       ]),
     ),
-    contracts: Object.fromEntries(
-      contracts.map((contract) => [
-        contract.contractNo,
-        {
-          deliveredBu: fixed(contract.deliveredBu),
-          remainingBu: fixed(remainingBu(contract)),
-          overageBu: fixed(overageBu(contract)),
-          pricePerBu: fixed(priceOf(contract), 4),
-          status: contract.status,
-        },
-      ]),
-    ),
+    contracts: seasonContractsOf(contracts),
     sales: Object.fromEntries(
       sales.map((sale) => [
         saleName(sale.id),
