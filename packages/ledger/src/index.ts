@@ -81,7 +81,7 @@ export {
   type SettlementLine,
 } from './money/settlement';
 export * from './money/unpaid';
-export { creditOf } from './money/write-payment';
+export { creditOf, ROUNDING_DOLLARS } from './money/coverage';
 
 export * from './home/summary';
 export * from './reports';

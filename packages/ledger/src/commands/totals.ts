@@ -1,6 +1,6 @@
 /** Contract, sale and elevator totals. They are summed afresh from rows, never incremented. */
 import { withTotals } from '../contracts/terms';
-import type { Sale } from '../money/records';
+import { relock } from '../money/locks';
 import { figureSale, saleFacts } from '../money/sale';
 import { contractSaleId, sourceOfSale } from '../money/sale-id';
 import type { Change } from '../store/farm-reader';
@@ -26,23 +26,6 @@ async function resumHolding(farm: StagedFarm, id: string): Promise<void> {
   await farm.put('holdings', { id, buyerId: oldest.buyerId, crop: oldest.crop, bushels });
 }
 
-/**
- * A ticket is locked for as long as any sale's payments name or cover it. Voiding it passes its money on to the
- * next load, but it was paid all the same, and stays locked.
- */
-async function relock(farm: StagedFarm, saleId: string, before?: Sale, after?: Sale): Promise<void> {
-  const [was, is] = [new Set(before?.paidTicketIds), new Set(after?.paidTicketIds)];
-  const isStillPaid = Boolean(after?.paid || after?.deductions);
-  for (const ticketId of new Set([...was, ...is])) {
-    const ticket = was.has(ticketId) !== is.has(ticketId) && (await farm.get('tickets', ticketId));
-    if (!ticket || (ticket.status === 'void' && was.has(ticketId) && isStillPaid)) continue;
-    const others = (ticket.paidSaleIds ?? []).filter((id) => id !== saleId);
-    const saleIds = is.has(ticketId) ? [...others, saleId].sort() : others;
-    const locked = saleIds.length > 0;
-    await farm.put('tickets', { ...ticket, locked, paidSaleIds: locked ? saleIds : null });
-  }
-}
-
 export async function resum(farm: StagedFarm, id: string): Promise<void> {
   const source = sourceOfSale(id);
   if (!source) return resumHolding(farm, id);
@@ -53,7 +36,7 @@ export async function resum(farm: StagedFarm, id: string): Promise<void> {
   const facts = await saleFacts(farm, id);
   const sale = facts && figureSale(facts);
   await (sale ? farm.put('sales', sale) : farm.delete('sales', id));
-  await relock(farm, id, before, sale);
+  await relock(farm, id, before, sale, facts);
   if (sale && before && sale.buyerId !== before.buyerId) {
     for (const payment of await farm.range('payments', { index: 'bySale', key: [id] }))
       await farm.put('payments', { ...payment, buyerId: sale.buyerId });

@@ -86,6 +86,29 @@ describe('payments', () => {
     expect(await farm.run({ name: 'ticket.delete', input: { id: '1' } })).toMatchObject(refused('locked'));
   });
 
+  test.each([
+    ['covered', () => ({})],
+    ['named', (ticketId: string) => ({ tickets: [{ ticketId, bushels: 500 }] })],
+  ])('a void ticket that a payment %s is locked only until that payment is voided', async (_, naming) => {
+    await farm.must(addTicket('2', { contractId: 'c', date: '2026-10-13' }));
+    for (const id of '12') await farm.must(pay(2250, { id, ...naming(id) }));
+    for (const id of '21') {
+      await farm.must(voidTicket(id));
+      expect(farm.row('tickets', id).locked).toBe(true);
+      await farm.must({ name: 'payment.void', input: { id, reason: 'Bounced' } });
+      expect(farm.row('tickets', id).locked).toBe(false);
+    }
+  });
+
+  test('the rest of an advance pays for the loads that the advance named, and not for the next', async () => {
+    await farm.must(addTicket('2', { contractId: 'c', date: '2026-10-13' }));
+    await farm.must(pay(1500, { id: 'advance', tickets: [{ ticketId: '1', bushels: 500 }] }));
+    await farm.must(pay(750));
+    expect(await unpaidLoads(farm)).toMatchObject([
+      { ticket: { id: '2', locked: false }, unpaidDollars: 2250 },
+    ]);
+  });
+
   test('an advance on a spot load with no price yet locks it', async () => {
     await farm.must(addTicket('2', { allocations: [{ kind: 'spot' }] }));
     await farm.must(pay(1000, { saleId: 'spot:2:1' }), { confirm: ['advance_on_unpriced'] });

@@ -1,8 +1,9 @@
 import { stamp, type Work } from '../commands/command';
 import { addFlags } from '../commands/flag';
 import { invalidField, notFound, type Refused, type Warning } from '../commands/outcome';
-import { add, subtract, sumOf } from '../values/exact';
+import { subtract, sumOf } from '../values/exact';
 import { formatDollars } from '../values/format';
+import { creditOf } from './coverage';
 import type { Payment } from './records';
 import { saleFacts, type SaleFacts, valueOf } from './sale';
 
@@ -31,11 +32,6 @@ export function blankPayment(work: Work, id: string): Payment {
     flagged: false,
     ...stamp(work),
   };
-}
-
-/** What a payment takes off its sale's balance. */
-export function creditOf({ amount, deductions }: Pick<Payment, 'amount' | 'deductions'>): number {
-  return add(amount, deductions);
 }
 
 function warningsFor(payment: Payment, before: Payment | undefined, facts: SaleFacts): Warning[] {

@@ -1,7 +1,6 @@
-import { bushelsByTicket, paidBushels } from '../money/coverage';
+import { bushelsByTicket, creditOf, paidBushels } from '../money/coverage';
 import type { Payment } from '../money/records';
 import type { SaleFacts } from '../money/sale';
-import { creditOf } from '../money/write-payment';
 import { add, DECIMALS, divide, subtract } from '../values/exact';
 
 export interface PaidLoad {
