@@ -1,6 +1,8 @@
 // Whatever the server runs on, a backup holds its database as one SQLite file.
+import { once } from 'node:events';
 import { statSync } from 'node:fs';
-import { setImmediate } from 'node:timers/promises';
+import { createRequire } from 'node:module';
+import { Worker } from 'node:worker_threads';
 import BetterSqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import type { Database, Sql } from '../db/database';
@@ -40,43 +42,44 @@ export async function postgresHoldsData(tx: Sql): Promise<boolean> {
   return rows.length > 0 && (await tx.selectFrom('users').select('id').limit(1).execute()).length > 0;
 }
 
-/** A table at a time, since the server answers nobody while SQLite works. */
-async function faultIn(file: BetterSqlite.Database): Promise<string | undefined> {
-  const check = file.prepare<[string], string>('select * from pragma_quick_check(?)').pluck();
-  const tables = file.prepare<[], string>("select name from sqlite_schema where type = 'table'").pluck();
-  for (const table of tables.all()) {
-    const verdict = check.get(table);
-    if (verdict !== 'ok') return verdict?.replaceAll('\n', ' ');
-    await setImmediate();
-  }
-  return undefined;
-}
-
-async function copyPages(path: string, to: string): Promise<void> {
-  const source = new BetterSqlite(path, { readonly: true });
-  try {
+/**
+ * SQLite holds its thread while it checks a file or syncs one to disk, so this runs on another than the server's.
+ * It is text because a file of its own would have one name in the source and another in the bundle.
+ */
+const COPY_AND_CHECK = `
+  const { parentPort, workerData: { library, path, to } } = require('node:worker_threads');
+  const Sqlite = require(library);
+  async function copyAndCheck() {
+    const source = new Sqlite(path, { readonly: true });
     // An open read holds the moment. Without it, each write by the server would start the copy again.
     source.exec('begin; select count(*) from sqlite_schema');
-    await source.backup(to);
-  } finally {
-    source.close();
+    await source.backup(to).finally(() => source.close());
+    const copy = new Sqlite(to);
+    const verdict = copy.pragma('quick_check(1)', { simple: true });
+    copy.close();
+    return verdict === 'ok' ? undefined : { code: 'SQLITE_CORRUPT', message: verdict.replaceAll('\\n', ' ') };
   }
+  copyAndCheck().catch(({ code, message }) => ({ code, message })).then((fault) => parentPort.postMessage(fault));
+`;
+
+async function copyAndCheck(path: string, to: string): Promise<void> {
+  const library = createRequire(import.meta.url).resolve('better-sqlite3');
+  const worker = new Worker(COPY_AND_CHECK, { eval: true, execArgv: [], workerData: { library, path, to } });
+  let fault: { code?: string; message: string } | undefined;
+  worker.once('message', (found: typeof fault) => (fault = found));
+  // By then its files are closed, whatever went wrong.
+  await once(worker, 'exit');
+  if (fault) throw new BetterSqlite.SqliteError(fault.message, fault.code ?? '');
 }
 
 export function sqliteCopier(path: string): CopyDatabase {
-  const damaged = (fault: string): Error => new DamagedDatabase(`The database ${path} is damaged: ${fault}`);
   return async (to) => {
     try {
-      await copyPages(path, to);
-      const file = new BetterSqlite(to);
-      return await closing(openSqlite(file), async (copy) => {
-        const fault = await faultIn(file);
-        if (fault) throw damaged(fault);
-        return copy.write(formatOf);
-      });
+      await copyAndCheck(path, to);
+      return await closing(openSqlite(to), (copy) => copy.write(formatOf));
     } catch (error) {
       const isDamage = error instanceof BetterSqlite.SqliteError && /CORRUPT|NOTADB|_ERROR$/.test(error.code);
-      throw isDamage ? damaged(error.message) : error;
+      throw isDamage ? new DamagedDatabase(`The database ${path} is damaged: ${error.message}`) : error;
     }
   };
 }
