@@ -6,6 +6,7 @@ const TRANSFORMED = [
   'standard-navigation',
   'sonner-native',
   'hucre',
+  'saxen',
   '@exodus/bytes',
   'uuid',
   'fflate',

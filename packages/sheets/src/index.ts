@@ -1,12 +1,7 @@
 export { EXPORT_TABLES, type ExportTable } from './export/record-columns';
 export { recordList, type TicketNumbers } from './export/record-list';
-export {
-  type ExportColumn,
-  type ExportList,
-  FILE_TYPES,
-  type FileFormat,
-  writeFile,
-} from './files/write-file';
+export type { ExportColumn } from './files/export-list';
+export { FILE_TYPES, type FileFormat, writeFile } from './files/write-file';
 
 export { pauses } from './pause';
 

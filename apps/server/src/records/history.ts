@@ -73,7 +73,22 @@ function placeOf({ version, position }: Entry): Place {
   return [version, position];
 }
 
-/** Entries that tell only of money drop out for some members, so it may take several reads to find enough. */
+/** Newest first. Entries that tell only of money drop out for some members, so a page may be short or empty. */
+export async function* historyPages(
+  read: FarmRead,
+  filter: Filter,
+  size: number,
+  start?: Place,
+): AsyncGenerator<Entry[]> {
+  for (let before = start; ;) {
+    const stored = await storedEntries(read, filter, before, size);
+    yield stored.flatMap((entry) => projectHistory(entry, read.member) ?? []);
+    const last = stored[size - 1];
+    if (!last) return;
+    before = placeOf(last);
+  }
+}
+
 async function visibleEntries(
   read: FarmRead,
   filter: Filter,
@@ -81,14 +96,10 @@ async function visibleEntries(
   wanted: number,
 ): Promise<Entry[]> {
   const found: Entry[] = [];
-  const size = Math.max(wanted, 100);
-  for (let before = start; ;) {
-    const stored = await storedEntries(read, filter, before, size);
-    found.push(...stored.flatMap((entry) => projectHistory(entry, read.member) ?? []));
-    const last = stored[size - 1];
-    if (!last || found.length >= wanted) return found;
-    before = placeOf(last);
+  for await (const page of historyPages(read, filter, Math.max(wanted, 100), start)) {
+    if (found.push(...page) >= wanted) break;
   }
+  return found;
 }
 
 export function historyRoutes(app: App, services: Services): void {

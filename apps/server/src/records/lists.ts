@@ -24,10 +24,17 @@ import { asCropRow } from './find-record';
 
 type Filter = Record<string, string | undefined>;
 
+interface Paging {
+  cursor?: string;
+  limit: number;
+  /** Turns round a list that runs newest first. */
+  oldestFirst?: boolean;
+}
+
 export interface List {
   /** What `?name=value` may narrow it by. */
   filters: z.ZodRawShape;
-  page(farm: FarmReader, filter: Filter, paging: { cursor?: string; limit: number }): Promise<Page<Row>>;
+  page(farm: FarmReader, filter: Filter, paging: Paging): Promise<Page<Row>>;
 }
 
 const storable = z.string().regex(/^[^\0]*$/);
@@ -61,7 +68,7 @@ function indexedList<T extends TableName>(table: T, { index, fields = [], always
 
   return {
     filters: { ...filtersOn(table, fields), ...(dated && dates) },
-    async page(farm, { from, to, ...filter }, { cursor, limit }) {
+    async page(farm, { from, to, ...filter }, { cursor, limit, oldestFirst }) {
       const wanted: Record<string, KeyValue | undefined> = { ...filter, ...always };
       // Indexes in the same order share cursors, so the one that answers most of the filter can be used.
       const [name, { by }] = alike.find(([, other]) => other.by.every((field) => field in wanted)) ?? [
@@ -74,7 +81,7 @@ function indexedList<T extends TableName>(table: T, { index, fields = [], always
         key,
         from,
         to,
-        reverse: dated,
+        reverse: dated && !oldestFirst,
         after: readCursor(cursor, position),
       };
       const rows = await scan(farm, table, { ...selection, limit: limit + 1 }, (row) =>
@@ -96,9 +103,9 @@ const tickets: List = {
     search: storable.max(200),
     flagged: z.stringbool(),
   },
-  async page(farm, filter, { cursor, limit }) {
+  async page(farm, filter, { cursor, limit, oldestFirst }) {
     const after = readCursor(cursor, ticketPosition);
-    const rows = await findTickets(farm, filter as TicketFilter, { limit: limit + 1, after });
+    const rows = await findTickets(farm, filter as TicketFilter, { limit: limit + 1, after, oldestFirst });
     return toPage(rows, limit, ({ sortDate, entry, numberKey, id }) => [sortDate, entry, numberKey, id]);
   },
 };

@@ -2,13 +2,14 @@ import { TABLES } from '@grain/ledger';
 import { EXPORT_TABLES, FILE_TYPES, type FileFormat } from '@grain/sheets';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
-import { readFarm } from '../farms/read-farm';
 import { callerOf } from '../http/access';
 import { farmParams } from '../http/answers';
 import type { App } from '../http/app-type';
 import type { Services } from '../services';
 import { zipEverything } from './everything';
-import { allRows, exportRows, type Filter, listOf } from './export-list';
+import { exportList } from './export-list';
+import { type Filter, listOf } from './list-pages';
+import { turns } from './turns';
 
 function asFile(reply: FastifyReply, name: string, type: string): FastifyReply {
   return reply.type(type).header('content-disposition', `attachment; filename="${name}"`);
@@ -16,6 +17,8 @@ function asFile(reply: FastifyReply, name: string, type: string): FastifyReply {
 
 export function exportRoutes(app: App, services: Services): void {
   const about = { tags: ['exports'], params: farmParams };
+  // Each holds a connection to the database while it is written, and other requests need those.
+  const inTurn = turns();
   for (const table of EXPORT_TABLES) {
     for (const format of Object.keys(FILE_TYPES) as FileFormat[]) {
       const name = `${table}.${format}`;
@@ -31,14 +34,14 @@ export function exportRoutes(app: App, services: Services): void {
           },
         },
         async (request, reply) => {
-          const bytes = await readFarm(services, callerOf(request), async (read) =>
-            exportRows(read, table, await allRows(read.farm, table, request.query as Filter), format),
+          const file = await inTurn(() =>
+            exportList(services, callerOf(request), table, request.query as Filter, format),
           );
           return asFile(
             reply,
             name,
             format === 'csv' ? `${FILE_TYPES.csv}; charset=utf-8` : FILE_TYPES.xlsx,
-          ).send(bytes);
+          ).send(file);
         },
       );
     }
@@ -48,7 +51,7 @@ export function exportRoutes(app: App, services: Services): void {
     '/farms/:farmId/exports/everything.zip',
     { config: { access: 'owner' }, schema: { ...about, summary: 'Every record and photo, as a ZIP' } },
     async (request, reply) => {
-      const zip = await zipEverything(services, callerOf(request));
+      const zip = await inTurn(() => zipEverything(services, callerOf(request)));
       return asFile(reply, 'everything.zip', 'application/zip').send(zip);
     },
   );

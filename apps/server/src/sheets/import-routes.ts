@@ -6,6 +6,7 @@ import { ApiError } from '../http/api-error';
 import type { App } from '../http/app-type';
 import type { Services } from '../services';
 import { importFile } from './import-file';
+import { turns } from './turns';
 
 /** Larger files wait their turn, so that several at once cannot exhaust the memory. */
 const SMALL_FILE_BYTES = 256 * 1024;
@@ -60,7 +61,7 @@ export function importRoutes(app: App, services: Services): void {
   // A file is judged by its bytes, whatever type its sender claims.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
-  let lastLarge: Promise<unknown> = Promise.resolve();
+  const inTurn = turns();
 
   for (const kind of Object.keys(IMPORTS) as ImportName[]) {
     app.post(
@@ -84,13 +85,7 @@ export function importRoutes(app: App, services: Services): void {
         const { column, ...options } = request.query;
         const run = (): ReturnType<typeof importFile> =>
           importFile(services, callerOf(request), { ...options, kind, bytes, columns: corrections(column) });
-        if (bytes.length <= SMALL_FILE_BYTES) return run();
-        const turn = lastLarge.then(run);
-        lastLarge = turn.then(
-          () => undefined,
-          () => undefined,
-        );
-        return turn;
+        return bytes.length <= SMALL_FILE_BYTES ? run() : inTurn(run);
       },
     );
   }

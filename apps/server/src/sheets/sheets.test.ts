@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { MAX_COMMANDS_PER_VERSION } from '@grain/ledger';
 import { readFile, SHEET_LIMITS } from '@grain/sheets';
 import { strFromU8, unzipSync } from 'fflate';
@@ -5,6 +6,7 @@ import { expect, test } from 'vitest';
 import type { Client } from '../testing/client';
 import { JPEG, PLANTED, plantFarm, signUpCrew } from '../testing/planted-farm';
 import { sharedServer } from '../testing/shared-server';
+import { PAGE_ROWS } from './list-pages';
 
 const server = await sharedServer();
 const crew = await signUpCrew(server);
@@ -70,6 +72,15 @@ test('a long file, sent twice at once, goes in once and a version at a time', as
   );
 });
 
+test('a long list comes out whole and oldest first, and leaves no file behind', async () => {
+  const { owner } = await server.createFarm();
+  const numbers = Array.from({ length: PAGE_ROWS + 20 }, (_, at) => String(at + 1));
+  await upload(owner, 'tickets', [HEAD, ...numbers.map((no) => `${no},5/8/26,ADM,Corn,10`)].join('\n'));
+  const [sheet] = await readFile((await owner.send('GET', '/exports/tickets.xlsx')).bytes);
+  expect(sheet.rows.slice(1).map(({ cells }) => cells[0])).toEqual(numbers);
+  expect(readdirSync(server.services.settings.dataDir).join()).not.toContain('export');
+});
+
 test('a file that cannot be read is a 400, and one past the limit a 413', async () => {
   expect(await upload(office, 'tickets', 'a,b\n1,2')).toMatchObject({
     status: 400,
@@ -113,7 +124,7 @@ test.each(['tickets', 'contracts'])(
   },
 );
 
-test('everything is every list, every record and every photo that has arrived', async () => {
+test('everything is every list, every record, the history and every photo that has arrived', async () => {
   const large = Buffer.concat([JPEG, Buffer.alloc(500_000, 7)]);
   await office.ok('PUT', '/tickets/paid/photo', large);
   await office.ok('PUT', '/settlements/check/photo', JPEG);
@@ -133,4 +144,5 @@ test('everything is every list, every record and every photo that has arrived', 
       .split('\n')
       .map((line) => JSON.parse(line));
   expect([records('tickets').length, records('members').length]).toEqual([4, 5]);
+  expect(records('history')).toEqual(await office.list('/history'));
 });

@@ -22,7 +22,8 @@ export async function scan<T extends TableName>(
 ): Promise<Row<T>[]> {
   const found: Row<T>[] = [];
   let { after } = selection;
-  for (let size = FIRST_PAGE; ; size = Math.min(size * 4, LARGEST_PAGE)) {
+  const firstPage = Math.min(Math.max(FIRST_PAGE, limit), LARGEST_PAGE);
+  for (let size = limit === Infinity ? FIRST_PAGE : firstPage; ; size = Math.min(size * 4, LARGEST_PAGE)) {
     const rows = await farm.range(table, { ...selection, after, limit: size });
     for (const row of rows) if (passes(row) && found.push(row) >= limit) return found;
     const last = rows[size - 1];

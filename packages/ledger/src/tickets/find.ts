@@ -74,10 +74,10 @@ function matches(
 export async function findTickets(
   farm: FarmReader,
   filter: TicketFilter,
-  { limit, after }: { limit?: number; after?: Ticket } = {},
+  { limit, after, oldestFirst }: { limit?: number; after?: Ticket; oldestFirst?: boolean } = {},
 ): Promise<Ticket[]> {
   const words = await searchWords(farm, filter.search ?? '');
-  const selection = narrowest(filter, words);
+  const selection = { ...narrowest(filter, words), ...(oldestFirst && { reverse: false }) };
   const query = { ...selection, limit, after: after && positionOf('tickets', selection.index, after) };
   return scan(farm, 'tickets', query, (ticket) => matches(ticket, filter, words));
 }

@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { type Member, type Row } from '@grain/ledger';
 import {
   addBuyer,
@@ -10,6 +11,7 @@ import {
   voidTicket,
 } from '@grain/ledger/testing';
 import { strFromU8, unzipSync } from 'fflate';
+import { readXlsx } from 'hucre/xlsx';
 import { describe, expect, test } from 'vitest';
 import { type ExportTable, type FileFormat, readFile, recordList, writeFile } from '..';
 import { importInto } from '../testing/import-into';
@@ -21,15 +23,8 @@ async function exported(
   viewer: Member = OWNER,
 ) {
   const rows = [...farm.rows(table).values()] as Row<ExportTable>[];
-  return writeFile(
-    await recordList(
-      farm,
-      viewer,
-      table,
-      rows.sort((a, b) => a.id.localeCompare(b.id)),
-    ),
-    format,
-  );
+  rows.sort((a, b) => a.id.localeCompare(b.id));
+  return buffer(writeFile(await recordList(farm, viewer, table, rows), format));
 }
 
 const text = async (...args: Parameters<typeof exported>) => strFromU8(await exported(...args));
@@ -134,4 +129,22 @@ test('payments and movements name their sales, tickets and bins', async () => {
   expect(await text(farm, 'movements')).toContain(
     '2026-01-14,Bin 2,Out,Applied,Corn,,952.86,-952.86,,,,20533',
   );
+});
+
+test('another library reads a long workbook as it was written', async () => {
+  const items = Array.from({ length: 600 }, (_, at) => at);
+  const awkward = ' <a> & _x0041_\r\x07 🌽';
+  const columns = [
+    { title: 'Note', value: (at: number) => `${awkward}${at}` },
+    { title: 'Date', kind: 'day', value: () => '2026-05-08' },
+    ...items.slice(0, 25).map(() => ({ title: 'Blank', value: () => null })),
+    { title: 'Paid', kind: 'dollars', value: (at: number) => at / 4 },
+  ] as const;
+  const bytes = await buffer(writeFile({ name: 'Paid: 2026/27', columns, items }, 'xlsx'));
+  const [sheet] = (await readXlsx(bytes, { readStyles: true })).sheets;
+  expect(sheet).toMatchObject({ name: 'Paid 2026 27', freezePane: { rows: 1 } });
+  expect(sheet!.rows.slice(1).map((row) => [row[0], row[1], row[27]])).toEqual(
+    items.map((at) => [`${awkward}${at}`, new Date('2026-05-08'), at / 4]),
+  );
+  expect(sheet!.cells?.get('1,27')?.style?.numFmt).toBe('$#,##0.00');
 });

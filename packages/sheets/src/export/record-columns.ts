@@ -1,6 +1,6 @@
 /** The columns of each exported list. Those of tickets, contracts and bins are ones that import knows by name. */
 import { DEDUCTION_KINDS, exact, remainingBu, type Row, sourceOfSale } from '@grain/ledger';
-import type { ExportColumn } from '../files/write-file';
+import type { ExportColumn } from '../files/export-list';
 import { writeSplit } from '../split';
 import { asWords, type Names } from './names';
 

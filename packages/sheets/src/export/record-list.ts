@@ -1,9 +1,9 @@
 import { type Actor, type FarmReader, may, project, type Row, sourceOfSale } from '@grain/ledger';
-import type { ExportList } from '../files/write-file';
+import { type ExportList, inBatches, type Items } from '../files/export-list';
 import { asWords, namesIn } from './names';
 import { type ExportTable, RECORD_COLUMNS } from './record-columns';
 
-/** By ticket id. Lists that are written together share one, so that no ticket is looked up again. */
+/** By ticket id. Lists that are written together share one, so that no ticket is looked up twice. */
 export type TicketNumbers = Map<string | null, string | null | undefined>;
 
 function ticketIdsOf(row: Row): string[] {
@@ -20,15 +20,13 @@ export async function recordList<T extends ExportTable>(
   farm: FarmReader,
   viewer: Actor,
   table: T,
-  rows: Iterable<Row<T>> | AsyncIterable<Row<T>>,
+  rows: Items<Row<T>>,
   ticketNos: TicketNumbers = new Map(),
 ): Promise<ExportList<Row<T>>> {
-  async function* items(): AsyncGenerator<Row<T>> {
-    for await (const row of rows) {
-      const shown = project(table, row, viewer);
-      if (!shown) continue;
-      if (table === 'tickets') ticketNos.set(shown.id, (shown as Row<'tickets'>).ticketNo);
-      for (const id of ticketIdsOf(shown)) {
+  async function* items(): AsyncGenerator<Row<T>[]> {
+    for await (const batch of inBatches(rows)) {
+      const shown = batch.flatMap((row) => project(table, row, viewer) ?? []) as Row<T>[];
+      for (const id of table === 'tickets' ? [] : shown.flatMap(ticketIdsOf)) {
         if (!ticketNos.has(id)) ticketNos.set(id, (await farm.get('tickets', id))?.ticketNo);
       }
       yield shown;

@@ -1,69 +1,92 @@
-import { unzipSync } from 'fflate';
-import { readXlsx, streamXlsxRows } from 'hucre/xlsx';
+/**
+ * Reads a workbook's visible tabs as a stream, and counts each part against the limits by the use that it is put
+ * to. The workbook libraries build a tree of the shared text, which can take a hundred times its size.
+ */
 import { pauses } from '../pause';
-import {
-  type Cell,
-  checkByteCount,
-  rowGatherer,
-  type Sheet,
-  SHEET_LIMITS,
-  SheetError,
-  tooLarge,
-} from './sheet';
+import { readXml, unescaped, type XmlListener } from './read-xml';
+import { checkByteCount, rowGatherer, type Sheet, SHEET_LIMITS, SheetError, tooLarge } from './sheet';
+import { type Book, sharedTextListener, stylesListener, tabListener } from './xlsx-cells';
+import { zipParts } from './zip-parts';
 
 const DAMAGED =
   'This workbook is damaged, or is not an Excel file. Open it and save it again as .xlsx or .csv.';
-const DEFLATED = 8;
 
-/** Refuses a zip bomb before anything is unpacked. The reader holds each part to the size that it declares here. */
-function checkUnpackedSize(bytes: Uint8Array): void {
-  let [all, text] = [0, 0];
-  unzipSync(bytes, {
-    filter({ name, size, originalSize, compression }) {
-      const hidesItsSize =
-        compression === DEFLATED && (size === 0 || originalSize === 0) && !name.endsWith('/');
-      if (hidesItsSize && size !== 2) throw new SheetError(DAMAGED);
-      all += originalSize;
-      if (!/^xl\/(worksheets\/[^/]+\.xml|media\/.+)$/.test(name)) text += originalSize;
-      return false;
+type ReadPart = (path: string, listener: XmlListener) => Promise<void>;
+
+interface Relation {
+  id?: string;
+  type?: string;
+  path: string;
+}
+
+/** The parts that a part names. The workbook itself is named by the part with no path. */
+async function relationsOf(path: string, read: ReadPart): Promise<Relation[]> {
+  const folder = path.slice(0, path.lastIndexOf('/') + 1);
+  const relations: Relation[] = [];
+  await read(`${folder}_rels/${path.slice(folder.length)}.rels`, {
+    open(_, attributes) {
+      const { Id: id, Type: type, Target: target } = attributes();
+      if (!target) return;
+      const written = unescaped(target).replace(/^\.\//, '');
+      const path = written.startsWith('/') ? written.slice(1) : folder + written;
+      relations.push({ id, type: type?.split('/').at(-1), path });
     },
   });
-  checkByteCount(all, SHEET_LIMITS.unpackedBytes, ' when unpacked');
-  checkByteCount(text, SHEET_LIMITS.unpackedTextBytes, ' of text when unpacked');
+  return relations;
 }
 
-async function visibleTabs(bytes: Uint8Array): Promise<string[]> {
-  const names: string[] = [];
-  await readXlsx(bytes, {
-    sheets({ name, hidden, veryHidden }) {
-      if (!hidden && !veryHidden) names.push(name);
-      return false;
+async function readBook(read: ReadPart): Promise<Book & { tabs: { name: string; path: string }[] }> {
+  const path = (await relationsOf('', read)).find(({ type }) => type === 'officeDocument')?.path ?? '';
+  const relations = await relationsOf(path, read);
+  const book: Book = { shows: [], sharedText: [], countsFrom1904: false };
+  const visible: { name: string; id?: string }[] = [];
+  await read(path, {
+    open(name, attributes) {
+      if (name === 'workbookPr') book.countsFrom1904 ||= /^(1|true)$/.test(attributes().date1904 ?? '');
+      if (name !== 'sheet' || /hidden/i.test(attributes().state ?? '')) return;
+      const id = Object.entries(attributes()).find(([key]) => key.endsWith(':id'))?.[1];
+      if (visible.push({ name: unescaped(attributes().name), id }) > SHEET_LIMITS.tabs)
+        throw tooLarge(`${SHEET_LIMITS.tabs} tabs`);
     },
   });
-  if (names.length > SHEET_LIMITS.tabs) throw tooLarge(`${SHEET_LIMITS.tabs} tabs`);
-  return names;
-}
-
-function cellOf(value: unknown): Cell {
-  if (typeof value === 'number' && Number.isFinite(value)) return value;
-  // The library lays Excel's days out in UTC, so this is the day that the cell shows.
-  if (value instanceof Date) return (value.toJSON() as string | null)?.slice(0, 10) ?? '#NUM!';
-  return String(value ?? '').trim();
-}
-
-export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
-  const [addRow, pause] = [rowGatherer(), pauses()];
-  try {
-    checkUnpackedSize(bytes);
-    const sheets = (await visibleTabs(bytes)).map((name): Sheet => ({ name, rows: [] }));
-    for (const sheet of sheets) {
-      for await (const { index, values } of streamXlsxRows(bytes, { sheet: sheet.name })) {
-        addRow(sheet, index + 1, values.map(cellOf));
-        await pause();
-      }
-    }
-    return sheets;
-  } catch (error) {
-    throw error instanceof SheetError ? error : new SheetError(DAMAGED, 'invalid', { cause: error });
+  const listeners = { styles: stylesListener(book), sharedStrings: sharedTextListener(book) };
+  for (const [type, listener] of Object.entries(listeners)) {
+    const part = relations.find((relation) => relation.type === type);
+    if (part) await read(part.path, listener);
   }
+  // A tab may also be a chart, which has no cells.
+  const tabs = visible.flatMap(({ name, id }) => {
+    const part = relations.find((relation) => relation.id === id && relation.type === 'worksheet');
+    return part ? { name, path: part.path } : [];
+  });
+  return { ...book, tabs };
+}
+
+async function readTabs(bytes: Uint8Array): Promise<Sheet[]> {
+  const [partAt, addRow, pause] = [zipParts(bytes), rowGatherer(), pauses()];
+  let textBytes = 0;
+  const countText = (more: number): void =>
+    checkByteCount((textBytes += more), SHEET_LIMITS.unpackedTextBytes, ' of text when unpacked');
+
+  const book = await readBook((path, listener) => {
+    countText(partAt(path).size);
+    return readXml(partAt(path), listener, pause);
+  });
+  const allBytes = book.tabs.reduce((sum, { path }) => sum + partAt(path).size, textBytes);
+  checkByteCount(allBytes, SHEET_LIMITS.unpackedBytes, ' when unpacked');
+
+  const sheets: Sheet[] = [];
+  for (const { name, path } of book.tabs) {
+    const sheet: Sheet = { name, rows: [] };
+    const listener = tabListener(book, (number, cells) => addRow(sheet, number, cells), countText);
+    await readXml(partAt(path), listener, pause);
+    sheets.push(sheet);
+  }
+  return sheets;
+}
+
+export function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
+  return readTabs(bytes).catch((error: unknown) => {
+    throw error instanceof SheetError ? error : new SheetError(DAMAGED, 'invalid', { cause: error });
+  });
 }

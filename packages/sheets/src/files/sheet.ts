@@ -1,6 +1,6 @@
 import { formatNumber } from '@grain/ledger';
 
-/** Blank is `''`, and a workbook's date is `YYYY-MM-DD`. */
+/** Blank is `''`, a workbook's date is `YYYY-MM-DD`, and its percentage `15.5%`. */
 export type Cell = string | number;
 
 export interface SheetRow {
@@ -29,12 +29,13 @@ export const SHEET_LIMITS = {
   tabs: 30,
   fileBytes: 64 * MEGABYTE,
   unpackedBytes: 200 * MEGABYTE,
-  /** A workbook's shared text and styles, which are held in memory whole. */
+  /** What is kept of a workbook beside its numbers: text, styles and its list of parts. */
   unpackedTextBytes: 32 * MEGABYTE,
 } as const;
 
 /** Titles, headings and totals do not count against the limit on rows. */
 const SPARE_ROWS = 1000;
+const MOST_SHARED = 20_000;
 
 /** The whole file is refused. The message is fit to show. */
 export class SheetError extends Error {
@@ -58,6 +59,10 @@ export function checkRowCount(count: number, spare: number = 0): void {
   if (count > SHEET_LIMITS.rows + spare) throw tooLarge(`${formatNumber(SHEET_LIMITS.rows)} rows`);
 }
 
+export function checkColumnCount(count: number): void {
+  if (count > SHEET_LIMITS.columns) throw tooLarge(`${SHEET_LIMITS.columns} columns`);
+}
+
 export function checkByteCount(
   count: number,
   limit: number = SHEET_LIMITS.fileBytes,
@@ -71,12 +76,23 @@ export type AddRow = (sheet: Sheet, number: number, cells: Cell[]) => void;
 /** Gathers one file's rows, and stops at the first that is past a limit. */
 export function rowGatherer(): AddRow {
   let cellCount = 0;
+  // Dates, names and grades repeat down a column, and are kept once each.
+  const known = new Map<Cell, Cell>();
+  function shared(cell: Cell): Cell {
+    if (typeof cell === 'number' || cell === '') return cell;
+    const same = known.get(cell);
+    if (same !== undefined) return same;
+    if (known.size === MOST_SHARED) known.clear();
+    known.set(cell, cell);
+    return cell;
+  }
   return (sheet, number, cells) => {
-    cellCount += cells.length;
-    if (cellCount > SHEET_LIMITS.cells) throw tooLarge(`${formatNumber(SHEET_LIMITS.cells)} cells`);
     const width = cells.length;
+    cellCount += width;
+    if (cellCount > SHEET_LIMITS.cells) throw tooLarge(`${formatNumber(SHEET_LIMITS.cells)} cells`);
     while (cells.at(-1) === '') cells.pop();
-    if (cells.length > SHEET_LIMITS.columns) throw tooLarge(`${SHEET_LIMITS.columns} columns`);
-    if (cells.length > 0) checkRowCount(sheet.rows.push({ number, cells, width }), SPARE_ROWS);
+    checkColumnCount(cells.length);
+    if (cells.length > 0)
+      checkRowCount(sheet.rows.push({ number, cells: cells.map(shared), width }), SPARE_ROWS);
   };
 }

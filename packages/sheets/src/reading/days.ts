@@ -1,5 +1,6 @@
 /** Dates as people write them. They are read as text, so no time zone can move one. */
 import { fullYear, input, monthNumber, parseMonth } from '@grain/ledger';
+import { dayOfSerial } from '../files/excel-days';
 import type { Cell } from '../files/sheet';
 import { quoted, type Reading } from './field';
 
@@ -18,7 +19,6 @@ const NAME_SECOND = /^(?<day>\d\d?)(?:st|nd|rd|th)?[-/. ]*(?<name>[a-z]+)[-/., ]
 const NAME_AFTER_YEAR = /^(?<year>\d{4})[-/. ](?<name>[a-z]+)[-/. ](?<day>\d\d?)$/;
 /** Excel's count of days, from 1982 to 2064: what a date turns into when its cell loses its format. */
 const SERIAL = /^[345]\d{4}([.,]\d+)?$/;
-const SERIAL_OF_1970 = 25569;
 
 function bare(cell: Cell): string {
   return String(cell)
@@ -80,8 +80,7 @@ export function readDay(cell: Cell, clues: DateClues = {}, chosen?: DateOrder): 
   if (year) return dayOf(year, month ?? tightMonth, day ?? tightDay);
   const numbered = YEAR_LAST.exec(text);
   if (numbered) return readNumbered(cell, numbered, clues, chosen);
-  if (SERIAL.test(text))
-    return new Date((parseInt(text, 10) - SERIAL_OF_1970) * 86_400_000).toISOString().slice(0, 10);
+  if (SERIAL.test(text)) return dayOfSerial(parseInt(text, 10)) ?? null;
   const named = (NAME_FIRST.exec(text) ?? NAME_SECOND.exec(text) ?? NAME_AFTER_YEAR.exec(text))?.groups;
   if (named) return dayOf(named.year ?? '', monthNumber(named.name ?? ''), named.day ?? '');
   return { cause: 'is not a date with a day, a month and a year, like 10/12/2026' };

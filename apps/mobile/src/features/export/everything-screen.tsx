@@ -94,7 +94,11 @@ export function EverythingScreen(): ReactElement {
           detail="Tickets, contracts, bins, movements, sales, payments, buyers, crops and fields"
         />
         <Row icon={Images} title="Every photo" detail="Tickets and settlement sheets" />
-        <Row icon={FileBraces} title="Every record in full" detail="For a programmer, or another program" />
+        <Row
+          icon={FileBraces}
+          title="Every record in full"
+          detail="With the history of who changed what, for a programmer or another program"
+        />
       </Panel>
     </Screen>
   );

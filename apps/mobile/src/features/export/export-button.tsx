@@ -34,13 +34,10 @@ export function ExportButton<Item>(props: ExportButtonProps<Item>): ReactElement
 
   async function save(format: FileFormat): Promise<void> {
     const { FILE_TYPES, recordList, writeFile } = await loadSheets();
-    const bytes = props.table
-      ? await writeFile(
-          await recordList(records.farm, member, props.table, await props.rows(records.farm)),
-          format,
-        )
-      : await writeFile({ name, columns: props.columns, items: await props.rows(records.farm) }, format);
-    await saveFile(fileName([farm.name, name, today], format), FILE_TYPES[format], [bytes]);
+    const pieces = props.table
+      ? writeFile(await recordList(records.farm, member, props.table, await props.rows(records.farm)), format)
+      : writeFile({ name, columns: props.columns, items: await props.rows(records.farm) }, format);
+    await saveFile(fileName([farm.name, name, today], format), FILE_TYPES[format], pieces);
   }
 
   async function choose(): Promise<void> {

@@ -24,12 +24,15 @@ jest.mock('expo-file-system', () => ({
       bytes: async () => mockDisk.get(uri),
       create: () => mockDisk.set(uri, new Uint8Array()),
       delete: () => mockDisk.delete(uri),
-      open: () => ({ writeBytes: (bytes: Uint8Array) => mockDisk.set(uri, bytes), close() {} }),
+      open: () => ({
+        writeBytes: (bytes: Uint8Array) => mockDisk.set(uri, Uint8Array.of(...mockDisk.get(uri)!, ...bytes)),
+        close() {},
+      }),
     };
   }),
 }));
 
-// Hermes has no compression streams, so the workbook library must manage without.
+// Hermes has no compression streams, so workbooks must be read and written without.
 Object.assign(globalThis, { CompressionStream: undefined, DecompressionStream: undefined });
 
 // Nor has it Node's Buffer, from which the text decoder, as it loads, would conclude that it runs on Node.
