@@ -53,6 +53,6 @@ export interface Device {
   secrets: SecretStore;
   clock: Clock;
   fetch(url: string, init: RequestInit): Promise<Response>;
-  /** A random UUID. */
+  /** A UUID. Version 7, which sorts by time, is quickest for the server to store. */
   newId(): string;
 }

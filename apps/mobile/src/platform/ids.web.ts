@@ -1,6 +1,0 @@
-import { v4 } from 'uuid';
-
-/** Not `crypto.randomUUID`, which a page served over plain HTTP lacks. */
-export function newId(): string {
-  return v4();
-}
