@@ -30,7 +30,11 @@ program
   .command('serve')
   .description('serve the API and the web app')
   .addHelpText('after', SETTINGS_HELP)
-  .action(async () => (await import('./serve')).serve());
+  .action(async () => {
+    // Schemas that are made after this check their input with generated code, three times as fast.
+    await import('zod/compile');
+    await (await import('./serve')).serve();
+  });
 
 program
   .command('read')

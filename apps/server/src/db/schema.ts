@@ -30,7 +30,7 @@ export interface Schema extends Record<TableName, RecordRow> {
   commits: { farmId: string; version: number; token: string; rowCount: number; tables: string };
   tombstones: { farmId: string; table: TableName; id: string; version: number };
   receipts: { farmId: string; commandId: string; userId: string; version: number; refusal: string | null };
-  /** The version of the last edit to each field. A resent command counts at its first version. */
+  /** The version of the last edit that set these fields, listed with commas. A resent command counts at its first version. */
   fieldWrites: { farmId: string; recordId: string; field: string; version: number };
   history: Omit<HistoryEntry, 'before' | 'after'> & {
     farmId: string;

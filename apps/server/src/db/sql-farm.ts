@@ -68,7 +68,7 @@ function shapeOf(conditions: Condition[]): string {
 /** One farm's records in SQL. */
 export class SqlFarm implements FarmReader {
   /** Values that no row holds, by table and field. */
-  private readonly absent = new Map<string, Set<unknown>>();
+  private readonly absent = new Map<TableName, Record<string, Set<unknown>>>();
 
   constructor(
     private readonly tx: Sql,
@@ -89,7 +89,7 @@ export class SqlFarm implements FarmReader {
     );
     const absent = new Set<unknown>(values);
     for (const row of found) absent.delete(row[field]);
-    this.absent.set(`${table} ${field}`, absent);
+    this.absent.set(table, { ...this.absent.get(table), [field]: absent });
   }
 
   async get<T extends TableName>(table: T, id: string): Promise<Row<T> | undefined> {
@@ -123,8 +123,8 @@ export class SqlFarm implements FarmReader {
     return fromSqlValue(column, row?.total) as number;
   }
 
-  private isAbsent(table: TableName, field: string | undefined, value: unknown): boolean {
-    return this.absent.get(`${table} ${field}`)?.has(value) ?? false;
+  private isAbsent(table: TableName, field: string = '', value: unknown): boolean {
+    return this.absent.get(table)?.[field]?.has(value) ?? false;
   }
 
   /** `what` and `order` are SQL, made only of the ledger's own column names. */

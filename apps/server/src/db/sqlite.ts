@@ -22,6 +22,8 @@ export function openSqlite(source: string | BetterSqlite.Database): Database {
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  // A save rewrites some 50 pages, mostly the same ones, and a longer log folds them into the file less often.
+  file.pragma('wal_autocheckpoint = 4000');
 
   const openReader = (): BetterSqlite.Database => {
     const reader = new BetterSqlite(file.name, { readonly: true });

@@ -48,20 +48,8 @@ async function saveTable(
   );
 }
 
-const HISTORY_COLUMNS = [
-  'farmId',
-  'version',
-  'position',
-  'before',
-  'after',
-  'table',
-  'recordId',
-  'command',
-  'action',
-  'userId',
-  'at',
-  'entry',
-] as const;
+const HISTORY_FIELDS = ['table', 'recordId', 'command', 'action', 'userId', 'at', 'entry'] as const;
+const HISTORY_COLUMNS = ['farmId', 'version', 'position', 'before', 'after', ...HISTORY_FIELDS];
 
 export async function saveCommit(commit: Commit, { changes, history }: Posted): Promise<void> {
   const { tx, farmId, version } = commit;
@@ -74,18 +62,14 @@ export async function saveCommit(commit: Commit, { changes, history }: Posted): 
     );
   }
 
-  const entries = history.map((entry, position) => {
-    const [before, after] = [JSON.stringify(entry.before), JSON.stringify(entry.after)];
-    const row = {
-      ...entry,
-      farmId,
-      version,
-      position,
-      before,
-      after,
-    };
-    return HISTORY_COLUMNS.map((name) => row[name]);
-  });
+  const entries = history.map((entry, position) => [
+    farmId,
+    version,
+    position,
+    JSON.stringify(entry.before),
+    JSON.stringify(entry.after),
+    ...HISTORY_FIELDS.map((name) => entry[name]),
+  ]);
   await insertRows(tx, { table: 'history', columns: HISTORY_COLUMNS }, entries);
 
   const token = randomBytes(9).toString('base64url');

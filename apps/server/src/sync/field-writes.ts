@@ -40,13 +40,13 @@ function fieldsWrittenBy(command: UncheckedCommand): string[] {
   return keys.slice(0, MOST_FIELDS).map(fieldOf);
 }
 
-/** Collects a commit's edits. */
+/** Collects a commit's edits, one row each: a review alone sets fifteen fields. */
 export class FieldWrites {
-  private readonly rows = new Map<string, [recordId: string, field: string, version: number]>();
+  private readonly rows = new Map<string, [recordId: string, fields: string, version: number]>();
 
   add(command: UncheckedCommand, recordId: string, version: number): void {
-    for (const field of fieldsWrittenBy(command))
-      this.rows.set(`${field} ${recordId}`, [recordId, field, version]);
+    const fields = fieldsWrittenBy(command).join();
+    if (fields) this.rows.set(`${fields} ${recordId}`, [recordId, fields, version]);
   }
 
   save({ tx, farmId }: Commit): Promise<void> {
@@ -68,5 +68,5 @@ export async function fieldsWrittenAfter(
     .where('recordId', '=', recordId)
     .where('version', '>', version)
     .execute();
-  return rows.map(({ field }) => field);
+  return rows.flatMap(({ field }) => field.split(','));
 }

@@ -9,7 +9,7 @@ import { indexOf } from '../store/tables';
 import { fromUnits, ratio, subtract, toUnits } from '../values/exact';
 import type { Bin, Movement } from './records';
 
-export function placeOf(movement: Movement): Position {
+function placeOf(movement: Movement): Position {
   return positionOf('movements', 'byBin', movement);
 }
 

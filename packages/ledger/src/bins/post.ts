@@ -1,7 +1,7 @@
 /** Writing movements, and keeping their bins and counts true. */
 import { first } from '../store/scan';
 import type { StagedFarm } from '../store/staged-farm';
-import { balanceOf, countAfter, latestCount, placeOf, workedOut } from './balance';
+import { balanceOf, countAfter, workedOut } from './balance';
 import { type Misfit, misfitOf } from './fit';
 import type { Movement } from './records';
 
@@ -9,9 +9,8 @@ async function refreshBin(farm: StagedFarm, binId: string, movedCrop: string | n
   const bin = await farm.get('bins', binId);
   if (!bin) return;
   const currentBu = await balanceOf(farm, binId);
-  const count = await latestCount(farm, binId);
-  const held = { key: [binId, 'held'], after: count && placeOf(count) };
-  const needsCount = (await first(farm, 'movements', { index: 'byStatus', ...held })) !== undefined;
+  const lastHeld = await first(farm, 'movements', { index: 'byStatus', key: [binId, 'held'], reverse: true });
+  const needsCount = lastHeld !== undefined && !(await countAfter(farm, lastHeld));
   const wasEmpty = bin.currentBu === 0;
   const crop = wasEmpty === (currentBu === 0) ? bin.crop : wasEmpty ? movedCrop : null;
   const archived = bin.archived && currentBu === 0 && !needsCount;

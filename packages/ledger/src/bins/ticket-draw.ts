@@ -41,10 +41,10 @@ export async function drawForTicket(work: Work, ticket: Ticket): Promise<Notice[
   const byBinAndCrop = new Map<string, Movement[]>();
   corrections(having('applied'), drawOf(ticket)).forEach((draw, at) => {
     const leg: Movement = {
+      id: `${sourceId}:${earlier.length + at + 1}`,
       ...BLANK_MOVEMENT,
       ...draw,
       ...stamp(work),
-      id: `${sourceId}:${earlier.length + at + 1}`,
       type: draw.changeBu < 0 ? 'out' : 'in',
       bushels: Math.abs(draw.changeBu),
       ticketId: ticket.id,

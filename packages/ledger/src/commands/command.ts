@@ -62,14 +62,17 @@ export function saveOf<Fields extends z.ZodObject>(
   fields: Fields,
   needed: readonly (keyof Fields['shape'] & string)[] = [],
 ): Save<Fields> {
-  const blanks = Object.fromEntries(needed.map((field) => [field, null]));
+  const withNeeded = (given: Record<string, unknown>): object => {
+    const left = needed.filter((field) => given[field] === undefined);
+    return left.length > 0 ? { ...given, ...Object.fromEntries(left.map((field) => [field, null])) } : given;
+  };
   const changes = fields.partial().transform(withoutUndefined);
   return z.discriminatedUnion('isNew', [
     z.object({ id: input.anyId, isNew: z.literal(false), changes }),
     z.object({
       id: input.id,
       isNew: z.literal(true),
-      changes: z.preprocess((given) => ({ ...blanks, ...withoutUndefined(Object(given)) }), changes),
+      changes: z.preprocess((given) => withNeeded(Object(given)), changes),
     }),
   ]) as unknown as Save<Fields>;
 }

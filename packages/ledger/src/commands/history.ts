@@ -49,15 +49,14 @@ function differences(was: Fields, now: Fields): Pick<HistoryEntry, 'before' | 'a
   const before: Fields = {};
   const after: Fields = {};
   let differs = false;
-  const compare = (field: string): void => {
-    const [old, value] = [was[field], now[field]];
+  const compare = (field: string, old: unknown, value: unknown): void => {
     if (old === value || UNTOLD.has(field) || (isBlank(old) && isBlank(value)) || dequal(old, value)) return;
     if (old !== undefined) before[field] = old;
     if (value !== undefined) after[field] = value;
     differs = true;
   };
-  for (const field in was) compare(field);
-  for (const field in now) if (!(field in was)) compare(field);
+  for (const field in was) compare(field, was[field], now[field]);
+  for (const field in now) if (!Object.hasOwn(was, field)) compare(field, undefined, now[field]);
   return differs ? { before, after } : undefined;
 }
 

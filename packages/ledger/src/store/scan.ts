@@ -10,7 +10,7 @@ export async function first<T extends TableName>(
   table: T,
   selection: Selection<T>,
 ): Promise<Row<T> | undefined> {
-  return (await farm.range(table, { ...selection, limit: 1 }))[0];
+  return (await farm.range(table, { limit: 1, ...selection }))[0];
 }
 
 /** The first `limit` rows that pass a test which no index answers, reading no more of the table than it must. */
