@@ -34,6 +34,23 @@ describe('a device that is left open', () => {
     expect(cab.records.isPending('tickets', id)).toBe(false);
   });
 
+  it('sends save after save without hanging up, and is left with one pull waiting', async () => {
+    const { farmId, owner } = await server.createFarm();
+    const links = await stock(owner);
+    const app = await appOf(server.url, farmId, owner, { live: true });
+    const hangUps = vi.fn();
+    app.phone.network = (url, init) => (init.signal?.addEventListener('abort', hangUps), fetch(url, init));
+
+    for (let load = 0; load < 3; load++) {
+      await isHeld(server, farmId);
+      await app.do(newTicket(links));
+      await soon(() => expect(app.records.status.waiting).toBe(0));
+    }
+
+    await isHeld(server, farmId);
+    expect(hangUps).not.toHaveBeenCalled();
+  });
+
   it('tries again by itself when the signal comes back', async () => {
     const { farmId, owner } = await server.createFarm();
     const links = await stock(owner);

@@ -43,6 +43,9 @@ function totalSize(segments: Segment[]): number {
  * So a crash or a second tab can leave a stray key, but never a cursor that is ahead of its rows.
  */
 export class StoredCopy {
+  /** The manifest that this tab's last page left. It saves a read, and the guard finds out if it is stale. */
+  private appended: Manifest | null = null;
+
   constructor(
     private readonly shelf: Shelf,
     private readonly newId: () => string,
@@ -60,8 +63,9 @@ export class StoredCopy {
 
   /** Adds the page that follows version `from`. A fresh page needs `clear` first. Answers the version that storage has reached. */
   async append(page: PulledPage, from: number): Promise<number> {
-    for (;;) {
-      const old = await this.manifest();
+    const { appended } = this;
+    const follows = appended?.version === from && appended.scope === page.scope && from < page.version;
+    for (let old = follows ? appended : await this.manifest(); ; old = await this.manifest()) {
       if (old && old.scope !== page.scope) return 0;
       // Another tab is ahead, or is making a new copy that this page would leave a gap in.
       const reached = old?.version ?? 0;
@@ -72,7 +76,7 @@ export class StoredCopy {
       const segments = [...(old?.segments ?? []), ...added];
       const next = { ...old, cursor, version, scope, whole: old?.whole || !more, segments };
       const writes = added.map(({ key }): KeyChange => [key, JSON.stringify(changes)]);
-      if (await this.replace(old, next, writes)) return version;
+      if (await this.replace(old, next, writes)) return (this.appended = next).version;
     }
   }
 

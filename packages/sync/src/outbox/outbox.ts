@@ -29,13 +29,10 @@ export class Outbox {
     return found.length + dismissed.length > 0;
   }
 
-  /** What the screen shows on top of the copy. */
-  get pendingCount(): number {
-    return this.accepted.size + this.queued.size;
-  }
-
-  pending(): Entry[] {
-    return inSendingOrder([...this.accepted.values(), ...this.queued.values()]);
+  /** What the screen shows on top of a copy at this version. */
+  pendingOver(version: number): Entry[] {
+    const unseen = [...this.accepted.values()].filter(({ receipt }) => receipt!.version > version);
+    return inSendingOrder([...unseen, ...this.queued.values()]);
   }
 
   some(test: (entry: Entry) => boolean): boolean {
@@ -43,14 +40,16 @@ export class Outbox {
   }
 
   add(entries: readonly Omit<Entry, 'order'>[]): Promise<void> {
-    return this.put(entries.map((entry) => ({ ...entry, order: ++this.lastOrder })));
+    // What is sent is what was stored, whatever the caller does with its objects afterwards.
+    const stored = JSON.parse(JSON.stringify(entries)) as typeof entries;
+    return this.put(stored.map((entry) => ({ order: ++this.lastOrder, ...entry })));
   }
 
   answer(receipts: readonly Receipt[]): Promise<void> {
     return this.put(
       receipts.flatMap((receipt) => {
         const entry = this.queued.get(receipt.id);
-        return entry ? [{ ...withoutEffects(entry), receipt }] : [];
+        return entry ? [{ receipt, ...withoutEffects(entry) }] : [];
       }),
     );
   }
@@ -65,10 +64,8 @@ export class Outbox {
   /** Adds entries, or replaces those of the same id. */
   async put(entries: readonly Entry[]): Promise<void> {
     if (entries.length === 0) return;
-    const texts = entries.map((entry) => JSON.stringify(entry));
-    await this.shelf.write(entries.map(({ id }, at): KeyChange => [id, texts[at] as string]));
-    // What is sent is what was stored, whatever the caller does with its objects afterwards.
-    for (const text of texts) this.file(JSON.parse(text) as Entry);
+    await this.shelf.write(entries.map((entry): KeyChange => [entry.id, JSON.stringify(entry)]));
+    for (const entry of entries) this.file(entry);
     if (entries.some((entry) => entry.firstVersion !== undefined && !entry.receipt)) this.sort();
   }
 

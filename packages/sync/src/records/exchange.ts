@@ -16,10 +16,13 @@ interface Place {
 }
 
 export interface Manner {
-  /** With nothing else to do, it waits at the server for news. */
-  listens: boolean;
   /** Ends a pull, so that a new save never waits behind one. */
   signal?: AbortSignal;
+  /**
+   * With nothing else to do, it waits at the server for news, and only this hangs up. A save just stops waiting:
+   * its push makes the server answer, and the connection is spared a new handshake.
+   */
+  listening?: AbortSignal;
 }
 
 function pushed({ id, command, today, firstVersion }: Entry): PushedCommand {
@@ -58,7 +61,7 @@ export class Exchange {
       if (answer) await this.absorb(answer, batch);
       batch = this.nextBatch();
       // Held commands are tried again after the next news, so that an exchange never spins on them.
-      const owesListen = this.manner.listens && wasPush && this.held.size > 0;
+      const owesListen = this.manner.listening && wasPush && this.held.size > 0;
       if (batch.length === 0 && !answer?.page.more && !owesListen) return;
     }
   }
@@ -67,7 +70,7 @@ export class Exchange {
     this.server.onAnswer();
     this.ahead = null;
     if (answer.page.more && this.local.outbox.queued.size === 0) {
-      this.ahead = this.request({ cursor: answer.page.cursor, epoch: answer.epoch }, 0);
+      this.ahead = this.request({ cursor: answer.page.cursor, epoch: answer.epoch });
       this.ahead.catch(() => undefined);
     }
     await this.local.absorb(answer);
@@ -113,22 +116,21 @@ export class Exchange {
   }
 
   private async pull(): Promise<Answer | null> {
-    try {
-      return await (this.ahead ?? this.request(this.place, this.manner.listens ? LONGEST_WAIT_SECONDS : 0));
-    } catch (error) {
-      if (this.manner.signal?.aborted) return null;
-      throw error;
-    }
+    const { signal, listening } = this.manner;
+    if (signal?.aborted) return null;
+    const ended = new Promise<null>((resolve) => signal?.addEventListener('abort', () => resolve(null)));
+    return Promise.race([ended, this.ahead ?? this.request(this.place, listening)]);
   }
 
-  private request(place: Place, wait: number): Promise<Answer> {
+  private request(place: Place, listening?: AbortSignal): Promise<Answer> {
+    const wait = listening ? LONGEST_WAIT_SECONDS : 0;
     return this.server.send({
       method: 'GET',
       path: farmPath(this.server.farmId, 'pull'),
       query: { ...place, wait },
       // A wait that runs far over has lost its connection. The pull after a failure has no wait, and gets longer.
       timeLimitMs: wait > 0 ? (wait + 15) * 1000 : LONG_TIME_LIMIT_MS,
-      signal: this.manner.signal,
+      signal: listening ?? this.manner.signal,
       read,
     });
   }

@@ -1,15 +1,16 @@
-import { may, MAX_COMMANDS_PER_VERSION, type Command, type Outcome } from '@grain/ledger';
+import { may, type Command, type Outcome } from '@grain/ledger';
 import { FarmCopy } from '../copy/farm-copy';
 import { StoredCopy } from '../copy/stored-copy';
 import type { Device } from '../device/device';
 import type { Shelf } from '../device/shelf';
 import { Listeners } from '../listeners';
+import type { Entry } from '../outbox/entry';
 import { Outbox } from '../outbox/outbox';
 import { SentCommands } from '../outbox/sent-commands';
 import { holdsMoney, showsMoney } from '../outbox/without-money';
 import type { Answer, Receipt } from '../protocol';
 import { Turns } from '../turns';
-import { ask, type Asked } from './ask';
+import { ask, type Asked, BATCH_SIZE } from './ask';
 import { ShownFarm } from './shown-farm';
 import { lacksFinance, NEVER_SYNCED, type Standing, standingAfter } from './standing';
 
@@ -56,7 +57,7 @@ export class LocalFarm {
       this.outbox.reload(),
     ]);
     this.standing = standing ?? NEVER_SYNCED;
-    const pending = this.outbox.pending();
+    const pending = this.pending();
     const startsEarly = workingSet !== null && pending.every((entry) => entry.effects);
     if (startsEarly) this.shown.showEarly(workingSet, pending);
     else await this.load();
@@ -147,8 +148,7 @@ export class LocalFarm {
       await this.copy.receive(page);
 
       // A long outbox is replayed once, when it is through, and not after each of its batches.
-      const isThrough = this.outbox.queued.size === 0 && !page.more;
-      const isWorthIt = isThrough || page.fresh || this.outbox.pendingCount <= MAX_COMMANDS_PER_VERSION;
+      const isWorthIt = page.fresh || this.pending().length <= BATCH_SIZE;
       if (isWorthIt && (this.copy.isBehind || receipts.length > 0)) await this.rebase();
       if (page.fresh || !page.more) this.announce();
       await this.shelf.writeJson(STANDING, this.standing);
@@ -160,15 +160,16 @@ export class LocalFarm {
     return this.change(async () => {
       if (this.copy.isBehind) await this.rebase();
       this.announce();
-
-      const reached = Math.min(this.copy.shownVersion, this.copy.storedVersion);
-      const shown = [...this.outbox.accepted.values()].filter(({ receipt }) => receipt!.version <= reached);
-      await this.sent.keep(shown, this.standing.serverNow, !lacksFinance(this.standing));
     });
   }
 
-  /** Housekeeping, for a quiet moment. It holds up no save. */
+  /** Housekeeping, for a quiet moment. */
   async tidy(): Promise<void> {
+    await this.turns.take(() => {
+      const reached = Math.min(this.copy.shownVersion, this.copy.storedVersion);
+      const shown = [...this.outbox.accepted.values()].filter(({ receipt }) => receipt!.version <= reached);
+      return this.sent.keep(shown, this.standing.serverNow, !lacksFinance(this.standing));
+    });
     await this.copy.tidy();
     await this.sent.expire(this.standing.serverNow);
   }
@@ -208,9 +209,13 @@ export class LocalFarm {
     return this.turns.take(task).finally(this.onChange.call);
   }
 
+  private pending(): Entry[] {
+    return this.outbox.pendingOver(this.copy.place?.version ?? 0);
+  }
+
   private rebase(): Promise<void> {
     this.hasNews = true;
-    return this.shown.rebase(this.outbox.pending(), this.standing.member);
+    return this.shown.rebase(this.pending(), this.standing.member);
   }
 
   private announce(): void {

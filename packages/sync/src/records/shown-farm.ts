@@ -66,11 +66,10 @@ export class ShownFarm {
     this.copy.catchUp();
     this.entries = 0;
     const overlay = new StagedFarm(this.copy.farm);
-    const unseen = entries.filter(({ receipt }) => !receipt || receipt.version > this.copy.shownVersion);
-    for (let at = 0; actor && at < unseen.length; at += BATCH_SIZE) {
+    for (let at = 0; actor && at < entries.length; at += BATCH_SIZE) {
       if (at > 0) await letScreenDraw();
       const posting = new Posting(overlay);
-      for (const { command, now, today } of unseen.slice(at, at + BATCH_SIZE)) {
+      for (const { command, now, today } of entries.slice(at, at + BATCH_SIZE)) {
         // One that no longer fits, or trips a bug, is only left off the screen. The server has the last word on it.
         await posting
           .run(command, { actor, arrival: 'pushed', now, today, entry: this.nextEntry() })

@@ -45,6 +45,7 @@ export class SyncedRecordStore implements RecordStore {
   private readonly retries = new Turns();
   private link: Link = { online: null, signedOut: false, error: null };
   private pulling = new AbortController();
+  private listening = new AbortController();
   private closed = false;
 
   constructor(
@@ -88,25 +89,35 @@ export class SyncedRecordStore implements RecordStore {
   readonly discard = (refusedId: string): Promise<void> => this.local.discard(refusedId);
 
   readonly sync = async (): Promise<void> => {
-    this.pulling.abort();
-    if (await this.exchange({ listens: false })) this.loop.wake();
+    this.hangUp();
+    if (await this.exchange({})) this.loop.wake();
   };
 
   /** Ends any wait, at the server or between retries. */
   wake(): void {
-    this.pulling.abort();
+    this.hangUp();
     this.loop.wake();
   }
 
   close(): void {
     this.closed = true;
     this.loop.stop();
+    this.hangUp();
+  }
+
+  private hangUp(): void {
     this.pulling.abort();
+    this.listening.abort();
+    this.listening = new AbortController();
   }
 
   private async submitBatch(commands: readonly Command[]): Promise<Outcome[]> {
     const outcomes = await this.local.submit(commands);
-    if (outcomes.some(({ ok }) => ok)) this.wake();
+    if (outcomes.some(({ ok }) => ok)) {
+      // Given no reason, `abort` makes an error with a stack trace.
+      this.pulling.abort('saved');
+      this.loop.wake();
+    }
     return outcomes;
   }
 
@@ -114,7 +125,8 @@ export class SyncedRecordStore implements RecordStore {
     const { signal } = (this.pulling = new AbortController());
     const listens = this.link.online === true && this.link.error === null;
     const [startedAt, cursor] = [this.clock.now(), this.local.copy.place?.cursor];
-    if (!(await this.exchange({ listens, signal }))) return 'failed';
+    const listening = listens ? this.listening.signal : undefined;
+    if (!(await this.exchange({ signal, listening }))) return 'failed';
     const wasQuiet = listens && !signal.aborted && cursor === this.local.copy.place?.cursor;
     return wasQuiet && Math.abs(this.clock.now() - startedAt) < SHORTEST_QUIET_ROUND_MS
       ? SHORTEST_QUIET_ROUND_MS
