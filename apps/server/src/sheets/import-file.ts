@@ -1,8 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
-import { type Command, localDay, MAX_COMMANDS_PER_VERSION } from '@grain/ledger';
+import { type Command, type FarmReader, localDay, MAX_COMMANDS_PER_VERSION } from '@grain/ledger';
 import {
   findTable,
   type ImportName,
+  type ImportOptions,
   type ImportPlan,
   IMPORTS,
   pauses,
@@ -12,7 +13,8 @@ import {
   SheetError,
   type Spelling,
 } from '@grain/sheets';
-import type { Caller } from '../farms/membership';
+import { SqlFarm } from '../db/sql-farm';
+import { type Caller, checkMember } from '../farms/membership';
 import { readFarm } from '../farms/read-farm';
 import { writeFarm } from '../farms/write-farm';
 import { ApiError } from '../http/api-error';
@@ -49,6 +51,27 @@ async function save(services: Services, caller: Caller, commands: Command[]): Pr
   }
 }
 
+type Plan = (
+  farm: FarmReader,
+  how: Pick<ImportOptions, 'actor' | 'save' | 'countsOnly'>,
+) => Promise<ImportPlan>;
+
+async function planOrSave(
+  services: Services,
+  caller: Caller,
+  preview: boolean,
+  plan: Plan,
+): Promise<ImportPlan> {
+  if (preview)
+    return readFarm(services, caller, ({ farm, member }) => plan(farm, { actor: member, countsOnly: true }));
+  // Not a snapshot: each batch must find the ones before it in the farm.
+  const { read } = services.database;
+  return plan(new SqlFarm(read, caller.farmId), {
+    actor: await checkMember(read, caller),
+    save: (commands) => save(services, caller, commands),
+  });
+}
+
 export async function importFile(
   services: Services,
   caller: Caller,
@@ -59,13 +82,12 @@ export async function importFile(
     const table = rematch(findTable(await readFile(bytes), IMPORTS[kind].fields, tab), columns);
     const today = localDay(new Date(services.now()));
     const {
-      commands,
+      commands: _commands,
       sample: _sample,
       ...plan
-    } = await readFarm(services, caller, ({ farm, member }) =>
-      planImport(farm, kind, table, { ...options, actor: member, today }),
+    } = await planOrSave(services, caller, preview, (farm, how) =>
+      planImport(farm, kind, table, { ...options, ...how, today }),
     );
-    if (!preview) await save(services, caller, commands);
     const matched = Object.entries(table.matches).map(
       ([field, at = 0]) => [field, table.headings[at] ?? ''] as const,
     );

@@ -21,7 +21,7 @@ export type RowResult =
   | { outcome: 'saved' | 'draft'; problems: CellProblem[]; added: Added };
 
 export interface ImportWork {
-  /** The farm as it was before the import. */
+  /** The farm without the rows that are being rehearsed. Those already saved are in it, and in `claimed`. */
   farm: FarmReader;
   rehearsal: Rehearsal;
   lists: Lists;

@@ -1,3 +1,4 @@
+import { type Command, MAX_COMMANDS_PER_VERSION } from '@grain/ledger';
 import {
   addBuyer,
   addContract,
@@ -9,7 +10,7 @@ import {
   TestFarm,
   voidTicket,
 } from '@grain/ledger/testing';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { importInto, preview, sample } from '../testing/import-into';
 
 const HEAD = 'Ticket,Date,Buyer,Crop,Bushels';
@@ -66,6 +67,41 @@ test("rows move contracts and bins by the ledger's rules, each seeing those befo
   expect([farm.row('contracts', 'F-101').deliveredBu, farm.row('bins', 'bin').currentBu]).toEqual([
     1800, 5300,
   ]);
+});
+
+test('a long file comes to the same whether it is previewed whole or saved a batch at a time', async () => {
+  const row = (no: number, rest: string) => `${no},10/12/26,${rest}`;
+  const file = [
+    `${HEAD},Contract,Bin`,
+    row(1, 'Riverside Co-op,Corn,4000,F-101,Bin 1'),
+    row(2, 'Bunge,Corn,-5'),
+    ...Array.from({ length: MAX_COMMANDS_PER_VERSION }, (_, at) => row(at + 3, 'ADM,Corn,1')),
+    row(1, 'Riverside Co-op,Corn,4500,F-101,Bin 1'),
+    row(2, 'Bunge,Corn,5'),
+  ].join('\n');
+  const farm = await farmWithCorn();
+  await farm.must(addContract('F-101'));
+
+  const { commands, ...previewed } = await preview(farm, 'tickets', file);
+  expect(previewed.problems.slice(1).map(({ message }) => message)).toEqual([
+    'Ticket 1 from Riverside Co-op is already saved.',
+    'This puts contract F-101 over by 3,500 bu.',
+    expect.stringContaining('the bin needs a count'),
+  ]);
+  const saved: Command[] = [];
+  async function save(batch: Command[]) {
+    for (const command of batch) await farm.must(command);
+    saved.push(...batch);
+  }
+  expect(await preview(farm, 'tickets', file, { save })).toEqual({ ...previewed, commands: [] });
+  expect(saved).toEqual(commands);
+});
+
+test('a file with a wrong column is refused before any of it is saved', async () => {
+  const file = loads(...Array.from({ length: 1100 }, (_, at) => `1,5/8/26,ADM,Corn,${at + 1}`));
+  const save = vi.fn();
+  await expect(preview(new TestFarm(), 'tickets', file, { save })).rejects.toThrow('Check which column');
+  expect(save).not.toHaveBeenCalled();
 });
 
 test("a load hauled to the farm's own bin is not a ticket", async () => {

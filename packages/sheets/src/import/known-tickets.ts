@@ -10,6 +10,8 @@ export interface Load {
   buyerIds: string[];
 }
 
+type Known = Pick<Ticket, 'id' | 'buyerId'>;
+
 function sizeOf({ netBushels, netLbs }: Pick<Load, 'netBushels' | 'netLbs'>): string {
   return netBushels !== null ? `${netBushels} bu` : netLbs !== null ? `${netLbs} lb` : '';
 }
@@ -30,18 +32,19 @@ function keyOf(ticketNo: string | null, size: string): string {
 
 /** Each ticket answers for one row, so the second of two like rows is new if the farm has only one. */
 export function ticketClaimer(farm: FarmReader, claimed: Set<string>): (load: Load) => Promise<boolean> {
-  const days = new Map<string | null, Map<string, Set<Ticket>>>();
+  const days = new Map<string | null, Map<string, Known[]>>();
 
-  async function ticketsOn(date: string | null): Promise<Map<string, Set<Ticket>>> {
-    const byKey = new Map<string, Set<Ticket>>();
+  async function ticketsOn(date: string | null): Promise<Map<string, Known[]>> {
+    const byKey = new Map<string, Known[]>();
     const tickets = await farm.range(
       'tickets',
       date ? { index: 'byDate', from: date, to: date } : { index: 'byStatus', key: ['draft'] },
     );
     for (const ticket of tickets.filter((ticket) => ticket.date === date && !claimed.has(ticket.id))) {
+      const known = { id: ticket.id, buyerId: ticket.buyerId };
       for (const size of sizesOf(ticket)) {
         const key = keyOf(ticket.ticketNo, size);
-        byKey.set(key, (byKey.get(key) ?? new Set<Ticket>()).add(ticket));
+        if (!byKey.get(key)?.push(known)) byKey.set(key, [known]);
       }
     }
     return byKey;
@@ -50,14 +53,14 @@ export function ticketClaimer(farm: FarmReader, claimed: Set<string>): (load: Lo
   return async (load) => {
     const { date, buyerIds } = load;
     if (!days.has(date)) days.set(date, await ticketsOn(date));
-    const alike = days.get(date)?.get(keyOf(load.ticketNo, sizeOf(load))) ?? new Set();
-    for (const ticket of alike) {
-      if (ticket.buyerId && buyerIds.length > 0 && !buyerIds.includes(ticket.buyerId)) continue;
-      alike.delete(ticket);
-      if (claimed.has(ticket.id)) continue;
-      claimed.add(ticket.id);
-      return true;
-    }
-    return false;
+    const same = days
+      .get(date)
+      ?.get(keyOf(load.ticketNo, sizeOf(load)))
+      ?.find(
+        ({ id, buyerId }) =>
+          !claimed.has(id) && (!buyerId || buyerIds.length === 0 || buyerIds.includes(buyerId)),
+      );
+    if (same) claimed.add(same.id);
+    return same !== undefined;
   };
 }

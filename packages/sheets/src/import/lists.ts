@@ -8,13 +8,9 @@ import {
   nameKeyOf,
   USUAL_LBS_PER_BU,
 } from '@grain/ledger';
-import { SheetError } from '../files/sheet';
-
 import { plainCropName } from './crop-names';
 import type { Rehearsal } from './rehearsal';
 import { idFor } from './row-ids';
-
-const MOST_NAMES = 500;
 
 export interface Found {
   /** Null for a blank, and for a name that could not be added. */
@@ -95,9 +91,7 @@ export class Lists {
     if (name === null) return { id: null };
     const known = this.found[list];
     const found = known.get(name) ?? (await find(name));
-    if (known.set(name, found).size > MOST_NAMES) {
-      throw new SheetError(`This file names more than ${MOST_NAMES} ${list}. Check which column holds them.`);
-    }
+    known.set(name, found);
     return found;
   }
 

@@ -1,4 +1,14 @@
-import { type Command, countOf, exact, type FarmReader, findCrop, input } from '@grain/ledger';
+import {
+  type Change,
+  type Command,
+  countOf,
+  exact,
+  type FarmReader,
+  findCrop,
+  input,
+  MAX_COMMANDS_PER_VERSION,
+  plainNumber,
+} from '@grain/ledger';
 import { pauses } from '../pause';
 import { listed, requireColumns, tableNotes } from '../reading/check-columns';
 import { type Fields, quoted } from '../reading/field';
@@ -6,10 +16,10 @@ import type { Table } from '../reading/find-table';
 import { type CellProblem, type ReadRow, rowReader, type Spelling } from '../reading/read-rows';
 import { binImport } from './bins';
 import { contractImport } from './contracts';
-import { type Added, type ImportKind, type ImportWork, skipped } from './import-kind';
+import { type Added, type ImportKind, type ImportWork, type RowResult, skipped } from './import-kind';
 import { Lists } from './lists';
 import { type Importer, Rehearsal } from './rehearsal';
-import { occurrenceIds } from './row-ids';
+import { survey } from './survey';
 import { ticketImport } from './tickets';
 
 export const IMPORTS = {
@@ -28,6 +38,10 @@ export interface ImportOptions extends Importer, Spelling {
   crop?: string;
   onProgress?(fraction: number): void;
   signal?: AbortSignal;
+  /** Saves each batch as it is worked out, to the farm that is being read. The plan then holds no commands. */
+  save?(commands: Command[]): Promise<void>;
+  /** For a preview that will not be saved: the plan holds no commands. */
+  countsOnly?: boolean;
 }
 
 export interface RowProblem extends CellProblem {
@@ -67,7 +81,14 @@ function listNotes(commands: Command[], lists: Lists): string[] {
   return [...notes, ...merges];
 }
 
-/** Works out what importing the table would do, by running it through the ledger. Nothing is saved. */
+/** Whether a later row's outcome can hang on this. A ticket does only as a duplicate, and a delivery on a contract. */
+function mattersLater({ table, after }: Change, repeatedNumbers: Set<string>): boolean {
+  if (table === 'tickets') return repeatedNumbers.has(plainNumber(after?.ticketNo ?? ''));
+  if (table === 'deliveries') return after?.kind === 'contract';
+  return table !== 'sales' && table !== 'holdings';
+}
+
+/** Works out what importing the table does, by running it through the ledger. Only `options.save` saves anything. */
 export async function planImport(
   farm: FarmReader,
   name: ImportName,
@@ -86,15 +107,7 @@ export async function planImport(
     return row;
   }
 
-  // Every row's id is known before any is matched, so that no row takes the record that is another's own.
-  const nextId = occurrenceIds();
-  const ids: string[] = [];
-  for (let at = 0; at < records.length; at++) {
-    const { values } = read(at);
-    ids.push(values.id ? String(values.id) : nextId(name, ...kind.facts(values)));
-    await pause();
-  }
-
+  const { ids, repeatedNumbers } = await survey(kind, records.length, (at) => read(at).values, pause);
   const rehearsal = new Rehearsal(farm, options);
   const work: ImportWork = {
     farm,
@@ -114,13 +127,23 @@ export async function planImport(
     problems: [],
     notes: [],
     sample: [],
-    commands: rehearsal.commands,
+    commands: [],
   };
+  async function endBatch(): Promise<void> {
+    if (options.save) return rehearsal.saveBatch(options.save);
+    const commands = await rehearsal.rememberBatch((change) => mattersLater(change, repeatedNumbers));
+    if (!options.countsOnly) plan.commands.push(...commands);
+  }
+
+  const addedIds = new Set<string>();
   for (const [at, id] of ids.entries()) {
+    if (at > 0 && at % MAX_COMMANDS_PER_VERSION === 0) await endBatch();
     const row = read(at);
-    const result = input.id.safeParse(id).success
-      ? await importRow(row, id)
-      : skipped(row.about('id', 'That is not an id from an export'));
+    const result: RowResult = addedIds.has(id)
+      ? { outcome: 'there' }
+      : !row.values.id || input.id.safeParse(id).success
+        ? await importRow(row, id)
+        : skipped(row.about('id', 'That is not an id from an export'));
     if (result.outcome === 'there') plan.alreadyThere++;
     else
       for (const problem of result.problems)
@@ -129,6 +152,7 @@ export async function planImport(
     if (result.outcome === 'draft') plan.drafts++;
     if ('added' in result) {
       const { added } = result;
+      if (row.values.id) addedIds.add(id);
       if (plan.added++ < SAMPLE_ROWS)
         plan.sample.push({
           ...added,
@@ -142,11 +166,13 @@ export async function planImport(
     await paused;
   }
 
+  await endBatch();
+
   const leftOut = `${countOf(summaries.length, 'row')} of totals or remarks left out: row ${listed(summaries.map((row) => String(row.number)))}.`;
   plan.notes = [
     ...tableNotes(table),
     ...(summaries.length > 0 ? [leftOut] : []),
-    ...listNotes(plan.commands, work.lists),
+    ...listNotes(rehearsal.newEntries, work.lists),
     ...work.notes,
   ].slice(0, MOST_NOTES);
   return plan;

@@ -1,9 +1,11 @@
 import {
   type Actor,
+  type Change,
   type Command,
   type FarmReader,
   Posting,
   type Refusal,
+  StagedFarm,
   type Warning,
   type WarningCode,
 } from '@grain/ledger';
@@ -16,7 +18,7 @@ const REPORTED: WarningCode[] = [
   'outside_window',
   'contract_closed',
 ];
-const DOUBTS: WarningCode[] = ['unusual_price', 'unusual_basis'];
+const ALL_CONFIRMED: WarningCode[] = [...REPORTED, 'unusual_price', 'unusual_basis'];
 
 /** Later than anything that the farm holds. */
 const FIRST_ENTRY = 2 ** 52;
@@ -28,22 +30,27 @@ export interface Importer {
 
 export type Attempt = { ok: true; remarks: string[] } | { ok: false; refusal: Refusal };
 
-/** Runs an import's commands by the ledger's rules without saving, and keeps those that it accepts. */
+/** Runs an import's commands by the ledger's rules without saving, a batch at a time. */
 export class Rehearsal {
-  readonly commands: Command[] = [];
-  private readonly posting: Posting;
+  /** The commands for the buyers, crops and fields that the import adds. */
+  readonly newEntries: Command[] = [];
+  private readonly accepted: Command[] = [];
   /** New buyers, crops and fields. Each joins the import with the first row that is saved with it. */
   private readonly offered = new Map<string, Command>();
+  /** The farm, and what is remembered of the batches before this one. */
+  private readonly earlier: StagedFarm;
+  private posting: Posting;
   private entry = FIRST_ENTRY;
 
   constructor(
     farm: FarmReader,
     readonly importer: Importer,
   ) {
-    this.posting = new Posting(farm);
+    this.earlier = new StagedFarm(farm);
+    this.posting = new Posting(this.earlier);
   }
 
-  /** The farm with the rows so far in it. */
+  /** The farm with the rows so far in it, as far as they are remembered. */
   get farm(): FarmReader {
     return this.posting.farm;
   }
@@ -59,7 +66,7 @@ export class Rehearsal {
     command: Command,
     { uses = [], isExported = false }: { uses?: (string | null)[]; isExported?: boolean } = {},
   ): Promise<Attempt> {
-    const confirmed = { ...command, confirm: isExported ? [...REPORTED, ...DOUBTS] : REPORTED };
+    const confirmed = { confirm: isExported ? ALL_CONFIRMED : REPORTED, ...command };
     let outcome = await this.run(isExported ? confirmed : command);
     const warnings: Warning[] = (!outcome.ok && outcome.refusal.warnings) || [];
     if (warnings.length > 0) outcome = await this.run(confirmed);
@@ -67,11 +74,27 @@ export class Rehearsal {
 
     for (const id of uses) {
       const entry = this.offered.get(id ?? '');
-      if (entry) this.commands.push(entry);
-      this.offered.delete(id ?? '');
+      if (!entry) continue;
+      this.offered.delete(entry.input.id);
+      this.newEntries.push(entry);
+      this.accepted.push(entry);
     }
-    this.commands.push(confirmed);
+    this.accepted.push(confirmed);
     return { ok: true, remarks: [...warnings, ...outcome.notices].map(({ message }) => message) };
+  }
+
+  /** Ends a batch that is not being saved, and answers its commands. Later ones see only the rows that `matter`. */
+  async rememberBatch(matters: (change: Change) => boolean): Promise<Command[]> {
+    this.earlier.apply((await this.posting.finish()).changes.filter(matters));
+    this.posting = new Posting(this.earlier);
+    return this.accepted.splice(0);
+  }
+
+  /** Ends a batch by saving it. The farm then holds it, so nothing is remembered. */
+  async saveBatch(save: (commands: Command[]) => Promise<void>): Promise<void> {
+    await save(this.accepted.splice(0));
+    this.posting = new Posting(this.earlier);
+    for (const command of this.offered.values()) await this.run(command);
   }
 
   private run(command: Command): ReturnType<Posting['run']> {

@@ -1,6 +1,6 @@
-import { v5 } from 'uuid';
+import { parse, v5 } from 'uuid';
 
-const NAMESPACE = 'b7f0c3de-6a41-4d5b-9c52-3e8a1f7d2b60';
+const NAMESPACE = parse('b7f0c3de-6a41-4d5b-9c52-3e8a1f7d2b60');
 
 /** The same facts give the same id on any device, so a file that is imported on two of them adds its rows once. */
 export function idFor(...facts: (string | number | null)[]): string {
@@ -9,11 +9,11 @@ export function idFor(...facts: (string | number | null)[]): string {
 
 /** Like `idFor`, but two rows of one file that say the same are two records. */
 export function occurrenceIds(): typeof idFor {
-  const seen = new Map<string, number>();
+  const repeats = new Map<string, number>();
   return (...facts) => {
-    const key = JSON.stringify(facts);
-    const occurrence = (seen.get(key) ?? 0) + 1;
-    seen.set(key, occurrence);
-    return idFor(...facts, occurrence);
+    const first = idFor(...facts, 1);
+    const occurrence = (repeats.get(first) ?? 0) + 1;
+    repeats.set(first, occurrence);
+    return occurrence === 1 ? first : idFor(...facts, occurrence);
   };
 }

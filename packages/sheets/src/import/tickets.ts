@@ -7,7 +7,6 @@ import {
   plainNumber,
   type TicketInput,
 } from '@grain/ledger';
-import { SheetError } from '../files/sheet';
 import { quoted, type Values } from '../reading/field';
 import type { CellProblem, ReadRow } from '../reading/read-rows';
 import { cropYearOf } from './crop-names';
@@ -28,7 +27,6 @@ import { ticketLinks } from './ticket-links';
 type TicketValues = Values<typeof TICKET_FIELDS>;
 type TicketRow = ReadRow<typeof TICKET_FIELDS>;
 
-const MOST_REPEATS = 1000;
 /** Bushels figured from pounds, where the weights are kilograms, come to 2.2 times the weights' own. */
 const SUSPECT_RATIO = 1.8;
 
@@ -51,6 +49,13 @@ function statusOf({ status }: TicketValues): 'void' | 'draft' | 'reviewed' {
   return /^draft$/i.test(status ?? '') ? 'draft' : 'reviewed';
 }
 
+/** A new ticket's fields start blank, and a long import should not carry a million nulls to the server. */
+function withoutBlanks(changes: Record<string, unknown>): TicketInput {
+  const given: Record<string, unknown> = {};
+  for (const field in changes) if ((changes[field] ?? false) !== false) given[field] = changes[field];
+  return given;
+}
+
 async function save(
   { rehearsal }: ImportWork,
   row: TicketRow,
@@ -65,7 +70,7 @@ async function save(
   };
   const saveAs = (status: string): Command => ({
     name: 'ticket.save',
-    input: { id, isNew: true, changes: { ...changes, status } },
+    input: { id, isNew: true, changes: { status, ...changes } },
   });
   const status = statusOf(values);
   const reviewed = status === 'reviewed' ? await rehearsal.add(saveAs('reviewed'), options) : undefined;
@@ -103,17 +108,6 @@ async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => 
   const { farm, lists, rehearsal } = work;
   const claim = ticketClaimer(farm, work.claimed);
   const links = await ticketLinks(work);
-  const repeats = new Map<string, number>();
-
-  function countRepeat(ticketNo: string): void {
-    const number = plainNumber(ticketNo);
-    const count = (repeats.get(number) ?? 0) + 1;
-    if (count > MOST_REPEATS)
-      throw new SheetError(
-        `More than ${formatNumber(MOST_REPEATS)} rows have the ticket number ${quoted(ticketNo)}. Check which column holds it.`,
-      );
-    repeats.set(number, count);
-  }
 
   return async (row, id) => {
     const { values } = row;
@@ -124,7 +118,6 @@ async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => 
     if (!isExported && links.binNamed(values.buyer)) {
       return skipped(row.about('buyer', 'That is one of your bins. Log this load as grain moved into it'));
     }
-    if (ticketNo) countRepeat(ticketNo);
     const buyer = await lists.buyer(values.buyer, isExported);
     const crop = await lists.crop(values.crop, values.lbsPerBu);
     const field = await lists.field(values.field);
@@ -168,28 +161,27 @@ async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => 
       });
     }
     const source = links.sourceOf(values);
-    const changes: TicketInput = {
-      ...{
-        ticketNo,
-        date,
-        ...weights,
-        netBushels,
-        moisturePct,
-        dockagePct,
-        foreignMaterialPct,
-        note,
-        allocations,
-      },
-      ...{ buyerId: buyer.id, crop: crop.id, binId: source.binId, fieldId: field.id ?? source.fieldId },
+    const changes = withoutBlanks({
+      ticketNo,
+      date,
+      grossLbs: weights.grossLbs,
+      tareLbs: weights.tareLbs,
+      netLbs: weights.netLbs,
+      netBushels,
+      moisturePct,
+      dockagePct,
+      foreignMaterialPct,
+      note,
+      allocations,
+      buyerId: buyer.id,
+      crop: crop.id,
+      binId: source.binId,
+      fieldId: field.id ?? source.fieldId,
       testWeight: values.testWeight || null,
       cropYear: cropYearOf(values),
       isOpeningBalance: isYes(values.isOpeningBalance),
-    };
-    // A new ticket's fields start blank, and a long import should not carry a million nulls to the server.
-    const given = Object.entries(changes).filter(
-      ([, value]) => value !== null && value !== undefined && value !== false,
-    );
-    return save(work, row, id, Object.fromEntries(given), remarks);
+    });
+    return save(work, row, id, changes, remarks);
   };
 }
 

@@ -36,6 +36,7 @@ function bare(text: string, kind: FigureKind): string {
 /** The decimal mark that this cell proves the file to use, if it proves one. */
 export function markIn(cell: Cell, kind: FigureKind): DecimalMark | undefined {
   if (typeof cell === 'number' || cell.length > LONGEST_FIGURE) return undefined;
+  if (PLAIN.test(cell)) return cell.includes('.') ? 'point' : undefined;
   const text = bare(cell, kind);
   const mark =
     EITHER_WAY.test(text) || /([.,])\d{3}\1/.test(text) ? undefined : /^[-+$\d.,]*([.,])\d+$/.exec(text)?.[1];
@@ -97,5 +98,7 @@ export function readFigure(
   if (Number.isNaN(figure)) return { cause: 'is not a number' };
   if (Math.abs(figure) > LARGEST_FIGURE) return { cause: 'is too large' };
   // A formula leaves 555.892857 where the cell shows 555.89. Part of a pound is left for the ledger to question.
-  return exact.multiply(figure * scale, 1, kind === 'pounds' ? DECIMALS.price : DECIMALS[kind]);
+  const decimals = kind === 'pounds' ? DECIMALS.price : DECIMALS[kind];
+  const isRound = scale === 1 && exact.fromUnits(exact.toUnits(figure, decimals), decimals) === figure;
+  return isRound ? figure + 0 : exact.multiply(figure * scale, 1, decimals);
 }

@@ -116,17 +116,16 @@ export async function rowReader<F extends Fields>(
   const isExport = matches.id !== undefined;
   const scales = columns.map((column) => (isExport ? 1 : percentScale(column, columns)));
   const blank = Object.fromEntries(Object.keys(fields).map((name) => [name, null]));
+  const days = new Map<Cell, Reading<string>>();
 
   function readCell(cell: Cell, { kind }: Field, scale: number): Reading<string | number> {
     if (kind === 'text' || (kind === 'code' && isExport))
       return cell === '' || (!isExport && isNothing(cell)) ? null : String(cell);
     if (isNothing(cell)) return null;
     if (isFigure(kind)) return readFigure(cell, kind, marks, String(cell).endsWith('%') ? 1 : scale);
-    return kind === 'day'
-      ? readDay(cell, dates, spelling.dates)
-      : kind === 'month'
-        ? readMonth(cell)
-        : readCode(cell);
+    if (kind !== 'day') return kind === 'month' ? readMonth(cell) : readCode(cell);
+    if (!days.has(cell)) days.set(cell, readDay(cell, dates, spelling.dates));
+    return days.get(cell) ?? null;
   }
 
   function read({ number, cells }: SheetRow): ReadRow<F> {
