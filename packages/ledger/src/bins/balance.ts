@@ -26,13 +26,22 @@ export function levelOf(bookBu: number): number {
   return Math.max(0, bookBu);
 }
 
-/** What a bin held after these applied movements, which are all of its own up to some point, oldest first. */
+/** All that decides what a bin held at the end of a day: its last count by then, and every movement after it. */
+export async function sinceCount(farm: FarmReader, binId: string, day: string): Promise<Movement[]> {
+  const count = await latestCount(farm, binId, day);
+  const after = count && placeOf(count);
+  const since = await farm.range('movements', { index: 'byBin', key: [binId], after, to: day });
+  return count ? [count, ...since] : since;
+}
+
+/** What a bin held after the movements that `sinceCount` gives. */
 export function contentsAfter(movements: Movement[]): Pick<Bin, 'crop' | 'currentBu'> & { bookBu: number } {
   let units = 0;
   let crop: string | null = null;
   for (const movement of movements) {
-    if (units <= 0 || movement.isCount) crop = movement.crop ?? crop;
-    units += toUnits(movement.changeBu);
+    if (movement.status !== 'applied') continue;
+    if (units <= 0) crop = movement.crop ?? crop;
+    units += toUnits(movement.measuredBu ?? movement.changeBu);
   }
   const bookBu = fromUnits(units);
   return { crop: bookBu > 0 ? crop : null, currentBu: levelOf(bookBu), bookBu };
@@ -44,8 +53,10 @@ function balanceBefore(farm: FarmReader, movement: Movement): Promise<number> {
   return farm.sum('movements', { index: 'byStatus', ...earlier }, 'changeBu');
 }
 
-export function latestCount(farm: FarmReader, binId: string): Promise<Movement | undefined> {
-  return first(farm, 'movements', { index: 'byCount', key: [binId, 'applied', true], reverse: true });
+/** The last of all, or by the end of a day. */
+export function latestCount(farm: FarmReader, binId: string, day?: string): Promise<Movement | undefined> {
+  const key = [binId, 'applied', true];
+  return first(farm, 'movements', { index: 'byCount', key, to: day, reverse: true });
 }
 
 export async function countAfter(farm: FarmReader, movement: Movement): Promise<Movement | undefined> {

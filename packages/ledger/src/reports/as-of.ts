@@ -1,5 +1,5 @@
 /** Records as they stood at the end of a day. Everything goes by its own date, not by when it was entered. */
-import { contentsAfter } from '../bins/balance';
+import { contentsAfter, sinceCount } from '../bins/balance';
 import type { Bin } from '../bins/records';
 import type { Contract } from '../contracts/contract';
 import { statusOf } from '../contracts/terms';
@@ -21,22 +21,21 @@ export function wasStored(delivery: Delivery, day: string): boolean {
   return delivery.date <= day && (delivery.kind === 'storage' || soldDay(delivery) > day);
 }
 
-/** Its tickets are those hauled out since it was last empty. */
+/** Its tickets are those hauled out since it was last empty or counted. */
 export async function binOn(farm: FarmReader, bin: Bin, day: string): Promise<Bin & Traced> {
-  const movements = await farm.range('movements', { index: 'byBin', key: [bin.id], to: day });
+  const movements = await sinceCount(farm, bin.id, day);
   const draws = new Map<string, number>();
-  let [level, isHeld] = [0, false];
-  for (const { status, ticketId, changeBu, isCount } of movements) {
-    if (status === 'held') isHeld = true;
+  let level = 0;
+  for (const { status, ticketId, changeBu, measuredBu } of movements) {
     if (status !== 'applied') continue;
-    if (isCount) isHeld = false;
     if (ticketId) draws.set(ticketId, (draws.get(ticketId) ?? 0) + toUnits(changeBu));
-    level += toUnits(changeBu);
+    level += toUnits(measuredBu ?? changeBu);
     if (level === 0) draws.clear();
   }
-  const { crop, currentBu, bookBu } = contentsAfter(movements.filter(({ status }) => status === 'applied'));
+  const { crop, currentBu, bookBu } = contentsAfter(movements);
+  const needsCount = bookBu < 0 || movements.some(({ status }) => status === 'held');
   const ticketIds = [...draws.keys()].filter((ticketId) => draws.get(ticketId) !== 0);
-  return { ...bin, crop, currentBu, needsCount: isHeld || bookBu < 0, ticketIds };
+  return { ...bin, crop, currentBu, needsCount, ticketIds };
 }
 
 export function holdingsOn(deliveries: Delivery[], day: string): (Holding & Traced)[] {

@@ -57,7 +57,10 @@ export async function positionOn(
   viewer: Omit<Actor, 'id'>,
 ): Promise<FarmPosition> {
   const newYear = newYearOf(day);
-  const deliveries = await farm.range('deliveries', { index: 'byDate' });
+  // A load that was sold as it was hauled, in an earlier year, has no part in any figure.
+  const deliveries = (await farm.range('deliveries', { index: 'byDate' })).filter(
+    (load) => load.date >= newYear || load.soldOn !== null || load.kind === 'storage',
+  );
   const everyContract = await farm.range('contracts', { index: 'byEndDate' });
   const moved = movedSince(newYear, deliveries, everyContract);
   const thisYear = deliveries.filter((delivery) => soldDay(delivery) >= newYear && soldDay(delivery) <= day);

@@ -1,9 +1,10 @@
 /** Opening + in − out ± transferred ± adjusted = on hand. */
-import { contentsAfter } from '../bins/balance';
+import { contentsAfter, sinceCount } from '../bins/balance';
 import type { Bin, Movement } from '../bins/records';
 import type { FarmReader } from '../store/farm-reader';
 import { holdingId } from '../tickets/deliveries';
 import type { Delivery, Holding } from '../tickets/records';
+import { daysAfter } from '../values/day';
 import { add, subtract, sumOf } from '../values/exact';
 import { soldDay, wasStored } from './as-of';
 import { groupsOf, type Period, ticketIdsOf, type Traced } from './grouping';
@@ -40,21 +41,19 @@ function change(movements: Movement[]): number {
 
 type Contents = ReturnType<typeof contentsAfter>;
 
-/** Some applied movements up to the period's end, and what the bins held of that grain at its start and end. */
-function binFlow(movements: Movement[], from: string, opening: Contents[], closing: Contents[]): Flow {
-  const during = movements.filter(({ date }) => date >= from);
+/** Some applied movements of the period, and what the bins held of that grain at its start and end. */
+function binFlow(during: Movement[], opening: Contents[], closing: Contents[]): Flow {
   const going = (way: Movement['type']): number => change(during.filter((leg) => wayOf(leg) === way));
   const draws = groupsOf(during, (leg) => leg.ticketId).filter((legs) => change(legs) !== 0);
   const openingBu = sumOf(opening, (bin) => bin.currentBu);
   const onHandBu = sumOf(closing, (bin) => bin.currentBu);
-  const offBookBefore = subtract(openingBu, change(movements.filter(({ date }) => date < from)));
-  const offBookAfter = subtract(onHandBu, change(movements));
+  const offBook = subtract(onHandBu, openingBu, change(during));
   return {
     openingBu,
     inBu: going('in'),
     outBu: subtract(0, going('out')),
     transferredBu: going('transfer'),
-    adjustedBu: add(going('adjust'), offBookAfter, -offBookBefore),
+    adjustedBu: add(going('adjust'), offBook),
     onHandBu,
     ticketIds: ticketIdsOf(draws.flat()),
   };
@@ -80,24 +79,25 @@ function hasGrain({ openingBu, inBu, outBu, transferredBu, adjustedBu }: Flow): 
 
 export async function tieOut(farm: FarmReader, period: Period): Promise<TieOut> {
   const { from, to } = period;
-  const movements = await farm.range('movements', { index: 'byDate', to });
+  const movements = await farm.range('movements', { index: 'byDate', from, to });
   const applied = movements.filter(({ status }) => status === 'applied');
 
   const bins: TieOut['bins'] = [];
   const opening: Contents[] = [];
   const closing: Contents[] = [];
   for (const bin of await farm.range('bins', { index: 'all' })) {
-    const legs = await farm.range('movements', { index: 'byStatus', key: [bin.id, 'applied'], to });
-    const [start, end] = [contentsAfter(legs.filter(({ date }) => date < from)), contentsAfter(legs)];
-    bins.push({ bin, ...binFlow(legs, from, [start], [end]) });
+    const legs = await farm.range('movements', { index: 'byStatus', key: [bin.id, 'applied'], from, to });
+    const start = contentsAfter(await sinceCount(farm, bin.id, daysAfter(from, -1)));
+    const end = contentsAfter(await sinceCount(farm, bin.id, to));
+    bins.push({ bin, ...binFlow(legs, [start], [end]) });
     opening.push(start);
     closing.push(end);
   }
 
-  const crops = groupsOf(applied, (leg) => leg.crop).map((legs) => {
-    const { crop } = legs[0];
-    const ofCrop = (contents: Contents[]): Contents[] => contents.filter((bin) => bin.crop === crop);
-    return { crop, ...binFlow(legs, from, ofCrop(opening), ofCrop(closing)) };
+  const crops = [...new Set([...applied, ...opening, ...closing].map(({ crop }) => crop))].map((crop) => {
+    const ofCrop = <Grain extends Pick<Bin, 'crop'>>(all: Grain[]): Grain[] =>
+      all.filter((grain) => grain.crop === crop);
+    return { crop, ...binFlow(ofCrop(applied), ofCrop(opening), ofCrop(closing)) };
   });
 
   const stored = (await farm.range('deliveries', { index: 'byDate', to })).filter(
@@ -111,6 +111,6 @@ export async function tieOut(farm: FarmReader, period: Period): Promise<TieOut> 
       crop: loads[0].crop,
       ...elevatorFlow(loads, period),
     })),
-    held: movements.filter(({ status, date }) => status === 'held' && date >= from),
+    held: movements.filter(({ status }) => status === 'held'),
   };
 }
