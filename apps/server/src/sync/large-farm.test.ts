@@ -87,6 +87,32 @@ describe.sequential('a farm of many years', () => {
     expect(await everyTicket(records)).toHaveLength(TICKETS + 1);
   });
 
+  it('saves a new Draft before the rest has loaded, and waits for it to find a duplicate', async () => {
+    const app = await appOf(server.url, farmId, owner);
+    const { phone } = app;
+    const reads = vi.spyOn(phone.values, 'get');
+    const { records } = await restart(phone);
+    const draft = newTicket({ status: 'draft', ticketNo: null });
+    const { id } = draft.input;
+    reads.mockClear();
+
+    await records.submit(draft);
+
+    expect(await records.farm.get('tickets', id)).toMatchObject({ status: 'draft' });
+    expect(records.isPending('tickets', id)).toBe(true);
+    expect(reads).not.toHaveBeenCalled();
+
+    const { ticketNo } = await owner.get(`/tickets/${oldest}`);
+    const [reviewed, noted] = await Promise.all([
+      records.submit(editTicket(id, { status: 'reviewed', buyerId, ticketNo })),
+      records.submit(editTicket(id, { note: 'After the review' })),
+    ]);
+    expect(reviewed).toMatchObject({ refusal: { code: 'duplicate' } });
+    expect(noted.ok).toBe(true);
+    expect(await records.farm.get('tickets', id)).toMatchObject({ note: 'After the review' });
+    expect(records.status.waiting).toBe(2);
+  });
+
   it('writes only a little for a save', async () => {
     const app = await appOf(server.url, farmId, owner);
     const writes = vi.spyOn(app.phone.values, 'set');

@@ -31,9 +31,10 @@ export class FarmCopy {
         this.stored.read<WorkingSet>([key]),
         this.stored.read<Changes>(manifest.segments.slice(covers).map((segment) => segment.key)),
       ]);
-      const farm = new WorkingSetFarm(set as WorkingSet, whole);
+      const farm = WorkingSetFarm.of(set as WorkingSet, whole);
       for (const changes of late) applyChanges(farm.rows, changes);
       this.place = manifest;
+      this.shownVersion = manifest.version;
       return farm;
     } catch (error) {
       if (error instanceof CopyMoved || error instanceof SyntaxError) return null;

@@ -116,7 +116,7 @@ export class StoredCopy {
       writes.push([key, JSON.stringify(changes)]);
     }
     const workingSet = { key: this.newId(), covers: segments.length };
-    writes.push([workingSet.key, JSON.stringify(await workingSetOf(farm))]);
+    writes.push([workingSet.key, JSON.stringify(await workingSetOf(farm, this.newId()))]);
     await this.replace(old, { ...old, segments, workingSet }, writes);
     await this.sweep();
   }

@@ -38,9 +38,21 @@ export interface WorkingSet {
   changes: Changes;
   /** For each table that was cut short, the newest row that counts as old. Every row after it is in the set. */
   edges: Partial<Record<TableName, Row>>;
+  /** No ticket that was left out has an id between these. Ids start with the time, so a new ticket's falls here. */
+  freeIds?: [above: string, below: string];
 }
 
-export async function workingSetOf(farm: MemoryFarm): Promise<WorkingSet> {
+function freeAround(newId: string, farm: MemoryFarm, kept: Set<Row>): WorkingSet['freeIds'] {
+  let [above, below] = ['', '\uffff'];
+  for (const row of farm.rows('tickets').values()) {
+    if (kept.has(row)) continue;
+    if (row.id <= newId && row.id > above) above = row.id;
+    if (row.id > newId && row.id < below) below = row.id;
+  }
+  return [above, below];
+}
+
+export async function workingSetOf(farm: MemoryFarm, newId: string): Promise<WorkingSet> {
   const set: WorkingSet = { changes: {}, edges: {} };
   for (const table of TABLE_NAMES) {
     const open = OPEN_ROWS[table] && Object.entries(OPEN_ROWS[table]);
@@ -55,28 +67,39 @@ export async function workingSetOf(farm: MemoryFarm): Promise<WorkingSet> {
       }
     }
     if (edge) set.edges[table] = edge;
+    if (table === 'tickets') set.freeIds = freeAround(newId, farm, kept);
     set.changes[table] = { rows: packRows([...kept]) };
   }
   return set;
 }
 
+export class NotLoaded extends Error {}
+
 /** Answers from the working set whatever it can answer in full, and waits for the whole farm for the rest. */
 export class WorkingSetFarm implements FarmReader {
-  /** Later changes are applied here. */
-  readonly rows = new MemoryFarm();
-  private readonly edges: WorkingSet['edges'];
-
-  constructor(
-    { changes, edges }: WorkingSet,
+  private constructor(
+    /** Later changes are applied here. */
+    readonly rows: MemoryFarm,
+    private readonly extent: Omit<WorkingSet, 'changes'>,
     private readonly whole: () => Promise<FarmReader>,
-  ) {
-    applyChanges(this.rows, changes);
-    this.edges = edges;
+  ) {}
+
+  static of({ changes, ...extent }: WorkingSet, whole: () => Promise<FarmReader>): WorkingSetFarm {
+    const rows = new MemoryFarm();
+    applyChanges(rows, changes);
+    return new WorkingSetFarm(rows, extent, whole);
+  }
+
+  /** The same rows, but it throws `NotLoaded` where it would wait. */
+  withoutWaiting(): FarmReader {
+    return new WorkingSetFarm(this.rows, this.extent, () => Promise.reject(new NotLoaded()));
   }
 
   async get<T extends TableName>(table: T, id: string): Promise<Row<T> | undefined> {
     const row = this.rows.rows(table).get(id);
-    return row || !this.edges[table] ? row : (await this.whole()).get(table, id);
+    const { edges, freeIds } = this.extent;
+    const isFree = table === 'tickets' && freeIds && freeIds[0] < id && id < freeIds[1];
+    return row || isFree || !edges[table] ? row : (await this.whole()).get(table, id);
   }
 
   async range<T extends TableName>(table: T, query: Query<T>): Promise<Row<T>[]> {
@@ -91,7 +114,7 @@ export class WorkingSetFarm implements FarmReader {
 
   /** `last` is the oldest row of a newest-first page that is full, so that nothing older could join it. */
   private holdsAll(table: TableName, { index: name, key = [], from }: Selection, last?: Row): boolean {
-    const edge = this.edges[table];
+    const edge = this.extent.edges[table];
     if (!edge) return true;
     const index = indexOf(table, name);
     if (index.by.some((field, at) => OPEN_ROWS[table]?.[field]?.includes(key[at] ?? null))) return true;

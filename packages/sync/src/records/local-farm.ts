@@ -1,6 +1,7 @@
-import { may, type Command, type Outcome } from '@grain/ledger';
+import { may, type Command, type FarmReader, type Outcome } from '@grain/ledger';
 import { FarmCopy } from '../copy/farm-copy';
 import { StoredCopy } from '../copy/stored-copy';
+import { NotLoaded } from '../copy/working-set';
 import type { Device } from '../device/device';
 import type { Shelf } from '../device/shelf';
 import { Listeners } from '../listeners';
@@ -33,6 +34,7 @@ export class LocalFarm {
   readonly onChange = new Listeners();
   private readonly sent: SentCommands;
   private readonly turns = new Turns();
+  private readonly submits = new Turns();
   private loading: Promise<void> | null = null;
   private hasNews = false;
 
@@ -50,7 +52,7 @@ export class LocalFarm {
 
   /** Gets the first screen ready. Answers whether that took loading everything. */
   async open(): Promise<boolean> {
-    const whole = (): Promise<ShownFarm['farm']> => this.load().then(() => this.shown.farm);
+    const whole = (): Promise<FarmReader> => this.load().then(() => this.shown.farm);
     const [standing, workingSet] = await Promise.all([
       this.shelf.readJson<Standing>(STANDING),
       this.copy.loadWorkingSet(whole),
@@ -66,39 +68,35 @@ export class LocalFarm {
 
   /** Resolves once every row is in memory. */
   load(): Promise<void> {
-    return (this.loading ??= this.turns
-      .take(async () => {
-        await this.copy.load();
-        // A second tab may have stored a price before it heard, and been closed.
-        if (lacksFinance(this.standing)) await this.dropMoney(this.standing.serverNow).catch(() => undefined);
-        await this.rebase();
-        this.announce();
-      })
+    const show = async (): Promise<void> => {
+      // A second tab may have stored a price before it heard, and been closed.
+      if (lacksFinance(this.standing)) await this.dropMoney(this.standing.serverNow).catch(() => undefined);
+      await this.rebase();
+      this.announce();
+    };
+    return (this.loading ??= this.copy
+      .load()
+      .then(() => this.turns.take(show))
       .catch((error: unknown) => {
         this.loading = null;
         throw error;
       }));
   }
 
-  ask(commands: readonly Command[]): Promise<Asked> {
-    const { farm, nextEntry } = this.shown;
+  ask(commands: readonly Command[], farm: FarmReader = this.shown.farm): Promise<Asked> {
+    const { nextEntry } = this.shown;
     return ask(farm, commands, { actor: this.standing.member, clock: this.device.clock, nextEntry });
   }
 
+  /** A command that needs no old row, such as a scan's Draft, does not wait for them to load. */
   submit(commands: readonly Command[]): Promise<Outcome[]> {
-    return this.change(async () => {
-      const { outcomes, changes, now, today } = await this.ask(commands);
-      const effects =
-        commands.length > 1 ? undefined : changes.map(({ table, id, after }) => ({ table, id, after }));
-      const accepted = commands.filter((_, at) => outcomes[at]?.ok);
-      await this.outbox.add(
-        accepted.map((command) => ({ id: this.device.newId(), command, now, today, effects })),
-      );
-      this.shown.add(changes);
-      this.hasNews ||= accepted.length > 0;
-      this.announce();
-      return outcomes;
-    });
+    const record = (): Promise<Outcome[]> => this.record(commands);
+    return this.submits.take(() =>
+      this.inTurn(record).catch((error: unknown) => {
+        if (error instanceof NotLoaded) return this.change(record);
+        throw error;
+      }),
+    );
   }
 
   discard(refusedId: string): Promise<void> {
@@ -165,6 +163,7 @@ export class LocalFarm {
 
   /** Housekeeping, for a quiet moment. */
   async tidy(): Promise<void> {
+    await this.load();
     await this.turns.take(() => {
       const reached = Math.min(this.copy.shownVersion, this.copy.storedVersion);
       const shown = [...this.outbox.accepted.values()].filter(({ receipt }) => receipt!.version <= reached);
@@ -204,8 +203,26 @@ export class LocalFarm {
     await this.belongings.dropMoney();
   }
 
+  private async record(commands: readonly Command[]): Promise<Outcome[]> {
+    const { outcomes, changes, now, today } = await this.ask(commands, this.shown.withoutWaiting());
+    const effects =
+      commands.length > 1 ? undefined : changes.map(({ table, id, after }) => ({ table, id, after }));
+    const accepted = commands.filter((_, at) => outcomes[at]?.ok);
+    await this.outbox.add(
+      accepted.map((command) => ({ id: this.device.newId(), command, now, today, effects })),
+    );
+    this.shown.add(changes);
+    this.hasNews ||= accepted.length > 0;
+    this.announce();
+    return outcomes;
+  }
+
   private async change<Result>(task: () => Promise<Result>): Promise<Result> {
     await this.load();
+    return this.inTurn(task);
+  }
+
+  private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
     return this.turns.take(task).finally(this.onChange.call);
   }
 

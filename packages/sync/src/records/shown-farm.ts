@@ -40,14 +40,20 @@ export class ShownFarm {
 
   /** Shows the working set, with each pending command as it came out when it was submitted. */
   showEarly(farm: WorkingSetFarm, entries: Entry[]): void {
-    const effects = entries.flatMap((entry) => entry.effects ?? []);
-    farm.rows.apply(effects as Change[]);
-    this.early = { farm, pending: new Set(effects.map(({ table, id }) => `${table} ${id}`)) };
+    this.early = { farm, pending: new Set() };
+    this.entries = entries.length;
+    this.add(entries.flatMap((entry) => entry.effects ?? []) as Change[]);
+  }
+
+  /** As `farm`, but it throws `NotLoaded` where that would wait for old rows. */
+  withoutWaiting(): FarmReader {
+    return this.early?.farm.withoutWaiting() ?? this.farm;
   }
 
   /** A submit adds its own changes, so it costs the same however much is waiting. */
   add(changes: Change[]): void {
-    this.overlay.apply(changes);
+    (this.early?.farm.rows ?? this.overlay).apply(changes);
+    for (const { table, id } of changes) this.early?.pending.add(`${table} ${id}`);
   }
 
   /** Brings the copy up to date and replays on top of it. Readers wait meanwhile, so none sees one without the other. */

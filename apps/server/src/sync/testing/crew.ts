@@ -1,10 +1,11 @@
 import { type Command, type TicketInput } from '@grain/ledger';
 import type { OpenFarmOptions } from '@grain/sync';
+import { v7 } from 'uuid';
 import { expect, onTestFinished } from 'vitest';
 import { PASSWORD, type Client } from '../../testing/client';
 import { Phone } from './phone';
 
-export const newId = () => crypto.randomUUID();
+export const newId = () => v7();
 
 /** A person's app, signed in and synced once, on a phone of their own unless one is given. */
 export async function appOf(

@@ -9,6 +9,7 @@ import {
   type OpenFarm,
   type OpenFarmOptions,
 } from '@grain/sync';
+import { v7 } from 'uuid';
 
 export type Fetch = Device['fetch'];
 
@@ -36,7 +37,7 @@ export class Phone {
     readonly url: string,
     /** Tests may swap it, to lose a reply or stand in the way. */
     public network: Fetch = fetch,
-    private readonly world = { now: () => Date.now(), newId: (): string => crypto.randomUUID() },
+    private readonly world = { now: () => Date.now(), newId: (): string => v7() },
   ) {}
 
   start(): Promise<Client> {
