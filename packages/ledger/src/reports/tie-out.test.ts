@@ -18,8 +18,8 @@ it("ties out the season's bins, with a voided load in neither direction", async 
     { openingBu: 1850, outBu: 1787.67, adjustedBu: -62.33, onHandBu: 0 },
   ]);
   expect(crops).toMatchObject([
-    { crop: 'soybeans', onHandBu: 0 },
     { crop: 'corn', transferredBu: 0, onHandBu: 6112.3 },
+    { crop: 'soybeans', onHandBu: 0 },
   ]);
 });
 

@@ -1,6 +1,7 @@
 /** Opening + in − out ± transferred ± adjusted = on hand. */
 import { contentsAfter, sinceCount } from '../bins/balance';
 import type { Bin, Movement } from '../bins/records';
+import { allCrops } from '../lists/crops';
 import type { FarmReader } from '../store/farm-reader';
 import { holdingId } from '../tickets/deliveries';
 import type { Delivery, Holding } from '../tickets/records';
@@ -94,7 +95,9 @@ export async function tieOut(farm: FarmReader, period: Period): Promise<TieOut> 
     closing.push(end);
   }
 
-  const crops = [...new Set([...applied, ...opening, ...closing].map(({ crop }) => crop))].map((crop) => {
+  const listed = (await allCrops(farm)).map(({ id }) => id);
+  const met = [...opening, ...applied, ...closing].map(({ crop }) => crop);
+  const crops = [...new Set([...listed, ...met])].map((crop) => {
     const ofCrop = <Grain extends Pick<Bin, 'crop'>>(all: Grain[]): Grain[] =>
       all.filter((grain) => grain.crop === crop);
     return { crop, ...binFlow(ofCrop(applied), ofCrop(opening), ofCrop(closing)) };
