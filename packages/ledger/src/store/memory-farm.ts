@@ -2,6 +2,9 @@ import type { Change, FarmReader, FigureField, Query, Selection } from './farm-r
 import { MemoryIndex } from './memory-index';
 import { indexOf, type Row, type TableName } from './tables';
 
+/** Past this many rows, building a table's indexes again beats keeping them in order. */
+const MANY_ROWS = 2_000;
+
 interface MemoryTable<T extends TableName> {
   rows: Map<string, Row<T>>;
   /** Each is built when it is first used. */
@@ -45,11 +48,12 @@ export class MemoryFarm implements FarmReader {
     }
   }
 
-  /** For many rows at once: indexes are dropped and rebuilt on demand, which beats inserting in order. */
-  load<T extends TableName>(table: T, loaded: Iterable<Row<T>>): void {
+  /** As `put` for each of them. */
+  load<T extends TableName>(table: T, loaded: readonly Row<T>[]): void {
     const { rows, indexes } = this.table(table);
-    indexes.clear();
-    for (const row of loaded) rows.set(row.id, row);
+    if (loaded.length > MANY_ROWS) indexes.clear();
+    if (indexes.size > 0) for (const row of loaded) this.put(table, row);
+    else for (const row of loaded) rows.set(row.id, row);
   }
 
   delete(table: TableName, id: string): void {

@@ -29,7 +29,8 @@ export class MemoryIndex<R extends Identified> {
     private readonly index: Index,
     rows: Iterable<R>,
   ) {
-    for (const row of rows) this.add(row);
+    if (index.by.length === 0) this.groups.set(null, { rows: [...rows], sorted: false });
+    else for (const row of rows) this.add(row);
   }
 
   add(row: R): void {
@@ -38,14 +39,14 @@ export class MemoryIndex<R extends Identified> {
     if (!group) return void this.groups.set(key, { rows: [row], sorted: false });
     if (group.sorted) group.rows.splice(this.countBefore(group.rows, positionIn(this.index, row)), 0, row);
     else group.rows.push(row);
-    this.moveSums(group, row, 1);
+    if (group.sums) this.moveSums(group.sums, row, 1);
   }
 
   remove(row: R): void {
     const key = this.keyOf(row);
     const group = this.sortedGroup(key);
     group.rows.splice(this.countBefore(group.rows, positionIn(this.index, row)), 1);
-    this.moveSums(group, row, -1);
+    if (group.sums) this.moveSums(group.sums, row, -1);
     if (group.rows.length === 0) this.groups.delete(key);
   }
 
@@ -74,13 +75,14 @@ export class MemoryIndex<R extends Identified> {
 
   private keyOf(row: R): KeyValue {
     const { by } = this.index;
+    if (by.length === 1) return valueAt(row, by[0]!);
     const values: KeyValue[] = [];
     for (let at = 0; at < by.length; at++) values.push(valueAt(row, by[at]!));
     return groupKey(values);
   }
 
-  private moveSums({ sums }: Group<R>, row: R, sign: 1 | -1): void {
-    sums?.forEach((units, field) => {
+  private moveSums(sums: Map<string, number>, row: R, sign: 1 | -1): void {
+    sums.forEach((units, field) => {
       sums.set(field, units + sign * toUnits(valueAt<number | null>(row, field) ?? 0));
     });
   }

@@ -9,8 +9,6 @@ export interface TableChanges {
 /** Rows written and deleted. It is both the body of a pulled page and a segment on the device's storage. */
 export type Changes = Partial<Record<TableName, TableChanges>>;
 
-/** Past this many rows, building a table's indexes again beats keeping them in order. */
-const MANY_ROWS = 2_000;
 const MANY_TICKETS = 100;
 const NO_ROWS: Columns = { count: 0, columns: {} };
 
@@ -46,9 +44,7 @@ export function rowsOf<T extends TableName>(changes: Changes, table: T): Row<T>[
 
 export function applyTable(farm: MemoryFarm, changes: Changes, table: TableName): void {
   for (const id of changes[table]?.deleted ?? []) farm.delete(table, id);
-  const written = rowsOf(changes, table);
-  if (written.length > MANY_ROWS) farm.load(table, written);
-  else for (const row of written) farm.put(table, row);
+  farm.load(table, rowsOf(changes, table));
 }
 
 export function applyChanges(farm: MemoryFarm, changes: Changes): void {
