@@ -8,10 +8,18 @@ import {
   unpaidLoads,
   valueOf,
 } from '@grain/ledger';
-import { isNumberedAlike, matchLines, type OpenTicket } from './match-lines';
+import { isNumberedAlike, matchLines, type Load, type OpenTicket } from './match-lines';
+import {
+  addEarlierMoney,
+  type PartlyPaidSale,
+  partlyPaidSales,
+  shownOn,
+  withoutEarlierMoney,
+} from './paid-before';
 import type { SettlementSheet, SheetLine } from './read-settlement';
+import { isSameMoney } from './same-money';
 import { byKind, settlementLines } from './settlement-lines';
-import { isSameMoney, type Share, sharesOf } from './shares';
+import { type Share, sharesOf, worthOf } from './shares';
 
 export interface Figures {
   bushels: number;
@@ -28,6 +36,8 @@ export interface Comparison {
   priceDiffers: boolean;
   /** What the farm's figures come to less the sheet's, before deductions: above zero when paid short. */
   shortDollars: number;
+  /** What earlier checks paid on it. It is counted in `theirs`. */
+  paidBefore: number;
   /** The sheet's number, when the ticket was matched by its day and size. */
   listedAs: string | null;
 }
@@ -77,7 +87,7 @@ function compare(open: OpenTicket, shares: Share[]): Comparison {
   const paidBu = exact.sumOf(shares, (share) => share.bushels);
   const priced = shares.filter(({ load }) => load.sale.pricePerBu !== null);
   const atOurPrice = ({ bushels, load }: Share): number | null => valueOf(bushels, load.sale.pricePerBu);
-  const paidDollars = exact.sumOf(priced, (share) => share.value ?? atOurPrice(share));
+  const paidDollars = exact.sumOf(priced, worthOf);
   const priceDiffers = !isSameMoney(paidDollars, exact.sumOf(priced, atOurPrice));
   const bushelsDiffer = paidBu !== dueBu;
 
@@ -95,14 +105,37 @@ function compare(open: OpenTicket, shares: Share[]): Comparison {
     bushelsDiffer,
     priceDiffers,
     shortDollars: bushelsDiffer || priceDiffers ? exact.subtract(dueDollars, paidDollars) : 0,
+    paidBefore: exact.sumOf(due, (load) => load.before?.dollars ?? 0),
     listedAs: isNumberedAlike(open) ? null : (open.lines[0]?.ticketNo ?? null),
   };
+}
+
+function owedOn({ unpaidDollars, before }: Load): number {
+  return exact.subtract(unpaidDollars ?? 0, before?.dollars ?? 0);
 }
 
 function whyStray(ticket: Ticket | undefined): Stray['why'] {
   if (!ticket) return 'no_ticket';
   if (ticket.status !== 'reviewed') return ticket.status;
   return ticket.locked ? 'paid' : 'unsold';
+}
+
+/** Lays the sheet's rows on the unpaid loads, and on those of these sales that were paid on before. */
+async function layOut(
+  farm: FarmReader,
+  buyerId: string,
+  sheet: SettlementSheet,
+  partlyPaid: PartlyPaidSale[],
+): Promise<
+  Awaited<ReturnType<typeof matchLines>> & { listed: Map<OpenTicket, Share[]>; allShares: Share[] }
+> {
+  const loads = new Map<string, Load>();
+  for (const load of [...(await unpaidLoads(farm, buyerId)), ...partlyPaid.flatMap((sale) => sale.loads)])
+    loads.set(`${load.sale.id} ${load.ticket.id}`, load);
+  const { open, strays } = await matchLines(farm, buyerId, [...loads.values()], sheet.lines);
+  const listed = new Map<OpenTicket, Share[]>();
+  for (const entry of open) if (entry.lines.length > 0) listed.set(entry, await sharesOf(farm, entry));
+  return { open, strays, listed, allShares: [...listed.values()].flat() };
 }
 
 /** Holds a buyer's sheet against what the farm is owed, on the day that the check was written. */
@@ -112,12 +145,26 @@ export async function auditCheck(
   sheet: SettlementSheet,
   checkDate: string,
 ): Promise<Audit> {
-  const { open, strays } = await matchLines(farm, buyerId, await unpaidLoads(farm, buyerId), sheet.lines);
-  const listed = open.filter(({ lines }) => lines.length > 0);
+  const partlyPaid = await partlyPaidSales(farm, buyerId, sheet);
+  const trial = await layOut(farm, buyerId, sheet, partlyPaid);
+  const lastPayments = partlyPaid.flatMap((sale) => {
+    const shown = shownOn(sale, trial.allShares, sheet, checkDate);
+    return shown ? { sale, shown } : [];
+  });
+  const { open, strays, listed, allShares } =
+    lastPayments.length === partlyPaid.length
+      ? trial
+      : await layOut(
+          farm,
+          buyerId,
+          sheet,
+          lastPayments.map(({ sale }) => sale),
+        );
+  const notDeducted = exact.sumOf(lastPayments, ({ sale, shown }) => addEarlierMoney(sale, shown, allShares));
+
   const shares: Share[] = [];
   const comparisons: Comparison[] = [];
-  for (const entry of listed) {
-    const paid = await sharesOf(farm, entry);
+  for (const [entry, paid] of listed) {
     // A ticket that was paid short is still open when the same sheet is loaded again.
     if (
       paid.length > 0 &&
@@ -137,17 +184,16 @@ export async function auditCheck(
   const sales = new Set(shares.map(({ load }) => load.sale.id));
   const [missing, alsoUnpaid]: [Unpaid[], Unpaid[]] = [[], []];
   for (const { ticket, loads, lines } of open) {
-    const priced = loads.filter(({ unpaidDollars }) => unpaidDollars !== null);
+    const priced = loads.filter(
+      (load) => load.unpaidDollars !== null && !(load.before && isSameMoney(owedOn(load), 0)),
+    );
     if (lines.length > 0 || priced.length === 0) continue;
     const date = ticket.date ?? '';
     const isInItsDays = date >= firstDay && date <= lastDay && crops.has(ticket.crop);
     const isOnItsSale = date <= checkDate && priced.some(({ sale }) => sales.has(sale.id));
     const isExpected =
       !ticket.isOpeningBalance && priced.some(({ paidBu }) => paidBu === 0) && (isInItsDays || isOnItsSale);
-    const [bushels, dollars] = [
-      exact.sumOf(priced, (load) => load.unpaidBu),
-      exact.sumOf(priced, (load) => load.unpaidDollars),
-    ];
+    const [bushels, dollars] = [exact.sumOf(priced, (load) => load.unpaidBu), exact.sumOf(priced, owedOn)];
     (isExpected ? missing : alsoUnpaid).push({ ticket, bushels, dollars, isLater: date > lastDay });
   }
 
@@ -162,7 +208,11 @@ export async function auditCheck(
       exact.sumOf(missing, ({ dollars }) => dollars),
       exact.sumOf(comparisons, ({ shortDollars }) => Math.max(0, shortDollars)),
     ),
-    deductions: byKind([...sheet.lines.flatMap((line) => line.deductions), ...sheet.deductions]),
-    lines: settlementLines(shares, sheet.deductions),
+    deductions: byKind([
+      ...sheet.lines.flatMap((line) => line.deductions),
+      ...sheet.deductions,
+      { kind: 'other', amount: -notDeducted },
+    ]),
+    lines: settlementLines(withoutEarlierMoney(shares), sheet.deductions),
   };
 }

@@ -1,6 +1,6 @@
 import { unpaidLoads } from '@grain/ledger';
-import { addTicket, seasonFarm, type TestFarm } from '@grain/ledger/testing';
-import { expect, test } from 'vitest';
+import { addContract, addTicket, farmWithCorn, seasonFarm, type TestFarm } from '@grain/ledger/testing';
+import { describe, expect, test } from 'vitest';
 import {
   auditCheck,
   findTable,
@@ -19,8 +19,14 @@ const BEFORE_SHORT_CHECK = 26;
 async function audit(farm: TestFarm, file: Upload, date = '2026-01-23') {
   const sheet = await readSettlement(findTable(await readFile(bytesOf(file)), SETTLEMENT_FIELDS));
   const found = await auditCheck(farm, (await likelyBuyer(farm, sheet.lines))!, sheet, date);
-  const input = { id: 'check', date, method: 'Check', checkTotal: sheet.checkTotal, lines: found.lines };
-  const record = () => farm.must({ name: 'settlement.record', input });
+  const input = {
+    id: `check-${date}`,
+    date,
+    method: 'Check',
+    checkTotal: sheet.checkTotal,
+    lines: found.lines,
+  };
+  const record = (check = {}) => farm.must({ name: 'settlement.record', input: { ...input, ...check } });
   return { ...found, sheet, verdict: verdictOf(found), record };
 }
 
@@ -111,4 +117,81 @@ test('a ticket that the sheet lists twice is overpaid', async () => {
     'Ticket,Bushels\n20481,965.71\n20481,965.71\n20502,956.43\n20533,952.86',
   );
   expect(verdict).toBe('2 of 3 agree; ticket 20481 is overpaid, $4,519.52');
+});
+
+describe('after an advance', () => {
+  /** Loads 1 and 2 are worth $2,250 each, and were advanced $3,000. Load 3 came later. */
+  async function advanced(tickets = ['1', '2']) {
+    const farm = await farmWithCorn();
+    await farm.must(addContract('c'));
+    for (const id of '12') await farm.must(addTicket(id, { contractId: 'c' }));
+    await farm.must(addTicket('3', { contractId: 'c', date: '2026-10-30' }));
+    const named = tickets.map((ticketId) => ({ ticketId, bushels: 500 }));
+    const input = { id: 'advance', saleId: 'contract:c', amount: 3000, tickets: named };
+    await farm.must({ name: 'payment.record', input });
+    return farm;
+  }
+  const both = (head: string, row: string, ...foot: string[]) =>
+    [`Ticket,Bushels,${head}`, `1,500,${row}`, `2,500,${row}`, ...foot].join('\n');
+  const PAID = 'Every ticket on this sheet is already recorded as paid';
+  const AT_THE_FOOT = both('Price', '4.50', 'Less advance,,"3,000.00"');
+
+  test.each([
+    ['only the rest', both('Amount', '750'), undefined],
+    ['the rest of the price', both('Price', '1.50'), undefined],
+    ['the whole value', both('Price', '4.50'), undefined],
+    ['the advance in a column', both('Gross Amt,Advance,Net Amt', '2250,1500,750'), undefined],
+    ['the advance among its deductions', both('Gross Amt,Net Amt', '2250,750'), undefined],
+    ['the advance at the foot', AT_THE_FOOT, undefined],
+    ['an advance that named no tickets', AT_THE_FOOT, []],
+  ])('a last payment that shows %s agrees, and settles those loads once', async (shows, sheet, named) => {
+    const farm = await advanced(named);
+    const found = await audit(farm, sheet, '2026-10-25');
+    expect(found).toMatchObject({ verdict: '2 of 2 agree', deductions: [] });
+    expect(found.sheet.checkTotal).toBe(shows === 'the whole value' ? 4500 : 1500);
+    await found.record({ checkTotal: 1500 });
+    expect(farm.row('sales', 'contract:c')).toMatchObject({ paid: 4500, balance: 2250 });
+    expect(await unpaidLoads(farm)).toMatchObject([{ ticket: { id: '3' }, unpaidBu: 500 }]);
+    expect((await audit(farm, sheet, '2026-10-26')).verdict).toBe(PAID);
+  });
+
+  test('a last payment at a lower price, or that leaves a load off, is short by just that', async () => {
+    const farm = await advanced();
+    const sheet = 'Ticket,Bushels,Price,Advance\n1,500,4.40,1500';
+    const found = await audit(farm, sheet, '2026-10-25');
+    expect(found.verdict).toBe('0 of 2 agree; ticket 2 is missing, $750.00; ticket 1 is paid short, $50.00');
+    await found.record();
+    expect(farm.row('sales', 'contract:c').paid).toBe(3700);
+    expect((await audit(farm, sheet, '2026-10-26')).verdict).toBe(PAID);
+  });
+
+  test("the advance's own sheet is still already paid", async () => {
+    expect((await audit(await advanced(), both('Price', '3.00'), '2026-10-25')).verdict).toBe(PAID);
+  });
+
+  test('a check that makes up one underpaid load of several agrees', async () => {
+    const farm = await seasonFarm(BEFORE_SHORT_CHECK);
+    const first = 'Ticket,Bushels,Price\n20481,965.71,4.58\n20502,956.43,4.68\n20533,952.86,4.68';
+    await (await audit(farm, first)).record();
+    expect((await audit(farm, first, '2026-01-30')).verdict).toBe(PAID);
+    expect((await audit(farm, 'Ticket,Amount\n20481,96.57', '2026-01-30')).verdict).toBe('1 of 1 agrees');
+  });
+});
+
+test.each([
+  ['an Amount before its charges', 'Ticket,Bushels,Price,Amount,Drying\n1,100,4,400,10', 390],
+  ['a premium among discounts', 'Ticket,Gross Amt,Discount\n1,400,-10\n2,400,-10\n3,400,5', 1185],
+  [
+    'a foot that sums itself',
+    'Ticket,Bushels,Price\n1,100,4\nMoisture discount,,10\nDamage discount,,5\nTotal discounts,,15',
+    385,
+  ],
+  [
+    'a foot with figures that are no charge',
+    'Ticket,Bushels,Price\n1,100,4\nAccount:,,4021\nStorage bushels remaining,,500\nDrying rate,,0.04',
+    400,
+  ],
+])('the check is read rightly from a sheet with %s', async (_, file, checkTotal) => {
+  const sheet = await readSettlement(findTable(await readFile(bytesOf(file)), SETTLEMENT_FIELDS));
+  expect(sheet).toMatchObject({ checkTotal, problems: [] });
 });

@@ -2,10 +2,15 @@
 import { type FarmReader, numberKeyOf, plainNumber, type SaleLoad, type Ticket } from '@grain/ledger';
 import type { SheetLine } from './read-settlement';
 
+export interface Load extends SaleLoad {
+  /** What earlier checks paid on a load that this one pays the rest of. */
+  before?: { bushels: number; dollars: number };
+}
+
 /** A ticket that is not fully paid, with its part on each sale, and the rows that pay it. */
 export interface OpenTicket {
   ticket: Ticket;
-  loads: SaleLoad[];
+  loads: Load[];
   lines: SheetLine[];
 }
 
@@ -37,7 +42,7 @@ export async function likelyBuyer(farm: FarmReader, lines: SheetLine[]): Promise
 export async function matchLines(
   farm: FarmReader,
   buyerId: string,
-  loads: SaleLoad[],
+  loads: Load[],
   lines: SheetLine[],
 ): Promise<{ open: OpenTicket[]; strays: { line: SheetLine; ticket?: Ticket }[] }> {
   const open = new Map<string, OpenTicket>();

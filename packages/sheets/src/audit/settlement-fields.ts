@@ -68,6 +68,19 @@ export const SETTLEMENT_FIELDS = {
   freight: { label: 'Freight', kind: 'dollars', names: ['freight', 'trucking', 'hauling'] },
   fee: { label: 'Fees', kind: 'dollars', names: ['fee', 'service fee', 'service charge', 'inspection'] },
   premium: { label: 'Premiums', kind: 'dollars', names: ['premium', 'premiums'] },
+  advance: {
+    label: 'Paid before',
+    kind: 'dollars',
+    names: [
+      'advance',
+      'advances',
+      'advanced',
+      'advance amount',
+      'advance paid',
+      'previously paid',
+      'prior payments',
+    ],
+  },
   deductions: {
     label: 'All deductions',
     kind: 'dollars',

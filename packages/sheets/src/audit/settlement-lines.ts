@@ -1,6 +1,6 @@
-import { type Deduction, DEDUCTION_KINDS, exact, type SettlementLine, valueOf } from '@grain/ledger';
-import { totalOf } from './read-settlement';
-import { apportionDeductions, type Share } from './shares';
+import { type Deduction, DEDUCTION_KINDS, exact, type SettlementLine } from '@grain/ledger';
+import { totalOf } from './read-foot';
+import { apportionDeductions, type Share, worthOf } from './shares';
 
 /** One line for each kind. */
 export function byKind(deductions: Deduction[]): Deduction[] {
@@ -12,18 +12,16 @@ export function byKind(deductions: Deduction[]): Deduction[] {
 
 function grouped(shares: Share[], keyOf: (share: Share) => string): [string, Share[]][] {
   const groups = new Map<string, Share[]>();
-  for (const share of shares) groups.set(keyOf(share), [...(groups.get(keyOf(share)) ?? []), share]);
+  for (const share of shares) if (!groups.get(keyOf(share))?.push(share)) groups.set(keyOf(share), [share]);
   return [...groups];
 }
 
 /** The check as the buyer wrote it, for `settlement.record`. What it leaves unpaid stays owed. */
 export function settlementLines(shares: Share[], onWholeCheck: Deduction[]): SettlementLine[] {
   const sales = grouped(shares, ({ load }) => load.sale.id);
-  const worth = ({ value, bushels, load }: Share): number | null =>
-    value ?? valueOf(bushels, load.sale.pricePerBu);
   const spread = apportionDeductions(
     onWholeCheck,
-    sales.map(([, paid]) => exact.sumOf(paid, worth)),
+    sales.map(([, paid]) => exact.sumOf(paid, worthOf)),
   );
   return sales.map(([saleId, paid], at) => {
     const deductionLines = byKind([...paid.flatMap((share) => share.deductions), ...(spread[at] ?? [])]);
@@ -32,7 +30,7 @@ export function settlementLines(shares: Share[], onWholeCheck: Deduction[]): Set
       .filter(({ bushels }) => bushels > 0);
     const isStated = paid.every(({ value }) => value !== null);
     const amount = isStated
-      ? Math.max(0, exact.subtract(exact.sumOf(paid, worth), totalOf(deductionLines)))
+      ? Math.max(0, exact.subtract(exact.sumOf(paid, worthOf), totalOf(deductionLines)))
       : null;
     return { saleId, tickets, deductionLines, amount };
   });

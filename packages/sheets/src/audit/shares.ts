@@ -1,27 +1,18 @@
 /** Lays a sheet's rows onto sales, since one load can be split over several. */
-import {
-  DECIMALS,
-  type Deduction,
-  exact,
-  type FarmReader,
-  plainNumber,
-  type SaleLoad,
-  valueOf,
-} from '@grain/ledger';
-import type { OpenTicket } from './match-lines';
+import { DECIMALS, type Deduction, exact, type FarmReader, plainNumber, valueOf } from '@grain/ledger';
+import type { Load, OpenTicket } from './match-lines';
 import type { SheetLine } from './read-settlement';
-
-/** A buyer rounds each ticket, where the farm rounds each sale. */
-const ROUNDING_DOLLARS = 0.02;
+import { isSameMoney } from './same-money';
 
 /** What a sheet pays on one ticket's part of one sale. */
 export interface Share extends Pick<SheetLine, 'value' | 'deductions'> {
-  load: SaleLoad;
+  load: Load;
   bushels: number;
 }
 
-export function isSameMoney(a: number, b: number): boolean {
-  return Math.abs(exact.subtract(a, b)) <= ROUNDING_DOLLARS;
+/** On a sheet that shows no money, it is worth the farm's price. */
+export function worthOf({ value, bushels, load }: Share): number | null {
+  return value ?? valueOf(bushels, load.sale.pricePerBu);
 }
 
 /** In proportion to the weights, and summing to the amount exactly. */
@@ -41,10 +32,10 @@ export function apportionDeductions(deductions: Deduction[], weights: number[]):
 }
 
 /** Many sheets show pounds and dollars but no bushels. */
-function bushelsOf({ bushels, netLbs, price, value }: SheetLine, loads: SaleLoad[]): number {
+function bushelsOf({ bushels, netLbs, price, value }: SheetLine, loads: Load[]): number {
   if (bushels !== null) return bushels;
   const unpaidBu = exact.sumOf(loads, (load) => load.unpaidBu);
-  const { ticket, sale } = loads[0] as SaleLoad;
+  const { ticket, sale } = loads[0] as Load;
   if (
     value !== null &&
     isSameMoney(
@@ -68,7 +59,7 @@ function bushelsOf({ bushels, netLbs, price, value }: SheetLine, loads: SaleLoad
   return weighed === null || netLbs === ticket.netLbs ? unpaidBu : weighed;
 }
 
-async function loadsPaidBy(farm: FarmReader, line: SheetLine, loads: SaleLoad[]): Promise<SaleLoad[]> {
+async function loadsPaidBy(farm: FarmReader, line: SheetLine, loads: Load[]): Promise<Load[]> {
   for (const load of line.contractNo && loads.length > 1 && line.bushels !== loads[0]?.ticket.netBushels
     ? loads
     : []) {

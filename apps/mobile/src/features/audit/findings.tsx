@@ -21,7 +21,14 @@ function about({ date }: Pick<Ticket, 'date'>, bushels: number | null): string {
   return [date && formatDay(date), bushels !== null && bu(bushels)].filter(Boolean).join(' · ');
 }
 
-function differencesIn({ ours, theirs, bushelsDiffer, priceDiffers, listedAs }: Comparison): string[] {
+function differencesIn({
+  ours,
+  theirs,
+  bushelsDiffer,
+  priceDiffers,
+  paidBefore,
+  listedAs,
+}: Comparison): string[] {
   const gap = exact.subtract(ours.bushels, theirs.bushels);
   return [
     ...(bushelsDiffer
@@ -30,6 +37,7 @@ function differencesIn({ ours, theirs, bushelsDiffer, priceDiffers, listedAs }: 
     ...(priceDiffers && theirs.price !== null && ours.price !== null
       ? [`Paid at ${formatPrice(theirs.price)}, not ${formatPrice(ours.price)}`]
       : []),
+    ...(paidBefore > 0 ? [`Counting the ${formatDollars(paidBefore)} paid on it before`] : []),
     ...(listedAs ? [`The sheet numbers it ${listedAs}`] : []),
   ];
 }
