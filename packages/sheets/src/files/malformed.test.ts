@@ -133,4 +133,5 @@ test('a file past the limit on rows or columns is refused', async () => {
     preview(new TestFarm(), 'tickets', `Ticket,Bushels\n${'1,5\n'.repeat(SHEET_LIMITS.rows + 1)}`),
   ).rejects.toMatchObject(refusal);
   await expect(readFile(bytesOf('a,'.repeat(SHEET_LIMITS.columns + 1)))).rejects.toMatchObject(refusal);
+  await expect(readFile(bytesOf(`a,b\n1${','.repeat(2_000_000)}`))).rejects.toThrow('Row 2 does not end');
 });

@@ -7,7 +7,7 @@ import { checkByteCount, rowGatherer, type Sheet, SheetError } from './sheet';
 
 const SAMPLE_BYTES = 4096;
 const SAMPLE_LINES = 50;
-const CHUNK_CHARACTERS = 512 * 1024;
+const CHUNK_CHARACTERS = 128 * 1024;
 
 /** Excel writes UTF-8, Windows-1252, or UTF-16 with a byte-order mark, which the decoder obeys by itself. */
 export function decodeText(bytes: Uint8Array): string {
@@ -38,7 +38,7 @@ export async function readText(given: string): Promise<Sheet> {
   }
   const sheet: Sheet = { name: '', rows: [] };
   const addRow = rowGatherer();
-  let number = 0;
+  let [number, chunksSinceRow] = [0, 0];
 
   function take({ data, errors }: Papa.ParseResult<string[]>): void {
     // The parser would carry on, with every later row swallowed into one cell.
@@ -49,6 +49,12 @@ export async function readText(given: string): Promise<Sheet> {
         `Row ${row} has a quotation mark (") that is not closed. Take it out and try again.`,
       );
     }
+    // It would also read the unfinished row again with every chunk.
+    chunksSinceRow = data.length > 0 ? 0 : chunksSinceRow + 1;
+    if (chunksSinceRow > 1)
+      throw new SheetError(
+        `Row ${number + 1} does not end. Look in it for a quotation mark (") that is not closed.`,
+      );
     for (const cells of data)
       addRow(
         sheet,

@@ -53,17 +53,27 @@ async function begin({
     (await farm.range('bins', { index: 'all' })).map((bin) => [nameKeyOf(bin.name), bin]),
   );
 
+  const inFile = new Map<string, number>();
+
   return async (row, rowId) => {
     const { name, capacityBu, measuredBu, lbsPerBu, archived } = row.values;
     const known = (await rehearsal.farm.get('bins', rowId)) ?? named.get(nameKeyOf(name ?? ''));
     const id = known?.id ?? rowId;
+    const earlierRow = inFile.get(nameKeyOf(name ?? ''));
+    if (name && earlierRow && row.values.id === null)
+      return skipped(row.about('name', `Row ${earlierRow} has this bin too`));
+    inFile.set(nameKeyOf(name ?? ''), row.number);
     // A bin that has a balance of its own is past opening.
     const isOpened = await first(rehearsal.farm, 'movements', { index: 'byStatus', key: [id, 'applied'] });
     const wasOpened = await rehearsal.farm.get('movements', openingCountId(id));
     if (isOpened || wasOpened) return { outcome: 'there' };
     if (row.problems.length > 0) return skipped(...row.problems);
     if (known && !measuredBu) return { outcome: 'there' };
-    const crop = await lists.crop(/^empty$/i.test(row.values.crop ?? '') ? null : row.values.crop, lbsPerBu);
+    const crop = await lists.crop(
+      /^empty$/i.test(row.values.crop ?? '') ? null : row.values.crop,
+      lbsPerBu,
+      row.values.id !== null,
+    );
     if (crop.problem) return skipped(...unfound(row, { crop }));
 
     const uses = [crop.id];

@@ -114,13 +114,15 @@ async function begin(work: ImportWork): Promise<(row: ContractRow, id: string) =
     if (!claimed.has(contract.id)) byNumber.set(number, [...(byNumber.get(number) ?? []), contract]);
   }
 
+  const inFile = new Map<string, number>();
+
   return async (row, id) => {
     const { values } = row;
     const isExported = values.id !== null;
     if (await rehearsal.farm.get('contracts', id)) return { outcome: 'there' };
     if (row.problems.length > 0) return skipped(...row.problems);
     const buyer = await lists.buyer(values.buyer, isExported);
-    const crop = await lists.crop(values.crop, values.lbsPerBu);
+    const crop = await lists.crop(values.crop, values.lbsPerBu, isExported);
     const unknown = unfound(row, { buyer, crop });
     if (unknown.length > 0) return skipped(...unknown);
 
@@ -153,7 +155,12 @@ async function begin(work: ImportWork): Promise<(row: ContractRow, id: string) =
     const contract = (await rehearsal.farm.get('contracts', id)) as Contract;
     const { contractNo: name, endDate: date, bushels, type: status } = contract;
     const added = { id, name, date, buyer: values.buyer, crop: contract.crop, bushels, status };
-    return { outcome: 'saved', problems: await openBalance(work, row, contract), added };
+    const problems = await openBalance(work, row, contract);
+    const key = `${contract.buyerId} ${plainNumber(name)} ${contract.startDate}`;
+    if (!isExported && inFile.has(key))
+      problems.push(row.about('contractNo', `Row ${inFile.get(key)} has this contract too`));
+    inFile.set(key, row.number);
+    return { outcome: 'saved', problems, added };
   };
 }
 

@@ -11,7 +11,7 @@ import {
   voidTicket,
 } from '@grain/ledger/testing';
 import { describe, expect, test, vi } from 'vitest';
-import { importInto, preview, sample } from '../testing/import-into';
+import { importInto, preview, resultOf, sample } from '../testing/import-into';
 
 const HEAD = 'Ticket,Date,Buyer,Crop,Bushels';
 const loads = (...rows: string[]) => [HEAD, ...rows].join('\n');
@@ -242,5 +242,41 @@ describe('opening balances', () => {
     await importInto(farm, 'tickets', `${HEAD},Bin\n1,10/2/26,ADM,Beans,900,Bin 2`);
     expect(await importInto(farm, 'bins', file, { today: '2026-12-02' })).toMatchObject({ added: 0 });
     expect([...farm.rows('bins').values()].map(({ currentBu }) => currentBu)).toEqual([8000, 1850, 0]);
+  });
+});
+
+describe('what looks like something else', () => {
+  test("another program's Record ID is not one of ours", async () => {
+    const farm = new TestFarm();
+    await importInto(farm, 'tickets', `Record ID,${HEAD}\n1,70,5/8/26,ADM,Corn,500`);
+    expect(await preview(farm, 'tickets', `Record ID,${HEAD}\n1,71,5/9/26,ADM,Corn,400`)).toMatchObject({
+      added: 1,
+    });
+  });
+
+  test("a day's total is no load, though it has a date", async () => {
+    const file = loads('1,5/8/26,ADM,Corn,500', '2,5/8/26,ADM,Corn,400', 'Daily total,5/8/26,ADM,Corn,900');
+    expect(await preview(new TestFarm(), 'tickets', file)).toMatchObject({ added: 2, bushels: 900 });
+  });
+
+  test('a moisture of 0 was never measured, and YC at 56 pounds is corn', async () => {
+    const { tickets } = await resultOf('tickets', `${HEAD},Moisture,Lbs per bu\n1,5/8/26,ADM,YC,500,0,56`);
+    expect(tickets).toMatchObject([{ moisturePct: null, crop: 'Corn' }]);
+  });
+
+  test('a contract that a file lists twice is saved, and listed to check', async () => {
+    const row = '7,ADM,Corn,5000,10/1/26,10/31/26';
+    const file = `Contract,Buyer,Crop,Bushels,Start,End\n${row}\n${row}`;
+    expect((await preview(new TestFarm(), 'contracts', file)).problems).toMatchObject([
+      { row: 3, outcome: 'saved', value: '7' },
+    ]);
+  });
+
+  test('a bin that a file lists twice is one bin', async () => {
+    const file = 'Bin,Capacity,Crop,Bushels\nBin 1,9000,Corn,500\nbin 1,9000,Corn,700';
+    expect(await preview(new TestFarm(), 'bins', file)).toMatchObject({
+      added: 1,
+      problems: [{ row: 3, outcome: 'skipped' }],
+    });
   });
 });

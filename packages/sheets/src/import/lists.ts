@@ -43,11 +43,14 @@ export class Lists {
     });
   }
 
-  crop(written: string | null, lbsPerBu: number | null): Promise<Found> {
+  crop(written: string | null, lbsPerBu: number | null, isExact: boolean): Promise<Found> {
     return this.once('crops', written, async (written) => {
       const { farm } = this.rehearsal;
-      // A crop that comes with its own pounds a bushel is its own crop, though it be called "White corn".
-      const name = (lbsPerBu === null && plainCropName(written)) || written;
+      const plain = isExact ? undefined : plainCropName(written);
+      // A crop with pounds a bushel of its own is its own crop, though it be called "White corn".
+      const isPlain =
+        plain && (lbsPerBu === null || lbsPerBu === (await findCrop(farm, plain))?.standardLbsPerBu);
+      const name = isPlain ? plain : written;
       const known =
         (await findCrop(farm, written)) ??
         (await findCrop(farm, name)) ??

@@ -119,7 +119,7 @@ async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => 
       return skipped(row.about('buyer', 'That is one of your bins. Log this load as grain moved into it'));
     }
     const buyer = await lists.buyer(values.buyer, isExported);
-    const crop = await lists.crop(values.crop, values.lbsPerBu);
+    const crop = await lists.crop(values.crop, values.lbsPerBu, isExported);
     const field = await lists.field(values.field);
     const unknown = unfound(row, { buyer, crop, field });
     if (unknown.length > 0) return skipped(...unknown);
@@ -168,7 +168,7 @@ async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => 
       tareLbs: weights.tareLbs,
       netLbs: weights.netLbs,
       netBushels,
-      moisturePct,
+      moisturePct: isExported ? moisturePct : moisturePct || null,
       dockagePct,
       foreignMaterialPct,
       note,

@@ -92,5 +92,7 @@ export function matchColumns<F extends Fields>(fields: F, headings: Cell[], rows
     matches[name] = column;
     taken.add(column);
   }
+  // Other programs have a "Record ID" too, and count from 1. Ours never comes without the pounds a bushel.
+  if (!('lbsPerBu' in matches)) delete matches.id;
   return matches;
 }

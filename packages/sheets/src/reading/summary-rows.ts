@@ -38,6 +38,7 @@ export function summaryTest({ fields, matches, headings, rows }: Table): (row: S
       !TOTAL.test(String(name)) &&
       (namingField?.kind !== 'code' || /^\S*\s?\S*\d\S*$/.test(String(name).slice(0, 50)));
     if (written.length < 2) return !isNamed || /\s/.test(String(name));
+    if (namingField?.kind === 'code' && TOTAL.test(String(name))) return true;
     // Total Grain Marketing is a buyer, so a row with a date or a number of its own is never a total.
     if (
       filled(days).some(
