@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { type Command, type FarmReader, localDay, MAX_COMMANDS_PER_VERSION } from '@grain/ledger';
+import { type Command, type FarmReader, localDay, MAX_COMMANDS_PER_VERSION, newKeysOf } from '@grain/ledger';
 import {
   findTable,
   type ImportName,
@@ -13,9 +13,9 @@ import {
   SheetError,
   type Spelling,
 } from '@grain/sheets';
+import type { Sql } from '../db/database';
 import { SqlFarm } from '../db/sql-farm';
 import { type Caller, checkMember } from '../farms/membership';
-import { readFarm } from '../farms/read-farm';
 import { writeFarm } from '../farms/write-farm';
 import { ApiError } from '../http/api-error';
 import { accepted } from '../records/refusals';
@@ -51,25 +51,18 @@ async function save(services: Services, caller: Caller, commands: Command[]): Pr
   }
 }
 
-type Plan = (
-  farm: FarmReader,
-  how: Pick<ImportOptions, 'actor' | 'save' | 'countsOnly'>,
-) => Promise<ImportPlan>;
-
-async function planOrSave(
-  services: Services,
-  caller: Caller,
-  preview: boolean,
-  plan: Plan,
-): Promise<ImportPlan> {
-  if (preview)
-    return readFarm(services, caller, ({ farm, member }) => plan(farm, { actor: member, countsOnly: true }));
-  // Not a snapshot: each batch must find the ones before it in the farm.
-  const { read } = services.database;
-  return plan(new SqlFarm(read, caller.farmId), {
-    actor: await checkMember(read, caller),
-    save: (commands) => save(services, caller, commands),
-  });
+/** A reader that looks up each batch's tickets at once, and forgets the answers when the next batch begins. */
+function expecting(tx: Sql, farmId: string): FarmReader & Required<Pick<ImportOptions, 'expect'>> {
+  let stored = new SqlFarm(tx, farmId);
+  return {
+    get: (table, id) => stored.get(table, id),
+    range: (table, query) => stored.range(table, query),
+    sum: (table, selection, field) => stored.sum(table, selection, field),
+    async expect(commands) {
+      stored = new SqlFarm(tx, farmId);
+      for (const keys of newKeysOf(commands)) await stored.expect(keys);
+    },
+  };
 }
 
 export async function importFile(
@@ -81,13 +74,19 @@ export async function importFile(
   try {
     const table = rematch(findTable(await readFile(bytes), IMPORTS[kind].fields, tab), columns);
     const today = localDay(new Date(services.now()));
+    async function planOn(tx: Sql, how: Pick<ImportOptions, 'save' | 'countsOnly'>): Promise<ImportPlan> {
+      const { expect, ...farm } = expecting(tx, caller.farmId);
+      const actor = await checkMember(tx, caller);
+      return planImport(farm, kind, table, { ...options, ...how, actor, today, expect });
+    }
+    // Saving reads no snapshot, since each batch must find those before it in the farm.
     const {
       commands: _commands,
       sample: _sample,
       ...plan
-    } = await planOrSave(services, caller, preview, (farm, how) =>
-      planImport(farm, kind, table, { ...options, ...how, today }),
-    );
+    } = preview
+      ? await services.database.snapshot((tx) => planOn(tx, { countsOnly: true }))
+      : await planOn(services.database.read, { save: (commands) => save(services, caller, commands) });
     const matched = Object.entries(table.matches).map(
       ([field, at = 0]) => [field, table.headings[at] ?? ''] as const,
     );

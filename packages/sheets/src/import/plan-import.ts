@@ -8,6 +8,7 @@ import {
   input,
   MAX_COMMANDS_PER_VERSION,
   plainNumber,
+  type UncheckedCommand,
 } from '@grain/ledger';
 import { pauses } from '../pause';
 import { listed, requireColumns, tableNotes } from '../reading/check-columns';
@@ -38,6 +39,8 @@ export interface ImportOptions extends Importer, Spelling {
   crop?: string;
   onProgress?(fraction: number): void;
   signal?: AbortSignal;
+  /** Told roughly what each batch will run, so that a database can look its tickets up all at once. */
+  expect?(commands: UncheckedCommand[]): Promise<void>;
   /** Saves each batch as it is worked out, to the farm that is being read. The plan then holds no commands. */
   save?(commands: Command[]): Promise<void>;
   /** For a preview that will not be saved: the plan holds no commands. */
@@ -88,6 +91,18 @@ function mattersLater({ table, after }: Change, repeatedNumbers: Set<string>): b
   return table !== 'sales' && table !== 'holdings';
 }
 
+async function tally(plan: ImportPlan, row: number, result: RowResult, farm: FarmReader): Promise<void> {
+  if (result.outcome === 'there') return void plan.alreadyThere++;
+  const { outcome, problems } = result;
+  for (const problem of problems) plan.problems.push({ row, outcome, ...problem });
+  if (result.outcome === 'skipped') return void plan.skipped++;
+  const { added } = result;
+  if (plan.added++ < SAMPLE_ROWS)
+    plan.sample.push({ ...added, crop: (await findCrop(farm, added.crop ?? ''))?.name ?? null });
+  if (outcome === 'draft') plan.drafts++;
+  else if (added.status !== 'void') plan.bushels = exact.add(plan.bushels, added.bushels ?? 0);
+}
+
 /** Works out what importing the table does, by running it through the ledger. Only `options.save` saves anything. */
 export async function planImport(
   farm: FarmReader,
@@ -129,44 +144,35 @@ export async function planImport(
     sample: [],
     commands: [],
   };
-  async function endBatch(): Promise<void> {
-    if (options.save) return rehearsal.saveBatch(options.save);
-    const commands = await rehearsal.rememberBatch((change) => mattersLater(change, repeatedNumbers));
-    if (!options.countsOnly) plan.commands.push(...commands);
-  }
-
   const addedIds = new Set<string>();
-  for (const [at, id] of ids.entries()) {
-    if (at > 0 && at % MAX_COMMANDS_PER_VERSION === 0) await endBatch();
-    const row = read(at);
-    const result: RowResult = addedIds.has(id)
-      ? { outcome: 'there' }
-      : !row.values.id || input.id.safeParse(id).success
-        ? await importRow(row, id)
-        : skipped(row.about('id', 'That is not an id from an export'));
-    if (result.outcome === 'there') plan.alreadyThere++;
-    else
-      for (const problem of result.problems)
-        plan.problems.push({ row: row.number, outcome: result.outcome, ...problem });
-    if (result.outcome === 'skipped') plan.skipped++;
-    if (result.outcome === 'draft') plan.drafts++;
-    if ('added' in result) {
-      const { added } = result;
-      if (row.values.id) addedIds.add(id);
-      if (plan.added++ < SAMPLE_ROWS)
-        plan.sample.push({
-          ...added,
-          crop: (await findCrop(rehearsal.farm, added.crop ?? ''))?.name ?? null,
-        });
-      if (result.outcome === 'saved' && added.status !== 'void')
-        plan.bushels = exact.add(plan.bushels, added.bushels ?? 0);
-    }
-    const paused = pause();
-    if (paused) options.onProgress?.(at / ids.length);
-    await paused;
+
+  async function resultOf(row: ReadRow<Fields>, id: string): Promise<RowResult> {
+    if (!row.values.id) return importRow(row, id);
+    if (!input.id.safeParse(id).success) return skipped(row.about('id', 'That is not an id from an export'));
+    const result: RowResult = addedIds.has(id) ? { outcome: 'there' } : await importRow(row, id);
+    if ('added' in result) addedIds.add(id);
+    return result;
   }
 
-  await endBatch();
+  for (let first = 0; first < ids.length; first += MAX_COMMANDS_PER_VERSION) {
+    const batch = ids
+      .slice(first, first + MAX_COMMANDS_PER_VERSION)
+      .map((id, at) => ({ id, row: read(first + at) }));
+    if (name === 'tickets')
+      await options.expect?.(
+        batch.map(({ id, row }) => ({ name: 'ticket.save', input: { id, changes: row.values } })),
+      );
+    for (const { id, row } of batch) {
+      await tally(plan, row.number, await resultOf(row, id), rehearsal.farm);
+      await pause();
+    }
+    if (options.save) await rehearsal.saveBatch(options.save);
+    else {
+      const commands = await rehearsal.rememberBatch((change) => mattersLater(change, repeatedNumbers));
+      if (!options.countsOnly) plan.commands.push(...commands);
+    }
+    options.onProgress?.((first + batch.length) / ids.length);
+  }
 
   const leftOut = `${countOf(summaries.length, 'row')} of totals or remarks left out: row ${listed(summaries.map((row) => String(row.number)))}.`;
   plan.notes = [

@@ -43,6 +43,7 @@ export async function ticketLinks({ farm, notes }: ImportWork): Promise<TicketLi
     const number = plainNumber(contract.contractNo);
     contracts.set(number, [...(contracts.get(number) ?? []), contract]);
   }
+  const named = new Set<Contract>();
 
   /** Two buyers can use one number, and one buyer can use it again another year. */
   async function contractFor(
@@ -54,7 +55,9 @@ export async function ticketLinks({ farm, notes }: ImportWork): Promise<TicketLi
       2 * Number(contract.buyerId === buyerId) +
       Number(isInWindow(contract, date ?? ''));
     const [contract] = [...(contracts.get(plainNumber(contractNo)) ?? [])].sort((a, b) => fit(b) - fit(a));
-    if (contract && (await farm.get('tickets', openingTicketId(contract.id)))?.status === 'reviewed') {
+    if (!contract || named.has(contract)) return contract;
+    named.add(contract);
+    if ((await farm.get('tickets', openingTicketId(contract.id)))?.status === 'reviewed') {
       notes.add(
         `Contract ${contract.contractNo} has an opening balance. If that stands for these same loads, void it, or they will count twice.`,
       );
