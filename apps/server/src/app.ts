@@ -42,7 +42,14 @@ export async function buildApp(services: Services): Promise<App> {
   await sendSecurityHeaders(app, settings);
   readBodies(app);
   await guardRoutes(app, services);
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    // One load's changes fit in a connection's first flight of packets either way.
+    threshold: 8 * 1024,
+    // Handing less than this to another thread takes longer than compressing it.
+    syncThreshold: 64 * 1024,
+  });
   await describeRoutes(app);
   // Each set of routes gets a scope of its own, so that its body parsers stay its own.
   for (const routes of ROUTES) await app.register(async (scope: App) => routes(scope, services));

@@ -6,16 +6,21 @@ import type { FarmReader, Position } from '../store/farm-reader';
 import { compareRows, positionOf } from '../store/position';
 import { first } from '../store/scan';
 import { indexOf } from '../store/tables';
-import { fromUnits, ratio, subtract, toUnits } from '../values/exact';
+import { add, fromUnits, ratio, subtract, toUnits } from '../values/exact';
 import type { Bin, Movement } from './records';
 
 function placeOf(movement: Movement): Position {
   return positionOf('movements', 'byBin', movement);
 }
 
-/** The book balance now, or at the end of a day. */
-export function balanceOf(farm: FarmReader, binId: string, day?: string): Promise<number> {
-  return farm.sum('movements', { index: 'byStatus', key: [binId, 'applied'], to: day }, 'changeBu');
+/** The book balance now, or at the end of a day. The years before the last count need no summing. */
+export async function balanceOf(farm: FarmReader, binId: string, day?: string): Promise<number> {
+  const count = await latestCount(farm, binId, day);
+  const since = { key: [binId, 'applied'], after: count && placeOf(count), to: day };
+  return add(
+    count?.measuredBu ?? 0,
+    await farm.sum('movements', { index: 'byStatus', ...since }, 'changeBu'),
+  );
 }
 
 /**
