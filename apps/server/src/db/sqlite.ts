@@ -24,6 +24,8 @@ export function openSqlite(source: string | BetterSqlite.Database): Database {
   file.pragma('foreign_keys = ON');
   // A save rewrites some 50 pages, mostly the same ones, and a longer log folds them into the file less often.
   file.pragma('wal_autocheckpoint = 4000');
+  // Or each insert of many rows journals its pages to a temporary file.
+  file.pragma('temp_store = MEMORY');
 
   const openReader = (): BetterSqlite.Database => {
     const reader = new BetterSqlite(file.name, { readonly: true });
