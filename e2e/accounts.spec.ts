@@ -12,6 +12,7 @@ import {
   fill,
   PASSWORD,
   seen,
+  shown,
   signUp,
   startServer,
   submitSignIn,
@@ -42,7 +43,7 @@ test('check 1: a new account creates a farm, sees the empty Home, and is its Own
   await expect(button(page, 'Scan a ticket')).toBeVisible();
   await tab(page, 'Settings').click();
   await expect(page.getByRole('heading', { name: 'North Field' })).toBeVisible();
-  await expect(page.getByTestId('members').getByRole('button', { name: /Founder \(you\)/ })).toContainText(
+  await expect(shown(page, 'members').getByRole('button', { name: /Founder \(you\)/ })).toContainText(
     'Owner',
   );
 });

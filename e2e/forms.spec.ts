@@ -1,4 +1,16 @@
-import { button, DESK, expect, expectAccessible, field, fill, seen, tab, test, title } from './support';
+import {
+  button,
+  DESK,
+  expect,
+  expectAccessible,
+  field,
+  fill,
+  seen,
+  shown,
+  tab,
+  test,
+  title,
+} from './support';
 
 test('a form asks before typed text is lost, and points at what is wrong', async ({ ownerPage: page }) => {
   await tab(page, 'Bins').click();
@@ -63,7 +75,7 @@ test.describe('on a wide screen', () => {
     await farm.owner.post('/bins', { name: 'Large', capacityBu: 30_000 });
     await farm.owner.post('/bins', { name: 'Small', capacityBu: 4000 });
     await tab(page, 'Bins').click();
-    await expect(page.getByTestId('totals')).toContainText('34,000');
+    await expect(shown(page, 'totals')).toContainText('34,000');
     await button(page, 'Sort by Capacity').click();
     await expect(button(page, /Large|Small/)).toHaveText([/Small/, /Large/]);
     await expectAccessible(page);

@@ -199,7 +199,7 @@ test('selling stored grain takes the oldest loads first', async ({ page, farm })
 
   await button(page, 'Back').click();
   await expect(shown(page, 'outstanding')).toHaveText('$2,640.00');
-  await expect(page.getByTestId('sale-row')).toHaveText([
+  await expect(shown(page, 'sale-row')).toHaveText([
     /older.*500\.00 bu at \$4\.40/s,
     /newer.*100\.00 bu at \$4\.40/s,
   ]);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { button, choose, DESK, expect, fill, seen, signIn, tab, test, title } from './support';
+import { button, choose, DESK, expect, fill, seen, shown, signIn, tab, test, title } from './support';
 import { print } from './support/printing';
 import { seedSeason } from './support/season';
 
@@ -42,8 +42,8 @@ test("the banker's page for 31 December prints as it stood, and opens onto its t
   await expect(printed.locator('img')).toHaveCount(0);
 
   await figures(page).filter({ hasText: 'Owed to the farm' }).click();
-  await expect(page.getByTestId('ticket-row')).toHaveText([/#1001.*891\.00/, /#1046.*896\.67/]);
-  await page.getByTestId('ticket-row').last().click();
+  await expect(shown(page, 'ticket-row')).toHaveText([/#1001.*891\.00/, /#1046.*896\.67/]);
+  await shown(page, 'ticket-row').last().click();
   await expect(title(page, 'Ticket 1046')).toBeVisible();
 });
 

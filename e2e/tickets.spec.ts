@@ -10,6 +10,7 @@ import {
   field,
   fill,
   seen,
+  shown,
   signIn,
   tab,
   test,
@@ -264,7 +265,7 @@ test.describe('at a desk', () => {
     for (let at = 0; at < 45; at++)
       await addTicket(farm.owner, { buyerId, ticketNo: `20${at}`, moisturePct: 16 });
     const rows = page.getByRole('button', { name: /Reviewed/ });
-    const totals = page.getByTestId('totals');
+    const totals = shown(page, 'totals');
 
     await page.goto('/tickets');
     await expect(totals).toContainText(/46 loads.*15\.8%.*23,500\.00/);

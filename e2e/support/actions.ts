@@ -5,7 +5,7 @@ import { PASSWORD } from '../../apps/server/src/testing/client';
 
 type Scope = Page | Locator;
 
-/** Covered screens stay in the page, so text is always looked for among what can be seen. */
+/** Covered screens and tabs not yet opened are in the page too, so text is always looked for among what can be seen. */
 export function seen(scope: Scope, text: string | RegExp): Locator {
   return scope.getByText(text).filter({ visible: true }).first();
 }

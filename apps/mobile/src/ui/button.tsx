@@ -5,7 +5,7 @@ import { type Glyph, Icon, Spinner } from './icon';
 import { steady } from './steady';
 import { Text } from './text';
 import { useTextScale } from './text-scale';
-import { useColors } from './theme';
+import { useBorders, useFills } from './theme';
 import { type ColorName, size as sizes, space } from './tokens';
 import { Touch } from './touch';
 
@@ -47,7 +47,8 @@ export const Button = steady(function Button(props: ButtonProps): ReactElement {
     busy,
     disabled,
   } = props;
-  const colors = useColors();
+  const fills = useFills();
+  const borders = useBorders();
   const { ink, fill, border, pressed } = KINDS[kind];
   return (
     <Touch
@@ -56,15 +57,7 @@ export const Button = steady(function Button(props: ButtonProps): ReactElement {
       disabled={disabled || busy}
       onPress={() => void onPress()}
       pressedColor={pressed}
-      style={[
-        styles.button,
-        size === 'small' && styles.small,
-        {
-          minHeight: sizes[size],
-          backgroundColor: fill ? colors[fill] : 'transparent',
-          borderColor: border ? colors[border] : 'transparent',
-        },
-      ]}
+      style={[styles.button, styles[size], fill && fills[fill], border && borders[border]]}
     >
       {busy ? (
         <View aria-hidden>
@@ -141,8 +134,11 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: sizes.radius,
     borderWidth: 1.5,
+    borderColor: 'transparent',
   },
-  small: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.xs },
+  small: { minHeight: sizes.small, gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.xs },
+  control: { minHeight: sizes.control },
+  main: { minHeight: sizes.main },
   words: { flexShrink: 1 },
   link: { textDecorationLine: 'underline' },
   iconButton: {

@@ -1,5 +1,10 @@
 import { type ReactNode, useDeferredValue } from 'react';
 
+/** False in a component's first draw, and true just after its first paint. */
+export function useIsLater(): boolean {
+  return useDeferredValue(true, false);
+}
+
 interface LaterProps {
   children: ReactNode;
   /** For fields that a typist may reach first: typing holds them back, and Enter would save without them. */
@@ -8,5 +13,5 @@ interface LaterProps {
 
 /** What starts below the fold: it is drawn just after the top of the screen, so that the top shows sooner. */
 export function Later({ children, atOnce = false }: LaterProps): ReactNode {
-  return useDeferredValue(true, atOnce) ? children : null;
+  return useIsLater() || atOnce ? children : null;
 }

@@ -1,13 +1,14 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { type FlexAlignType, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useTextScale } from './text-scale';
+import { stylesFor } from './theme';
 import { type Space, space } from './tokens';
 
 interface LayoutProps {
   children?: ReactNode;
   gap?: Space;
-  align?: FlexAlignType;
+  align?: keyof typeof alignments;
   /** Takes the room that its neighbours leave. */
   grow?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -16,7 +17,7 @@ interface LayoutProps {
 
 /** One under another. */
 export function Stack({ gap = 'lg', align, grow, style, ...rest }: LayoutProps): ReactElement {
-  return <View style={[{ gap: space[gap], alignItems: align }, grow && styles.grow, style]} {...rest} />;
+  return <View style={[gaps[gap], align && alignments[align], grow && styles.grow, style]} {...rest} />;
 }
 
 /** Side by side at their own widths. `spread` pushes the ends apart; it wraps unless told not to. */
@@ -26,7 +27,9 @@ export function Inline(props: LayoutProps & { spread?: boolean; wrap?: boolean }
     <View
       style={[
         styles.inline,
-        { gap: space[gap], alignItems: align, flexWrap: wrap ? 'wrap' : 'nowrap' },
+        gaps[gap],
+        alignments[align],
+        wrap && styles.wrap,
         spread && styles.spread,
         grow && styles.grow,
         style,
@@ -45,7 +48,7 @@ interface ColumnsProps extends Pick<LayoutProps, 'children' | 'gap'> {
 export function Columns({ children, gap = 'lg', min = 150 }: ColumnsProps): ReactElement {
   const flexBasis = min * useTextScale();
   return (
-    <View style={[styles.columns, { gap: space[gap] }]}>
+    <View style={[styles.inline, styles.wrap, gaps[gap]]}>
       {Children.map(
         children,
         (child) => child && <View style={[styles.column, { flexBasis }]}>{child}</View>,
@@ -54,10 +57,20 @@ export function Columns({ children, gap = 'lg', min = 150 }: ColumnsProps): Reac
   );
 }
 
+const gaps = stylesFor(space, (gap) => ({ gap }));
+
+const alignments = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   inline: { flexDirection: 'row' },
   spread: { justifyContent: 'space-between' },
-  columns: { flexDirection: 'row', flexWrap: 'wrap' },
+  wrap: { flexWrap: 'wrap' },
   column: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 });

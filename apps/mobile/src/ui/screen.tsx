@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, type ButtonProps } from './button';
 import { goBack, Header } from './header';
+import { Later } from './later';
+import { Loading } from './status';
 import { makeStyles, useIsWide } from './theme';
 import { size, space } from './tokens';
 
@@ -114,6 +116,17 @@ export function Screen(props: ScreenProps): ReactElement {
         <View style={{ height: homeBar }} />
       )}
     </KeyboardAvoidingView>
+  );
+}
+
+/** Stands in for a screen whose record is being read. Most answers come before the first paint, and then it is never drawn. */
+export function LoadingScreen({ title }: { title: string }): ReactElement {
+  return (
+    <Later>
+      <Screen title={title}>
+        <Loading />
+      </Screen>
+    </Later>
   );
 }
 

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Glyph, Icon, Spinner } from './icon';
 import { Heading, Text } from './text';
-import { useColors } from './theme';
+import { useBorders, useFills } from './theme';
 import { type ColorName, size, space, type Tone, tones } from './tokens';
 
 const TONE_ICONS: Record<Tone, Glyph> = {
@@ -29,7 +29,7 @@ export function Chip({
 }): ReactElement {
   const { ink, wash } = tones[tone];
   return (
-    <View style={[styles.chip, { backgroundColor: useColors()[wash] }]}>
+    <View style={[styles.chip, useFills()[wash]]}>
       <Icon icon={icon ?? TONE_ICONS[tone]} color={ink} size={16} />
       <Text variant="caption" color={ink}>
         {label}
@@ -49,16 +49,10 @@ interface NoticeProps {
 
 /** A message that stays on the screen. */
 export function Notice({ message, title, tone = 'neutral', icon, children }: NoticeProps): ReactElement {
-  const colors = useColors();
   const { ink, wash } = tones[tone];
   const plain = tone === 'neutral';
   return (
-    <View
-      style={[
-        styles.notice,
-        { backgroundColor: colors[plain ? 'panel' : wash], borderColor: colors[plain ? 'seam' : ink] },
-      ]}
-    >
+    <View style={[styles.notice, useFills()[plain ? 'panel' : wash], useBorders()[plain ? 'seam' : ink]]}>
       <View style={styles.noticeLine} role={tone === 'danger' ? 'alert' : 'status'}>
         <Icon icon={icon ?? TONE_ICONS[tone]} color={ink} />
         <View style={styles.noticeWords}>
@@ -125,7 +119,7 @@ export function ProgressBar({
   color = 'green',
   height = 14,
 }: ProgressBarProps): ReactElement {
-  const colors = useColors();
+  const fills = useFills();
   const percent = Math.round(Math.min(1, Math.max(0, fraction || 0)) * 100);
   return (
     <View
@@ -134,9 +128,9 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { height, backgroundColor: colors.ground, borderColor: colors.edge }]}
+      style={[styles.track, fills.ground, useBorders().edge, { height }]}
     >
-      <View style={{ flex: 1, width: `${percent}%`, backgroundColor: colors[color] }} />
+      <View style={[styles.done, fills[color], { width: `${percent}%` }]} />
     </View>
   );
 }
@@ -165,5 +159,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xxl,
   },
   emptyActions: { alignSelf: 'stretch', gap: space.sm, marginTop: space.sm },
+  done: { flex: 1 },
   track: { borderWidth: 1, borderRadius: 2, overflow: 'hidden' },
 });

@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 
 import { scalable } from './text-scale';
-import { makeStyles } from './theme';
+import { useInks } from './theme';
 import { type ColorName, fonts } from './tokens';
 
 export const MAX_TEXT_SCALE = 2;
@@ -37,7 +37,7 @@ export type TextVariant = keyof typeof textStyles;
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: TextStyle['textAlign'];
+  align?: 'left' | 'right' | 'center';
   /** Equal-width digits, for figures that line up. */
   tabular?: boolean;
 }
@@ -60,7 +60,7 @@ export const Text = memo(function Text({
         styles.text,
         tabular && styles.tabular,
         inks[color ?? (quiet ? 'muted' : 'ink')],
-        align && { textAlign: align },
+        align && styles[align],
         style,
       ]}
       {...rest}
@@ -73,16 +73,10 @@ export function Heading({ level = 2, ...rest }: TextProps & { level?: 1 | 2 | 3 
   return <Text variant="heading" role="heading" aria-level={level} {...rest} />;
 }
 
-// A sheet's styles are compiled once. One written inline is compiled again for each piece of text.
-const useInks = makeStyles(
-  (colors) =>
-    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])) as Record<
-      ColorName,
-      TextStyle
-    >,
-);
-
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
+  left: { textAlign: 'left' },
+  right: { textAlign: 'right' },
+  center: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -41,6 +41,19 @@ export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: 
   };
 }
 
+/** A style for each value of a table. A sheet's styles are compiled once, and one written inline at every draw. */
+export function stylesFor<Name extends string, Value, Style>(
+  values: Record<Name, Value>,
+  styleOf: (value: Value) => Style,
+): Record<Name, Style> {
+  const styles = Object.entries<Value>(values).map(([name, value]) => [name, styleOf(value)]);
+  return StyleSheet.create(Object.fromEntries(styles));
+}
+
+export const useInks = makeStyles((colors) => stylesFor(colors, (color) => ({ color })));
+export const useFills = makeStyles((colors) => stylesFor(colors, (backgroundColor) => ({ backgroundColor })));
+export const useBorders = makeStyles((colors) => stylesFor(colors, (borderColor) => ({ borderColor })));
+
 export function useIsWide(): boolean {
   return use(IsWide);
 }

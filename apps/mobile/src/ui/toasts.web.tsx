@@ -14,6 +14,8 @@ export function Toasts(): ReactElement {
   const marginLeft = useRoomForBack();
   return (
     <Toaster
+      // Left to itself, it finds the direction by making the browser work out every style.
+      dir="ltr"
       position="top-center"
       duration={3000}
       visibleToasts={2}

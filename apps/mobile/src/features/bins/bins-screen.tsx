@@ -1,5 +1,5 @@
 import { type Bin, countOf, exact, fillPct, formatBushels, formatTwoDecimals, roomBu } from '@grain/ledger';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 
@@ -17,9 +17,9 @@ import {
   Row,
   Screen,
   Stack,
-  steady,
   Text,
   useTextScale,
+  withParams,
 } from '@/ui';
 
 import { BinPicture } from './bin-picture';
@@ -89,8 +89,7 @@ function columnsOf(bins: Bin[], names: Names): Column<Bin>[] {
   ];
 }
 
-export const BinsScreen = steady(function BinsScreen(): ReactElement {
-  const { crop } = useLocalSearchParams<{ crop?: string }>();
+export const BinsScreen = withParams<{ crop?: string }>(function BinsScreen({ params: { crop } }) {
   const names = useNames();
   const isOwner = useMay('owner');
   const [showsArchived, setShowsArchived] = useState(false);

@@ -1,5 +1,5 @@
 import { allCrops, type ContractFilter, entriesOf, findContracts, first } from '@grain/ledger';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -15,9 +15,9 @@ import {
   type Option,
   Screen,
   Select,
-  steady,
   useHasTables,
   useIsWide,
+  withParams,
 } from '@/ui';
 
 import { useHauling } from './contract-bar';
@@ -86,8 +86,10 @@ function NoContracts({ mayAdd }: { mayAdd: boolean }): ReactElement {
   );
 }
 
-export const ContractsScreen = steady(function ContractsScreen(): ReactElement {
-  const { show, crop, buyerId } = useLocalSearchParams<Record<keyof ContractFilter, string>>();
+type Params = Partial<Record<keyof ContractFilter, string>>;
+
+export const ContractsScreen = withParams<Params>(function ContractsScreen({ params }) {
+  const { show, crop, buyerId } = params;
   const filter = { show: SHOWN.find(({ value }) => value === show)?.value, crop, buyerId };
   const seesMoney = useMay('finance');
   const isTable = useHasTables();

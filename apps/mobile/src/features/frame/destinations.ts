@@ -13,7 +13,7 @@ import type { Glyph } from '@/ui';
 
 import { BinGlyph } from './bin-glyph';
 
-export interface Destination {
+interface Destination {
   label: string;
   href: string;
   icon: Glyph;
@@ -42,7 +42,9 @@ export function permissionFor(route: string): Permission {
   return DESTINATIONS.find(({ href }) => href === sectionOf(route))?.needs ?? 'member';
 }
 
-export function useDestinations(): (Destination & { isCurrent: boolean })[] {
+export type ShownDestination = Destination & { isCurrent: boolean };
+
+export function useDestinations(): ShownDestination[] {
   const { member } = useFarm();
   const section = sectionOf(usePathname());
   return DESTINATIONS.filter(({ needs }) => !needs || may(member, needs)).map((destination) => ({

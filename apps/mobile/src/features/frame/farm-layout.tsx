@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { NoAccessScreen, OpeningScreen } from '@/features/account/waiting-screens';
 import { FarmContext, type FarmInUse, useFarms, useSession, useStoreValue } from '@/features/session';
@@ -9,7 +9,14 @@ import { useIsWide } from '@/ui';
 import { CrashBoundary } from './crash-boundary';
 import { permissionFor } from './destinations';
 import { Guarded } from './guarded';
+import { Scene } from './scene';
 import { Sidebar } from './sidebar';
+
+/** Under any other presentation the web's navigator throws away the layout of the screen that it covers. */
+const STACKED = {
+  headerShown: false,
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
 
 function OpenFarmLayout({ open }: { open: Omit<FarmInUse, 'member' | 'api'> }): ReactElement {
   const { api } = useSession().client;
@@ -26,11 +33,13 @@ function OpenFarmLayout({ open }: { open: Omit<FarmInUse, 'member' | 'api'> }): 
         {isWide && <Sidebar />}
         <View style={styles.screens}>
           <Stack
-            screenOptions={{ headerShown: false }}
+            screenOptions={STACKED}
             screenLayout={({ route, children }) => (
-              <CrashBoundary>
-                <Guarded needs={permissionFor(route.name)}>{children}</Guarded>
-              </CrashBoundary>
+              <Scene>
+                <CrashBoundary>
+                  <Guarded needs={permissionFor(route.name)}>{children}</Guarded>
+                </CrashBoundary>
+              </Scene>
             )}
           />
         </View>

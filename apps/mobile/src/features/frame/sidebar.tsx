@@ -6,7 +6,27 @@ import { useFarm } from '@/features/session';
 import { StatusLine } from '@/features/sync/status-line';
 import { Corrugation, Icon, makeStyles, Mark, size, space, steady, Text, Touch, useTextScale } from '@/ui';
 
-import { goTo, useDestinations } from './destinations';
+import { goTo, type ShownDestination, useDestinations } from './destinations';
+
+const Item = steady(function Item(destination: ShownDestination): ReactElement {
+  const styles = useStyles();
+  const { icon, label, isCurrent } = destination;
+  const color = isCurrent ? 'onSteel' : 'onSteelMuted';
+  return (
+    <Touch
+      role="tab"
+      aria-selected={isCurrent}
+      onPress={() => goTo(destination)}
+      pressedColor="steelLine"
+      style={[styles.item, isCurrent && styles.current]}
+    >
+      <Icon icon={icon} color={color} />
+      <Text variant="strong" color={color}>
+        {label}
+      </Text>
+    </Touch>
+  );
+});
 
 export const Sidebar = steady(function Sidebar(): ReactElement {
   const styles = useStyles();
@@ -30,25 +50,9 @@ export const Sidebar = steady(function Sidebar(): ReactElement {
       <Corrugation />
       <ScrollView>
         <View role="tablist" style={styles.list}>
-          {destinations.map((destination) => {
-            const { href, icon, label, isCurrent } = destination;
-            const color = isCurrent ? 'onSteel' : 'onSteelMuted';
-            return (
-              <Touch
-                key={href}
-                role="tab"
-                aria-selected={isCurrent}
-                onPress={() => goTo(destination)}
-                pressedColor="steelLine"
-                style={[styles.item, isCurrent && styles.current]}
-              >
-                <Icon icon={icon} color={color} />
-                <Text variant="strong" color={color}>
-                  {label}
-                </Text>
-              </Touch>
-            );
-          })}
+          {destinations.map((destination) => (
+            <Item key={destination.href} {...destination} />
+          ))}
         </View>
       </ScrollView>
       <StatusLine onSteel />

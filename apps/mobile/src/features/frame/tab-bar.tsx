@@ -4,7 +4,32 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { fonts, Icon, makeStyles, size, steady, Touch } from '@/ui';
 
-import { goTo, useDestinations } from './destinations';
+import { goTo, type ShownDestination, useDestinations } from './destinations';
+
+const Tab = steady(function Tab(tab: ShownDestination): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touch
+      role="tab"
+      aria-selected={tab.isCurrent}
+      onPress={() => goTo(tab)}
+      pressedColor="steelLine"
+      // As in the system's own tab bars, the words keep their size, and iOS enlarges a tab that is held.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={tab.label}
+      style={[styles.tab, tab.isCurrent && styles.current]}
+    >
+      <Icon icon={tab.icon} color={tab.isCurrent ? 'onSteel' : 'onSteelMuted'} size={26} />
+      <Text
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={[styles.label, tab.isCurrent && styles.currentLabel]}
+      >
+        {tab.label}
+      </Text>
+    </Touch>
+  );
+});
 
 export const TabBar = steady(function TabBar(): ReactElement {
   const styles = useStyles();
@@ -13,26 +38,7 @@ export const TabBar = steady(function TabBar(): ReactElement {
     <View role="navigation" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {tabs.map((tab) => (
-          <Touch
-            key={tab.href}
-            role="tab"
-            aria-selected={tab.isCurrent}
-            onPress={() => goTo(tab)}
-            pressedColor="steelLine"
-            // As in the system's own tab bars, the words keep their size, and iOS enlarges a tab that is held.
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={tab.label}
-            style={[styles.tab, tab.isCurrent && styles.current]}
-          >
-            <Icon icon={tab.icon} color={tab.isCurrent ? 'onSteel' : 'onSteelMuted'} size={26} />
-            <Text
-              allowFontScaling={false}
-              numberOfLines={1}
-              style={[styles.label, tab.isCurrent && styles.currentLabel]}
-            >
-              {tab.label}
-            </Text>
-          </Touch>
+          <Tab key={tab.href} {...tab} />
         ))}
       </View>
     </View>

@@ -1,7 +1,5 @@
-import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { Platform, View } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
 
 import { StatusLine } from '@/features/sync/status-line';
 import { UpdateLine } from '@/features/sync/update-line';
@@ -9,20 +7,13 @@ import { ScreenFrame, useIsWide } from '@/ui';
 
 import { permissionFor } from './destinations';
 import { Guarded } from './guarded';
+import { Scene } from './scene';
 import { TabBar } from './tab-bar';
-
-/** On the web the navigator only stacks the tabs, which would leave the covered ones in the keyboard's path. */
-function TabScene({ route, children }: { route: string; children: ReactNode }): ReactElement {
-  const isCovered = !useIsFocused() && Platform.OS === 'web';
-  return (
-    <View style={{ flex: 1, display: isCovered ? 'none' : 'flex' }}>
-      <Guarded needs={permissionFor(route)}>{children}</Guarded>
-    </View>
-  );
-}
+import { useDrawnAhead } from './use-drawn-ahead';
 
 export function TabsLayout(): ReactElement {
   const isWide = useIsWide();
+  const drawn = useDrawnAhead();
   const frame = useMemo(
     () => ({
       isTab: true,
@@ -39,8 +30,12 @@ export function TabsLayout(): ReactElement {
     <ScreenFrame value={frame}>
       <Tabs
         backBehavior="history"
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) => <TabScene route={route.name}>{children}</TabScene>}
+        screenOptions={({ route }) => ({ headerShown: false, lazy: !drawn.includes(route.name) })}
+        screenLayout={({ route, children }) => (
+          <Scene>
+            <Guarded needs={permissionFor(route.name)}>{children}</Guarded>
+          </Scene>
+        )}
         tabBar={() => (isWide ? null : <TabBar />)}
       />
     </ScreenFrame>

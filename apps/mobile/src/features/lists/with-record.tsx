@@ -4,7 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
 import { useFarm, useFarmQuery, useStoreValue } from '@/features/session';
-import { EmptyState, Loading, Screen } from '@/ui';
+import { EmptyState, LoadingScreen, Screen } from '@/ui';
 
 const NOUNS = { bins: 'Bin', contracts: 'Contract' };
 
@@ -23,17 +23,14 @@ export function WithRecord<Table extends keyof typeof NOUNS>({
   const isDownloading = useStoreValue(open, () => open.records.status.downloading);
   const record = useFarmQuery(async (farm) => (await farm.get(table, id)) ?? null, [table, id]);
   if (record) return children(record);
+  if (record === undefined || isDownloading) return <LoadingScreen title={NOUNS[table]} />;
   return (
     <Screen title={NOUNS[table]}>
-      {record === undefined || isDownloading ? (
-        <Loading />
-      ) : (
-        <EmptyState
-          icon={SearchX}
-          title={`${NOUNS[table]} not found`}
-          message="It may have been deleted. Go back to see the rest."
-        />
-      )}
+      <EmptyState
+        icon={SearchX}
+        title={`${NOUNS[table]} not found`}
+        message="It may have been deleted. Go back to see the rest."
+      />
     </Screen>
   );
 }

@@ -1,11 +1,14 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
 import { ExportButton } from '@/features/export';
-import { Panel, useHasTables, usePaged } from '@/ui';
+import { Panel, useHasTables, useIsLater, usePaged } from '@/ui';
 
 import { NarrowHead, NarrowLine, WideHead, WideLine } from './line-views';
 import { type Line, type Section, showLine } from './report';
 import type { Behind } from './tickets-sheet';
+
+/** Under a report's choices and key figures, a phone has room for no more. */
+const CARDS_IN_SIGHT = 2;
 
 /** One table of a report: columns on a wide screen, and a short card for each line on a phone. */
 export function SectionView({
@@ -18,6 +21,7 @@ export function SectionView({
   const { title, columns, lines, total } = section;
   const isTable = useHasTables();
   const { shown, more } = usePaged(lines);
+  const isWhole = useIsLater() || isTable;
   const LineView = isTable ? WideLine : NarrowLine;
   const lead = columns.find((column) => column.lead);
 
@@ -35,6 +39,11 @@ export function SectionView({
     );
   }
 
+  const rows = [
+    ...shown.map(show),
+    more && <Fragment key="more">{more}</Fragment>,
+    total && show(total, 'total'),
+  ].filter(Boolean);
   const exported = columns.map(({ title, kind }, at) => ({
     title,
     kind,
@@ -52,9 +61,7 @@ export function SectionView({
       ) : (
         lead && <NarrowHead first={columns[0]?.title} lead={lead.title} />
       )}
-      {shown.map(show)}
-      {more}
-      {total && show(total, 'total')}
+      {rows.slice(0, isWhole ? undefined : CARDS_IN_SIGHT)}
     </Panel>
   );
 }

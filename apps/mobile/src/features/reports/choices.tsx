@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 
 import { useDay } from '@/features/report-page';
 import { useFarmQuery, useToday } from '@/features/session';
-import { Columns, DateInput, Loading, Screen, Select } from '@/ui';
+import { Columns, DateInput, LoadingScreen, Select } from '@/ui';
 
 export interface Opening {
   title: string;
@@ -23,12 +23,7 @@ export function OnLatest({
 }): ReactElement {
   const today = useToday();
   const span = useFarmQuery((farm) => recordSpan(farm, today), [today]);
-  if (span) return <View title={title} span={span} />;
-  return (
-    <Screen title={title}>
-      <Loading />
-    </Screen>
-  );
+  return span ? <View title={title} span={span} /> : <LoadingScreen title={title} />;
 }
 
 export function yearOf(day: string): number {

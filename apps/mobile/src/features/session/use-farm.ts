@@ -2,6 +2,8 @@ import { may, type Member, type Permission } from '@grain/ledger';
 import type { Api, Farm, PhotoStore, RecordStore } from '@grain/sync';
 import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 
+import { useWhileShown } from './while-shown';
+
 export interface FarmInUse {
   farm: Farm;
   member: Member;
@@ -24,7 +26,7 @@ export function useMay(permission: Permission): boolean {
   return may(useFarm().member, permission);
 }
 
-/** Follows one thing about a store: its member, its status, a pending mark. It must compare by identity. */
+/** While its screen is shown, follows one thing about a store, such as a pending mark. It must compare by identity. */
 export function useStoreValue<T>(
   { records, photos }: Pick<FarmInUse, 'records' | 'photos'>,
   read: () => T,
@@ -40,5 +42,5 @@ export function useStoreValue<T>(
     },
     [records, photos],
   );
-  return useSyncExternalStore(subscribe, read);
+  return useSyncExternalStore(useWhileShown(subscribe), read);
 }

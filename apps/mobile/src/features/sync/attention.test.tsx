@@ -1,6 +1,6 @@
 import type { MemoryFarm } from '@grain/ledger';
 
-import { fireEvent, press, renderApp, screen } from '@/testing/render-app';
+import { act, fireEvent, press, renderApp, screen } from '@/testing/render-app';
 
 test('a flagged ticket waits under Needs attention until someone says that it is right', async () => {
   const { records } = await renderApp({
@@ -37,6 +37,10 @@ test('Home tells the Owner of employees that a restore has locked out', async ()
     role: 'employee',
     status: 'suspended',
   });
+  // No command suspends anyone. Any that is saved makes the screens read the farm again.
+  await act(() =>
+    records.submit({ name: 'buyer.save', input: { id: 'co-op', isNew: true, changes: { name: 'Co-op' } } }),
+  );
 
   fireEvent.press(screen.getByRole('tab', { name: 'Home' }));
   fireEvent.press(await screen.findByText('1 employee to confirm'));

@@ -4,7 +4,7 @@ import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'reac
 
 import { Icon } from '../icon';
 import { Text } from '../text';
-import { useColors } from '../theme';
+import { useBorders, useColors, useFills } from '../theme';
 import { size, space } from '../tokens';
 import type { FieldLook } from './use-bound-field';
 
@@ -59,12 +59,10 @@ export function useBoxStyle(
   const border = error ? 'red' : highlighted ? 'amber' : focused ? 'ink' : 'edge';
   return [
     styles.box,
-    {
-      borderColor: colors[border],
-      backgroundColor: colors[disabled ? 'ground' : highlighted ? 'amberWash' : 'panel'],
-      outlineColor: colors[border],
-    },
+    useBorders()[border],
+    useFills()[disabled ? 'ground' : highlighted ? 'amberWash' : 'panel'],
     (focused || highlighted || Boolean(error)) && {
+      outlineColor: colors[border],
       outlineStyle: 'solid',
       outlineWidth: focused ? 2 : 1,
       outlineOffset: 0,

@@ -7,7 +7,7 @@ import { IconButton } from '../button';
 import { Icon } from '../icon';
 import { steady } from '../steady';
 import { MAX_TEXT_SCALE, Text, textStyles } from '../text';
-import { useColors } from '../theme';
+import { useColors, useInks } from '../theme';
 import { size, space } from '../tokens';
 import { FieldFrame, useBoxStyle } from './field-frame';
 import type { Binding, FieldLook } from './use-bound-field';
@@ -41,6 +41,7 @@ function affix(content: ReactNode): ReactNode {
 export const Input = steady(function Input(props: InputProps): ReactElement {
   const { value, onChange, onBlur, onNext, controlRef, prefix, suffix, multiline, input } = props;
   const colors = useColors();
+  const inks = useInks();
   const [focused, setFocused] = useState(false);
   const box = useBoxStyle(props, focused);
   return (
@@ -74,13 +75,7 @@ export const Input = steady(function Input(props: InputProps): ReactElement {
               setFocused(false);
               onBlur?.();
             }}
-            style={[
-              textStyles.body,
-              styles.text,
-              multiline && styles.lines,
-              { color: colors.ink },
-              input?.style,
-            ]}
+            style={[textStyles.body, styles.text, multiline && styles.lines, inks.ink, input?.style]}
           />
           {affix(suffix)}
         </View>

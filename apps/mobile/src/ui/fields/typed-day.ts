@@ -1,8 +1,8 @@
-import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parse } from 'date-fns/parse';
+import { parseISO } from 'date-fns/parseISO';
 
-const STORED = 'yyyy-MM-dd';
 /** date-fns alone is too willing: it reads a year half typed, "10/12/2", as 2002. */
 const TYPED: [shape: RegExp, pattern: string][] = [
   [/^\d\d?\/\d\d?$/, 'M/d'],
@@ -13,28 +13,27 @@ const TYPED: [shape: RegExp, pattern: string][] = [
   [/^\d{8}$/, 'MMddyyyy'],
 ];
 
-function parseAs(text: string, pattern: string): Date | undefined {
-  const date = parse(text, pattern, new Date());
+function ifReal(date: Date): Date | undefined {
   return isValid(date) ? date : undefined;
 }
 
 export function toDate(day: string): Date | undefined {
-  return /^\d{4}-\d\d-\d\d$/.test(day) ? parseAs(day, STORED) : undefined;
+  return /^\d{4}-\d\d-\d\d$/.test(day) ? ifReal(parseISO(day)) : undefined;
 }
 
 export function toDay(date: Date): string {
-  return format(date, STORED);
+  return lightFormat(date, 'yyyy-MM-dd');
 }
 
 /** The day that was typed, month first. Text that is no day is kept as it is, for the form to refuse. */
 export function readTypedDay(text: string): string {
   const slashed = text.trim().replace(/[-., ]+/g, '/');
   const pattern = TYPED.find(([shape]) => shape.test(slashed))?.[1];
-  const date = pattern && parseAs(slashed, pattern);
+  const date = pattern && ifReal(parse(slashed, pattern, new Date()));
   return date ? toDay(date) : text;
 }
 
 export function showDay(day: string): string {
   const date = toDate(day);
-  return date ? format(date, 'MM/dd/yyyy') : day;
+  return date ? lightFormat(date, 'MM/dd/yyyy') : day;
 }

@@ -1,4 +1,4 @@
-import { useFormikContext } from 'formik';
+import { getIn, useFormikContext } from 'formik';
 import { type ReactNode, use, useCallback } from 'react';
 
 import { FieldOrderContext, type Focusable } from './field-order';
@@ -45,7 +45,7 @@ export function useBoundField<Value>({
   const order = use(FieldOrderContext);
   const meta = form.getFieldMeta<Value>(name);
   const { fields, saved, problem } = statusOf(form);
-  const invalid = meta.touched || form.submitCount > 0 ? meta.error : undefined;
+  const invalid = meta.touched || form.submitCount > 0 ? getIn(form.errors, name) : undefined;
   return {
     value: meta.value,
     error: error ?? invalid ?? fields?.[name],

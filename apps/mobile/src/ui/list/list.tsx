@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { FlatList, Platform, View, type ViewStyle } from 'react-native';
+import { FlatList, InteractionManager, Platform, View, type ViewStyle } from 'react-native';
 
 import { keyboardScrollable, usePageStyle } from '../screen';
 import { WhenChanged } from '../steady';
@@ -31,9 +31,17 @@ interface ListProps<Item> {
 }
 
 const HEAD = Symbol('the table’s head, an item so that it can stick');
-/** Drawn in the first frame. The rest follow at once. */
-const ROWS_IN_SIGHT = { phone: 6, table: 12 };
+/** Few, since a tap waits for the batch in hand. */
+const ROWS_AT_A_TIME = 4;
 const STUCK_TO_BOTTOM = Platform.select({ web: { position: 'sticky', bottom: 0 } }) as ViewStyle | undefined;
+
+// Without a deadline the web's list draws more rows only in an idle callback, which Chromium can hold until the next tap.
+if (Platform.OS === 'web') InteractionManager.setDeadline(1);
+
+/** How many rows a first frame draws. The rest follow at once. */
+export function useRowsInSight(): number {
+  return useHasTables() ? 12 : 5;
+}
 
 /** A virtualised list: rows on a phone, a sortable table with totals on a wide screen. Fills `<Screen scroll={false}>`. */
 export function List<Item>(props: ListProps<Item>): ReactElement {
@@ -41,6 +49,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
   const styles = useStyles();
   const page = usePageStyle();
   const columns = useHasTables() && items?.length ? props.columns : undefined;
+  const inSight = useRowsInSight();
   const [ownSort, setOwnSort] = useState<Sort>();
   const data = useMemo<readonly (Item | typeof HEAD)[]>(
     () => (columns ? [HEAD, ...sorted(items ?? [], columns, ownSort)] : (items ?? [])),
@@ -85,7 +94,8 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
       ListFooterComponentStyle={footer ? undefined : STUCK_TO_BOTTOM}
       onEndReached={onMore}
       onEndReachedThreshold={1}
-      initialNumToRender={columns ? ROWS_IN_SIGHT.table : ROWS_IN_SIGHT.phone}
+      initialNumToRender={inSight}
+      maxToRenderPerBatch={ROWS_AT_A_TIME}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={page}

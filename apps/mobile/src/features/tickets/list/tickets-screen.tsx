@@ -22,10 +22,10 @@ import {
   List,
   Screen,
   type Sort,
-  steady,
   Text,
   useHasTables,
   useIsWide,
+  withParams,
 } from '@/ui';
 import { sorted } from '@/ui/list/columns';
 
@@ -53,10 +53,10 @@ function NoTickets(): ReactElement {
   );
 }
 
-export const TicketsScreen = steady(function TicketsScreen(): ReactElement {
+export const TicketsScreen = withParams<Record<string, unknown>>(function TicketsScreen({ params }) {
   const isWide = useIsWide();
   const isTable = useHasTables();
-  const filtering = useTicketFilter();
+  const filtering = useTicketFilter(params);
   const { filter, isFiltered, clear } = filtering;
   const [sort, setSort] = useState<Sort>();
   const { items, more } = useFarmPages((farm, limit) => findTickets(farm, filter, { limit }), [filter]);

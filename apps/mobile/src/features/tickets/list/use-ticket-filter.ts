@@ -1,5 +1,5 @@
 import { input, type TicketFilter } from '@grain/ledger';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 const NO_FILTERS = { search: '', status: '', crop: '', buyerId: '', from: '', to: '', flagged: '' };
@@ -34,8 +34,8 @@ function filterOf({ search, status, crop, buyerId, from, to, flagged }: FilterTe
   };
 }
 
-export function useTicketFilter(): TicketFiltering {
-  const linked = textsIn(useLocalSearchParams());
+export function useTicketFilter(params: Record<string, unknown>): TicketFiltering {
+  const linked = textsIn(params);
   // The search is held here as well, since a text box cannot wait for the router between keys.
   const [search, setSearch] = useState({ linked: linked.search, typed: linked.search });
   if (search.linked !== linked.search) setSearch({ linked: linked.search, typed: linked.search });
@@ -45,8 +45,8 @@ export function useTicketFilter(): TicketFiltering {
 
   function change({ search: typed, ...others }: Partial<FilterTexts>): void {
     if (typed !== undefined) setSearch({ ...search, typed });
-    const params = Object.entries(others).map(([name, text]) => [name, text || undefined]);
-    if (params.length > 0) router.setParams(Object.fromEntries(params));
+    const given = Object.entries(others).map(([name, text]) => [name, text || undefined]);
+    if (given.length > 0) router.setParams(Object.fromEntries(given));
   }
   return { texts, filter, isFiltered: key !== '{}', change, clear: () => change(NO_FILTERS) };
 }

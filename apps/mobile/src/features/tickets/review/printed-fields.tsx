@@ -67,18 +67,20 @@ export function PrintedFields({ lookOf }: { lookOf: LookOf }): ReactElement {
         </Pair>
         <UnlistedCrop />
       </Panel>
-      <Panel title="Weight">
-        <Pair looks={[gross, tare]}>
-          <NumberField {...gross} unit="lbs" whole />
-          <NumberField {...tare} unit="lbs" whole />
-        </Pair>
-        {isNetWorkedOut ? (
-          <Input {...net} suffix="lbs" value={typed(figured.netLbs)} onChange={() => undefined} disabled />
-        ) : (
-          <NumberField {...net} unit="lbs" whole />
-        )}
-        <BushelsField look={lookOf('netBushels')} />
-      </Panel>
+      <Later atOnce={isWide || ticket.photoKey === null}>
+        <Panel title="Weight">
+          <Pair looks={[gross, tare]}>
+            <NumberField {...gross} unit="lbs" whole />
+            <NumberField {...tare} unit="lbs" whole />
+          </Pair>
+          {isNetWorkedOut ? (
+            <Input {...net} suffix="lbs" value={typed(figured.netLbs)} onChange={() => undefined} disabled />
+          ) : (
+            <NumberField {...net} unit="lbs" whole />
+          )}
+          <BushelsField look={lookOf('netBushels')} />
+        </Panel>
+      </Later>
       <Later atOnce={isWide}>
         <Panel title="Grade">
           <Pair looks={[moisture, testWeight]}>

@@ -8,12 +8,12 @@ import { BesidePhoto, useTicketPhoto } from '../ticket-photo';
 import { AFTER_SAVE, draftsAfter, reviewNext } from './after-save';
 import { AllocationFields } from './allocation-fields';
 import { DiscardButton } from './discard-button';
+import { KeptDraft } from './kept-draft';
 import { PrintedFields } from './printed-fields';
 import { ReadingNotices } from './reading-notices';
 import { SaveButtons } from './save-buttons';
 import { saySaved } from './say-saved';
 import { useContractChoices } from './use-contract-choices';
-import { useKeptDraft } from './use-kept-draft';
 import { useLooks } from './use-looks';
 import { useSaveTicket } from './use-save-ticket';
 import { TicketFormContext, useOpenTicket, useTicketForm } from './use-ticket-form';
@@ -93,7 +93,6 @@ export function TicketForm({ id, stored, isInTurn }: TicketFormProps): ReactElem
     else if (saving.isReview) reviewNext(queue?.[0]);
     else AFTER_SAVE.back();
   });
-  useKeptDraft(open, keepDraft);
 
   async function saveThen(go: () => void): Promise<void> {
     elsewhere.current = go;
@@ -103,6 +102,7 @@ export function TicketForm({ id, stored, isInTurn }: TicketFormProps): ReactElem
 
   return (
     <TicketFormContext value={open}>
+      <KeptDraft keepDraft={keepDraft} />
       <Form form={open.form} guard={!open.isReview}>
         <TicketPage isStored={stored !== null} queue={queue} saveThen={saveThen} />
       </Form>

@@ -61,7 +61,7 @@ export function useSaveTicket(): Saving {
       const settled = await settleOverfill(records.farm, open);
       if (!settled) return false;
       const { allocations, confirm } = settled;
-      void form.setFieldValue('allocations', allocations, false);
+      if (allocations !== form.values.allocations) void form.setFieldValue('allocations', allocations, false);
       const values = await addNewNames({ ...form.values, allocations }, helpers);
       if (!values) return false;
 

@@ -1,6 +1,7 @@
 import { allCrops, blankTicket, figureTicket, type Ticket } from '@grain/ledger';
 import { type FormikContextType, type FormikHelpers, useFormik } from 'formik';
 import { createContext, use, useEffect, useEffectEvent, useRef, useState } from 'react';
+import isEqual from 'react-fast-compare';
 
 import { useFarm, useFarmQuery, useToday } from '@/features/session';
 
@@ -48,9 +49,12 @@ export function useTicketForm(id: string, stored: Ticket | null, save: Save): Ti
   const formik: FormikContextType<TicketValues> = useFormik({
     initialValues: first,
     validate: (values) => figure(values).problems,
+    // Every draw figures the ticket anyway, and Formik's own checking would draw the form twice for each key.
+    validateOnChange: false,
+    validateOnBlur: false,
     onSubmit: (_values, helpers) => save(open, helpers),
   });
-  const figured = figure(formik.values).ticket;
+  const { ticket: figured, problems } = figure(formik.values);
 
   const { buyerId, crop, date } = figured;
   const suggested = useFarmQuery(
@@ -66,14 +70,13 @@ export function useTicketForm(id: string, stored: Ticket | null, save: Save): Ti
   const followed = useRef<TicketValues>(first);
   const follow = useEffectEvent(() => {
     const before = followed.current;
+    if (isEqual(before, untyped)) return;
     followed.current = untyped;
     formik.setFormikState((state) => ({ ...state, values: rebase(state.values, before, untyped) }));
-    if (formik.submitCount > 0) void formik.validateForm(rebase(formik.values, before, untyped));
   });
-  const untypedText = JSON.stringify(untyped);
-  useEffect(() => follow(), [untypedText]);
+  useEffect(() => follow());
 
-  const form = { ...formik, dirty: changedNames(formik.values, untyped).length > 0 };
+  const form = { ...formik, errors: problems, dirty: changedNames(formik.values, untyped).length > 0 };
   const open: TicketForm = {
     form,
     ticket,

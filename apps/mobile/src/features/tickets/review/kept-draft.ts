@@ -1,5 +1,4 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { useNavigation, usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState, Platform } from 'react-native';
 
@@ -7,10 +6,14 @@ import { confirm, toast } from '@/ui';
 import { hasUnsavedWork, isInUse } from '@/ui/fields/leave-guard';
 import { useFormInUse } from '@/ui/fields/typing';
 
-import type { TicketForm } from './use-ticket-form';
+import { type TicketForm, useOpenTicket } from './use-ticket-form';
 
-/** Leaving a review keeps what was typed in the Draft, with no question unless the ledger cannot store it. */
-export function useKeptDraft(open: TicketForm, keepDraft: (open: TicketForm) => Promise<boolean>): void {
+/**
+ * Leaving a review keeps what was typed in the Draft, with no question unless the ledger cannot store it.
+ * Guarding an exit draws a component again, so it is this one and not the whole form.
+ */
+export function KeptDraft({ keepDraft }: { keepDraft: (open: TicketForm) => Promise<boolean> }): null {
+  const open = useOpenTicket();
   const navigation = useNavigation();
   const isUnsaved = open.isReview && hasUnsavedWork(open.form);
   useFormInUse(open.isReview && isInUse(open.form));
@@ -45,4 +48,5 @@ export function useKeptDraft(open: TicketForm, keepDraft: (open: TicketForm) => 
       closing.abort();
     };
   }, [isUnsaved]);
+  return null;
 }

@@ -1,0 +1,19 @@
+import { startTransition, useEffect, useState } from 'react';
+
+import { useFarm, useStoreValue } from '@/features/session';
+
+const TABS = ['index', 'tickets', 'contracts', 'bins', 'payments', 'settings'];
+const PAUSE_MS = 200;
+
+/** The tabs to draw out of sight, so that a first tap finds its tab ready. Each joins in a transition, which a tap interrupts. */
+export function useDrawnAhead(): string[] {
+  const farm = useFarm();
+  const isDownloading = useStoreValue(farm, () => farm.records.status.downloading);
+  const [count, setCount] = useState(0);
+  useEffect(() => {
+    if (isDownloading || count === TABS.length) return undefined;
+    const timer = setTimeout(() => startTransition(() => setCount(count + 1)), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [count, isDownloading]);
+  return TABS.slice(0, count);
+}
