@@ -1,4 +1,10 @@
 const LONGEST_STRETCH_MS = 25;
+/** A browser wakes a hidden tab's timers once a second, and nobody there waits for the screen. */
+const HIDDEN_STRETCH_MS = 2000;
+
+function isHidden(): boolean {
+  return (globalThis as { document?: { hidden: boolean } }).document?.hidden === true;
+}
 
 /** For long loops: awaiting it lets the screen draw, or the server answer others, every so often. */
 export type Pause = () => Promise<void> | undefined;
@@ -7,7 +13,8 @@ export function pauses(signal?: AbortSignal): Pause {
   let since = Date.now();
   return () => {
     if (signal?.aborted) throw new Error('Stopped');
-    if (Date.now() - since < LONGEST_STRETCH_MS) return undefined;
+    const stretch = Date.now() - since;
+    if (stretch < LONGEST_STRETCH_MS || (stretch < HIDDEN_STRETCH_MS && isHidden())) return undefined;
     return new Promise((resolve) => setTimeout(resolve)).then(() => void (since = Date.now()));
   };
 }
