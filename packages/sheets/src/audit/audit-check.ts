@@ -178,7 +178,9 @@ export async function auditCheck(
   }
 
   const covered = [...comparisons, ...strays].flatMap(({ ticket }) => ticket ?? []);
-  const days = [...sheet.lines, ...covered].flatMap(({ date }) => date ?? []).sort();
+  // The farm's own date is the surer, where it has one: a sheet may put the day first.
+  const unknown = strays.filter(({ ticket }) => !ticket?.date).map(({ line }) => line);
+  const days = [...unknown, ...covered].flatMap(({ date }) => date ?? []).sort();
   const [firstDay = checkDate, lastDay = ''] = [days[0], days.at(-1)];
   const crops = new Set(covered.map(({ crop }) => crop));
   const sales = new Set(shares.map(({ load }) => load.sale.id));

@@ -66,6 +66,13 @@ test('a load hauled after the check was written is not missing from it', async (
   });
 });
 
+test('a sheet that puts the day first does not make later loads missing', async () => {
+  const farm = await seasonFarm(BEFORE_SHORT_CHECK);
+  await farm.must(addTicket('600', { buyerId: 'ETH', date: '2026-01-20', unitPrice: 4 }));
+  const { missing } = await audit(farm, sample('settlement').replaceAll('2026-01-12', '12/01/2026'));
+  expect(missing.map(({ ticket }) => ticket.id)).toEqual(['T13']);
+});
+
 test('one check over two sales, a split load and deductions at the foot settles both', async () => {
   const farm = await seasonFarm(BEFORE_COOP_CHECK);
   const rows = ['1001,885,9.865', '1188,935.38,4.5225', '1203,940.81,4.5225', '1240,373.81,4.5225'];
