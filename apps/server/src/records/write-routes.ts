@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { COMMANDS, type FarmReader } from '@grain/ledger';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import { v7 } from 'uuid';
 import { z } from 'zod';
 import { writeFarm } from '../farms/write-farm';
 import { callerOf } from '../http/access';
@@ -75,8 +75,8 @@ function addAction(app: App, services: Services, action: Action): void {
       validatorCompiler({ ...part, schema: part.httpPart === 'body' ? envelope : params }),
     async handler(request, reply) {
       const { confirm, ...body } = (method === 'DELETE' ? {} : request.body) as z.infer<typeof envelope>;
-      const { id = body.id ?? randomUUID() } = request.params as { id?: string };
-      const flat = { ...body, id, isNew, childId: body.childId ?? randomUUID() };
+      const { id = body.id ?? v7() } = request.params as { id?: string };
+      const flat = { ...body, id, isNew, childId: body.childId ?? v7() };
 
       const record = await writeFarm(services, callerOf(request), async (write) => {
         const stored = isNew ? undefined : await findRecord(write.farm, table, String(id));

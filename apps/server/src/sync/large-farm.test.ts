@@ -113,6 +113,20 @@ describe.sequential('a farm of many years', () => {
     expect(records.status.waiting).toBe(2);
   });
 
+  it("puts a save in a tab that is still loading behind another tab's earlier ones", async () => {
+    const app = await appOf(server.url, farmId, owner);
+    const id = await app.do(newTicket({ status: 'draft', ticketNo: null }));
+    await app.sync();
+    const tab = await app.phone.openFarm(await app.phone.start(), farmId);
+    await app.do(editTicket(id, { moisturePct: 14 }));
+    await app.do(editTicket(id, { note: 'Earlier' }));
+
+    await tab.records.submit(editTicket(id, { note: 'Later' }));
+    await tab.sync();
+
+    expect(await owner.get(`/tickets/${id}`)).toMatchObject({ note: 'Later' });
+  });
+
   it('writes only a little for a save', async () => {
     const app = await appOf(server.url, farmId, owner);
     const writes = vi.spyOn(app.phone.values, 'set');

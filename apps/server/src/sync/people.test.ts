@@ -68,6 +68,23 @@ describe('finance', () => {
     expect(app.phone.dump(/\/outbox\//)).not.toContain(PRICE);
   });
 
+  it.each(['filed', 'not yet filed'])(
+    'takes a price that another tab has sent, and %s, off the device of someone who is removed',
+    async (state) => {
+      const { app, owner, person, links, farmId } = await setUp(true);
+      const tab = await appOf(server.url, farmId, person, { phone: app.phone });
+      await app.do(newTicket({ buyerId: links.buyerId, unitPrice: PRICE }));
+      await expect.poll(() => tab.records.status.waiting).toBe(1);
+      await (state === 'filed' ? app : app.records).sync();
+      app.close();
+      await owner.delete(`/members/${person.userId}`);
+
+      await tab.sync();
+
+      expect(app.phone.dump()).not.toContain(String(PRICE));
+    },
+  );
+
   it('leaves a check that was typed but never accepted in Needs attention, until it is discarded', async () => {
     const { app, owner, person, links } = await setUp(true);
     await app.do(newTicket(links));

@@ -1,5 +1,5 @@
 import { TABLE_NAMES } from '@grain/ledger';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { Client, PASSWORD } from '../testing/client';
 import { sharedServer } from '../testing/shared-server';
 import { afterRestore } from './after-restore';
@@ -263,6 +263,42 @@ describe('after a restore', () => {
     await sleeper.sync();
 
     expect(office.phone.dump(/\/outbox\//)).toContain(id);
+  });
+
+  it('a second tab resends in its old place a command that it last saw unsent', async () => {
+    const { farmId, owner, old, office, restore, comeBack, rest } = await setUp();
+    const tab = await appOf(server.url, farmId, owner, { phone: office.phone });
+    await office.do(editTicket(old, { note: 'Earlier' }));
+    await expect.poll(() => tab.records.status.waiting).toBe(1);
+    await office.records.sync();
+    office.close();
+    await restore();
+    await (await rest()).patch(`/tickets/${old}`, { note: 'Later' });
+
+    await comeBack(tab);
+
+    expect(await (await rest()).get(`/tickets/${old}`)).toMatchObject({ note: 'Later' });
+  });
+
+  it('saves that must wait do not each leave a pull open', async () => {
+    const { farmId, owner, links, office, restore } = await setUp();
+    const { id: binId } = await owner.post('/bins', { name: 'Lost', capacityBu: 9000 });
+    await office.sync();
+    const id = await send(office, newTicket({ buyerId: links.buyerId, binId }));
+    await restore();
+    await office.signIn();
+    office.phone.kill();
+    const app = await appOf(server.url, farmId, owner, { phone: office.phone, live: true });
+    const pulls = () => server.services.commits.listenerCount(`farm:${farmId}`);
+    const network = (app.phone.network = vi.fn(fetch));
+
+    for (let edit = 0; edit < 4; edit++) {
+      network.mockClear();
+      await app.do(editTicket(id, { note: `Edit ${edit}` }));
+      await expect.poll(() => network.mock.calls.at(-1)?.[0], { timeout: 10_000 }).toContain('wait=25');
+    }
+
+    await expect.poll(pulls, { timeout: 10_000 }).toBe(1);
   });
 
   it('devices resend even if the database was only copied back by hand', async () => {

@@ -4,13 +4,13 @@ import type { Receipt } from '../protocol';
 import { type Entry, inSendingOrder, withoutEffects } from './entry';
 
 /**
- * The commands that the farm's copy does not show yet, one key each. Memory changes only after storage has.
+ * The commands that are not yet filed as sent, one key each. Memory changes only after storage has.
  * Two tabs may both send a command: its receipt makes that harmless.
  */
 export class Outbox {
   /** Not yet answered, in sending order. */
   queued = new Map<string, Entry>();
-  /** Acknowledged at a version that the copy has not reached. */
+  /** Acknowledged. Each stays until a quiet moment after the copy has reached its version. */
   readonly accepted = new Map<string, Entry>();
   readonly refused = new Map<string, Entry>();
   private lastOrder = 0;
@@ -27,6 +27,16 @@ export class Outbox {
     for (const entry of found) this.file(entry);
     if (found.length > 0) this.sort();
     return found.length + dismissed.length > 0;
+  }
+
+  /** As `reload`, but also learns which of its queued entries another tab has sent meanwhile. */
+  async reloadAll(): Promise<void> {
+    const ids = [...this.queued.keys()];
+    const stored = await this.shelf.readAllJson<Entry>(ids);
+    this.queued.clear();
+    for (const entry of stored) this.file(entry);
+    this.sort();
+    await this.reload();
   }
 
   /** What the screen shows on top of a copy at this version. */

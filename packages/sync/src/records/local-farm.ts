@@ -105,16 +105,17 @@ export class LocalFarm {
     });
   }
 
-  /** Takes in what another tab has queued, and answers whether there was any. */
+  /** Takes in what another tab has queued, ahead of any later submit, and answers whether there was any. */
   reloadOutbox(): Promise<boolean> {
-    return this.change(async () => {
+    const reload = async (): Promise<boolean> => {
       const hasNews = await this.outbox.reload();
       // That tab may not have heard yet that this person lost finance.
       if (hasNews && lacksFinance(this.standing)) await this.outbox.dropEffects(showsMoney);
       if (hasNews) await this.rebase();
       this.announce();
       return hasNews;
-    });
+    };
+    return this.submits.take(() => this.change(reload));
   }
 
   /** For a command that the server would not even read. */
@@ -130,7 +131,7 @@ export class LocalFarm {
     const { now, restored, member, receipts, page } = answer;
     return this.change(async () => {
       if (restored) {
-        await this.outbox.reload();
+        await this.outbox.reloadAll();
         await this.sent.resend(may(member, 'finance'));
         await this.belongings.resend();
       }
@@ -196,7 +197,7 @@ export class LocalFarm {
 
   /** Unsent and refused commands stay as they were typed: they may be the only record of a check. */
   private async dropMoney(serverNow: number): Promise<void> {
-    await this.outbox.reload();
+    await this.outbox.reloadAll();
     await this.sent.keep([...this.outbox.accepted.values()].filter(holdsMoney), serverNow, false);
     await this.outbox.dropEffects(showsMoney);
     await this.sent.dropMoney();

@@ -114,8 +114,10 @@ export class SyncedRecordStore implements RecordStore {
   private async submitBatch(commands: readonly Command[]): Promise<Outcome[]> {
     const outcomes = await this.local.submit(commands);
     if (outcomes.some(({ ok }) => ok)) {
+      // Behind commands that the server told to wait, a push may commit nothing, and so end no held pull.
+      if (this.local.outbox.queued.size > commands.length) this.hangUp();
       // Given no reason, `abort` makes an error with a stack trace.
-      this.pulling.abort('saved');
+      else this.pulling.abort('saved');
       this.loop.wake();
     }
     return outcomes;

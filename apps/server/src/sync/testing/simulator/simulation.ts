@@ -88,7 +88,7 @@ export class Simulation {
     stage.state.now += dice.int(1, 60) * 60_000;
     await dice.oneOf<unknown>([
       [90, () => this.work(seat, at)],
-      [55, tell('sync', () => this.sync(seat, at))],
+      [55, tell('sync', () => this.sync(seat, at, dice.chance(40)))],
       [5, tell('signal comes or goes', () => (seat.phone.online = dice.chance(50)))],
       [6, tell('power is about to go', () => seat.phone.isOff || (seat.phone.writesLeft = dice.int(0, 12)))],
       [3, tell('app is killed', () => seat.isBusy || seat.kill())],
@@ -174,11 +174,12 @@ export class Simulation {
     );
   }
 
-  private async sync(seat: Seat, at: number) {
+  /** `hasty` leaves no quiet moment afterwards, so photos and housekeeping wait. */
+  private async sync(seat: Seat, at: number, hasty = false) {
     const tab = seat.isBusy ? undefined : await seat.tab(at);
     if (!tab) return;
     seat.isBusy = true;
-    await tab.farm.sync();
+    await (hasty ? tab.farm.records : tab.farm).sync();
     seat.isBusy = false;
     if (seat.phone.isOff) return;
     this.story.push(`  ${seat.person}/${at} ${JSON.stringify(tab.farm.records.status)}`);
