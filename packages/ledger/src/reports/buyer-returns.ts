@@ -8,7 +8,15 @@ import type { FarmReader } from '../store/farm-reader';
 import { daysBetween } from '../values/day';
 import { add, DECIMALS, divide, ratio, subtract, sumOf } from '../values/exact';
 import { soldDay } from './as-of';
-import { type Group, groupsOf, type Period, ticketIdsOf, ticketsBehind, type Traced } from './grouping';
+import {
+  cropGrouping,
+  type Group,
+  groupsOf,
+  type Period,
+  ticketIdsOf,
+  ticketsBehind,
+  type Traced,
+} from './grouping';
 import { paidLoads } from './paid-loads';
 
 const PRICE_DECIMALS = 4;
@@ -104,7 +112,8 @@ export async function buyerReturns(farm: FarmReader, period: Period): Promise<Bu
     const part = (sale.status === 'paid' || sale.status === 'owed') && (await settledPart(farm, sale));
     if (part && part.netBu > 0 && part.scaleBu > 0) settled.push(part);
   }
-  return groupsOf(settled, (sale) => sale.crop).flatMap((ofCrop) =>
+  const byCrop = await cropGrouping(farm);
+  return byCrop(settled).flatMap((ofCrop) =>
     groupsOf(ofCrop, (sale) => sale.buyerId)
       .map(returnOf)
       .sort((a, b) => b.cashPerScaleBu - a.cashPerScaleBu),

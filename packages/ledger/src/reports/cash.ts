@@ -3,7 +3,7 @@ import { type Deduction, DEDUCTION_KINDS, type Payment } from '../money/records'
 import { saleFacts } from '../money/sale';
 import type { FarmReader } from '../store/farm-reader';
 import { add, sumOf } from '../values/exact';
-import { groupsOf, ticketIdsOf, ticketsBehind, type Traced } from './grouping';
+import { cropGrouping, groupsOf, ticketIdsOf, ticketsBehind, type Traced } from './grouping';
 import { paidLoads } from './paid-loads';
 
 export interface Receipt extends Traced {
@@ -72,12 +72,13 @@ export async function cashByYear(farm: FarmReader, first: number, last: number):
     to: `${last}-12-31`,
   });
   const recorded = payments.filter(({ status }) => status === 'recorded');
+  const byCrop = await cropGrouping(farm);
   const yearOf = ({ payment }: Receipt): number => Number(payment.date.slice(0, 4));
   return groupsOf(await receiptsOf(farm, recorded), yearOf).map((receipts) => ({
     year: yearOf(receipts[0]),
     ...cashOf(receipts),
     byKind: deductionsByKind(receipts),
-    byCrop: groupsOf(receipts, ({ crop }) => crop).map((group) => ({
+    byCrop: byCrop(receipts).map((group) => ({
       crop: group[0].crop,
       ...cashOf(group),
     })),

@@ -1,3 +1,6 @@
+import { allCrops } from '../lists/crops';
+import type { FarmReader } from '../store/farm-reader';
+
 /** Both days are included. */
 export interface Period {
   from: string;
@@ -31,4 +34,13 @@ export function groupsOf<T>(items: Iterable<T>, keyOf: (item: T) => unknown): Gr
     else groups.set(key, [item]);
   }
   return [...groups.values()];
+}
+
+/** Answers the function that groups by crop, in the order of the farm's list, as every report does. */
+export async function cropGrouping(
+  farm: FarmReader,
+): Promise<<T extends { crop: string | null }>(items: T[]) => Group<T>[]> {
+  const places = new Map<string | null, number>((await allCrops(farm)).map(({ id }, at) => [id, at]));
+  const placeOf = ([{ crop }]: Group<{ crop: string | null }>): number => places.get(crop) ?? places.size;
+  return (items) => groupsOf(items, ({ crop }) => crop).sort((a, b) => placeOf(a) - placeOf(b));
 }

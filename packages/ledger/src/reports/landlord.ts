@@ -6,7 +6,7 @@ import { sizedParts } from '../tickets/parts';
 import type { Ticket } from '../tickets/records';
 import { landlordShareBu } from '../tickets/suggest';
 import { subtract, sumOf } from '../values/exact';
-import { type Group, groupsOf, ticketIdsOf, type Traced } from './grouping';
+import { cropGrouping, type Group, groupsOf, ticketIdsOf, type Traced } from './grouping';
 import { type HarvestLoad, harvestOf, ticketsOfCropYear } from './harvest';
 
 export interface SharedLoad extends Pick<HarvestLoad, 'date' | 'crop' | 'ticket' | 'binId'> {
@@ -83,8 +83,9 @@ export async function landlordStatement(
     return [{ date, crop, ticket, ticketId: ticket?.id ?? null, binId, field, ...figures }];
   });
   loads.sort((a, b) => a.date.localeCompare(b.date));
+  const byCrop = await cropGrouping(farm);
   return {
-    shares: groupsOf(loads, ({ field, crop }) => `${field.id} ${crop}`).map(shareOf),
+    shares: byCrop(loads).flatMap((ofCrop) => groupsOf(ofCrop, ({ field }) => field.id).map(shareOf)),
     loads,
     unplacedTicketIds: shared.filter(({ fieldId }) => !byId.has(fieldId ?? '')).map(({ id }) => id),
   };

@@ -21,8 +21,6 @@ describe('production', () => {
   it("counts each of the season's bushels once", async () => {
     const { crops } = await productionOf(await seasonFarm(), 2025);
     expect(crops).toMatchObject([
-      { crop: 'wheat', bushels: 945.84, buPerAcre: null },
-      { crop: 'soybeans', toBinsBu: 1850, toBuyersBu: 885, bushels: 2735 },
       {
         crop: 'corn',
         toBinsBu: 8000,
@@ -30,6 +28,8 @@ describe('production', () => {
         bushels: 10_834.4,
         ticketIds: ['T03', 'T04', 'T05'],
       },
+      { crop: 'soybeans', toBinsBu: 1850, toBuyersBu: 885, bushels: 2735 },
+      { crop: 'wheat', bushels: 945.84, buPerAcre: null },
     ]);
   });
 

@@ -3,7 +3,7 @@ import { entriesOf } from '../lists/names';
 import type { Field } from '../lists/records';
 import type { FarmReader } from '../store/farm-reader';
 import { divide, sumOf } from '../values/exact';
-import { type Group, groupsOf, type Traced } from './grouping';
+import { cropGrouping, type Group, groupsOf, type Traced } from './grouping';
 import { type HarvestLoad, harvestOf, ticketsOfHarvest } from './harvest';
 
 export interface Yield extends Traced {
@@ -60,7 +60,7 @@ export async function productionOf(farm: FarmReader, cropYear: number): Promise<
 
   const place = new Map<Field | null, number>([...fields, null].map((field, at) => [field, at]));
   const inFieldOrder = [...loads].sort((a, b) => (place.get(a.field) ?? 0) - (place.get(b.field) ?? 0));
-  const crops = groupsOf(inFieldOrder, (load) => load.crop);
+  const crops = (await cropGrouping(farm))(inFieldOrder);
   const eachCropBy = (keyOf: (load: FieldLoad) => unknown): Group<FieldLoad>[] =>
     crops.flatMap((ofCrop) => groupsOf(ofCrop, keyOf));
   const unitOf = ({ field }: FieldLoad): string | null => field?.insuranceUnit ?? null;
