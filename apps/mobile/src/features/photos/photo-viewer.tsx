@@ -2,7 +2,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { Image, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Image, View } from 'react-native';
 
 import { Button, Icon, IconButton, makeStyles, size, space, Spinner, Text } from '@/ui';
 
@@ -44,20 +44,9 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement {
     <View style={[styles.plate, height === undefined && styles.fill]}>
       <View style={[styles.window, height === undefined ? styles.fill : { height }]} onLayout={onLayout}>
         {photo && fit ? (
-          <>
-            <Zoom ref={zoom} maxScale={CLOSEST} isClose={isClose} onScale={setScale}>
-              <Image source={{ uri: photo.uri }} style={fit} accessibilityLabel={label} testID="photo" />
-            </Zoom>
-            {/* In a browser the gestures would swallow a drag meant to scroll the screen, so they wait under this. */}
-            {Platform.OS === 'web' && !isClose && (
-              <Pressable
-                aria-hidden
-                tabIndex={-1}
-                style={StyleSheet.absoluteFill}
-                onPress={() => zoomBy(STEP ** 2)}
-              />
-            )}
-          </>
+          <Zoom ref={zoom} maxScale={CLOSEST} isClose={isClose} onScale={setScale}>
+            <Image source={{ uri: photo.uri }} style={fit} accessibilityLabel={label} testID="photo" />
+          </Zoom>
         ) : problem ? (
           <View style={styles.problem}>
             <Icon icon={ImageOff} color="onSteelMuted" size={32} />

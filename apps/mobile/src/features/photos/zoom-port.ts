@@ -9,7 +9,7 @@ export interface ZoomProps {
   ref: Ref<Zooming>;
   maxScale: number;
   isClose: boolean;
-  /** A pinch has ended. */
+  /** A gesture has changed the scale. */
   onScale: (scale: number) => void;
   children: ReactElement;
 }
