@@ -63,6 +63,27 @@ async function expectCheckFive(page: Page): Promise<void> {
   await expect(frameOf(page, 'Gross')).not.toContainText('AI');
 }
 
+async function expectZoom(page: Page): Promise<void> {
+  const box = async () => (await page.getByTestId('photo').boundingBox())!;
+  await page.getByTestId('photo').scrollIntoViewIfNeeded();
+  const whole = await box();
+  await button(page, 'Zoom in').click();
+  await expect.poll(async () => (await box()).width).toBeGreaterThan(1.5 * whole.width);
+  await button(page, 'Zoom out').click();
+
+  // What is tapped stays under the finger.
+  const tapped = whole.x + whole.width / 4;
+  await page.mouse.click(tapped, whole.y + whole.height / 2);
+  await expect.poll(async () => (await box()).width).toBeGreaterThan(2 * whole.width);
+  const close = await box();
+  expect(close.x + close.width / 4).toBeCloseTo(tapped, -1);
+
+  await page.getByRole('group', { name: /arrows move the photo/ }).press('ArrowRight');
+  await expect.poll(async () => (await box()).x).toBeLessThan(close.x);
+  await page.keyboard.press('0');
+  await expect(button(page, 'Zoom out')).toBeDisabled();
+}
+
 async function shoot(page: Page): Promise<void> {
   await button(page, 'Take photo').click();
   await expect(seen(page, 'Reading ticket…')).toBeVisible();
@@ -98,7 +119,13 @@ test('check 5: the camera fills Review, and the next load is saved in three taps
   const page = await openCameraDevice(farm.owner, CLEAR_CORN);
 
   await button(page, 'Scan a ticket').click();
-  await expect(page.getByTestId('frame-guide')).toBeVisible();
+  // The guide keeps to the picture, which here is wider than it is tall.
+  await expect
+    .poll(async () => {
+      const { width, height } = (await page.getByTestId('frame-guide').boundingBox())!;
+      return width / height;
+    })
+    .toBeGreaterThan(1);
   await shoot(page);
   await expectCheckFive(page);
   await expectAccessible(page);
@@ -124,11 +151,7 @@ test('check 5: the library fills Review, and a new buyer is added only by Save',
   await expectOnlyTicket(farm.owner, { status: 'draft', ticketNo: '9428688', buyerId: null });
   expect(await farm.owner.list('/buyers')).toEqual([]);
 
-  const { width } = (await page.getByTestId('photo').boundingBox())!;
-  await button(page, 'Zoom in').click();
-  await expect
-    .poll(async () => (await page.getByTestId('photo').boundingBox())!.width)
-    .toBeGreaterThan(1.5 * width);
+  await expectZoom(page);
 
   await saveButton(page).click();
   await expectOnlyTicket(farm.owner, { status: 'reviewed', netBushels: 500, overriddenBy: null });
@@ -180,6 +203,23 @@ test('check 11: a ticket scanned with no signal outlasts the page, then syncs wi
   await expect(ticketRows(page)).not.toContainText('Pending sync', { timeout: 30_000 });
   const id = await expectOnlyTicket(farm.owner, { status: 'reviewed', ticketNo: '77', grossLbs: 61_240 });
   expect(await shapeOf(await storedPhoto(farm.owner, id))).toBeGreaterThan(1.6);
+});
+
+test('a photo taken before the reader could be fetched is read when the signal is back', async ({
+  farm,
+  ownerPage: page,
+}) => {
+  await page.context().setOffline(true);
+  await button(page, 'Scan a ticket').click();
+  await pickFromLibrary(page, [CLEAR_CORN]);
+  await expect(seen(page, "Couldn't read ticket — enter manually")).toBeVisible();
+  await expect(seen(page, /read again when the signal is back/)).toBeVisible();
+  await fill(page, { Moisture: '15' });
+
+  await page.context().setOffline(false);
+  await expect(field(page, 'Ticket number')).toHaveValue('9428688', { timeout: 40_000 });
+  await expect(field(page, 'Moisture')).toHaveValue('15');
+  await expectOnlyTicket(farm.owner, { status: 'draft', grossLbs: 43_180 });
 });
 
 test('the glovebox stores photos of every orientation upright, and is reviewed in turn', async ({

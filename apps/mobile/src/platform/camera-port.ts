@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 
-import type { PickedPhoto } from './photo';
+import type { PickedPhoto, Size } from './photo';
 
 export interface Camera {
   /** `missing`: there is no camera, another app has it, or the page is not on HTTPS. */
   state: 'starting' | 'ready' | 'denied' | 'missing';
   /** The live picture. It fills its parent. */
   view: ReactNode;
+  /** The picture's size, where it is shown whole and so may leave bands beside it. */
+  shape?: Size;
   hasTorch: boolean;
   takePhoto(): Promise<PickedPhoto>;
   /** Null where the app cannot open them, as in a browser. */

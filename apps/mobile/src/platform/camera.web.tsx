@@ -20,6 +20,7 @@ function close(stream: MediaStream): void {
 export function useCamera({ isOn, torch }: CameraOptions): Camera {
   const [state, setState] = useState<Camera['state']>('starting');
   const [stream, setStream] = useState<MediaStream>();
+  const [shape, setShape] = useState<Camera['shape']>();
   const [attempt, setAttempt] = useState(0);
   const video = useRef<HTMLVideoElement>(null);
   const track = stream?.getVideoTracks()[0];
@@ -61,9 +62,13 @@ export function useCamera({ isOn, torch }: CameraOptions): Camera {
         muted
         playsInline
         aria-hidden
+        onResize={({ currentTarget: { videoWidth: width, videoHeight: height } }) =>
+          setShape({ width, height })
+        }
         onLoadedData={() => setState('ready')}
       />
     ),
+    shape,
     hasTorch,
     async takePhoto() {
       if (!video.current) throw new Error('The camera is off');

@@ -1,2 +1,2 @@
-export type { Scan } from './scanner';
+export { type Scan, waitsForSignal } from './scanner';
 export { useScan, useScanner } from './use-scanner';

@@ -68,7 +68,6 @@ export function ScanScreen(): ReactElement {
     );
   }
 
-  const isReady = camera.state === 'ready';
   return (
     <Screen
       title={title}
@@ -101,14 +100,14 @@ export function ScanScreen(): ReactElement {
             size="main"
             label="Take photo"
             icon={Camera}
-            disabled={!isReady}
+            disabled={camera.state !== 'ready'}
             busy={isTaking}
             onPress={() => start(camera.takePhoto)}
           />
         </>
       }
     >
-      <Viewfinder isReady={isReady}>{camera.view}</Viewfinder>
+      <Viewfinder camera={camera} />
     </Screen>
   );
 }

@@ -16,6 +16,8 @@ export interface Crop {
 /** A ticket's photo while the app is open: the uncropped original, and what has been done with it. */
 export interface Scan extends Crop {
   original: Photo;
+  /** The person set the corners, and every later read keeps to them. */
+  isOwnCrop?: boolean;
   isReading: boolean;
   failure?: ReadErrorCode;
 }
@@ -35,11 +37,24 @@ export function whyNotKept(error: unknown): string {
   return 'This device could not store the photo. Free some space and try again.';
 }
 
+/** A browser fetches the reader from the server, so until it has, a read can fail for want of a signal. */
+export function waitsForSignal(scan: Scan | undefined): boolean {
+  return scan?.failure === 'unavailable' || scan?.failure === 'timeout';
+}
+
 /** Turns photos into Drafts. It outlives any screen, so a read goes on when the person moves to Review. */
 export class Scanner {
   readonly scans = observable<Readonly<Record<string, Scan>>>({});
 
-  constructor(private readonly parts: ScannerParts) {}
+  constructor(private readonly parts: ScannerParts) {
+    const { records } = parts;
+    let wasOnline = records.status.online;
+    records.subscribeStatus(() => {
+      const isBack = wasOnline === false && records.status.online;
+      wasOnline = records.status.online;
+      if (isBack) void this.readWaiting();
+    });
+  }
 
   /** Stores the photo, and a Draft if the ticket is new. It comes before reading, so that nothing is lost with a read. */
   async keep(id: string, picked: PickedPhoto): Promise<void> {
@@ -59,7 +74,7 @@ export class Scanner {
   }
 
   /** Crops the photo, stands it upright and fills the Draft. Answers whether it did, and never rejects. */
-  async read(id: string, options: { crop?: Corners; signal?: AbortSignal } = {}): Promise<boolean> {
+  async read(id: string, options: { signal?: AbortSignal } = {}): Promise<boolean> {
     const { records, reader, isReaderOn, today, track } = this.parts;
     const scan = isReaderOn() && (await this.scanOf(id).catch(() => undefined));
     if (!scan) return false;
@@ -68,7 +83,7 @@ export class Scanner {
       const hints = await farmHints(records.farm, today());
       const { corners, quarterTurns, ...fields } = await reader.read(scan.original, {
         hints,
-        crop: options.crop ?? 'find',
+        crop: scan.isOwnCrop ? scan.corners : 'find',
         signal: options.signal,
       });
       // Only bushels that the ticket prints may override the scale's, never ones that the reader worked out.
@@ -79,7 +94,7 @@ export class Scanner {
       if (!ticket || !this.isCurrent(id, scan)) return false;
       await this.parts.photos.save({ kind: 'ticket', id }, jpeg);
       if (ticket.status === 'draft') await this.submit({ name: 'ticket.read', input: { id, reading } });
-      this.note(id, { original: scan.original, corners, quarterTurns, isReading: false });
+      this.note(id, { ...scan, corners, quarterTurns, isReading: false, failure: undefined });
       return true;
     } catch (error) {
       const failure = error instanceof ReadError ? error.code : 'unavailable';
@@ -95,9 +110,9 @@ export class Scanner {
     const { original } = await this.scanOf(id);
     await photos.save({ kind: 'ticket', id }, await reader.crop(original, crop.corners, crop.quarterTurns));
     // A new object for the original, so that a read still under way leaves this crop alone.
-    this.note(id, { original: { ...original }, ...crop, isReading: false });
+    this.note(id, { original: { ...original }, ...crop, isOwnCrop: true, isReading: false });
     const ticket = await records.farm.get('tickets', id);
-    if (ticket?.status === 'draft') void this.read(id, { crop: crop.corners });
+    if (ticket?.status === 'draft') void this.read(id);
   }
 
   /** For a photo from another day or device, the stored one stands in for the original. */
@@ -108,6 +123,14 @@ export class Scanner {
     if (!jpeg) throw new BadPhoto('The photo has not reached the server yet.');
     const original = await openPhoto({ uri: addressOf(jpeg) });
     return this.note(id, { original, corners: WHOLE_PHOTO, quarterTurns: 0, isReading: false });
+  }
+
+  private async readWaiting(): Promise<void> {
+    for (const id of Object.keys(this.scans.get())) {
+      if (!waitsForSignal(this.scans.get()[id])) continue;
+      const ticket = await this.parts.records.farm.get('tickets', id);
+      if (ticket?.status === 'draft') await this.read(id);
+    }
   }
 
   private isCurrent(id: string, { original }: Scan): boolean {

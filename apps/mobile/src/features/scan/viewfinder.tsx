@@ -1,6 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
+import { useFit } from '@/features/photos';
+import type { Camera } from '@/platform/camera-port';
 import { makeStyles, size, space, Spinner, Text } from '@/ui';
 
 const ARM = 5;
@@ -12,20 +14,23 @@ const CORNERS = [
 ];
 
 /** The live picture under the frame guide. */
-export function Viewfinder({ isReady, children }: { isReady: boolean; children: ReactNode }): ReactElement {
+export function Viewfinder({ camera }: { camera: Camera }): ReactElement {
   const styles = useStyles();
+  const { fit, onLayout } = useFit(camera.shape);
   return (
-    <View style={styles.stage}>
-      {children}
-      <View style={styles.guide} testID="frame-guide">
-        {CORNERS.map((corner, at) => (
-          <View key={at} style={[styles.corner, corner]} />
-        ))}
-        <View style={styles.caption}>
-          <Text variant="caption" color="onSteel" align="center">
-            {isReady ? 'Fit the whole ticket in the frame' : 'Starting the camera…'}
-          </Text>
+    <View style={[styles.stage, styles.centred]} onLayout={onLayout}>
+      {camera.view}
+      <View style={fit ?? StyleSheet.absoluteFill}>
+        <View style={styles.guide} testID="frame-guide">
+          {CORNERS.map((corner, at) => (
+            <View key={at} style={[styles.corner, corner]} />
+          ))}
         </View>
+      </View>
+      <View style={[styles.caption, styles.advice]}>
+        <Text variant="caption" color="onSteel" align="center">
+          {camera.state === 'ready' ? 'Fit the whole ticket in the frame' : 'Starting the camera…'}
+        </Text>
       </View>
     </View>
   );
@@ -52,7 +57,8 @@ export function StillPhoto({ uri, label }: { uri: string | undefined; label: str
 const useStyles = makeStyles((colors) => ({
   stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.steel },
   centred: { alignItems: 'center', justifyContent: 'center' },
-  guide: { flex: 1, margin: space.xl, padding: space.md, alignItems: 'center', justifyContent: 'flex-end' },
+  guide: { flex: 1, margin: space.md },
+  advice: { position: 'absolute', bottom: space.xl, maxWidth: '80%' },
   corner: { position: 'absolute', width: 44, height: 44, borderColor: colors.onSteel },
   caption: {
     paddingHorizontal: space.md,

@@ -3,8 +3,8 @@ import type { ReadErrorCode } from '@grain/reader';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactElement } from 'react';
 
-import { useScan, useScanner } from '@/features/scan';
-import { useFlags } from '@/features/session';
+import { useScan, useScanner, waitsForSignal } from '@/features/scan';
+import { useFarm, useFlags, useStoreValue } from '@/features/session';
 import { Button, ButtonRow, Notice } from '@/ui';
 
 import { retakePhoto } from '../open-ticket';
@@ -17,10 +17,15 @@ const ADVICE: Partial<Record<ReadErrorCode, string>> = {
   unavailable: 'The reader couldn’t start on this device. The photo is kept.',
 };
 
+const NO_SIGNAL = 'The photo is kept, and is read again when the signal is back.';
+
 function ReadingState(): ReactElement | null {
   const { ticket } = useOpenTicket();
   const scanner = useScanner();
-  const { isReading, failure } = useScan(ticket.id) ?? {};
+  const scan = useScan(ticket.id);
+  const { isReading, failure } = scan ?? {};
+  const farm = useFarm();
+  const isOffline = useStoreValue(farm, () => farm.records.status.online === false);
   const isReaderOn = useFlags().ai_extraction_enabled;
   const read = (): Promise<boolean> => scanner.read(ticket.id);
 
@@ -32,7 +37,7 @@ function ReadingState(): ReactElement | null {
       <Notice
         tone="warning"
         title="Couldn't read ticket — enter manually"
-        message={ADVICE[failure] ?? 'The photo is kept.'}
+        message={isOffline && waitsForSignal(scan) ? NO_SIGNAL : (ADVICE[failure] ?? 'The photo is kept.')}
       >
         <ButtonRow>
           <Button size="small" label="Read again" onPress={read} />
