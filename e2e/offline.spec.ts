@@ -71,7 +71,7 @@ test('another person’s change appears on an open screen, and in its history', 
   await partner.patch(`/bins/${bin.id}`, { name: 'East bin', capacityBu: 12_000 });
   await expect(title(page, 'East bin')).toBeVisible();
   await expect(page.getByTestId('history')).toContainText(`Changed by ${partner.email.split('@')[0]}`);
-  await expect(page.getByTestId('history')).toContainText('Capacity: 10,000 bu to 12,000 bu');
+  await expect(page.getByTestId('history')).toContainText('Capacity: 12,000 bu (was 10,000 bu)');
   await button(page, 'Back').click();
   await expect(button(page, /East bin/)).toBeVisible();
 });

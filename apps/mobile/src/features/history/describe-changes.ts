@@ -4,6 +4,7 @@ import { FIELD_WORDS } from './field-words';
 
 type Fields = Record<string, unknown>;
 
+/** A blank is the empty string. */
 export interface ChangeLine {
   label: string;
   from: string;
@@ -24,7 +25,7 @@ export async function describeChanges(
       .filter(([field]) => !('allocations' in after && IN_ALLOCATIONS.includes(field)))
       .map(async ([field, [label, show]]) => {
         const tell = async (value: unknown): Promise<string> =>
-          (value === null || value === undefined ? '' : await show(value as never, farm)) || 'blank';
+          value === null || value === undefined ? '' : show(value as never, farm);
         return { label, from: await tell(before[field]), to: await tell(after[field]) };
       }),
   );

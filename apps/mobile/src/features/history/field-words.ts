@@ -41,7 +41,12 @@ async function part(
   { kind, contractId, bushels: amount, unitPrice }: Part,
   farm: FarmReader,
 ): Promise<string> {
-  const places = { contract: 'a contract', spot: 'spot', storage: 'storage', landlord: 'the landlord' };
+  const places = {
+    contract: 'a contract',
+    spot: 'spot',
+    storage: 'the elevator, unpriced',
+    landlord: 'the landlord',
+  };
   const place = contractId
     ? `contract ${await contract(contractId, farm)}`
     : unitPrice

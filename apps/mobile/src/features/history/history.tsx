@@ -30,7 +30,8 @@ function EntryRow({ entry: { action, displayName, at, lines } }: { entry: Entry 
         <Stack gap="xs">
           {lines.map(({ label, from, to }) => (
             <Text key={label} variant="secondary">
-              {label}: {from} to <Text variant="caption">{to}</Text>
+              {label}: <Text variant="caption">{to || 'cleared'}</Text>
+              {from ? ` (was ${from})` : null}
             </Text>
           ))}
         </Stack>
