@@ -48,7 +48,7 @@ export function Header({ title, subtitle, onBack, gutter, children }: HeaderProp
               {title}
             </Heading>
             {subtitle ? (
-              <Text variant="secondary" color="onSteelMuted" numberOfLines={1}>
+              <Text variant="secondary" color="onSteelMuted" numberOfLines={2}>
                 {subtitle}
               </Text>
             ) : null}
@@ -72,7 +72,7 @@ const useStyles = makeStyles((colors) => ({
     minHeight: 64,
     paddingVertical: 5,
   },
-  lead: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  lead: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   words: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
   ribs: { gap: 2, paddingBottom: 2 },

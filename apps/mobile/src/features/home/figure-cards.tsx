@@ -1,4 +1,4 @@
-import { formatBushels, formatDollars, type HomeSummary, type MoneySummary } from '@grain/ledger';
+import { countOf, formatBushels, formatDollars, type HomeSummary, type MoneySummary } from '@grain/ledger';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -23,7 +23,9 @@ export function ContractsCard({
       onPress={() => router.navigate('/contracts?show=open')}
     >
       <Figure value={remaining} size={remaining.length > WIDEST_LARGE_FIGURE ? 'medium' : 'large'} />
-      <Text variant="secondary">{count > 0 ? `bu remaining on ${count}` : 'bu remaining'}</Text>
+      <Text variant="secondary">
+        {count > 0 ? `bu left on ${countOf(count, 'contract')}` : 'bu remaining'}
+      </Text>
     </Card>
   );
 }

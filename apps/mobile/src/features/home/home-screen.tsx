@@ -1,10 +1,24 @@
 import { type Contract, first, homeSummary, type HomeSummary } from '@grain/ledger';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ContractRow, useHauling } from '@/features/contracts';
+import { REPORTS } from '@/features/reports/link';
 import { useFarm, useFarmQuery, useStoreValue, useToday } from '@/features/session';
-import { Columns, Inline, Later, Loading, Panel, Screen, Stack, steady, useIsWide, useTextScale } from '@/ui';
+import {
+  Columns,
+  Inline,
+  Later,
+  Loading,
+  Panel,
+  Row,
+  Screen,
+  Stack,
+  steady,
+  useIsWide,
+  useTextScale,
+} from '@/ui';
 
 import { BinsCard } from './bins-card';
 import { ContractsCard, DraftsCard, OutstandingCard } from './figure-cards';
@@ -68,6 +82,9 @@ function Dashboard({ home }: { home: HomeSummary }): ReactElement {
       <Later>
         {leftToSell}
         {dueNext}
+        <Panel rows>
+          <Row {...REPORTS} onPress={() => router.push('/reports')} />
+        </Panel>
       </Later>
     </Stack>
   );

@@ -1,6 +1,6 @@
 import { formatDollars, type Sale } from '@grain/ledger';
-import CircleDollarSign from 'lucide-react-native/icons/circle-dollar-sign';
 import Clock from 'lucide-react-native/icons/clock';
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 
 import { Chip, type Glyph, Inline, Stack, Text, type Tone } from '@/ui';
@@ -11,7 +11,7 @@ const LOOKS: Record<Sale['status'], { tone: Tone; icon?: Glyph }> = {
   owed: { tone: 'warning', icon: Clock },
   paid: { tone: 'good' },
   overpaid: { tone: 'danger' },
-  unpriced: { tone: 'neutral', icon: CircleDollarSign },
+  unpriced: { tone: 'warning', icon: Tag },
 };
 
 export function SaleStatus({ sale }: { sale: Sale }): ReactElement {

@@ -1,7 +1,6 @@
 import { may, type Permission } from '@grain/ledger';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LandPlot from 'lucide-react-native/icons/land-plot';
@@ -18,6 +17,7 @@ import { Linking } from 'react-native';
 import { hostOf } from '@/features/account/addresses';
 import { OtherFarms } from '@/features/account/other-farms';
 import { SignOutButton } from '@/features/account/sign-out';
+import { REPORTS } from '@/features/reports/link';
 import { useFarm, useMay, useSession } from '@/features/session';
 import { MembersPanel } from '@/features/team/members-panel';
 import {
@@ -47,18 +47,18 @@ interface Link {
 }
 
 const LISTS: Link[] = [
-  { title: 'Buyers', detail: 'Add, rename and merge', icon: Store, href: '/settings/buyers' },
+  {
+    title: 'Buyers',
+    detail: 'Elevators and others who buy your grain',
+    icon: Store,
+    href: '/settings/buyers',
+  },
   { title: 'Crops', detail: 'Other crops and their lbs/bu', icon: Wheat, href: '/settings/crops' },
   { title: 'Fields', detail: 'Acres, landlords and shares', icon: LandPlot, href: '/settings/fields' },
 ];
 
 const RECORDS: Link[] = [
-  {
-    title: 'Reports',
-    detail: 'For the banker, insurance and landlords',
-    icon: ChartColumn,
-    href: '/reports',
-  },
+  { ...REPORTS, href: '/reports' },
   { title: 'Import', detail: 'Tickets and contracts from a spreadsheet', icon: Upload, href: '/import' },
   {
     title: 'Download everything',

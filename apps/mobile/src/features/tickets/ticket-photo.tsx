@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Crop from 'lucide-react-native/icons/crop';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PhotoViewer, type StoredPhoto, useStoredPhoto } from '@/features/photos';
 import { useMay } from '@/features/session';
@@ -12,7 +12,9 @@ import { keyboardScrollable } from '@/ui/screen';
 
 import { retakePhoto } from './open-ticket';
 
-const PHONE_HEIGHT = 220;
+/** Above the fields, the photo grows with the window's width, until it would hide them all. */
+const HEIGHT_PER_WIDTH = 0.56;
+const MOST_HEIGHT = 380;
 
 export function useTicketPhoto({ id, photoKey }: Ticket): StoredPhoto {
   return useStoredPhoto(photoKey === null ? null : { kind: 'ticket', id });
@@ -36,11 +38,12 @@ export function BesidePhoto({ ticket, photo, notices, children }: BesidePhotoPro
   const hasPhoto = ticket.photoKey !== null;
   const isBeside = useIsWide() && hasPhoto;
   const page = usePageStyle(hasPhoto ? 'page' : 'form');
+  const height = Math.min(MOST_HEIGHT, Math.round(useWindowDimensions().width * HEIGHT_PER_WIDTH));
   const mayEdit = useMayEdit(ticket);
   const retake = (): void => retakePhoto(ticket.id);
   const crop = (): void => router.push(`/tickets/${ticket.id}/crop`);
   const picture = hasPhoto ? (
-    <PhotoViewer photo={photo} height={isBeside ? undefined : PHONE_HEIGHT}>
+    <PhotoViewer photo={photo} height={isBeside ? undefined : height}>
       {mayEdit && photo.photo && <Button kind="steel" size="small" label="Crop" icon={Crop} onPress={crop} />}
       {mayEdit && <Button kind="steel" size="small" label="Retake" icon={Camera} onPress={retake} />}
     </PhotoViewer>
