@@ -114,6 +114,7 @@ export class StoredCopy {
       const key = this.newId();
       segments.push({ key, size: sizeOf(changes) });
       writes.push([key, JSON.stringify(changes)]);
+      if (sizeOf(changes) > MOST_LATE_ROWS) await letScreenDraw();
     }
     const workingSet = { key: this.newId(), covers: segments.length };
     writes.push([workingSet.key, JSON.stringify(await workingSetOf(farm, this.newId()))]);
@@ -139,6 +140,7 @@ export class StoredCopy {
       const live = farm.rows(table);
       for (let at = 0; at < ids.length; at += SEGMENT_ROWS) {
         const slice = ids.slice(at, at + SEGMENT_ROWS);
+        if (slice.length > MOST_LATE_ROWS) await letScreenDraw();
         const rows = packRows(slice.flatMap((id) => live.get(id) ?? []));
         const last = joined[joined.length - 1];
         const part = { [table]: { rows, deleted: slice.filter((id) => !live.has(id)) } };

@@ -6,7 +6,7 @@ import { holdsMoney, withoutMoney } from './without-money';
 /** How long a device keeps what the server has acknowledged, in case the server is restored from a backup. */
 export const KEEP_SENT_MS = 30 * 24 * 60 * 60 * 1000;
 
-const ENTRIES_A_KEY = 500;
+export const ENTRIES_A_KEY = 500;
 
 function moneyless(entries: Entry[]): Entry[] {
   return entries.flatMap((entry) => {

@@ -7,10 +7,10 @@ import type { Shelf } from '../device/shelf';
 import { Listeners } from '../listeners';
 import type { Entry } from '../outbox/entry';
 import { Outbox } from '../outbox/outbox';
-import { SentCommands } from '../outbox/sent-commands';
+import { ENTRIES_A_KEY, SentCommands } from '../outbox/sent-commands';
 import { holdsMoney, showsMoney } from '../outbox/without-money';
 import type { Answer, Receipt } from '../protocol';
-import { Turns } from '../turns';
+import { letScreenDraw, Turns } from '../turns';
 import { ask, type Asked, BATCH_SIZE } from './ask';
 import { ShownFarm } from './shown-farm';
 import { lacksFinance, NEVER_SYNCED, type Standing, standingAfter } from './standing';
@@ -165,11 +165,7 @@ export class LocalFarm {
   /** Housekeeping, for a quiet moment. */
   async tidy(): Promise<void> {
     await this.load();
-    await this.turns.take(() => {
-      const reached = Math.min(this.copy.shownVersion, this.copy.storedVersion);
-      const shown = [...this.outbox.accepted.values()].filter(({ receipt }) => receipt!.version <= reached);
-      return this.sent.keep(shown, this.standing.serverNow, !lacksFinance(this.standing));
-    });
+    while (await this.turns.take(() => this.fileSomeSent())) await letScreenDraw();
     await this.copy.tidy();
     await this.sent.expire(this.standing.serverNow);
   }
@@ -193,6 +189,18 @@ export class LocalFarm {
       this.standing = standing;
       await this.rebase();
     });
+  }
+
+  /** Takes a batch of the commands that the copy shows out of the outbox, and answers whether any are left. */
+  private async fileSomeSent(): Promise<boolean> {
+    const reached = Math.min(this.copy.shownVersion, this.copy.storedVersion);
+    const shown = [...this.outbox.accepted.values()].filter(({ receipt }) => receipt!.version <= reached);
+    await this.sent.keep(
+      shown.slice(0, ENTRIES_A_KEY),
+      this.standing.serverNow,
+      !lacksFinance(this.standing),
+    );
+    return shown.length > ENTRIES_A_KEY;
   }
 
   /** Unsent and refused commands stay as they were typed: they may be the only record of a check. */
