@@ -10,10 +10,12 @@ import { licencesOfPackages } from './licences';
 
 const ROOT = resolve(import.meta.dirname, '..');
 const DIST = join(ROOT, 'dist');
+/** No slash may stand inside braces: tinyglobby then skips those folders without a word. */
 const WEB_SOURCES = [
   '{package-lock.json,THIRD-PARTY-NOTICES.md}',
   'packages/*/{src,models}/**',
-  'apps/mobile/{*.{js,json},{src,assets,public,scripts}/**}',
+  'apps/mobile/*.{js,json}',
+  'apps/mobile/{src,assets,public,scripts}/**',
 ];
 
 function fingerprint(patterns: string[]): string {
