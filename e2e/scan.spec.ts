@@ -222,6 +222,14 @@ test('a photo taken before the reader could be fetched is read when the signal i
   await expectOnlyTicket(farm.owner, { status: 'draft', grossLbs: 43_180 });
 });
 
+test('the line by Save leads to the doubtful field', async ({ farm, ownerPage: page }) => {
+  await farm.owner.post('/buyers', { name: 'Cedar Bluff Grain' });
+  await scanFromLibrary(page, CLEAR_CORN);
+  await button(page, 'Check the buyer').click();
+  await expect(field(page, 'Buyer')).toBeFocused();
+  await expect(field(page, 'Buyer')).toBeInViewport();
+});
+
 test('the glovebox stores photos of every orientation upright, and is reviewed in turn', async ({
   farm,
   ownerPage: page,

@@ -45,6 +45,18 @@ async function expectTotals(page: Page, remaining: string, inBin: string): Promi
   await expect(button(page, /Bin 1/)).toContainText(`${inBin} bu`);
 }
 
+test('on a short screen Save stays in sight, and the lesser buttons follow the fields', async ({
+  ownerPage: page,
+}) => {
+  await page.goto('/tickets/new');
+  await expect(button(page, 'Save and add another')).toBeInViewport();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(button(page, 'Save and add another')).not.toBeInViewport();
+  await expect(saveButton(page)).toBeInViewport();
+  await button(page, 'Save and add another').click();
+  await expect(frameOf(page, 'Ticket number')).toContainText('Enter the ticket number');
+});
+
 test('checks 6 and 7: a ticket draws down its contract and bin, and voiding it restores them', async ({
   farm,
   ownerPage: page,

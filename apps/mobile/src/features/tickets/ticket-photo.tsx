@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { PhotoViewer, type StoredPhoto, useStoredPhoto } from '@/features/photos';
 import { useMay } from '@/features/session';
-import { Button, space, useIsWide, usePageStyle } from '@/ui';
+import { Button, size, space, usePageStyle, useTextScale } from '@/ui';
 import { keyboardScrollable } from '@/ui/screen';
 
 import { retakePhoto } from './open-ticket';
@@ -15,6 +15,8 @@ import { retakePhoto } from './open-ticket';
 /** Above the fields, the photo grows with the window's width, until it would hide them all. */
 const HEIGHT_PER_WIDTH = 0.56;
 const MOST_HEIGHT = 380;
+/** In less, Crop and Retake share a line only without their icons. */
+const ICONS_WIDTH = 375;
 
 export function useTicketPhoto({ id, photoKey }: Ticket): StoredPhoto {
   return useStoredPhoto(photoKey === null ? null : { kind: 'ticket', id });
@@ -36,16 +38,29 @@ interface BesidePhotoProps {
 /** A ticket's page: its photo above the content on a phone, and beside it, standing still, on a wide screen. */
 export function BesidePhoto({ ticket, photo, notices, children }: BesidePhotoProps): ReactElement {
   const hasPhoto = ticket.photoKey !== null;
-  const isBeside = useIsWide() && hasPhoto;
+  const { width } = useWindowDimensions();
+  // A photo does not grow with the text, so it stays beside large text too.
+  const isBeside = width >= size.wide && hasPhoto;
+  const hasIcons = width / useTextScale() >= ICONS_WIDTH;
   const page = usePageStyle(hasPhoto ? 'page' : 'form');
-  const height = Math.min(MOST_HEIGHT, Math.round(useWindowDimensions().width * HEIGHT_PER_WIDTH));
+  const height = Math.min(MOST_HEIGHT, Math.round(width * HEIGHT_PER_WIDTH));
   const mayEdit = useMayEdit(ticket);
   const retake = (): void => retakePhoto(ticket.id);
   const crop = (): void => router.push(`/tickets/${ticket.id}/crop`);
   const picture = hasPhoto ? (
     <PhotoViewer photo={photo} height={isBeside ? undefined : height}>
-      {mayEdit && photo.photo && <Button kind="steel" size="small" label="Crop" icon={Crop} onPress={crop} />}
-      {mayEdit && <Button kind="steel" size="small" label="Retake" icon={Camera} onPress={retake} />}
+      {mayEdit && photo.photo && (
+        <Button kind="steel" size="small" label="Crop" icon={hasIcons ? Crop : undefined} onPress={crop} />
+      )}
+      {mayEdit && (
+        <Button
+          kind="steel"
+          size="small"
+          label="Retake"
+          icon={hasIcons ? Camera : undefined}
+          onPress={retake}
+        />
+      )}
     </PhotoViewer>
   ) : (
     mayEdit && <Button label="Add a photo" icon={Camera} onPress={retake} />

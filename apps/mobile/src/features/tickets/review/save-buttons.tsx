@@ -1,5 +1,6 @@
 import { formatTwoDecimals } from '@grain/ledger';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { newNameIn, useNames } from '@/features/lists';
 import {
@@ -16,21 +17,22 @@ import {
 import { BinPrompt, useLikelyBins } from './bin-prompt';
 import { DoubtLine } from './doubt-line';
 import { ELSEWHERE } from './part-values';
-import { useIsTyping } from './use-is-typing';
+import type { Pinned } from './use-pinned';
 import { useOpenTicket } from './use-ticket-form';
 
 interface SaveButtonsProps {
   label: string;
   choices: Option[];
+  /** Which parts to draw here. */
+  parts: Pinned;
   second?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
 /** Save says what it will do, since a contract or bin may have been chosen for the person, out of sight. */
-export function SaveButtons({ label, choices, second }: SaveButtonsProps): ReactElement {
+export function SaveButtons({ label, choices, parts, second }: SaveButtonsProps): ReactElement {
   const { form, figured } = useOpenTicket();
   const names = useNames();
   const isWide = useIsWide();
-  const isTyping = useIsTyping();
   const bins = useLikelyBins();
   const { allocations, binId, fieldId } = form.values;
   const homes = allocations.map(({ contractId }) =>
@@ -51,7 +53,7 @@ export function SaveButtons({ label, choices, second }: SaveButtonsProps): React
   );
   return isWide ? (
     <Inline wrap={false} align="flex-end" gap="lg">
-      <Stack grow>{other}</Stack>
+      <Stack style={styles.others}>{other}</Stack>
       <Stack grow gap="sm">
         <DoubtLine />
         {save}
@@ -59,9 +61,11 @@ export function SaveButtons({ label, choices, second }: SaveButtonsProps): React
     </Inline>
   ) : (
     <>
-      {!isTyping && <DoubtLine />}
-      {!isTyping && other}
-      {save}
+      {parts.doubts && <DoubtLine />}
+      {parts.others && other}
+      {parts.save && save}
     </>
   );
 }
+
+const styles = StyleSheet.create({ others: { flex: 1.25 } });

@@ -2,7 +2,7 @@ import { countOf, type Ticket } from '@grain/ledger';
 import { type ReactElement, useRef } from 'react';
 
 import { useFarm, useFarmQuery } from '@/features/session';
-import { Form, Later, Screen, Stack, useIsWide, useTextScale } from '@/ui';
+import { Form, Later, Screen, Stack, useIsWide } from '@/ui';
 
 import { BesidePhoto, useTicketPhoto } from '../ticket-photo';
 import { AFTER_SAVE, draftsAfter, reviewNext } from './after-save';
@@ -15,11 +15,9 @@ import { SaveButtons } from './save-buttons';
 import { saySaved } from './say-saved';
 import { useContractChoices } from './use-contract-choices';
 import { useLooks } from './use-looks';
+import { type Pinned, usePinned } from './use-pinned';
 import { useSaveTicket } from './use-save-ticket';
 import { TicketFormContext, useOpenTicket, useTicketForm } from './use-ticket-form';
-
-/** Past this size of text, Save would cover the form, so it follows the last field instead. */
-const LARGE_TEXT = 1.4;
 
 interface PageProps {
   isStored: boolean;
@@ -42,9 +40,11 @@ function TicketPage({ isStored, queue, saveThen }: PageProps): ReactElement {
   const skip = next && { label: 'Skip for now', onPress: () => reviewNext(next) };
 
   const isWide = useIsWide();
-  const isPinned = useTextScale() < LARGE_TEXT;
-  const buttons = (
+  const pinned = usePinned();
+  const afterFields = { save: !pinned.save, doubts: !pinned.doubts, others: !pinned.others };
+  const buttons = (parts: Pinned): ReactElement => (
     <SaveButtons
+      parts={parts}
       label={next ? 'Save and review next' : 'Save'}
       choices={choices}
       second={queue ? skip : isReview ? again : undefined}
@@ -58,14 +58,14 @@ function TicketPage({ isStored, queue, saveThen }: PageProps): ReactElement {
       scroll={false}
       width={hasPhoto ? 'page' : 'form'}
       actions={isReview && isStored && <DiscardButton onDiscarded={() => reviewNext(next)} />}
-      footer={isPinned && buttons}
+      footer={pinned.save && buttons(pinned)}
     >
       <BesidePhoto ticket={ticket} photo={photo} notices={<ReadingNotices />}>
         <PrintedFields lookOf={lookOf} />
         <Later atOnce={isWide}>
           <AllocationFields lookOf={lookOf} choices={choices} />
         </Later>
-        {!isPinned && <Stack gap="sm">{buttons}</Stack>}
+        {afterFields.others && <Stack gap="sm">{buttons(afterFields)}</Stack>}
       </BesidePhoto>
     </Screen>
   );
