@@ -68,6 +68,19 @@ test.describe('on a wide screen', () => {
     await expect.poll(() => farm.owner.list('/movements')).toMatchObject([{ date: '2026-10-15' }]);
   });
 
+  test('the space bar opens a tab, and Back returns the focus to the row that was opened', async ({
+    farm,
+    ownerPage: page,
+  }) => {
+    await farm.owner.post('/bins', { name: 'Bin 1', capacityBu: 10_000 });
+    await tab(page, 'Bins').press('Space');
+    await expect(title(page, 'Bins')).toBeVisible();
+    await button(page, /Bin 1/).press('Enter');
+    await expect(title(page, 'Bin 1')).toBeVisible();
+    await button(page, 'Back').press('Enter');
+    await expect(button(page, /Bin 1/)).toBeFocused();
+  });
+
   test('a table sorts and totals, and the sidebar stays on a detail screen', async ({
     farm,
     ownerPage: page,

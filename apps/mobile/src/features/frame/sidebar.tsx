@@ -4,7 +4,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFarm } from '@/features/session';
 import { StatusLine } from '@/features/sync/status-line';
-import { Corrugation, Icon, makeStyles, Mark, size, space, steady, Text, Touch, useTextScale } from '@/ui';
+import {
+  Corrugation,
+  Icon,
+  makeStyles,
+  Mark,
+  pressedBySpace,
+  size,
+  space,
+  steady,
+  Text,
+  Touch,
+  useTextScale,
+} from '@/ui';
 
 import { goTo, type ShownDestination, useDestinations } from './destinations';
 
@@ -17,6 +29,7 @@ const Item = steady(function Item(destination: ShownDestination): ReactElement {
       role="tab"
       aria-selected={isCurrent}
       onPress={() => goTo(destination)}
+      {...pressedBySpace(() => goTo(destination))}
       pressedColor="steelLine"
       style={[styles.item, isCurrent && styles.current]}
     >

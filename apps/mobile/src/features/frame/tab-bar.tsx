@@ -1,20 +1,25 @@
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { fonts, Icon, makeStyles, size, steady, Touch } from '@/ui';
+import { fonts, Icon, makeStyles, pressedBySpace, size, steady, Touch, useTextScale } from '@/ui';
 
 import { goTo, type ShownDestination, useDestinations } from './destinations';
 
-const Tab = steady(function Tab(tab: ShownDestination): ReactElement {
+const LABEL_POINTS = 13;
+/** The width that six tabs fill at that size. */
+const FULL_WIDTH = 390;
+
+const Tab = steady(function Tab({ fontSize, ...tab }: ShownDestination & { fontSize: number }): ReactElement {
   const styles = useStyles();
   return (
     <Touch
       role="tab"
       aria-selected={tab.isCurrent}
       onPress={() => goTo(tab)}
+      {...pressedBySpace(() => goTo(tab))}
       pressedColor="steelLine"
-      // As in the system's own tab bars, the words keep their size, and iOS enlarges a tab that is held.
+      // A phone has no room for larger words, so iOS enlarges a tab that is held, as in its own tab bars.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={tab.label}
       style={[styles.tab, tab.isCurrent && styles.current]}
@@ -23,7 +28,7 @@ const Tab = steady(function Tab(tab: ShownDestination): ReactElement {
       <Text
         allowFontScaling={false}
         numberOfLines={1}
-        style={[styles.label, tab.isCurrent && styles.currentLabel]}
+        style={[styles.label, { fontSize }, tab.isCurrent && styles.currentLabel]}
       >
         {tab.label}
       </Text>
@@ -34,11 +39,12 @@ const Tab = steady(function Tab(tab: ShownDestination): ReactElement {
 export const TabBar = steady(function TabBar(): ReactElement {
   const styles = useStyles();
   const tabs = useDestinations().filter(({ isTab }) => isTab);
+  const scale = Math.max(1, Math.min(useTextScale(), useWindowDimensions().width / FULL_WIDTH));
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {tabs.map((tab) => (
-          <Tab key={tab.href} {...tab} />
+          <Tab key={tab.href} {...tab} fontSize={Math.round(LABEL_POINTS * scale)} />
         ))}
       </View>
     </View>
@@ -56,12 +62,12 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'center',
     gap: 2,
     minWidth: size.small,
-    height: 64,
+    minHeight: 64,
     paddingTop: 3,
     borderBottomWidth: 3,
     borderColor: 'transparent',
   },
   current: { borderColor: colors.onSteel, backgroundColor: colors.steelLine },
-  label: { fontFamily: fonts.strong, fontSize: 13, color: colors.onSteelMuted },
+  label: { fontFamily: fonts.strong, color: colors.onSteelMuted },
   currentLabel: { color: colors.onSteel },
 }));

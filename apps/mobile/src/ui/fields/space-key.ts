@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-/** react-native-web presses only buttons with the space bar; checkboxes and radios need it too. Enter also goes on. */
+/** react-native-web presses only buttons with the space bar; checkboxes, radios and tabs need it too. Enter also goes on. */
 export function pressedBySpace(press: () => void, onNext?: () => void): object {
   if (Platform.OS !== 'web') return {};
   return {
