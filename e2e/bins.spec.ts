@@ -10,7 +10,6 @@ import {
   field,
   fill,
   pick,
-  seen,
   shown,
   tab,
   test,
@@ -180,7 +179,9 @@ test('a load that outruns the book is held until the Owner counts the bin, which
   await pick(page, 'Bin is empty');
   await button(page, 'Save').click();
   await button(page, 'Delete').click();
-  await expect(seen(page, /can be archived but not deleted/)).toBeVisible();
+  await expect(page.getByRole('dialog', { name: 'Not deleted' })).toContainText(
+    'can be archived but not deleted',
+  );
   await button(page, 'OK').click();
   await button(page, 'Archive').click();
   await expect

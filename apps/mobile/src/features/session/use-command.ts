@@ -44,8 +44,9 @@ async function isConfirmed({ code, message, recordId }: Warning): Promise<boolea
   return answer === 'yes';
 }
 
-function showRefusal({ message, problems }: Refusal, form?: StatusTarget): void {
-  if (!form) void ask({ title: 'Not saved', message, choices: [{ label: 'OK', value: true }] });
+function showRefusal({ name }: Command, { message, problems }: Refusal, form?: StatusTarget): void {
+  const title = name.endsWith('.delete') ? 'Not deleted' : 'Not saved';
+  if (!form) void ask({ title, message, choices: [{ label: 'OK', value: true }] });
   else if (!problems?.length) setFormStatus(form, { problem: message });
   else
     setFormStatus(form, {
@@ -68,7 +69,7 @@ export async function runCommand(
   }
 
   const warning = outcome.refusal.warnings?.[0];
-  if (!warning) showRefusal(outcome.refusal, form);
+  if (!warning) showRefusal(command, outcome.refusal, form);
   if (!warning || !(await isConfirmed(warning))) return outcome;
   return runCommand(submit, { ...command, confirm: [...(command.confirm ?? []), warning.code] }, form);
 }

@@ -10,8 +10,8 @@ import { useSyncSummary } from './use-sync-summary';
 export function StatusLine({ onSteel }: { onSteel?: boolean }): ReactElement {
   const colors = useColors();
   const { headline, lastSynced, icon, tone } = useSyncSummary();
-  // With large text, a second line is worth its room only when something is amiss.
-  const isCramped = useTextScale() > 1.3 && tone === 'neutral';
+  // With large text, the time would take lines from the screen. It is a tap away.
+  const isCramped = useTextScale() > 1.3;
   const calm = onSteel
     ? ({ ink: 'onSteelMuted', wash: 'steel' } as const)
     : ({ ink: 'muted', wash: 'panel' } as const);

@@ -4,9 +4,13 @@ import type { ReactElement } from 'react';
 import DateTimePicker from 'react-native-ui-datepicker';
 
 import { Icon } from '../icon';
+import { scalable } from '../text-scale';
 import { useColors } from '../theme';
 import { fonts, size } from '../tokens';
 import { toDate, toDay } from './typed-day';
+
+/** Seven days must share a phone's width. */
+const MOST_SCALE = 1.5;
 
 const ARROWS = {
   IconPrev: <Icon icon={ChevronLeft} size={32} />,
@@ -15,7 +19,7 @@ const ARROWS = {
 
 export function Calendar({ day, onPick }: { day: string; onPick: (day: string) => void }): ReactElement {
   const colors = useColors();
-  const label = { fontFamily: fonts.regular, fontSize: 18, color: colors.ink };
+  const label = { fontFamily: fonts.regular, fontSize: scalable(18, MOST_SCALE), color: colors.ink };
   const strong = { ...label, fontFamily: fonts.strong };
   const chosen = { backgroundColor: colors.green, borderRadius: size.radius };
   const onChosen = { ...strong, color: colors.onGreen };
@@ -33,7 +37,7 @@ export function Calendar({ day, onPick }: { day: string; onPick: (day: string) =
         year_label: label,
         month_selector_label: strong,
         year_selector_label: strong,
-        weekday_label: { ...strong, fontSize: 15, color: colors.muted },
+        weekday_label: { ...strong, fontSize: scalable(15, MOST_SCALE), color: colors.muted },
         button_prev: { padding: 6 },
         button_next: { padding: 6 },
         today: { borderWidth: 1.5, borderColor: colors.edge, borderRadius: size.radius },
