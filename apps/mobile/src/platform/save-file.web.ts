@@ -11,7 +11,8 @@ export async function saveFile(
   const blobs: Blob[] = [];
   const waiting: Uint8Array<ArrayBuffer>[] = [];
   for await (const piece of pieces) {
-    if (waiting.push(piece as Uint8Array<ArrayBuffer>) === PIECES_A_BLOB) blobs.push(new Blob(waiting.splice(0)));
+    if (waiting.push(piece as Uint8Array<ArrayBuffer>) === PIECES_A_BLOB)
+      blobs.push(new Blob(waiting.splice(0)));
   }
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([...blobs, ...waiting], { type: mimeType }));
