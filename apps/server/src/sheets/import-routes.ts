@@ -1,4 +1,5 @@
 import { DATE_ORDERS, DECIMAL_MARKS, type ImportName, IMPORTS, SHEET_LIMITS } from '@grain/sheets';
+import { Turns } from '@grain/sync';
 import { z } from 'zod';
 import { callerOf } from '../http/access';
 import { farmParams } from '../http/answers';
@@ -6,7 +7,6 @@ import { ApiError } from '../http/api-error';
 import type { App } from '../http/app-type';
 import type { Services } from '../services';
 import { importFile } from './import-file';
-import { turns } from './turns';
 
 /** Larger files wait their turn, so that several at once cannot exhaust the memory. */
 const SMALL_FILE_BYTES = 256 * 1024;
@@ -61,7 +61,7 @@ export function importRoutes(app: App, services: Services): void {
   // A file is judged by its bytes, whatever type its sender claims.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
-  const inTurn = turns();
+  const turns = new Turns();
 
   for (const kind of Object.keys(IMPORTS) as ImportName[]) {
     app.post(
@@ -85,7 +85,7 @@ export function importRoutes(app: App, services: Services): void {
         const { column, ...options } = request.query;
         const run = (): ReturnType<typeof importFile> =>
           importFile(services, callerOf(request), { ...options, kind, bytes, columns: corrections(column) });
-        return bytes.length <= SMALL_FILE_BYTES ? run() : inTurn(run);
+        return bytes.length <= SMALL_FILE_BYTES ? run() : turns.take(run);
       },
     );
   }

@@ -131,7 +131,7 @@ test('payments and movements name their sales, tickets and bins', async () => {
   );
 });
 
-test('another library reads a long workbook as it was written', async () => {
+test('a long workbook reads back as it was written', async () => {
   const items = Array.from({ length: 600 }, (_, at) => at);
   const awkward = ' <a> & _x0041_\r\x07 🌽';
   const columns = [

@@ -2,10 +2,6 @@
 const SERIAL_OF_1970 = 25569;
 const DAY_MS = 86_400_000;
 
-export function serialOf(day: string): number {
-  return Date.parse(day) / DAY_MS + SERIAL_OF_1970;
-}
-
 /** Undefined for a number too large to be a day. */
 export function dayOfSerial(serial: number): string | undefined {
   const moment = new Date(Math.round((serial - SERIAL_OF_1970) * DAY_MS));

@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import Papa from 'papaparse';
 import { pauses } from '../pause';
 import { type ExportList, inBatches, type Value } from './export-list';
 import { NEEDS_GUARD } from './formula-guard';
@@ -14,16 +15,8 @@ export type FileFormat = keyof typeof FILE_TYPES;
 // Without the byte-order mark, Excel misreads accented names.
 const BYTE_ORDER_MARK = '\ufeff';
 
-const NEEDS_QUOTES = /[",\r\n\ufeff]|^ | $/;
-
-function csvCell(value: Value): string | number {
-  if (typeof value !== 'string') return value ?? '';
-  const text = NEEDS_GUARD.test(value) ? `'${value}` : value;
-  return text !== value || NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
-}
-
 function csvLines(rows: Value[][]): string {
-  return rows.map((row) => `${row.map(csvCell).join(',')}\r\n`).join('');
+  return `${Papa.unparse(rows, { escapeFormulae: NEEDS_GUARD })}\r\n`;
 }
 
 async function* writeCsv<Item>({ columns, items }: ExportList<Item>): AsyncGenerator<Uint8Array> {
