@@ -96,7 +96,9 @@ test('two tabs with no signal see each other’s work, send it once, and sign ou
 
   await one.context().setOffline(true);
   await tab(one, 'Settings').click();
+  await expect(syncStatus(one)).toContainText('Offline');
   await button(one, 'Sign out').click();
+  await button(one.getByRole('dialog', { name: 'Sign out with no signal?' }), 'Sign out').click();
   await expect(title(two, 'Sign in')).toBeVisible();
 });
 

@@ -16,13 +16,19 @@ export function SignOutButton({ kind }: { kind?: 'quiet' }): ReactElement {
         current.records.status.waiting + current.records.refused.length,
         current.photos.status.waiting,
       );
+    const isOffline = current?.records.status.online === false;
+    const warnings = [
+      unsent &&
+        `Not sent yet: ${unsent}. It stays on this device, where nobody else can see it, and goes when you sign in here again.`,
+      isOffline && 'You cannot sign in again, or scan, until you have a signal.',
+    ].filter(Boolean);
     const question = {
-      title: 'Sign out with unsent work?',
-      message: `Not sent yet: ${unsent}. It stays on this device, where nobody else can see it, and goes when you sign in here again.`,
+      title: unsent ? 'Sign out with unsent work?' : 'Sign out with no signal?',
+      message: warnings.join(' '),
       yes: 'Sign out',
       no: 'Stay signed in',
     };
-    if (!unsent || (await confirm(question))) await auth.signOut();
+    if (warnings.length === 0 || (await confirm(question))) await auth.signOut();
   }
 
   return <Button label="Sign out" icon={LogOut} kind={kind} onPress={signOut} />;
