@@ -22,7 +22,7 @@ function textsIn(params: Record<string, unknown>): FilterTexts {
 }
 
 function filterOf({ search, status, crop, buyerId, from, to, flagged }: FilterTexts): TicketFilter {
-  const day = (text: string): string | undefined => input.day.safeParse(text).data ?? undefined;
+  const day = (text: string): string | undefined => (text && input.day.safeParse(text).data) || undefined;
   return {
     search: search.trim() || undefined,
     status: STATUSES.find((known) => known === status),
