@@ -27,11 +27,19 @@ export function sorted<Item>(items: readonly Item[], columns: Column<Item>[], so
   const valueOf = columns.find(({ title }) => title === sort?.column)?.sortBy;
   if (!valueOf) return items;
   const direction = sort?.descending ? -1 : 1;
-  return [...items].sort((first, second) => {
-    const [a, b] = [valueOf(first), valueOf(second)];
+  // Years of tickets have few buyers and days, and comparing words is slow, so each value is placed only once.
+  const groups = new Map<ReturnType<typeof valueOf>, Item[]>();
+  for (const item of items) {
+    const value = valueOf(item);
+    const group = groups.get(value);
+    if (group) group.push(item);
+    else groups.set(value, [item]);
+  }
+  const values = [...groups.keys()].sort((a, b) => {
     if (a === null || b === null) return Number(a === null) - Number(b === null);
     return (
       direction * (typeof a === 'number' && typeof b === 'number' ? a - b : collator.compare(`${a}`, `${b}`))
     );
   });
+  return values.flatMap((value) => groups.get(value) ?? []);
 }

@@ -68,11 +68,9 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
           index === data.length - 1 && !hasTotals && styles.last,
         ]}
       >
-        {columns ? (
-          <TableRow columns={columns} item={item} onOpen={onOpen} />
-        ) : (
-          <WhenChanged>{row(item)}</WhenChanged>
-        )}
+        <WhenChanged>
+          {columns ? <TableRow columns={columns} item={item} onOpen={onOpen} /> : row(item)}
+        </WhenChanged>
       </View>
     );
   }

@@ -1,11 +1,4 @@
-import {
-  countOf,
-  findTickets,
-  formatNumber,
-  formatTwoDecimals,
-  type TicketTotals,
-  totalTickets,
-} from '@grain/ledger';
+import { countOf, findTickets, formatNumber, formatTwoDecimals, type TicketTotals } from '@grain/ledger';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -60,8 +53,8 @@ export const TicketsScreen = withParams<Record<string, unknown>>(function Ticket
   const { filter, isFiltered, clear } = filtering;
   const [sort, setSort] = useState<Sort>();
   const { items, more } = useFarmPages((farm, limit) => findTickets(farm, filter, { limit }), [filter]);
-  const all = useAllMatching(items && (isTable || isFiltered) ? filter : undefined);
-  const totals = useMemo(() => all && totalTickets(all), [all]);
+  const { tickets: all, totals } =
+    useAllMatching(items && (isTable || isFiltered) ? filter : undefined) ?? {};
   const listing = useTicketListing({ totals });
   const ordered = useMemo(
     () => all && sort && sorted(all, listing.columns, sort),

@@ -1,4 +1,4 @@
-import { findTickets, type Ticket, type TicketFilter } from '@grain/ledger';
+import { findTickets, type Ticket, type TicketFilter, type TicketTotals, totalTickets } from '@grain/ledger';
 import { useEffect, useRef } from 'react';
 
 import { useFarmQuery } from '@/features/session';
@@ -9,11 +9,16 @@ function breathe(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve));
 }
 
+interface Matching {
+  tickets: Ticket[];
+  totals: TicketTotals;
+}
+
 /**
- * Every ticket that matches, for totals and sorting; undefined until then. It reads in batches after the first rows
+ * Every ticket that matches, and their totals; undefined until then. It reads in batches after the first rows
  * are drawn, and gives up once the filter has changed, so a long list never holds up a tap.
  */
-export function useAllMatching(filter: TicketFilter | undefined): Ticket[] | undefined {
+export function useAllMatching(filter: TicketFilter | undefined): Matching | undefined {
   const wanted = useRef(filter);
   useEffect(() => {
     wanted.current = filter;
@@ -27,11 +32,11 @@ export function useAllMatching(filter: TicketFilter | undefined): Ticket[] | und
         await breathe();
         const batch = await findTickets(farm, filter, { limit: BATCH, after: tickets.at(-1) });
         tickets.push(...batch);
-        if (batch.length < BATCH) return { filter, tickets };
+        if (batch.length < BATCH) return { filter, tickets, totals: totalTickets(tickets) };
       }
       return undefined;
     },
     [filter],
   );
-  return found?.filter === filter ? found?.tickets : undefined;
+  return found?.filter === filter ? found : undefined;
 }
