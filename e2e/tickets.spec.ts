@@ -242,6 +242,8 @@ test.describe('at a desk', () => {
 
   test('a ticket is entered by keyboard alone', async ({ farm, ownerPage: page }) => {
     const { buyerId, binId } = await stockFarm(farm.owner);
+    // The keys do not wait for the buyer and the bin to reach this device.
+    await expect(shown(page, 'card-contracts')).toContainText('5,000');
     await page.goto('/tickets/new');
     await expect(field(page, 'Ticket number')).toBeFocused();
     const printed = ['00123', '', 'ced', 'co', '61240', '30110', '', '16.2', '55.8', '.5', ''];
