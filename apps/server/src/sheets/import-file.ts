@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { type Command, type FarmReader, localDay, MAX_COMMANDS_PER_VERSION, newKeysOf } from '@grain/ledger';
+import { type Command, type FarmReader, localDay, newKeysOf } from '@grain/ledger';
 import {
   findTable,
   type ImportName,
@@ -37,18 +37,15 @@ export type ImportAnswer = Omit<ImportPlan, 'commands' | 'sample'> & { columns: 
 /** One version at a time, so that others may write to the farm between them. */
 async function save(services: Services, caller: Caller, commands: Command[]): Promise<void> {
   const pause = pauses();
-  for (let at = 0; at < commands.length; at += MAX_COMMANDS_PER_VERSION) {
-    await writeFarm(services, caller, async (write) => {
-      const batch = commands.slice(at, at + MAX_COMMANDS_PER_VERSION);
-      await write.expect(batch);
-      for (const command of batch) {
-        // These were rehearsed, so a refusal means that the farm changed meanwhile. Sending the file again carries on.
-        accepted(await write.run(command, { arrival: 'asked' }));
-        await pause();
-      }
-    });
-    await setImmediate();
-  }
+  await writeFarm(services, caller, async (write) => {
+    await write.expect(commands);
+    for (const command of commands) {
+      // These were rehearsed, so a refusal means that the farm changed meanwhile. Sending the file again carries on.
+      accepted(await write.run(command, { arrival: 'asked' }));
+      await pause();
+    }
+  });
+  await setImmediate();
 }
 
 /** A reader that looks up each batch's tickets at once, and forgets the answers when the next batch begins. */

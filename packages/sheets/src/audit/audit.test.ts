@@ -150,6 +150,7 @@ describe('after an advance', () => {
     ['the advance in a column', both('Gross Amt,Advance,Net Amt', '2250,1500,750'), undefined],
     ['the advance among its deductions', both('Gross Amt,Net Amt', '2250,750'), undefined],
     ['the advance at the foot', AT_THE_FOOT, undefined],
+    ['an advance on account', both('Price', '4.50', 'Advance on account,,"3,000.00"'), undefined],
     ['an advance that named no tickets', AT_THE_FOOT, []],
   ])('a last payment that shows %s agrees, and settles those loads once', async (shows, sheet, named) => {
     const farm = await advanced(named);

@@ -40,8 +40,11 @@ export function takeFootLine(foot: Foot, { cells }: SheetRow, marks: MarkClues):
     foot.checkTotal = amount;
     return true;
   }
-  const kind = KINDS.find(([, spelled]) => spelled.test(label))?.[0];
-  if (!kind && !ADVANCE.test(label)) return false;
+  const isAdvance = ADVANCE.test(label);
+  const named = KINDS.find(([, spelled]) => spelled.test(label))?.[0];
+  // "Advance on account" is an advance, where "Advance fee" is a fee.
+  const kind = isAdvance && named === 'applied_to_account' ? undefined : named;
+  if (!kind && !isAdvance) return false;
   if (NOT_MONEY.test(label) && !/@|\d/.test(label)) return true;
 
   const above = kind

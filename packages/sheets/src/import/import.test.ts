@@ -97,6 +97,22 @@ test('a long file comes to the same whether it is previewed whole or saved a bat
   expect(saved).toEqual(commands);
 });
 
+test('a contract and what was delivered on it are saved together', async () => {
+  const rows = Array.from({ length: 260 }, (_, at) => `F${at},ADM,Corn,5000,10/1/26,10/31/26,100`);
+  const file = ['Contract,Buyer,Crop,Bushels,Start,End,Delivered', ...rows].join('\n');
+  const farm = new TestFarm();
+  const versions: Command[][] = [];
+  async function save(commands: Command[]) {
+    for (const command of commands) await farm.must(command);
+    versions.push(commands);
+  }
+
+  await preview(farm, 'contracts', file, { save });
+
+  expect(versions.map(({ length }) => length)).toEqual([MAX_COMMANDS_PER_VERSION - 1, 22]);
+  expect(versions[1]![0]!.name).toBe('contract.save');
+});
+
 test('a file with a wrong column is refused before any of it is saved', async () => {
   const file = loads(...Array.from({ length: 1100 }, (_, at) => `1,5/8/26,ADM,Corn,${at + 1}`));
   const save = vi.fn();
@@ -257,6 +273,12 @@ describe('what looks like something else', () => {
   test("a day's total is no load, though it has a date", async () => {
     const file = loads('1,5/8/26,ADM,Corn,500', '2,5/8/26,ADM,Corn,400', 'Daily total,5/8/26,ADM,Corn,900');
     expect(await preview(new TestFarm(), 'tickets', file)).toMatchObject({ added: 2, bushels: 900 });
+  });
+
+  test('a contract whose number looks like an average is no total', async () => {
+    const rows = ['AVG-1024', 'SUM 26'].map((number) => `${number},ADM,Corn,5000,10/1/26,10/31/26`);
+    const file = ['Contract,Buyer,Crop,Bushels,Start,End', ...rows].join('\n');
+    expect(await preview(new TestFarm(), 'contracts', file)).toMatchObject({ added: 2 });
   });
 
   test('a moisture of 0 was never measured, and YC at 56 pounds is corn', async () => {

@@ -41,7 +41,7 @@ export interface ImportOptions extends Importer, Spelling {
   signal?: AbortSignal;
   /** Told roughly what each batch will run, so that a database can look its tickets up all at once. */
   expect?(commands: UncheckedCommand[]): Promise<void>;
-  /** Saves each batch as it is worked out, to the farm that is being read. The plan then holds no commands. */
+  /** Saves whole rows as they are worked out, one version's worth a call, to the farm that is being read. The plan then holds no commands. */
   save?(commands: Command[]): Promise<void>;
   /** For a preview that will not be saved: the plan holds no commands. */
   countsOnly?: boolean;
@@ -164,6 +164,7 @@ export async function planImport(
       );
     for (const { id, row } of batch) {
       await tally(plan, row.number, await resultOf(row, id), rehearsal.farm);
+      rehearsal.endRow();
       await pause();
     }
     if (options.save) await rehearsal.saveBatch(options.save);

@@ -3,6 +3,7 @@ import {
   type Change,
   type Command,
   type FarmReader,
+  MAX_COMMANDS_PER_VERSION,
   Posting,
   type Refusal,
   StagedFarm,
@@ -34,7 +35,10 @@ export type Attempt = { ok: true; remarks: string[] } | { ok: false; refusal: Re
 export class Rehearsal {
   /** The commands for the buyers, crops and fields that the import adds. */
   readonly newEntries: Command[] = [];
+  /** The commands of the row in hand. */
   private readonly accepted: Command[] = [];
+  /** Those of the batch's finished rows. No row is split between two, so a failure leaves none half saved. */
+  private readonly versions: Command[][] = [];
   /** New buyers, crops and fields. Each joins the import with the first row that is saved with it. */
   private readonly offered = new Map<string, Command>();
   /** The farm, and what is remembered of the batches before this one. */
@@ -83,16 +87,22 @@ export class Rehearsal {
     return { ok: true, remarks: [...warnings, ...outcome.notices].map(({ message }) => message) };
   }
 
+  endRow(): void {
+    const [row, last] = [this.accepted.splice(0), this.versions.at(-1)];
+    if (last && last.length + row.length <= MAX_COMMANDS_PER_VERSION) last.push(...row);
+    else if (row.length > 0) this.versions.push(row);
+  }
+
   /** Ends a batch that is not being saved, and answers its commands. Later ones see only the rows that `matter`. */
   async rememberBatch(matters: (change: Change) => boolean): Promise<Command[]> {
     this.earlier.apply((await this.posting.finish()).changes.filter(matters));
     this.posting = new Posting(this.earlier);
-    return this.accepted.splice(0);
+    return this.versions.splice(0).flat();
   }
 
   /** Ends a batch by saving it. The farm then holds it, so nothing is remembered. */
   async saveBatch(save: (commands: Command[]) => Promise<void>): Promise<void> {
-    await save(this.accepted.splice(0));
+    for (const commands of this.versions.splice(0)) await save(commands);
     this.posting = new Posting(this.earlier);
     for (const command of this.offered.values()) await this.run(command);
   }

@@ -7,6 +7,11 @@ import type { Table } from './find-table';
 
 const TOTAL = /\b((sub)?totals?|sum|averages?|avg)\b/i;
 
+/** "Daily total" and "Average", but not contract AVG-1024. */
+function isTotalsName(name: string): boolean {
+  return /\d/.test(name) ? /\b(sub)?totals?\b/i.test(name) : TOTAL.test(name);
+}
+
 function isWords(cell: Cell): boolean {
   return (
     typeof cell === 'string' && cell.length < 200 && /\p{L}{3}/u.test(cell) && Number.isNaN(parseNumber(cell))
@@ -35,10 +40,10 @@ export function summaryTest({ fields, matches, headings, rows }: Table): (row: S
     const name = cells[nameColumn ?? -1] ?? '';
     const isNamed =
       !isNothing(name) &&
-      !TOTAL.test(String(name)) &&
+      !isTotalsName(String(name)) &&
       (namingField?.kind !== 'code' || /^\S*\s?\S*\d\S*$/.test(String(name).slice(0, 50)));
     if (written.length < 2) return !isNamed || /\s/.test(String(name));
-    if (namingField?.kind === 'code' && TOTAL.test(String(name))) return true;
+    if (namingField?.kind === 'code' && isTotalsName(String(name))) return true;
     // Total Grain Marketing is a buyer, so a row with a date or a number of its own is never a total.
     if (
       filled(days).some(

@@ -33,6 +33,10 @@ const DESTINATIONS: Destination[] = [
   { label: 'Settings', href: '/settings', icon: Settings, isTab: true },
 ];
 
+export const TAB_ROUTES: string[] = DESTINATIONS.flatMap(({ href, isTab }) =>
+  isTab ? href.slice(1) || 'index' : [],
+);
+
 function sectionOf(path: string): string {
   return `/${path.split('/').find(Boolean) ?? ''}`;
 }

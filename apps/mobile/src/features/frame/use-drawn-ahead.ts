@@ -2,7 +2,8 @@ import { startTransition, useEffect, useState } from 'react';
 
 import { useFarm, useStoreValue } from '@/features/session';
 
-const TABS = ['index', 'tickets', 'contracts', 'bins', 'payments', 'settings'];
+import { TAB_ROUTES } from './destinations';
+
 const PAUSE_MS = 200;
 
 /** The tabs to draw out of sight, so that a first tap finds its tab ready. Each joins in a transition, which a tap interrupts. */
@@ -11,9 +12,9 @@ export function useDrawnAhead(): string[] {
   const isDownloading = useStoreValue(farm, () => farm.records.status.downloading);
   const [count, setCount] = useState(0);
   useEffect(() => {
-    if (isDownloading || count === TABS.length) return undefined;
+    if (isDownloading || count === TAB_ROUTES.length) return undefined;
     const timer = setTimeout(() => startTransition(() => setCount(count + 1)), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [count, isDownloading]);
-  return TABS.slice(0, count);
+  return TAB_ROUTES.slice(0, count);
 }

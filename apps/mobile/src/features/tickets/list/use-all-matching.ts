@@ -1,5 +1,6 @@
 import { findTickets, type Ticket, type TicketFilter, type TicketTotals, totalTickets } from '@grain/ledger';
 import { useEffect, useRef } from 'react';
+import isEqual from 'react-fast-compare';
 
 import { useFarmQuery } from '@/features/session';
 
@@ -38,5 +39,5 @@ export function useAllMatching(filter: TicketFilter | undefined): Matching | und
     },
     [filter],
   );
-  return found?.filter === filter ? found : undefined;
+  return isEqual(found?.filter, filter) ? found : undefined;
 }
