@@ -41,6 +41,7 @@ export async function drawForTicket(work: Work, ticket: Ticket): Promise<Notice[
   const byBinAndCrop = new Map<string, Movement[]>();
   corrections(having('applied'), drawOf(ticket)).forEach((draw, at) => {
     const leg: Movement = {
+      // Not after the spreads: V8 is slow to add fields to an object that begins with one.
       id: `${sourceId}:${earlier.length + at + 1}`,
       ...BLANK_MOVEMENT,
       ...draw,

@@ -49,10 +49,10 @@ export class Outbox {
     return this.piles().some((pile) => [...pile.values()].some(test));
   }
 
-  add(entries: readonly Omit<Entry, 'order'>[]): Promise<void> {
+  async add(entries: readonly Omit<Entry, 'order'>[]): Promise<void> {
+    const texts = await this.store(entries.map((entry) => ({ order: ++this.lastOrder, ...entry })));
     // What is sent is what was stored, whatever the caller does with its objects afterwards.
-    const stored = JSON.parse(JSON.stringify(entries)) as typeof entries;
-    return this.put(stored.map((entry) => ({ order: ++this.lastOrder, ...entry })));
+    for (const text of texts) this.file(JSON.parse(text) as Entry);
   }
 
   answer(receipts: readonly Receipt[]): Promise<void> {
@@ -73,8 +73,7 @@ export class Outbox {
 
   /** Adds entries, or replaces those of the same id. */
   async put(entries: readonly Entry[]): Promise<void> {
-    if (entries.length === 0) return;
-    await this.shelf.write(entries.map((entry): KeyChange => [entry.id, JSON.stringify(entry)]));
+    await this.store(entries);
     for (const entry of entries) this.file(entry);
     if (entries.some((entry) => entry.firstVersion !== undefined && !entry.receipt)) this.sort();
   }
@@ -95,6 +94,14 @@ export class Outbox {
   async remove(ids: readonly string[]): Promise<void> {
     await this.shelf.remove(ids);
     for (const id of ids) for (const pile of this.piles()) pile.delete(id);
+  }
+
+  /** Answers each entry's text. */
+  private async store(entries: readonly Entry[]): Promise<string[]> {
+    const texts = entries.map((entry) => JSON.stringify(entry));
+    if (texts.length > 0)
+      await this.shelf.write(entries.map(({ id }, at): KeyChange => [id, texts[at] as string]));
+    return texts;
   }
 
   private has(id: string): boolean {

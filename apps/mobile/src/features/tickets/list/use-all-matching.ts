@@ -1,14 +1,11 @@
 import { findTickets, type Ticket, type TicketFilter, type TicketTotals, totalTickets } from '@grain/ledger';
+import { letScreenDraw } from '@grain/sync';
 import { useEffect, useRef } from 'react';
 import isEqual from 'react-fast-compare';
 
 import { useFarmQuery } from '@/features/session';
 
 const BATCH = 2000;
-
-function breathe(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
-}
 
 interface Matching {
   tickets: Ticket[];
@@ -30,7 +27,7 @@ export function useAllMatching(filter: TicketFilter | undefined): Matching | und
     async (farm) => {
       const tickets: Ticket[] = [];
       while (filter && wanted.current === filter) {
-        await breathe();
+        await letScreenDraw();
         const batch = await findTickets(farm, filter, { limit: BATCH, after: tickets.at(-1) });
         tickets.push(...batch);
         if (batch.length < BATCH) return { filter, tickets, totals: totalTickets(tickets) };
