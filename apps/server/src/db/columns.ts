@@ -6,11 +6,6 @@ export const COLUMNS = Object.fromEntries(TABLE_NAMES.map((table) => [table, col
   Column[]
 >;
 
-/** A row that is copied from one of these is built, and later read, far faster than one given its fields in turn. */
-const BLANK_ROWS = Object.fromEntries(
-  TABLE_NAMES.map((table) => [table, Object.fromEntries(COLUMNS[table].map(({ name }) => [name, null]))]),
-);
-
 export function columnOf(table: TableName, name: string): Column {
   const column = COLUMNS[table].find((candidate) => candidate.name === name);
   if (!column) throw new Error(`${table} has no column ${name}`);
@@ -51,7 +46,7 @@ export function toSql(table: TableName, row: Row): SqlValue[] {
 }
 
 export function fromSql<T extends TableName>(table: T, stored: Record<string, unknown>): Row<T> {
-  const row: Record<string, unknown> = { ...BLANK_ROWS[table] };
+  const row: Record<string, unknown> = {};
   for (const column of COLUMNS[table]) row[column.name] = fromSqlValue(column, stored[column.name]);
   return row as Row<T>;
 }
