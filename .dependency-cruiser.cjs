@@ -3,9 +3,36 @@ const TESTS = '(\\.(test|spec)\\.tsx?$|/testing/)';
 /** A rule about source files. Tests may reach anywhere. */
 const forbid = (name, from, to) => ({ name, severity: 'error', from: { path: from, pathNot: TESTS }, to });
 
+/** The ledger's folders, lowest first. Each may import only those before it. */
+const LEDGER_LAYERS = [
+  'values',
+  'kernel',
+  'team',
+  'lists',
+  'bins',
+  'deliveries',
+  'contracts',
+  'tickets',
+  'money',
+  'reports',
+  'catalog',
+];
+const inLedger = (folders) => `^packages/ledger/src/(${folders.join('|')})/`;
+
 /** @type {import('dependency-cruiser').IConfiguration} */
 module.exports = {
   forbidden: [
+    ...LEDGER_LAYERS.map((layer, at) =>
+      forbid(`ledger-${layer}-imports-downward`, inLedger([layer]), {
+        path: '^packages/ledger/',
+        pathNot: inLedger(LEDGER_LAYERS.slice(0, at + 1)),
+      }),
+    ),
+    forbid('ledger-folders-are-all-layers', '^packages/ledger/', {
+      path: '^packages/ledger/src/[^/]+/',
+      pathNot: inLedger(LEDGER_LAYERS),
+    }),
+    forbid('ledger-has-no-cycles', '^packages/ledger/', { circular: true }),
     forbid('ledger-imports-nothing-of-ours', '^packages/ledger/', { path: '^(packages/(?!ledger/)|apps/)' }),
     forbid('ledger-and-sync-know-no-platform', '^packages/(ledger|sync)/src/', { dependencyTypes: ['core'] }),
     forbid('packages-know-no-react-or-sql', '^packages/', {

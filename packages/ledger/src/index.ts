@@ -1,3 +1,4 @@
+export type { Column } from './values/column';
 export * as exact from './values/exact';
 export { DECIMALS } from './values/exact';
 export * from './values/day';
@@ -6,19 +7,10 @@ export * as input from './values/input';
 export * from './values/parse-month';
 export { parseNumber } from './values/parse-number';
 
-export type * from './store/farm-reader';
-export { MemoryFarm } from './store/memory-farm';
-export { compareRows, positionOf } from './store/position';
-export { first, scan } from './store/scan';
-export { StagedFarm } from './store/staged-farm';
-export type { Column, Index } from './store/table';
-export * from './store/tables';
-
-export * from './commands/catalog';
-export { type Context, entryOf, MAX_COMMANDS_PER_VERSION } from './commands/command';
-export type { Flag } from './commands/flag';
-export { type HistoryEntry, projectHistory } from './commands/history';
-export { NO_PERMISSION } from './commands/outcome';
+export { type Context, entryOf, MAX_COMMANDS_PER_VERSION } from './kernel/command';
+export type * from './kernel/farm-reader';
+export type { Flag } from './kernel/flag';
+export { NO_PERMISSION } from './kernel/outcome';
 export type {
   Done,
   Notice,
@@ -28,14 +20,17 @@ export type {
   Refused,
   Warning,
   WarningCode,
-} from './commands/outcome';
-export * from './commands/posting';
+} from './kernel/outcome';
+export * from './kernel/permission';
+export { compareRows } from './kernel/position';
+export { first, scan } from './kernel/scan';
+export { StagedFarm } from './kernel/staged-farm';
+export type { Index } from './kernel/table';
+export type { IndexName, Row, Rows, TableName } from './kernel/tables';
 
 export { newMember } from './team/commands';
 export * from './team/invite';
-export { type Member, ROLES } from './team/member';
-export * from './team/permission';
-export * from './team/project';
+export { type Member, ROLES } from './team/records';
 
 export * from './lists/crops';
 export * from './lists/match-buyer';
@@ -47,33 +42,28 @@ export * from './bins/history';
 export * from './bins/measure';
 export { type Bin, type Movement, MOVEMENT_TYPES } from './bins/records';
 
-export { type Contract, CONTRACT_TYPES } from './contracts/contract';
+export { type Delivery, type Holding, holdingId, PART_KINDS } from './deliveries/records';
+export * from './deliveries/sale-id';
+
+export { type Contract, CONTRACT_TYPES } from './contracts/records';
 export * from './contracts/find';
 export * from './contracts/pace';
-export * from './contracts/terms';
+export * from './contracts/progress';
 
 export { type TicketChanges, ticketFields, type TicketInput } from './tickets/changes';
-export { deliveriesOf, holdingId } from './tickets/deliveries';
+export { deliveriesOf } from './tickets/deliveries';
 export { twinsOf } from './tickets/duplicates';
 export { blankTicket, figureTicket, problemsWith } from './tickets/figure';
+export * from './tickets/average-load';
 export * from './tickets/find';
-export * from './tickets/new-keys';
 export { numberKeyOf, plainNumber } from './tickets/number';
 export { AT_ELEVATOR, bushelsOnContract, type SizedPart, sizedParts } from './tickets/parts';
 export { aiMarkOf, HIGHLIGHT_BELOW } from './tickets/read-ticket';
-export {
-  type AiField,
-  type Delivery,
-  type Holding,
-  type Part,
-  PART_KINDS,
-  type Ticket,
-} from './tickets/records';
+export type { AiField, Part, Ticket } from './tickets/records';
 export * from './tickets/suggest';
 
 export { type Deduction, DEDUCTION_KINDS, type Payment, PAYMENT_METHODS, type Sale } from './money/records';
 export * from './money/sale';
-export * from './money/sale-id';
 export {
   type FiguredLine,
   type FiguredSettlement,
@@ -83,5 +73,12 @@ export {
 export * from './money/unpaid';
 export { creditOf, ROUNDING_DOLLARS } from './money/coverage';
 
-export * from './home/summary';
+export * from './reports/home';
 export * from './reports';
+
+export * from './catalog/commands';
+export { type HistoryEntry, projectHistory } from './catalog/history';
+export * from './catalog/new-keys';
+export * from './catalog/posting';
+export * from './catalog/project';
+export * from './catalog/tables';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import type { Command } from './commands/catalog';
+import type { Command } from './catalog/commands';
+import { TABLE_NAMES, TABLES } from './catalog/tables';
 import { positionOn, tieOut } from './reports';
-import { TABLE_NAMES, TABLES } from './store/tables';
 import {
   addBin,
   addContract,

@@ -1,5 +1,6 @@
 import {
   indexOf,
+  TABLES,
   type FarmReader,
   type FigureField,
   type NewKeys,
@@ -67,6 +68,7 @@ function shapeOf(conditions: Condition[]): string {
 
 /** One farm's records in SQL. */
 export class SqlFarm implements FarmReader {
+  readonly tables = TABLES;
   /** Values that no row holds, by table and field. */
   private readonly absent = new Map<TableName, Record<string, Set<unknown>>>();
 

@@ -1,6 +1,6 @@
 import {
   type Crop,
-  entryById,
+  itemById,
   findCrop,
   type OtherCrop,
   type FarmReader,
@@ -19,7 +19,7 @@ export function asCropRow(crop: Crop): OtherCrop {
 }
 
 async function lookUp(farm: FarmReader, table: TableName, id: string): Promise<Row | undefined> {
-  if (table === 'buyers' || table === 'fields') return entryById(farm, table, id);
+  if (table === 'buyers' || table === 'fields') return itemById(farm, table, id);
   if (table !== 'crops') return farm.get(table, id);
   const crop = await findCrop(farm, id);
   return crop && asCropRow(crop);

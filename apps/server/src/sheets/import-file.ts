@@ -52,6 +52,7 @@ async function save(services: Services, caller: Caller, commands: Command[]): Pr
 function expecting(tx: Sql, farmId: string): FarmReader & Required<Pick<ImportOptions, 'expect'>> {
   let stored = new SqlFarm(tx, farmId);
   return {
+    tables: stored.tables,
     get: (table, id) => stored.get(table, id),
     range: (table, query) => stored.range(table, query),
     sum: (table, selection, field) => stored.sum(table, selection, field),

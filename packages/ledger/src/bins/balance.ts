@@ -2,15 +2,16 @@
  * A bin's balance is the sum of its applied movements. A count takes part in that sum with whatever figure makes
  * the bin read as measured at its place in the history, so anything that changes before a count changes only the count.
  */
-import type { FarmReader, Position } from '../store/farm-reader';
-import { compareRows, positionOf } from '../store/position';
-import { first } from '../store/scan';
-import { indexOf } from '../store/tables';
+import type { FarmReader, Position } from '../kernel/farm-reader';
+import { compareRows, positionIn } from '../kernel/position';
+import { first } from '../kernel/scan';
 import { add, fromUnits, ratio, subtract, toUnits } from '../values/exact';
-import type { Bin, Movement } from './records';
+import { type Bin, type Movement, movements as movementTable } from './records';
+
+const ORDER = movementTable.indexes.byBin;
 
 function placeOf(movement: Movement): Position {
-  return positionOf('movements', 'byBin', movement);
+  return positionIn(ORDER, movement);
 }
 
 /** The book balance now, or at the end of a day. The years before the last count need no summing. */
@@ -67,7 +68,7 @@ export function latestCount(farm: FarmReader, binId: string, day?: string): Prom
 export async function countAfter(farm: FarmReader, movement: Movement): Promise<Movement | undefined> {
   // The latest count is the same question for every load in a batch, and nearly always settles it.
   const latest = await latestCount(farm, movement.binId);
-  if (!latest || compareRows(indexOf('movements', 'byBin'), latest, movement) <= 0) return undefined;
+  if (!latest || compareRows(ORDER, latest, movement) <= 0) return undefined;
   const key = [movement.binId, 'applied', true];
   return first(farm, 'movements', { index: 'byCount', key, after: placeOf(movement) });
 }

@@ -1,6 +1,6 @@
-import type { Notice } from '../commands/outcome';
+import type { FarmReader } from '../kernel/farm-reader';
+import type { Notice } from '../kernel/outcome';
 import { cropWord } from '../lists/crops';
-import type { FarmReader } from '../store/farm-reader';
 import { add } from '../values/exact';
 import { formatBushels } from '../values/format';
 import { countAfter, roomBu, workedOut } from './balance';

@@ -1,5 +1,5 @@
 /** Both of these work back from the present balance, so they read only the movements that they show. */
-import type { FarmReader } from '../store/farm-reader';
+import type { FarmReader } from '../kernel/farm-reader';
 import { subtract } from '../values/exact';
 import { levelOf } from './balance';
 import type { Bin, Movement } from './records';

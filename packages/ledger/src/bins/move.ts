@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { defineCommand, missing, stamp, withReason } from '../commands/command';
-import { blocked, done, forbidden, invalid, invalidField, notFound, type Problem } from '../commands/outcome';
+import { defineCommand, missing, stamp, withReason } from '../kernel/command';
+import type { FarmReader } from '../kernel/farm-reader';
+import { blocked, done, forbidden, invalid, invalidField, notFound, type Problem } from '../kernel/outcome';
+import { may } from '../kernel/permission';
+import { scan } from '../kernel/scan';
 import { defaultCropYear, findCrop } from '../lists/crops';
-import { entryById } from '../lists/names';
-import type { FarmReader } from '../store/farm-reader';
-import { scan } from '../store/scan';
-import { may } from '../team/permission';
+import { itemById } from '../lists/names';
 import * as input from '../values/input';
 import { misfitOf, notEnoughGrain } from './fit';
 import { applyOrHold, BLANK_MOVEMENT, legsOf, releaseHeld, setStatus } from './post';
@@ -65,7 +65,7 @@ export const moveGrain = defineCommand({
 
     const bin = await farm.get('bins', binId);
     const toBinId = type === 'transfer' ? move.toBinId : null;
-    const field = type === 'in' && move.fieldId ? await entryById(farm, 'fields', move.fieldId) : null;
+    const field = type === 'in' && move.fieldId ? await itemById(farm, 'fields', move.fieldId) : null;
     if (!bin) return missing(work, 'binId', 'bin');
     if (toBinId && !(await farm.get('bins', toBinId))) return missing(work, 'toBinId', 'bin');
     if (field === undefined) return missing(work, 'fieldId', 'field');

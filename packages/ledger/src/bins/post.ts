@@ -1,6 +1,6 @@
 /** Writing movements, and keeping their bins and counts true. */
-import { first } from '../store/scan';
-import type { StagedFarm } from '../store/staged-farm';
+import { first } from '../kernel/scan';
+import type { StagedFarm } from '../kernel/staged-farm';
 import { balanceOf, countAfter, workedOut } from './balance';
 import { type Misfit, misfitOf } from './fit';
 import type { Movement } from './records';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { column, defineTable, entered } from '../store/table';
+import { defineTable, entered } from '../kernel/table';
+import { column } from '../values/column';
 
 const binSchema = z.object({
   id: column.text,

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { byId, defineCommand, missing, saveOf, stamp } from '../commands/command';
-import { blocked, done, hasHistory, notFound } from '../commands/outcome';
+import { byId, defineCommand, missing, saveOf, stamp } from '../kernel/command';
+import { blocked, done, hasHistory, notFound } from '../kernel/outcome';
+import { first } from '../kernel/scan';
 import { findCrop } from '../lists/crops';
-import { first } from '../store/scan';
 import * as input from '../values/input';
 import { releaseHeld } from './post';
 import type { Bin } from './records';

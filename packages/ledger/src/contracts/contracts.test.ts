@@ -9,7 +9,7 @@ import {
   voidTicket,
 } from '../testing';
 import { averageLoadBu, describePace } from './pace';
-import { priceOf } from './terms';
+import { priceOf } from './progress';
 
 let farm: TestFarm;
 beforeEach(async () => void (farm = await farmWithCorn()));

@@ -1,10 +1,10 @@
-import type { Warning } from '../commands/outcome';
+import type { FarmReader } from '../kernel/farm-reader';
+import type { Warning } from '../kernel/outcome';
 import { cropWord } from '../lists/crops';
-import type { FarmReader } from '../store/farm-reader';
 import { add, subtract } from '../values/exact';
 import { formatBushels, formatDay } from '../values/format';
-import type { Contract } from './contract';
-import { deliveredOn, isInWindow } from './terms';
+import { deliveredOn, isInWindow } from './progress';
+import type { Contract } from './records';
 
 export async function cropMismatch(
   farm: FarmReader,
@@ -28,7 +28,7 @@ export async function overDelivery(
 }
 
 /** What is odd about putting grain that went to this buyer on this day on the contract. */
-export async function oddities(
+export async function contractWarnings(
   farm: FarmReader,
   contract: Contract,
   { buyerId, date }: { buyerId: string | null; date: string | null },

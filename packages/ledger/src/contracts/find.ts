@@ -1,6 +1,6 @@
-import type { FarmReader } from '../store/farm-reader';
-import { scan } from '../store/scan';
-import type { Contract } from './contract';
+import type { FarmReader } from '../kernel/farm-reader';
+import { scan } from '../kernel/scan';
+import type { Contract } from './records';
 
 export interface ContractFilter {
   /** With none, every contract that is not archived. */

@@ -1,20 +1,7 @@
-import type { FarmReader } from '../store/farm-reader';
 import { daysBetween } from '../values/day';
-import { DECIMALS, divide, sumOf } from '../values/exact';
 import { countOf } from '../values/format';
-import type { Contract } from './contract';
-import { leftToDeliverBu } from './terms';
-
-const RECENT_TICKETS = 20;
-
-/** The farm's own average load, over its latest tickets. Null until it has hauled one. */
-export async function averageLoadBu(farm: FarmReader): Promise<number | null> {
-  const latest = { key: ['reviewed'], reverse: true, limit: RECENT_TICKETS };
-  const recent = await farm.range('tickets', { index: 'byStatus', ...latest });
-  const loads = recent.filter((ticket) => !ticket.isOpeningBalance);
-  const bushels = sumOf(loads, (ticket) => ticket.netBushels);
-  return loads.length > 0 ? divide(bushels, loads.length, DECIMALS.bushels) : null;
-}
+import { leftToDeliverBu } from './progress';
+import type { Contract } from './records';
 
 function timeLeft({ startDate, endDate }: Contract, today: string, ending: string): string {
   const days = daysBetween(today, endDate);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { byId, defineCommand, missing, question, saveOf, stamp, type Work } from '../commands/command';
+import { contractSaleId } from '../deliveries/sale-id';
+import { byId, defineCommand, missing, question, saveOf, stamp, type Work } from '../kernel/command';
 import {
   blocked,
   done,
@@ -9,16 +10,15 @@ import {
   isRefused,
   notFound,
   type Outcome,
-} from '../commands/outcome';
+} from '../kernel/outcome';
+import { may } from '../kernel/permission';
+import { first } from '../kernel/scan';
 import { defaultCropYear, findCrop } from '../lists/crops';
-import { entryById } from '../lists/names';
-import { unusualBasis, unusualPrices } from '../money/price-warnings';
-import { contractSaleId } from '../money/sale-id';
-import { first } from '../store/scan';
-import { may } from '../team/permission';
+import { itemById } from '../lists/names';
 import * as input from '../values/input';
-import { type Contract, CONTRACT_TYPES } from './contract';
-import { priceOf, withTotals } from './terms';
+import { unusualBasis, unusualPrices } from './price-warnings';
+import { priceOf, withTotals } from './progress';
+import { type Contract, CONTRACT_TYPES } from './records';
 
 export const pricingFields = z.object({
   pricePerBu: input.price('Price'),
@@ -99,7 +99,7 @@ export async function changeContract(
     return forbidden('only an Owner closes a contract');
 
   const asked = { ...before, ...changes, closedOn, updatedAt: work.now };
-  const buyer = await entryById(farm, 'buyers', asked.buyerId);
+  const buyer = await itemById(farm, 'buyers', asked.buyerId);
   const crop = await findCrop(farm, asked.crop);
   const price = priceOf(asked);
   if (!buyer) return missing(work, 'buyerId', 'buyer');

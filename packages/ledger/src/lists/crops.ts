@@ -1,5 +1,5 @@
-import type { FarmReader } from '../store/farm-reader';
-import { entriesOf, entryByName, nameKeyOf } from './names';
+import type { FarmReader } from '../kernel/farm-reader';
+import { itemByName, itemsOf, nameKeyOf } from './names';
 import type { OtherCrop } from './records';
 
 export const STANDARD_LBS_PER_BU = { corn: 56, soybeans: 60, wheat: 60 } as const;
@@ -34,12 +34,12 @@ export function standardCrop(name: string): Crop | undefined {
 export async function findCrop(farm: FarmReader, idOrName: string): Promise<Crop | undefined> {
   const standard = STANDARD_CROPS.find(({ id }) => id === idOrName) ?? standardCrop(idOrName);
   if (standard) return standard;
-  const other = (await farm.get('crops', idOrName)) ?? (await entryByName(farm, 'crops', idOrName));
+  const other = (await farm.get('crops', idOrName)) ?? (await itemByName(farm, 'crops', idOrName));
   return other?.aliasOf ? findCrop(farm, other.aliasOf) : other;
 }
 
 export async function allCrops(farm: FarmReader): Promise<Crop[]> {
-  return [...STANDARD_CROPS, ...(await entriesOf(farm, 'crops'))];
+  return [...STANDARD_CROPS, ...(await itemsOf(farm, 'crops'))];
 }
 
 /** The crop's name as it reads inside a sentence. */

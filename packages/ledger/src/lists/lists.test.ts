@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 import { addBuyer, addContract, addTicket, DRIVER, farmWithCorn } from '../testing';
-import { entriesOf } from './names';
+import { itemsOf } from './names';
 
 test('a second spelling of a buyer becomes an alias, and tickets follow it', async () => {
   const farm = await farmWithCorn();
   expect((await farm.must(addBuyer('again', 'riverside  COOP'), { actor: DRIVER })).id).toBe('coop');
   await farm.must(addTicket('1', { buyerId: 'again' }));
-  expect([farm.row('tickets', '1').buyerId, (await entriesOf(farm, 'buyers')).length]).toEqual(['coop', 1]);
+  expect([farm.row('tickets', '1').buyerId, (await itemsOf(farm, 'buyers')).length]).toEqual(['coop', 1]);
 });
 
 test('merging moves tickets, contracts, stored grain and money, and later tickets follow', async () => {

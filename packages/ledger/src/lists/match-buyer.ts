@@ -1,5 +1,5 @@
-import type { FarmReader } from '../store/farm-reader';
-import { entriesOf, entryByName, nameKeyOf } from './names';
+import type { FarmReader } from '../kernel/farm-reader';
+import { itemByName, itemsOf, nameKeyOf } from './names';
 import type { Buyer } from './records';
 
 const LEGAL_FORM = /[\s,]+(llc|l\.l\.c|inc|co|corp|company|ltd|lp)\.?$/i;
@@ -21,10 +21,10 @@ export async function matchBuyer(
   farm: FarmReader,
   name: string,
 ): Promise<{ buyer: Buyer; sure: boolean } | undefined> {
-  const named = await entryByName(farm, 'buyers', name);
+  const named = await itemByName(farm, 'buyers', name);
   if (named) return { buyer: named, sure: true };
   const printed = words(name);
-  const buyers = await entriesOf(farm, 'buyers');
+  const buyers = await itemsOf(farm, 'buyers');
   const same = buyers.find((buyer) => words(buyer.name).join('') === printed.join(''));
   if (same) return { buyer: same, sure: true };
   const [near, another] = buyers.filter(

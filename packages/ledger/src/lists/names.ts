@@ -1,6 +1,6 @@
-import type { FarmReader } from '../store/farm-reader';
-import { first } from '../store/scan';
-import type { Row } from '../store/tables';
+import type { FarmReader } from '../kernel/farm-reader';
+import { first } from '../kernel/scan';
+import type { Row } from '../kernel/tables';
 
 export type ListName = 'buyers' | 'crops' | 'fields';
 
@@ -13,12 +13,12 @@ export function nameKeyOf(name: string): string {
 async function throughAlias<L extends ListName>(
   farm: FarmReader,
   list: L,
-  entry: Row<L> | undefined,
+  item: Row<L> | undefined,
 ): Promise<Row<L> | undefined> {
-  return entry?.aliasOf ? farm.get(list, entry.aliasOf) : entry;
+  return item?.aliasOf ? farm.get(list, item.aliasOf) : item;
 }
 
-export async function entryById<L extends ListName>(
+export async function itemById<L extends ListName>(
   farm: FarmReader,
   list: L,
   id: string,
@@ -26,16 +26,16 @@ export async function entryById<L extends ListName>(
   return throughAlias(farm, list, await farm.get(list, id));
 }
 
-export async function entryByName<L extends ListName>(
+export async function itemByName<L extends ListName>(
   farm: FarmReader,
   list: L,
   name: string,
 ): Promise<Row<L> | undefined> {
-  const entry = await first<ListName>(farm, list, { index: 'byName', key: [nameKeyOf(name)] });
-  return throughAlias(farm, list, entry as Row<L> | undefined);
+  const item = await first<ListName>(farm, list, { index: 'byName', key: [nameKeyOf(name)] });
+  return throughAlias(farm, list, item as Row<L> | undefined);
 }
 
-/** A list by name, with its archived entries and without its aliases. */
-export function entriesOf<L extends ListName>(farm: FarmReader, list: L): Promise<Row<L>[]> {
+/** A list by name, with its archived items and without its aliases. */
+export function itemsOf<L extends ListName>(farm: FarmReader, list: L): Promise<Row<L>[]> {
   return farm.range<ListName>(list, { index: 'byAlias', key: [null] }) as Promise<Row<L>[]>;
 }

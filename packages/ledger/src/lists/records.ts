@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { column, defineTable } from '../store/table';
+import { defineTable } from '../kernel/table';
+import { column } from '../values/column';
 
 const named = {
   id: column.text,
   name: column.text,
   nameKey: column.text,
-  /** Set on a second spelling or a merged entry. It names the entry to use, which is never an alias itself. */
+  /** Set on a second spelling or a merged item. It names the item to use, which is never an alias itself. */
   aliasOf: column.text.nullable(),
   archived: column.yesNo,
 };

@@ -1,4 +1,4 @@
-import type { Delivery } from '../tickets/records';
+import type { Delivery } from '../deliveries/records';
 import { add, DECIMALS, divide, multiply, subtract, sumOf } from '../values/exact';
 import type { Payment } from './records';
 

@@ -1,7 +1,7 @@
 /** A ticket is locked for as long as any sale's payments name or cover it. */
-import { compareRows } from '../store/position';
-import type { StagedFarm } from '../store/staged-farm';
-import { indexOf } from '../store/tables';
+import { deliveries as deliveryTable } from '../deliveries/records';
+import { compareRows } from '../kernel/position';
+import type { StagedFarm } from '../kernel/staged-farm';
 import { deliveriesOf } from '../tickets/deliveries';
 import type { Ticket } from '../tickets/records';
 import { add } from '../values/exact';
@@ -24,7 +24,7 @@ function coveredThoughVoid(voided: Ticket[], { terms, deliveries, payments }: Sa
   const unvoided = voided
     .flatMap((ticket) => deliveriesOf({ ...ticket, status: 'reviewed' }))
     .filter(({ destination }) => destination === terms.id);
-  const oldestFirst = indexOf('deliveries', 'byDestination');
+  const oldestFirst = deliveryTable.indexes.byDestination;
   const hauled = [...deliveries, ...unvoided].sort((a, b) => compareRows(oldestFirst, a, b));
   const covered = paidBushels(hauled, payments, terms.pricePerBu);
   return voided.filter(({ id }) => covered.has(id));

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { homeSummary } from '../home/summary';
+import { homeSummary } from '../reports/home';
 import {
   addBuyer,
   addContract,

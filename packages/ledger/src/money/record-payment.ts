@@ -1,6 +1,6 @@
-import { defineCommand, question, withoutUndefined, withReason, type Work } from '../commands/command';
-import { setFlags } from '../commands/flag';
-import { blocked, done, invalidField, isRefused, notFound, type Outcome } from '../commands/outcome';
+import { defineCommand, question, withoutUndefined, withReason, type Work } from '../kernel/command';
+import { setFlags } from '../kernel/flag';
+import { blocked, done, invalidField, isRefused, notFound, type Outcome } from '../kernel/outcome';
 import { sumOf } from '../values/exact';
 import * as input from '../values/input';
 import { type PaymentChanges, paymentFields } from './payment-fields';

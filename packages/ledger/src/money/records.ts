@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { flaggable } from '../commands/flag';
-import { column, defineTable, entered } from '../store/table';
+import { flaggable } from '../kernel/flag';
+import { defineTable, entered } from '../kernel/table';
+import { column } from '../values/column';
 
 const saleSchema = z.object({
   id: column.text,

@@ -1,11 +1,11 @@
 /** Sales are derived, never typed: one for each contract, and one for each spot part of a ticket. */
-import { priceOf } from '../contracts/terms';
-import type { FarmReader } from '../store/farm-reader';
-import type { Delivery } from '../tickets/records';
+import { priceOf } from '../contracts/progress';
+import type { Delivery } from '../deliveries/records';
+import { sourceOfSale } from '../deliveries/sale-id';
+import type { FarmReader } from '../kernel/farm-reader';
 import { DECIMALS, multiply, subtract, sumOf } from '../values/exact';
 import { paidBushels } from './coverage';
 import type { Payment, Sale } from './records';
-import { sourceOfSale } from './sale-id';
 
 export type SaleTerms = Pick<Sale, 'id' | 'contractId' | 'buyerId' | 'crop' | 'pricePerBu'>;
 

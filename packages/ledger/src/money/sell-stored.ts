@@ -1,16 +1,16 @@
 import { z } from 'zod';
-import { defineCommand, missing, question } from '../commands/command';
-import { blocked, done, invalidField, isRefused } from '../commands/outcome';
-import { cropMismatch, oddities, overDelivery } from '../contracts/delivery-warnings';
+import { contractWarnings, cropMismatch, overDelivery } from '../contracts/delivery-warnings';
+import { unusualPrices } from '../contracts/price-warnings';
+import { holdingId } from '../deliveries/records';
+import { defineCommand, missing, question } from '../kernel/command';
+import { blocked, done, invalidField, isRefused } from '../kernel/outcome';
+import { first } from '../kernel/scan';
 import { findCrop } from '../lists/crops';
-import { entryById } from '../lists/names';
-import { first } from '../store/scan';
-import { holdingId } from '../tickets/deliveries';
+import { itemById } from '../lists/names';
 import { reassignOldest } from '../tickets/reassign';
 import { sumOf } from '../values/exact';
 import { formatBushels, formatDay } from '../values/format';
 import * as input from '../values/input';
-import { unusualPrices } from './price-warnings';
 
 /** Sells grain that sits at an elevator, at a spot price or on a contract, taking the oldest loads first. */
 export const sellStored = defineCommand({
@@ -27,7 +27,7 @@ export const sellStored = defineCommand({
   }),
   async run(work, { id, bushels, date, unitPrice, contractId, ...given }) {
     const { farm } = work;
-    const buyer = await entryById(farm, 'buyers', given.buyerId);
+    const buyer = await itemById(farm, 'buyers', given.buyerId);
     const crop = await findCrop(farm, given.crop);
     const contract = contractId ? await farm.get('contracts', contractId) : null;
     if (!buyer) return missing(work, 'buyerId', 'buyer');
@@ -52,7 +52,7 @@ export const sellStored = defineCommand({
     const warnings = contract
       ? [
           ...(await overDelivery(farm, contract, bushels)),
-          ...(await oddities(farm, contract, { buyerId: buyer.id, date })),
+          ...(await contractWarnings(farm, contract, { buyerId: buyer.id, date })),
         ]
       : unusualPrices(unitPrice);
     const answer = question(work, warnings);

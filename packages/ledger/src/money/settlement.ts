@@ -1,9 +1,9 @@
 /** One check that pays many tickets over several sales. It is stored as one payment for each sale. */
 import { z } from 'zod';
-import { byId, defineCommand, question } from '../commands/command';
-import { done, invalidField, isRefused, notFound, type Warning } from '../commands/outcome';
-import type { FarmReader } from '../store/farm-reader';
-import { first } from '../store/scan';
+import { byId, defineCommand, question } from '../kernel/command';
+import type { FarmReader } from '../kernel/farm-reader';
+import { done, invalidField, isRefused, notFound, type Warning } from '../kernel/outcome';
+import { first } from '../kernel/scan';
 import { add, subtract, sumOf } from '../values/exact';
 import { formatDollars } from '../values/format';
 import * as input from '../values/input';

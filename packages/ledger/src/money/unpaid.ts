@@ -1,7 +1,6 @@
-import type { FarmReader } from '../store/farm-reader';
-import { compareRows } from '../store/position';
-import { indexOf } from '../store/tables';
-import type { Ticket } from '../tickets/records';
+import type { FarmReader } from '../kernel/farm-reader';
+import { compareRows } from '../kernel/position';
+import { type Ticket, tickets } from '../tickets/records';
 import { subtract } from '../values/exact';
 import { bushelsByTicket, paidBushels } from './coverage';
 import type { Sale } from './records';
@@ -48,6 +47,6 @@ export async function unpaidLoads(farm: FarmReader, buyerId?: string): Promise<S
       for (const load of await loadsOfSale(farm, sale)) if (load.unpaidBu > 0) unpaid.push(load);
     }
   }
-  const byDate = indexOf('tickets', 'byDate');
+  const byDate = tickets.indexes.byDate;
   return unpaid.sort((a, b) => compareRows(byDate, a.ticket, b.ticket));
 }

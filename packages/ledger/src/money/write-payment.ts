@@ -1,6 +1,6 @@
-import { stamp, type Work } from '../commands/command';
-import { addFlags } from '../commands/flag';
-import { invalidField, notFound, type Refused, type Warning } from '../commands/outcome';
+import { stamp, type Work } from '../kernel/command';
+import { addFlags } from '../kernel/flag';
+import { invalidField, notFound, type Refused, type Warning } from '../kernel/outcome';
 import { subtract, sumOf } from '../values/exact';
 import { formatDollars } from '../values/format';
 import { creditOf } from './coverage';

@@ -1,14 +1,13 @@
 /** Records as they stood at the end of a day. Everything goes by its own date, not by when it was entered. */
 import { contentsAfter, sinceCount } from '../bins/balance';
 import type { Bin } from '../bins/records';
-import type { Contract } from '../contracts/contract';
-import { statusOf } from '../contracts/terms';
+import { statusOf } from '../contracts/progress';
+import type { Contract } from '../contracts/records';
+import { type Delivery, type Holding, holdingId } from '../deliveries/records';
+import { contractSaleId } from '../deliveries/sale-id';
+import type { FarmReader } from '../kernel/farm-reader';
 import type { Sale } from '../money/records';
 import { figureSale, saleFacts } from '../money/sale';
-import { contractSaleId } from '../money/sale-id';
-import type { FarmReader } from '../store/farm-reader';
-import { holdingId } from '../tickets/deliveries';
-import type { Delivery, Holding } from '../tickets/records';
 import { sumOf, toUnits } from '../values/exact';
 import { groupsOf, ticketIdsOf, type Traced } from './grouping';
 

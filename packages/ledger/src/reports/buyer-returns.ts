@@ -2,9 +2,9 @@
  * What each buyer really paid. A bid is for bushels after shrink and before deductions; the cash for each bushel
  * that crossed the scale is the figure that can be compared between buyers.
  */
+import type { FarmReader } from '../kernel/farm-reader';
 import type { Sale } from '../money/records';
 import { saleFacts, valueOf } from '../money/sale';
-import type { FarmReader } from '../store/farm-reader';
 import { daysBetween } from '../values/day';
 import { add, DECIMALS, divide, ratio, subtract, sumOf } from '../values/exact';
 import { soldDay } from './as-of';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import type { Command, CommandInput } from '../commands/catalog';
+import type { Command, CommandInput } from '../catalog/commands';
 import { addBuyer, addContract, addTicket, farmWithCorn, season, seasonFarm, voidTicket } from '../testing';
 import { buyerReturns } from './buyer-returns';
 import { cashByYear } from './cash';

@@ -1,7 +1,7 @@
 /** Cash counts in the year of the check, whenever the grain was hauled. */
+import type { FarmReader } from '../kernel/farm-reader';
 import { type Deduction, DEDUCTION_KINDS, type Payment } from '../money/records';
 import { saleFacts } from '../money/sale';
-import type { FarmReader } from '../store/farm-reader';
 import { add, sumOf } from '../values/exact';
 import { cropGrouping, groupsOf, ticketIdsOf, ticketsBehind, type Traced } from './grouping';
 import { paidLoads } from './paid-loads';

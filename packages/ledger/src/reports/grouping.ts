@@ -1,5 +1,5 @@
+import type { FarmReader } from '../kernel/farm-reader';
 import { allCrops } from '../lists/crops';
-import type { FarmReader } from '../store/farm-reader';
 
 /** Both days are included. */
 export interface Period {

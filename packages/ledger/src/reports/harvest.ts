@@ -1,6 +1,6 @@
 /** A bushel is counted once, where it left the field: into a bin, or straight across a buyer's scale. */
 import type { Movement } from '../bins/records';
-import type { FarmReader } from '../store/farm-reader';
+import type { FarmReader } from '../kernel/farm-reader';
 import type { Ticket } from '../tickets/records';
 
 export interface HarvestLoad {

@@ -1,7 +1,7 @@
 /** What a landlord's fields made, the landlord's share of it, and how much of that has been handed over. */
-import { entriesOf, nameKeyOf } from '../lists/names';
+import type { FarmReader } from '../kernel/farm-reader';
+import { itemsOf, nameKeyOf } from '../lists/names';
 import type { Field } from '../lists/records';
-import type { FarmReader } from '../store/farm-reader';
 import { sizedParts } from '../tickets/parts';
 import type { Ticket } from '../tickets/records';
 import { landlordShareBu } from '../tickets/suggest';
@@ -36,7 +36,7 @@ export interface LandlordStatement {
 
 /** One spelling of each landlord's name, in order. */
 export async function landlordsOf(farm: FarmReader): Promise<string[]> {
-  const names = (await entriesOf(farm, 'fields')).flatMap(({ landlord }) => landlord ?? []);
+  const names = (await itemsOf(farm, 'fields')).flatMap(({ landlord }) => landlord ?? []);
   return groupsOf(names, nameKeyOf)
     .map(([name]) => name)
     .sort();
@@ -65,7 +65,7 @@ export async function landlordStatement(
   landlord: string,
   cropYear: number,
 ): Promise<LandlordStatement> {
-  const rented = (await entriesOf(farm, 'fields')).filter((field) => field.landlord !== null);
+  const rented = (await itemsOf(farm, 'fields')).filter((field) => field.landlord !== null);
   const byId = new Map(rented.map((field) => [field.id, field]));
   const shared = (await ticketsOfCropYear(farm, cropYear)).filter((ticket) => landlordsPart(ticket) > 0);
   const harvest = await harvestOf(farm, cropYear);

@@ -1,9 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { fillPct } from '../bins/balance';
-import type { Command } from '../commands/catalog';
-import { homeSummary } from '../home/summary';
+import type { Command } from '../catalog/commands';
 import {
-  seasonContractsOf,
   addContract,
   addTicket,
   DRIVER,
@@ -12,10 +10,12 @@ import {
   move,
   OWNER,
   season,
+  seasonContractsOf,
   seasonFarm,
   seasonSaleId,
   voidTicket,
 } from '../testing';
+import { homeSummary } from './home';
 import { positionOn } from './position';
 
 const fixed = (value: number | null, decimals = 2) => value?.toFixed(decimals) ?? null;

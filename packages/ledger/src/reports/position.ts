@@ -1,16 +1,16 @@
 /** The banker's page: what the farm held, had promised and was owed at the end of any day. */
 import type { Bin } from '../bins/records';
-import type { Contract } from '../contracts/contract';
-import { type CropPosition, cropPositions, moneySummary, type MoneySummary } from '../home/summary';
+import type { Contract } from '../contracts/records';
+import type { Delivery, Holding } from '../deliveries/records';
+import { contractSaleId } from '../deliveries/sale-id';
+import type { FarmReader } from '../kernel/farm-reader';
+import { MemoryTables } from '../kernel/memory-tables';
+import { type Actor, may } from '../kernel/permission';
 import { allCrops } from '../lists/crops';
 import type { Sale } from '../money/records';
-import { contractSaleId } from '../money/sale-id';
-import type { FarmReader } from '../store/farm-reader';
-import { MemoryFarm } from '../store/memory-farm';
-import { type Actor, may } from '../team/permission';
-import type { Delivery, Holding } from '../tickets/records';
 import { binOn, contractOn, holdingsOn, saleOn, soldDay } from './as-of';
 import { ticketsBehind, type Traced } from './grouping';
+import { type CropPosition, cropPositions, moneySummary, type MoneySummary } from './home';
 
 export interface FarmPosition {
   day: string;
@@ -88,12 +88,19 @@ export async function positionOn(
   }));
 
   const sales = may(viewer, 'finance') ? await salesOn(farm, moved, day) : null;
-  return { day, crops, bins, holdings, contracts, money: sales && { ...(await summarise(sales)), sales } };
+  return {
+    day,
+    crops,
+    bins,
+    holdings,
+    contracts,
+    money: sales && { ...(await summarise(farm, sales)), sales },
+  };
 }
 
 /** Home's own sums, over the sales as they stood. */
-function summarise(sales: Sale[]): Promise<MoneySummary> {
-  const then = new MemoryFarm();
+function summarise({ tables }: FarmReader, sales: Sale[]): Promise<MoneySummary> {
+  const then = new MemoryTables(tables);
   for (const sale of sales) then.put('sales', sale);
   return moneySummary(then);
 }

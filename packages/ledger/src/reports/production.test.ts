@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import type { CommandInput } from '../commands/catalog';
+import type { CommandInput } from '../catalog/commands';
 import { addBin, addBuyer, addTicket, editTicket, move, seasonFarm, TestFarm, voidTicket } from '../testing';
 import { landlordsOf, landlordStatement } from './landlord';
 import { productionOf } from './production';

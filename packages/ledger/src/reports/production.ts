@@ -1,7 +1,7 @@
 /** Production and yield: a supporting record for crop insurance. */
-import { entriesOf } from '../lists/names';
+import type { FarmReader } from '../kernel/farm-reader';
+import { itemsOf } from '../lists/names';
 import type { Field } from '../lists/records';
-import type { FarmReader } from '../store/farm-reader';
 import { divide, sumOf } from '../values/exact';
 import { cropGrouping, type Group, groupsOf, type Traced } from './grouping';
 import { type HarvestLoad, harvestOf, ticketsOfHarvest } from './harvest';
@@ -51,7 +51,7 @@ function byUnit(
 }
 
 export async function productionOf(farm: FarmReader, cropYear: number): Promise<Production> {
-  const fields = await entriesOf(farm, 'fields');
+  const fields = await itemsOf(farm, 'fields');
   const byId = new Map(fields.map((field) => [field.id, field]));
   const loads = (await harvestOf(farm, cropYear)).map((load) => ({
     ...load,

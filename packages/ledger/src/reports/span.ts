@@ -1,6 +1,6 @@
+import type { FarmReader } from '../kernel/farm-reader';
+import { first } from '../kernel/scan';
 import { defaultCropYear } from '../lists/crops';
-import type { FarmReader } from '../store/farm-reader';
-import { first } from '../store/scan';
 
 /** Where the farm's records lie, so that a report can open on the latest and offer the rest. */
 export interface RecordSpan {

@@ -1,10 +1,9 @@
 /** Opening + in − out ± transferred ± adjusted = on hand. */
 import { contentsAfter, sinceCount } from '../bins/balance';
 import type { Bin, Movement } from '../bins/records';
+import { type Delivery, type Holding, holdingId } from '../deliveries/records';
+import type { FarmReader } from '../kernel/farm-reader';
 import { allCrops } from '../lists/crops';
-import type { FarmReader } from '../store/farm-reader';
-import { holdingId } from '../tickets/deliveries';
-import type { Delivery, Holding } from '../tickets/records';
 import { daysAfter } from '../values/day';
 import { add, subtract, sumOf } from '../values/exact';
 import { soldDay, wasStored } from './as-of';

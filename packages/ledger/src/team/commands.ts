@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { byId, defineCommand, withoutUndefined, type Work } from '../commands/command';
-import { blocked, done, notFound, type Outcome } from '../commands/outcome';
+import { byId, defineCommand, withoutUndefined, type Work } from '../kernel/command';
+import { blocked, done, notFound, type Outcome } from '../kernel/outcome';
 import * as input from '../values/input';
-import { type Member, ROLES } from './member';
+import { type Member, ROLES } from './records';
 
 async function changeMember(work: Work, id: string, change: (member: Member) => Member): Promise<Outcome> {
   const member = await work.farm.get('members', id);

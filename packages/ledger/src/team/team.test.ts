@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
-import { projectHistory } from '../commands/history';
-import { TABLE_NAMES } from '../store/tables';
+import { projectHistory } from '../catalog/history';
+import { project } from '../catalog/project';
+import { TABLE_NAMES } from '../catalog/tables';
 import {
   addContract,
   addTicket,
@@ -11,8 +12,7 @@ import {
   OWNER,
   TestFarm,
 } from '../testing';
-import type { Member } from './member';
-import { project } from './project';
+import type { Member } from './records';
 
 test('a farm never loses its last Owner, and one who steps down loses finance', async () => {
   const farm = new TestFarm();

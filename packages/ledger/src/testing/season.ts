@@ -1,13 +1,13 @@
 /** One invented season, as commands, with the exact state to expect after each. */
 import { fillPct } from '../bins/balance';
-import type { Command } from '../commands/catalog';
-import type { Contract } from '../contracts/contract';
-import { overageBu, priceOf, remainingBu } from '../contracts/terms';
-import { homeSummary } from '../home/summary';
-import { contractSaleId, sourceOfSale, spotSaleId } from '../money/sale-id';
-import type { FarmReader } from '../store/farm-reader';
-import season from './fixtures/season.json' with { type: 'json' };
+import type { Command } from '../catalog/commands';
+import { overageBu, priceOf, remainingBu } from '../contracts/progress';
+import type { Contract } from '../contracts/records';
+import { contractSaleId, sourceOfSale, spotSaleId } from '../deliveries/sale-id';
+import type { FarmReader } from '../kernel/farm-reader';
+import { homeSummary } from '../reports/home';
 import { addBin, addBuyer, editTicket, OWNER, TestFarm, voidTicket } from './test-farm';
+import season from './fixtures/season.json' with { type: 'json' };
 
 export { season };
 

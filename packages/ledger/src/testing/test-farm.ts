@@ -1,12 +1,12 @@
-import type { Command, CommandInput } from '../commands/catalog';
-import { type Context, entryOf } from '../commands/command';
-import type { HistoryEntry } from '../commands/history';
-import type { Done, Outcome } from '../commands/outcome';
-import { Posting } from '../commands/posting';
-import { MemoryFarm } from '../store/memory-farm';
-import type { Row, TableName } from '../store/tables';
+import type { Command, CommandInput } from '../catalog/commands';
+import type { HistoryEntry } from '../catalog/history';
+import { Posting } from '../catalog/posting';
+import { MemoryFarm } from '../catalog/tables';
+import { type Context, entryOf } from '../kernel/command';
+import type { Done, Outcome } from '../kernel/outcome';
+import type { Row, TableName } from '../kernel/tables';
 import { newMember } from '../team/commands';
-import type { Member } from '../team/member';
+import type { Member } from '../team/records';
 import type { TicketInput } from '../tickets/changes';
 
 const JOINED = '2025-01-01T00:00:00.000Z';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { PART_KINDS } from '../deliveries/records';
 import * as input from '../values/input';
-import { PART_KINDS } from './records';
 
 export const MAX_PARTS = 100;
 

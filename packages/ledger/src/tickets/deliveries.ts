@@ -1,10 +1,7 @@
-import { contractSaleId, spotSaleId } from '../money/sale-id';
+import { type Delivery, holdingId } from '../deliveries/records';
+import { contractSaleId, spotSaleId } from '../deliveries/sale-id';
 import { sizedParts } from './parts';
-import type { Delivery, Holding, Part, Ticket } from './records';
-
-export function holdingId({ buyerId, crop }: Pick<Holding, 'buyerId' | 'crop'>): string {
-  return `stored:${buyerId}:${crop}`;
-}
+import type { Part, Ticket } from './records';
 
 function destinationOf(ticketId: string, part: Part, holding: string): string | null {
   if (part.contractId) return contractSaleId(part.contractId);

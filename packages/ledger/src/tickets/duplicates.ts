@@ -1,7 +1,7 @@
-import type { Work } from '../commands/command';
-import { addFlags, setFlags } from '../commands/flag';
-import type { Warning } from '../commands/outcome';
-import type { FarmReader } from '../store/farm-reader';
+import type { Work } from '../kernel/command';
+import type { FarmReader } from '../kernel/farm-reader';
+import { addFlags, setFlags } from '../kernel/flag';
+import type { Warning } from '../kernel/outcome';
 import { numberKeyOf } from './number';
 import type { Ticket } from './records';
 

@@ -1,5 +1,5 @@
 /** A ticket's arithmetic, as pure functions: the same ones give Review its live figures. */
-import type { Problem } from '../commands/outcome';
+import type { Problem } from '../kernel/outcome';
 import { defaultCropYear } from '../lists/crops';
 import { DECIMALS, divide } from '../values/exact';
 import { type TicketChanges, WEIGHT_FIELDS } from './changes';

@@ -1,11 +1,11 @@
+import type { FarmReader, Selection } from '../kernel/farm-reader';
+import { positionIn } from '../kernel/position';
+import { scan } from '../kernel/scan';
 import { allCrops } from '../lists/crops';
-import { entriesOf, nameKeyOf } from '../lists/names';
-import type { FarmReader, Selection } from '../store/farm-reader';
-import { positionOf } from '../store/position';
-import { scan } from '../store/scan';
+import { itemsOf, nameKeyOf } from '../lists/names';
 import { divide, sumOf } from '../values/exact';
 import { numberKeysStarting, plainNumber } from './number';
-import type { Ticket } from './records';
+import { type Ticket, tickets as ticketTable } from './records';
 
 export interface TicketFilter {
   status?: Ticket['status'];
@@ -27,7 +27,7 @@ interface SearchWord {
 async function searchWords(farm: FarmReader, search: string): Promise<SearchWord[]> {
   const words = search.split(/[\s#]+/).filter(Boolean);
   if (words.length === 0) return [];
-  const [buyers, crops] = [await entriesOf(farm, 'buyers'), await allCrops(farm)];
+  const [buyers, crops] = [await itemsOf(farm, 'buyers'), await allCrops(farm)];
   return words.map((typed) => {
     const named = (entries: { id: string; name: string }[]): string[] =>
       entries.filter(({ name }) => nameKeyOf(name).includes(nameKeyOf(typed))).map(({ id }) => id);
@@ -78,7 +78,11 @@ export async function findTickets(
 ): Promise<Ticket[]> {
   const words = await searchWords(farm, filter.search ?? '');
   const selection = { ...narrowest(filter, words), ...(oldestFirst && { reverse: false }) };
-  const query = { ...selection, limit, after: after && positionOf('tickets', selection.index, after) };
+  const query = {
+    ...selection,
+    limit,
+    after: after && positionIn(ticketTable.indexes[selection.index], after),
+  };
   return scan(farm, 'tickets', query, (ticket) => matches(ticket, filter, words));
 }
 

@@ -1,11 +1,11 @@
 /** The records that a ticket names. A person must put a bad link right; a pushed ticket saves without it, flagged. */
-import { missing, type Work } from '../commands/command';
-import type { Flag } from '../commands/flag';
-import { blocked, type Refused } from '../commands/outcome';
 import { cropMismatch } from '../contracts/delivery-warnings';
+import { missing, type Work } from '../kernel/command';
+import type { FarmReader } from '../kernel/farm-reader';
+import type { Flag } from '../kernel/flag';
+import { blocked, type Refused } from '../kernel/outcome';
 import { findCrop } from '../lists/crops';
-import { entryById } from '../lists/names';
-import type { FarmReader } from '../store/farm-reader';
+import { itemById } from '../lists/names';
 import type { TicketChanges } from './changes';
 import { AT_ELEVATOR } from './parts';
 import type { Part, Ticket } from './records';
@@ -17,10 +17,10 @@ interface Link {
 }
 
 const LINKS: Link[] = [
-  { field: 'buyerId', noun: 'buyer', find: (farm, id) => entryById(farm, 'buyers', id) },
+  { field: 'buyerId', noun: 'buyer', find: (farm, id) => itemById(farm, 'buyers', id) },
   { field: 'crop', noun: 'crop', find: findCrop },
   { field: 'binId', noun: 'bin', find: (farm, id) => farm.get('bins', id) },
-  { field: 'fieldId', noun: 'field', find: (farm, id) => entryById(farm, 'fields', id) },
+  { field: 'fieldId', noun: 'field', find: (farm, id) => itemById(farm, 'fields', id) },
 ];
 
 function unlinked(noun: string): Flag {

@@ -1,4 +1,4 @@
-import type { Flag } from '../commands/flag';
+import type { Flag } from '../kernel/flag';
 import { formatNumber } from '../values/format';
 import { type TicketChanges, WEIGHT_FIELDS } from './changes';
 import { figureTicket, problemsWith } from './figure';

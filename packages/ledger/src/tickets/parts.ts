@@ -1,5 +1,5 @@
 /** How a ticket's bushels are allocated. */
-import { invalidField, type Refused } from '../commands/outcome';
+import { invalidField, type Refused } from '../kernel/outcome';
 import { add, subtract, sumOf } from '../values/exact';
 import { formatBushels } from '../values/format';
 import type { PartChange, TicketChanges } from './changes';

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { byId, defineCommand } from '../commands/command';
-import { done, notFound } from '../commands/outcome';
-import type { Contract } from '../contracts/contract';
+import type { Contract } from '../contracts/records';
+import { byId, defineCommand } from '../kernel/command';
+import type { FarmReader } from '../kernel/farm-reader';
+import { done, notFound } from '../kernel/outcome';
 import { findCrop } from '../lists/crops';
 import { matchBuyer } from '../lists/match-buyer';
-import type { FarmReader } from '../store/farm-reader';
 import { subtract } from '../values/exact';
 import * as input from '../values/input';
 import { printedFields, type TicketChanges } from './changes';

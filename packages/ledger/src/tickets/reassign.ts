@@ -1,6 +1,7 @@
-import type { Work } from '../commands/command';
+import type { Delivery } from '../deliveries/records';
+import type { Work } from '../kernel/command';
 import { subtract } from '../values/exact';
-import type { Delivery, Part } from './records';
+import type { Part } from './records';
 import { writeTicket } from './write-ticket';
 
 function unusedId(parts: Part[], wanted: string): string {

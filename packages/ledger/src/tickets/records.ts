@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { flaggable } from '../commands/flag';
-import { column, defineTable, entered } from '../store/table';
-
-export const PART_KINDS = ['contract', 'spot', 'storage', 'landlord'] as const;
+import { PART_KINDS } from '../deliveries/records';
+import { flaggable } from '../kernel/flag';
+import { defineTable, entered } from '../kernel/table';
+import { column } from '../values/column';
 
 const partSchema = z.object({
   id: column.text,
@@ -95,50 +95,4 @@ export const tickets = defineTable({
     byFlag: { by: ['flagged'], order: [] },
   },
   open: z.object(openFields).keyof().options,
-});
-
-/** One part of a reviewed ticket, as a row that totals can be summed from. */
-const deliverySchema = z.object({
-  id: column.text,
-  ticketId: column.text,
-  partId: column.text,
-  kind: z.enum(PART_KINDS),
-  /** What the bushels count toward: a sale's id, or a holding's. Null for a landlord's share. */
-  destination: column.text.nullable(),
-  buyerId: column.text,
-  crop: column.text,
-  bushels: column.bushels,
-  date: column.day,
-  soldOn: column.day.nullable(),
-  entry: column.whole,
-});
-
-export type Delivery = z.output<typeof deliverySchema>;
-
-export const deliveries = defineTable({
-  schema: deliverySchema,
-  indexes: {
-    byDate: { by: [], order: ['date', 'entry'] },
-    byDestination: { by: ['destination'], order: ['date', 'entry'] },
-    byPart: { by: ['partId'], order: [] },
-  },
-  open: 'all',
-  derived: true,
-});
-
-/** Grain at one buyer's elevator that is not yet sold. */
-const holdingSchema = z.object({
-  id: column.text,
-  buyerId: column.text,
-  crop: column.text,
-  bushels: column.bushels,
-});
-
-export type Holding = z.output<typeof holdingSchema>;
-
-export const holdings = defineTable({
-  schema: holdingSchema,
-  indexes: { all: { by: [], order: [] } },
-  open: 'all',
-  derived: true,
 });

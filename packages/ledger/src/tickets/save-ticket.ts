@@ -1,5 +1,5 @@
-import { defineCommand, question, saveOf, stamp, type Work } from '../commands/command';
-import { addFlags, type Flag } from '../commands/flag';
+import { defineCommand, question, saveOf, stamp, type Work } from '../kernel/command';
+import { addFlags, type Flag } from '../kernel/flag';
 import {
   blocked,
   done,
@@ -9,9 +9,9 @@ import {
   notFound,
   type Outcome,
   type Refused,
-} from '../commands/outcome';
+} from '../kernel/outcome';
+import { may } from '../kernel/permission';
 import { findCrop } from '../lists/crops';
-import { may } from '../team/permission';
 import { type TicketChanges, ticketFields } from './changes';
 import { flagTwins } from './duplicates';
 import { blankTicket, figureTicket, problemsWith } from './figure';

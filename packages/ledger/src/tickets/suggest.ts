@@ -1,8 +1,8 @@
 /** What Review offers, so that a good read needs no typing. */
-import type { Contract } from '../contracts/contract';
-import { deliveredOn, isInWindow } from '../contracts/terms';
+import { deliveredOn, isInWindow } from '../contracts/progress';
+import type { Contract } from '../contracts/records';
+import type { FarmReader } from '../kernel/farm-reader';
 import type { Field } from '../lists/records';
-import type { FarmReader } from '../store/farm-reader';
 import { DECIMALS, percentOf, subtract } from '../values/exact';
 import { bushelsOnContract } from './parts';
 import type { Ticket } from './records';

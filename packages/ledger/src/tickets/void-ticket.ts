@@ -1,6 +1,6 @@
-import { byId, defineCommand, withReason, type Work } from '../commands/command';
-import { setFlags } from '../commands/flag';
-import { blocked, done, notFound, type Notice } from '../commands/outcome';
+import { byId, defineCommand, withReason, type Work } from '../kernel/command';
+import { setFlags } from '../kernel/flag';
+import { blocked, done, notFound, type Notice } from '../kernel/outcome';
 import { unflagLastTwin } from './duplicates';
 import type { Ticket } from './records';
 import { lockedOut } from './save-ticket';

@@ -1,7 +1,7 @@
-import type { Warning } from '../commands/outcome';
-import { oddities, overDelivery } from '../contracts/delivery-warnings';
-import { unusualPrices } from '../money/price-warnings';
-import type { FarmReader } from '../store/farm-reader';
+import { contractWarnings, overDelivery } from '../contracts/delivery-warnings';
+import { unusualPrices } from '../contracts/price-warnings';
+import type { FarmReader } from '../kernel/farm-reader';
+import type { Warning } from '../kernel/outcome';
 import { subtract } from '../values/exact';
 import { duplicateWarning } from './duplicates';
 import { numberKeyOf } from './number';
@@ -23,7 +23,7 @@ export async function ticketWarnings(farm: FarmReader, before: Ticket, after: Ti
       ...(await overDelivery(farm, contract, subtract(bushelsOnContract(after, contract.id), earlierBu))),
     );
     if (earlierBu === 0 || isNewBuyer || after.date !== before.date) {
-      warnings.push(...(await oddities(farm, contract, after)));
+      warnings.push(...(await contractWarnings(farm, contract, after)));
     }
   }
 

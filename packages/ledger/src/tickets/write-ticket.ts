@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
-import { drawForTicket, drawOf } from '../bins/ticket-draw';
-import type { Work } from '../commands/command';
-import type { Notice } from '../commands/outcome';
+import type { Work } from '../kernel/command';
+import type { Notice } from '../kernel/outcome';
+import { drawForTicket, drawOf } from './bin-draw';
 import { deliveriesOf } from './deliveries';
 import { NO_DATE_YET } from './figure';
 import { numberKeyOf } from './number';

@@ -1,4 +1,4 @@
-import { allCrops, type Contract, entriesOf, type FarmReader } from '@grain/ledger';
+import { allCrops, type Contract, itemsOf, type FarmReader } from '@grain/ledger';
 
 type Lookup<T> = (id: string | null) => T | undefined;
 
@@ -23,11 +23,11 @@ function lookup<Entry extends { id: string }, F extends keyof Entry>(
 export async function namesIn(farm: FarmReader): Promise<Names> {
   const crops = await allCrops(farm);
   return {
-    buyer: lookup(await entriesOf(farm, 'buyers'), 'name'),
+    buyer: lookup(await itemsOf(farm, 'buyers'), 'name'),
     crop: lookup(crops, 'name'),
     lbsPerBu: lookup(crops, 'standardLbsPerBu'),
     bin: lookup(await farm.range('bins', { index: 'all' }), 'name'),
-    field: lookup(await entriesOf(farm, 'fields'), 'name'),
+    field: lookup(await itemsOf(farm, 'fields'), 'name'),
     contract: lookup(await farm.range('contracts', { index: 'byEndDate' }), 'contractNo'),
   };
 }

@@ -1,8 +1,8 @@
 /** Turns the names in a file into the farm's buyers, crops and fields, adding those that it lacks. */
 import {
   type Command,
-  entryById,
-  entryByName,
+  itemById,
+  itemByName,
   findCrop,
   matchBuyer,
   nameKeyOf,
@@ -107,7 +107,7 @@ export class Lists {
     const id = idFor(list, nameKeyOf(name));
     // By its id, an entry that an earlier import added is found even after it has been renamed.
     const entry =
-      (await entryByName(farm, list, name.replaceAll('\0', ''))) ?? (await entryById(farm, list, id));
+      (await itemByName(farm, list, name.replaceAll('\0', ''))) ?? (await itemById(farm, list, id));
     if (entry) return { id: entry.id };
     const attempt = await this.rehearsal.offer(save(id));
     return attempt.ok ? { id } : { id: null, problem: attempt.refusal.message };

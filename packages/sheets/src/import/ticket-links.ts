@@ -1,12 +1,5 @@
 /** Where a row's load came from and went to: its bin, its field and its contracts. */
-import {
-  type Contract,
-  entriesOf,
-  isInWindow,
-  nameKeyOf,
-  plainNumber,
-  type TicketInput,
-} from '@grain/ledger';
+import { type Contract, itemsOf, isInWindow, nameKeyOf, plainNumber, type TicketInput } from '@grain/ledger';
 import { quoted, type Values } from '../reading/field';
 import { readSplit, type SplitPart } from '../split';
 import type { ImportWork } from './import-kind';
@@ -37,7 +30,7 @@ function idsByName(entries: { id: string; name: string }[]): (name: string | nul
 
 export async function ticketLinks({ farm, notes }: ImportWork): Promise<TicketLinks> {
   const binNamed = idsByName(await farm.range('bins', { index: 'all' }));
-  const fieldNamed = idsByName(await entriesOf(farm, 'fields'));
+  const fieldNamed = idsByName(await itemsOf(farm, 'fields'));
   const contracts = new Map<string, Contract[]>();
   for (const contract of await farm.range('contracts', { index: 'byEndDate' })) {
     const number = plainNumber(contract.contractNo);

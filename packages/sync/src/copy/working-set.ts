@@ -3,6 +3,7 @@ import {
   indexOf,
   MemoryFarm,
   TABLE_NAMES,
+  TABLES,
   type FarmReader,
   type FigureField,
   type KeyValue,
@@ -77,6 +78,7 @@ export class NotLoaded extends Error {}
 
 /** Answers from the working set whatever it can answer in full, and waits for the whole farm for the rest. */
 export class WorkingSetFarm implements FarmReader {
+  readonly tables = TABLES;
   private constructor(
     /** Later changes are applied here. */
     readonly rows: MemoryFarm,

@@ -2,6 +2,7 @@ import {
   entryOf,
   Posting,
   StagedFarm,
+  TABLES,
   type Change,
   type FarmReader,
   type Member,
@@ -22,6 +23,7 @@ export class ShownFarm {
   private entries = 0;
 
   readonly farm: FarmReader = {
+    tables: TABLES,
     get: async (table, id) => (await this.reader()).get(table, id),
     range: async (table, query) => (await this.reader()).range(table, query),
     sum: async (table, selection, field) => (await this.reader()).sum(table, selection, field),

@@ -1,4 +1,4 @@
-import { allCrops, type ContractFilter, entriesOf, findContracts, first } from '@grain/ledger';
+import { allCrops, type ContractFilter, itemsOf, findContracts, first } from '@grain/ledger';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
@@ -35,7 +35,7 @@ const SHOWN: Option<NonNullable<ContractFilter['show']>>[] = [
 function Filters({ filter }: { filter: ContractFilter }): ReactElement {
   const isWide = useIsWide();
   const lists = useFarmQuery(
-    async (farm) => ({ crop: await allCrops(farm), buyerId: await entriesOf(farm, 'buyers') }),
+    async (farm) => ({ crop: await allCrops(farm), buyerId: await itemsOf(farm, 'buyers') }),
     [],
   );
   const optionsOf = (key: 'crop' | 'buyerId'): Option[] =>

@@ -1,4 +1,4 @@
-import { allCrops, countOf, entriesOf } from '@grain/ledger';
+import { allCrops, countOf, itemsOf } from '@grain/ledger';
 import type { ImportName, ImportPlan } from '@grain/sheets';
 import { type ReactElement, useState } from 'react';
 
@@ -30,7 +30,7 @@ export function PreviewScreen({ kind, onClose, onImport, ...file }: PreviewScree
   const today = useToday();
   const [buyer, setBuyer] = useState('');
   const [crop, setCrop] = useState('');
-  const buyers = useFarmQuery((farm) => entriesOf(farm, 'buyers'), []) ?? [];
+  const buyers = useFarmQuery((farm) => itemsOf(farm, 'buyers'), []) ?? [];
   const crops = useFarmQuery(allCrops, []) ?? [];
   const lacks = (field: string): boolean => kind !== 'bins' && table.matches[field] === undefined;
   const given = { buyer: lacks('buyer') ? buyer : '', crop: lacks('crop') ? crop : '' };

@@ -1,4 +1,4 @@
-import { type Buyer, entriesOf } from '@grain/ledger';
+import { type Buyer, itemsOf } from '@grain/ledger';
 import { useFormik } from 'formik';
 import Merge from 'lucide-react-native/icons/merge';
 import Store from 'lucide-react-native/icons/store';
@@ -93,9 +93,9 @@ export function BuyersScreen(): ReactElement {
     <EntriesScreen
       title="Buyers"
       table="buyers"
-      actions={<ExportButton name="Buyers" table="buyers" rows={(farm) => entriesOf(farm, 'buyers')} />}
+      actions={<ExportButton name="Buyers" table="buyers" rows={(farm) => itemsOf(farm, 'buyers')} />}
       addLabel="Add buyer"
-      entries={useFarmQuery((farm) => entriesOf(farm, 'buyers'), [])}
+      entries={useFarmQuery((farm) => itemsOf(farm, 'buyers'), [])}
       detailOf={(buyer) => buyer.location ?? ''}
       sheet={BuyerSheet}
       empty={{

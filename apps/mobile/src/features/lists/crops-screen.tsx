@@ -1,4 +1,4 @@
-import { allCrops, type Crop, entriesOf, formatNumber, standardCrop } from '@grain/ledger';
+import { allCrops, type Crop, itemsOf, formatNumber, standardCrop } from '@grain/ledger';
 import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactElement } from 'react';
 
@@ -27,7 +27,7 @@ export function CropsScreen(): ReactElement {
     <EntriesScreen
       title="Crops"
       table="crops"
-      actions={<ExportButton name="Crops" table="crops" rows={(farm) => entriesOf(farm, 'crops')} />}
+      actions={<ExportButton name="Crops" table="crops" rows={(farm) => itemsOf(farm, 'crops')} />}
       addLabel="Add crop"
       entries={crops?.filter((crop) => !isStandard(crop))}
       detailOf={weightOf}

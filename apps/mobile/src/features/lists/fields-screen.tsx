@@ -1,4 +1,4 @@
-import { countOf, entriesOf, type Field, formatNumber } from '@grain/ledger';
+import { countOf, itemsOf, type Field, formatNumber } from '@grain/ledger';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import type { ReactElement } from 'react';
 
@@ -62,9 +62,9 @@ export function FieldsScreen(): ReactElement {
     <EntriesScreen
       title="Fields"
       table="fields"
-      actions={<ExportButton name="Fields" table="fields" rows={(farm) => entriesOf(farm, 'fields')} />}
+      actions={<ExportButton name="Fields" table="fields" rows={(farm) => itemsOf(farm, 'fields')} />}
       addLabel="Add field"
-      entries={useFarmQuery((farm) => entriesOf(farm, 'fields'), [])}
+      entries={useFarmQuery((farm) => itemsOf(farm, 'fields'), [])}
       detailOf={describeField}
       sheet={FieldSheet}
       empty={{

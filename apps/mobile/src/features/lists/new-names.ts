@@ -1,5 +1,5 @@
 /** A picker may hold a buyer or field that the farm lacks. It joins the list only when the form is saved. */
-import { type Command, entryByName, type Problem } from '@grain/ledger';
+import { type Command, itemByName, type Problem } from '@grain/ledger';
 
 import { newId, useCommand, useFarm } from '@/features/session';
 import { setFormStatus, type StatusTarget } from '@/ui';
@@ -57,7 +57,7 @@ export function useAddNewNames(): AddNewNames {
     if (mistakes?.length) return refuse(mistakes);
 
     for (const { key, list, command, name } of unlisted) {
-      const listed = await entryByName(records.farm, list, name);
+      const listed = await itemByName(records.farm, list, name);
       const outcome =
         listed && !listed.archived
           ? { ok: true as const, id: listed.id }

@@ -1,4 +1,4 @@
-import { allCrops, type Bin, entriesOf, formatBushels } from '@grain/ledger';
+import { allCrops, type Bin, itemsOf, formatBushels } from '@grain/ledger';
 import { useFormikContext } from 'formik';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
@@ -67,7 +67,7 @@ function useAdding(): [adding: Adding | undefined, add: (name: string) => Promis
 
 /** Its value may be a `newName`: pass the form's values through `useAddNewNames` when saving. */
 export function BuyerField(props: PickerProps): ReactElement {
-  const buyers = useFarmQuery((farm) => entriesOf(farm, 'buyers'), []);
+  const buyers = useFarmQuery((farm) => itemsOf(farm, 'buyers'), []);
   return (
     <ListPicker
       name="buyerId"
@@ -82,7 +82,7 @@ export function BuyerField(props: PickerProps): ReactElement {
 
 /** Its value may be a `newName`, as a BuyerField's may. */
 export function FieldField(props: PickerProps): ReactElement {
-  const fields = useFarmQuery((farm) => entriesOf(farm, 'fields'), []);
+  const fields = useFarmQuery((farm) => itemsOf(farm, 'fields'), []);
   return (
     <ListPicker
       name="fieldId"

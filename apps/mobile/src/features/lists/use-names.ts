@@ -1,4 +1,4 @@
-import { allCrops, entriesOf, type FarmReader } from '@grain/ledger';
+import { allCrops, itemsOf, type FarmReader } from '@grain/ledger';
 import type { RecordStore } from '@grain/sync';
 import { useCallback, useSyncExternalStore } from 'react';
 
@@ -19,10 +19,10 @@ async function readDirectory(farm: FarmReader): Promise<Directory> {
     ),
   );
   return {
-    buyer: pairs(await entriesOf(farm, 'buyers')),
+    buyer: pairs(await itemsOf(farm, 'buyers')),
     crop: pairs(await allCrops(farm)),
     bin: pairs(await farm.range('bins', { index: 'all' })),
-    field: pairs(await entriesOf(farm, 'fields')),
+    field: pairs(await itemsOf(farm, 'fields')),
     member: members.flat().map(({ id, displayName }) => [id, displayName]),
   };
 }

@@ -1,4 +1,4 @@
-import { entriesOf } from '@grain/ledger';
+import { itemsOf } from '@grain/ledger';
 import type { ReactElement } from 'react';
 
 import { useFarmQuery } from '@/features/session';
@@ -10,7 +10,7 @@ interface BuyerFilterProps {
 }
 
 export function BuyerFilter(props: BuyerFilterProps): ReactElement {
-  const buyers = useFarmQuery((farm) => entriesOf(farm, 'buyers'), []) ?? [];
+  const buyers = useFarmQuery((farm) => itemsOf(farm, 'buyers'), []) ?? [];
   const options = buyers.map(({ id, name }) => ({ value: id, label: name }));
   return <Select label="Buyer" hideLabel none="All buyers" options={options} {...props} />;
 }

@@ -1,10 +1,10 @@
-import { entriesOf, type FarmReader } from '@grain/ledger';
+import { itemsOf, type FarmReader } from '@grain/ledger';
 import type { FarmHints } from '@grain/reader';
 
 /** What the farm knows that helps the reader choose between readings. */
 export async function farmHints(farm: FarmReader, today: string): Promise<FarmHints> {
-  const buyers = await entriesOf(farm, 'buyers');
-  const crops = await entriesOf(farm, 'crops');
+  const buyers = await itemsOf(farm, 'buyers');
+  const crops = await itemsOf(farm, 'crops');
   const contracts = await farm.range('contracts', { index: 'byStatus', key: ['open'] });
   return {
     buyers: buyers.map(({ name }) => name),

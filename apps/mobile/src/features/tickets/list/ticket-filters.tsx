@@ -1,4 +1,4 @@
-import { allCrops, entriesOf, formatDay, input } from '@grain/ledger';
+import { allCrops, itemsOf, formatDay, input } from '@grain/ledger';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
@@ -52,7 +52,7 @@ function DayFilter({
 
 function FilterFields({ texts, change, min }: TicketFiltering & { min: number }): ReactElement {
   const crops = useFarmQuery(allCrops, []);
-  const buyers = useFarmQuery((farm) => entriesOf(farm, 'buyers'), []);
+  const buyers = useFarmQuery((farm) => itemsOf(farm, 'buyers'), []);
   return (
     <Columns min={min} gap="md">
       <Select

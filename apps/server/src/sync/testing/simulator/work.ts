@@ -1,5 +1,5 @@
 /** What people do on their devices. Each command is made from what that device shows. */
-import { entriesOf, may, type Command, type FarmReader, type Member, type TicketInput } from '@grain/ledger';
+import { itemsOf, may, type Command, type FarmReader, type Member, type TicketInput } from '@grain/ledger';
 import type { Dice } from './dice';
 
 /** Every price that the simulator types ends in these digits, so that a leak can be searched for. */
@@ -18,7 +18,7 @@ export async function chooseWork(
   const crop = chance(90) ? 'corn' : 'soybeans';
   const [finance, owner] = [Number(may(member, 'finance')), Number(may(member, 'owner'))];
 
-  const buyer = pick(await entriesOf(farm, 'buyers'));
+  const buyer = pick(await itemsOf(farm, 'buyers'));
   const bins = await farm.range('bins', { index: 'all' });
   const contract = pick(await farm.range('contracts', { index: 'byEndDate' }));
   const ticket = pick(await farm.range('tickets', { index: 'byDate' }));

@@ -1,0 +1,65 @@
+import type { z } from 'zod';
+import { moveGrain, voidMovement } from '../bins/move';
+import { deleteBin, saveBin } from '../bins/save-bin';
+import { deleteContract, saveContract } from '../contracts/save-contract';
+import type { CommandDefinition } from '../kernel/command';
+import { saveBuyer, saveCrop, saveField } from '../lists/save-item';
+import { priceContract } from '../money/price-contract';
+import { correctPayment, recordPayment, voidPayment } from '../money/record-payment';
+import { sellStored } from '../money/sell-stored';
+import { attachSettlementPhoto, recordSettlement } from '../money/settlement';
+import { confirmMember, removeMember, updateMember } from '../team/commands';
+import { readTicket } from '../tickets/read-ticket';
+import { saveTicket } from '../tickets/save-ticket';
+import { deleteTicket, voidTicket } from '../tickets/void-ticket';
+import { deleteBuyer, mergeBuyer } from './buyers';
+import { dismissFlags } from './dismiss-flags';
+
+/** Every way that a farm's records change. */
+export const COMMANDS = {
+  'ticket.save': saveTicket,
+  'ticket.read': readTicket,
+  'ticket.void': voidTicket,
+  'ticket.delete': deleteTicket,
+  'ticket.dismissFlags': dismissFlags('tickets', 'member'),
+  'bin.save': saveBin,
+  'bin.delete': deleteBin,
+  'bin.move': moveGrain,
+  'movement.void': voidMovement,
+  'contract.save': saveContract,
+  'contract.price': priceContract,
+  'contract.delete': deleteContract,
+  'stored.sell': sellStored,
+  'payment.record': recordPayment,
+  'payment.correct': correctPayment,
+  'payment.void': voidPayment,
+  'payment.dismissFlags': dismissFlags('payments', 'finance'),
+  'settlement.record': recordSettlement,
+  'settlement.attachPhoto': attachSettlementPhoto,
+  'buyer.save': saveBuyer,
+  'buyer.merge': mergeBuyer,
+  'buyer.delete': deleteBuyer,
+  'crop.save': saveCrop,
+  'field.save': saveField,
+  'member.update': updateMember,
+  'member.remove': removeMember,
+  'member.confirm': confirmMember,
+};
+
+export type CommandName = keyof typeof COMMANDS;
+export type CommandInput<Name extends CommandName> = z.input<(typeof COMMANDS)[Name]['input']>;
+
+export type Command<Name extends CommandName = CommandName> = {
+  [N in Name]: { name: N; input: CommandInput<N>; confirm?: readonly string[] };
+}[Name];
+
+/** A command as it comes off the wire or out of storage, before anything has checked it. */
+export interface UncheckedCommand {
+  name: string;
+  input?: unknown;
+  confirm?: readonly string[];
+}
+
+export function definitionOf(name: string): CommandDefinition | undefined {
+  return Object.hasOwn(COMMANDS, name) ? COMMANDS[name as CommandName] : undefined;
+}

@@ -1,0 +1,94 @@
+import type { z } from 'zod';
+import type { Context } from '../kernel/command';
+import type { Change, FarmReader } from '../kernel/farm-reader';
+import { forbidden, invalid, invalidField, type Outcome, type Problem } from '../kernel/outcome';
+import { may } from '../kernel/permission';
+import { remembering } from '../kernel/remembering';
+import { StagedFarm } from '../kernel/staged-farm';
+import { resum, totalsMovedBy } from '../money/totals';
+import type { Member } from '../team/records';
+import { definitionOf, type UncheckedCommand } from './commands';
+import { type HistoryEntry, historyOf } from './history';
+
+export interface Posted {
+  changes: Change[];
+  history: HistoryEntry[];
+}
+
+/** Fields are named as a form names them, with no `changes.` in front. */
+export function problemsOf({ issues }: z.ZodError): Problem[] {
+  return issues.map(({ path, message }) => {
+    const field = (path[0] === 'changes' ? path.slice(1) : path).join('.');
+    return { field, message: message.startsWith('Invalid ') && field ? `${field}: ${message}` : message };
+  });
+}
+
+/**
+ * A batch of commands run against one farm. The device, the server and the importer all write through this.
+ * Nothing touches the farm underneath: `finish` answers what to store.
+ */
+export class Posting {
+  private readonly staged: StagedFarm;
+  private readonly history: HistoryEntry[] = [];
+  private readonly staleTotals = new Set<string>();
+
+  constructor(farm: FarmReader) {
+    this.staged = new StagedFarm(remembering(farm));
+  }
+
+  /** The farm as the commands so far have left it. Contract, sale and elevator totals are current after `finish`. */
+  get farm(): FarmReader {
+    return this.staged;
+  }
+
+  /** Runs one command, wholly or not at all. Await it before running the next. */
+  async run(command: UncheckedCommand, context: Context): Promise<Outcome> {
+    const definition = definitionOf(command.name);
+    if (!definition) return invalidField('name', 'There is no such command');
+    if (!may(context.actor, definition.permission)) return forbidden();
+    const parsed = definition.input.safeParse(command.input);
+    if (!parsed.success) return invalid(problemsOf(parsed.error));
+
+    if (!definition.defersTotals) await this.resumTotals();
+    const farm = this.staged;
+    let outcome: Outcome;
+    farm.begin();
+    try {
+      outcome = await definition.run({ farm, confirmed: command.confirm ?? [], ...context }, parsed.data);
+      if (outcome.ok) this.keep(command.name, context);
+    } finally {
+      farm.rollBack();
+    }
+    if (!definition.defersTotals) await this.resumTotals();
+    return outcome;
+  }
+
+  /** Founding a farm, joining one and restoring one change the team, and only the server can vouch for them. */
+  async setMember(
+    member: Member,
+    why: string,
+    context: Pick<Context, 'actor' | 'now' | 'entry'>,
+  ): Promise<void> {
+    this.staged.begin();
+    await this.staged.put('members', member);
+    this.keep(why, context);
+  }
+
+  /** May be called again after more commands: it always answers everything since the posting began. */
+  async finish(): Promise<Posted> {
+    await this.resumTotals();
+    return { changes: this.staged.changes(), history: this.history };
+  }
+
+  private keep(command: string, context: Pick<Context, 'actor' | 'now' | 'entry'>): void {
+    const changes = this.staged.commit();
+    for (const id of changes.flatMap(totalsMovedBy)) this.staleTotals.add(id);
+    const authorship = { command, userId: context.actor.id, at: context.now, entry: context.entry };
+    for (const entry of historyOf(changes, authorship)) this.history.push(entry);
+  }
+
+  private async resumTotals(): Promise<void> {
+    for (const id of this.staleTotals) await resum(this.staged, id);
+    this.staleTotals.clear();
+  }
+}

@@ -1,0 +1,28 @@
+import type { z } from 'zod';
+import { column } from '../values/column';
+
+/** Who entered a record, and its place in the farm's order of entry. */
+export const entered = { createdBy: column.text, entry: column.whole, updatedAt: column.moment };
+
+/** Rows that agree on every `by` field, in `order` and then by id. Order fields are never null. */
+export interface Index<Field extends string = string> {
+  by: readonly Field[];
+  order: readonly Field[];
+}
+
+type FieldOf<Schema extends z.ZodObject> = keyof z.output<Schema> & string;
+
+export interface Table<Schema extends z.ZodObject = z.ZodObject, IndexName extends string = string> {
+  schema: Schema;
+  indexes: Record<IndexName, Index<FieldOf<Schema>>>;
+  /** The allow-list for members without finance: every field, the named ones (the rest read null), or no row. */
+  open: 'all' | 'nothing' | readonly FieldOf<Schema>[];
+  /** Worked out from other rows. No command writes it, and it has no history. */
+  derived?: true;
+}
+
+export function defineTable<Schema extends z.ZodObject, IndexName extends string>(
+  table: Table<Schema, IndexName>,
+): Table<Schema, IndexName> {
+  return table;
+}

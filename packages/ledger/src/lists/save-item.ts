@@ -1,0 +1,100 @@
+import { z } from 'zod';
+import { defineCommand, saveOf, type Work } from '../kernel/command';
+import { blocked, done, forbidden, notFound, type Outcome } from '../kernel/outcome';
+import { may } from '../kernel/permission';
+import type { Row } from '../kernel/tables';
+import * as input from '../values/input';
+import { standardCrop } from './crops';
+import { itemById, itemByName, type ListName, nameKeyOf } from './names';
+
+type Named = Pick<Row<ListName>, 'id' | 'name' | 'nameKey' | 'aliasOf' | 'archived'>;
+type Details<L extends ListName> = Omit<Row<L>, keyof Named>;
+
+interface Save<L extends ListName> {
+  id: string;
+  isNew: boolean;
+  changes: Partial<Details<L> & Pick<Named, 'name' | 'archived'>>;
+}
+
+async function holderOf(
+  work: Work,
+  list: ListName,
+  name: string,
+): Promise<Pick<Named, 'id' | 'name'> | undefined> {
+  return (list === 'crops' ? standardCrop(name) : undefined) ?? itemByName(work.farm, list, name);
+}
+
+/** Two drivers who add the same buyer offline end up with one: the second becomes an alias of the first. */
+async function addItem<L extends ListName>(work: Work, list: L, item: Row<L>): Promise<Outcome> {
+  const already = await work.farm.get(list, item.id);
+  if (already) return done(already.aliasOf ?? already.id);
+  const holder = await holderOf(work, list, item.name);
+  await work.farm.put(list, { ...item, nameKey: nameKeyOf(item.name), aliasOf: holder?.id ?? null });
+  const revived = holder && (await work.farm.get(list, holder.id));
+  if (revived?.archived) await work.farm.put(list, { ...revived, archived: false });
+  return done(holder?.id ?? item.id);
+}
+
+async function saveItem<L extends ListName>(
+  work: Work,
+  list: L,
+  blank: Details<L>,
+  { id, isNew, changes }: Save<L>,
+): Promise<Outcome> {
+  if (isNew) {
+    const named: Named = { id, name: '', nameKey: '', aliasOf: null, archived: false };
+    return addItem(work, list, { ...named, ...blank, ...changes } as Row<L>);
+  }
+  if (!may(work.actor, 'finance')) return forbidden();
+  const before = await itemById(work.farm, list, id);
+  if (!before) return notFound(list.slice(0, -1));
+  const name = changes.name ?? before.name;
+  const holder = await holderOf(work, list, name);
+  if (holder && holder.id !== before.id)
+    return blocked('name_taken', `${holder.name} is already on the list`, 'name');
+  await work.farm.put(list, { ...before, ...changes, nameKey: nameKeyOf(name) });
+  return done(before.id);
+}
+
+const named = z.object({ name: input.required(input.text('Name'), 'Enter a name'), archived: z.boolean() });
+
+export const saveBuyer = defineCommand({
+  table: 'buyers',
+  permission: 'member',
+  defersTotals: true,
+  input: saveOf(named.extend({ location: input.text('Location') }), ['name']),
+  run: (work, save) => saveItem(work, 'buyers', { location: null }, save),
+});
+
+const cropFields = named.extend({
+  standardLbsPerBu: input.required(input.poundsPerBushel('Pounds a bushel'), 'Enter the pounds in a bushel'),
+});
+
+export const saveCrop = defineCommand({
+  table: 'crops',
+  permission: 'member',
+  defersTotals: true,
+  input: saveOf(cropFields, ['name', 'standardLbsPerBu']),
+  run: (work, save) => saveItem(work, 'crops', { standardLbsPerBu: 0 }, save),
+});
+
+const fieldFields = named.extend({
+  acres: input.figure('Acres', { decimals: 2, min: 0.01, max: 100_000, unit: '' }),
+  insuranceUnit: input.text('Insurance unit'),
+  landlord: input.text('Landlord'),
+  landlordSharePct: input.percent("Landlord's share", 100),
+});
+
+export const saveField = defineCommand({
+  table: 'fields',
+  permission: 'member',
+  defersTotals: true,
+  input: saveOf(fieldFields, ['name']),
+  run: (work, save) =>
+    saveItem(
+      work,
+      'fields',
+      { acres: null, insuranceUnit: null, landlord: null, landlordSharePct: null },
+      save,
+    ),
+});
