@@ -8,7 +8,8 @@ import {
   type TestFarm,
   voidTicket,
 } from '../testing';
-import { averageLoadBu, describePace } from './pace';
+import { averageLoadBu } from '../tickets/average-load';
+import { describePace } from './pace';
 import { priceOf } from './progress';
 
 let farm: TestFarm;
