@@ -65,23 +65,34 @@ function worthOf({ ticket }: Attempt): number {
   );
 }
 
-/**
- * Reads the ticket inside `crop`, or wherever it is. Answers the corners that hold all of it: an edge
- * that was found may prove to be a fold or a shadow.
- */
+/** A ticket's lines of print, and the corners that hold all of them. */
+export interface LaidOut {
+  layout: Layout;
+  corners: Corners;
+}
+
+/** Finds the lines inside `crop`, or wherever the ticket is: an edge that was found may prove to be a fold or a shadow. */
+export async function layOut(
+  picture: Picture,
+  crop: Corners | undefined,
+  pixels: number = USUAL_PIXELS,
+): Promise<LaidOut> {
+  const corners = crop ?? findPaper(picture);
+  const layout = await detectLines(picture, corners, pixels);
+  if (!layout.runsOff || crop || corners === WHOLE_PHOTO) return { layout, corners };
+  return { layout: await detectLines(picture, WHOLE_PHOTO, 1.5 * pixels), corners: WHOLE_PHOTO };
+}
+
+/** Reads a ticket at first sight, from lines that were already `laidOut` if there are any. */
 export async function readPicture(
   picture: Picture,
   crop: Corners | undefined,
   hints: FarmHints,
   allText: boolean,
+  laidOut?: LaidOut,
 ): Promise<Attempt & { corners: Corners }> {
-  let corners = crop ?? findPaper(picture);
   const pixels = allText ? CLOSER * USUAL_PIXELS : USUAL_PIXELS;
-  let layout = await detectLines(picture, corners, pixels);
-  if (layout.runsOff && !crop && corners !== WHOLE_PHOTO) {
-    corners = WHOLE_PHOTO;
-    layout = await detectLines(picture, corners, 1.5 * pixels);
-  }
+  const { layout, corners } = laidOut ?? (await layOut(picture, crop, pixels));
   const read = async (lines: Layout): Promise<Attempt> =>
     readSheet(await standUpright(new Sheet(picture, lines)), hints, allText);
   const first = await read(layout);

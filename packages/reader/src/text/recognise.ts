@@ -101,7 +101,14 @@ export function decode(best: Uint8Array, odds: Float32Array, xAt: (frame: number
   return glyphs;
 }
 
-export async function recognise(picture: Picture, view: View, strip: Strip, look: Look): Promise<Glyph[]> {
+/** The recogniser's answer for a line: for each step along it, the odds of each class and the best of them. */
+export interface Frames {
+  best: Uint8Array;
+  odds: Float32Array;
+  xAt: (frame: number) => number;
+}
+
+export async function framesOf(picture: Picture, view: View, strip: Strip, look: Look): Promise<Frames> {
   const height = strip.height * look.room;
   const [left, right] = [strip.left - 0.15 * height, strip.right + 0.15 * height];
   const columns = clamp(
@@ -113,7 +120,13 @@ export async function recognise(picture: Picture, view: View, strip: Strip, look
   const line = await cut(picture, view, band, { width: columns, height: look.rows });
   const [taps, white, black] = [vector(look.taps), vector([look.white]), vector([look.black])];
   const { best, odds } = await picture.run('recognise', { line, taps, white, black });
-  const glyphs = decode(best.data, odds.data, (frame) => left + (frame / best.data.length) * (right - left));
+  const xAt = (frame: number): number => left + (frame / best.data.length) * (right - left);
+  return { best: best.data, odds: odds.data, xAt };
+}
+
+export async function recognise(picture: Picture, view: View, strip: Strip, look: Look): Promise<Glyph[]> {
+  const { best, odds, xAt } = await framesOf(picture, view, strip, look);
+  const glyphs = decode(best, odds, xAt);
   // The model sometimes gives up before the end of a line, and is sure of what it did read.
   const last = glyphs.at(-1);
   if (last && strip.right - last.x > UNREAD_END * strip.height) {
