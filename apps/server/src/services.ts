@@ -4,8 +4,9 @@ import { createMailer, type Mailer } from './accounts/mailer';
 import { PASSWORD_COST, type PasswordCost } from './accounts/passwords';
 import type { Database } from './db/database';
 import { openDatabase } from './db/open-database';
+import { openStore } from './files/open-store';
 import { createLog } from './log';
-import { diskPhotos, type Photos } from './photos/disk-photos';
+import { photosIn, type Photos } from './photos/photos';
 import type { Settings } from './settings';
 
 type CommitEvents = Record<`farm:${string}`, [version: number]>;
@@ -30,7 +31,7 @@ export async function createServices(settings: Settings, given: Partial<Services
     database: given.database ?? (await openDatabase(settings)),
     commits: new EventEmitter<CommitEvents>().setMaxListeners(0),
     log: given.log ?? createLog(settings.logLevel),
-    photos: diskPhotos(settings.dataDir),
+    photos: photosIn(await openStore(settings.photoStore)),
     mailer: createMailer(settings),
     passwordCost: PASSWORD_COST,
     now: Date.now,

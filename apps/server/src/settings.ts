@@ -3,10 +3,24 @@ import { z } from 'zod';
 import { OperatorError } from './operator-error';
 import { PACKAGE } from './package-info';
 
+export interface Bucket {
+  name: string;
+  /** Empty, or ending in a slash. */
+  prefix: string;
+  endpoint: string;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
+/** Where files are kept: a folder's path, or a bucket. */
+export type Place = string | Bucket;
+
 export interface Settings {
   port: number;
   host: string;
   dataDir: string;
+  photoStore: Place;
   webDir: string;
   databaseUrl: string | undefined;
   /** With no trailing slash. */
@@ -32,10 +46,24 @@ const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.lite
   error: 'must list addresses or ranges, such as "loopback" or "10.0.0.0/8"',
 });
 
+const BUCKET_ADDRESS = /^s3:\/\/([\w.-]+)\/?(.*?)\/*$/;
+
+const place = z
+  .string()
+  .refine(
+    (text) => !text.includes('://') || BUCKET_ADDRESS.test(text),
+    'must be a folder, or like s3://bucket',
+  );
+
 const environment = z.object({
   PORT: wholeNumber(0, 65_535).default(8080),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
+  PHOTO_STORE: place.optional(),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'must be like https://s3.example.com' }).optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
   WEB_DIR: z.string().default(join(PACKAGE.root, 'dist', 'web')),
   DATABASE_URL: z
     .string()
@@ -60,6 +88,21 @@ const environment = z.object({
     .default('info'),
 });
 
+function placeOf(text: string, given: z.infer<typeof environment>): Place {
+  const [, name, folder] = BUCKET_ADDRESS.exec(text) ?? [];
+  if (!name) return resolve(text);
+  const {
+    S3_ENDPOINT: endpoint,
+    S3_ACCESS_KEY_ID: accessKeyId,
+    S3_SECRET_ACCESS_KEY: secretAccessKey,
+  } = given;
+  if (!endpoint || !accessKeyId || !secretAccessKey) {
+    throw new OperatorError('A bucket needs S3_ENDPOINT, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.');
+  }
+  const prefix = folder ? `${folder}/` : '';
+  return { name, prefix, endpoint, region: given.S3_REGION, accessKeyId, secretAccessKey };
+}
+
 /** Reads the settings from environment variables. A blank one counts as unset. */
 export function readSettings(variables: Record<string, string | undefined>): Settings {
   const parsed = environment.safeParse(
@@ -74,6 +117,7 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     port: given.PORT,
     host: given.HOST,
     dataDir: resolve(given.DATA_DIR),
+    photoStore: placeOf(given.PHOTO_STORE ?? given.DATA_DIR, given),
     webDir: resolve(given.WEB_DIR),
     databaseUrl: given.DATABASE_URL,
     publicUrl: given.PUBLIC_URL?.replace(/\/+$/, ''),

@@ -5,7 +5,8 @@ import { createGunzip } from 'node:zlib';
 import { migrate, refuseNewer } from '../db/migrate';
 import { openSqlite } from '../db/sqlite';
 import { OperatorError } from '../operator-error';
-import { diskPhotos } from '../photos/disk-photos';
+import { diskStore } from '../files/disk-store';
+import { photosIn } from '../photos/photos';
 import { BIG_CHUNKS, DamagedBackup, readArchive, type Bytes } from './archive';
 import {
   DATABASE_ENTRY,
@@ -64,7 +65,7 @@ export async function unpackDatabase(file: string, to: string): Promise<Contents
 
 /** Adds the photos of a checked backup. One that differs is kept among the replaced, so none is lost. */
 export async function unpackPhotos(file: string, dataDir: string): Promise<void> {
-  const photos = diskPhotos(dataDir);
+  const photos = photosIn(diskStore(dataDir));
   const waiting = new Map<string, Buffer>();
   async function writeWaiting(): Promise<void> {
     await Promise.all(

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { openDatabase } from '../db/open-database';
 import { openSqlite } from '../db/sqlite';
 import { OperatorError } from '../operator-error';
-import { syncFolder } from '../photos/disk-photos';
+import { syncFolder } from '../files/disk-store';
 import type { Storage } from './back-up';
 import { copyRows, tablesOf } from './copy-rows';
 import {

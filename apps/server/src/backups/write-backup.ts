@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { PACKAGE } from '../package-info';
-import { syncFolder } from '../photos/disk-photos';
+import { syncFolder } from '../files/disk-store';
 import { BIG_CHUNKS, bufferEntry, fileEntry, writeArchive, type Entry } from './archive';
 import {
   DATABASE_ENTRY,

@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { StoreFault } from '../files/file-store';
 import { ApiError } from './api-error';
 
 export const errorSchema = z
@@ -54,11 +55,11 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
       "The server's disk is full, so nothing was saved. Tell whoever runs it.",
     );
   }
-  if (STORAGE_DOWN.test(code) || CONNECTION_LOST.test(error.message)) {
+  if (error instanceof StoreFault || STORAGE_DOWN.test(code) || CONNECTION_LOST.test(error.message)) {
     return new ApiError(
       503,
       'unavailable',
-      'The server cannot reach its database or disk. Try again shortly.',
+      'The server cannot reach its database or its photos. Try again shortly.',
     );
   }
   return new ApiError(500, 'internal', 'Something went wrong on the server.');

@@ -11,7 +11,7 @@ import { photoKeyIn } from '../records/present';
 import { accepted } from '../records/refusals';
 import { paymentsOfSettlement } from '../records/settlements';
 import type { Services } from '../services';
-import { photoTag } from './disk-photos';
+import { photoTag } from './photos';
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 

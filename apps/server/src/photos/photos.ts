@@ -1,0 +1,27 @@
+import { createHash } from 'node:crypto';
+import { posix } from 'node:path';
+import type { FileStore } from '../files/file-store';
+
+/** Photos and attached papers by key, such as `farms/{farmId}/tickets/{ticketId}.jpg`. None is ever deleted. */
+export interface Photos {
+  read(key: string): Promise<Buffer | undefined>;
+  /** Resolves once the whole photo is safe. A photo that it replaces is kept. */
+  write(key: string, bytes: Buffer): Promise<void>;
+}
+
+export function photoTag(bytes: Buffer): string {
+  return createHash('sha256').update(bytes).digest('hex').slice(0, 32);
+}
+
+export function photosIn(store: FileStore): Photos {
+  return {
+    read: (key) => store.read(key),
+    async write(key, bytes) {
+      const old = await store.read(key);
+      if (old?.equals(bytes)) return;
+      const { dir, name, ext } = posix.parse(key);
+      if (old) await store.write(`${dir}/replaced/${name}.${photoTag(old)}${ext}`, old);
+      await store.write(key, bytes);
+    },
+  };
+}
