@@ -16,6 +16,7 @@ const LEDGER_LAYERS = [
   'money',
   'reports',
   'catalog',
+  'upgrade',
 ];
 const inLedger = (folders) => `^packages/ledger/src/(${folders.join('|')})/`;
 

@@ -82,3 +82,4 @@ export * from './catalog/new-keys';
 export * from './catalog/posting';
 export * from './catalog/project';
 export * from './catalog/tables';
+export * from './upgrade';

@@ -1,8 +1,8 @@
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { FORMAT } from '@grain/ledger';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { FORMAT_VERSION } from '../db/migrate';
 import { sqlitePath } from '../db/open-database';
 import { OperatorError } from '../operator-error';
 import { appOf, newTicket, stock } from '../sync/testing/crew';
@@ -235,7 +235,7 @@ describe('a bad file', () => {
     JSON.stringify({ format, takenAt: '2026-10-12T00:00:00Z', version: '9.0.0' });
 
   test.each([
-    [{ 'backup.json': label(FORMAT_VERSION + 1), 'new-kind': '' }, 'newer than this server'],
+    [{ 'backup.json': label(FORMAT + 1), 'new-kind': '' }, 'newer than this server'],
     [{ 'backup.json': '{' }, 'backup.json cannot be read'],
     [{ 'backup.json': label(1) }, 'it holds no database'],
     [{ 'backup.json': label(1), 'farms/../../x.jpg': '' }, 'which no backup does'],

@@ -2,7 +2,6 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
-import { FORMAT_VERSION } from '../db/migrate';
 import { openDatabase, sqlitePath } from '../db/open-database';
 import { Client, PASSWORD } from '../testing/client';
 import { JPEG } from '../testing/planted-farm';
@@ -10,7 +9,7 @@ import type { Storage } from './back-up';
 import { closing } from './database-copy';
 import { restore } from './restore';
 import { newStorage } from './testing/storage';
-import { STORED_OWNER, storedFormat } from './testing/stored-formats';
+import { RELEASED_FORMATS, STORED_OWNER, storedFormat } from './testing/stored-formats';
 
 async function withStoredDatabase(format: number) {
   const storage = await newStorage({ sqlite: true });
@@ -36,7 +35,7 @@ async function expectStoredFarm(url: string) {
   return owner;
 }
 
-describe.each(Array.from({ length: FORMAT_VERSION }, (_, at) => at + 1))('format %i', (format) => {
+describe.each(RELEASED_FORMATS)('format %i', (format) => {
   test('its database opens', async () => {
     await expectStoredFarm((await (await withStoredDatabase(format)).serve()).url);
   });
@@ -49,7 +48,7 @@ describe.each(Array.from({ length: FORMAT_VERSION }, (_, at) => at + 1))('format
     expect((await owner.send('GET', '/tickets/spot/photo')).bytes).toEqual(JPEG);
   });
 
-  test('it ends with the tables of a new database, so no released migration was edited', async () => {
+  test('it ends with the tables of a new database, so nothing changed without a new format', async () => {
     const schemaOf = async (storage: Storage) =>
       closing(await openDatabase(storage), ({ read }) =>
         sql`select sql from sqlite_schema order by name`.execute(read),

@@ -1,11 +1,10 @@
-import { indexesOf, TABLE_NAMES } from '@grain/ledger';
+import { FORMAT, indexesOf, TABLE_NAMES } from '@grain/ledger';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { readSettings } from '../settings';
 import { createTestStorage, POSTGRES_URL } from '../testing/test-database';
 import { COLUMNS } from './columns';
 import type { Database, Sql } from './database';
-import { FORMAT_VERSION } from './migrate';
 import { openDatabase } from './open-database';
 
 async function freshStorage() {
@@ -68,7 +67,7 @@ describe('migrations', () => {
   test.runIf(POSTGRES_URL)('run once when several servers start together', async () => {
     const open = await freshStorage();
     const [database] = await Promise.all([open(), open(), open()]);
-    expect(await database.read.selectFrom('migrations').selectAll().execute()).toHaveLength(FORMAT_VERSION);
+    expect(await database.read.selectFrom('migrations').selectAll().execute()).toHaveLength(FORMAT);
   });
 
   test('refuse a database that is newer than this server', async () => {
@@ -78,7 +77,7 @@ describe('migrations', () => {
     ).write((tx) =>
       tx
         .insertInto('migrations')
-        .values({ version: FORMAT_VERSION + 1 })
+        .values({ version: FORMAT + 1 })
         .execute(),
     );
     await expect(open()).rejects.toThrow(/newer than this server/);

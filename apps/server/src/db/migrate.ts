@@ -1,14 +1,20 @@
+import { FORMAT } from '@grain/ledger';
 import { sql } from 'kysely';
 import { OperatorError } from '../operator-error';
 import type { Database, Sql } from './database';
-import { createTables } from './migrations/001-create-tables';
+import { createServerTables } from './migrations/format-1';
+import { createRecordTables } from './migrations/record-tables';
+import { upgradeRecords } from './migrations/upgrade-records';
 
 export type Migration = (tx: Sql, dialect: Database['dialect']) => Promise<void>;
 
-/** In order. A released migration is never edited: add the next one. */
-const MIGRATIONS: Migration[] = [createTables];
-
-export const FORMAT_VERSION: number = MIGRATIONS.length;
+/**
+ * What each format changes in the server's own tables, such as users, receipts and history. A released one is never
+ * edited. The tables of a farm's records need nothing here: they follow from the ledger's.
+ */
+const MIGRATIONS: Record<number, Migration[]> = {
+  1: [createServerTables],
+};
 
 const POSTGRES_LOCK = 0x677261696e;
 
@@ -17,17 +23,17 @@ export async function formatOf(tx: Sql): Promise<number> {
 }
 
 export function refuseNewer(name: string, format: number): void {
-  if (format <= FORMAT_VERSION) return;
+  if (format <= FORMAT) return;
   throw new OperatorError(
-    `${name} is in format ${format}, newer than this server's ${FORMAT_VERSION}. Upgrade grain-tickets.`,
+    `${name} is in format ${format}, newer than this server's ${FORMAT}. Upgrade grain-tickets.`,
   );
 }
 
 /**
  * Applies what is missing in one transaction, under a lock, so that several processes may start at once.
- * Kysely's migrator gives SQLite neither a transaction nor a lock.
+ * Kysely's migrator gives SQLite neither a transaction nor a lock. Only an empty database takes a `toFormat`.
  */
-export async function migrate(database: Database, toFormat: number = FORMAT_VERSION): Promise<void> {
+export async function migrate(database: Database, toFormat: number = FORMAT): Promise<void> {
   await database.write(async (tx) => {
     if (database.dialect === 'postgres')
       await sql`select pg_advisory_xact_lock(${POSTGRES_LOCK})`.execute(tx);
@@ -39,13 +45,12 @@ export async function migrate(database: Database, toFormat: number = FORMAT_VERS
 
     const applied = await formatOf(tx);
     refuseNewer('The database', applied);
-    for (const [index, migration] of MIGRATIONS.slice(0, toFormat).entries()) {
-      if (index < applied) continue;
-      await migration(tx, database.dialect);
-      await tx
-        .insertInto('migrations')
-        .values({ version: index + 1 })
-        .execute();
+    if (applied >= toFormat) return;
+    for (let version = applied + 1; version <= toFormat; version++) {
+      for (const migration of MIGRATIONS[version] ?? []) await migration(tx, database.dialect);
+      await tx.insertInto('migrations').values({ version }).execute();
     }
+    if (applied === 0) await createRecordTables(tx, database.dialect, toFormat);
+    else await upgradeRecords(tx, database.dialect, applied);
   });
 }

@@ -1,7 +1,7 @@
 // npm run store-format: writes the fixtures of a new format. Those of a released one are never written again.
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
-import { FORMAT_VERSION } from '../../db/migrate';
+import { FORMAT } from '@grain/ledger';
 import { sqlitePath } from '../../db/open-database';
 import { readSettings } from '../../settings';
 import { Phone } from '../../sync/testing/phone';
@@ -12,7 +12,7 @@ import { startTestServer } from '../../testing/test-server';
 import { backUp } from '../back-up';
 import { STORED_OWNER, storedFormat } from './stored-formats';
 
-const stored = storedFormat(FORMAT_VERSION);
+const stored = storedFormat(FORMAT);
 if (existsSync(stored.folder)) {
   console.error(`${stored.folder} exists. If that format was never released, delete the folder first.`);
   process.exit(1);

@@ -1,5 +1,4 @@
 import type { Database, Sql } from '../database';
-import { RECORD_TABLES } from './001-record-tables';
 import { createTable, type TablePlan } from './table-plan';
 
 const ofUser = { userId: 'users' };
@@ -63,17 +62,6 @@ const SERVER_TABLES: Record<string, TablePlan> = {
   },
 };
 
-export async function createTables(tx: Sql, dialect: Database['dialect']): Promise<void> {
+export async function createServerTables(tx: Sql, dialect: Database['dialect']): Promise<void> {
   for (const [name, plan] of Object.entries(SERVER_TABLES)) await createTable(tx, dialect, name, plan);
-  for (const [name, plan] of Object.entries(RECORD_TABLES)) {
-    await createTable(tx, dialect, name, {
-      text: `farmId id ${plan.text}`,
-      integer: `version ${plan.integer ?? ''}`,
-      flag: plan.flag,
-      key: 'farmId id',
-      indexes: { ...plan.indexes, byVersion: 'farmId version' },
-      references: { ...plan.references, ...ofFarm },
-    });
-  }
-  await tx.schema.createIndex('members_byUser').on('members').column('id').execute();
 }

@@ -1,0 +1,3 @@
+export * from './formats';
+export { type StoredRow, StoredTables } from './step';
+export * from './upgrade';
