@@ -58,7 +58,11 @@ export * from './tickets/average-load';
 export * from './tickets/find';
 export { numberKeyOf, plainNumber } from './tickets/number';
 export { AT_ELEVATOR, bushelsOnContract, type SizedPart, sizedParts } from './tickets/parts';
-export { aiMarkOf, HIGHLIGHT_BELOW } from './tickets/read-ticket';
+export { aiMarkOf, readingOn, ticketFieldOf, wasRead, withChecked } from './tickets/ai-fields';
+export * from './tickets/doubts';
+export { withFarmNames } from './tickets/read-ticket';
+export * from './tickets/reading';
+export { type ReadingResult, type ReadValues, resultOf } from './tickets/reading-result';
 export type { AiField, Part, Ticket } from './tickets/records';
 export * from './tickets/suggest';
 

@@ -1,28 +1,13 @@
-import type { Box, Corners, QuarterTurns } from './photo';
+import type { ReadField, ReadingResult, ReadValues } from '@grain/ledger';
+import type { Corners, QuarterTurns } from './photo';
 
-/** What a ticket prints. Null means not printed or not readable: a blank is better than a guess. */
-export interface TicketFields {
-  ticketNo: string | null;
-  /** A calendar day, YYYY-MM-DD. */
-  date: string | null;
-  /** The farm's own spelling when the letterhead matches one of its buyers. */
-  buyer: string | null;
-  /** 'corn', 'soybeans', 'wheat', or another crop's lower-case name. */
-  crop: string | null;
-  /** Always pounds: a metric ticket is converted, and highlighted. */
-  grossLbs: number | null;
-  tareLbs: number | null;
-  netLbs: number | null;
-  moisturePct: number | null;
-  testWeight: number | null;
-  dockagePct: number | null;
-  foreignMaterialPct: number | null;
-  /** The bushels printed after shrink, else scale bushels. */
-  netBushels: number | null;
-  contractNo: string | null;
-}
+/**
+ * What a ticket prints. `buyer` is the farm's own spelling when the letterhead matches one of its buyers, and `crop`
+ * is 'corn', 'soybeans', 'wheat' or another crop's lower-case name. Weights are always pounds.
+ */
+export type TicketFields = ReadValues;
 
-export type FieldName = keyof TicketFields;
+export type FieldName = ReadField;
 
 /** Something that Review should say before the truck leaves. */
 export type ReadingWarning =
@@ -31,20 +16,9 @@ export type ReadingWarning =
   /** The ticket is in kilograms or tonnes, and its weights were converted to pounds. */
   | { code: 'metric'; unit: 'kg' | 't' };
 
-export interface FieldReading extends TicketFields {
-  /** From 0 to 1, for each field that has a value. */
-  confidence: Partial<Record<FieldName, number>>;
-  /** Where each field is printed, on the photo as `straighten(photo, corners, quarterTurns)` gives it. */
-  boxes: Partial<Record<FieldName, Box>>;
-  /** Net pounds ÷ the crop's standard pounds, when both are known. */
-  scaleBushels: number | null;
-  /** The net bushels that the ticket prints, if it does. Below `scaleBushels` after shrink. */
-  printedBushels: number | null;
-  warnings: ReadingWarning[];
-}
-
 /** Plain data, so it can cross from a worker. */
-export interface TicketReading extends FieldReading {
+export interface TicketReading extends ReadingResult {
+  warnings: ReadingWarning[];
   /** The part of the photo to keep. */
   corners: Corners;
   /** Clockwise turns that stand the ticket upright. */

@@ -76,7 +76,7 @@ export function createTicketReader<Photo>(platform: ReaderPlatform<Photo>): Bund
             allText,
           );
           if (!allText && !isScaleTicket(attempt.ticket)) throw new ReadError('unreadable');
-          return toReading(attempt, crop ? attempt.corners : WHOLE_PHOTO, allText);
+          return toReading(attempt, crop ? attempt.corners : WHOLE_PHOTO, { allText, today: hints.today });
         },
         signal,
       );

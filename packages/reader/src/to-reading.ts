@@ -1,9 +1,10 @@
-import { isScaleTicket, type Findings } from './fields/find-fields';
+import { HIGHLIGHT_BELOW, mapFields, type Reading, resultOf } from '@grain/ledger';
+import { isScaleTicket, type Ticket } from './fields/find-fields';
 import { textOf, type Line } from './fields/line';
 import type { Place } from './fields/tokens';
 import type { Box, Corners, Point, QuarterTurns } from './photo';
 import type { Attempt } from './read-picture';
-import type { FieldName, TicketFields, TicketReading } from './reading';
+import type { FieldName, TicketReading } from './reading';
 import { clamp, inverse, project, projectionOnto, turned } from './text/geometry';
 import type { View } from './text/picture';
 
@@ -49,28 +50,43 @@ function inReadingOrder(lines: Line[]): Line[] {
   return rows.flatMap((row) => row.sort((a, b) => a.strip.left - b.strip.left));
 }
 
+interface Found extends Ticket {
+  /** Where a field is printed that could not be read. An empty box is not one. */
+  unread?: Partial<Record<FieldName, Place[]>>;
+}
+
+function readingOf(ticket: Found, boxOf: (places: Place[]) => Box | undefined): Reading {
+  const { findings, unread, scaleBushels, printedBushels } = ticket;
+  const fields = mapFields((name) => {
+    const finding = findings[name];
+    const isWorkedOut = name === 'netBushels' && printedBushels === null;
+    if (finding && !isWorkedOut) {
+      const confidence = rounded(clamp(finding.confidence, 0, 1), 2);
+      return { state: 'read', value: finding.value, confidence, box: boxOf(finding.places) };
+    }
+    // Scale bushels that are doubted beyond their weight and crop stand in for a printed figure that was missed.
+    const sources = [findings.netLbs, findings.crop].map((source) => source?.confidence ?? 1);
+    const isMissed = finding && finding.confidence < Math.min(HIGHLIGHT_BELOW, ...sources);
+    const places = unread?.[name];
+    return places || isMissed ? { state: 'unread', box: boxOf(places ?? []) } : { state: 'absent' };
+  });
+  return { fields, scaleBushels };
+}
+
+const NOTHING_READ: Reading = { fields: mapFields(() => ({ state: 'absent' })), scaleBushels: null };
+
 /** What is no scale ticket gives no fields at all. */
-export function toReading({ sheet, ticket }: Attempt, corners: Corners, allText: boolean): TicketReading {
-  const isTicket = isScaleTicket(ticket);
+export function toReading(
+  { sheet, ticket }: Attempt,
+  corners: Corners,
+  { allText, today }: { allText: boolean; today?: string },
+): TicketReading {
   const quarterTurns = turnsOf(sheet.view, corners);
-  const entries = Object.entries(ticket.findings) as [FieldName, Findings[FieldName]][];
-  const found = entries.flatMap(([field, finding]) => (finding && isTicket ? [{ field, ...finding }] : []));
-  const placed = found.filter(({ places }) => places.length > 0);
+  const boxOf = (places: Place[]): Box | undefined =>
+    places.length > 0 ? boxAround(places, sheet.view, turned(corners, quarterTurns)) : undefined;
+  const isTicket = isScaleTicket(ticket);
   return {
-    ...(Object.fromEntries(
-      entries.map(([field, finding]) => [field, isTicket ? (finding?.value ?? null) : null]),
-    ) as unknown as TicketFields),
-    confidence: Object.fromEntries(
-      found.map(({ field, confidence }) => [field, rounded(clamp(confidence, 0, 1), 2)]),
-    ),
-    boxes: Object.fromEntries(
-      placed.map(({ field, places }) => [
-        field,
-        boxAround(places, sheet.view, turned(corners, quarterTurns)),
-      ]),
-    ),
-    scaleBushels: isTicket ? ticket.scaleBushels : null,
-    printedBushels: isTicket ? ticket.printedBushels : null,
+    ...(isTicket ? resultOf(readingOf(ticket, boxOf), today) : { ...resultOf(NOTHING_READ), confidence: {} }),
     warnings: isTicket ? ticket.warnings : [],
     corners,
     quarterTurns,

@@ -2,7 +2,7 @@
 import type { Problem } from '../kernel/outcome';
 import { defaultCropYear } from '../lists/crops';
 import { DECIMALS, divide } from '../values/exact';
-import { type TicketChanges, WEIGHT_FIELDS } from './changes';
+import type { TicketChanges } from './changes';
 import { AT_ELEVATOR } from './parts';
 import type { Ticket } from './records';
 
@@ -56,6 +56,13 @@ function netLbsOf(before: Ticket, after: Ticket, changes: TicketChanges): number
   return changes.netLbs === undefined && wasWorkedOut ? null : after.netLbs;
 }
 
+/** Filling in a blank, or typing weights that give the same net, leaves the load that the ticket printed. */
+function isAnotherLoad(before: Ticket, after: Ticket): boolean {
+  const netLbs = before.netLbs ?? before.aiFields.netLbs?.value ?? after.netLbs;
+  const isChanged = netLbs !== after.netLbs || (before.crop ?? after.crop) !== after.crop;
+  return isChanged && after.scaleBushels !== null;
+}
+
 function overriddenByOf(
   before: Ticket,
   after: Ticket,
@@ -63,9 +70,7 @@ function overriddenByOf(
 ): Ticket['overriddenBy'] {
   if (typed === null || typed === after.scaleBushels) return null;
   if (typed !== undefined && (typed !== before.netBushels || !before.overriddenBy)) return 'person';
-  const isReweighed =
-    after.crop !== before.crop || WEIGHT_FIELDS.some((field) => after[field] !== before[field]);
-  const isOutdated = before.overriddenBy === 'reader' && isReweighed && after.scaleBushels !== null;
+  const isOutdated = before.overriddenBy === 'reader' && isAnotherLoad(before, after);
   if (!isOutdated) return before.overriddenBy;
   return typed === undefined ? null : 'person';
 }

@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { addContract, editTicket, farmWithCorn, type TestFarm } from '../testing';
-import { aiMarkOf } from './read-ticket';
+import { aiMarkOf } from './ai-fields';
 
 const PRINTED = {
   ...{

@@ -1,161 +1,125 @@
-import { z } from 'zod';
-import type { Contract } from '../contracts/records';
 import { byId, defineCommand } from '../kernel/command';
-import type { FarmReader } from '../kernel/farm-reader';
 import { done, notFound } from '../kernel/outcome';
 import { findCrop } from '../lists/crops';
 import { matchBuyer } from '../lists/match-buyer';
-import { subtract } from '../values/exact';
-import * as input from '../values/input';
-import { printedFields, type TicketChanges } from './changes';
+import type { FarmReader } from '../kernel/farm-reader';
+import { isUntyped, ROUNDING_BU, withoutReading } from './ai-fields';
+import type { TicketChanges } from './changes';
 import { figureTicket } from './figure';
 import { plainNumber } from './number';
 import { AT_ELEVATOR } from './parts';
-import { type AiField, boxSchema, type Ticket } from './records';
+import { type FieldReading, READ_FIELDS, type ReadField, type Reading, valueIn } from './reading';
+import { DOUBTED, type GivenResult, readingOf, resultSchema } from './reading-result';
+import type { AiField, Ticket } from './records';
 import { writeTicket } from './write-ticket';
 
-/** A field read with less confidence than this is highlighted. */
-export const HIGHLIGHT_BELOW = 0.8;
-const GUESSED = 0.6;
-/** Elevators round bushels in their own ways, and a difference this small is not shrink. */
-const ROUNDING_BU = 0.015;
+/** These do not go into the ticket as they are printed. */
+const INDIRECT: ReadField[] = ['buyer', 'crop', 'contractNo', 'netBushels'];
 
-const readFields = printedFields.extend({
-  buyer: input.text('Buyer'),
-  contractNo: input.text('Contract number'),
-});
-type ReadField = keyof typeof readFields.shape;
-type Values = { [F in ReadField]?: NonNullable<z.output<typeof readFields>[F]> };
-
-const loose = z.union([z.string().max(500), z.number(), z.null()]).optional();
-const readingSchema = z.object({
-  ...(Object.fromEntries(readFields.keyof().options.map((field) => [field, loose])) as Record<
-    ReadField,
-    typeof loose
-  >),
-  confidence: z.record(z.string().max(40), z.number().min(0).max(1).optional()).default({}),
-  boxes: z.record(z.string().max(40), boxSchema.optional()).default({}),
-  warnings: z
-    .array(z.object({ printedNetLbs: z.number().optional(), unit: z.enum(['kg', 't']).optional() }))
-    .max(10)
-    .default([]),
-});
-type Reading = z.output<typeof readingSchema>;
-
-/** A misread value, such as 155% moisture, is left blank and costs the other fields nothing. */
-function soundValues(reading: Reading): Values {
-  const entries = Object.entries(readFields.shape).map(([field, schema]) => {
-    return [field, schema.safeParse(reading[field as ReadField]).data];
-  });
-  return Object.fromEntries(entries.filter(([, value]) => value !== undefined && value !== null));
+function markFor(field: FieldReading<string | number>): AiField | undefined {
+  if (field.state !== 'read' && field.state !== 'unread') return undefined;
+  const confidence = field.state === 'read' ? field.confidence : 0;
+  return { value: valueIn(field), confidence, ...(field.box && { box: field.box }) };
 }
 
-/** The reader's note on a field, for as long as the field holds what the reader put there: the "AI" marker. */
-export function aiMarkOf(
-  ticket: Pick<Ticket, 'aiFields'>,
-  field: string,
-  value: unknown,
-): AiField | undefined {
-  const mark = ticket.aiFields[field];
-  return mark?.value === value ? mark : undefined;
+/** A weight that was typed outranks a read one that cannot go with it. */
+function besideTypedWeights(draft: Ticket, { fields }: Reading): Reading['fields'] {
+  const gross = draft.grossLbs ?? valueIn(fields.grossLbs);
+  const tare = draft.tareLbs ?? valueIn(fields.tareLbs);
+  const isUpsideDown = gross !== null && tare !== null && gross <= tare;
+  return isUpsideDown ? { ...fields, grossLbs: { state: 'unread' }, tareLbs: { state: 'unread' } } : fields;
 }
 
-/** Nobody has typed in this field, nor cleared what an earlier reading put there. */
-function isUntyped(ticket: Ticket, field: keyof Ticket): boolean {
-  if (field === 'netBushels') return ticket.overriddenBy !== 'person';
-  if (field === 'netLbs' && ticket.grossLbs !== null && ticket.tareLbs !== null) return true;
-  return ticket[field] === (ticket.aiFields[field]?.value ?? null);
-}
-
-async function printedContract(
-  farm: FarmReader,
-  ticket: Ticket,
-  printed: string,
-): Promise<Contract | undefined> {
-  const open = await farm.range('contracts', { index: 'byStatus', key: ['open'] });
-  return open.find(
-    ({ contractNo, crop, buyerId }) =>
-      plainNumber(contractNo) === plainNumber(printed) &&
-      crop === (ticket.crop ?? crop) &&
-      buyerId === (ticket.buyerId ?? buyerId),
-  );
-}
-
-/** Elevators pay on the bushels printed after shrink, so a lower printed figure stands in for the scale's. */
-function withPrintedBushels(ticket: Ticket, printed: number): Ticket {
-  const isShrunk = ticket.scaleBushels === null || subtract(ticket.scaleBushels, printed) > ROUNDING_BU;
-  return isShrunk ? { ...ticket, netBushels: printed, overriddenBy: 'reader' } : ticket;
-}
-
-async function fill(farm: FarmReader, draft: Ticket, reading: Reading): Promise<Ticket> {
+function withFields(draft: Ticket, reading: Reading): Ticket {
+  const fields = besideTypedWeights(draft, reading);
   const aiFields = { ...draft.aiFields };
-  const mark = (field: string, value: string | number, read: ReadField, atMost: number = 1): void => {
-    const box = reading.boxes[read];
-    aiFields[field] = {
-      value,
-      confidence: Math.min(reading.confidence[read] ?? 1, atMost),
-      ...(box && { box }),
-    };
-  };
-  const { buyer, crop: cropName, contractNo, netBushels, ...plain } = soundValues(reading);
   const changes: TicketChanges = {};
-  const offer = (
-    field: keyof Ticket,
-    value: string | number | undefined,
-    read: ReadField,
-    atMost?: number,
-  ): void => {
-    if (value === undefined || !isUntyped(draft, field)) return;
-    Object.assign(changes, { [field]: value });
-    mark(field, value, read, atMost);
-  };
-
-  const gross = isUntyped(draft, 'grossLbs') ? (plain.grossLbs ?? draft.grossLbs) : draft.grossLbs;
-  const tare = isUntyped(draft, 'tareLbs') ? (plain.tareLbs ?? draft.tareLbs) : draft.tareLbs;
-  if (gross !== null && tare !== null && gross <= tare) plain.grossLbs = plain.tareLbs = undefined;
-  for (const field of Object.keys(plain) as (keyof typeof plain)[]) offer(field, plain[field], field);
-
-  // Names are kept as printed too, so that Review can offer to add a buyer or a crop that the farm lacks.
-  const match = buyer ? await matchBuyer(farm, buyer) : undefined;
-  const crop = cropName ? await findCrop(farm, cropName) : undefined;
-  if (buyer) mark('buyer', buyer, 'buyer');
-  if (cropName && !crop) mark('cropName', cropName, 'crop');
-  if (contractNo) mark('contractNo', contractNo, 'contractNo');
-  // The reader's warnings stay with the Draft, so that Review can say them later or on another phone.
-  delete aiFields.printedNetLbs;
-  delete aiFields.weightUnit;
-  for (const { printedNetLbs, unit } of reading.warnings) {
-    if (printedNetLbs) mark('printedNetLbs', printedNetLbs, 'netLbs');
-    if (unit) mark('weightUnit', unit, 'netLbs');
+  for (const name of READ_FIELDS) {
+    const mark = markFor(fields[name]);
+    if (!mark || !(isUntyped(draft, name) || name === 'netBushels')) continue;
+    aiFields[name === 'crop' && mark.value ? 'cropName' : name] = mark;
+    if (!INDIRECT.includes(name)) Object.assign(changes, { [name]: mark.value });
   }
-  offer('buyerId', match?.buyer.id, 'buyer', match?.sure ? 1 : GUESSED);
-  offer('crop', crop?.id, 'crop');
+  return { ...figureTicket(draft, changes, null), aiFields };
+}
 
-  let ticket = figureTicket(draft, changes, crop?.standardLbsPerBu ?? null);
-  const isAsPrinted = (['grossLbs', 'tareLbs', 'crop'] as const).every((field) => isUntyped(draft, field));
-  if (netBushels && isAsPrinted && isUntyped(draft, 'netBushels')) {
-    ticket = withPrintedBushels(ticket, netBushels);
-    mark('netBushels', netBushels, 'netBushels');
+/**
+ * Matches the printed buyer and crop to the farm's lists. Review does so again, since the Draft before this one
+ * may have added them.
+ */
+export async function withFarmNames(farm: FarmReader, draft: Ticket): Promise<Ticket> {
+  const aiFields = { ...draft.aiFields };
+  const { buyer, cropName } = aiFields;
+  const changes: TicketChanges = {};
+
+  const lacksBuyer = draft.buyerId === null && !aiFields.buyerId;
+  const match = lacksBuyer && buyer?.value && (await matchBuyer(farm, String(buyer.value)));
+  if (match) {
+    changes.buyerId = match.buyer.id;
+    const confidence = Math.min(buyer.confidence, match.sure ? 1 : DOUBTED);
+    aiFields.buyerId = { ...buyer, value: match.buyer.id, confidence };
   }
+  const crop =
+    draft.crop === null && cropName?.value ? await findCrop(farm, String(cropName.value)) : undefined;
+  if (crop && cropName) {
+    changes.crop = crop.id;
+    aiFields.crop = { ...cropName, value: crop.id };
+    delete aiFields.cropName;
+  }
+  return { ...figureTicket(draft, changes, crop?.standardLbsPerBu ?? null), aiFields };
+}
 
-  const isUnallocated =
-    draft.allocations.every((part) => part.kind === 'storage') && !draft.aiFields.contractId;
-  const contract = contractNo && isUnallocated ? await printedContract(farm, ticket, contractNo) : undefined;
-  if (!contract) return { ...ticket, aiFields };
-  mark('contractId', contract.id, 'contractNo');
+/** Elevators pay on the bushels printed after shrink, so they stand in for the scale's, if the net is the printed one. */
+function withPrintedBushels(draft: Ticket, { fields }: Reading): Ticket {
+  const printed = valueIn(fields.netBushels);
+  const isReweighed =
+    (!isUntyped(draft, 'grossLbs') || !isUntyped(draft, 'tareLbs') || !isUntyped(draft, 'netLbs')) &&
+    draft.netLbs !== (valueIn(fields.netLbs) ?? draft.netLbs);
+  if (printed === null || isReweighed || !isUntyped(draft, 'netBushels')) return draft;
+  const isScale = Math.abs(printed - (draft.scaleBushels ?? 0)) <= ROUNDING_BU;
+  return isScale ? draft : { ...draft, netBushels: printed, overriddenBy: 'reader' };
+}
+
+async function withPrintedContract(farm: FarmReader, draft: Ticket): Promise<Ticket> {
+  const { contractNo: printed, contractId: earlier } = draft.aiFields;
+  if (!printed?.value || earlier || draft.allocations.some((part) => part.kind !== 'storage')) return draft;
+  const open = await farm.range('contracts', { index: 'byStatus', key: ['open'] });
+  const contract = open.find(
+    ({ contractNo, crop, buyerId }) =>
+      plainNumber(contractNo) === plainNumber(String(printed.value)) &&
+      crop === (draft.crop ?? crop) &&
+      buyerId === (draft.buyerId ?? buyerId),
+  );
+  if (!contract) return draft;
   return {
-    ...ticket,
-    aiFields,
+    ...draft,
+    aiFields: { ...draft.aiFields, contractId: { ...printed, value: contract.id } },
     allocations: [{ ...AT_ELEVATOR, kind: 'contract', contractId: contract.id }],
   };
 }
 
-/** Fills a Draft from the reader. A late or repeated reading fills only the fields that nobody typed. */
+/** The reader's warnings stay with the Draft, so that Review can say them later or on another phone. */
+function withWarnings(draft: Ticket, { warnings }: GivenResult): Ticket {
+  const aiFields = { ...draft.aiFields };
+  for (const { printedNetLbs, unit } of warnings) {
+    if (printedNetLbs) aiFields.printedNetLbs = { value: printedNetLbs, confidence: 1 };
+    if (unit) aiFields.weightUnit = { value: unit, confidence: 1 };
+  }
+  return { ...draft, aiFields };
+}
+
+async function fill(farm: FarmReader, draft: Ticket, result: GivenResult): Promise<Ticket> {
+  const reading = readingOf(result);
+  const named = await withFarmNames(farm, withFields(withoutReading(draft), reading));
+  return withWarnings(await withPrintedContract(farm, withPrintedBushels(named, reading)), result);
+}
+
+/** Fills a Draft from the reader, in place of any earlier reading. What people typed stays. */
 export const readTicket = defineCommand({
   table: 'tickets',
   permission: 'member',
   defersTotals: true,
-  input: byId.extend({ reading: readingSchema }),
+  input: byId.extend({ reading: resultSchema }),
   async run(work, { id, reading }) {
     const draft = await work.farm.get('tickets', id);
     if (!draft && work.arrival !== 'pushed') return notFound('ticket');

@@ -23,8 +23,10 @@ const fraction = z.number().min(-1).max(2);
 export const boxSchema = z.object({ x: fraction, y: fraction, width: fraction, height: fraction });
 
 const aiFieldSchema = z.object({
-  value: z.union([z.string(), z.number()]),
+  /** Null, on a Draft, for what is printed but was not read. */
+  value: z.union([z.string(), z.number()]).nullable(),
   confidence: z.number(),
+  isChecked: z.literal(true).optional(),
   box: boxSchema.optional(),
 });
 

@@ -81,13 +81,11 @@ export class Scanner {
     this.note(id, { ...scan, isReading: true, failure: undefined });
     try {
       const hints = await farmHints(records.farm, today());
-      const { corners, quarterTurns, ...fields } = await reader.read(scan.original, {
+      const { corners, quarterTurns, ...reading } = await reader.read(scan.original, {
         hints,
         crop: scan.isOwnCrop ? scan.corners : 'find',
         signal: options.signal,
       });
-      // Only bushels that the ticket prints may override the scale's, never ones that the reader worked out.
-      const reading = { ...fields, netBushels: fields.printedBushels };
       const jpeg = await reader.crop(scan.original, corners, quarterTurns);
       const ticket = await records.farm.get('tickets', id);
       // Meanwhile the person may have taken another photo, or deleted the Draft.

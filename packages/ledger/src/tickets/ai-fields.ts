@@ -1,0 +1,125 @@
+/**
+ * How a Draft holds its reading. `aiFields` has a mark for each field that was read or is printed but unread, under the
+ * field's name. Beside `buyer` and `contractNo`, as printed, `buyerId` and `contractId` mark the records that they matched.
+ * A crop that the farm lacks is under `cropName`. `printedNetLbs` and `weightUnit` keep the reader's warnings.
+ */
+import { figureTicket } from './figure';
+import { AT_ELEVATOR } from './parts';
+import { type FieldReading, mapFields, READ_FIELDS, type ReadField, type Reading } from './reading';
+import type { AiField, Ticket } from './records';
+
+/** Elevators round bushels in their own ways, and a difference this small is not shrink. */
+export const ROUNDING_BU = 0.015;
+
+/** The field of a ticket that each read field fills. */
+export function ticketFieldOf<Field extends ReadField>(
+  field: Field,
+): Exclude<Field, 'buyer' | 'contractNo'> | 'buyerId' | 'contractId' {
+  if (field === 'buyer') return 'buyerId';
+  return field === 'contractNo' ? 'contractId' : (field as Exclude<Field, 'buyer' | 'contractNo'>);
+}
+
+export function wasRead({ aiFields }: Pick<Ticket, 'aiFields'>): boolean {
+  return Object.keys(aiFields).length > 0;
+}
+
+/** The reader's mark on a field, for as long as the field holds what the reader put there: the "AI" marker. */
+export function aiMarkOf(
+  ticket: Pick<Ticket, 'aiFields'>,
+  field: string,
+  value: unknown,
+): AiField | undefined {
+  const mark = ticket.aiFields[field];
+  return value !== null && mark?.value === value ? mark : undefined;
+}
+
+/** Nobody has typed in this field, nor cleared what a reading put there. */
+export function isUntyped(ticket: Ticket, field: ReadField): boolean {
+  if (field === 'netBushels') return ticket.overriddenBy !== 'person';
+  if (field === 'netLbs' && ticket.grossLbs !== null && ticket.tareLbs !== null) return true;
+  const own = ticketFieldOf(field);
+  return ticket[own] === (ticket.aiFields[own]?.value ?? null);
+}
+
+/** A person who gives a field has looked at it, even if they give what the reader did. */
+export function withChecked(draft: Ticket, givenFields: readonly string[]): Ticket {
+  const isGiven = (field: ReadField): boolean =>
+    givenFields.includes(ticketFieldOf(field)) ||
+    (field === 'contractNo' && givenFields.includes('allocations'));
+  const checked = draft.status === 'draft' && wasRead(draft) ? READ_FIELDS.filter(isGiven) : [];
+  if (checked.length === 0) return draft;
+  const aiFields = { ...draft.aiFields };
+  for (const field of checked)
+    aiFields[field] = { value: null, confidence: 0, ...aiFields[field], isChecked: true };
+  return { ...draft, aiFields };
+}
+
+/** The Draft with only what was typed: for a new reading, or a new photo that may be of another ticket. */
+export function withoutReading(draft: Ticket): Ticket {
+  const blanks: Partial<Record<keyof Ticket, null>> = {};
+  const aiFields: Ticket['aiFields'] = {};
+  for (const field of READ_FIELDS) {
+    const own = ticketFieldOf(field);
+    const mark = draft.aiFields[own];
+    if (isUntyped(draft, field)) blanks[own] = null;
+    // A field that a person cleared is told from one never filled by its mark.
+    else if (mark && draft[own] === null) aiFields[own] = { value: mark.value, confidence: 1 };
+  }
+  const isOnPrintedContract =
+    aiMarkOf(draft, 'contractId', draft.contractId) && draft.allocations.length === 1;
+  const blanked = figureTicket(draft, blanks as object, null);
+  return {
+    ...blanked,
+    aiFields,
+    ...(isOnPrintedContract && { allocations: [AT_ELEVATOR], contractId: null }),
+  };
+}
+
+function markOf({ aiFields }: Ticket, field: ReadField): AiField | undefined {
+  return aiFields[ticketFieldOf(field)] ?? aiFields[field === 'crop' ? 'cropName' : field];
+}
+
+function asMarked(mark: AiField | undefined): FieldReading<string | number> {
+  if (!mark) return { state: 'absent' };
+  const { value, confidence, box } = mark;
+  return value === null ? { state: 'unread', box } : { state: 'read', value, confidence, box };
+}
+
+function fieldOn(draft: Ticket, field: ReadField): FieldReading<string | number> {
+  const own = ticketFieldOf(field);
+  const [value, mark] = [draft[own], markOf(draft, field)];
+  const checked = { state: 'checked', value, box: mark?.box } as const;
+  if (draft.aiFields[field]?.isChecked) return checked;
+
+  if (field === 'netBushels') {
+    if (draft.overriddenBy === 'person') return checked;
+    const printed = mark?.value;
+    const isSetAside =
+      typeof printed === 'number' && Math.abs(printed - (draft.netBushels ?? 0)) > ROUNDING_BU;
+    return isSetAside ? { state: 'outdated', value: printed, box: mark?.box } : asMarked(mark);
+  }
+  if (field === 'netLbs' && draft.grossLbs !== null && draft.tareLbs !== null) {
+    const weights = [fieldOn(draft, 'grossLbs'), fieldOn(draft, 'tareLbs')];
+    const checks = weights.filter(({ state }) => state === 'checked').length;
+    return checks === 2 || (checks === 1 && mark?.value === value) ? checked : asMarked(mark);
+  }
+  // A name that matched no record has no id to compare. Review offers one, and that is not typing.
+  const isOnlyPrinted = mark?.value && !draft.aiFields[own];
+  if (isOnlyPrinted)
+    return field === 'crop' && value === null ? { state: 'unread', box: mark.box } : asMarked(mark);
+  return isUntyped(draft, field) ? asMarked(mark) : checked;
+}
+
+/** A Draft's reading as it stands, with what people have typed and checked since. */
+export function readingOn(draft: Ticket): Reading {
+  return { fields: mapFields((field) => fieldOn(draft, field)), scaleBushels: draft.scaleBushels };
+}
+
+/** A saved ticket keeps what was read. The rest is for Review, and is most of a scan's bytes on every device. */
+export function savedMarks({ aiFields }: Ticket): Ticket['aiFields'] {
+  const kept: Ticket['aiFields'] = {};
+  for (const [field, { value, confidence }] of Object.entries(aiFields)) {
+    if (value !== null) kept[field] = { value, confidence };
+  }
+  return kept;
+}
