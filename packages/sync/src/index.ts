@@ -3,7 +3,7 @@ export { createMemoryAuth } from './accounts/memory-auth';
 export { farmPath, type Api, type Farm, type Invite, type Page } from './api';
 export { createClient, type Client } from './client';
 export { rowsOf, shareTicketIds, type Changes } from './copy/changes';
-export { cellsOf, packColumn, unpackRows, type Column, type Columns } from './copy/columns';
+export { packColumn, unpackRows, type Column, type Columns } from './copy/columns';
 export type { OpenFarm, OpenFarmOptions } from './open-farm';
 export * from './protocol';
 export { createMemoryRecordStore, type MemoryRecordStoreOptions } from './records/memory-record-store';

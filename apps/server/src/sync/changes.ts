@@ -1,5 +1,5 @@
-import { project, type Column as Field, type Member, type Row, type TableName } from '@grain/ledger';
-import { cellsOf, packColumn, shareTicketIds, type Changes, type Column, type Columns } from '@grain/sync';
+import { maySeeAll, project, type Member, type Row, type TableName } from '@grain/ledger';
+import { packColumn, shareTicketIds, unpackRows, type Changes, type Column, type Columns } from '@grain/sync';
 import { sql } from 'kysely';
 import { COLUMNS, fromSqlValue, toSqlValue } from '../db/columns';
 import { runCompiled } from '../db/compiled';
@@ -35,38 +35,25 @@ function mapColumn(column: Column, change: (value: unknown) => unknown): Column 
   return Array.isArray(column) ? column.map(change) : { ...column, values: column.values.map(change) };
 }
 
-/** The projection hands back the very value that it was given only where it hides nothing of the field. */
-function seesWhole(member: Member, table: TableName, field: Field): boolean {
-  const probe: unknown = [];
-  return project(table, { [field.name]: probe } as Partial<Row>, member)?.[field.name as keyof Row] === probe;
-}
-
-/** Packs a column as this member may see it. Each distinct value is projected once. */
-function projected(member: Member, table: TableName, field: Field, cells: unknown[]): Column {
-  const name = field.name as keyof Row;
-  const shown = mapColumn(packColumn(cells), (stored) => {
-    const row = project(table, { [name]: fromSqlValue(field, stored) } as Partial<Row>, member);
-    return toSqlValue(field, row?.[name] ?? null);
-  });
-  // Packed again, or the picks would tell which of the hidden prices are alike.
-  return packColumn(cellsOf(shown, cells.length));
+/** Packs a table's columns as SQL stores them. Each distinct value is decoded once. */
+function packed(table: TableName, stored: unknown[][]): Columns {
+  const columns = COLUMNS[table].map((field, at): [string, Column] => [
+    field.name,
+    mapColumn(packColumn(stored[at] ?? []), (value) => fromSqlValue(field, value)),
+  ]);
+  return { count: stored[0]?.length ?? 0, columns: Object.fromEntries(columns) };
 }
 
 async function rowsIn(span: Span, table: TableName, member: Member): Promise<Columns> {
-  const fields = COLUMNS[table];
-  const stored = await readColumns(
-    span,
+  const names = COLUMNS[table].map(({ name }) => name);
+  const whole = packed(table, await readColumns(span, table, names));
+  if (maySeeAll(member, table)) return whole;
+  const shown = unpackRows<Row>(whole).flatMap((row) => project(table, row, member) ?? []);
+  // Packed afresh, or the picks would tell which of the hidden prices are alike.
+  return packed(
     table,
-    fields.map(({ name }) => name),
+    COLUMNS[table].map((field) => shown.map((row) => toSqlValue(field, row[field.name as keyof Row]))),
   );
-  const columns = fields.map((field, at): [string, Column] => {
-    const cells = stored[at] ?? [];
-    const packed = seesWhole(member, table, field)
-      ? packColumn(cells)
-      : projected(member, table, field, cells);
-    return [field.name, mapColumn(packed, (value) => fromSqlValue(field, value))];
-  });
-  return { count: stored[0]?.length ?? 0, columns: Object.fromEntries(columns) };
 }
 
 /** The rows of these tables that were last written in the span, as the member may see them, and those deleted in it. */

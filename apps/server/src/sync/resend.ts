@@ -1,14 +1,20 @@
 /** What becomes of commands that reach a restored server, where the devices return in no particular order. */
-import { input as inputs, TABLE_NAMES, TABLES, type Refusal, type UncheckedCommand } from '@grain/ledger';
+import {
+  definitionOf,
+  editedBy,
+  input as inputs,
+  referencesOf,
+  type Refusal,
+  type UncheckedCommand,
+} from '@grain/ledger';
 import { targetOf, type PushedCommand } from '@grain/sync';
 import { millisecondsInDay } from 'date-fns/constants';
+import { isAmong } from '../db/among';
 import type { FarmWrite } from '../farms/write-farm';
-import { DELETED, editOf, fieldOf, fieldsWrittenAfter } from './field-writes';
+import { DELETED, fieldsWrittenAfter } from './field-writes';
 
 /** How long after a restore a command waits for another device to bring back what it needs. Then it is pushed as any other. */
 export const RESEND_WINDOW_MS = 3 * millisecondsInDay;
-
-const MOST_NAMED_IDS = 500;
 
 /** A confirmation belongs to the restore that asked for it, and nobody who joined since answers for the old team. */
 async function isAboutOldTeam(write: FarmWrite, name: string, id: string, epoch: number): Promise<boolean> {
@@ -24,40 +30,38 @@ export async function withoutLaterWrites(
   epoch: number,
 ): Promise<UncheckedCommand | undefined> {
   const { name, input, firstVersion } = command;
+  const { kind, table } = definitionOf(name) ?? {};
   const id = targetOf(command) ?? '';
   if (firstVersion === undefined || !inputs.anyId.safeParse(id).success) return command;
   // Leaving it out is no way around a permission: nothing is changed, and the answer tells nothing.
-  if (name.startsWith('member.') && (await isAboutOldTeam(write, name, id, epoch))) return undefined;
+  if (table === 'members' && (await isAboutOldTeam(write, name, id, epoch))) return undefined;
 
   const later = await fieldsWrittenAfter(write, id, firstVersion);
   if (later.length === 0) return command;
-  if (later.includes(DELETED) || /\.(delete|dismissFlags)$/.test(name)) return undefined;
-  const edit = editOf(command);
-  if (!edit) return command;
-  const left = Object.entries(edit).filter(([key]) => !later.includes(fieldOf(key)));
-  return left.length > 0
-    ? { ...command, input: { ...(input as object), changes: Object.fromEntries(left) } }
-    : undefined;
+  if (later.includes(DELETED) || kind === 'delete' || kind === 'dismissal') return undefined;
+  const edited = editedBy(command);
+  if (!edited) return command;
+  const { changes, ...rest } = input as { changes: Record<string, unknown> };
+  const left = edited
+    .filter(([, field]) => !field || !later.includes(field))
+    .map(([key]) => [key, changes[key]]);
+  return left.length > 0 ? { ...command, input: { ...rest, changes: Object.fromEntries(left) } } : undefined;
 }
 
 /** Whether another device's resend could still put right this refusal. A record that was deleted is not coming back. */
 export async function mayYetFit(
   { tx, farmId }: FarmWrite,
-  { input }: UncheckedCommand,
+  command: UncheckedCommand,
   refusal: Refusal,
 ): Promise<boolean> {
   if (refusal.kind !== 'not_found') return refusal.code === 'not_enough_grain';
-  const named = [...new Set(JSON.stringify(input).match(/[\w-]+/g))].slice(0, MOST_NAMED_IDS);
+  const needed = referencesOf(command);
   const deleted = await tx
     .selectFrom('tombstones')
-    .select('id')
+    .select(['table', 'id'])
     .where('farmId', '=', farmId)
-    .where(
-      'table',
-      'in',
-      TABLE_NAMES.filter((table) => !TABLES[table].derived),
-    )
-    .where('id', 'in', named)
-    .executeTakeFirst();
-  return deleted === undefined;
+    .where('table', 'in', [...new Set(needed.map(({ table }) => table))])
+    .where(isAmong(tx, 'id', JSON.stringify(needed.map(({ id }) => id))))
+    .execute();
+  return !deleted.some((gone) => needed.some(({ table, id }) => table === gone.table && id === gone.id));
 }

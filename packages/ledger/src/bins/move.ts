@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineCommand, missing, stamp, withReason } from '../kernel/command';
+import { defineCommand, missing, nothingElse, stamp, withReason } from '../kernel/command';
 import type { FarmReader } from '../kernel/farm-reader';
 import { blocked, done, forbidden, invalid, invalidField, notFound, type Problem } from '../kernel/outcome';
 import { may } from '../kernel/permission';
@@ -51,10 +51,12 @@ async function unnamedCrop(farm: FarmReader, bin: Bin, changeBu: number): Promis
 }
 
 export const moveGrain = defineCommand({
+  kind: 'action',
   table: 'movements',
   permission: 'member',
   defersTotals: true,
   input: moveInput,
+  refersTo: (move) => ({ bins: [move.binId, move.toBinId], fields: [move.fieldId], crops: [move.crop] }),
   async run(work, move) {
     const { farm } = work;
     const { id, binId, type, measuredBu, note, date = work.today } = move;
@@ -100,10 +102,12 @@ export const moveGrain = defineCommand({
 });
 
 export const voidMovement = defineCommand({
+  kind: 'action',
   table: 'movements',
   permission: 'member',
   defersTotals: true,
   input: withReason,
+  refersTo: nothingElse,
   async run({ farm, actor }, { id, reason }) {
     const movement = await farm.get('movements', id);
     if (!movement) return notFound('movement');

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { byId, defineCommand, missing, saveOf, stamp } from '../kernel/command';
+import { byId, defineCommand, fieldsOf, missing, nothingElse, saveOf, stamp } from '../kernel/command';
 import { blocked, done, hasHistory, notFound } from '../kernel/outcome';
 import { first } from '../kernel/scan';
 import { findCrop } from '../lists/crops';
@@ -17,10 +17,13 @@ const binFields = z.object({
 const BLANK_BIN = { name: '', capacityBu: 0, crop: null, currentBu: 0, needsCount: false, archived: false };
 
 export const saveBin = defineCommand({
+  kind: 'edit',
   table: 'bins',
   permission: 'owner',
   defersTotals: true,
   input: saveOf(binFields, ['name', 'capacityBu']),
+  writes: fieldsOf(binFields),
+  refersTo: ({ changes }) => ({ crops: [changes.crop] }),
   async run(work, { id, isNew, changes }) {
     const stored = await work.farm.get('bins', id);
     if (stored && isNew) return done(id);
@@ -47,9 +50,11 @@ export const saveBin = defineCommand({
 });
 
 export const deleteBin = defineCommand({
+  kind: 'delete',
   table: 'bins',
   permission: 'owner',
   input: byId,
+  refersTo: nothingElse,
   async run({ farm }, { id }) {
     const bin = await farm.get('bins', id);
     if (!bin) return notFound('bin');

@@ -1,4 +1,4 @@
-import { byId, defineCommand, missing } from '../kernel/command';
+import { byId, defineCommand, missing, nothingElse } from '../kernel/command';
 import { done, hasHistory, invalidField, notFound } from '../kernel/outcome';
 import { first } from '../kernel/scan';
 import { itemById } from '../lists/names';
@@ -6,9 +6,11 @@ import { writeTicket } from '../tickets/write-ticket';
 import * as input from '../values/input';
 
 export const mergeBuyer = defineCommand({
+  kind: 'action',
   table: 'buyers',
   permission: 'owner',
   input: byId.extend({ intoId: input.required(input.reference('buyer'), 'Choose the buyer to keep') }),
+  refersTo: ({ intoId }) => ({ buyers: [intoId] }),
   async run(work, { id, intoId }) {
     const { farm } = work;
     const merged = await itemById(farm, 'buyers', id);
@@ -31,9 +33,11 @@ export const mergeBuyer = defineCommand({
 });
 
 export const deleteBuyer = defineCommand({
+  kind: 'delete',
   table: 'buyers',
   permission: 'owner',
   input: byId,
+  refersTo: nothingElse,
   async run({ farm }, { id }) {
     const buyer = await farm.get('buyers', id);
     if (!buyer) return notFound('buyer');

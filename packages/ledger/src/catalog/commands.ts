@@ -3,6 +3,7 @@ import { moveGrain, voidMovement } from '../bins/move';
 import { deleteBin, saveBin } from '../bins/save-bin';
 import { deleteContract, saveContract } from '../contracts/save-contract';
 import type { CommandDefinition } from '../kernel/command';
+import type { TableName } from '../kernel/tables';
 import { saveBuyer, saveCrop, saveField } from '../lists/save-item';
 import { priceContract } from '../money/price-contract';
 import { correctPayment, recordPayment, voidPayment } from '../money/record-payment';
@@ -62,4 +63,26 @@ export interface UncheckedCommand {
 
 export function definitionOf(name: string): CommandDefinition | undefined {
   return Object.hasOwn(COMMANDS, name) ? COMMANDS[name as CommandName] : undefined;
+}
+
+/** For an edit of a record that is already there: each key of its changes, with the field that it sets. */
+export function editedBy({
+  name,
+  input,
+}: UncheckedCommand): [key: string, field: string | null][] | undefined {
+  const definition = definitionOf(name);
+  const { isNew, changes } = Object(input) as { isNew?: unknown; changes?: unknown };
+  if (definition?.kind !== 'edit' || isNew === true) return undefined;
+  return Object.keys(Object(changes)).map((key) => [key, definition.writes.get(key) ?? null]);
+}
+
+/** Every record that a command needs, its own included. One that does not parse needs none. */
+export function referencesOf({ name, input }: UncheckedCommand): { table: TableName; id: string }[] {
+  const definition = definitionOf(name);
+  const parsed = definition?.input.safeParse(input).data;
+  if (!definition || !parsed) return [];
+  const others = Object.entries(definition.refersTo(parsed)).flatMap(([table, ids]) =>
+    ids.flatMap((id) => (id ? [{ table: table as TableName, id }] : [])),
+  );
+  return [{ table: definition.table, id: parsed.id }, ...others];
 }

@@ -1,4 +1,4 @@
-import { byId, type CommandDefinition, defineCommand } from '../kernel/command';
+import { byId, type CommandDefinition, defineCommand, nothingElse } from '../kernel/command';
 import { setFlags } from '../kernel/flag';
 import { done, notFound } from '../kernel/outcome';
 import type { Permission } from '../kernel/permission';
@@ -9,9 +9,11 @@ export function dismissFlags(
   permission: Permission,
 ): CommandDefinition<typeof byId> {
   return defineCommand({
+    kind: 'dismissal',
     table,
     permission,
     input: byId,
+    refersTo: nothingElse,
     async run({ farm }, { id }) {
       const row = await farm.get(table, id);
       if (!row) return notFound(table.slice(0, -1));

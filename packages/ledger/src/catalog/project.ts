@@ -1,16 +1,37 @@
+/** What a member without finance may see of a row, or keep of a command. Both follow from each table's `open` list. */
 import { type Actor, may } from '../kernel/permission';
+import type { Table } from '../kernel/table';
 import type { Row, TableName } from '../kernel/tables';
-import type { Part } from '../tickets/records';
+import { type Command, definitionOf } from './commands';
 import { TABLES } from './tables';
 
 type Viewer = Omit<Actor, 'id'>;
+type Fields = Record<string, unknown>;
 
 export function maySee(viewer: Viewer, table: TableName): boolean {
   return may(viewer, TABLES[table].open === 'nothing' ? 'finance' : 'member');
 }
 
-function openPart({ id, kind, bushels, contractId, soldOn }: Part): Part {
-  return { id, kind, bushels, contractId, unitPrice: null, soldOn };
+export function maySeeAll(viewer: Viewer, table: TableName): boolean {
+  return may(viewer, TABLES[table].open === 'all' ? 'member' : 'finance');
+}
+
+/** The fields with each that is not open, here or in a list's items, replaced by `hidden`. */
+function masked(
+  fields: Fields,
+  open: readonly string[],
+  hidden: null | undefined,
+  openInLists: Table['openInLists'] = {},
+): Fields {
+  const shown: Fields = {};
+  for (const name in fields) {
+    const value = open.includes(name) ? fields[name] : hidden;
+    const openInItems = openInLists[name];
+    if (openInItems && Array.isArray(value))
+      shown[name] = value.map((item) => masked(item, openInItems, hidden));
+    else if (value !== undefined) shown[name] = value;
+  }
+  return shown;
 }
 
 /**
@@ -22,11 +43,31 @@ export function project<T extends TableName, Shown extends Partial<Row<T>>>(
   row: Shown,
   viewer: Viewer,
 ): Shown | undefined {
-  if (!maySee(viewer, table)) return undefined;
-  const open: string | readonly string[] = TABLES[table].open;
-  if (open === 'all' || may(viewer, 'finance')) return row;
-  const shown: Record<string, unknown> = {};
-  for (const field in row) shown[field] = open.includes(field) ? row[field] : null;
-  if (shown.allocations) shown.allocations = (shown.allocations as Part[]).map(openPart);
-  return shown as Shown;
+  if (maySeeAll(viewer, table)) return row;
+  const { open, openInLists } = TABLES[table] as Table;
+  return may(viewer, 'member') && typeof open !== 'string'
+    ? (masked(row, open, null, openInLists) as Shown)
+    : undefined;
+}
+
+/** The parts of a command's input that hold its record's fields. */
+const FIELD_SETS = ['changes', 'suggested', 'seen'];
+
+/** What a member without finance may keep of a command that they once sent: nothing, unless they could send it now. */
+export function projectCommand(command: Command): Command | undefined {
+  const definition = definitionOf(command.name);
+  if (definition?.permission !== 'member') return undefined;
+  const { open, openInLists, schema } = TABLES[definition.table] as Table;
+  if (typeof open === 'string') return open === 'all' ? command : undefined;
+
+  // A key that is no column, such as `hasPhoto`, is open if the field that it stands for is.
+  const shorthand = [...(definition.kind === 'edit' ? definition.writes : [])]
+    .filter(([key, field]) => !(key in schema.shape) && (field === null || open.includes(field)))
+    .map(([key]) => key);
+  const input: Fields = { ...command.input };
+  for (const set of FIELD_SETS) {
+    if (input[set])
+      input[set] = masked(input[set] as Fields, [...open, ...shorthand], undefined, openInLists);
+  }
+  return { ...command, input } as Command;
 }

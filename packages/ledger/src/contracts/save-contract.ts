@@ -1,6 +1,16 @@
 import { z } from 'zod';
 import { contractSaleId } from '../deliveries/sale-id';
-import { byId, defineCommand, missing, question, saveOf, stamp, type Work } from '../kernel/command';
+import {
+  byId,
+  defineCommand,
+  fieldsOf,
+  missing,
+  nothingElse,
+  question,
+  saveOf,
+  stamp,
+  type Work,
+} from '../kernel/command';
 import {
   blocked,
   done,
@@ -141,10 +151,13 @@ export async function changeContract(
 }
 
 export const saveContract = defineCommand({
+  kind: 'edit',
   table: 'contracts',
   permission: 'finance',
   defersTotals: true,
   input: saveOf(contractFields, ['contractNo', 'buyerId', 'crop', 'type', 'bushels', 'startDate', 'endDate']),
+  writes: fieldsOf(contractFields, { closedOn: 'status' }),
+  refersTo: ({ changes }) => ({ buyers: [changes.buyerId], crops: [changes.crop] }),
   async run(work, { id, isNew, changes }) {
     const stored = await work.farm.get('contracts', id);
     if (isNew) return stored ? done(id) : changeContract(work, blankContract(work, id, changes), changes);
@@ -153,9 +166,11 @@ export const saveContract = defineCommand({
 });
 
 export const deleteContract = defineCommand({
+  kind: 'delete',
   table: 'contracts',
   permission: 'owner',
   input: byId,
+  refersTo: nothingElse,
   async run({ farm }, { id }) {
     const contract = await farm.get('contracts', id);
     if (!contract) return notFound('contract');

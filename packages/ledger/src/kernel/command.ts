@@ -33,14 +33,39 @@ export interface Work extends Context {
   confirmed: readonly string[];
 }
 
-export interface CommandDefinition<Input extends z.ZodType<{ id: string }> = z.ZodType<{ id: string }>> {
+/** Ids by table. Blanks are passed over. */
+export type References = { [T in TableName]?: readonly (string | null | undefined)[] };
+
+/** For each key of an edit's `changes`, the field that it sets. Null where that is nobody's edit. */
+export type Writes = ReadonlyMap<string, string | null>;
+
+/**
+ * What a command does to the record that its `id` names, which decides how it meets later work when it is resent.
+ * An `edit` sets the fields in its `changes`, and keeps those that nobody has set since. A `delete` and a `dismissal`
+ * give way to any later edit. An `action` is anything else, and stands whole.
+ */
+type Kind = { kind: 'edit'; writes: Writes } | { kind: 'delete' | 'dismissal' | 'action' };
+
+export type CommandDefinition<Input extends z.ZodType<{ id: string }> = z.ZodType<{ id: string }>> = Kind & {
   /** The table of the record that the outcome's id names. */
   table: TableName;
   permission: Permission;
   input: Input;
+  /** The records that it needs, besides the one that its `id` names. */
+  refersTo(input: z.output<Input>): References;
   /** It neither reads nor needs contract and sale totals, so a batch of them is summed once, at the end. */
   defersTotals?: true;
   run(work: Work, input: z.output<Input>): Promise<Outcome>;
+};
+
+export const nothingElse = (): References => ({});
+
+/** Each key sets the field of its own name, but for those that are another way to say the same thing. */
+export function fieldsOf<Fields extends z.ZodObject>(
+  fields: Fields,
+  sameAs: { [Key in keyof Fields['shape']]?: string | null } = {},
+): Writes {
+  return new Map(Object.keys(fields.shape).map((key) => [key, key in sameAs ? (sameAs[key] ?? null) : key]));
 }
 
 export function defineCommand<Input extends z.ZodType<{ id: string }>>(

@@ -17,6 +17,8 @@ export interface Table<Schema extends z.ZodObject = z.ZodObject, IndexName exten
   indexes: Record<IndexName, Index<FieldOf<Schema>>>;
   /** The allow-list for members without finance: every field, the named ones (the rest read null), or no row. */
   open: 'all' | 'nothing' | readonly FieldOf<Schema>[];
+  /** The same, for the items of an open field that holds a list. */
+  openInLists?: { [Field in FieldOf<Schema>]?: readonly string[] };
   /** Worked out from other rows. No command writes it, and it has no history. */
   derived?: true;
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineCommand, saveOf, type Work } from '../kernel/command';
+import { defineCommand, fieldsOf, nothingElse, saveOf, type Work } from '../kernel/command';
 import { blocked, done, forbidden, notFound, type Outcome } from '../kernel/outcome';
 import { may } from '../kernel/permission';
 import type { Row } from '../kernel/tables';
@@ -58,11 +58,16 @@ async function saveItem<L extends ListName>(
 
 const named = z.object({ name: input.required(input.text('Name'), 'Enter a name'), archived: z.boolean() });
 
+const buyerFields = named.extend({ location: input.text('Location') });
+
 export const saveBuyer = defineCommand({
+  kind: 'edit',
   table: 'buyers',
   permission: 'member',
   defersTotals: true,
-  input: saveOf(named.extend({ location: input.text('Location') }), ['name']),
+  input: saveOf(buyerFields, ['name']),
+  writes: fieldsOf(buyerFields),
+  refersTo: nothingElse,
   run: (work, save) => saveItem(work, 'buyers', { location: null }, save),
 });
 
@@ -71,10 +76,13 @@ const cropFields = named.extend({
 });
 
 export const saveCrop = defineCommand({
+  kind: 'edit',
   table: 'crops',
   permission: 'member',
   defersTotals: true,
   input: saveOf(cropFields, ['name', 'standardLbsPerBu']),
+  writes: fieldsOf(cropFields),
+  refersTo: nothingElse,
   run: (work, save) => saveItem(work, 'crops', { standardLbsPerBu: 0 }, save),
 });
 
@@ -86,10 +94,13 @@ const fieldFields = named.extend({
 });
 
 export const saveField = defineCommand({
+  kind: 'edit',
   table: 'fields',
   permission: 'member',
   defersTotals: true,
   input: saveOf(fieldFields, ['name']),
+  writes: fieldsOf(fieldFields),
+  refersTo: nothingElse,
   run: (work, save) =>
     saveItem(
       work,

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { sourceOfSale } from '../deliveries/sale-id';
+import type { References } from '../kernel/command';
 import * as input from '../values/input';
 import { DEDUCTION_KINDS, PAYMENT_METHODS } from './records';
 
@@ -42,3 +44,13 @@ export const paymentFields = checkFields.extend({
 });
 
 export type PaymentChanges = Partial<z.output<typeof paymentFields>>;
+
+/** The contracts and tickets behind these payments' sales. */
+export function recordsPaid(payments: Pick<PaymentChanges, 'saleId' | 'tickets'>[]): References {
+  const sources = payments.flatMap(({ saleId = '' }) => sourceOfSale(saleId) ?? []);
+  const named = [...sources, ...payments.flatMap(({ tickets = [] }) => tickets)];
+  return {
+    contracts: named.map((each) => ('contractId' in each ? each.contractId : null)),
+    tickets: named.map((each) => ('ticketId' in each ? each.ticketId : null)),
+  };
+}

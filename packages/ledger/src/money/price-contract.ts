@@ -1,7 +1,7 @@
 import { priceOf } from '../contracts/progress';
 import { changeContract, pricingFields } from '../contracts/save-contract';
 import { contractSaleId } from '../deliveries/sale-id';
-import { byId, defineCommand, stamp, withoutUndefined } from '../kernel/command';
+import { byId, defineCommand, nothingElse, stamp, withoutUndefined } from '../kernel/command';
 import { blocked, done, invalidField, notFound } from '../kernel/outcome';
 import { reassignOldest } from '../tickets/reassign';
 import { subtract } from '../values/exact';
@@ -10,6 +10,8 @@ import * as input from '../values/input';
 
 /** Prices all of a Basis or HTA contract, or splits off the priced bushels as a contract with its own sale. */
 export const priceContract = defineCommand({
+  // Not an edit: its changes may go to a new contract that it splits off.
+  kind: 'action',
   table: 'contracts',
   permission: 'finance',
   input: byId.extend({
@@ -19,6 +21,7 @@ export const priceContract = defineCommand({
     childId: input.id,
     changes: pricingFields.partial().transform(withoutUndefined),
   }),
+  refersTo: nothingElse,
   async run(work, { id, bushels, childId, changes }) {
     const { farm } = work;
     const parent = await farm.get('contracts', id);

@@ -1,9 +1,17 @@
-import { defineCommand, question, withoutUndefined, withReason, type Work } from '../kernel/command';
+import {
+  defineCommand,
+  fieldsOf,
+  nothingElse,
+  question,
+  withoutUndefined,
+  withReason,
+  type Work,
+} from '../kernel/command';
 import { setFlags } from '../kernel/flag';
 import { blocked, done, invalidField, isRefused, notFound, type Outcome } from '../kernel/outcome';
 import { sumOf } from '../values/exact';
 import * as input from '../values/input';
-import { type PaymentChanges, paymentFields } from './payment-fields';
+import { type PaymentChanges, paymentFields, recordsPaid } from './payment-fields';
 import type { Deduction, Payment } from './records';
 import { blankPayment, flagPayment, writePayment } from './write-payment';
 
@@ -29,12 +37,14 @@ async function changePayment(work: Work, before: Payment, changes: PaymentChange
 }
 
 export const recordPayment = defineCommand({
+  kind: 'action',
   table: 'payments',
   permission: 'finance',
   input: paymentFields
     .partial()
     .extend({ id: input.id, ...paymentFields.pick({ saleId: true, amount: true }).shape })
     .transform(withoutUndefined),
+  refersTo: (payment) => recordsPaid([payment]),
   async run(work, { id, ...fields }) {
     return (await work.farm.get('payments', id))
       ? done(id)
@@ -43,9 +53,12 @@ export const recordPayment = defineCommand({
 });
 
 export const correctPayment = defineCommand({
+  kind: 'edit',
   table: 'payments',
   permission: 'finance',
   input: withReason.extend({ changes: paymentFields.partial().transform(withoutUndefined) }),
+  writes: fieldsOf(paymentFields, { deductionLines: 'deductions' }),
+  refersTo: ({ changes }) => recordsPaid([changes]),
   async run(work, { id, reason, changes }) {
     const payment = await work.farm.get('payments', id);
     if (!payment) return notFound('payment');
@@ -56,9 +69,11 @@ export const correctPayment = defineCommand({
 });
 
 export const voidPayment = defineCommand({
+  kind: 'action',
   table: 'payments',
   permission: 'finance',
   input: withReason,
+  refersTo: nothingElse,
   async run({ farm, now }, { id, reason }) {
     const payment = await farm.get('payments', id);
     if (!payment) return notFound('payment');

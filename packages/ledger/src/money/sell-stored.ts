@@ -14,6 +14,7 @@ import * as input from '../values/input';
 
 /** Sells grain that sits at an elevator, at a spot price or on a contract, taking the oldest loads first. */
 export const sellStored = defineCommand({
+  kind: 'action',
   table: 'holdings',
   permission: 'finance',
   input: z.object({
@@ -25,6 +26,7 @@ export const sellStored = defineCommand({
     unitPrice: input.price('Price').default(null),
     contractId: input.reference('contract').default(null),
   }),
+  refersTo: (sale) => ({ buyers: [sale.buyerId], crops: [sale.crop], contracts: [sale.contractId] }),
   async run(work, { id, bushels, date, unitPrice, contractId, ...given }) {
     const { farm } = work;
     const buyer = await itemById(farm, 'buyers', given.buyerId);

@@ -1,13 +1,19 @@
 /** One check that pays many tickets over several sales. It is stored as one payment for each sale. */
 import { z } from 'zod';
-import { byId, defineCommand, question } from '../kernel/command';
+import { byId, defineCommand, nothingElse, question } from '../kernel/command';
 import type { FarmReader } from '../kernel/farm-reader';
 import { done, invalidField, isRefused, notFound, type Warning } from '../kernel/outcome';
 import { first } from '../kernel/scan';
 import { add, subtract, sumOf } from '../values/exact';
 import { formatDollars } from '../values/format';
 import * as input from '../values/input';
-import { checkFields, deductionLines, MAX_TICKETS_PER_CHECK, paidTickets } from './payment-fields';
+import {
+  checkFields,
+  deductionLines,
+  MAX_TICKETS_PER_CHECK,
+  paidTickets,
+  recordsPaid,
+} from './payment-fields';
 import { saleFacts, valueOf } from './sale';
 import { blankPayment, flagPayment, writePayment } from './write-payment';
 
@@ -86,6 +92,7 @@ function photoKeyOf(settlementId: string): string {
 }
 
 export const recordSettlement = defineCommand({
+  kind: 'action',
   table: 'payments',
   permission: 'finance',
   input: checkFields.extend({
@@ -95,6 +102,7 @@ export const recordSettlement = defineCommand({
     lines: z.array(lineSchema).min(1, 'Tick the tickets that this check pays').max(MAX_TICKETS_PER_CHECK),
     hasPhoto: z.boolean().default(false),
   }),
+  refersTo: ({ lines }) => recordsPaid(lines),
   async run(work, { id: settlementId, checkTotal, lines, hasPhoto, ...check }) {
     const paymentId = (at: number): string => `${settlementId}:${at + 1}`;
     if (await first(work.farm, 'payments', { index: 'bySettlement', key: [settlementId] }))
@@ -128,9 +136,11 @@ export const recordSettlement = defineCommand({
 
 /** For a sheet that is photographed after its check was recorded. */
 export const attachSettlementPhoto = defineCommand({
+  kind: 'action',
   table: 'payments',
   permission: 'finance',
   input: byId,
+  refersTo: nothingElse,
   async run({ farm }, { id }) {
     const payments = await farm.range('payments', { index: 'bySettlement', key: [id] });
     if (!payments[0]) return notFound('settlement');

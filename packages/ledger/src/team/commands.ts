@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { byId, defineCommand, withoutUndefined, type Work } from '../kernel/command';
+import { byId, defineCommand, fieldsOf, nothingElse, withoutUndefined, type Work } from '../kernel/command';
 import { blocked, done, notFound, type Outcome } from '../kernel/outcome';
 import * as input from '../values/input';
 import { type Member, ROLES } from './records';
@@ -16,9 +16,12 @@ async function changeMember(work: Work, id: string, change: (member: Member) => 
 const memberFields = z.object({ role: input.choice('Role', ROLES), canFinance: z.boolean() });
 
 export const updateMember = defineCommand({
+  kind: 'edit',
   table: 'members',
   permission: 'owner',
   input: byId.extend({ changes: memberFields.partial().transform(withoutUndefined) }),
+  writes: fieldsOf(memberFields),
+  refersTo: nothingElse,
   run: (work, { id, changes }) =>
     changeMember(work, id, (member) => {
       const role = changes.role ?? member.role;
@@ -29,17 +32,21 @@ export const updateMember = defineCommand({
 });
 
 export const removeMember = defineCommand({
+  kind: 'action',
   table: 'members',
   permission: 'owner',
   input: byId,
+  refersTo: nothingElse,
   run: (work, { id }) => changeMember(work, id, (member) => ({ ...member, status: 'removed' })),
 });
 
 /** Lets a member whom a restore suspended back in. */
 export const confirmMember = defineCommand({
+  kind: 'action',
   table: 'members',
   permission: 'owner',
   input: byId,
+  refersTo: nothingElse,
   run: (work, { id }) => changeMember(work, id, (member) => ({ ...member, status: 'active' })),
 });
 

@@ -1,4 +1,4 @@
-import { byId, defineCommand } from '../kernel/command';
+import { byId, defineCommand, nothingElse } from '../kernel/command';
 import { done, notFound } from '../kernel/outcome';
 import { findCrop } from '../lists/crops';
 import { matchBuyer } from '../lists/match-buyer';
@@ -116,10 +116,12 @@ async function fill(farm: FarmReader, draft: Ticket, result: GivenResult): Promi
 
 /** Fills a Draft from the reader, in place of any earlier reading. What people typed stays. */
 export const readTicket = defineCommand({
+  kind: 'action',
   table: 'tickets',
   permission: 'member',
   defersTotals: true,
   input: byId.extend({ reading: resultSchema }),
+  refersTo: nothingElse,
   async run(work, { id, reading }) {
     const draft = await work.farm.get('tickets', id);
     if (!draft && work.arrival !== 'pushed') return notFound('ticket');

@@ -97,4 +97,5 @@ export const tickets = defineTable({
     byFlag: { by: ['flagged'], order: [] },
   },
   open: z.object(openFields).keyof().options,
+  openInLists: { allocations: ['id', 'kind', 'bushels', 'contractId', 'soldOn'] },
 });

@@ -1,4 +1,4 @@
-import { defineCommand, question, saveOf, stamp, type Work } from '../kernel/command';
+import { defineCommand, fieldsOf, question, saveOf, stamp, type Work } from '../kernel/command';
 import { addFlags, type Flag } from '../kernel/flag';
 import {
   blocked,
@@ -118,10 +118,19 @@ async function changeTicket(work: Work, before: Ticket, given: TicketChanges): P
 }
 
 export const saveTicket = defineCommand({
+  kind: 'edit',
   table: 'tickets',
   permission: 'member',
   defersTotals: true,
   input: saveOf(ticketFields, ['status']),
+  writes: fieldsOf(ticketFields, { contractId: 'allocations', unitPrice: 'allocations', hasPhoto: null }),
+  refersTo: ({ changes }) => ({
+    buyers: [changes.buyerId],
+    crops: [changes.crop],
+    bins: [changes.binId],
+    fields: [changes.fieldId],
+    contracts: [changes, ...(changes.allocations ?? [])].map(({ contractId }) => contractId),
+  }),
   async run(work, { id, isNew, changes: { isOpeningBalance = false, ...changes } }) {
     const stored = await work.farm.get('tickets', id);
     if (stored) return isNew ? done(id) : changeTicket(work, stored, changes);

@@ -1,4 +1,4 @@
-import { byId, defineCommand, withReason, type Work } from '../kernel/command';
+import { byId, defineCommand, nothingElse, withReason, type Work } from '../kernel/command';
 import { setFlags } from '../kernel/flag';
 import { blocked, done, notFound, type Notice } from '../kernel/outcome';
 import { unflagLastTwin } from './duplicates';
@@ -13,10 +13,12 @@ async function reverse(work: Work, ticket: Ticket, voidReason: string | null): P
 }
 
 export const voidTicket = defineCommand({
+  kind: 'action',
   table: 'tickets',
   permission: 'member',
   defersTotals: true,
   input: withReason,
+  refersTo: nothingElse,
   async run(work, { id, reason }) {
     const ticket = await work.farm.get('tickets', id);
     if (!ticket) return notFound('ticket');
@@ -25,9 +27,11 @@ export const voidTicket = defineCommand({
 });
 
 export const deleteTicket = defineCommand({
+  kind: 'delete',
   table: 'tickets',
   permission: 'owner',
   input: byId,
+  refersTo: nothingElse,
   async run(work, { id }) {
     const ticket = await work.farm.get('tickets', id);
     if (!ticket) return notFound('ticket');

@@ -1,4 +1,4 @@
-import type { Command, Row, TableName } from '@grain/ledger';
+import { type Command, project, projectCommand, type Row, type TableName } from '@grain/ledger';
 import type { Receipt } from '../protocol';
 
 /** A row as a command left it on this device. */
@@ -31,4 +31,19 @@ export function inSendingOrder(entries: Iterable<Entry>): Entry[] {
 
 export function withoutEffects({ effects: _, ...entry }: Entry): Entry {
   return entry;
+}
+
+const DRIVER = { role: 'employee', canFinance: false, status: 'active' } as const;
+
+function differ(a: unknown, b: unknown): boolean {
+  return JSON.stringify(a) !== JSON.stringify(b);
+}
+
+export function holdsMoney({ command }: Entry): boolean {
+  return differ(command, projectCommand(command));
+}
+
+/** Whether the rows that the command left behind have anything in them that a driver may not see. */
+export function showsMoney({ effects = [] }: Entry): boolean {
+  return effects.some(({ table, after }) => after && differ(after, project(table, after, DRIVER)));
 }

@@ -1,7 +1,7 @@
+import { projectCommand } from '@grain/ledger';
 import type { Shelf } from '../device/shelf';
-import { type Entry, withoutEffects } from './entry';
+import { type Entry, holdsMoney, withoutEffects } from './entry';
 import type { Outbox } from './outbox';
-import { holdsMoney, withoutMoney } from './without-money';
 
 /** How long a device keeps what the server has acknowledged, in case the server is restored from a backup. */
 export const KEEP_SENT_MS = 30 * 24 * 60 * 60 * 1000;
@@ -10,7 +10,7 @@ export const ENTRIES_A_KEY = 500;
 
 function moneyless(entries: Entry[]): Entry[] {
   return entries.flatMap((entry) => {
-    const command = withoutMoney(entry.command);
+    const command = projectCommand(entry.command);
     return command ? [{ ...entry, command }] : [];
   });
 }
@@ -45,7 +45,7 @@ export class SentCommands {
     await this.outbox.put(
       entries.map(({ receipt, ...entry }) => ({
         ...withoutEffects(entry),
-        command: (!mayHoldMoney && withoutMoney(entry.command)) || entry.command,
+        command: (!mayHoldMoney && projectCommand(entry.command)) || entry.command,
         firstVersion: entry.firstVersion ?? receipt?.version,
       })),
     );

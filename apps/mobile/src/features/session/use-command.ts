@@ -1,4 +1,11 @@
-import type { Command, Outcome, Refusal, Warning, WarningCode } from '@grain/ledger';
+import {
+  COMMANDS,
+  type Command,
+  type Outcome,
+  type Refusal,
+  type Warning,
+  type WarningCode,
+} from '@grain/ledger';
 import { router } from 'expo-router';
 import { useCallback } from 'react';
 
@@ -45,7 +52,7 @@ async function isConfirmed({ code, message, recordId }: Warning): Promise<boolea
 }
 
 function showRefusal({ name }: Command, { message, problems }: Refusal, form?: StatusTarget): void {
-  const title = name.endsWith('.delete') ? 'Not deleted' : 'Not saved';
+  const title = COMMANDS[name].kind === 'delete' ? 'Not deleted' : 'Not saved';
   if (!form) void ask({ title, message, choices: [{ label: 'OK', value: true }] });
   else if (!problems?.length) setFormStatus(form, { problem: message });
   else
