@@ -9,6 +9,7 @@ import { amongFields, nextToFields, smallPrint, startsAsField } from './small-pr
 import { detectLines, USUAL_PIXELS, type Layout } from './text/detect';
 import { findPaper } from './text/paper-edges';
 import type { Picture } from './text/picture';
+import type { PlacedWords } from './text/placed-words';
 import { LOOKS } from './text/recognise';
 import { Sheet } from './text/sheet';
 import type { Strip } from './text/strips';
@@ -23,6 +24,12 @@ export interface Attempt {
   ticket: Ticket;
 }
 
+/** Gives every line one look, and a second if it is unclear. */
+async function readEveryLine(sheet: Sheet): Promise<void> {
+  await sheet.lookAt(sheet.strips.filter((strip) => sheet.looksAt(strip) === 0));
+  await sheet.lookAt(sheet.strips.filter((strip) => sureOf(sheet.glyphsOf(strip)) < 0.95));
+}
+
 /** Reads as little as will settle the ticket: the short lines, then small print if need be, then the doubtful again. */
 async function readSheet(sheet: Sheet, hints: FarmHints, allText: boolean): Promise<Attempt> {
   const unread = (strips: Strip[]): Strip[] => strips.filter((strip) => sheet.looksAt(strip) === 0);
@@ -32,9 +39,9 @@ async function readSheet(sheet: Sheet, hints: FarmHints, allText: boolean): Prom
     page = new Page(sheet.lines, page);
     return { sheet, page, ticket: findFields(page, hints) };
   };
-  const waiting = allText ? [] : smallPrint(sheet.strips);
+  if (allText) await readEveryLine(sheet);
+  const waiting = smallPrint(sheet.strips);
   let attempt = await after(unread(sheet.strips.filter((strip) => !waiting.includes(strip))));
-  if (allText) attempt = await after(sheet.strips.filter((strip) => sureOf(sheet.glyphsOf(strip)) < 0.95));
   const peeked = new Set<Strip>();
   for (;;) {
     const wanted = amongFields(unread(waiting), attempt.ticket);
@@ -81,6 +88,14 @@ export async function layOut(
   const layout = await detectLines(picture, corners, pixels);
   if (!layout.runsOff || crop || corners === WHOLE_PHOTO) return { layout, corners };
   return { layout: await detectLines(picture, WHOLE_PHOTO, 1.5 * pixels), corners: WHOLE_PHOTO };
+}
+
+/** Every line of any paper, small print included, stood upright. */
+export async function readWords(picture: Picture): Promise<PlacedWords> {
+  const { layout } = await layOut(picture, undefined, CLOSER * USUAL_PIXELS);
+  const sheet = await standUpright(new Sheet(picture, layout));
+  await readEveryLine(sheet);
+  return sheet.words;
 }
 
 /** Reads a ticket at first sight, from lines that were already `laidOut` if there are any. */

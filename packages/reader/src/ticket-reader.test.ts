@@ -71,6 +71,13 @@ describe('reads', () => {
     expect(lines?.map(({ text }) => text).join('\n')).toMatch(/THREE ?FORKS[^]*W-2587/);
   });
 
+  test('any page as placed words, which are plain data', async () => {
+    const words = await reader.readWords(await sharp(CORN).rotate(180).toBuffer());
+    const texts = words.lines.map(({ glyphs }) => glyphs.map(({ char }) => char).join(''));
+    expect(texts.join('\n')).toMatch(/Cedar ?Bluff[^]*9428688[^]*530\.50/i);
+    expect(JSON.parse(JSON.stringify(words))).toEqual(words);
+  });
+
   test('pixels in any byte order, from the middle of a buffer', async () => {
     const { data, info } = await sharp(CORN).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
     const padded = new Uint8Array(data.length + 8);

@@ -2,18 +2,21 @@ import { isScaleTicket } from './fields/find-fields';
 import { WHOLE_PHOTO, type Corners, type PhotoCropper, type Pixels } from './photo';
 import type { ReaderPlatform } from './platform';
 import { ReadError } from './read-error';
-import { readPicture } from './read-picture';
+import { readPicture, readWords } from './read-picture';
 import type { TicketReader } from './reading';
 import { isConvex, turned } from './text/geometry';
 import { loadModels, type RunModel } from './text/models';
 import { findPaper } from './text/paper-edges';
 import { preparePicture, straighten } from './text/picture';
+import type { PlacedWords } from './text/placed-words';
 import { withTimeLimit } from './time-limit';
 import { toReading } from './to-reading';
 
 export interface BundledReader<Photo> extends TicketReader<Photo>, PhotoCropper<Photo> {
   /** Loads the models ahead of the first photo. */
   warmUp(): Promise<void>;
+  /** All the print on a page of any kind. */
+  readWords(photo: Photo): Promise<PlacedWords>;
 }
 
 /** Corners dragged across each other enclose nothing, and the whole photo is safer than none. */
@@ -80,6 +83,13 @@ export function createTicketReader<Photo>(platform: ReaderPlatform<Photo>): Bund
         },
         signal,
       );
+    },
+
+    readWords(photo) {
+      return withPhoto(photo, async (run, pixels) => {
+        if (isSliver(pixels)) throw new ReadError('unreadable');
+        return readWords(await preparePicture(run, pixels));
+      });
     },
 
     findCorners(photo) {

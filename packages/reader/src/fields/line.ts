@@ -1,6 +1,6 @@
 import type { Glyph } from '../text/recognise';
 
-export type { Line } from '../text/sheet';
+export type { Line } from '../text/placed-words';
 
 export function textOf(glyphs: readonly Glyph[]): string {
   return glyphs.map((glyph) => glyph.char).join('');

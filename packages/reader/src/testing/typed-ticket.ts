@@ -1,7 +1,7 @@
 import { findFields, isScaleTicket } from '../fields/find-fields';
 import { Page } from '../fields/page';
 import type { FarmHints } from '../reading';
-import type { Line } from '../text/sheet';
+import type { Line } from '../text/placed-words';
 
 const [PITCH, HEIGHT, LEADING] = [10, 20, 26];
 

@@ -2,14 +2,9 @@ import { consensus, type Opinion } from './consensus';
 import type { Layout } from './detect';
 import { clamp, turned } from './geometry';
 import type { Picture, View } from './picture';
+import type { Line, PlacedWords } from './placed-words';
 import { LOOKS, recognise, type Glyph, type Look } from './recognise';
 import { middleAt, upsideDown, type Strip } from './strips';
-
-/** A line of print, read and placed on an upright page. */
-export interface Line {
-  strip: Strip;
-  glyphs: Glyph[];
-}
 
 const PEEK_HEIGHTS = 4;
 /** The recogniser steps 8 pixels, and needs a step between twin characters. */
@@ -34,6 +29,10 @@ export class Sheet {
     return this.strips
       .flatMap((strip) => this.read.get(strip)?.line ?? [])
       .filter((line) => line.glyphs.length > 0);
+  }
+
+  get words(): PlacedWords {
+    return { width: this.view.width, height: this.view.height, lines: this.lines };
   }
 
   looksAt(strip: Strip): number {
