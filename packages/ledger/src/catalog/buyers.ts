@@ -1,9 +1,29 @@
 import { byId, defineCommand, missing, nothingElse } from '../kernel/command';
 import { done, hasHistory, invalidField, notFound } from '../kernel/outcome';
 import { first } from '../kernel/scan';
+import type { IndexName, Row, TableName } from '../kernel/tables';
 import { itemById } from '../lists/names';
+import type { Ticket } from '../tickets/records';
 import { writeTicket } from '../tickets/write-ticket';
 import * as input from '../values/input';
+
+type NamingBuyer = { [T in TableName]: 'buyerId' extends keyof Row<T> ? T : never }[TableName];
+
+/** What a merge does with each table that has a `buyerId`. A new one must say, and needs a `byBuyer` index to be moved. */
+const ON_MERGE = {
+  tickets: 'moved',
+  contracts: 'moved',
+  payments: 'moved',
+  sales: 'moved',
+  deliveries: 'follows',
+  holdings: 'follows',
+} as const satisfies { [T in NamingBuyer]: 'follows' | ('byBuyer' extends IndexName<T> ? 'moved' : never) };
+
+type Moved = { [T in NamingBuyer]: (typeof ON_MERGE)[T] extends 'moved' ? T : never }[NamingBuyer];
+
+const BUYERS_TABLES = (Object.keys(ON_MERGE) as NamingBuyer[]).filter(
+  (table): table is Moved => ON_MERGE[table] === 'moved',
+);
 
 export const mergeBuyer = defineCommand({
   kind: 'action',
@@ -20,11 +40,11 @@ export const mergeBuyer = defineCommand({
     if (id === intoId) return invalidField('intoId', 'Choose a different buyer to merge into');
     if (merged.id === kept.id) return done(kept.id);
 
-    const theirs = { index: 'byBuyer', key: [merged.id] } as const;
-    const buyerId = kept.id;
-    for (const ticket of await farm.range('tickets', theirs)) await writeTicket(work, { ...ticket, buyerId });
-    for (const table of ['contracts', 'payments', 'sales'] as const) {
-      for (const row of await farm.range(table, theirs)) await farm.put(table, { ...row, buyerId });
+    for (const table of BUYERS_TABLES) {
+      for (const row of await farm.range(table, { index: 'byBuyer', key: [merged.id] })) {
+        if (table === 'tickets') await writeTicket(work, { ...(row as Ticket), buyerId: kept.id });
+        else await farm.put<Moved>(table, { ...row, buyerId: kept.id });
+      }
     }
     const aliases = await farm.range('buyers', { index: 'byAlias', key: [merged.id] });
     for (const alias of [merged, ...aliases]) await farm.put('buyers', { ...alias, aliasOf: kept.id });
@@ -41,7 +61,7 @@ export const deleteBuyer = defineCommand({
   async run({ farm }, { id }) {
     const buyer = await farm.get('buyers', id);
     if (!buyer) return notFound('buyer');
-    for (const table of ['tickets', 'contracts', 'payments'] as const) {
+    for (const table of BUYERS_TABLES) {
       if (await first(farm, table, { index: 'byBuyer', key: [id] })) return hasHistory(buyer.name);
     }
     const aliases = await farm.range('buyers', { index: 'byAlias', key: [id] });

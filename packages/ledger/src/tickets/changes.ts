@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { PART_KINDS } from '../deliveries/records';
+import { pluck } from '../values/field';
 import * as input from '../values/input';
+import { TICKET_FIELDS } from './fields';
 
 export const MAX_PARTS = 100;
 
@@ -22,37 +24,25 @@ const partInput = z.object({
 
 export type PartChange = z.output<typeof partInput>;
 
-/** What is printed on a ticket. */
-export const printedFields = z.object({
-  ticketNo: input.text('Ticket number', 40),
-  date: input.day,
-  crop: input.text('Crop'),
-  grossLbs: input.pounds('Gross'),
-  tareLbs: input.pounds('Tare', 0),
-  /** Used only when gross or tare is missing. */
-  netLbs: input.pounds('Net weight'),
-  moisturePct: input.percent('Moisture', 40),
-  testWeight: input.poundsPerBushel('Test weight'),
-  dockagePct: input.percent('Dockage', 20),
-  foreignMaterialPct: input.percent('Foreign material', 100),
-  /** Giving it overrides the scale bushels. Null goes back to them. */
-  netBushels: input.bushels('Net bushels'),
+export const ticketFields = z.object({
+  ...pluck(TICKET_FIELDS, 'input'),
+  allocations: z.array(partInput).min(1).max(MAX_PARTS),
+  hasPhoto: z.literal(true),
 });
 
-export const ticketFields = printedFields.extend({
-  status: input.choice('Status', ['draft', 'reviewed']),
-  buyerId: input.reference('buyer'),
-  cropYear: input.cropYear,
-  binId: input.reference('bin'),
-  fieldId: input.reference('field'),
-  allocations: z.array(partInput).min(1).max(MAX_PARTS),
-  /** Short for one part on a contract. */
-  contractId: input.reference('contract'),
-  /** Short for one part sold spot. */
-  unitPrice: input.price('Price'),
-  isOpeningBalance: z.boolean(),
-  hasPhoto: z.literal(true),
-  note: input.note('Note'),
+/** What the reader looks for on a ticket. */
+export const printedFields = ticketFields.pick({
+  ticketNo: true,
+  date: true,
+  crop: true,
+  grossLbs: true,
+  tareLbs: true,
+  netLbs: true,
+  moisturePct: true,
+  testWeight: true,
+  dockagePct: true,
+  foreignMaterialPct: true,
+  netBushels: true,
 });
 
 export type TicketChanges = Partial<z.output<typeof ticketFields>>;

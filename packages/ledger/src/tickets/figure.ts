@@ -3,43 +3,26 @@ import type { Problem } from '../kernel/outcome';
 import { defaultCropYear } from '../lists/crops';
 import { DECIMALS, divide } from '../values/exact';
 import type { TicketChanges } from './changes';
+import { TICKET_FIELDS } from './fields';
 import { AT_ELEVATOR } from './parts';
 import type { Ticket } from './records';
 
 export const NO_DATE_YET = '9999-12-31';
 
+const ALL_NULL = Object.fromEntries(Object.keys(TICKET_FIELDS).map((name) => [name, null])) as Record<
+  keyof Ticket,
+  null
+>;
+
 export function blankTicket(id: string, entered: Pick<Ticket, 'createdBy' | 'entry' | 'updatedAt'>): Ticket {
   return {
+    ...ALL_NULL,
     id,
     status: 'draft',
-    ticketNo: null,
-    date: null,
-    buyerId: null,
-    crop: null,
-    cropYear: null,
-    grossLbs: null,
-    tareLbs: null,
-    netLbs: null,
-    moisturePct: null,
-    testWeight: null,
-    dockagePct: null,
-    foreignMaterialPct: null,
-    standardLbsPerBu: null,
-    scaleBushels: null,
-    netBushels: null,
-    overriddenBy: null,
-    binId: null,
-    fieldId: null,
     allocations: [AT_ELEVATOR],
-    contractId: null,
-    unitPrice: null,
     isOpeningBalance: false,
-    photoKey: null,
     aiFields: {},
-    note: null,
-    voidReason: null,
     locked: false,
-    paidSaleIds: null,
     numberKey: '',
     sortDate: NO_DATE_YET,
     flags: [],

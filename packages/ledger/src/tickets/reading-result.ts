@@ -16,7 +16,7 @@ import {
   valueIn,
   withoutImpossible,
 } from './reading';
-import { boxSchema } from './records';
+import { boxSchema } from './shapes';
 
 /** The most that a doubted field's confidence can be. */
 export const DOUBTED = 0.6;

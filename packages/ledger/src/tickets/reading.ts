@@ -2,7 +2,7 @@
 import type { z } from 'zod';
 import * as input from '../values/input';
 import { printedFields } from './changes';
-import type { boxSchema } from './records';
+import type { boxSchema } from './shapes';
 
 const readFields = printedFields.extend({
   buyer: input.text('Buyer'),

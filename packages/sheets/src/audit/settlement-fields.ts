@@ -1,8 +1,8 @@
 import { CONTRACT_NO } from '../import/shared-fields';
-import { TICKET_FIELDS } from '../import/ticket-fields';
+import { TICKET_COLUMNS } from '../import/ticket-fields';
 import type { Fields } from '../reading/field';
 
-const { ticketNo, date, netBushels, netLbs } = TICKET_FIELDS;
+const { ticketNo, date, netBushels, netLbs } = TICKET_COLUMNS;
 
 export const SETTLEMENT_FIELDS = {
   ticketNo,

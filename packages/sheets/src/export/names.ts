@@ -1,4 +1,4 @@
-import { allCrops, type Contract, itemsOf, type FarmReader } from '@grain/ledger';
+import { allCrops, type Contract, type FarmReader, itemsOf } from '@grain/ledger';
 
 type Lookup<T> = (id: string | null) => T | undefined;
 
@@ -35,4 +35,8 @@ export async function namesIn(farm: FarmReader): Promise<Names> {
 /** `applied_to_account` as "Applied to account". */
 export function asWords(code: string): string {
   return code === 'hta' ? 'HTA' : code.charAt(0).toUpperCase() + code.slice(1).replaceAll('_', ' ');
+}
+
+export function yes(isSo: boolean): string | null {
+  return isSo ? 'Yes' : null;
 }

@@ -1,57 +1,17 @@
 /** The columns of each exported list. Those of tickets, contracts and bins are ones that import knows by name. */
-import { DEDUCTION_KINDS, exact, remainingBu, type Row, sourceOfSale } from '@grain/ledger';
-import type { ExportColumn } from '../files/export-list';
-import { writeSplit } from '../split';
-import { asWords, type Names } from './names';
+import { DEDUCTION_KINDS, exact, remainingBu, type Row, sourceOfSale, type TableName } from '@grain/ledger';
+import { asWords, type Names, yes } from './names';
+import { type RecordColumn, ticketColumns } from './ticket-columns';
 
 export interface ColumnContext extends Names {
   /** Looks at the tickets that the rows name. */
   ticketNo: (id: string | null) => string | null | undefined;
 }
 
-export interface RecordColumn<Item> extends ExportColumn<Item> {
-  /** Left out for members without finance. Their rows are projected as well, so this only tidies the file. */
-  isMoney?: true;
-}
-
-type Columns<T extends ExportTable> = RecordColumn<Row<T>>[];
+type Columns<T extends TableName> = RecordColumn<Row<T>>[];
 
 const recordId = { title: 'Record ID', value: ({ id }: { id: string }) => id };
 const archived = { title: 'Archived', value: (row: { archived: boolean }) => yes(row.archived) };
-
-function yes(isSo: boolean): string | null {
-  return isSo ? 'Yes' : null;
-}
-
-function tickets(names: ColumnContext): Columns<'tickets'> {
-  return [
-    { title: 'Ticket Number', value: (row) => row.ticketNo },
-    { title: 'Date', kind: 'day', value: (row) => row.date },
-    { title: 'Buyer', value: (row) => names.buyer(row.buyerId) },
-    { title: 'Crop', value: (row) => names.crop(row.crop) },
-    { title: 'Crop Year', kind: 'number', value: (row) => row.cropYear },
-    { title: 'Status', value: (row) => asWords(row.status) },
-    { title: 'Gross Lbs', kind: 'pounds', value: (row) => row.grossLbs },
-    { title: 'Tare Lbs', kind: 'pounds', value: (row) => row.tareLbs },
-    { title: 'Net Lbs', kind: 'pounds', value: (row) => row.netLbs },
-    { title: 'Moisture %', kind: 'number', value: (row) => row.moisturePct },
-    { title: 'Test Weight', kind: 'number', value: (row) => row.testWeight },
-    { title: 'Dockage %', kind: 'number', value: (row) => row.dockagePct },
-    { title: 'Foreign Material %', kind: 'number', value: (row) => row.foreignMaterialPct },
-    { title: 'Net Bushels', kind: 'bushels', value: (row) => row.netBushels },
-    { title: 'Scale Bushels', kind: 'bushels', value: (row) => row.scaleBushels },
-    { title: 'Lbs per Bushel', kind: 'number', value: (row) => row.standardLbsPerBu },
-    { title: 'Contract', value: (row) => names.contract(row.contractId) },
-    { title: 'Spot Price', kind: 'price', isMoney: true, value: (row) => row.unitPrice },
-    { title: 'Split', value: (row) => writeSplit(row, names.contract) },
-    { title: 'Bin', value: (row) => names.bin(row.binId) },
-    { title: 'Field', value: (row) => names.field(row.fieldId) },
-    { title: 'Opening Balance', value: (row) => yes(row.isOpeningBalance) },
-    { title: 'Note', value: (row) => row.note },
-    { title: 'Void Reason', value: (row) => row.voidReason },
-    recordId,
-  ];
-}
 
 function contracts(names: ColumnContext): Columns<'contracts'> {
   return [
@@ -195,22 +155,9 @@ function fields(): Columns<'fields'> {
   ];
 }
 
-export const EXPORT_TABLES = [
-  'tickets',
-  'contracts',
-  'bins',
-  'movements',
-  'sales',
-  'payments',
-  'buyers',
-  'crops',
-  'fields',
-] as const;
-
-export type ExportTable = (typeof EXPORT_TABLES)[number];
-
-export const RECORD_COLUMNS: { [T in ExportTable]: (names: ColumnContext) => Columns<T> } = {
-  tickets,
+/** Every table is here, so that a new one is exported or does not compile. Null says that it has no list of its own. */
+const LISTS = {
+  tickets: (names: ColumnContext): Columns<'tickets'> => [...ticketColumns(names), recordId],
   contracts,
   bins,
   movements,
@@ -219,4 +166,17 @@ export const RECORD_COLUMNS: { [T in ExportTable]: (names: ColumnContext) => Col
   buyers,
   crops,
   fields,
-};
+  // Only in the download of everything.
+  members: null,
+  // These only index the tickets.
+  deliveries: null,
+  holdings: null,
+} satisfies { [T in TableName]: ((names: ColumnContext) => Columns<T>) | null };
+
+export type ExportTable = { [T in TableName]: (typeof LISTS)[T] extends null ? never : T }[TableName];
+
+export const EXPORT_TABLES = (Object.keys(LISTS) as TableName[]).filter(
+  (table): table is ExportTable => LISTS[table] !== null,
+);
+
+export const RECORD_COLUMNS: { [T in ExportTable]: (names: ColumnContext) => Columns<T> } = LISTS;

@@ -1,4 +1,31 @@
+import { type ShownField, TICKET_FIELDS } from '@grain/ledger';
 import type { Field } from '../reading/field';
+
+/** How a cell is read for each kind of field that may have headings. */
+const READ_AS = {
+  text: 'text',
+  code: 'code',
+  day: 'day',
+  pounds: 'pounds',
+  bushels: 'bushels',
+  percent: 'percent',
+  lbsPerBu: 'percent',
+  price: 'price',
+} as const;
+
+type Headed = ShownField & { kind: keyof typeof READ_AS; headings: string };
+export type ColumnFor<Given extends Headed> = Field &
+  Required<Pick<Field, keyof Given & 'vague'>> & { kind: (typeof READ_AS)[Given['kind']] };
+
+export function columnFor<Given extends Headed>({ label, kind, headings, vague }: Given): ColumnFor<Given> {
+  const column: Field = {
+    label: kind === 'pounds' ? `${label} in pounds` : label,
+    kind: READ_AS[kind],
+    names: headings.split(/,\s+/),
+    vague: vague && { names: vague.headings.split(/,\s+/), range: vague.range },
+  };
+  return column as ColumnFor<Given>;
+}
 
 // Vendor, Customer, Producer and Patron are the farmer, so none of them is a name for the buyer.
 export const BUYER = {
@@ -35,11 +62,7 @@ export const CROP_YEAR = {
   names: ['crop year', 'harvest year', 'crop yr'],
 } as const satisfies Field;
 export const STATUS = { label: 'Status', kind: 'text', names: ['status'] } as const satisfies Field;
-export const NOTE = {
-  label: 'Note',
-  kind: 'text',
-  names: ['note', 'comment', 'memo', 'remarks'],
-} as const satisfies Field;
+export const NOTE = columnFor(TICKET_FIELDS.note);
 
 export const LBS_PER_BU = {
   label: 'Pounds a bushel',

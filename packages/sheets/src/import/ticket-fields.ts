@@ -1,142 +1,31 @@
+import { TICKET_FIELDS, ticketFieldsWith, type TicketFieldWith } from '@grain/ledger';
 import type { Fields } from '../reading/field';
-import { BUYER, CONTRACT_NO, CROP, CROP_YEAR, LBS_PER_BU, NOTE, RECORD_ID, STATUS } from './shared-fields';
+import {
+  BUYER,
+  columnFor,
+  type ColumnFor,
+  CONTRACT_NO,
+  CROP,
+  CROP_YEAR,
+  LBS_PER_BU,
+  RECORD_ID,
+  STATUS,
+} from './shared-fields';
 
-/** No load is this many bushels, and hardly any is fewer pounds. */
-const BUSHELS_OR_POUNDS = 3000;
-const NET = ['net', 'net units', 'quantity', 'net quantity', 'units'];
+/** The fields that the ledger gives headings for. A cell's value goes into the ticket as it is. */
+export const BY_HEADING = ticketFieldsWith('headings');
 
-export const TICKET_FIELDS = {
-  ticketNo: {
-    label: 'Ticket number',
-    kind: 'code',
-    names: [
-      ...[
-        'ticket number',
-        'ticket no',
-        'to ticket no',
-        'ticket',
-        'scale ticket',
-        'scale ticket no',
-        'ticket id',
-      ],
-      ...['inbound ticket', 'receipt no', 'receipt', 'weigh no', 'weigh ticket', 'cert no', 'certificate no'],
-      ...['from ticket no', 'load no', 'load id', 'no'],
-    ],
-  },
-  date: {
-    label: 'Date',
-    kind: 'day',
-    names: [
-      'ticket date',
-      'delivery date',
-      'date',
-      'date delivered',
-      'load date',
-      'date time',
-      'timestamp',
-      'date in',
-      'delivered on',
-      'day',
-    ],
-  },
+const { ticketNo, date, ...figures } = Object.fromEntries(
+  BY_HEADING.map((name) => [name, columnFor(TICKET_FIELDS[name])]),
+) as { [Name in TicketFieldWith<'headings'>]: ColumnFor<(typeof TICKET_FIELDS)[Name]> };
+
+/** The rest name things in words where a ticket holds an id, or need reading together. */
+export const TICKET_COLUMNS = {
+  ticketNo,
+  date,
   buyer: { ...BUYER, names: [...BUYER.names, 'delivered to', 'destination', 'to', 'location', 'through'] },
   crop: CROP,
-  netBushels: {
-    label: 'Net bushels',
-    kind: 'bushels',
-    names: [
-      'net bushels',
-      'bushels',
-      'bushels net',
-      'dry bushels',
-      'paid bushels',
-      'bushels paid',
-      'bushels delivered',
-      'total bushels',
-      'scale bushels',
-      'gross bushels',
-    ],
-    vague: { names: NET, range: [0, BUSHELS_OR_POUNDS] },
-  },
-  grossLbs: {
-    label: 'Gross pounds',
-    kind: 'pounds',
-    names: [
-      'gross lbs',
-      'gross weight',
-      'gross',
-      'to gross',
-      'weigh in',
-      'weight in',
-      'loaded weight',
-      'loaded',
-      'full weight',
-      'from gross',
-    ],
-  },
-  tareLbs: {
-    label: 'Tare pounds',
-    kind: 'pounds',
-    names: [
-      'tare lbs',
-      'tare weight',
-      'tare',
-      'to tare',
-      'weigh out',
-      'weight out',
-      'empty weight',
-      'empty',
-      'from tare',
-    ],
-  },
-  netLbs: {
-    label: 'Net pounds',
-    kind: 'pounds',
-    names: [
-      'net lbs',
-      'net weight',
-      'scale weight',
-      'weight',
-      'pounds',
-      'net kg',
-      'net tonnes',
-      'net mt',
-      'kg',
-      'tonnes',
-    ],
-    vague: { names: ['scale', ...NET, 'to net', 'from net'], range: [BUSHELS_OR_POUNDS, Infinity] },
-  },
-  moisturePct: {
-    label: 'Moisture',
-    kind: 'percent',
-    names: ['moisture', 'moisture pct', 'to moisture', 'moisture content', 'mo', 'mst', 'from moisture'],
-    vague: { names: ['mt', 'm', 'mc'], range: [5, 40] },
-  },
-  testWeight: {
-    label: 'Test weight',
-    kind: 'percent',
-    names: [
-      'test weight',
-      'tw',
-      'test weight lbs',
-      'test weight lbs bu',
-      'test',
-      'to test weight',
-      'from test weight',
-    ],
-  },
-  dockagePct: {
-    label: 'Dockage',
-    kind: 'percent',
-    names: ['dockage', 'dockage pct', 'to dockage', 'from dockage'],
-    // Some elevators list the pounds docked under this heading.
-    vague: { names: ['dock', 'dkg'], range: [0, 20] },
-  },
-  foreignMaterialPct: {
-    label: 'Foreign material',
-    kind: 'percent',
-    names: ['foreign material', 'foreign material pct', 'fm', 'bcfm', 'foreign matter'],
-  },
+  ...figures,
   contractNo: CONTRACT_NO,
   unitPrice: {
     label: 'Spot price',
@@ -148,7 +37,6 @@ export const TICKET_FIELDS = {
   source: { label: 'From (a bin or field)', kind: 'text', names: ['from', 'source', 'origin'] },
   cropYear: CROP_YEAR,
   status: STATUS,
-  note: NOTE,
   lbsPerBu: LBS_PER_BU,
   split: { label: 'Split', kind: 'text', names: ['split'], isOurs: true },
   isOpeningBalance: { label: 'Opening balance', kind: 'text', names: ['opening balance'], isOurs: true },

@@ -1,12 +1,12 @@
 /** Where a row's load came from and went to: its bin, its field and its contracts. */
-import { type Contract, itemsOf, isInWindow, nameKeyOf, plainNumber, type TicketInput } from '@grain/ledger';
+import { type Contract, isInWindow, itemsOf, nameKeyOf, plainNumber, type TicketInput } from '@grain/ledger';
 import { quoted, type Values } from '../reading/field';
 import { readSplit, type SplitPart } from '../split';
 import type { ImportWork } from './import-kind';
 import { openingTicketId } from './opening-balance';
-import type { TICKET_FIELDS } from './ticket-fields';
+import type { TICKET_COLUMNS } from './ticket-fields';
 
-type TicketValues = Values<typeof TICKET_FIELDS>;
+type TicketValues = Values<typeof TICKET_COLUMNS>;
 type Load = Pick<TicketValues, 'date'> & { buyerId: string | null; crop: string | null };
 
 const NO_CONTRACT = /^(spot|cash|(open )?storage|stored?|dp|delayed price|unpriced|no|0)$/i;

@@ -5,6 +5,7 @@ import {
   formatNumber,
   nameKeyOf,
   plainNumber,
+  type TicketFieldWith,
   type TicketInput,
 } from '@grain/ledger';
 import { quoted, type Values } from '../reading/field';
@@ -21,11 +22,11 @@ import {
 } from './import-kind';
 import { ticketClaimer } from './known-tickets';
 import { isYes } from './shared-fields';
-import { TICKET_FIELDS } from './ticket-fields';
+import { BY_HEADING, TICKET_COLUMNS } from './ticket-fields';
 import { ticketLinks } from './ticket-links';
 
-type TicketValues = Values<typeof TICKET_FIELDS>;
-type TicketRow = ReadRow<typeof TICKET_FIELDS>;
+type TicketValues = Values<typeof TICKET_COLUMNS>;
+type TicketRow = ReadRow<typeof TICKET_COLUMNS>;
 
 /** Bushels figured from pounds, where the weights are kilograms, come to 2.2 times the weights' own. */
 const SUSPECT_RATIO = 1.8;
@@ -49,11 +50,20 @@ function statusOf({ status }: TicketValues): 'void' | 'draft' | 'reviewed' {
   return /^draft$/i.test(status ?? '') ? 'draft' : 'reviewed';
 }
 
+/** A ticket's inputs that have no headings of their own. Leaving one out does not compile. */
+type WorkedOut = Exclude<
+  keyof TicketInput,
+  TicketFieldWith<'headings'> | 'status' | 'contractId' | 'unitPrice' | 'hasPhoto'
+>;
+
 /** A new ticket's fields start blank, and a long import should not carry a million nulls to the server. */
-function withoutBlanks(changes: Record<string, unknown>): TicketInput {
-  const given: Record<string, unknown> = {};
-  for (const field in changes) if ((changes[field] ?? false) !== false) given[field] = changes[field];
-  return given;
+function changesOf(
+  values: TicketValues,
+  workedOut: Record<WorkedOut, unknown> & Partial<Pick<TicketValues, TicketFieldWith<'headings'>>>,
+): TicketInput {
+  const changes: Record<string, unknown> = { ...workedOut };
+  for (const name of BY_HEADING) if (!(name in changes)) changes[name] = values[name];
+  return Object.fromEntries(Object.entries(changes).filter(([, value]) => (value ?? false) !== false));
 }
 
 async function save(
@@ -111,7 +121,7 @@ async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => 
 
   return async (row, id) => {
     const { values } = row;
-    const { ticketNo, date, moisturePct, dockagePct, foreignMaterialPct, note } = values;
+    const { ticketNo, date } = values;
     const isExported = values.id !== null;
     if (await rehearsal.farm.get('tickets', id)) return { outcome: 'there' };
     if (row.problems.length > 0) return skipped(...row.problems);
@@ -161,23 +171,16 @@ async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => 
       });
     }
     const source = links.sourceOf(values);
-    const changes = withoutBlanks({
-      ticketNo,
-      date,
-      grossLbs: weights.grossLbs,
-      tareLbs: weights.tareLbs,
-      netLbs: weights.netLbs,
+    const changes = changesOf(values, {
+      ...weights,
       netBushels,
-      moisturePct: isExported ? moisturePct : moisturePct || null,
-      dockagePct,
-      foreignMaterialPct,
-      note,
+      moisturePct: isExported ? values.moisturePct : values.moisturePct || null,
+      testWeight: values.testWeight || null,
       allocations,
       buyerId: buyer.id,
       crop: crop.id,
       binId: source.binId,
       fieldId: field.id ?? source.fieldId,
-      testWeight: values.testWeight || null,
       cropYear: cropYearOf(values),
       isOpeningBalance: isYes(values.isOpeningBalance),
     });
@@ -185,10 +188,10 @@ async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => 
   };
 }
 
-export const ticketImport: ImportKind<typeof TICKET_FIELDS> = {
+export const ticketImport: ImportKind<typeof TICKET_COLUMNS> = {
   table: 'tickets',
   permission: 'member',
-  fields: TICKET_FIELDS,
+  fields: TICKET_COLUMNS,
   needs: [
     ['ticketNo', 'date'],
     ['netBushels', 'netLbs', 'grossLbs'],

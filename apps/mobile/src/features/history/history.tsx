@@ -1,4 +1,4 @@
-import type { TableName } from '@grain/ledger';
+import { type ChangeLine, describeChanges, type TableName } from '@grain/ledger';
 import { Unreachable } from '@grain/sync';
 import { format } from 'date-fns/format';
 import { type ReactElement, useState } from 'react';
@@ -6,8 +6,6 @@ import { z } from 'zod';
 
 import { useFarm, useFarmQuery, useFetched, useStoreValue } from '@/features/session';
 import { Button, Loading, Panel, Row, space, Stack, Text } from '@/ui';
-
-import { type ChangeLine, describeChanges } from './describe-changes';
 
 const fields = z.record(z.string(), z.unknown());
 const entrySchema = z.object({

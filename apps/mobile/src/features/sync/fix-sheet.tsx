@@ -1,14 +1,27 @@
+import { FIELD_WORDS, type FieldKind } from '@grain/ledger';
 import type { RefusedWrite } from '@grain/sync';
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 
-import { FIELD_WORDS } from '@/features/history/field-words';
 import { runCommand, useFarm } from '@/features/session';
 import { DateField, Form, FormSheet, Notice, NumberField, SubmitButton, TextField } from '@/ui';
 
 import { fieldsOf, withFields } from './refused-content';
 
 const CONTROLS = { text: TextField, number: NumberField, day: DateField };
+const TYPED_AS: Partial<Record<FieldKind, keyof typeof CONTROLS>> = {
+  text: 'text',
+  code: 'text',
+  day: 'day',
+  year: 'number',
+  number: 'number',
+  pounds: 'number',
+  bushels: 'number',
+  lbsPerBu: 'number',
+  percent: 'number',
+  price: 'number',
+  dollars: 'number',
+};
 const MAY_BE_NEGATIVE = ['basis', 'bushels', 'deductions'];
 
 /** The parts of a refused write that can be typed again. */
@@ -16,7 +29,8 @@ export function typedFields({
   command,
 }: RefusedWrite): { name: string; label: string; kind: keyof typeof CONTROLS; text: string }[] {
   const given = fieldsOf(command.input);
-  return Object.entries(FIELD_WORDS).flatMap(([name, [label, , kind]]) => {
+  return Object.entries(FIELD_WORDS).flatMap(([name, words]) => {
+    const [label, kind] = [words.label, TYPED_AS[words.kind]];
     const value = given[name];
     return kind && (typeof value === 'string' || typeof value === 'number') && value !== ''
       ? [{ name, label, kind, text: String(value) }]

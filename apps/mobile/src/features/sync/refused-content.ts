@@ -1,6 +1,10 @@
-import { type Command, type CommandName, definitionOf, type FarmReader } from '@grain/ledger';
-
-import { describeChanges } from '@/features/history/describe-changes';
+import {
+  type Command,
+  type CommandName,
+  definitionOf,
+  describeChanges,
+  type FarmReader,
+} from '@grain/ledger';
 
 type Fields = Record<string, unknown>;
 

@@ -1,4 +1,13 @@
-import { formatDay, formatNumber, formatTwoDecimals, type Ticket } from '@grain/ledger';
+import {
+  formatDay,
+  formatTwoDecimals,
+  isPlain,
+  showPlain,
+  type Ticket,
+  TICKET_FIELDS,
+  ticketFieldsWith,
+  type TicketFieldWith,
+} from '@grain/ledger';
 import type { ReactElement } from 'react';
 
 import { useNames } from '@/features/lists';
@@ -6,6 +15,10 @@ import { factRows, Figure, Inline, Panel, Stack, Text } from '@/ui';
 
 import { describeOverride } from '../describe-override';
 import { TicketStatus } from '../ticket-status';
+
+const IN_HEADLINE = ['ticketNo', 'date', 'netBushels'];
+/** What is copied from the paper, which is what an import knows by heading. */
+const FACTS = ticketFieldsWith('headings').filter((name) => !IN_HEADLINE.includes(name));
 
 export function TicketHeadline({ ticket }: { ticket: Ticket }): ReactElement {
   const names = useNames();
@@ -35,25 +48,20 @@ export function TicketHeadline({ ticket }: { ticket: Ticket }): ReactElement {
 
 export function TicketFacts({ ticket }: { ticket: Ticket }): ReactElement {
   const names = useNames();
-  const figure = (value: number | null, unit: string): string =>
-    value === null ? '' : formatNumber(value) + unit;
-  const facts = {
-    Gross: figure(ticket.grossLbs, ' lbs'),
-    Tare: figure(ticket.tareLbs, ' lbs'),
-    'Net weight': figure(ticket.netLbs, ' lbs'),
-    'Figured at': figure(ticket.scaleBushels === null ? null : ticket.standardLbsPerBu, ' lbs/bu'),
-    Moisture: figure(ticket.moisturePct, '%'),
-    'Test weight': figure(ticket.testWeight, ' lbs/bu'),
-    Dockage: figure(ticket.dockagePct, '%'),
-    'Foreign material': figure(ticket.foreignMaterialPct, '%'),
-    Field: names.field(ticket.fieldId),
-    'Crop year': String(ticket.cropYear ?? ''),
-    Note: ticket.note,
-    'Entered by': names.member(ticket.createdBy),
+  const told = (name: TicketFieldWith<'label'>): [string, string] => {
+    const { label, kind } = TICKET_FIELDS[name];
+    return [label, isPlain(kind) ? showPlain(kind, ticket[name]) : ''];
   };
+  const facts: [string, string][] = [
+    ...FACTS.map(told),
+    ...(ticket.scaleBushels === null ? [] : [told('standardLbsPerBu')]),
+    ['Field', names.field(ticket.fieldId)],
+    told('cropYear'),
+    ['Entered by', names.member(ticket.createdBy)],
+  ];
   return (
     <Panel title="On the ticket" rows>
-      {factRows(Object.entries(facts))}
+      {factRows(facts)}
     </Panel>
   );
 }

@@ -1,29 +1,26 @@
 /** Between a ticket and its form. The rules stay in the ledger; this only carries text to it and back. */
-import { figureTicket, problemsWith, type Ticket, ticketFields, type TicketInput } from '@grain/ledger';
+import {
+  figureTicket,
+  problemsWith,
+  type Ticket,
+  ticketFields,
+  ticketFieldsWith,
+  type TicketFieldWith,
+  type TicketInput,
+} from '@grain/ledger';
 
 import { typed } from '@/features/lists';
 
 import { partsToSave, type PartValues, partValuesOf } from './part-values';
 
-const TEXT_FIELDS = [
-  'ticketNo',
-  'date',
-  'buyerId',
-  'crop',
-  'grossLbs',
-  'tareLbs',
-  'netLbs',
-  'moisturePct',
-  'testWeight',
-  'dockagePct',
-  'foreignMaterialPct',
-  'binId',
-  'fieldId',
-  'cropYear',
-  'note',
-] as const;
+/** Inputs that the form keeps in another shape, or not at all. */
+const NOT_TEXT = ['status', 'netBushels', 'contractId', 'unitPrice', 'isOpeningBalance'] as const;
 
-export type TextField = (typeof TEXT_FIELDS)[number];
+export type TextField = Exclude<TicketFieldWith<'input'>, (typeof NOT_TEXT)[number]>;
+
+const TEXT_FIELDS = ticketFieldsWith('input').filter(
+  (name): name is TextField => !NOT_TEXT.some((other) => other === name),
+);
 
 export interface TicketValues extends Record<TextField, string> {
   /** Null until the person types in it, so that the ledger decides what becomes of an override. */

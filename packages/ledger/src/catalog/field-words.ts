@@ -1,0 +1,79 @@
+import type { FarmReader } from '../kernel/farm-reader';
+import type { Deduction } from '../money/records';
+import { TICKET_FIELDS, ticketFieldsWith } from '../tickets/fields';
+import { showValue } from '../tickets/show-value';
+import { sumOf } from '../values/exact';
+import type { FieldWords } from '../values/field';
+
+type Fields = Record<string, unknown>;
+
+/** The fields of records and commands that are worth telling of, in the order told. A name means the same on every record. */
+export const FIELD_WORDS: Record<string, FieldWords> = {
+  name: { label: 'Name', kind: 'text' },
+  role: { label: 'Role', kind: 'choice' },
+  canFinance: { label: 'Finance', kind: 'yesNo' },
+  contractNo: { label: 'Contract number', kind: 'code' },
+  type: { label: 'Type', kind: 'choice' },
+  ...Object.fromEntries(ticketFieldsWith('label').map((name) => [name, TICKET_FIELDS[name]])),
+  location: { label: 'Location', kind: 'text' },
+  bushels: { label: 'Bushels', kind: 'bushels' },
+  measuredBu: { label: 'Measured', kind: 'bushels' },
+  capacityBu: { label: 'Capacity', kind: 'bushels' },
+  acres: { label: 'Acres', kind: 'number' },
+  insuranceUnit: { label: 'Insurance unit', kind: 'text' },
+  landlord: { label: 'Landlord', kind: 'text' },
+  landlordSharePct: { label: 'Landlord’s share', kind: 'percent' },
+  toBinId: { label: 'To bin', kind: 'bin' },
+  pricePerBu: { label: 'Price', kind: 'price' },
+  futuresPrice: { label: 'Futures', kind: 'price' },
+  basis: { label: 'Basis', kind: 'price' },
+  feePerBu: { label: 'Fee', kind: 'price' },
+  futuresMonth: { label: 'Futures month', kind: 'month' },
+  startDate: { label: 'Delivery from', kind: 'day' },
+  endDate: { label: 'Delivery by', kind: 'day' },
+  signedOn: { label: 'Signed', kind: 'day' },
+  pricedOn: { label: 'Priced', kind: 'day' },
+  closedOn: { label: 'Closed', kind: 'day' },
+  checkTotal: { label: 'Check total', kind: 'dollars' },
+  amount: { label: 'Amount', kind: 'dollars' },
+  deductions: { label: 'Deductions', kind: 'dollars' },
+  method: { label: 'Method', kind: 'choice' },
+  reference: { label: 'Reference', kind: 'text' },
+  archived: { label: 'Archived', kind: 'yesNo' },
+  notes: { label: 'Notes', kind: 'text' },
+  reason: { label: 'Reason', kind: 'text' },
+};
+
+/** A blank is the empty string. */
+export interface ChangeLine {
+  label: string;
+  from: string;
+  to: string;
+}
+
+/** A ticket's allocations already say these. */
+const IN_ALLOCATIONS = ['contractId', 'unitPrice'];
+
+/** A command may give deductions line by line, where the record has their sum. */
+function valueIn(fields: Fields, name: string): unknown {
+  const value = fields[name];
+  return name === 'deductions' && Array.isArray(value)
+    ? sumOf(value, ({ amount }: Deduction) => amount)
+    : value;
+}
+
+/** What changed, in the farmer's words, with names in place of ids. */
+export async function describeChanges(
+  farm: FarmReader,
+  before: Fields,
+  after: Fields,
+): Promise<ChangeLine[]> {
+  const lines: ChangeLine[] = [];
+  for (const [name, { label, kind }] of Object.entries(FIELD_WORDS)) {
+    if ('allocations' in after && IN_ALLOCATIONS.includes(name)) continue;
+    const from = await showValue(farm, kind, valueIn(before, name));
+    const to = await showValue(farm, kind, valueIn(after, name));
+    if (from !== to) lines.push({ label, from, to });
+  }
+  return lines;
+}

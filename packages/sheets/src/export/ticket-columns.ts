@@ -1,0 +1,50 @@
+import { type FieldKind, type Ticket, TICKET_FIELDS, ticketFieldsWith } from '@grain/ledger';
+import type { ColumnKind, ExportColumn, Value } from '../files/export-list';
+import { writeSplit } from '../split';
+import { asWords, type Names, yes } from './names';
+
+export interface RecordColumn<Item> extends ExportColumn<Item> {
+  /** Left out for members without finance. Their rows are projected as well, so this only tidies the file. */
+  isMoney?: boolean;
+}
+
+/** A cell of this kind that holds the value as it is stored, or text made from it. */
+type Writing = ColumnKind | ((value: never, ticket: Ticket) => Value);
+
+function writings(names: Names): Record<FieldKind, Writing> {
+  return {
+    text: 'text',
+    code: 'text',
+    month: 'text',
+    photo: 'text',
+    day: 'day',
+    year: 'number',
+    number: 'number',
+    lbsPerBu: 'number',
+    percent: 'number',
+    pounds: 'pounds',
+    bushels: 'bushels',
+    price: 'price',
+    dollars: 'dollars',
+    choice: asWords,
+    yesNo: yes,
+    buyer: names.buyer,
+    crop: names.crop,
+    bin: names.bin,
+    field: names.field,
+    contract: names.contract,
+    parts: (_parts, ticket) => writeSplit(ticket, names.contract),
+  };
+}
+
+export function ticketColumns(names: Names): RecordColumn<Ticket>[] {
+  const byKind = writings(names);
+  return ticketFieldsWith('title').flatMap((name): RecordColumn<Ticket> | [] => {
+    const { title, kind, seenBy } = TICKET_FIELDS[name];
+    if (title === null) return [];
+    const [writing, isMoney] = [byKind[kind], seenBy === 'finance'];
+    return typeof writing === 'string'
+      ? { title, isMoney, kind: writing, value: (ticket) => ticket[name] as Value }
+      : { title, isMoney, value: (ticket) => writing(ticket[name] as never, ticket) };
+  });
+}
