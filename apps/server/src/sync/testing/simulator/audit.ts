@@ -15,10 +15,11 @@ import type { Sql } from '../../../db/database';
 
 export type Records = { [T in TableName]: Row<T>[] };
 
-export async function readRecords(tx: Sql): Promise<Records> {
+export async function readRecords(tx: Sql, farmId: string): Promise<Records> {
   const records: Record<string, Row[]> = {};
   for (const table of TABLE_NAMES) {
-    records[table] = (await tx.selectFrom(table).selectAll().execute()).map((row) => fromSql(table, row));
+    const rows = await tx.selectFrom(table).selectAll().where('farmId', '=', farmId).execute();
+    records[table] = rows.map((row) => fromSql(table, row));
   }
   return records as Records;
 }

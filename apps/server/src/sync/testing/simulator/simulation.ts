@@ -250,7 +250,7 @@ export class Simulation {
       // What still waits by now names a record that only ever existed by REST.
       if (round === 3) stage.state.now += RESEND_WINDOW_MS;
       const version = stage.version();
-      const records = await readRecords(stage.database.read);
+      const records = await readRecords(stage.database.read, stage.farmId);
       for (const person of PEOPLE) {
         const member = records.members.find(({ id }) => id === stage.ids[person]);
         if (member?.status === 'suspended')

@@ -1,15 +1,19 @@
 // npm run store-format: writes the fixtures of a new format. Those of a released one are never written again.
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { FORMAT } from '@grain/ledger';
-import { sqlitePath } from '../../db/open-database';
+import { sql } from 'kysely';
+import { COLUMNS } from '../../db/columns';
 import { readSettings } from '../../settings';
 import { Phone } from '../../sync/testing/phone';
 import { PASSWORD } from '../../testing/client';
 import { AS_JPEG, JPEG, plantFarm, ROLES, type Crew } from '../../testing/planted-farm';
 import { createTestStorage } from '../../testing/test-database';
 import { startTestServer } from '../../testing/test-server';
-import { backUp } from '../back-up';
+import { backUp } from '../../backups/back-up';
+import { bundleRelease } from './bundle-release';
+import { playStory } from './store-story';
 import { STORED_OWNER, storedFormat } from './stored-formats';
 
 const stored = storedFormat(FORMAT);
@@ -41,10 +45,24 @@ await farm.records.submit({
 });
 await farm.sync();
 phone.kill();
-await server.close();
 
 mkdirSync(stored.folder, { recursive: true });
-writeFileSync(stored.database, gzipSync(readFileSync(sqlitePath(env.DATA_DIR))));
-await backUp(readSettings(env), stored.backup, Date.now());
+const { devices, figures } = await playStory(server, {
+  backup: async () => void (await backUp(readSettings(env), stored.backup, Date.now())),
+  async database() {
+    const copy = join(env.DATA_DIR, 'copy.sqlite');
+    await sql`vacuum into ${copy}`.execute(server.services.database.read);
+    writeFileSync(stored.database, gzipSync(readFileSync(copy)));
+  },
+});
+await server.close();
 await remove();
+
+writeFileSync(stored.devices, gzipSync(JSON.stringify(devices)));
+writeFileSync(stored.figures, `${JSON.stringify(figures, null, 2)}\n`);
+writeFileSync(stored.release, gzipSync(await bundleRelease()));
+writeFileSync(
+  join(import.meta.dirname, `../../db/migrations/columns/format-${FORMAT}.json`),
+  JSON.stringify(COLUMNS),
+);
 console.log(`Wrote ${stored.folder}`);
