@@ -25,6 +25,8 @@ export interface OpenFarm {
 export interface OpenFarmOptions {
   /** With false, nothing happens but when `sync` is called: for scripts, and for tests that choose the order of events. */
   live?: boolean;
+  /** Awaited when the server shuts this person out. Until it resolves, they can still save to the outbox. */
+  beforeLosingAccess?: () => Promise<void>;
 }
 
 async function whereIs(local: LocalFarm, { kind, id }: PhotoSubject): Promise<'server' | 'device' | 'gone'> {
@@ -60,7 +62,7 @@ export async function openFarm(
   device: Device,
   shelf: Shelf,
   server: { send: Send; farmId: string },
-  { live = true }: OpenFarmOptions = {},
+  { live = true, beforeLosingAccess }: OpenFarmOptions = {},
 ): Promise<OpenFarm> {
   const photos: SyncedPhotoStore = new SyncedPhotoStore(device, shelf.under('photos'), server, {
     whereIs: (subject) => whereIs(local, subject),
@@ -68,7 +70,7 @@ export async function openFarm(
   });
   const local = new LocalFarm(device, shelf, photos);
   const [isLoaded] = await Promise.all([local.open(), photos.reload()]);
-  const records = new SyncedRecordStore(local, server, device.clock);
+  const records = new SyncedRecordStore(local, server, device.clock, beforeLosingAccess);
 
   const stops = [
     records.onSynced.add((wasOffline) => (wasOffline ? photos.loop.wake() : photos.loop.nudge())),

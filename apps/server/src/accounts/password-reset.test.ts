@@ -14,6 +14,8 @@ const smtp = new SMTPServer({
   disableReverseLookup: true,
   onAuth: ({ username, password }, _session, done) =>
     password === 'secret' ? done(null, { user: username }) : done(new Error('Wrong password')),
+  onMailFrom: ({ address }, _session, done) =>
+    done(address === 'unverified@example.com' ? new Error('Sender not verified') : null),
   onData(stream, { envelope }, done) {
     void text(stream).then((quoted) => {
       inbox.push({
@@ -92,9 +94,13 @@ test('with no mail server the answer says so', async () => {
   });
 });
 
-test('a mail server that refuses is logged, even at shutdown', async () => {
-  const refused = await startTestServer({ SMTP_URL: smtpUrl('mistyped') });
-  await refused.stranger.post('/auth/request-reset', { email: (await refused.signUp()).email });
+test.each([
+  ['the password', { SMTP_URL: smtpUrl('mistyped') }],
+  ['the sender', { SMTP_URL: smtpUrl('secret'), MAIL_FROM: 'unverified@example.com' }],
+])('a mail server that refuses %s is told of, and logged', async (_what, settings) => {
+  const refused = await startTestServer(settings);
+  const { email } = await refused.signUp();
+  expect(await refused.stranger.post('/auth/request-reset', { email })).toEqual({ mailed: false });
   await refused.close();
   expect(refused.logged.join()).toContain('could not mail a reset link');
   expect(refused.logged.join()).not.toContain('mistyped');

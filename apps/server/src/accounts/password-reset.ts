@@ -18,7 +18,7 @@ export async function mailResetLink(
   const token = newToken();
   const reset = { tokenHash: hashToken(token), userId: user.id, expiresAt: now() + millisecondsInHour };
   await database.write((tx) => tx.insertInto('resets').values(reset).execute());
-  await mailer({
+  await mailer.send({
     to: user.email,
     subject: 'Reset your Grain Tickets password',
     text: [

@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 import { z } from 'zod';
 import { bearerToken } from '../http/access';
 import { DONE, doneSchema } from '../http/answers';
@@ -12,6 +13,10 @@ import { throttleTries } from './throttle';
 import { checkPassword, emailSchema, newPasswordSchema, passwordSchema, userById } from './users';
 
 const tags = ['accounts'];
+
+/** Inside the 20 s after which the app gives up. */
+const LONGEST_MAIL_CHECK_MS = 6_000;
+const SHORTEST_REFUSAL_WAIT_MS = 250;
 
 export function passwordRoutes(app: App, services: Services): void {
   const { database, settings, mailer, log, passwordCost } = services;
@@ -49,7 +54,7 @@ export function passwordRoutes(app: App, services: Services): void {
       config: { access: 'public' },
       schema: {
         tags,
-        summary: 'Mail a reset link. `mailed` is false when the server cannot send mail at all',
+        summary: 'Mail a reset link. `mailed` is false when the server has no mail server, or that one fails',
         body: z.object({ email: emailSchema }),
         response: { 200: z.object({ mailed: z.boolean() }) },
       },
@@ -59,12 +64,25 @@ export function passwordRoutes(app: App, services: Services): void {
       await throttleTries(services, { resetByAccount: email, resetByAddress: ip });
       // Never the Host header, by which the sender could point the link at a server of their own.
       const publicUrl = settings.publicUrl ?? localUrl(app.server.address() as AddressInfo);
-      // Not awaited, so that the time taken does not tell who has an account.
+      let mailed = true;
+      const fail = (err: unknown): void => {
+        mailed = false;
+        log.error({ err }, 'could not mail a reset link');
+      };
+      const startedAt = performance.now();
+      const silence = setTimeout(LONGEST_MAIL_CHECK_MS, undefined, { ref: false }).then(() => {
+        throw new Error('The mail server did not answer');
+      });
+      await Promise.race([mailer.verify(), silence]).catch(fail);
+      if (!mailed) return { mailed };
+
       const sending: Promise<unknown> = mailResetLink(services, email, publicUrl)
-        .catch((err: unknown) => log.error({ err }, 'could not mail a reset link'))
+        .catch(fail)
         .finally(() => mailing.delete(sending));
       mailing.add(sending);
-      return { mailed: true };
+      // Long enough to hear a refusal, and the same for every address, so that it does not tell who has an account.
+      await setTimeout(SHORTEST_REFUSAL_WAIT_MS + 2 * (performance.now() - startedAt));
+      return { mailed };
     },
   );
 

@@ -24,6 +24,11 @@ const ALREADY_DEALT_WITH: Outcome = {
   },
 };
 
+const LOST_ACCESS = new Map<string, 'removed' | 'suspended'>([
+  ['not_member', 'removed'],
+  ['suspended', 'suspended'],
+]);
+
 interface Link {
   online: boolean | null;
   signedOut: boolean;
@@ -52,6 +57,7 @@ export class SyncedRecordStore implements RecordStore {
     private readonly local: LocalFarm,
     private readonly server: { send: Send; farmId: string },
     private readonly clock: Clock,
+    private readonly beforeLosingAccess?: () => Promise<void>,
   ) {
     this.farm = local.shown.farm;
     this.subscribe = local.onRecords.add;
@@ -159,8 +165,11 @@ export class SyncedRecordStore implements RecordStore {
   }
 
   private async heed(error: unknown): Promise<never> {
-    if (isRefusal(error, 403) && error.code === 'not_member') await this.local.loseAccess('removed');
-    if (isRefusal(error, 403) && error.code === 'suspended') await this.local.loseAccess('suspended');
+    const access = isRefusal(error, 403) ? LOST_ACCESS.get(error.code) : undefined;
+    if (access && access !== this.local.standing.access) {
+      await this.beforeLosingAccess?.();
+      await this.local.loseAccess(access);
+    }
     throw error;
   }
 
@@ -193,6 +202,6 @@ function linkAfter(error: unknown, before: Link): Link {
   if (!(error instanceof ApiRefusal)) {
     return { ...before, error: "This device couldn't store the farm's records. Free some space on it." };
   }
-  const isAboutAccess = error.status === 401 || error.code === 'not_member' || error.code === 'suspended';
+  const isAboutAccess = error.status === 401 || LOST_ACCESS.has(error.code);
   return { online: true, signedOut: error.status === 401, error: isAboutAccess ? null : error.message };
 }

@@ -51,7 +51,7 @@ function AskForLink({ offeredServer }: { offeredServer?: string }): ReactElement
           <Notice
             tone="warning"
             title="This server cannot send e-mail"
-            message="Ask whoever runs the server to reset your password. They can do it with the reset-password command."
+            message="No link was sent. Ask whoever runs the server to reset your password. They can do it with the reset-password command."
           />
         )}
         <BackToSignIn />

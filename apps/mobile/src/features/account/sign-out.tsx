@@ -1,21 +1,16 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 
-import { useFarms, useSession } from '@/features/session';
-import { whatWaits } from '@/features/sync/sync-summary';
+import { unsentWorkOf, useFarms, useSession } from '@/features/session';
+import { whatIsUnsent } from '@/features/sync/sync-summary';
 import { Button, confirm } from '@/ui';
 
 export function SignOutButton({ kind }: { kind?: 'quiet' }): ReactElement {
   const { auth } = useSession().client;
-  const { current } = useFarms();
+  const { current, elsewhere } = useFarms();
 
   async function signOut(): Promise<void> {
-    const unsent =
-      current &&
-      whatWaits(
-        current.records.status.waiting + current.records.refused.length,
-        current.photos.status.waiting,
-      );
+    const unsent = whatIsUnsent(current ? [unsentWorkOf(current.farm, current), ...elsewhere] : elsewhere);
     const isOffline = current?.records.status.online === false;
     const warnings = [
       unsent &&

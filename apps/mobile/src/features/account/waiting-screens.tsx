@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { type FarmInUse, useFarms, useSession, useStoreValue } from '@/features/session';
-import { whatWaits } from '@/features/sync/sync-summary';
+import { type FarmInUse, unsentWorkOf, useFarms, useSession, useStoreValue } from '@/features/session';
+import { whatIsUnsent } from '@/features/sync/sync-summary';
+import { UnsentElsewhere } from '@/features/sync/unsent-elsewhere';
 import { Button, Loading, Notice, useColors } from '@/ui';
 
 import { Door } from './door';
@@ -68,9 +69,7 @@ export function NoAccessScreen({
   open: Open;
   access: 'removed' | 'suspended';
 }): ReactElement {
-  const unsent = useStoreValue(open, () =>
-    whatWaits(open.records.status.waiting, open.photos.status.waiting),
-  );
+  const unsent = useStoreValue(open, () => whatIsUnsent([unsentWorkOf(open.farm, open)]));
   const { name } = open.farm;
   const isRemoved = access === 'removed';
   return (
@@ -94,6 +93,7 @@ export function NoAccessScreen({
       ) : (
         <Button kind="primary" label="Check again" onPress={open.sync} />
       )}
+      <UnsentElsewhere />
       <OtherFarms />
       <Button label="Create a farm of your own" onPress={() => router.push('/welcome')} />
       <SignOutButton kind="quiet" />

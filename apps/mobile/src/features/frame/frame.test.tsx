@@ -14,7 +14,7 @@ test('signing in on a phone asks for the server, shows a wrong password, and ope
 
   await fill({ Password: ACCOUNT.password });
   await press('Sign in');
-  await press('Settings', 'tab');
+  expect(app.pathname()).toBe('/settings');
   expect(screen.getByText('Owner (you)')).toBeVisible();
   expect(screen.getByRole('tab', { name: 'Payments' })).toBeVisible();
 

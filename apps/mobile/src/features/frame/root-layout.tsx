@@ -8,6 +8,7 @@ import { GestureRoot } from '@/platform/gestures';
 import { Look, QuestionHost, Toasts, useColors, useObservable, useTypeface } from '@/ui';
 
 import { Breakdown, CrashBoundary } from './crash-boundary';
+import { KeptLink } from './kept-link';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -32,8 +33,7 @@ function Routes(): ReactElement {
   );
 }
 
-function Root(): ReactElement | null {
-  const [link] = useState(() => new ServerLink());
+function Root({ link }: { link: ServerLink }): ReactElement | null {
   const state = useObservable(link.state);
   const isReady = useTypeface() && state !== null;
   const { ground } = useColors();
@@ -74,9 +74,11 @@ function Root(): ReactElement | null {
 }
 
 export function RootLayout(): ReactElement {
+  const [link] = useState(() => new ServerLink());
   return (
     <Look>
-      <Root />
+      <Root link={link} />
+      <KeptLink link={link} />
     </Look>
   );
 }

@@ -1,7 +1,8 @@
 import type { Client, Farm, OpenFarm, User } from '@grain/sync';
 
-import { observable } from '@/ui';
+import { afterTyping, NOTICE_MS, observable, toast } from '@/ui';
 
+import { BackgroundFarms, type UnsentWork } from './background-farms';
 import { readPreference, writePreference } from './preferences';
 
 export interface AccountState {
@@ -9,13 +10,29 @@ export interface AccountState {
   farms: Farm[] | null;
   /** The farm on the screen. After a removal it stays, so that the screen can say what happened. */
   current: (OpenFarm & { farm: Farm }) | null;
+  /** The other farms that have work on this device which is not sent. */
+  elsewhere: UnsentWork[];
   /** Why no farm could be opened. */
   failure: Error | null;
 }
 
+export const NO_FARMS: AccountState = { farms: null, current: null, elsewhere: [], failure: null };
+
+/** Saving needs the farm's copy, so an open form is finished first, and its work is kept with the rest. */
+function finishTyping(): Promise<void> {
+  return new Promise((resolve) => {
+    if (afterTyping(resolve)) {
+      toast.warning('Your access to this farm has ended. Save this, to keep it on this device.', {
+        duration: NOTICE_MS,
+      });
+    }
+  });
+}
+
 /** The signed-in person's farms, and the one that is open. */
 export class Account {
-  readonly state = observable<AccountState>({ farms: null, current: null, failure: null });
+  readonly state = observable(NO_FARMS);
+  private readonly background = new BackgroundFarms((elsewhere) => this.update({ elsewhere }));
   private opened: Farm[] = [];
   private turn = 0;
   private closed = false;
@@ -34,9 +51,8 @@ export class Account {
     } catch (error) {
       return this.update({ failure: error as Error });
     }
-    await this.refresh();
-    // What fails here is tried again at the next start, or when that farm is opened.
-    await this.syncOtherFarms().catch(() => undefined);
+    // What fails to open is tried again at the next start, or when that farm is chosen.
+    await Promise.all([this.refresh(), this.openOtherFarms().catch(() => undefined)]);
   }
 
   /** Never rejects. */
@@ -58,10 +74,12 @@ export class Account {
 
   async open(farm: Farm): Promise<void> {
     const turn = ++this.turn;
-    const open = await this.client.openFarm(farm.id);
+    const open = this.background.take(farm.id) ?? (await this.openFromDevice(farm));
     if (turn !== this.turn || this.closed) return open.close();
-    this.state.get().current?.close();
+    const left = this.state.get().current;
     this.update({ current: { ...open, farm } });
+    if (left?.farm.id === farm.id) left.close();
+    else if (left) this.background.add(left.farm, left);
     await this.remember(farm);
   }
 
@@ -74,18 +92,33 @@ export class Account {
     void this.refresh();
   }
 
+  /** For when the signal or the app comes back. */
+  wake(): void {
+    void this.refresh();
+    void this.state.get().current?.sync();
+    this.background.sync();
+  }
+
   close(): void {
     this.closed = true;
+    this.background.close();
     this.state.get().current?.close();
   }
 
-  /** A farm that is not on the screen may still hold unsent work, or a copy that its person may no longer keep. */
-  private async syncOtherFarms(): Promise<void> {
-    for (const { id } of this.opened) {
-      if (this.closed || id === this.state.get().current?.farm.id) continue;
-      const other = await this.client.openFarm(id, { live: false });
-      await other.sync();
-      other.close();
+  private openFromDevice({ id }: Farm): Promise<OpenFarm> {
+    const isShown = (): boolean => this.state.get().current?.farm.id === id;
+    return this.client.openFarm(id, {
+      beforeLosingAccess: async () => (isShown() ? finishTyping() : undefined),
+    });
+  }
+
+  private async openOtherFarms(): Promise<void> {
+    for (const farm of this.opened.slice(1)) {
+      const open = await this.openFromDevice(farm);
+      // The person may have switched farms meanwhile.
+      const isOpenAlready = farm.id === this.state.get().current?.farm.id || this.background.has(farm.id);
+      if (this.closed || isOpenAlready) open.close();
+      else this.background.add(farm, open);
     }
   }
 

@@ -1,5 +1,6 @@
 export { newId } from '@/platform/ids';
 
+export { type UnsentWork, unsentWorkOf } from './background-farms';
 export { request } from './request';
 export { ServerLink } from './server-link';
 export { runCommand, useCommand } from './use-command';

@@ -7,6 +7,8 @@ interface Preferences {
   server: string;
   /** Who is signed in. Other tabs watch it. */
   user: string | null;
+  /** Whose session a server ended, until someone signs in there. */
+  [expiredAt: `expired/${string}`]: string | null;
   /** The farms that a person has opened here, the latest first. */
   [farmsOf: `farms/${string}`]: Farm[];
 }

@@ -52,23 +52,26 @@ export class ServerLink {
   private async connect(): Promise<Client> {
     const chosen = homeServer.isFixed ? undefined : await readPreference('server');
     const client = await createClient(device, chosen ?? homeServer.url);
+    const expiredKey = `expired/${client.serverUrl}` as const;
+    const lastExpired = await readPreference(expiredKey);
     this.disconnect();
     this.stopListening = client.auth.onSessionChange((session, expired) => {
-      if (!expired) this.changeSession(client, false);
+      const expiredEmail = expired ? this.connected?.account?.user.email : undefined;
+      void writePreference(expiredKey, expiredEmail ?? null);
+      if (!expired) this.changeSession(client);
       // Saving needs no session, so an open form is finished first, and its work waits with the rest.
-      else if (afterTyping(() => this.changeSession(client, true)))
+      else if (afterTyping(() => this.changeSession(client, expiredEmail)))
         toast.warning('Your session has ended. Save this, and then sign in again.', { duration: NOTICE_MS });
       if (session) askToKeepStorage();
     });
-    this.takeSession(client);
+    this.takeSession(client, lastExpired ?? undefined);
     return client;
   }
 
-  private changeSession(client: Client, expired: boolean): void {
+  private changeSession(client: Client, expiredEmail?: string): void {
     if (this.connected?.client !== client) return;
-    const left = this.connected.account;
-    left?.close();
-    this.takeSession(client, expired ? left?.user.email : undefined);
+    this.connected.account?.close();
+    this.takeSession(client, expiredEmail);
     void writePreference('user', client.auth.session?.user.id ?? null);
   }
 
@@ -98,9 +101,7 @@ export class ServerLink {
   }
 
   private wake(): void {
-    const account = this.connected?.account;
     this.catchUp();
-    void account?.refresh();
-    void account?.state.get().current?.sync();
+    this.connected?.account?.wake();
   }
 }

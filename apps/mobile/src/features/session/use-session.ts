@@ -3,7 +3,7 @@ import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 
 import { observable, useObservable } from '@/ui';
 
-import type { AccountState } from './account';
+import { type AccountState, NO_FARMS } from './account';
 import type { Connected, ServerLink } from './server-link';
 
 export const SessionContext = createContext<(Connected & { link: ServerLink }) | null>(null);
@@ -14,7 +14,7 @@ export function useSession(): Connected & { link: ServerLink } {
   return session;
 }
 
-const NO_ACCOUNT = observable<AccountState>({ farms: null, current: null, failure: null });
+const NO_ACCOUNT = observable(NO_FARMS);
 
 export function useFarms(): AccountState {
   return useObservable(useSession().account?.state ?? NO_ACCOUNT);

@@ -2,22 +2,24 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useState } from 'react';
 
-import { useFarm, useStoreValue } from '@/features/session';
+import { unsentWorkOf, useFarm, useFarms, useStoreValue } from '@/features/session';
 import { Button, EmptyState, Notice, Panel, Row, Screen, space, Stack } from '@/ui';
 
 import { FlaggedPanel, useFlagged } from './flagged-panel';
 import { RefusedPanel } from './refused-panel';
-import { whatWaits } from './sync-summary';
+import { whatIsUnsent } from './sync-summary';
+import { UnsentElsewhere } from './unsent-elsewhere';
 import { useSyncSummary } from './use-sync-summary';
 
 /** More appear as these are dealt with. */
 const MOST_SHOWN = 30;
 
 function SyncPanel(): ReactElement {
-  const { records, photos, sync } = useFarm();
+  const { farm, records, photos, sync } = useFarm();
   const { headline, lastSynced, icon } = useSyncSummary();
   const [isSyncing, setSyncing] = useState(false);
-  const waiting = whatWaits(records.status.waiting, photos.status.waiting);
+  const { elsewhere } = useFarms();
+  const waiting = whatIsUnsent([unsentWorkOf(farm, { records, photos }), ...elsewhere]);
 
   async function syncNow(): Promise<void> {
     setSyncing(true);
@@ -47,7 +49,9 @@ export function AttentionScreen(): ReactElement {
   const syncError = useStoreValue(farm, () => farm.records.status.error);
   const photoError = useStoreValue(farm, () => farm.photos.status.error);
   const flagged = useFlagged();
-  const isClear = flagged?.length === 0 && refused.length === 0 && !syncError && !photoError;
+  const { elsewhere } = useFarms();
+  const isClear =
+    flagged?.length === 0 && refused.length + elsewhere.length === 0 && !syncError && !photoError;
   return (
     <Screen title="Needs attention" width="form">
       {syncError ? (
@@ -63,6 +67,7 @@ export function AttentionScreen(): ReactElement {
       {refused.slice(0, MOST_SHOWN).map((write) => (
         <RefusedPanel key={write.id} write={write} />
       ))}
+      <UnsentElsewhere />
       {flagged && flagged.length > 0 && <FlaggedPanel records={flagged} />}
       {isClear && (
         <EmptyState

@@ -4,7 +4,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 
-import { useFarm, useMinute, useStoreValue } from '@/features/session';
+import { useFarm, useFarms, useMinute, useStoreValue } from '@/features/session';
 import type { Glyph, Tone } from '@/ui';
 
 import { summariseSync, type SyncState, type SyncSummary } from './sync-summary';
@@ -24,6 +24,7 @@ export function useSyncSummary(): SyncSummary & { icon: Glyph; tone: Tone } {
     useStoreValue(farm, () => farm.photos.status),
     useStoreValue(farm, () => farm.records.refused.length),
     useMinute(),
+    useFarms().elsewhere,
   );
   return { ...summary, ...LOOKS[summary.state] };
 }

@@ -1,7 +1,7 @@
 import type { Member } from '@grain/ledger';
 import { useFormik } from 'formik';
 import UserX from 'lucide-react-native/icons/user-x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useCommand } from '@/features/session';
 import {
@@ -15,7 +15,6 @@ import {
   Notice,
   SegmentedField,
   SubmitButton,
-  toast,
 } from '@/ui';
 
 const ROLE_OPTIONS = [
@@ -34,11 +33,17 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
   const run = useCommand();
   const { id, displayName, role, canFinance } = member;
   const isSuspended = member.status === 'suspended';
+  const [opened] = useState({ role, canFinance: role === 'employee' && canFinance });
   const form = useFormik({
-    initialValues: { role, canFinance: role === 'employee' && canFinance },
+    initialValues: opened,
     async onSubmit(values, helpers) {
       if (isSuspended && !(await run({ name: 'member.confirm', input: { id } }, helpers)).ok) return;
-      if (!form.dirty || (await run({ name: 'member.update', input: { id, changes: values } }, helpers)).ok)
+      // Only what changed, so that it undoes nothing that another Owner did meanwhile.
+      const changes = {
+        role: values.role === opened.role ? undefined : values.role,
+        canFinance: values.canFinance === opened.canFinance ? undefined : values.canFinance,
+      };
+      if (!form.dirty || (await run({ name: 'member.update', input: { id, changes } }, helpers)).ok)
         onClose();
     },
   });
@@ -51,9 +56,7 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
       yes: 'Remove',
       danger: true,
     });
-    if (!isSure || !(await run({ name: 'member.remove', input: { id } }, form)).ok) return;
-    onClose();
-    toast.success(`${displayName} was removed`);
+    if (isSure && (await run({ name: 'member.remove', input: { id } }, form)).ok) onClose();
   }
 
   return (
