@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { MAX_COMMANDS_PER_VERSION } from '@grain/ledger';
+import { describeChanges, MAX_COMMANDS_PER_VERSION, MemoryFarm } from '@grain/ledger';
 import { readFile, SHEET_LIMITS } from '@grain/sheets';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
@@ -145,4 +145,18 @@ test('everything is every list, every record, the history and every photo that h
       .map((line) => JSON.parse(line));
   expect([records('tickets').length, records('members').length]).toEqual([4, 5]);
   expect(records('history')).toEqual(await office.list('/history'));
+});
+
+test('a ticket’s truck is imported, corrected, told in its history and exported', async () => {
+  const { owner } = await server.createFarm();
+  await upload(owner, 'tickets', `${HEAD},Vehicle #\n1,5/8/26,ADM,Corn,500,007`);
+  const [ticket] = await owner.list('/tickets');
+  expect(ticket.truck).toBe('007');
+  await owner.send('PATCH', `/tickets/${ticket.id}`, { truck: 'Red Mack' });
+  const [edit] = await owner.list(`/history?recordId=${ticket.id}`);
+  expect(await describeChanges(new MemoryFarm(), edit.before, edit.after)).toEqual([
+    { label: 'Truck', from: '007', to: 'Red Mack' },
+  ]);
+  const { bytes } = await owner.send('GET', '/exports/tickets.csv');
+  expect(strFromU8(bytes)).toMatch(/,Field,Truck,.*,Red Mack,/s);
 });

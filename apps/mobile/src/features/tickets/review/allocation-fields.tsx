@@ -114,6 +114,7 @@ export function AllocationFields(props: AllocationProps): ReactElement {
         </Columns>
         <LandlordOffer />
         <Columns min={190}>
+          <TextField name="truck" label="Truck" />
           <NumberField name="cropYear" label="Crop year" whole />
           <TextField name="note" label="Note" />
         </Columns>
