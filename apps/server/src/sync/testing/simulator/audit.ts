@@ -90,7 +90,9 @@ export function checkTotals({ tickets, bins, movements, contracts, sales, paymen
     const size = total(own, (part) => part.size);
     const contract = contracts.find(({ id }) => id === sale.contractId);
     const hedged =
-      contract?.futuresPrice && contract.basis !== null ? contract.futuresPrice + contract.basis : null;
+      contract?.futuresPrice && contract.basis !== null
+        ? contract.futuresPrice + contract.basis - (contract.feePerBu ?? 0)
+        : null;
     const price = contract ? (contract.pricePerBu ?? hedged) : size > 0 ? own[0]!.unitPrice : 0;
     const due = price === null ? null : Math.floor((size * Math.round(price * 1e5) + 50_000) / 1e5);
     const recorded = payments.filter(({ saleId, status }) => saleId === sale.id && status === 'recorded');
