@@ -46,6 +46,7 @@ module.exports = {
     forbid('apps-never-import-each-other', '^apps/([^/]+)/', { path: '^apps/', pathNot: '^apps/$1/' }),
     forbid('ui-knows-no-grain', '^apps/mobile/src/ui/', {
       path: '^(packages/|(apps/mobile/src|@)/(features|app)\\b)',
+      pathNot: '^packages/ledger/src/values/parse-day',
     }),
     forbid('source-never-imports-tests', '^(packages|apps)/', { path: TESTS, pathNot: 'node_modules' }),
   ],

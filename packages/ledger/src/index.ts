@@ -5,6 +5,7 @@ export * from './values/day';
 export { type FieldKind, isPlain, type ShownField, showPlain } from './values/field';
 export * from './values/format';
 export * as input from './values/input';
+export * from './values/parse-day';
 export * from './values/parse-month';
 export { parseNumber } from './values/parse-number';
 
@@ -33,6 +34,7 @@ export { newMember } from './team/commands';
 export * from './team/invite';
 export { type Member, ROLES } from './team/records';
 
+export * from './lists/crop-names';
 export * from './lists/crops';
 export * from './lists/match-buyer';
 export * from './lists/names';

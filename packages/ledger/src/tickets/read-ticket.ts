@@ -1,8 +1,8 @@
 import { byId, defineCommand, nothingElse } from '../kernel/command';
-import { done, notFound } from '../kernel/outcome';
-import { findCrop } from '../lists/crops';
-import { matchBuyer } from '../lists/match-buyer';
 import type { FarmReader } from '../kernel/farm-reader';
+import { done, notFound } from '../kernel/outcome';
+import { matchCrop } from '../lists/crop-names';
+import { matchBuyer } from '../lists/match-buyer';
 import { isUntyped, ROUNDING_BU, withoutReading } from './ai-fields';
 import type { TicketChanges } from './changes';
 import { figureTicket } from './figure';
@@ -60,7 +60,7 @@ export async function withFarmNames(farm: FarmReader, draft: Ticket): Promise<Ti
     aiFields.buyerId = { ...buyer, value: match.buyer.id, confidence };
   }
   const crop =
-    draft.crop === null && cropName?.value ? await findCrop(farm, String(cropName.value)) : undefined;
+    draft.crop === null && cropName?.value ? await matchCrop(farm, String(cropName.value)) : undefined;
   if (crop && cropName) {
     changes.crop = crop.id;
     aiFields.crop = { ...cropName, value: crop.id };

@@ -2,7 +2,7 @@ import { type Command, type Contract, exact, nameKeyOf, plainNumber } from '@gra
 import type { Values } from '../reading/field';
 import type { CellProblem, ReadRow } from '../reading/read-rows';
 import { CONTRACT_FIELDS } from './contract-fields';
-import { cropYearOf } from './crop-names';
+import { cropYearOf } from './crop-year';
 import {
   type ImportKind,
   type ImportWork,

@@ -1,14 +1,15 @@
 /** Turns the names in a file into the farm's buyers, crops and fields, adding those that it lacks. */
 import {
   type Command,
+  findCrop,
   itemById,
   itemByName,
-  findCrop,
   matchBuyer,
+  matchCrop,
   nameKeyOf,
+  plainCropName,
   USUAL_LBS_PER_BU,
 } from '@grain/ledger';
-import { plainCropName } from './crop-names';
 import type { Rehearsal } from './rehearsal';
 import { idFor } from './row-ids';
 
@@ -51,10 +52,7 @@ export class Lists {
       const isPlain =
         plain && (lbsPerBu === null || lbsPerBu === (await findCrop(farm, plain))?.standardLbsPerBu);
       const name = isPlain ? plain : written;
-      const known =
-        (await findCrop(farm, written)) ??
-        (await findCrop(farm, name)) ??
-        (name === 'Milo' ? await findCrop(farm, 'Sorghum') : undefined);
+      const known = await (isPlain ? matchCrop : findCrop)(farm, written);
       if (known) return { id: known.id };
       const standardLbsPerBu = lbsPerBu ?? USUAL_LBS_PER_BU[name.toLowerCase()];
       if (typeof standardLbsPerBu !== 'number') {

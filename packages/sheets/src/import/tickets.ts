@@ -10,7 +10,7 @@ import {
 } from '@grain/ledger';
 import { quoted, type Values } from '../reading/field';
 import type { CellProblem, ReadRow } from '../reading/read-rows';
-import { cropYearOf } from './crop-names';
+import { cropYearOf } from './crop-year';
 import {
   type ImportKind,
   type ImportWork,
