@@ -10,6 +10,7 @@ const TRANSFORMED = [
   '@exodus/bytes',
   'uuid',
   'fflate',
+  '@zip.js',
   'onnxruntime-react-native',
 ];
 

@@ -85,3 +85,13 @@ test.each([
 ])('a tab with %s is refused', async (_, rows, why) => {
   await expect(rowsIn({ [SHEET]: sheetOf(rows) })).rejects.toThrow(why);
 });
+
+test('a digit that was spoiled inside the ZIP is refused, and not read as another figure', async () => {
+  const stored = zipSync(
+    { ...parts, [SHEET]: strToU8(sheetOf('<row><c><v>61240</v></c></row>')) },
+    { level: 0 },
+  );
+  await expect(readFile(stored)).resolves.toHaveLength(1);
+  stored.set(strToU8('9'), Buffer.from(stored).indexOf('61240'));
+  await expect(readFile(stored)).rejects.toThrow('damaged');
+});

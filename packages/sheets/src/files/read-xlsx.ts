@@ -63,7 +63,7 @@ async function readBook(read: ReadPart): Promise<Book & { tabs: { name: string; 
 }
 
 async function readTabs(bytes: Uint8Array): Promise<Sheet[]> {
-  const [partAt, addRow, pause] = [zipParts(bytes), rowGatherer(), pauses()];
+  const [partAt, addRow, pause] = [await zipParts(bytes), rowGatherer(), pauses()];
   let textBytes = 0;
   const countText = (more: number): void =>
     checkByteCount((textBytes += more), SHEET_LIMITS.unpackedTextBytes, ' of text when unpacked');

@@ -8,7 +8,6 @@ import type { ZipPart } from './zip-parts';
 const DEEPEST = 100;
 /** Far more than a cell can hold. The parser reads an unfinished tag or text again with each piece. */
 const MOST_BYTES_A_TAG = 1024 * 1024;
-const PIECE_BYTES = 64 * 1024;
 
 const ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', apos: "'" };
 
@@ -50,13 +49,10 @@ export async function readXml(part: ZipPart, listener: XmlListener, pause: Pause
     .on('cdata', (text) => listener.text?.(text));
   const decoder = new DecodeUTF8((xml) => parser.write(xml));
 
-  for (const bytes of part.pieces()) {
-    for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
-      const piece = bytes.subarray(at, at + PIECE_BYTES);
-      if ((bytesSinceTag += piece.length) > MOST_BYTES_A_TAG) throw new Error('An XML tag does not end');
-      decoder.push(piece);
-      await pause();
-    }
-  }
+  await part.unpack(async (piece) => {
+    if ((bytesSinceTag += piece.length) > MOST_BYTES_A_TAG) throw new Error('An XML tag does not end');
+    decoder.push(piece);
+    await pause();
+  });
   parser.end();
 }
