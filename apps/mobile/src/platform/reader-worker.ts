@@ -1,19 +1,14 @@
 /** The browser's reader, off the page's thread. scripts/build-reader.mts bundles it, since Metro cannot. */
-import { createTicketReader, READ_SIDE_PX, ReadError, type ReadErrorCode, type Runtime } from '@grain/reader';
+import { createTicketReader, READ_SIDE_PX, ReadError, type Runtime } from '@grain/reader';
+import { expose } from 'comlink';
 import * as ort from 'onnxruntime-web/wasm';
 
 import { blankCanvas, drawPhoto, jpegOf } from './canvas';
 import type { Photo, PhotoReader } from './photo';
 
-export interface Call {
-  id: number;
-  method: keyof PhotoReader;
-  args: unknown[];
-}
-export type Reply = { id: number } & ({ value: unknown } | { failure: ReadErrorCode });
-
 // Left alone, the runtime would fetch its WebAssembly from a public host.
 ort.env.wasm.wasmPaths = new URL('.', import.meta.url).href;
+if (self.name === 'one thread') ort.env.wasm.numThreads = 1;
 
 const bundled = createTicketReader<Photo>({
   runtime: async () => ort as unknown as Runtime,
@@ -25,26 +20,25 @@ const bundled = createTicketReader<Photo>({
   },
 });
 
-const reader: PhotoReader = {
-  ...bundled,
-  async crop(photo, corners, turns) {
-    const { data, width, height } = await bundled.straighten(photo, corners, turns);
-    const context = blankCanvas(width, height);
-    context.putImageData(new ImageData(new Uint8ClampedArray(data), width, height), 0, 0);
-    return jpegOf(context);
-  },
-};
+let turn: Promise<unknown> = Promise.resolve();
 
-async function answer({ id, method, args }: Call): Promise<Reply> {
-  try {
-    return { id, value: await Reflect.apply(reader[method], reader, args) };
-  } catch (error) {
-    return { id, failure: error instanceof ReadError ? error.code : 'unavailable' };
-  }
+/** One at a time, so that two photos are never in memory together. Only a failure's code crosses to the page. */
+function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  const result = turn.then(work);
+  turn = result.catch(() => undefined);
+  return result.catch((error: unknown) =>
+    Promise.reject(error instanceof ReadError ? error.code : 'unavailable'),
+  );
 }
 
-// One at a time, so that two photos are never in memory together.
-let turn = Promise.resolve();
-self.onmessage = ({ data }: MessageEvent<Call>) => {
-  turn = turn.then(async () => self.postMessage(await answer(data)));
-};
+expose({
+  warmUp: () => inTurn(() => bundled.warmUp()),
+  read: (photo, options) => inTurn(() => bundled.read(photo, options)),
+  crop: (photo, corners, turns) =>
+    inTurn(async () => {
+      const { data, width, height } = await bundled.straighten(photo, corners, turns);
+      const context = blankCanvas(width, height);
+      context.putImageData(new ImageData(new Uint8ClampedArray(data), width, height), 0, 0);
+      return jpegOf(context);
+    }),
+} satisfies PhotoReader);

@@ -1,62 +1,73 @@
 import { ReadError, type ReadErrorCode, withTimeLimit } from '@grain/reader';
+import { type Remote, wrap } from 'comlink';
 
 import type { PhotoReader } from './photo';
-import type { Call, Reply } from './reader-worker';
 
-/** The worker starts at the first call, so no screen before the camera waits for the models. */
-let worker: Worker | undefined;
-let hasAnswered = false;
-let lastId = 0;
-const waiting = new Map<number, (reply: Reply) => void>();
+type Call<Result> = (reader: Remote<PhotoReader>) => Promise<Result>;
 
-/** A worker that failed or hangs is dropped, and the next call starts another. */
-function stop(failure: ReadErrorCode): void {
-  worker?.terminate();
-  worker = undefined;
+/** It starts at the first call, so no screen before the camera waits for the models. */
+let running: ReaderWorker | undefined;
+
+/** One that fails or hangs is dropped, and the next call starts another. */
+class ReaderWorker {
   hasAnswered = false;
-  for (const [id, settle] of waiting) settle({ id, failure });
-}
+  private readonly worker: Worker;
+  private readonly reader: Remote<PhotoReader>;
+  /** Comlink would leave these calls waiting for good on a worker that has ended. */
+  private readonly waiting = new Set<(failure: ReadErrorCode) => void>();
 
-function start(): Worker {
-  const started = new Worker('/reader/worker.js', { type: 'module' });
-  started.onerror = (event) => {
-    event.preventDefault();
-    stop('unavailable');
-  };
-  started.onmessage = ({ data }: MessageEvent<Reply>) => {
-    hasAnswered = true;
-    waiting.get(data.id)?.(data);
-    // The runtime never tries again once its WebAssembly has failed to load.
-    if ('failure' in data && data.failure === 'unavailable') stop('unavailable');
-  };
-  return started;
-}
+  constructor(name: 'every thread' | 'one thread') {
+    this.worker = new Worker('/reader/worker.js', { type: 'module', name });
+    this.reader = wrap(this.worker);
+    this.worker.onerror = (event) => {
+      event.preventDefault();
+      this.stop('unavailable');
+    };
+  }
 
-function send<T>(method: Call['method'], args: unknown[]): Promise<T> {
-  const id = ++lastId;
-  return new Promise((resolve, reject) => {
-    waiting.set(id, (reply) => {
-      waiting.delete(id);
-      if ('failure' in reply) reject(new ReadError(reply.failure));
-      else resolve(reply.value as T);
-    });
-    (worker ??= start()).postMessage({ id, method, args } satisfies Call);
-  });
-}
+  async ask<Result>(call: Call<Result>): Promise<Result> {
+    try {
+      return await new Promise((resolve, reject) => {
+        this.waiting.add(reject);
+        call(this.reader)
+          .then(resolve, reject)
+          .finally(() => {
+            this.hasAnswered = true;
+            this.waiting.delete(reject);
+          });
+      });
+    } catch (failure) {
+      // The runtime never tries again once its WebAssembly has failed to load.
+      if (failure === 'unavailable') this.stop(failure);
+      throw new ReadError(failure as ReadErrorCode);
+    }
+  }
 
-async function call<T>(method: Call['method'], args: unknown[], signal?: AbortSignal): Promise<T> {
-  try {
-    return await withTimeLimit(() => send<T>(method, args), signal);
-  } catch (error) {
-    // On a weak signal the time goes on fetching the models, and stopping would only start that again.
-    if (hasAnswered && error instanceof ReadError && error.code === 'timeout') stop('timeout');
-    throw error;
+  stop(failure: ReadErrorCode): void {
+    this.worker.terminate();
+    if (running === this) running = undefined;
+    for (const reject of this.waiting) reject(failure);
   }
 }
 
-export const reader: PhotoReader = {
-  warmUp: () => send('warmUp', []),
-  read: (photo, { signal, ...options } = {}) => call('read', [photo, options], signal),
+/** A phone's browser may refuse the runtime its threads, and one thread still reads. */
+function send<Result>(call: Call<Result>): Promise<Result> {
+  return (running ??= new ReaderWorker('every thread')).ask(call).catch((error: ReadError) => {
+    if (error.code !== 'unavailable') throw error;
+    return (running ??= new ReaderWorker('one thread')).ask(call);
+  });
+}
 
-  crop: (photo, corners, turns) => call('crop', [photo, corners, turns]),
+function inTime<Result>(call: Call<Result>, signal?: AbortSignal): Promise<Result> {
+  return withTimeLimit(() => send(call), signal).catch((error: ReadError) => {
+    // On a weak signal the time goes on fetching the models, and stopping would only start that again.
+    if (error.code === 'timeout' && running?.hasAnswered) running.stop('timeout');
+    throw error;
+  });
+}
+
+export const reader: PhotoReader = {
+  warmUp: () => send((remote) => remote.warmUp()),
+  read: (photo, { signal, ...options } = {}) => inTime((remote) => remote.read(photo, options), signal),
+  crop: (photo, corners, turns) => inTime((remote) => remote.crop(photo, corners, turns)),
 };
