@@ -10,7 +10,7 @@ import { size, space } from '../tokens';
 import { Touch, type TouchProps } from '../touch';
 import type { Offer } from './options';
 
-interface OfferRowProps extends Pick<TouchProps, 'id' | 'onPress' | 'tabIndex'> {
+interface OfferRowProps extends Pick<TouchProps, 'id' | 'ref' | 'onPress' | 'tabIndex'> {
   offer: Offer;
   chosen: boolean;
   /** The arrow keys stand on it. */

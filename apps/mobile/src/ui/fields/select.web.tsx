@@ -1,7 +1,8 @@
+import { useCombobox } from 'downshift';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type CSSProperties, type ReactElement, useEffect, useId, useRef, useState } from 'react';
+import { type CSSProperties, type ReactElement, useImperativeHandle, useRef, useState } from 'react';
 import { flushSync } from 'react-dom';
-import type { TextInputKeyPressEvent } from 'react-native';
+import type { TextInputProps } from 'react-native';
 
 import { Icon } from '../icon';
 import { useColors, useIsWide } from '../theme';
@@ -14,7 +15,8 @@ import { SheetSelect } from './sheet-select';
 const TALLEST = 340;
 
 /** Under the box, or over it where the window has more room there. */
-function placeBeside(box: DOMRect): CSSProperties {
+function placeBeside(input: HTMLElement): CSSProperties {
+  const box = input.parentElement!.getBoundingClientRect();
   const below = window.innerHeight - box.bottom;
   const side =
     below >= Math.min(TALLEST, box.top)
@@ -23,132 +25,107 @@ function placeBeside(box: DOMRect): CSSProperties {
   return { inset: 'auto', margin: 0, padding: 0, left: box.left, width: box.width, ...side };
 }
 
+/** A name typed in full is meant, even when the mouse leaves the box. */
+function typedInFull(offers: Offer[], search: string): Offer | undefined {
+  const name = search.trim().toLowerCase();
+  return offers.find(({ isNew, label }) => (isNew ? offers.length === 1 : label.toLowerCase() === name));
+}
+
 /** The picker for a desk: type to narrow, arrows to move, Enter to take and go on. */
 function ComboBox(props: SelectProps): ReactElement {
-  const { value, onNext, onBlur, placeholder = 'Choose…' } = props;
+  const { label, value, onNext, onBlur, controlRef, disabled, placeholder = 'Choose…' } = props;
   const colors = useColors();
-  const id = useId();
-  const frame = useRef<HTMLDivElement>(null);
+  const box = useRef<HTMLInputElement>(null);
   const [place, setPlace] = useState<CSSProperties>();
   const [search, setSearch] = useState<string>();
-  const [active, setActive] = useState(0);
   const offers = offersFor(props, search ?? '');
-  const isOpen = place !== undefined && offers.length > 0;
-
-  useEffect(() => {
-    if (isOpen) document.getElementById(`${id}-${active}`)?.scrollIntoView({ block: 'nearest' });
-  }, [isOpen, id, active]);
-
-  function open(typed?: string): void {
-    const input = frame.current?.querySelector('input');
-    if (!input?.parentElement || props.disabled) return;
-    input.focus();
-    setPlace(placeBeside(input.parentElement.getBoundingClientRect()));
-    setSearch(typed);
-    setActive(
-      typed === undefined
-        ? Math.max(
-            0,
-            offers.findIndex((offer) => offer.value === value),
-          )
-        : 0,
-    );
-  }
+  const text = search ?? chosenLabel(props) ?? '';
+  const combo = useCombobox({
+    items: offers,
+    itemToKey: (offer) => offer?.value,
+    selectedItem: offers.find((offer) => offer.value === value) ?? null,
+    inputValue: text,
+    stateReducer: (_, { type, changes }) =>
+      type === useCombobox.stateChangeTypes.InputChange ? { ...changes, highlightedIndex: 0 } : changes,
+    onIsOpenChange: ({ isOpen }) => setPlace(isOpen ? placeBeside(box.current!) : undefined),
+  });
+  const marked = offers[combo.highlightedIndex];
+  useImperativeHandle(controlRef, () => box.current!, []);
 
   function close(offer?: Offer): void {
-    setPlace(undefined);
+    combo.closeMenu();
     setSearch(undefined);
     if (offer) void take(offer, props);
   }
 
-  function onKeyPress(event: TextInputKeyPressEvent): void {
-    const { key } = event.nativeEvent;
-    if (key === 'Escape') close();
-    if (key === 'Tab' && search) close(offers[active]);
-    if (key !== 'ArrowDown' && key !== 'ArrowUp') return;
-    event.preventDefault();
-    if (isOpen) setActive((active + offers.length + (key === 'ArrowDown' ? 1 : -1)) % offers.length);
-    else open();
-  }
-
-  const comboBox = {
-    role: 'combobox',
-    'aria-expanded': isOpen,
-    'aria-autocomplete': 'list',
-    'aria-controls': isOpen ? id : undefined,
-    'aria-activedescendant': isOpen ? `${id}-${active}` : undefined,
-    onClick: () => open(search),
-    // Selected at once, so that fast typing replaces the old choice.
-    onFocus: () => frame.current?.querySelector('input')?.select(),
-    onKeyPress,
-  } as const;
+  const { ref, onKeyDown, ...input } = combo.getInputProps({ ref: box, 'aria-label': label, disabled });
+  const onKeyPress: typeof onKeyDown = (event) => {
+    if (event.key === 'Escape') close();
+    else if (event.key === 'Tab' && search) close(marked);
+    else if (event.key !== 'Enter') onKeyDown?.(event);
+  };
+  const isShown = place && offers.length > 0;
 
   return (
-    <div ref={frame}>
+    <div>
       <Input
         {...props}
-        value={search ?? chosenLabel(props) ?? ''}
+        value={text}
         placeholder={placeholder}
-        input={comboBox}
-        onChange={open}
+        controlRef={ref as unknown as SelectProps['controlRef']}
+        // Selected at once, so that fast typing replaces the old choice.
+        input={{ ...input, onKeyPress, onFocus: () => box.current?.select() } as unknown as TextInputProps}
+        onChange={setSearch}
         onBlur={() => {
-          // A name typed in full is meant, even when the mouse leaves the box.
-          close(
-            search
-              ? offers.find((offer) =>
-                  offer.isNew
-                    ? offers.length === 1
-                    : offer.label.toLowerCase() === search.trim().toLowerCase(),
-                )
-              : undefined,
-          );
+          close(search ? typedInFull(offers, search) : undefined);
           onBlur?.();
         }}
         onNext={() => {
-          if (search && !isOpen) return;
-          const offer = isOpen ? offers[active] : undefined;
-          flushSync(() => close(offer));
+          if (search && !marked) return;
+          // The form must hold the choice before Enter saves it.
+          flushSync(() => close(combo.isOpen ? marked : undefined));
           onNext?.();
         }}
         suffix={
           <div
+            {...combo.getToggleButtonProps({ disabled, onMouseDown: (event) => event.preventDefault() })}
+            aria-hidden
             style={{ padding: space.md, cursor: 'pointer' }}
-            onMouseDown={(event) => event.preventDefault()}
-            onClick={() => (isOpen ? close() : open())}
           >
             <Icon icon={ChevronDown} color="muted" />
           </div>
         }
       />
-      {isOpen && (
-        <div
-          id={id}
-          role="listbox"
-          aria-label="Choices"
-          // The browser's top layer is clipped by no scrolling parent.
-          popover="manual"
-          ref={(list) => list?.showPopover()}
-          onMouseDown={(event) => event.preventDefault()}
-          style={{
-            ...place,
-            background: colors.panel,
-            border: `1px solid ${colors.edge}`,
-            borderRadius: size.radius,
-          }}
-        >
-          {offers.map((offer, index) => (
-            <OfferRow
-              key={offer.value}
-              id={`${id}-${index}`}
-              tabIndex={-1}
-              offer={offer}
-              chosen={offer.value === value}
-              active={index === active}
-              onPress={() => close(offer)}
-            />
-          ))}
-        </div>
-      )}
+      <div
+        {...combo.getMenuProps({
+          'aria-label': 'Choices',
+          ref: (list: HTMLElement | null) => void list?.togglePopover(Boolean(isShown)),
+        })}
+        // The browser's top layer is clipped by no scrolling parent.
+        popover="manual"
+        onMouseDown={(event) => event.preventDefault()}
+        style={{
+          ...place,
+          background: colors.panel,
+          border: `1px solid ${colors.edge}`,
+          borderRadius: size.radius,
+        }}
+      >
+        {isShown &&
+          offers.map((offer, index) => {
+            const { id, ref } = combo.getItemProps({ item: offer, index });
+            return (
+              <OfferRow
+                key={offer.value}
+                {...{ id, ref, offer }}
+                tabIndex={-1}
+                chosen={offer.value === value}
+                active={offer === marked}
+                onPress={() => close(offer)}
+              />
+            );
+          })}
+      </div>
     </div>
   );
 }
