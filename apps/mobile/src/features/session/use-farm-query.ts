@@ -1,27 +1,12 @@
 import type { FarmReader } from '@grain/ledger';
-import { useNavigation } from 'expo-router/react-navigation';
-import {
-  type DependencyList,
-  startTransition,
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
-import isEqual from 'react-fast-compare';
+import { coalesced } from '@grain/sync';
+import { type DependencyList, useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import { useRowsInSight } from '@/ui';
 
-import { together } from './together';
+import { useAnswer } from './use-answer';
 import { useFarm } from './use-farm';
 import { useWhileShown } from './while-shown';
-
-type Result<T> = { value: T | undefined } | { error: unknown };
-
-const UNANSWERED = { value: undefined };
 
 /**
  * Runs a ledger query, and again whenever `deps` or the farm's records change. It is undefined only until the first
@@ -29,51 +14,12 @@ const UNANSWERED = { value: undefined };
  */
 export function useFarmQuery<T>(read: (farm: FarmReader) => Promise<T>, deps: DependencyList): T | undefined {
   const { records, member } = useFarm();
-  const navigation = useNavigation();
-  const onChange = useWhileShown(useCallback((listener) => records.subscribe(listener), [records]));
-  const [result, setResult] = useState<Result<T>>(UNANSWERED);
-  const shown = useRef(result);
-  const readFarm = useEffectEvent(async () => read(records.farm));
-
-  useEffect(() => {
-    let live = true;
-    let running = false;
-    let stale = false;
-
-    function show(next: Result<T>): void {
-      // Most changes to the farm leave a given answer as it was, and then its screen is not drawn again.
-      if (isEqual(next, shown.current)) return;
-      shown.current = next;
-      if (navigation.isFocused()) setResult(next);
-      else startTransition(() => setResult(next));
-    }
-
-    // Changes that arrive during a run are answered by one more run, however many they are.
-    async function run(): Promise<void> {
-      stale = running;
-      if (running) return;
-      running = true;
-      const next = await together(readFarm()).then(
-        (value) => ({ value }),
-        (error: unknown) => ({ error }),
-      );
-      running = false;
-      if (!live) return;
-      show(next);
-      if (stale) void run();
-    }
-
-    void run();
-    const stop = onChange(() => void run());
-    return () => {
-      live = false;
-      stop();
-    };
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- the caller lists what its query depends on
-  }, [member, navigation, onChange, ...deps]);
-
-  if ('error' in result) throw result.error;
-  return result.value;
+  const { data, error, refetch } = useAnswer(() => read(records.farm), [records, member, ...deps]);
+  const onChange = useWhileShown(records.subscribe);
+  // Changes that arrive during a run are answered by one more run, however many they are.
+  useEffect(() => onChange(coalesced(async () => void (await refetch()))), [onChange, refetch]);
+  if (error) throw error;
+  return data.value;
 }
 
 const PAGE = 40;
