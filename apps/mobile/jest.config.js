@@ -30,6 +30,8 @@ function project(platform) {
     ],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
+      // It is exported for `import` alone.
+      '^@zip.js/.*': '<rootDir>/../../node_modules/$0',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1',
     },
