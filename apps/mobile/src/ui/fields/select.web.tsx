@@ -58,6 +58,7 @@ function ComboBox(props: SelectProps): ReactElement {
     if (offer) void take(offer, props);
   }
 
+  // eslint-disable-next-line react-hooks/refs -- Downshift only joins the ref to its own
   const { ref, onKeyDown, ...input } = combo.getInputProps({ ref: box, 'aria-label': label, disabled });
   const onKeyPress: typeof onKeyDown = (event) => {
     if (event.key === 'Escape') close();
