@@ -86,7 +86,7 @@ export * from './reports';
 
 export * from './catalog/commands';
 export * from './catalog/field-words';
-export { type HistoryEntry, projectHistory } from './catalog/history';
+export { type HistoryEvent, projectHistory } from './catalog/history';
 export * from './catalog/new-keys';
 export * from './catalog/posting';
 export * from './catalog/project';

@@ -1,4 +1,4 @@
-import type { HistoryEntry, TableName } from '@grain/ledger';
+import type { HistoryEvent, TableName } from '@grain/ledger';
 
 export type SqlValue = string | number | null;
 
@@ -32,7 +32,7 @@ export interface Schema extends Record<TableName, RecordRow> {
   receipts: { farmId: string; commandId: string; userId: string; version: number; refusal: string | null };
   /** The version of the last edit that set these fields, listed with commas. A resent command counts at its first version. */
   fieldWrites: { farmId: string; recordId: string; field: string; version: number };
-  history: Omit<HistoryEntry, 'before' | 'after'> & {
+  history: Omit<HistoryEvent, 'before' | 'after'> & {
     farmId: string;
     version: number;
     position: number;

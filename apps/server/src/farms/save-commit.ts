@@ -62,15 +62,15 @@ export async function saveCommit(commit: Commit, { changes, history }: Posted): 
     );
   }
 
-  const entries = history.map((entry, position) => [
+  const events = history.map((event, position) => [
     farmId,
     version,
     position,
-    JSON.stringify(entry.before),
-    JSON.stringify(entry.after),
-    ...HISTORY_FIELDS.map((name) => entry[name]),
+    JSON.stringify(event.before),
+    JSON.stringify(event.after),
+    ...HISTORY_FIELDS.map((name) => event[name]),
   ]);
-  await insertRows(tx, { table: 'history', columns: HISTORY_COLUMNS }, entries);
+  await insertRows(tx, { table: 'history', columns: HISTORY_COLUMNS }, events);
 
   const token = randomBytes(9).toString('base64url');
   await insertRows(tx, { table: 'commits', columns: ['farmId', 'version', 'token', 'rowCount', 'tables'] }, [

@@ -25,7 +25,7 @@ async function lookUp(farm: FarmReader, table: TableName, id: string): Promise<R
   return crop && asCropRow(crop);
 }
 
-/** The record that an address names. A merged or respelled name leads to the entry that stands for it. */
+/** The record that an address names. A merged or respelled name leads to the item that stands for it. */
 export async function findRecord<T extends TableName>(
   farm: FarmReader,
   table: T,

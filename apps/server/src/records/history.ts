@@ -1,4 +1,4 @@
-import { input, maySee, projectHistory, TABLE_NAMES, type HistoryEntry, type TableName } from '@grain/ledger';
+import { input, maySee, projectHistory, TABLE_NAMES, type HistoryEvent, type TableName } from '@grain/ledger';
 import { z } from 'zod';
 import { readFarm, type FarmRead } from '../farms/read-farm';
 import { callerOf } from '../http/access';
@@ -9,7 +9,7 @@ import type { Services } from '../services';
 
 const fields = z.record(z.string(), z.unknown());
 
-const entrySchema = z
+const eventSchema = z
   .object({
     table: z.enum(TABLE_NAMES),
     recordId: z.string(),
@@ -26,7 +26,7 @@ const entrySchema = z
   })
   .meta({ id: 'HistoryEntry' });
 
-type Entry = z.infer<typeof entrySchema>;
+type Event = z.infer<typeof eventSchema>;
 type Place = [version: number, position: number];
 
 interface Filter {
@@ -35,12 +35,12 @@ interface Filter {
   recordId?: string;
 }
 
-async function storedEntries(
+async function storedEvents(
   { tx, member }: FarmRead,
   { farmId, table, recordId }: Filter,
   before: Place | undefined,
   limit: number,
-): Promise<Entry[]> {
+): Promise<Event[]> {
   const tables = TABLE_NAMES.filter((name) => maySee(member, name) && name === (table ?? name));
   if (tables.length === 0) return [];
   let query = tx
@@ -64,38 +64,38 @@ async function storedEntries(
   return (await query.execute()).map((row) => ({
     ...row,
     displayName: names.get(row.userId) ?? '',
-    before: JSON.parse(row.before) as HistoryEntry['before'],
-    after: JSON.parse(row.after) as HistoryEntry['after'],
+    before: JSON.parse(row.before) as HistoryEvent['before'],
+    after: JSON.parse(row.after) as HistoryEvent['after'],
   }));
 }
 
-function placeOf({ version, position }: Entry): Place {
+function placeOf({ version, position }: Event): Place {
   return [version, position];
 }
 
-/** Newest first. Entries that tell only of money drop out for some members, so a page may be short or empty. */
+/** Newest first. Events that tell only of money drop out for some members, so a page may be short or empty. */
 export async function* historyPages(
   read: FarmRead,
   filter: Filter,
   size: number,
   start?: Place,
-): AsyncGenerator<Entry[]> {
+): AsyncGenerator<Event[]> {
   for (let before = start; ;) {
-    const stored = await storedEntries(read, filter, before, size);
-    yield stored.flatMap((entry) => projectHistory(entry, read.member) ?? []);
+    const stored = await storedEvents(read, filter, before, size);
+    yield stored.flatMap((event) => projectHistory(event, read.member) ?? []);
     const last = stored[size - 1];
     if (!last) return;
     before = placeOf(last);
   }
 }
 
-async function visibleEntries(
+async function visibleEvents(
   read: FarmRead,
   filter: Filter,
   start: Place | undefined,
   wanted: number,
-): Promise<Entry[]> {
-  const found: Entry[] = [];
+): Promise<Event[]> {
+  const found: Event[] = [];
   for await (const page of historyPages(read, filter, Math.max(wanted, 100), start)) {
     if (found.push(...page) >= wanted) break;
   }
@@ -115,18 +115,14 @@ export function historyRoutes(app: App, services: Services): void {
           table: z.enum(TABLE_NAMES).optional(),
           recordId: input.anyId.optional(),
         }),
-        response: { 200: pageSchema(entrySchema) },
+        response: { 200: pageSchema(eventSchema) },
       },
     },
     (request) => {
       const { cursor, limit, ...filter } = request.query;
       const start = readCursor(cursor, z.tuple([z.int(), z.int()]));
       return readFarm(services, callerOf(request), async (read) =>
-        toPage(
-          await visibleEntries(read, { ...filter, ...request.params }, start, limit + 1),
-          limit,
-          placeOf,
-        ),
+        toPage(await visibleEvents(read, { ...filter, ...request.params }, start, limit + 1), limit, placeOf),
       );
     },
   );

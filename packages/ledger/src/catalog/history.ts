@@ -8,7 +8,7 @@ import { TABLES } from './tables';
 type Fields = Record<string, unknown>;
 
 /** What one command did to one record. `before` and `after` hold only the fields that differ. */
-export interface HistoryEntry {
+export interface HistoryEvent {
   table: TableName;
   recordId: string;
   command: string;
@@ -20,7 +20,7 @@ export interface HistoryEntry {
   after: Fields;
 }
 
-type Authorship = Pick<HistoryEntry, 'command' | 'userId' | 'at' | 'entry'>;
+type Authorship = Pick<HistoryEvent, 'command' | 'userId' | 'at' | 'entry'>;
 
 /** Bookkeeping, and figures that follow from other fields. */
 const UNTOLD = new Set([
@@ -46,7 +46,7 @@ function isBlank(value: unknown): boolean {
   return value === undefined || value === null || value === false || (Array.isArray(value) && !value.length);
 }
 
-function differences(was: Fields, now: Fields): Pick<HistoryEntry, 'before' | 'after'> | undefined {
+function differences(was: Fields, now: Fields): Pick<HistoryEvent, 'before' | 'after'> | undefined {
   const before: Fields = {};
   const after: Fields = {};
   let differs = false;
@@ -61,7 +61,7 @@ function differences(was: Fields, now: Fields): Pick<HistoryEntry, 'before' | 'a
   return differs ? { before, after } : undefined;
 }
 
-export function historyOf(changes: Change[], authorship: Authorship): HistoryEntry[] {
+export function historyOf(changes: Change[], authorship: Authorship): HistoryEvent[] {
   return changes.flatMap(({ table, id, before, after }) => {
     // A ticket's own history already tells of its draw on a bin.
     const isTicketDraw = table === 'movements' && !before && after?.ticketId;
@@ -71,10 +71,10 @@ export function historyOf(changes: Change[], authorship: Authorship): HistoryEnt
   });
 }
 
-/** The entry as a member may see it. An entry that told only of money is gone altogether. */
-export function projectHistory<Entry extends HistoryEntry>(entry: Entry, viewer: Actor): Entry | undefined {
-  const before = project(entry.table, entry.before, viewer);
-  const after = project(entry.table, entry.after, viewer);
+/** The event as a member may see it. An event that told only of money is gone altogether. */
+export function projectHistory<Event extends HistoryEvent>(event: Event, viewer: Actor): Event | undefined {
+  const before = project(event.table, event.before, viewer);
+  const after = project(event.table, event.after, viewer);
   const told = before && after && differences(before, after);
-  return told && { ...entry, ...told };
+  return told && { ...event, ...told };
 }

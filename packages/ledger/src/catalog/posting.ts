@@ -8,11 +8,11 @@ import { StagedFarm } from '../kernel/staged-farm';
 import { resum, totalsMovedBy } from '../money/totals';
 import type { Member } from '../team/records';
 import { definitionOf, type UncheckedCommand } from './commands';
-import { type HistoryEntry, historyOf } from './history';
+import { type HistoryEvent, historyOf } from './history';
 
 export interface Posted {
   changes: Change[];
-  history: HistoryEntry[];
+  history: HistoryEvent[];
 }
 
 /** Fields are named as a form names them, with no `changes.` in front. */
@@ -29,7 +29,7 @@ export function problemsOf({ issues }: z.ZodError): Problem[] {
  */
 export class Posting {
   private readonly staged: StagedFarm;
-  private readonly history: HistoryEntry[] = [];
+  private readonly history: HistoryEvent[] = [];
   private readonly staleTotals = new Set<string>();
 
   constructor(farm: FarmReader) {
@@ -84,7 +84,7 @@ export class Posting {
     const changes = this.staged.commit();
     for (const id of changes.flatMap(totalsMovedBy)) this.staleTotals.add(id);
     const authorship = { command, userId: context.actor.id, at: context.now, entry: context.entry };
-    for (const entry of historyOf(changes, authorship)) this.history.push(entry);
+    for (const event of historyOf(changes, authorship)) this.history.push(event);
   }
 
   private async resumTotals(): Promise<void> {

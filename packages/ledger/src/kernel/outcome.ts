@@ -40,7 +40,7 @@ export interface Notice {
 
 export interface Done {
   ok: true;
-  /** The record written. For a name that was already on the list, it is the existing entry's id. */
+  /** The record written. For a name that was already on the list, it is the existing item's id. */
   id: string;
   notices: Notice[];
 }

@@ -1,5 +1,5 @@
 import type { Command, CommandInput } from '../catalog/commands';
-import type { HistoryEntry } from '../catalog/history';
+import type { HistoryEvent } from '../catalog/history';
 import { Posting } from '../catalog/posting';
 import { MemoryFarm } from '../catalog/tables';
 import { type Context, entryOf } from '../kernel/command';
@@ -23,7 +23,7 @@ export type How = Partial<Context> & { confirm?: string[] };
 
 /** A farm in memory that runs real commands, one version each. */
 export class TestFarm extends MemoryFarm {
-  readonly history: HistoryEntry[] = [];
+  readonly history: HistoryEvent[] = [];
   private version = 0;
 
   constructor() {

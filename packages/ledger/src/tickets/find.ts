@@ -29,8 +29,8 @@ async function searchWords(farm: FarmReader, search: string): Promise<SearchWord
   if (words.length === 0) return [];
   const [buyers, crops] = [await itemsOf(farm, 'buyers'), await allCrops(farm)];
   return words.map((typed) => {
-    const named = (entries: { id: string; name: string }[]): string[] =>
-      entries.filter(({ name }) => nameKeyOf(name).includes(nameKeyOf(typed))).map(({ id }) => id);
+    const named = (items: { id: string; name: string }[]): string[] =>
+      items.filter(({ name }) => nameKeyOf(name).includes(nameKeyOf(typed))).map(({ id }) => id);
     return { typed: plainNumber(typed), buyerIds: named(buyers), crops: named(crops) };
   });
 }

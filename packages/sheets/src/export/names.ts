@@ -12,11 +12,8 @@ export interface Names {
   contract: Lookup<Contract['contractNo']>;
 }
 
-function lookup<Entry extends { id: string }, F extends keyof Entry>(
-  entries: Entry[],
-  field: F,
-): Lookup<Entry[F]> {
-  const values = new Map<string | null, Entry[F]>(entries.map((entry) => [entry.id, entry[field]]));
+function lookup<Item extends { id: string }, F extends keyof Item>(items: Item[], field: F): Lookup<Item[F]> {
+  const values = new Map<string | null, Item[F]>(items.map((item) => [item.id, item[field]]));
   return (id) => values.get(id);
 }
 

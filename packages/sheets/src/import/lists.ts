@@ -103,10 +103,10 @@ export class Lists {
   ): Promise<Found> {
     const { farm } = this.rehearsal;
     const id = idFor(list, nameKeyOf(name));
-    // By its id, an entry that an earlier import added is found even after it has been renamed.
-    const entry =
+    // By its id, an item that an earlier import added is found even after it has been renamed.
+    const item =
       (await itemByName(farm, list, name.replaceAll('\0', ''))) ?? (await itemById(farm, list, id));
-    if (entry) return { id: entry.id };
+    if (item) return { id: item.id };
     const attempt = await this.rehearsal.offer(save(id));
     return attempt.ok ? { id } : { id: null, problem: attempt.refusal.message };
   }

@@ -23,8 +23,8 @@ export interface TicketLinks {
   allocate(values: TicketValues, load: Load): Promise<Allocated>;
 }
 
-function idsByName(entries: { id: string; name: string }[]): (name: string | null) => string | undefined {
-  const ids = new Map(entries.map(({ id, name }) => [nameKeyOf(name), id]));
+function idsByName(items: { id: string; name: string }[]): (name: string | null) => string | undefined {
+  const ids = new Map(items.map(({ id, name }) => [nameKeyOf(name), id]));
   return (name) => (name === null ? undefined : ids.get(nameKeyOf(name)));
 }
 

@@ -8,7 +8,7 @@ import { useFarm, useFarmQuery, useFetched, useStoreValue } from '@/features/ses
 import { Button, Loading, Panel, Row, space, Stack, Text } from '@/ui';
 
 const fields = z.record(z.string(), z.unknown());
-const entrySchema = z.object({
+const eventSchema = z.object({
   action: z.enum(['created', 'changed', 'deleted']),
   displayName: z.string(),
   at: z.string(),
@@ -16,12 +16,12 @@ const entrySchema = z.object({
   before: fields,
   after: fields,
 });
-type Entry = z.infer<typeof entrySchema> & { lines: ChangeLine[] };
+type Event = z.infer<typeof eventSchema> & { lines: ChangeLine[] };
 
 const VERBS = { created: 'Added', changed: 'Changed', deleted: 'Deleted' };
 const PAGE = 20;
 
-function EntryRow({ entry: { action, displayName, at, lines } }: { entry: Entry }): ReactElement {
+function EventRow({ event: { action, displayName, at, lines } }: { event: Event }): ReactElement {
   return (
     <Row title={`${VERBS[action]} by ${displayName}`} detail={format(at, "MMM d, yyyy 'at' h:mm a")}>
       {action === 'changed' && (
@@ -48,21 +48,21 @@ export function History({ table, id }: { table: TableName; id: string }): ReactE
   const isOffline = useStoreValue(open, () => records.status.online === false);
 
   const { value, error, reload } = useFetched(async () => {
-    const entries: Entry[] = [];
+    const events: Event[] = [];
     let cursor: string | null | undefined;
     for (let page = 0; page < pages && (page === 0 || cursor); page++) {
-      const { items, next } = await api.list(farm.id, 'history', entrySchema, {
+      const { items, next } = await api.list(farm.id, 'history', eventSchema, {
         table,
         recordId: id,
         cursor,
         limit: PAGE,
       });
       for (const item of items)
-        entries.push({ ...item, lines: await describeChanges(records.farm, item.before, item.after) });
+        events.push({ ...item, lines: await describeChanges(records.farm, item.before, item.after) });
       cursor = next;
     }
-    const told = entries.filter(({ action, lines }) => action !== 'changed' || lines.length > 0);
-    return { entries: told, hasMore: Boolean(cursor), member };
+    const told = events.filter(({ action, lines }) => action !== 'changed' || lines.length > 0);
+    return { events: told, hasMore: Boolean(cursor), member };
   }, [table, id, pages, row, member, isPending, isOffline]);
   // What was fetched with the finance permission must not outlast it.
   const shown = value?.member === member ? value : undefined;
@@ -72,8 +72,8 @@ export function History({ table, id }: { table: TableName; id: string }): ReactE
       {isPending && (
         <Row title="Your change is not sent yet" detail="It will be listed once it has synced." />
       )}
-      {shown?.entries.map((entry) => (
-        <EntryRow key={entry.entry} entry={entry} />
+      {shown?.events.map((event) => (
+        <EventRow key={event.entry} event={event} />
       ))}
       {!shown && !error && <Loading />}
       {shown?.hasMore && (
