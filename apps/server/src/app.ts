@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import Fastify, { LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import { isDamage } from './db/faults';
 import { guardRoutes } from './http/access';
 import type { App } from './http/app-type';
 import { readBodies } from './http/bodies';
@@ -31,6 +32,9 @@ export async function buildApp(services: Services): Promise<App> {
   // Answer schemas type the handlers and describe the API. Checking every row again would only cost time.
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
   app.setErrorHandler(answerError);
+  app.addHook('onError', async (_request, _reply, error) => {
+    if (isDamage(error)) services.health.isDamaged = true;
+  });
 
   // The route's pattern is logged, never the address, which can hold an invite code or a reset token.
   app.addHook('onResponse', async ({ method, routeOptions, params, member, userId, ip, log }, reply) => {

@@ -1,5 +1,6 @@
 import { passwordRoutes } from './accounts/password-routes';
 import { accountRoutes } from './accounts/routes';
+import { backupRoutes } from './backups/routes';
 import { farmRoutes, inviteRoutes } from './farms/routes';
 import type { App } from './http/app-type';
 import { monitoringRoutes } from './monitoring/routes';
@@ -20,6 +21,7 @@ export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] 
   passwordRoutes,
   farmRoutes,
   inviteRoutes,
+  backupRoutes,
   readRoutes,
   writeRoutes,
   summaryRoutes,

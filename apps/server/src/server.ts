@@ -2,6 +2,8 @@ import type { AddressInfo } from 'node:net';
 import { millisecondsInHour } from 'date-fns/constants';
 import { forgetExpired } from './accounts/expiry';
 import { buildApp } from './app';
+import { refuseDamaged, refuseEmptied } from './backups/check-at-start';
+import { claimFolder } from './db/claim-folder';
 import type { App } from './http/app-type';
 import { localUrl } from './http/local-url';
 import { OperatorError } from './operator-error';
@@ -30,13 +32,18 @@ function explainListenFailure(error: unknown, { host, port }: Settings): unknown
 }
 
 export async function startServer(settings: Settings, given?: Partial<Services>): Promise<RunningServer> {
+  await refuseDamaged(settings);
   const services = await createServices(settings, given);
   const app = await buildApp(services);
+  let releaseFolder: (() => void) | undefined;
   try {
+    if (!settings.databaseUrl) releaseFolder = claimFolder(settings.dataDir);
+    await refuseEmptied(services);
     await app.listen({ host: settings.host, port: settings.port });
   } catch (error) {
     await app.close();
     await services.database.close();
+    releaseFolder?.();
     throw explainListenFailure(error, settings);
   }
 
@@ -57,6 +64,7 @@ export async function startServer(settings: Settings, given?: Partial<Services>)
       clearInterval(closeIdle);
       clearTimeout(giveUp);
       await services.database.close();
+      releaseFolder?.();
     },
   };
 }

@@ -2,8 +2,10 @@ import { EventEmitter } from 'node:events';
 import type { FastifyBaseLogger } from 'fastify';
 import { createMailer, type Mailer } from './accounts/mailer';
 import { PASSWORD_COST, type PasswordCost } from './accounts/passwords';
+import type { BackupState } from './backups/backup-schedule';
 import type { Database } from './db/database';
 import { openDatabase } from './db/open-database';
+import type { FileStore } from './files/file-store';
 import { openStore } from './files/open-store';
 import { createLog } from './log';
 import { photosIn, type Photos } from './photos/photos';
@@ -16,6 +18,10 @@ export interface Services {
   settings: Settings;
   database: Database;
   photos: Photos;
+  backupStore: FileStore;
+  backupState: BackupState;
+  /** Damage to the database is remembered, since the next query may miss it. */
+  health: { isDamaged: boolean };
   /** Tells of each commit. The prefix keeps a farm whose id is `error` from being taken for one. */
   commits: EventEmitter<CommitEvents>;
   mailer: Mailer | undefined;
@@ -32,6 +38,9 @@ export async function createServices(settings: Settings, given: Partial<Services
     commits: new EventEmitter<CommitEvents>().setMaxListeners(0),
     log: given.log ?? createLog(settings.logLevel),
     photos: photosIn(await openStore(settings.photoStore)),
+    backupStore: await openStore(settings.backupStore),
+    backupState: {},
+    health: { isDamaged: false },
     mailer: createMailer(settings),
     passwordCost: PASSWORD_COST,
     now: Date.now,

@@ -21,6 +21,7 @@ export interface Settings {
   host: string;
   dataDir: string;
   photoStore: Place;
+  backupStore: Place;
   webDir: string;
   databaseUrl: string | undefined;
   /** With no trailing slash. */
@@ -32,10 +33,12 @@ export interface Settings {
   /** The addresses whose X-Forwarded-For is believed. */
   trustProxy: string[];
   requestsPerMinute: number;
-  /** How many daily snapshots of SQLite to keep. 0 takes none. */
+  /** How many daily backups to keep. 0 takes none. */
   snapshotDays: number;
   logLevel: string;
 }
+
+export type Storage = Pick<Settings, 'dataDir' | 'databaseUrl' | 'photoStore' | 'backupStore'>;
 
 function wholeNumber(min: number, max: number): z.ZodType<number> {
   const error = `must be a whole number from ${min} to ${max}`;
@@ -60,6 +63,7 @@ const environment = z.object({
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
   PHOTO_STORE: place.optional(),
+  BACKUP_STORE: place.optional(),
   S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'must be like https://s3.example.com' }).optional(),
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY_ID: z.string().optional(),
@@ -113,11 +117,13 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     throw new OperatorError(faults.join('\n'));
   }
   const given = parsed.data;
+  const dataDir = resolve(given.DATA_DIR);
   return {
     port: given.PORT,
     host: given.HOST,
-    dataDir: resolve(given.DATA_DIR),
-    photoStore: placeOf(given.PHOTO_STORE ?? given.DATA_DIR, given),
+    dataDir,
+    photoStore: placeOf(given.PHOTO_STORE ?? dataDir, given),
+    backupStore: placeOf(given.BACKUP_STORE ?? join(dataDir, 'snapshots'), given),
     webDir: resolve(given.WEB_DIR),
     databaseUrl: given.DATABASE_URL,
     publicUrl: given.PUBLIC_URL?.replace(/\/+$/, ''),

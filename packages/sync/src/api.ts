@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { jsonOf, LONG_TIME_LIMIT_MS, nothing, type Call, type Send } from './http/connection';
+import { backupStatusSchema, type BackupStatus } from './monitoring/backup-status';
 
 const farmSchema = z.looseObject({ id: z.string(), name: z.string() });
 export type Farm = z.infer<typeof farmSchema>;
@@ -64,6 +65,10 @@ export class Api {
   revokeInvite(farmId: string, code: string): Promise<void> {
     const path = farmPath(farmId, `invites/${encodeURIComponent(code)}`);
     return this.send({ method: 'DELETE', path, read: nothing });
+  }
+
+  backupStatus(farmId: string): Promise<BackupStatus> {
+    return this.send({ method: 'GET', path: farmPath(farmId, 'backup'), read: jsonOf(backupStatusSchema) });
   }
 
   /** A page of a list under the farm, such as `history`, checked against the caller's schema. */

@@ -21,6 +21,7 @@ export { NewerStoreError } from './device/store-format';
 export { jsonOf, nothing, type Call } from './http/connection';
 export { ApiRefusal, isRefusal, Unreachable } from './http/errors';
 export type { Unsubscribe } from './listeners';
+export { backupStatusSchema, type BackupStatus } from './monitoring/backup-status';
 export type { Flags, FlagValues } from './monitoring/flags';
 export { EVENT_NAMES, type EventName, type Telemetry } from './monitoring/telemetry';
 export { createLocalPhotoStore } from './photos/local-photo-store';

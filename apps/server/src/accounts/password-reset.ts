@@ -1,4 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { noteLostAccess } from '../backups/lost-access';
 import type { Sql } from '../db/database';
 import { ApiError } from '../http/api-error';
 import type { Services } from '../services';
@@ -29,33 +30,42 @@ export async function mailResetLink(
   });
 }
 
-/** Also ends the account's reset links and every session but the one to keep, and lets it try signing in again. */
-export async function setPassword(
-  tx: Sql,
-  userId: string,
-  passwordHash: string,
-  keptToken: string = '',
-): Promise<void> {
-  const { email } = await tx
-    .updateTable('users')
-    .set({ passwordHash })
-    .where('id', '=', userId)
-    .returning('email')
-    .executeTakeFirstOrThrow();
-  await tx
-    .deleteFrom('sessions')
-    .where('userId', '=', userId)
-    .where('tokenHash', '!=', hashToken(keptToken))
-    .execute();
-  await tx.deleteFrom('resets').where('userId', '=', userId).execute();
-  await forgiveSignIns(tx, email);
+interface PasswordChange {
+  /** The session that goes on. */
+  keptToken?: string;
+  /** Runs first in the same transaction, and may refuse by throwing. */
+  check?: (tx: Sql) => Promise<void>;
 }
 
-export async function resetPassword(
-  { database, now, passwordCost }: Services,
-  token: string,
+/** Also ends the account's reset links and its sessions, and lets it try signing in again. */
+export async function setPassword(
+  services: Services,
+  userId: string,
   password: string,
+  { keptToken = '', check }: PasswordChange = {},
 ): Promise<void> {
+  const passwordHash = await hashPassword(password, services.passwordCost);
+  await services.database.write(async (tx) => {
+    await check?.(tx);
+    const { email } = await tx
+      .updateTable('users')
+      .set({ passwordHash })
+      .where('id', '=', userId)
+      .returning('email')
+      .executeTakeFirstOrThrow();
+    await tx
+      .deleteFrom('sessions')
+      .where('userId', '=', userId)
+      .where('tokenHash', '!=', hashToken(keptToken))
+      .execute();
+    await tx.deleteFrom('resets').where('userId', '=', userId).execute();
+    await forgiveSignIns(tx, email);
+  });
+  await noteLostAccess(services, { userId, passwordHash });
+}
+
+export async function resetPassword(services: Services, token: string, password: string): Promise<void> {
+  const { database, now } = services;
   const tokenHash = hashToken(token);
   const spent = new ApiError(400, 'bad_reset_token', 'That link has expired or was used. Ask for a new one.');
   const reset = await database.read
@@ -66,13 +76,13 @@ export async function resetPassword(
     .executeTakeFirst();
   if (!reset) throw spent;
 
-  const passwordHash = await hashPassword(password, passwordCost);
-  await database.write(async (tx) => {
-    const { numDeletedRows } = await tx
-      .deleteFrom('resets')
-      .where('tokenHash', '=', tokenHash)
-      .executeTakeFirst();
-    if (!numDeletedRows) throw spent;
-    await setPassword(tx, reset.userId, passwordHash);
+  await setPassword(services, reset.userId, password, {
+    async check(tx) {
+      const { numDeletedRows } = await tx
+        .deleteFrom('resets')
+        .where('tokenHash', '=', tokenHash)
+        .executeTakeFirst();
+      if (!numDeletedRows) throw spent;
+    },
   });
 }

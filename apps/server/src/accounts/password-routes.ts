@@ -8,7 +8,6 @@ import { invalidInput } from '../http/errors';
 import { localUrl } from '../http/local-url';
 import type { Services } from '../services';
 import { mailResetLink, resetPassword, setPassword } from './password-reset';
-import { hashPassword } from './passwords';
 import { throttleTries } from './throttle';
 import { checkPassword, emailSchema, newPasswordSchema, passwordSchema, userById } from './users';
 
@@ -19,7 +18,7 @@ const LONGEST_MAIL_CHECK_MS = 6_000;
 const SHORTEST_REFUSAL_WAIT_MS = 250;
 
 export function passwordRoutes(app: App, services: Services): void {
-  const { database, settings, mailer, log, passwordCost } = services;
+  const { database, settings, mailer, log } = services;
 
   app.post(
     '/auth/change-password',
@@ -39,8 +38,7 @@ export function passwordRoutes(app: App, services: Services): void {
       if (!(await checkPassword(services, { email, password: body.password }, ip))) {
         throw invalidInput([{ field: 'password', message: 'That is not your present password.' }]);
       }
-      const passwordHash = await hashPassword(body.newPassword, passwordCost);
-      await database.write((tx) => setPassword(tx, userId, passwordHash, bearerToken(request)));
+      await setPassword(services, userId, body.newPassword, { keptToken: bearerToken(request) });
       return DONE;
     },
   );

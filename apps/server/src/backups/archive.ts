@@ -1,6 +1,7 @@
-// A backup file is a tar: backup.json, grain.sqlite.gz, the photos under farms/, and last SHA256SUMS.
+// A backup file is a tar: backup.json, grain.sqlite.gz, the photos under farms/ or a list of them, and last SHA256SUMS.
 import { createHash } from 'node:crypto';
 import { appendFileSync, createReadStream, createWriteStream, statSync } from 'node:fs';
+import { json } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { extract, pack } from 'tar-stream';
 import { OperatorError } from '../operator-error';
@@ -40,7 +41,7 @@ async function* summed(name: string, bytes: Entry['bytes'], addLine: (line: stri
   addLine(`${hash.digest('hex')}  ${name}\n`);
 }
 
-export async function writeArchive(file: string, entries: Iterable<Entry>): Promise<void> {
+export async function writeArchive(file: string, entries: AsyncIterable<Entry> | Entry[]): Promise<void> {
   const tar = pack();
   const sums = `${file}.sums`;
 
@@ -49,7 +50,7 @@ export async function writeArchive(file: string, entries: Iterable<Entry>): Prom
   }
 
   async function fill(): Promise<void> {
-    for (const entry of entries) {
+    for await (const entry of entries) {
       await add({ ...entry, bytes: summed(entry.name, entry.bytes, (line) => appendFileSync(sums, line)) });
     }
     await add(fileEntry(SUMS, sums));
@@ -62,6 +63,20 @@ export async function writeArchive(file: string, entries: Iterable<Entry>): Prom
   );
   fill().catch((error: Error) => tar.destroy(error));
   await written;
+}
+
+export async function skip(bytes: Bytes): Promise<void> {
+  for await (const chunk of bytes) void chunk;
+}
+
+/** The first entry as JSON, unchecked, without reading the rest of the file. */
+export async function readFirstEntry(file: string): Promise<unknown> {
+  let first: unknown;
+  await readArchive(file, async (_name, bytes) => {
+    first = await json(bytes);
+    throw new Error('That is all.');
+  }).catch(() => undefined);
+  return first;
 }
 
 /**

@@ -7,8 +7,11 @@ import BetterSqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import type { Database, Sql } from '../db/database';
 import { formatOf, migrate, refuseNewer } from '../db/migrate';
+import { databaseName, sqlitePath } from '../db/open-database';
+import { openPostgres } from '../db/postgres';
 import { openSqlite } from '../db/sqlite';
 import { OperatorError } from '../operator-error';
+import type { Storage } from '../settings';
 import { copyRows, tablesOf } from './copy-rows';
 
 /** Writes one moment of a database to a new SQLite file, and answers its format. */
@@ -89,10 +92,36 @@ export function postgresCopier(tx: Sql): CopyDatabase {
   return async (to) => {
     const format = await formatOf(tx);
     refuseNewer('The database', format);
-    await closing(openSqlite(to), async (copy) => {
+    const file = new BetterSqlite(to);
+    await closing(openSqlite(file), async (copy) => {
+      // Folding a log into the file, or waiting for the disk, would hold the server's thread. This copy needs neither.
+      for (const setting of ['journal_mode = MEMORY', 'synchronous = OFF']) file.pragma(setting);
       await migrate(copy, format);
       await copy.write(async (into) => copyRows(tx, into, await tablesOf(into)));
     });
     return format;
+  };
+}
+
+export function nothingToBackUp(storage: Storage): OperatorError {
+  return new OperatorError(
+    `There is nothing to back up in ${databaseName(storage)}. Give this command the same settings as the server.`,
+  );
+}
+
+/** Copies on connections of its own, which have none of the server's time limits. */
+export function copierOf(storage: Storage): CopyDatabase {
+  const { dataDir, databaseUrl } = storage;
+  return async (to) => {
+    if (!databaseUrl) {
+      if (!sqliteHoldsData(sqlitePath(dataDir))) throw nothingToBackUp(storage);
+      return sqliteCopier(sqlitePath(dataDir))(to);
+    }
+    return closing(openPostgres(databaseUrl), (database) =>
+      database.snapshot(async (tx) => {
+        if (!(await postgresHoldsData(tx))) throw nothingToBackUp(storage);
+        return postgresCopier(tx)(to);
+      }),
+    );
   };
 }

@@ -6,7 +6,7 @@ import { openDatabase } from '../db/open-database';
 import { openSqlite } from '../db/sqlite';
 import { OperatorError } from '../operator-error';
 import { syncFolder } from '../files/disk-store';
-import type { Storage } from './back-up';
+import type { Storage } from '../settings';
 import { copyRows, tablesOf } from './copy-rows';
 import {
   closing,

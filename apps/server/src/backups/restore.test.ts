@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { FORMAT } from '@grain/ledger';
 import fc from 'fast-check';
@@ -102,7 +102,7 @@ test.each(DIRECTIONS)('every row and photo goes from %s to %s', async (fromKind,
   expect(await backUp(from, file, now())).toMatchObject({ photos: 2 });
   expect(readdirSync(dirname(file))).toEqual(['farm.tar']);
   expect(statSync(file).mode & 0o777).toBe(0o600);
-  expect(await restore(to, file, { now })).toMatchObject({ farms: 1, keptIn: undefined });
+  expect(await restore(to, file, { now })).toMatchObject({ farms: 1, keptIn: [] });
 
   const { sessions, invites, farms, members, commits, history, ...untouched } = await rowsIn(from);
   const restored = await rowsIn(to);
@@ -132,7 +132,7 @@ describe('backup', () => {
     expect(JSON.parse(bins[0]).currentBu / 100).toBe(8000 - (tickets.length - 1));
   });
 
-  test('replaces an older backup, but no other file, and never with an empty one', async () => {
+  test('replaces an older backup, but no other file, and never with an empty or a lesser one', async () => {
     const [{ storage }, file] = [await storageInUse(), await newFile()];
     writeFileSync(file, 'Notes on the harvest');
     await expect(backUp(storage, file, now())).rejects.toThrow('is not a backup');
@@ -140,6 +140,8 @@ describe('backup', () => {
     await expect(backUp(await newStorage(), file, now())).rejects.toThrow('There is nothing to back up');
     expect(filesUnder(dirname(file))).toEqual({ 'farm.tar': readFileSync(BACKUP, 'base64') });
 
+    await expect(backUp(storage, file, now())).rejects.toThrow('holds more photos');
+    await backUp(storage, file, now(), { force: true });
     await backUp(storage, file, now());
     expect(await restore(await newStorage(), file, { now })).toMatchObject({ photos: 1 });
   });
@@ -165,10 +167,10 @@ describe('restore over data', () => {
 
     const { keptIn } = await restore(storage, BACKUP, { replace: true, now });
     expect((await rowsIn(storage)).farms).toEqual([expect.stringContaining('Planted')]);
-    expect(existsSync(join(storage.dataDir, 'farms', farmId))).toBe(false);
-    expect(readFileSync(join(keptIn!, 'farms', farmId, 'tickets/mine.jpg'))).toEqual(JPEG);
+    expect(filesUnder(join(storage.dataDir, 'farms', farmId))).toEqual({});
+    expect(readFileSync(join(keptIn[0], 'farms', farmId, 'tickets/mine.jpg'))).toEqual(JPEG);
 
-    await restore(storage, join(keptIn!, 'database.tar'), { replace: true, now });
+    await restore(storage, join(keptIn[0], 'database.tar'), { replace: true, now });
     const back = await signInTo((await storage.serve()).url, farmId, owner.email);
     expect(await back.list('/tickets')).toMatchObject([{ id: 'mine' }]);
   });
@@ -194,7 +196,7 @@ describe('restore over data', () => {
     await expect(restore(storage, BACKUP, { now })).rejects.toThrow('Add --replace');
     const { keptIn } = await restore(storage, BACKUP, { replace: true, now });
     expect((await rowsIn(storage)).tickets).toHaveLength(4);
-    expect(readFileSync(join(keptIn!, 'grain.sqlite')).equals(damaged)).toBe(true);
+    expect(readFileSync(join(keptIn[0], 'grain.sqlite')).equals(damaged)).toBe(true);
   });
 
   test('is refused while a server has the SQLite file open', async () => {

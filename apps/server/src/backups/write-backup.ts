@@ -1,73 +1,49 @@
-import { createReadStream, createWriteStream, existsSync, readdirSync, readFileSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { rename } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
-import { PACKAGE } from '../package-info';
 import { syncFolder } from '../files/disk-store';
+import { PACKAGE } from '../package-info';
 import { BIG_CHUNKS, bufferEntry, fileEntry, writeArchive, type Entry } from './archive';
-import {
-  DATABASE_ENTRY,
-  LABEL_ENTRY,
-  PHOTO_ENTRY,
-  PHOTOS_FOLDER,
-  type Contents,
-  type Label,
-} from './contents';
+import { DATABASE_ENTRY, LABEL_ENTRY, type Label } from './contents';
 import type { CopyDatabase } from './database-copy';
 import { withWorkFolder } from './work-folder';
 
+export interface BackupPhotos extends Pick<Label, 'holds'> {
+  entries: AsyncIterable<Entry> | Entry[];
+}
+
 export interface BackupSource {
   copyDatabase: CopyDatabase;
-  /** DATA_DIR. A snapshot leaves it out. */
-  photosIn?: string;
+  /** Called with the path of the finished copy. No photo is ever deleted, so all that it names are still there. */
+  gatherPhotos?: (copy: string) => Promise<BackupPhotos>;
   now: number;
 }
 
-/** Each photo is read whole, since the server may replace it at any moment. */
-function* photosUnder(dataDir: string, folder: string): Iterable<Entry> {
-  const path = join(dataDir, folder);
-  for (const file of readdirSync(path)) {
-    const name = `${folder}/${file}`;
-    if (PHOTO_ENTRY.test(name)) yield bufferEntry(name, readFileSync(join(path, file)));
-  }
-  // Folders are listed afterwards, so a photo that was replaced meanwhile is found in replaced/.
-  for (const inner of readdirSync(path, { withFileTypes: true })) {
-    if (inner.isDirectory() || inner.isSymbolicLink()) yield* photosUnder(dataDir, `${folder}/${inner.name}`);
-  }
-}
-
-/**
- * `file` appears whole or not at all. The photos are read after the database, and the server never deletes one,
- * so every photo that it had at that moment is there.
- */
-export function writeBackup(file: string, { copyDatabase, photosIn, now }: BackupSource): Promise<Contents> {
+/** `file` appears whole or not at all. */
+export function writeBackup(file: string, { copyDatabase, gatherPhotos, now }: BackupSource): Promise<Label> {
   return withWorkFolder(file, async (folder) => {
     const packed = join(folder, DATABASE_ENTRY);
     const [copy, archive] = [join(folder, 'grain.sqlite'), join(folder, 'backup.tar')];
 
     const format = await copyDatabase(copy);
-    const label: Label = { format, takenAt: new Date(now).toISOString(), version: PACKAGE.version };
+    const { holds, entries = [] } = (await gatherPhotos?.(copy)) ?? {};
+    const label: Label = { format, takenAt: new Date(now).toISOString(), version: PACKAGE.version, holds };
     await pipeline(
       createReadStream(copy, BIG_CHUNKS),
       createGzip({ level: 3, chunkSize: BIG_CHUNKS.highWaterMark }),
       createWriteStream(packed),
     );
-    await rm(copy);
 
-    let photos = 0;
-    function* entries(): Iterable<Entry> {
+    async function* everything(): AsyncIterable<Entry> {
       yield bufferEntry(LABEL_ENTRY, Buffer.from(JSON.stringify(label)));
       yield fileEntry(DATABASE_ENTRY, packed);
-      if (!photosIn || !existsSync(join(photosIn, PHOTOS_FOLDER))) return;
-      for (const photo of photosUnder(photosIn, PHOTOS_FOLDER)) {
-        photos++;
-        yield photo;
-      }
+      yield* entries;
     }
-    await writeArchive(archive, entries());
+    await writeArchive(archive, everything());
     await rename(archive, file);
     await syncFolder(dirname(file));
-    return { ...label, photos };
+    return label;
   });
 }

@@ -9,13 +9,16 @@ Settings, as environment variables:
   HOST                   127.0.0.1; 0.0.0.0 also serves other machines
   DATA_DIR               ./data, for the database and photos
   DATABASE_URL           postgres://… to use PostgreSQL instead of SQLite
+  PHOTO_STORE            Another folder for photos, or s3://bucket/folder
+  BACKUP_STORE           DATA_DIR/snapshots; better another disk, or s3://bucket/folder
+  S3_ENDPOINT, S3_REGION, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY  For a bucket
   PUBLIC_URL             The address that people use, for links in mail
   SMTP_URL, MAIL_FROM    smtps://user:password@host, for password resets
   AI_EXTRACTION_ENABLED  true; false means photo and manual entry
   SIGN_UP                open; invited lets in only people with an invite code
   TRUST_PROXY            Addresses of your proxies, such as loopback
   REQUESTS_PER_MINUTE    60000, for each account or address
-  SNAPSHOT_DAYS          14 daily snapshots of SQLite are kept; 0 takes none
+  SNAPSHOT_DAYS          14 daily backups are kept; 0 takes none
   WEB_DIR                Another build of the web app
   LOG_LEVEL              info`;
 
@@ -52,13 +55,24 @@ program
 program
   .command('backup')
   .description('write the database and photos to one file; the server may be running')
-  .argument('<file>')
-  .action(async (file: string) => (await import('./backups')).backupTo(file));
+  .argument('[file]', 'without one, it adds to the daily backups')
+  .option('--force', 'write it though it has no photos, or holds less than the file that it replaces')
+  .action(async (file: string | undefined, options) => {
+    const { backupNow, backupTo } = await import('./backups');
+    await (file ? backupTo(file, options) : backupNow());
+  });
+
+program
+  .command('list-backups')
+  .description('list the daily backups')
+  .action(async () => (await import('./backups')).listBackups());
 
 program
   .command('restore')
-  .description('check a backup or a daily snapshot, and restore it')
-  .argument('<file>')
+  .description('check a backup, and restore it')
+  .argument('<backup>', 'a file, or a daily backup: "latest", a day such as 2026-10-12, or its name')
+  .option('--photos-only', 'only put back the photos that are missing')
+  .option('--force', 'go on though photos of a daily backup are lost')
   .option('--replace', 'restore over existing data, which is kept in DATA_DIR/before-restore')
   .action(async (file: string, options) => (await import('./backups')).restoreFrom(file, options));
 
@@ -66,7 +80,14 @@ program
   .command('reset-password')
   .description('give an account a new password, print it, and end its sessions')
   .argument('<email>')
-  .action(async (email: string) => (await import('./reset-password')).resetPassword(email));
+  .action(async (email: string) => (await import('./accounts')).resetPassword(email));
+
+program
+  .command('make-owner')
+  .description('make an account an Owner of a farm, as a restore may ask')
+  .argument('<farm-id>')
+  .argument('<email>')
+  .action(async (farmId: string, email: string) => (await import('./accounts')).makeOwner(farmId, email));
 
 try {
   await program.parseAsync();

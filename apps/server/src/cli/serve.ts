@@ -1,5 +1,5 @@
 import { setFlagsFromString } from 'node:v8';
-import { keepSnapshots } from '../backups/snapshots';
+import { keepBackingUp } from '../backups/backup-schedule';
 import { startServer } from '../server';
 import { readSettings } from '../settings';
 import { stopSignal } from './stop-signal';
@@ -14,10 +14,10 @@ export async function serve(): Promise<void> {
   log.info({ url: server.url, database: database.dialect, dataDir: settings.dataDir }, 'started');
   // For a person, so apart from the log.
   console.error(`\nGrain Tickets is running at ${server.url}\n`);
-  const stopSnapshots = keepSnapshots(server.services);
+  const stopBackups = keepBackingUp(server.services);
   await stopped;
   log.info('stopping');
-  await stopSnapshots();
+  await stopBackups();
   await server.close();
   log.info('stopped');
 }

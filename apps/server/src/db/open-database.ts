@@ -11,11 +11,16 @@ export function sqlitePath(dataDir: string): string {
   return join(dataDir, 'grain.sqlite');
 }
 
+type Location = Pick<Settings, 'dataDir' | 'databaseUrl'>;
+
+/** For messages. The address is left out, since it holds a password. */
+export function databaseName({ dataDir, databaseUrl }: Location): string {
+  return databaseUrl ? 'the database at DATABASE_URL' : sqlitePath(dataDir);
+}
+
 /** Opens the database that the settings name, and brings it up to date. */
-export async function openDatabase({
-  dataDir,
-  databaseUrl,
-}: Pick<Settings, 'dataDir' | 'databaseUrl'>): Promise<Database> {
+export async function openDatabase(location: Location): Promise<Database> {
+  const { dataDir, databaseUrl } = location;
   let database: Database | undefined;
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -29,8 +34,7 @@ export async function openDatabase({
   } catch (cause) {
     await database?.close();
     if (cause instanceof OperatorError) throw cause;
-    const name = databaseUrl ? 'the database at DATABASE_URL' : sqlitePath(dataDir);
-    throw new OperatorError(`Cannot open ${name}: ${reasonOf(cause)}`, { cause });
+    throw new OperatorError(`Cannot open ${databaseName(location)}: ${reasonOf(cause)}`, { cause });
   }
 }
 

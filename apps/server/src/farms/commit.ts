@@ -1,5 +1,6 @@
-import type { Posted } from '@grain/ledger';
+import type { Change, Member, Posted } from '@grain/ledger';
 import { sql } from 'kysely';
+import { noteLostAccess } from '../backups/lost-access';
 import { runCompiled } from '../db/compiled';
 import type { Sql } from '../db/database';
 import type { Schema } from '../db/schema';
@@ -23,17 +24,26 @@ async function lockFarm(tx: Sql, farmId: string): Promise<Commit> {
   return { tx, farmId, version: farm.version };
 }
 
+function endsOwnership({ table, before, after }: Change): boolean {
+  const isOwner = (row: unknown): boolean => {
+    const member = row as Member | undefined;
+    return member?.role === 'owner' && member.status !== 'removed';
+  };
+  return table === 'members' && isOwner(before) && !isOwner(after);
+}
+
 /**
  * The one transaction that changes a farm: lock, work, save, commit, tell. It checks nobody, so it is
  * called only by `writeFarm` and for people who are not members yet. Given a whole row, it founds that farm.
  */
 export async function commitToFarm<T>(
-  { database, commits }: Pick<Services, 'database' | 'commits'>,
+  services: Services,
   farm: string | Schema['farms'],
   work: (commit: Commit) => Promise<Posted & { result: T }>,
 ): Promise<T> {
+  const { database, commits } = services;
   const farmId = typeof farm === 'string' ? farm : farm.id;
-  const { version, result } = await database.write(async (tx) => {
+  const { version, result, changes } = await database.write(async (tx) => {
     if (typeof farm !== 'string') {
       await tx
         .insertInto('farms')
@@ -47,8 +57,9 @@ export async function commitToFarm<T>(
     if (database.dialect === 'postgres') {
       await sql`select pg_notify(${COMMITS_CHANNEL}, ${`${farmId} ${commit.version}`})`.execute(tx);
     }
-    return { version: commit.version, result: posted.result };
+    return { ...posted, version: commit.version };
   });
   commits.emit(`farm:${farmId}`, version);
+  for (const { id } of changes.filter(endsOwnership)) await noteLostAccess(services, { userId: id, farmId });
   return result;
 }

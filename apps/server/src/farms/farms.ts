@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { entryOf, may, newMember, Posting, ROLES, type Member, type Posted } from '@grain/ledger';
 import { z } from 'zod';
-import { userById } from '../accounts/users';
+import { userById, type User } from '../accounts/users';
 import { fromSql } from '../db/columns';
 import type { Sql } from '../db/database';
 import { SqlFarm } from '../db/sql-farm';
@@ -69,6 +69,17 @@ export async function admit(
     await posting.setMember(member, why, { actor: member, now: at, entry: entryOf(version, 0) });
   }
   return { ...(await posting.finish()), result: await farmFor(tx, farmId, member) };
+}
+
+/** For whoever runs the server, when a restore leaves a farm with no Owner that it can vouch for. */
+export function appointOwner(services: Services, farmId: string, user: User): Promise<Farm> {
+  const now = new Date(services.now()).toISOString();
+  return commitToFarm(services, farmId, async ({ tx, version }) => {
+    const posting = new Posting(new SqlFarm(tx, farmId));
+    const owner = newMember(user, 'owner', (await posting.farm.get('members', user.id))?.joinedAt ?? now);
+    await posting.setMember(owner, 'server.restore', { actor: owner, now, entry: entryOf(version, 0) });
+    return { ...(await posting.finish()), result: await farmFor(tx, farmId, owner) };
+  });
 }
 
 export function createFarm(

@@ -22,7 +22,8 @@ export async function checkMember(
   const member = await new SqlFarm(tx, farmId).get('members', userId);
   if (!member || member.status === 'removed') throw notMember();
   if (member.status === 'suspended') {
-    const why = "the server was restored from a backup, and the farm's owner must confirm you again";
+    const who = member.role === 'owner' ? 'another Owner, or whoever runs it,' : "the farm's owner";
+    const why = `the server was restored from a backup, and ${who} must confirm you again`;
     throw new ApiError(403, 'suspended', `${NO_PERMISSION}: ${why}`);
   }
   if (!may(member, permission)) throw new ApiError(403, 'forbidden', NO_PERMISSION);

@@ -6,7 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import { NoSuchKey, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
 import type { Bucket } from '../settings';
-import { StoreFault, type FileStore } from './file-store';
+import { StoreFault, type FileStore, type StoredFile } from './file-store';
 
 const SILENCE_MS = 10_000;
 
@@ -38,6 +38,21 @@ export function bucketStore(bucket: Bucket): FileStore {
     throw new StoreFault(name, cause);
   };
 
+  async function* list(folder: string, Delimiter?: string): AsyncIterable<StoredFile> {
+    try {
+      for await (const page of paginateListObjectsV2(
+        { client },
+        { Bucket, Prefix: prefix + folder, Delimiter },
+      )) {
+        for (const { Key = '', Size = 0, ETag, LastModified } of page.Contents ?? []) {
+          yield { key: Key.slice(prefix.length), size: Size, stamp: `${ETag}-${LastModified?.getTime()}` };
+        }
+      }
+    } catch (error) {
+      fail(error);
+    }
+  }
+
   return {
     name,
     read: (key) =>
@@ -58,19 +73,11 @@ export function bucketStore(bucket: Bucket): FileStore {
     async remove(key) {
       await client.deleteObject(at(key)).catch(fail);
     },
-    async *list(folder) {
-      try {
-        for await (const page of paginateListObjectsV2(
-          { client },
-          { Bucket, Prefix: `${prefix}${folder}/` },
-        )) {
-          for (const { Key = '', Size = 0, ETag, LastModified } of page.Contents ?? []) {
-            yield { key: Key.slice(prefix.length), size: Size, stamp: `${ETag}-${LastModified?.getTime()}` };
-          }
-        }
-      } catch (error) {
-        fail(error);
-      }
+    list: (folder) => list(`${folder}/`),
+    async names() {
+      const names: string[] = [];
+      for await (const { key } of list('', '/')) names.push(key);
+      return names;
     },
   };
 }

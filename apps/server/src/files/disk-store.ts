@@ -70,5 +70,9 @@ export function diskStore(root: string): FileStore {
     download: (key, path) => copyFile(join(root, key), path).catch(fail),
     remove: (key) => rm(join(root, key), { force: true }).catch(fail),
     list,
+    async names() {
+      const found = await readdir(root, { withFileTypes: true }).catch(unlessMissing).catch(fail);
+      return (found ?? []).filter((entry) => entry.isFile()).map(({ name }) => name);
+    },
   };
 }

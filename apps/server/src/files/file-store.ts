@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 export interface StoredFile {
   key: string;
   size: number;
@@ -18,6 +20,26 @@ export interface FileStore {
   remove(key: string): Promise<void>;
   /** Every file under a folder such as `farms`, at any depth and in any order. */
   list(folder: string): AsyncIterable<StoredFile>;
+  /** The files that lie in no folder. */
+  names(): Promise<string[]>;
+}
+
+/** A file that is missing, or is not what the schema says, counts as none. */
+export async function readJson<T>(
+  store: FileStore,
+  key: string,
+  schema: z.ZodType<T>,
+): Promise<T | undefined> {
+  const bytes = await store.read(key);
+  try {
+    return schema.parse(JSON.parse(String(bytes)));
+  } catch {
+    return undefined;
+  }
+}
+
+export function writeJson(store: FileStore, key: string, value: unknown): Promise<void> {
+  return store.write(key, Buffer.from(JSON.stringify(value)));
 }
 
 /** The folder or the bucket failed. It keeps the cause's code, by which a full disk is known. */

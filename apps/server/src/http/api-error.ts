@@ -21,3 +21,11 @@ export function signedOut(): ApiError {
 export function tooFast(message: string, retryAfterSeconds: number): ApiError {
   return new ApiError(429, 'too_fast', message, { retryAfterSeconds });
 }
+
+export function damaged(): ApiError {
+  return new ApiError(
+    503,
+    'damaged',
+    "The server's database is damaged. Whoever runs it must restore a backup.",
+  );
+}

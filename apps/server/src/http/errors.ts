@@ -1,7 +1,8 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { isDamage, isDiskFull, isOutage } from '../db/faults';
 import { StoreFault } from '../files/file-store';
-import { ApiError } from './api-error';
+import { ApiError, damaged } from './api-error';
 
 export const errorSchema = z
   .object({
@@ -12,13 +13,6 @@ export const errorSchema = z
     }),
   })
   .meta({ id: 'Error', description: 'Refused or failed' });
-
-// Codes of the file system, SQLite and PostgreSQL.
-const DISK_FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|53100)$/;
-const STORAGE_DOWN =
-  /^(ECONN|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|EIO|EROFS|EMFILE|SQLITE_(BUSY|IOERR|CANTOPEN|READONLY)|(08|25006|40|53|57|58)\w*$)/;
-// The pg client gives these no code.
-const CONNECTION_LOST = /^(Connection terminated|timeout exceeded when|Client .* not queryable)/;
 
 const MOST_BYTES_DISCARDED = 2 ** 28;
 
@@ -39,7 +33,7 @@ export function invalidInput(problems: { field: string; message: string }[]): Ap
 function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   if (error.validation) return invalid(error);
-  const { code = '', statusCode = 500 } = error;
+  const { statusCode = 500 } = error;
   if (statusCode === 413) {
     const megabytes = (request.routeOptions.bodyLimit / 2 ** 20).toPrecision(3);
     return new ApiError(413, 'too_large', `That is too large. The limit is ${Number(megabytes)} MB.`);
@@ -48,14 +42,15 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (statusCode >= 400 && statusCode < 500) return new ApiError(400, 'invalid', 'The request is malformed.');
 
   request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
-  if (DISK_FULL.test(code)) {
+  if (isDiskFull(error)) {
     return new ApiError(
       507,
       'disk_full',
       "The server's disk is full, so nothing was saved. Tell whoever runs it.",
     );
   }
-  if (error instanceof StoreFault || STORAGE_DOWN.test(code) || CONNECTION_LOST.test(error.message)) {
+  if (isDamage(error)) return damaged();
+  if (error instanceof StoreFault || isOutage(error)) {
     return new ApiError(
       503,
       'unavailable',

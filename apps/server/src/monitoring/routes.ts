@@ -2,6 +2,7 @@ import { EVENT_NAMES } from '@grain/sync';
 import { z } from 'zod';
 import { isSignUpOpen } from '../accounts/users';
 import { DONE, doneSchema } from '../http/answers';
+import { damaged } from '../http/api-error';
 import type { App } from '../http/app-type';
 import { LIMITS } from '../limits';
 import { PACKAGE } from '../package-info';
@@ -41,6 +42,7 @@ export function monitoringRoutes(app: App, services: Services): void {
       },
     },
     async () => {
+      if (services.health.isDamaged) throw damaged();
       await database.read.selectFrom('migrations').select('version').limit(1).execute();
       return { ...DONE, version: PACKAGE.version };
     },

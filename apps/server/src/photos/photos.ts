@@ -13,14 +13,19 @@ export function photoTag(bytes: Buffer): string {
   return createHash('sha256').update(bytes).digest('hex').slice(0, 32);
 }
 
+/** Where the photo with this tag is kept once another has taken its place. */
+export function replacedKey(key: string, tag: string): string {
+  const { dir, name, ext } = posix.parse(key);
+  return `${dir}/replaced/${name}.${tag}${ext}`;
+}
+
 export function photosIn(store: FileStore): Photos {
   return {
     read: (key) => store.read(key),
     async write(key, bytes) {
       const old = await store.read(key);
       if (old?.equals(bytes)) return;
-      const { dir, name, ext } = posix.parse(key);
-      if (old) await store.write(`${dir}/replaced/${name}.${photoTag(old)}${ext}`, old);
+      if (old) await store.write(replacedKey(key, photoTag(old)), old);
       await store.write(key, bytes);
     },
   };

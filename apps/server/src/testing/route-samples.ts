@@ -59,6 +59,7 @@ export const SAMPLES: Record<string, Sample> = {
   'GET /pull': employee(),
   'POST /push': employee(undefined, { commands: [] }),
 
+  'GET /backup': owner(),
   'GET /invites': owner(),
   'POST /invites': owner(),
   'DELETE /invites/:code': { needs: 'owner', params: { code: ':invite' } },

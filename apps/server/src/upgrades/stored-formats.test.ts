@@ -1,7 +1,8 @@
 import { TABLE_NAMES, TABLES } from '@grain/ledger';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
-import { backUp, type Storage } from '../backups/back-up';
+import { backUp } from '../backups/back-up';
+import type { Storage } from '../settings';
 import { closing } from '../backups/database-copy';
 import { restore } from '../backups/restore';
 import { newFile, newStorage } from '../backups/testing/storage';

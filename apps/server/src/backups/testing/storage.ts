@@ -4,11 +4,10 @@ import { onTestFinished } from 'vitest';
 import { openDatabase } from '../../db/open-database';
 import { openSqlite } from '../../db/sqlite';
 import { migrate } from '../../db/migrate';
-import { readSettings } from '../../settings';
+import { readSettings, type Storage } from '../../settings';
 import { Client, PASSWORD } from '../../testing/client';
 import { createTestStorage } from '../../testing/test-database';
 import { startTestServer } from '../../testing/test-server';
-import type { Storage } from '../back-up';
 import { tablesOf } from '../copy-rows';
 import { closing } from '../database-copy';
 
@@ -33,8 +32,8 @@ export async function newFile() {
   return join((await newStorage({ sqlite: true })).dataDir, 'farm.tar');
 }
 
-export async function signInTo(url: string, farmId: string, email: string) {
-  const { token } = await new Client(url).post('/auth/sign-in', { email, password: PASSWORD });
+export async function signInTo(url: string, farmId: string, email: string, password = PASSWORD) {
+  const { token } = await new Client(url).post('/auth/sign-in', { email, password });
   return new Client(`${url}/farms/${farmId}`, token);
 }
 

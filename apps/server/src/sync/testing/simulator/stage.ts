@@ -3,6 +3,7 @@ import BetterSqlite from 'better-sqlite3';
 import { buildApp } from '../../../app';
 import { migrate } from '../../../db/migrate';
 import { openSqlite } from '../../../db/sqlite';
+import { diskStore } from '../../../files/disk-store';
 import { createLog } from '../../../log';
 import { createServices } from '../../../services';
 import { readSettings } from '../../../settings';
@@ -34,6 +35,8 @@ export async function createStage({ receipts = true } = {}) {
     log: createLog('error', { write: (line) => void state.errors.push(line) }),
     passwordCost: TEST_PASSWORD_COST,
     now: () => state.now,
+    // It is never backed up, so no note need be kept for a restore.
+    backupStore: { ...diskStore(tmpdir()), write: async () => {} },
     photos: {
       read: async (key) => state.photos.get(key),
       write: async (key, jpeg) => void state.photos.set(key, jpeg),
