@@ -1,7 +1,17 @@
 import { z } from 'zod';
-import { defineCommand, missing, nothingElse, stamp, withReason } from '../kernel/command';
+import { defineCommand, missing, nothingElse, question, stamp, withReason } from '../kernel/command';
 import type { FarmReader } from '../kernel/farm-reader';
-import { blocked, done, forbidden, invalid, invalidField, notFound, type Problem } from '../kernel/outcome';
+import { futureDay } from '../kernel/future-day';
+import {
+  blocked,
+  done,
+  forbidden,
+  invalid,
+  invalidField,
+  isRefused,
+  notFound,
+  type Problem,
+} from '../kernel/outcome';
 import { may } from '../kernel/permission';
 import { scan } from '../kernel/scan';
 import { defaultCropYear, findCrop } from '../lists/crops';
@@ -78,6 +88,9 @@ export const moveGrain = defineCommand({
     if (crop === null && changeBu < 0)
       return blocked('not_enough_grain', notEnoughGrain(bin).message, 'bushels');
     if (crop === null && measuredBu !== 0) return invalidField('crop', 'Choose the crop');
+
+    const answer = question(work, futureDay(work, date));
+    if (isRefused(answer)) return answer;
 
     const shared = { ...BLANK_MOVEMENT, ...stamp(work), sourceId: id, crop, bushels, date, note };
     const harvest = { fieldId: field?.id ?? null, cropYear: move.cropYear ?? defaultCropYear(crop, date) };

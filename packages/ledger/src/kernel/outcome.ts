@@ -4,6 +4,8 @@ export type WarningCode =
   | 'other_buyer'
   | 'outside_window'
   | 'contract_closed'
+  | 'future_day'
+  | 'unlikely_figure'
   | 'unusual_price'
   | 'unusual_basis'
   | 'over_balance'

@@ -8,6 +8,7 @@ import {
   type Work,
 } from '../kernel/command';
 import { setFlags } from '../kernel/flag';
+import { futureDay } from '../kernel/future-day';
 import { blocked, done, invalidField, isRefused, notFound, type Outcome } from '../kernel/outcome';
 import { sumOf } from '../values/exact';
 import * as input from '../values/input';
@@ -30,7 +31,9 @@ async function changePayment(work: Work, before: Payment, changes: PaymentChange
   // The tickets that it named belong to the sale that it is leaving.
   if (before.saleId && payment.saleId !== before.saleId && !changes.tickets) payment.tickets = [];
   const warnings = await writePayment(work, payment);
-  const unanswered = isRefused(warnings) ? warnings : question(work, warnings);
+  const unanswered = isRefused(warnings)
+    ? warnings
+    : question(work, [...futureDay(work, payment.date, before.date), ...warnings]);
   if (isRefused(unanswered)) return unanswered;
   await flagPayment(work, payment.id, unanswered);
   return done(payment.id);

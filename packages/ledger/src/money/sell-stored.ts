@@ -3,6 +3,7 @@ import { contractWarnings, cropMismatch, overDelivery } from '../contracts/deliv
 import { unusualPrices } from '../contracts/price-warnings';
 import { holdingId } from '../deliveries/records';
 import { defineCommand, missing, question } from '../kernel/command';
+import { futureDay } from '../kernel/future-day';
 import { blocked, done, invalidField, isRefused } from '../kernel/outcome';
 import { first } from '../kernel/scan';
 import { findCrop } from '../lists/crops';
@@ -57,7 +58,7 @@ export const sellStored = defineCommand({
           ...(await contractWarnings(farm, contract, { buyerId: buyer.id, date })),
         ]
       : unusualPrices(unitPrice);
-    const answer = question(work, warnings);
+    const answer = question(work, [...futureDay(work, date), ...warnings]);
     if (isRefused(answer)) return answer;
     const sold = contract
       ? ({ kind: 'contract', contractId } as const)

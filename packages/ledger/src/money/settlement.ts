@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { byId, defineCommand, nothingElse, question } from '../kernel/command';
 import type { FarmReader } from '../kernel/farm-reader';
 import { done, invalidField, isRefused, notFound, type Warning } from '../kernel/outcome';
+import { futureDay } from '../kernel/future-day';
 import { first } from '../kernel/scan';
 import { add, subtract, sumOf } from '../values/exact';
 import { formatDollars } from '../values/format';
@@ -113,7 +114,7 @@ export const recordSettlement = defineCommand({
 
     const settlement = await figureSettlement(work.farm, lines, checkTotal);
     const shared = { ...check, settlementId, photoKey: hasPhoto ? photoKeyOf(settlementId) : null };
-    const warnings = differenceWarning(settlement);
+    const warnings = [...futureDay(work, check.date), ...differenceWarning(settlement)];
     for (const [at, { saleId, tickets, deductionLines, amount }] of settlement.lines.entries()) {
       const payment = {
         ...blankPayment(work, paymentId(at)),

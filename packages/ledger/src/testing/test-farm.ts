@@ -19,7 +19,10 @@ export const BOOKKEEPER: Member = {
   canFinance: true,
 };
 
-export type How = Partial<Context> & { confirm?: string[] };
+export type How = Partial<Context> & { confirm?: string[]; asksAboutSlips?: boolean };
+
+/** Tests date records as they like and size a load by its bushels alone, so these pass unless a test is about them. */
+const SLIPS = ['future_day', 'unlikely_figure'];
 
 /** A farm in memory that runs real commands, one version each. */
 export class TestFarm extends MemoryFarm {
@@ -33,11 +36,11 @@ export class TestFarm extends MemoryFarm {
 
   async run(
     command: Command,
-    { confirm = [...(command.confirm ?? [])], ...context }: How = {},
+    { confirm = [...(command.confirm ?? [])], asksAboutSlips, ...context }: How = {},
   ): Promise<Outcome> {
     const posting = new Posting(this);
     const outcome = await posting.run(
-      { ...command, confirm },
+      { ...command, confirm: asksAboutSlips ? confirm : [...confirm, ...SLIPS] },
       {
         actor: OWNER,
         arrival: 'asked',

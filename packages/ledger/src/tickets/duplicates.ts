@@ -17,8 +17,13 @@ export async function twinsOf(farm: FarmReader, { id, ticketNo, buyerId }: Numbe
   );
 }
 
+async function savedTwinsOf(farm: FarmReader, ticket: Numbered): Promise<Ticket[]> {
+  return (await twinsOf(farm, ticket)).filter(({ status }) => status === 'reviewed');
+}
+
 export async function duplicateWarning(farm: FarmReader, ticket: Numbered): Promise<Warning[]> {
-  const [twin] = await twinsOf(farm, ticket);
+  // A Draft counts toward nothing, and is asked about in its turn.
+  const [twin] = await savedTwinsOf(farm, ticket);
   if (!twin?.buyerId) return [];
   const buyer = await farm.get('buyers', twin.buyerId);
   const message = `Ticket ${twin.ticketNo} from ${buyer?.name ?? 'this buyer'} is already saved.`;
@@ -28,7 +33,7 @@ export async function duplicateWarning(farm: FarmReader, ticket: Numbered): Prom
 /** Two that meet only at the server are both kept, and both flagged. */
 export async function flagTwins({ farm }: Work, ticket: Ticket): Promise<void> {
   const flag = { code: 'duplicate', message: `Ticket ${ticket.ticketNo} was entered more than once.` };
-  for (const twin of await twinsOf(farm, ticket)) await farm.put('tickets', addFlags(twin, [flag]));
+  for (const twin of await savedTwinsOf(farm, ticket)) await farm.put('tickets', addFlags(twin, [flag]));
 }
 
 /** Voiding one of a pair answers the question for the other. */

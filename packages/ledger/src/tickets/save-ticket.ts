@@ -106,7 +106,7 @@ async function changeTicket(work: Work, before: Ticket, given: TicketChanges): P
   const merged = mergeTicket(before, changes, lbsPerBu);
   const allocated = await allocate(work, before, merged.ticket, changes);
   if (isRefused(allocated)) return allocated;
-  const unanswered = question(work, await ticketWarnings(work.farm, before, allocated.ticket));
+  const unanswered = question(work, await ticketWarnings(work, before, allocated.ticket));
   if (isRefused(unanswered)) return unanswered;
 
   // Every member sees a ticket's flags, so a question about its price never becomes one.

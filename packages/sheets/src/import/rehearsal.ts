@@ -11,7 +11,7 @@ import {
   type WarningCode,
 } from '@grain/ledger';
 
-/** A load that was hauled is a fact, so these are reported and not asked. An odd price is a doubt about the file. */
+/** A load that was hauled is a fact, so these are reported and not asked. An odd figure or day is a doubt about the file. */
 const REPORTED: WarningCode[] = [
   'duplicate',
   'over_delivery',
@@ -19,7 +19,13 @@ const REPORTED: WarningCode[] = [
   'outside_window',
   'contract_closed',
 ];
-const ALL_CONFIRMED: WarningCode[] = [...REPORTED, 'unusual_price', 'unusual_basis'];
+const ALL_CONFIRMED: WarningCode[] = [
+  ...REPORTED,
+  'future_day',
+  'unlikely_figure',
+  'unusual_price',
+  'unusual_basis',
+];
 
 /** Later than anything that the farm holds. */
 const FIRST_ENTRY = 2 ** 52;

@@ -19,6 +19,8 @@ const WARNING_TITLES: Partial<Record<WarningCode, string>> = {
   other_buyer: 'Another buyer’s contract',
   outside_window: 'Outside the delivery window',
   contract_closed: 'That contract is closed',
+  future_day: 'Check the date',
+  unlikely_figure: 'Check the figures',
   unusual_price: 'Check the price',
   unusual_basis: 'Check the basis',
   over_balance: 'More than the balance',
