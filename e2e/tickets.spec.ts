@@ -113,7 +113,13 @@ test('a driver splits a contract’s last load and gives the landlord a share, w
   const { buyerId, contractId } = await stockFarm(farm.owner);
   const nextId = await addContract(farm.owner, buyerId, { contractNo: 'F-102', endDate: '2041-06-30' });
   await farm.owner.post('/fields', { name: 'Home 80', landlord: 'Mrs. Olsen', landlordSharePct: 25 });
-  await addTicket(farm.owner, { buyerId, contractId, ticketNo: '1', netBushels: 4626.19 });
+  await addTicket(farm.owner, {
+    buyerId,
+    contractId,
+    ticketNo: '1',
+    netBushels: 4626.19,
+    confirm: ['unlikely_figure'],
+  });
   const page = await openDevice(await farm.hire());
 
   await startTicket(page, { Gross: '81,660', Tare: '28,000' });

@@ -33,7 +33,13 @@ test.each([
     'a check',
     () => ({
       name: 'settlement.record',
-      input: { id: 'p', date: TOMORROW, checkTotal: 100, lines: [{ saleId: saleId(), amount: 100 }] },
+      input: {
+        id: 'p',
+        date: TOMORROW,
+        method: 'Check',
+        checkTotal: 100,
+        lines: [{ saleId: saleId(), amount: 100 }],
+      },
     }),
   ],
 ])('%s dated tomorrow is asked about, and saved on a yes', async (_name, command) => {

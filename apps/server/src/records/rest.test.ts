@@ -118,17 +118,18 @@ describe('a ticket', () => {
   test('that needs a yes is a 409 until it is confirmed, and one that overdraws its bin says so', async () => {
     const { owner, load, hauled } = await farmWithContract();
     const first = await owner.post('/tickets', load);
-    const large = { ...hauled, grossLbs: 600_000 };
+    const large = { ...hauled, grossLbs: 600_000, confirm: ['unlikely_figure'] };
     const { status, body } = await owner.send('POST', '/tickets', large);
     expect([status, body.error.code, body.error.warnings]).toMatchObject([
       409,
       'duplicate',
       [{ recordId: first.id }, { code: 'over_delivery' }],
     ]);
-    expect((await owner.send('POST', '/tickets', { ...large, confirm: ['duplicate'] })).body.error.code).toBe(
+    const confirm = [...large.confirm, 'duplicate'];
+    expect((await owner.send('POST', '/tickets', { ...large, confirm })).body.error.code).toBe(
       'over_delivery',
     );
-    const saved = await owner.post('/tickets', { ...large, confirm: ['duplicate', 'over_delivery'] });
+    const saved = await owner.post('/tickets', { ...large, confirm: [...confirm, 'over_delivery'] });
     expect(saved.notices).toHaveLength(1);
     expect(await owner.list('/movements?status=held')).toMatchObject([{ ticketId: saved.id }]);
   });

@@ -105,7 +105,7 @@ describe('faults that other products have had', () => {
       const { app, farmId, owner, links } = await setUp();
       const office = await appOf(server.url, farmId, owner);
       app.phone.clockOffMs = offMs;
-      const id = await app.do(newTicket(links));
+      const id = await app.do({ ...newTicket(links), confirm: ['future_day'] });
       await app.sync();
       await office.sync();
 

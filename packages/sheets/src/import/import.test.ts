@@ -302,3 +302,14 @@ describe('what looks like something else', () => {
     });
   });
 });
+
+test('a row dated in the future, or with a load that no truck carries, is left out with the reason', async () => {
+  const file = loads('1,12/28/26,ADM,Corn,500', '2,5/8/26,ADM,Corn,54589', '3,5/8/26,ADM,Corn,545.89');
+  expect(await importInto(new TestFarm(), 'tickets', file)).toMatchObject({
+    added: 1,
+    problems: [
+      { row: 2, message: 'Dec 28, 2026 has not come yet.' },
+      { row: 3, message: '54,589 bu is more than any truck holds.' },
+    ],
+  });
+});

@@ -110,8 +110,8 @@ function ContractForm({ contract }: { contract?: Contract }): ReactElement {
         </Panel>
         <Panel title="Delivery">
           <Columns min={240}>
-            <DateField name="startDate" label="Delivery starts" />
-            <DateField name="endDate" label="Delivery ends" />
+            <DateField name="startDate" label="Delivery starts" looks="ahead" />
+            <DateField name="endDate" label="Delivery ends" looks="ahead" />
           </Columns>
         </Panel>
         <Panel title="Optional">

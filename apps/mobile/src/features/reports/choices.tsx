@@ -61,7 +61,7 @@ export function usePeriod({ lastDay }: RecordSpan): { period: Period; inputs: Re
     inputs: (
       <Columns min={170} gap="sm">
         <DateInput label="From" {...first.field} />
-        <DateInput label="To" {...last.field} />
+        <DateInput label="To" looks="around" {...last.field} />
       </Columns>
     ),
   };

@@ -5,12 +5,17 @@ import { Button, IconButton } from '../button';
 import { Sheet } from '../sheet';
 import { Calendar } from './calendar';
 import { Input } from './input';
-import { readTypedDay, showDay, toDay } from './typed-day';
+import { type Looks, readTypedDay, showDay, toDay } from './typed-day';
 import { type Binding, type FieldLook, type FieldProps, useBoundField } from './use-bound-field';
 
+interface DateOptions {
+  /** Which way to look for the year of a day typed with none. Back, unless given. */
+  looks?: Looks;
+}
+
 /** A day, typed or picked from a calendar. The value is `YYYY-MM-DD`, empty, or typed text that is no day. */
-export function DateInput(props: FieldLook & Binding<string>): ReactElement {
-  const { label, value, onChange, onBlur, disabled } = props;
+export function DateInput(props: FieldLook & DateOptions & Binding<string>): ReactElement {
+  const { label, value, onChange, onBlur, disabled, looks } = props;
   const [typed, setTyped] = useState<string>();
   const [open, setOpen] = useState(false);
 
@@ -24,12 +29,12 @@ export function DateInput(props: FieldLook & Binding<string>): ReactElement {
     <>
       <Input
         {...props}
-        value={typed !== undefined && readTypedDay(typed) === value ? typed : showDay(value)}
+        value={typed !== undefined && readTypedDay(typed, looks) === value ? typed : showDay(value)}
         placeholder="MM/DD/YYYY"
         input={{ inputMode: 'decimal' }}
         onChange={(text) => {
           setTyped(text);
-          onChange(readTypedDay(text));
+          onChange(readTypedDay(text, looks));
         }}
         onBlur={() => {
           setTyped(undefined);
@@ -57,6 +62,6 @@ export function DateInput(props: FieldLook & Binding<string>): ReactElement {
   );
 }
 
-export function DateField(props: FieldProps<string>): ReactElement {
+export function DateField(props: FieldProps<string> & DateOptions): ReactElement {
   return <DateInput {...props} {...useBoundField(props)} />;
 }

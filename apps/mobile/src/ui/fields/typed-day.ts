@@ -1,3 +1,5 @@
+import { addYears } from 'date-fns/addYears';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parse } from 'date-fns/parse';
@@ -25,12 +27,30 @@ export function toDay(date: Date): string {
   return lightFormat(date, 'yyyy-MM-dd');
 }
 
+/**
+ * How many days back and ahead a day typed with no year may be before it is taken for another year's. Tomorrow stays
+ * tomorrow, to be asked about, and a delivery window may have opened already.
+ */
+const REACH = {
+  back: { back: Infinity, ahead: 14 },
+  ahead: { back: 60, ahead: Infinity },
+  around: { back: 183, ahead: 183 },
+};
+
+export type Looks = keyof typeof REACH;
+
 /** The day that was typed, month first. Text that is no day is kept as it is, for the form to refuse. */
-export function readTypedDay(text: string): string {
+export function readTypedDay(text: string, looks: Looks = 'back', today: Date = new Date()): string {
   const slashed = text.trim().replace(/[-., ]+/g, '/');
   const pattern = TYPED.find(([shape]) => shape.test(slashed))?.[1];
-  const date = pattern && ifReal(parse(slashed, pattern, new Date()));
-  return date ? toDay(date) : text;
+  const date = pattern && ifReal(parse(slashed, pattern, today));
+  if (!date) return text;
+  if (pattern !== 'M/d') return toDay(date);
+
+  const daysAhead = differenceInCalendarDays(date, today);
+  const years = daysAhead > REACH[looks].ahead ? -1 : -daysAhead > REACH[looks].back ? 1 : 0;
+  const moved = ifReal(parse(slashed, pattern, addYears(today, years)));
+  return moved ? toDay(moved) : text;
 }
 
 export function showDay(day: string): string {

@@ -35,8 +35,10 @@ function optionsOf(entries: { id: string; name: string }[] = []): Option[] {
 function DayFilter({
   label,
   day,
+  looks,
   onDay,
 }: {
+  looks?: 'around';
   label: string;
   day: string;
   onDay: (day: string) => void;
@@ -47,7 +49,7 @@ function DayFilter({
     setText({ day, typed });
     if (input.day.safeParse(typed).success) onDay(typed);
   }
-  return <DateInput label={label} value={text.typed} onChange={change} />;
+  return <DateInput label={label} looks={looks} value={text.typed} onChange={change} />;
 }
 
 function FilterFields({ texts, change, min }: TicketFiltering & { min: number }): ReactElement {
@@ -79,7 +81,7 @@ function FilterFields({ texts, change, min }: TicketFiltering & { min: number })
         }
       />
       <DayFilter label="From" day={texts.from} onDay={(from) => change({ from })} />
-      <DayFilter label="To" day={texts.to} onDay={(to) => change({ to })} />
+      <DayFilter label="To" looks="around" day={texts.to} onDay={(to) => change({ to })} />
     </Columns>
   );
 }
