@@ -1,4 +1,4 @@
-import { MAX_COMMANDS_PER_VERSION, type Member } from '@grain/ledger';
+import { FORMAT, MAX_COMMANDS_PER_VERSION, type Member } from '@grain/ledger';
 import { z } from 'zod';
 import type { Changes } from './copy/changes';
 
@@ -7,6 +7,23 @@ export const LONGEST_WAIT_SECONDS = 25;
 
 /** The server's limit. A device sends far less at once, so that a weak signal still gets somewhere. */
 export const MOST_PUSH_BYTES = 8 * 1024 * 1024;
+
+/** Under a farm, where a device of today's format pushes and pulls. A first-release server has no such route. */
+export const SYNC_PATH = `sync/${FORMAT}`;
+
+/** The refusals of a server whose format is not the device's. Nothing was run. */
+export const MUST_UPDATE = {
+  app: {
+    code: 'update_app',
+    message:
+      'Update this app: the server has a newer version. You can go on working, and it is all sent after the update.',
+  },
+  server: {
+    code: 'update_server',
+    message:
+      'The server must be updated: this app is newer. Tell whoever runs it. You can go on working, and it is all sent after the update.',
+  },
+};
 
 const version = z.int().min(0);
 const cursor = z
@@ -23,13 +40,14 @@ export const pullQuerySchema = z.object({
     .number()
     .min(0)
     .max(LONGEST_WAIT_SECONDS)
-    .default(0)
+    .optional()
     .describe('Seconds to hold the request open while nothing changes'),
 });
 
-/** Loose on purpose: a command that the ledger finds malformed is refused alone, and the rest go through. */
-const pushedCommandSchema = z.object({
+/** The input is checked later: a command that the ledger finds malformed is refused alone, and the rest go through. */
+const pushedCommandSchema = z.strictObject({
   id: z.guid(),
+  format: z.int().min(1).optional().describe('The format that it is written in. 1 unless given'),
   name: z.string().max(100),
   input: z.unknown(),
   confirm: z.array(z.string().max(100)).max(100).optional(),
@@ -40,7 +58,7 @@ const pushedCommandSchema = z.object({
 });
 export type PushedCommand = z.infer<typeof pushedCommandSchema>;
 
-export const pushSchema = z.object({
+export const pushSchema = z.strictObject({
   commands: z.array(pushedCommandSchema).max(MAX_COMMANDS_PER_VERSION),
   cursor,
   epoch: version.optional().describe(EPOCH_MEANING),

@@ -2,6 +2,8 @@ import { Workbox } from 'workbox-window';
 
 const CHECK_EVERY_MS = 60 * 60 * 1000;
 
+let installed: Workbox | undefined;
+
 /**
  * Starts the service worker, which stores the whole app for use with no signal. A new version is fetched in full
  * and then waits for the person's word, or for every tab to close, so that no form is reloaded under them.
@@ -9,7 +11,7 @@ const CHECK_EVERY_MS = 60 * 60 * 1000;
 export function watchForUpdates(onReady: (install: () => void) => void): void {
   // Plain HTTP has no service workers, and the development server has no worker to give.
   if (__DEV__ || !('serviceWorker' in navigator)) return;
-  const worker = new Workbox('/sw.js');
+  const worker = (installed = new Workbox('/sw.js'));
   worker.addEventListener('waiting', () =>
     onReady(() => {
       worker.addEventListener('controlling', () => window.location.reload());
@@ -21,7 +23,11 @@ export function watchForUpdates(onReady: (install: () => void) => void): void {
     'controlling',
     ({ isUpdate }) => isUpdate && onReady(() => window.location.reload()),
   );
-  // Either call fails when there is no signal, and the next check makes up for it.
-  setInterval(() => void worker.update().catch(() => undefined), CHECK_EVERY_MS);
+  setInterval(lookForUpdate, CHECK_EVERY_MS);
   worker.register().catch(() => undefined);
+}
+
+/** With no signal this fails, as registering does, and the next check makes up for it. */
+export function lookForUpdate(): void {
+  installed?.update().catch(() => undefined);
 }

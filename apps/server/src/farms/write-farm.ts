@@ -28,6 +28,8 @@ export interface RunOptions {
 export interface FarmWrite extends Commit {
   /** As they stood when the lock was taken. */
   member: Member;
+  /** The server's day. */
+  today: string;
   /** The farm with the commands so far laid over it. Totals are only final after `finish`. */
   farm: FarmReader;
   /** Makes a batch of commands quicker to run, by asking the database about them all at once. */
@@ -57,6 +59,7 @@ export function writeFarm<T>(
     const write: FarmWrite = {
       ...commit,
       member,
+      today: serverToday,
       farm: posting.farm,
       async expect(commands) {
         for (const keys of newKeysOf(commands)) await stored.expect(keys);

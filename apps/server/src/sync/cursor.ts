@@ -1,4 +1,4 @@
-import { may, type Member } from '@grain/ledger';
+import { FORMAT, may, type Member } from '@grain/ledger';
 import { runCompiled } from '../db/compiled';
 import type { Sql } from '../db/database';
 
@@ -7,6 +7,8 @@ export interface Cursor {
   version: number;
   token: string;
   scope: string;
+  /** That of the rows in the copy. */
+  format: number;
 }
 
 /** What a device says of its copy. */
@@ -28,13 +30,14 @@ export function scopeOf(member: Member): string {
   return may(member, 'finance') ? 'finance' : 'crew';
 }
 
-export function formatCursor({ version, token, scope }: Cursor): string {
-  return `${version}.${token}.${scope}`;
+export function formatCursor({ version, token, scope }: Omit<Cursor, 'format'>): string {
+  return `${version}.${token}.${scope}.${FORMAT}`;
 }
 
-function parseCursor(text: string): Cursor | undefined {
-  const [, version, token, scope] = /^(\d{1,15})\.([\w-]+)\.(\w+)$/.exec(text) ?? [];
-  return token && scope ? { version: Number(version), token, scope } : undefined;
+/** The first release's name no format. */
+export function parseCursor(text: string): Cursor | undefined {
+  const [, version, token, scope, format = 1] = /^(\d{1,15})\.([\w-]+)\.(\w+)(?:\.(\d+))?$/.exec(text) ?? [];
+  return token && scope ? { version: Number(version), token, scope, format: Number(format) } : undefined;
 }
 
 /** Any mismatch means a fresh copy. */
@@ -52,5 +55,6 @@ export async function startOf(tx: Sql, farmId: string, member: Member, claim: Cl
   );
   const epoch = farm?.epoch ?? 0;
   const restored = (claim.epoch ?? epoch) !== epoch || (cursor !== undefined && cursor.token !== farm?.token);
-  return { version: !restored && cursor?.scope === scopeOf(member) ? version : 0, epoch, restored };
+  const goesOn = !restored && cursor?.scope === scopeOf(member) && cursor.format === FORMAT;
+  return { version: goesOn ? version : 0, epoch, restored };
 }

@@ -138,7 +138,7 @@ describe.sequential('a farm of many years', () => {
   it('joins small segments, and is whole after a power cut at any write while it does', async () => {
     const app = await appOf(server.url, farmId, owner);
     const segments = (phone: Phone) =>
-      [...phone.values.keys()].filter((key) => key.includes('/copy/')).length;
+      [...phone.values.keys()].filter((key) => key.includes('/copy-')).length;
     await owner.delete(`/tickets/${commands[1]!.input.id}`);
     for (let edit = 0; edit < 70; edit++) {
       await app.do(editTicket(commands[2 + edit]!.input.id, { note: 'Checked' }));
@@ -165,7 +165,7 @@ describe.sequential('a farm of many years', () => {
     const app = await appOf(server.url, farmId, owner);
     const count = (await everyTicket(app.records)).length;
     await app.do(newTicket({ buyerId }));
-    const segment = [...app.phone.values.keys()].find((key) => /\/copy\/(?!manifest)/.test(key))!;
+    const segment = [...app.phone.values.keys()].find((key) => /\/copy-\d+\/(?!manifest)/.test(key))!;
     app.phone.values.set(segment, '{"tick');
 
     const again = await restart(app.phone);

@@ -1,3 +1,4 @@
+import { FORMAT } from '@grain/ledger';
 import { rowsOf, type Answer } from '@grain/sync';
 import { describe, expect, it } from 'vitest';
 import type { Client } from '../testing/client';
@@ -8,7 +9,7 @@ const server = await sharedServer();
 
 const pull = (person: Client, cursor = ''): Promise<Answer> => person.get(`/pull?cursor=${cursor}`);
 const push = (person: Client, commands: object[]): Promise<Answer> => person.post('/push', { commands });
-const pushed = (command: object) => ({ id: newId(), ...command });
+const pushed = (command: object) => ({ id: newId(), format: FORMAT, ...command });
 
 describe('push', () => {
   it('commits 500 tickets as one version, and answers a repeat from receipts alone', async () => {
@@ -48,6 +49,42 @@ describe('push', () => {
     ]);
     expect((await push(owner, commands)).receipts).toEqual(expect.arrayContaining(receipts));
     expect(await owner.list('/tickets')).toHaveLength(1);
+  });
+
+  it.each([
+    ['changes.trailer', { trailer: 'Red' }],
+    ['changes.allocations.0.pool', { allocations: [{ kind: 'storage', pool: 'A' }] }],
+  ])('refuses a command with the unknown field %s, and saves none of it', async (field, extra) => {
+    const { owner } = await server.createFarm();
+    const { buyerId } = await stock(owner);
+
+    const { receipts } = await push(owner, [pushed(newTicket({ buyerId, ...extra }))]);
+
+    expect(receipts[0]!.refusal).toEqual({ code: 'invalid', message: expect.stringContaining(`"${field}"`) });
+    expect(await owner.list('/tickets')).toEqual([]);
+  });
+
+  it('runs nothing of a push that is newer than the server, and gives no receipt', async () => {
+    const { owner } = await server.createFarm();
+    const { buyerId } = await stock(owner);
+    const [ours, theirs] = [pushed(newTicket({ buyerId })), pushed(newTicket({ buyerId }))];
+
+    for (const [path, body] of [
+      ['/push', { commands: [ours, { ...theirs, format: FORMAT + 1 }] }],
+      [`/sync/${FORMAT + 1}/push`, { batches: [[ours]] }],
+    ] as const) {
+      const answer = await owner.send('POST', path, body);
+      expect(answer).toMatchObject({ status: 409, body: { error: { code: 'update_server' } } });
+    }
+    expect((await owner.send('POST', '/push', { commands: [{ ...ours, signedBy: 'Pat' }] })).status).toBe(
+      400,
+    );
+
+    expect(await owner.list('/tickets')).toEqual([]);
+    expect((await push(owner, [ours, theirs])).receipts).toMatchObject([
+      { refusal: null },
+      { refusal: null },
+    ]);
   });
 
   it('never asks: two tickets of one number that meet at the server are both kept and flagged', async () => {
@@ -106,13 +143,13 @@ describe('pull', () => {
 
   it('starts a fresh copy on any mismatch, and reports a restore only for a commit that it never made', async () => {
     const { owner } = await server.createFarm();
-    const [version, token, scope] = (await pull(owner)).page.cursor.split('.');
+    const [version, token, scope, format] = (await pull(owner)).page.cursor.split('.');
 
     for (const [cursor, restored] of [
       ['nonsense', false],
-      [`${version}.${token}.crew`, false],
-      [`${version}.other.${scope}`, true],
-      [`99.${token}.${scope}`, true],
+      [`${version}.${token}.crew.${format}`, false],
+      [`${version}.other.${scope}.${format}`, true],
+      [`99.${token}.${scope}.${format}`, true],
     ] as const) {
       expect(await pull(owner, cursor)).toMatchObject({ restored, page: { fresh: true } });
     }

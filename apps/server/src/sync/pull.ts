@@ -1,4 +1,4 @@
-import { maySee, TABLE_NAMES, type Member } from '@grain/ledger';
+import { FORMAT, maySee, TABLE_NAMES, type Member } from '@grain/ledger';
 import type { Answer, PulledPage } from '@grain/sync';
 import { sql } from 'kysely';
 import { runCompiled } from '../db/compiled';
@@ -55,7 +55,7 @@ export function pull(services: Services, caller: Caller, claim: Claim): Promise<
   return readFarm(services, caller, async ({ tx, member, version: newest }) => {
     const { farmId } = caller;
     const { version: from, epoch, restored } = await startOf(tx, farmId, member, claim);
-    const scope = `${epoch}.${scopeOf(member)}`;
+    const scope = `${epoch}.${scopeOf(member)}.${FORMAT}`;
     const read = (): Promise<Page> =>
       pageAfter({ tx, dialect: services.database.dialect, farmId, from }, member);
     let page: Page;

@@ -1,9 +1,10 @@
-import type { Outcome } from '@grain/ledger';
+import { FORMAT, splitUnknown, stepsFrom, upgradeCommand, type Outcome } from '@grain/ledger';
 import { targetOf, type Push, type PushedCommand, type Receipt } from '@grain/sync';
 import type { Caller } from '../farms/membership';
 import { writeFarm, type FarmWrite } from '../farms/write-farm';
 import type { Services } from '../services';
 import { startOf } from './cursor';
+import { mustUpdate } from './formats';
 import { readReceipts, saveReceipts } from './receipts';
 import { mayYetFit, RESEND_WINDOW_MS, withoutLaterWrites } from './resend';
 
@@ -24,12 +25,26 @@ function refusalOf(outcome: Outcome): Receipt['refusal'] {
   return outcome.ok ? null : { code: outcome.refusal.code, message: outcome.refusal.message };
 }
 
+function unknownField(path: string): Receipt['refusal'] {
+  const field = JSON.stringify(path.slice(0, 100));
+  return {
+    code: 'invalid',
+    message: `The server does not know the field ${field}, so it saved none of this change`,
+  };
+}
+
 async function run(
   write: FarmWrite,
-  pushed: PushedCommand,
+  sent: PushedCommand,
   { epoch, mayWait }: { epoch: number; mayWait: boolean },
 ): Promise<Receipt['refusal'] | 'waits'> {
-  const { today, firstVersion } = pushed;
+  const { format = 1, today, firstVersion } = sent;
+  const pushed = {
+    ...sent,
+    ...upgradeCommand(sent, today ?? write.today, stepsFrom(format)),
+  } as PushedCommand;
+  const [unknown] = splitUnknown(pushed).unknown;
+  if (unknown !== undefined) return unknownField(unknown);
   const command = await withoutLaterWrites(write, pushed, epoch);
   if (!command) return null;
   // Not only resent commands: work that was queued before the restore may name the same lost records.
@@ -47,6 +62,7 @@ export async function push(
   caller: Caller,
   { commands, ...claim }: Push,
 ): Promise<Receipt[]> {
+  for (const { format = 1 } of commands) if (format > FORMAT) throw mustUpdate('server');
   const bugOnly = (err: unknown): Receipt['refusal'] => {
     // A fault of the database fails the whole push. A bug that one command trips must not block those behind it forever.
     if (!(err instanceof TypeError || err instanceof RangeError)) throw err;

@@ -1,10 +1,12 @@
 import { answerSchema, MOST_PUSH_BYTES, pullQuerySchema, pushSchema } from '@grain/sync';
+import { z } from 'zod';
 import { userIdOfToken } from '../accounts/sessions';
 import { bearerToken, callerOf } from '../http/access';
 import { farmParams } from '../http/answers';
 import { signedOut } from '../http/api-error';
 import type { App } from '../http/app-type';
 import type { Services } from '../services';
+import { checkFormat } from './formats';
 import { pull } from './pull';
 import { push } from './push';
 import { Wakeups } from './wakeups';
@@ -13,16 +15,34 @@ export function syncRoutes(app: App, services: Services): void {
   const wakeups = new Wakeups(services);
   app.addHook('onReady', () => wakeups.listen());
   app.addHook('preClose', () => wakeups.close());
+  app.addHook('preValidation', checkFormat);
 
+  exchangeRoutes(
+    app,
+    services,
+    wakeups,
+    '/farms/:farmId/sync/:format',
+    farmParams.extend({ format: z.string() }),
+  );
+  exchangeRoutes(app, services, wakeups, '/farms/:farmId', farmParams);
+}
+
+function exchangeRoutes(
+  app: App,
+  services: Services,
+  wakeups: Wakeups,
+  base: string,
+  params: z.ZodObject,
+): void {
   app.post(
-    '/farms/:farmId/push',
+    `${base}/push`,
     {
       config: { access: 'member' },
       bodyLimit: MOST_PUSH_BYTES,
       schema: {
         summary:
           "Run a device's commands, each at most once, and answer their receipts with the next page of changes",
-        params: farmParams,
+        params,
         body: pushSchema,
         response: { 200: answerSchema },
       },
@@ -35,12 +55,12 @@ export function syncRoutes(app: App, services: Services): void {
   );
 
   app.get(
-    '/farms/:farmId/pull',
+    `${base}/pull`,
     {
       config: { access: 'member' },
       schema: {
         summary: 'The next page of changes past a cursor. With `wait`, it is held until there are some',
-        params: farmParams,
+        params,
         querystring: pullQuerySchema,
         response: { 200: answerSchema },
       },
@@ -48,7 +68,7 @@ export function syncRoutes(app: App, services: Services): void {
     async (request, reply) => {
       const { query } = request;
       const caller = callerOf(request);
-      if (query.wait === 0) return pull(services, caller, query);
+      if (!query.wait) return pull(services, caller, query);
 
       const over = new AbortController();
       // Given no reason, `abort` makes an error with a stack trace, which costs more than a query.

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { COMMANDS } from '@grain/ledger';
+import { COMMANDS, FORMAT } from '@grain/ledger';
 import type { Action } from '../records/actions';
 import { nestFor } from '../records/flat-input';
 import type { Answer, Client } from './client';
@@ -58,6 +58,8 @@ export const SAMPLES: Record<string, Sample> = {
   'GET /history': employee(),
   'GET /pull': employee(),
   'POST /push': employee(undefined, { commands: [] }),
+  'GET /sync/:format/pull': { ...employee(), params: { format: `${FORMAT}` } },
+  'POST /sync/:format/push': { ...employee(undefined, { commands: [] }), params: { format: `${FORMAT}` } },
 
   'GET /backup': owner(),
   'GET /invites': owner(),
@@ -179,5 +181,10 @@ export function sampleOf({ method, path }: Action): Sample {
 export function sampleCommand(action: Action, farm: PlantedFarm, { body } = sampleOf(action)) {
   const ids = { id: randomUUID(), childId: randomUUID(), isNew: !action.path.includes(':id') };
   const flat = { ...ids, ...paramsOf(sampleOf(action), farm), ...(body as object) };
-  return { id: randomUUID(), name: action.command, input: nestFor(COMMANDS[action.command].input, flat) };
+  return {
+    id: randomUUID(),
+    format: FORMAT,
+    name: action.command,
+    input: nestFor(COMMANDS[action.command].input, flat),
+  };
 }

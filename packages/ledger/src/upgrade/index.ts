@@ -1,3 +1,4 @@
 export * from './formats';
 export { type StoredRow, StoredTables } from './step';
+export * from './unknown-fields';
 export * from './upgrade';

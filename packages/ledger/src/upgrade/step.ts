@@ -36,6 +36,6 @@ export interface UpgradeStep {
   rows?(tables: StoredTables): void;
   /** Works out derived figures by today's rules. It runs last, when every row has today's shape. */
   refigure?(farm: StagedFarm): Promise<void>;
-  /** By the command's old name. It may be malformed: one that the server refused is kept too. */
+  /** By the command's old name. They serve a device's unsent and sent work, and scripts that push. */
   commands?: Record<string, CommandUpgrader>;
 }

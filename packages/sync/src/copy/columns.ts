@@ -1,3 +1,5 @@
+import { columnsOf, type TableName } from '@grain/ledger';
+
 /** A column's values in row order, or its distinct values with each row's pick. No picks means that all rows share one value. */
 export type Column = unknown[] | { values: unknown[]; picks?: number[] };
 
@@ -72,10 +74,9 @@ function cellsAround({ before, steps, after }: AroundTicket, ticketIds: readonly
   );
 }
 
-/** Rows of one table, which all have the same fields. */
-export function packRows(rows: readonly object[]): Columns {
+export function packRows(table: TableName, rows: readonly object[]): Columns {
   const columns: Columns['columns'] = {};
-  for (const name of Object.keys(rows[0] ?? {})) {
+  for (const { name } of columnsOf(table)) {
     columns[name] = packColumn(rows.map((row) => (row as Record<string, unknown>)[name]));
   }
   return { count: rows.length, columns };

@@ -37,6 +37,28 @@ function totalSize(segments: Segment[]): number {
   return segments.reduce((total, { size }) => total + size, 0);
 }
 
+/** These records as `farm` has them, in segments of a size that loads without holding up the screen. */
+async function segmentsOf(records: Map<TableName, Iterable<string>>, farm: MemoryFarm): Promise<Changes[]> {
+  const segments: Changes[] = [];
+  for (const [table, idSet] of records) {
+    const ids = [...idSet];
+    const live = farm.rows(table);
+    for (let at = 0; at < ids.length; at += SEGMENT_ROWS) {
+      const slice = ids.slice(at, at + SEGMENT_ROWS);
+      if (slice.length > MOST_LATE_ROWS) await letScreenDraw();
+      const rows = packRows(
+        table,
+        slice.flatMap((id) => live.get(id) ?? []),
+      );
+      const last = segments[segments.length - 1];
+      const part = { [table]: { rows, deleted: slice.filter((id) => !live.has(id)) } };
+      if (last && !last[table] && sizeOf(last) + slice.length <= SEGMENT_ROWS) Object.assign(last, part);
+      else segments.push(part);
+    }
+  }
+  return segments;
+}
+
 /**
  * The farm's copy on storage: pulled pages kept as they came, and a manifest that holds the cursor.
  * Segments never change, and the manifest is written after them and only if no other tab wrote it meanwhile.
@@ -59,6 +81,12 @@ export class StoredCopy {
     const values = await this.shelf.readAllJson<Value>(keys);
     if (values.length < keys.length) throw new CopyMoved();
     return values;
+  }
+
+  /** Each segment as it is stored, or null if one is gone. */
+  async readTexts({ segments }: Manifest): Promise<string[] | null> {
+    const texts = await this.shelf.read(segments.map(({ key }) => key));
+    return texts.every((text) => text !== null) ? texts : null;
   }
 
   /** Adds the page that follows version `from`. A fresh page needs `clear` first. Answers the version that storage has reached. */
@@ -85,6 +113,10 @@ export class StoredCopy {
     await this.sweep();
   }
 
+  isEmpty(): Promise<boolean> {
+    return this.shelf.keys().then((keys) => keys.length === 0);
+  }
+
   /** Removes whatever the manifest does not name. */
   async sweep(): Promise<void> {
     const keys = await this.shelf.keys();
@@ -109,8 +141,32 @@ export class StoredCopy {
     const segments = isMostlyStale ? [] : [...old.segments];
     while (segments.length > 0 && totalSize(segments.slice(-1)) < SEGMENT_ROWS / 2) segments.pop();
 
+    const joined = await this.joined(old.segments.slice(segments.length), farm);
+    await this.rewrite(old, { ...old, segments }, joined, farm);
+    await this.sweep();
+  }
+
+  /** Stores a whole farm as the copy at that place, unless there is a copy already. */
+  async fill({ cursor, version, scope, whole }: Manifest, farm: MemoryFarm): Promise<void> {
+    const everything = new Map(TABLE_NAMES.map((table) => [table, farm.rows(table).keys()]));
+    await this.rewrite(
+      null,
+      { cursor, version, scope, whole, segments: [] },
+      await segmentsOf(everything, farm),
+      farm,
+    );
+  }
+
+  /** Puts `next` in the place of `old`, with more segments and a new working set. */
+  private async rewrite(
+    old: Manifest | null,
+    next: Manifest,
+    added: Changes[],
+    farm: MemoryFarm,
+  ): Promise<void> {
+    const segments = [...next.segments];
     const writes: KeyChange[] = [];
-    for (const changes of await this.joined(old.segments.slice(segments.length), farm)) {
+    for (const changes of added) {
       const key = this.newId();
       segments.push({ key, size: sizeOf(changes) });
       writes.push([key, JSON.stringify(changes)]);
@@ -118,8 +174,7 @@ export class StoredCopy {
     }
     const workingSet = { key: this.newId(), covers: segments.length };
     writes.push([workingSet.key, JSON.stringify(await workingSetOf(farm, this.newId()))]);
-    await this.replace(old, { ...old, segments, workingSet }, writes);
-    await this.sweep();
+    await this.replace(old, { ...next, segments, workingSet }, writes);
   }
 
   /** The present state of each record that these segments mention, once. */
@@ -134,21 +189,7 @@ export class StoredCopy {
       if (size > MOST_LATE_ROWS) await letScreenDraw();
     }
 
-    const joined: Changes[] = [];
-    for (const [table, idSet] of mentioned) {
-      const ids = [...idSet];
-      const live = farm.rows(table);
-      for (let at = 0; at < ids.length; at += SEGMENT_ROWS) {
-        const slice = ids.slice(at, at + SEGMENT_ROWS);
-        if (slice.length > MOST_LATE_ROWS) await letScreenDraw();
-        const rows = packRows(slice.flatMap((id) => live.get(id) ?? []));
-        const last = joined[joined.length - 1];
-        const part = { [table]: { rows, deleted: slice.filter((id) => !live.has(id)) } };
-        if (last && !last[table] && sizeOf(last) + slice.length <= SEGMENT_ROWS) Object.assign(last, part);
-        else joined.push(part);
-      }
-    }
-    return joined;
+    return segmentsOf(mentioned, farm);
   }
 
   private replace(old: Manifest | null, next: Manifest, writes: KeyChange[]): Promise<boolean> {

@@ -69,7 +69,7 @@ export async function workingSetOf(farm: MemoryFarm, newId: string): Promise<Wor
     }
     if (edge) set.edges[table] = edge;
     if (table === 'tickets') set.freeIds = freeAround(newId, farm, kept);
-    set.changes[table] = { rows: packRows([...kept]) };
+    set.changes[table] = { rows: packRows(table, [...kept]) };
   }
   return set;
 }

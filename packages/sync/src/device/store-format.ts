@@ -1,7 +1,5 @@
+import { FORMAT } from '@grain/ledger';
 import type { KeyValueStore } from './device';
-
-/** Raise this, and convert here, when the meaning of a stored key changes. */
-export const STORE_FORMAT = 1;
 
 const FORMAT_KEY = 'format';
 
@@ -12,9 +10,9 @@ export class NewerStoreError extends Error {
   }
 }
 
-/** Stamps new storage, and refuses storage that a newer app wrote: misreading it could lose unsent work. */
+/** Stamps the storage, which shuts older apps out, and refuses storage that a newer app wrote: misreading it could lose unsent work. */
 export async function checkStoreFormat(storage: KeyValueStore): Promise<void> {
   const [format] = await storage.read([FORMAT_KEY]);
-  if (!format) await storage.write([[FORMAT_KEY, String(STORE_FORMAT)]]);
-  else if (Number(format) > STORE_FORMAT) throw new NewerStoreError();
+  if (Number(format) > FORMAT) throw new NewerStoreError();
+  if (Number(format) < FORMAT) await storage.write([[FORMAT_KEY, String(FORMAT)]]);
 }

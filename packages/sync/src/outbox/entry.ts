@@ -1,4 +1,13 @@
-import { type Command, project, projectCommand, type Row, type TableName } from '@grain/ledger';
+import {
+  type Command,
+  FORMAT,
+  project,
+  projectCommand,
+  type Row,
+  stepsFrom,
+  type TableName,
+  upgradeCommand,
+} from '@grain/ledger';
 import type { Receipt } from '../protocol';
 
 /** A row as a command left it on this device. */
@@ -13,6 +22,8 @@ export interface Entry {
   id: string;
   /** Its place among this device's commands. */
   order: number;
+  /** The command's. The first release stored none. */
+  format?: number;
   command: Command;
   today: string;
   now: string;
@@ -31,6 +42,17 @@ export function inSendingOrder(entries: Iterable<Entry>): Entry[] {
 
 export function withoutEffects({ effects: _, ...entry }: Entry): Entry {
   return entry;
+}
+
+/** Every entry that is read from storage passes through this. Its effects are rows of its own format, so they go. */
+export function upgraded(entry: Entry): Entry {
+  const { format = 1, command, today } = entry;
+  if (format >= FORMAT) return entry;
+  return {
+    ...withoutEffects(entry),
+    format: FORMAT,
+    command: upgradeCommand(command, today, stepsFrom(format)) as Command,
+  };
 }
 
 const DRIVER = { role: 'employee', canFinance: false, status: 'active' } as const;

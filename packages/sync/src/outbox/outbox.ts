@@ -1,7 +1,8 @@
+import { FORMAT } from '@grain/ledger';
 import type { KeyChange } from '../device/device';
 import type { Shelf } from '../device/shelf';
 import type { Receipt } from '../protocol';
-import { type Entry, inSendingOrder, withoutEffects } from './entry';
+import { type Entry, inSendingOrder, upgraded, withoutEffects } from './entry';
 
 /**
  * The commands that are not yet filed as sent, one key each. Memory changes only after storage has.
@@ -20,7 +21,7 @@ export class Outbox {
   /** Reads the entries that are new to this tab, and answers whether anything changed. */
   async reload(): Promise<boolean> {
     const keys = new Set(await this.shelf.keys());
-    const found = await this.shelf.readAllJson<Entry>([...keys].filter((id) => !this.has(id)));
+    const found = await this.read([...keys].filter((id) => !this.has(id)));
     // One that another tab has finished with stays on this tab's screen until its own copy shows it.
     const dismissed = [...this.refused.keys()].filter((id) => !keys.has(id));
     for (const id of dismissed) this.refused.delete(id);
@@ -32,7 +33,7 @@ export class Outbox {
   /** As `reload`, but also learns which of its queued entries another tab has sent meanwhile. */
   async reloadAll(): Promise<void> {
     const ids = [...this.queued.keys()];
-    const stored = await this.shelf.readAllJson<Entry>(ids);
+    const stored = await this.read(ids);
     this.queued.clear();
     for (const entry of stored) this.file(entry);
     this.sort();
@@ -50,7 +51,9 @@ export class Outbox {
   }
 
   async add(entries: readonly Omit<Entry, 'order'>[]): Promise<void> {
-    const texts = await this.store(entries.map((entry) => ({ order: ++this.lastOrder, ...entry })));
+    const texts = await this.store(
+      entries.map((entry) => ({ order: ++this.lastOrder, format: FORMAT, ...entry })),
+    );
     // What is sent is what was stored, whatever the caller does with its objects afterwards.
     for (const text of texts) this.file(JSON.parse(text) as Entry);
   }
@@ -83,7 +86,7 @@ export class Outbox {
    * the rest, or has queued them again after a restore, and its word stands.
    */
   async stillAccepted(entries: readonly Entry[]): Promise<Entry[]> {
-    const stored = await this.shelf.readAllJson<Entry>(entries.map(({ id }) => id));
+    const stored = await this.read(entries.map(({ id }) => id));
     const versions = new Map(entries.map(({ id, receipt }) => [id, receipt?.version]));
     for (const { id } of entries) this.accepted.delete(id);
     for (const entry of stored) this.file(entry);
@@ -94,6 +97,14 @@ export class Outbox {
   async remove(ids: readonly string[]): Promise<void> {
     await this.shelf.remove(ids);
     for (const id of ids) for (const pile of this.piles()) pile.delete(id);
+  }
+
+  /** An upgraded entry is stored again, or its old effects would outlast the right to see them. */
+  private async read(ids: readonly string[]): Promise<Entry[]> {
+    const stored = await this.shelf.readAllJson<Entry>(ids);
+    const entries = stored.map(upgraded);
+    await this.store(entries.filter((entry, at) => entry !== stored[at]));
+    return entries;
   }
 
   /** Answers each entry's text. */

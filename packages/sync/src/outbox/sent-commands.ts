@@ -1,6 +1,6 @@
 import { projectCommand } from '@grain/ledger';
 import type { Shelf } from '../device/shelf';
-import { type Entry, holdsMoney, withoutEffects } from './entry';
+import { type Entry, holdsMoney, upgraded, withoutEffects } from './entry';
 import type { Outbox } from './outbox';
 
 /** How long a device keeps what the server has acknowledged, in case the server is restored from a backup. */
@@ -41,7 +41,7 @@ export class SentCommands {
   async resend(mayHoldMoney: boolean): Promise<void> {
     const keys = await this.shelf.keys();
     const batches = await this.shelf.readAllJson<Entry[]>(keys);
-    const entries = [...batches.flat(), ...this.outbox.accepted.values()];
+    const entries = [...batches.flat().map(upgraded), ...this.outbox.accepted.values()];
     await this.outbox.put(
       entries.map(({ receipt, ...entry }) => ({
         ...withoutEffects(entry),
@@ -54,7 +54,7 @@ export class SentCommands {
 
   async dropMoney(): Promise<void> {
     for (const key of await this.shelf.keys()) {
-      const entries = await this.shelf.readJson<Entry[]>(key);
+      const entries = (await this.shelf.readJson<Entry[]>(key))?.map(upgraded);
       if (entries?.some(holdsMoney)) await this.shelf.writeJson(key, moneyless(entries));
     }
   }

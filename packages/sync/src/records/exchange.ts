@@ -1,14 +1,21 @@
-import { MAX_COMMANDS_PER_VERSION } from '@grain/ledger';
+import { FORMAT, MAX_COMMANDS_PER_VERSION, splitUnknown } from '@grain/ledger';
 import { farmPath } from '../api';
-import { jsonOf, LONG_TIME_LIMIT_MS, type Send } from '../http/connection';
-import { isRefusal } from '../http/errors';
+import { jsonOf, LONG_TIME_LIMIT_MS, type Call, type Send } from '../http/connection';
+import { ApiRefusal, isRefusal } from '../http/errors';
 import type { Entry } from '../outbox/entry';
-import { type Answer, answerSchema, LONGEST_WAIT_SECONDS, type PushedCommand, targetOf } from '../protocol';
+import {
+  type Answer,
+  answerSchema,
+  LONGEST_WAIT_SECONDS,
+  MUST_UPDATE,
+  type PushedCommand,
+  SYNC_PATH,
+  targetOf,
+} from '../protocol';
 import type { LocalFarm } from './local-farm';
 
 /** About 500 typed tickets, and well inside the time limit on one bar of signal. */
 const MOST_BATCH_CHARACTERS = 400_000;
-const read = jsonOf(answerSchema);
 
 interface Place {
   cursor?: string;
@@ -28,8 +35,10 @@ export interface Manner {
 function pushed({ id, command, today, firstVersion }: Entry): PushedCommand {
   return {
     id,
+    format: FORMAT,
     name: command.name,
-    input: command.input,
+    // Only what the ledger read here, so that a field which the server does not know is truly one.
+    input: splitUnknown(command).known,
     confirm: command.confirm && [...command.confirm],
     today,
     firstVersion,
@@ -95,16 +104,9 @@ export class Exchange {
   }
 
   private async push(batch: Entry[]): Promise<Answer | null> {
-    const { send, farmId } = this.server;
     const json = { ...this.place, commands: batch.map(pushed) };
     try {
-      return await send({
-        method: 'POST',
-        path: farmPath(farmId, 'push'),
-        json,
-        timeLimitMs: LONG_TIME_LIMIT_MS,
-        read,
-      });
+      return await this.send('push', { method: 'POST', json, timeLimitMs: LONG_TIME_LIMIT_MS });
     } catch (error) {
       if (!isRefusal(error, 400, 413)) throw error;
       // The server would not read the batch. Halving finds the command at fault, so that it blocks no other.
@@ -124,14 +126,26 @@ export class Exchange {
 
   private request(place: Place, listening?: AbortSignal): Promise<Answer> {
     const wait = listening ? LONGEST_WAIT_SECONDS : 0;
-    return this.server.send({
+    return this.send('pull', {
       method: 'GET',
-      path: farmPath(this.server.farmId, 'pull'),
       query: { ...place, wait },
       // A wait that runs far over has lost its connection. The pull after a failure has no wait, and gets longer.
       timeLimitMs: wait > 0 ? (wait + 15) * 1000 : LONG_TIME_LIMIT_MS,
       signal: listening ?? this.manner.signal,
-      read,
     });
+  }
+
+  private async send(route: 'push' | 'pull', call: Omit<Call<Answer>, 'path' | 'read'>): Promise<Answer> {
+    const { send, farmId } = this.server;
+    try {
+      return await send({
+        ...call,
+        path: farmPath(farmId, `${SYNC_PATH}/${route}`),
+        read: jsonOf(answerSchema),
+      });
+    } catch (error) {
+      if (!isRefusal(error, 404)) throw error;
+      throw new ApiRefusal(409, MUST_UPDATE.server.code, MUST_UPDATE.server.message);
+    }
   }
 }

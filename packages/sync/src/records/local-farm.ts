@@ -1,6 +1,6 @@
 import { may, type Command, type FarmReader, type Outcome } from '@grain/ledger';
 import { FarmCopy } from '../copy/farm-copy';
-import { StoredCopy } from '../copy/stored-copy';
+import { storedCopyIn, upgradeCopy } from '../copy/upgrade-copy';
 import { NotLoaded } from '../copy/working-set';
 import type { Device } from '../device/device';
 import type { Shelf } from '../device/shelf';
@@ -45,19 +45,16 @@ export class LocalFarm {
     const newId = (): string => device.newId();
     this.outbox = new Outbox(shelf.under('outbox'));
     this.sent = new SentCommands(shelf.under('sent'), this.outbox, newId);
-    this.copy = new FarmCopy(new StoredCopy(shelf.under('copy'), newId));
+    this.copy = new FarmCopy(storedCopyIn(shelf, newId));
     this.shown = new ShownFarm(this.copy);
   }
 
   /** Gets the first screen ready. Answers whether that took loading everything. */
   async open(): Promise<boolean> {
     const whole = (): Promise<FarmReader> => this.load().then(() => this.shown.farm);
-    const [standing, workingSet] = await Promise.all([
-      this.shelf.readJson<Standing>(STANDING),
-      this.copy.loadWorkingSet(whole),
-      this.outbox.reload(),
-    ]);
-    this.standing = standing ?? NEVER_SYNCED;
+    this.standing = (await this.shelf.readJson<Standing>(STANDING)) ?? NEVER_SYNCED;
+    await upgradeCopy(this.shelf, () => this.device.newId(), this.standing.member);
+    const [workingSet] = await Promise.all([this.copy.loadWorkingSet(whole), this.outbox.reload()]);
     const pending = this.pending();
     const startsEarly = workingSet !== null && pending.every((entry) => entry.effects);
     if (startsEarly) this.shown.showEarly(workingSet, pending);

@@ -43,6 +43,7 @@ export function createMemoryRecordStore({
       online: true,
       downloading: false,
       waiting: 0,
+      mustUpdate: null,
       syncedAt: clock.now(),
       error: null,
     },

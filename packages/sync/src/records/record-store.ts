@@ -14,6 +14,8 @@ export interface SyncStatus {
   syncedAt: number | null;
   /** Why syncing fails although the server can be reached: a full disk, at either end. */
   error: string | null;
+  /** The app and the server are of different formats, and this is the older. `error` says so in words. */
+  mustUpdate: 'app' | 'server' | null;
 }
 
 /** A change that the server turned down. It stays, whole, until a person retries or discards it. */

@@ -5,6 +5,7 @@ import { ApiRefusal, isRefusal, Unreachable } from '../http/errors';
 import { kept } from '../kept';
 import { Listeners } from '../listeners';
 import { inSendingOrder } from '../outbox/entry';
+import { MUST_UPDATE } from '../protocol';
 import { RetryLoop } from '../retry-loop';
 import { Turns } from '../turns';
 import { inBatches } from './ask';
@@ -33,6 +34,7 @@ interface Link {
   online: boolean | null;
   signedOut: boolean;
   error: string | null;
+  mustUpdate?: SyncStatus['mustUpdate'];
 }
 
 /** The real `RecordStore`: a local copy and an outbox, kept in step with the server. */
@@ -175,7 +177,7 @@ export class SyncedRecordStore implements RecordStore {
 
   private report(): void {
     const { standing, outbox, copy } = this.local;
-    const { online, signedOut, error } = this.link;
+    const { online, signedOut, error, mustUpdate = null } = this.link;
     this.status = kept(this.status, {
       access: signedOut ? 'signed-out' : standing.access,
       online,
@@ -183,6 +185,7 @@ export class SyncedRecordStore implements RecordStore {
       waiting: outbox.queued.size,
       syncedAt: standing.syncedAt,
       error,
+      mustUpdate,
     });
     const refused = inSendingOrder(outbox.refused.values());
     if (refused.map(({ id }) => id).join() !== this.refused.map(({ id }) => id).join()) {
@@ -198,10 +201,20 @@ export class SyncedRecordStore implements RecordStore {
 }
 
 function linkAfter(error: unknown, before: Link): Link {
-  if (error instanceof Unreachable) return { ...before, online: false, error: null };
+  if (error instanceof Unreachable) return { ...before, online: false, error: null, mustUpdate: null };
   if (!(error instanceof ApiRefusal)) {
-    return { ...before, error: "This device couldn't store the farm's records. Free some space on it." };
+    return {
+      ...before,
+      mustUpdate: null,
+      error: "This device couldn't store the farm's records. Free some space on it.",
+    };
   }
   const isAboutAccess = error.status === 401 || LOST_ACCESS.has(error.code);
-  return { online: true, signedOut: error.status === 401, error: isAboutAccess ? null : error.message };
+  const mustUpdate = (['app', 'server'] as const).find((who) => MUST_UPDATE[who].code === error.code);
+  return {
+    online: true,
+    signedOut: error.status === 401,
+    error: isAboutAccess ? null : error.message,
+    mustUpdate,
+  };
 }

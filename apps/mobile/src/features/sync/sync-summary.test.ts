@@ -8,6 +8,7 @@ const CALM: SyncStatus = {
   online: true,
   downloading: false,
   waiting: 0,
+  mustUpdate: null,
   syncedAt: NOW,
   error: null,
 };

@@ -15,6 +15,8 @@ export interface SyncSummary {
 
 const MINUTE_MS = 60_000;
 
+const UPDATE_TO_SYNC = { app: 'Update this app to sync', server: 'The server needs an update' };
+
 export function whatWaits(changes: number, photos: number): string {
   return [changes > 0 && countOf(changes, 'change'), photos > 0 && countOf(photos, 'photo')]
     .filter(Boolean)
@@ -50,6 +52,8 @@ function headlineOf(
   if (refused > 0) return ['attention', `Needs attention: ${countOf(refused, 'change')} not saved`];
   if (stuck) return ['attention', `Needs attention: work for ${stuck.farm.name} is not sent`];
   if (status.online === false) return ['offline', waiting ? `Offline, ${waiting} waiting` : 'Offline'];
+  if (status.mustUpdate)
+    return ['attention', UPDATE_TO_SYNC[status.mustUpdate] + (waiting && `, ${waiting} waiting`)];
   if (status.error) return ['attention', 'Needs attention: syncing has stopped'];
   if (photos.error) return ['attention', 'Needs attention: a photo was not uploaded'];
   if (status.downloading) return ['downloading', 'Downloading the farm, totals are partial'];

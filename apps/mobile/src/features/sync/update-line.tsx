@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
-import { watchForUpdates } from '@/platform/app-updates';
+import { useFarm, useStoreValue } from '@/features/session';
+import { lookForUpdate, watchForUpdates } from '@/platform/app-updates';
 import { Button, Inline, observable, space, Text, useColors, useObservable } from '@/ui';
 
 const update = observable<{ install: () => void } | null>(null);
@@ -13,6 +14,11 @@ export function startWatchingUpdates(): void {
 export function UpdateLine(): ReactElement | null {
   const ready = useObservable(update);
   const { greenWash } = useColors();
+  const farm = useFarm();
+  const isTooOld = useStoreValue(farm, () => farm.records.status.mustUpdate === 'app');
+  useEffect(() => {
+    if (isTooOld) lookForUpdate();
+  }, [isTooOld]);
   if (!ready) return null;
   return (
     <Inline

@@ -23,6 +23,8 @@ export class Phone {
   readonly values = new Map<string, string>();
   readonly files = new Map<string, Uint8Array>();
   readonly secrets = new Map<string, string>();
+  /** The release that is installed. */
+  app = { createClient };
   online = true;
   diskFull = false;
   clockOffMs = 0;
@@ -41,7 +43,7 @@ export class Phone {
   ) {}
 
   start(): Promise<Client> {
-    return createClient(this.device(), this.url);
+    return this.app.createClient(this.device(), this.url);
   }
 
   async openFarm(client: Client, farmId: string, options: OpenFarmOptions = { live: false }) {
