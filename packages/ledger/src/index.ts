@@ -85,6 +85,7 @@ export * from './reports/home';
 export * from './reports';
 
 export * from './catalog/commands';
+export { withSeen } from './catalog/conflicts';
 export * from './catalog/field-words';
 export { type HistoryEvent, projectHistory } from './catalog/history';
 export * from './catalog/new-keys';

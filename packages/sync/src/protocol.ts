@@ -51,6 +51,8 @@ const pushedCommandSchema = z.strictObject({
   name: z.string().max(100),
   input: z.unknown(),
   confirm: z.array(z.string().max(100)).max(100).optional(),
+  seen: z.looseObject({}).optional().describe('Its record as the person saw it, with blanks left out'),
+  yielding: z.looseObject({}).optional().describe('Values that give way, and are flagged if they lose'),
   today: z.iso.date().optional().describe("The device's day, for a command that gives no date"),
   firstVersion: version
     .optional()

@@ -28,7 +28,7 @@ export const ACTIONS: Action[] = [
   ...saves('tickets', 'ticket', 'ticket.save'),
   post('tickets/:id/read', 'ticket.read', "Fill a Draft's untyped fields from a reader's result"),
   post('tickets/:id/void', 'ticket.void', 'Void a ticket'),
-  post('tickets/:id/dismiss-flags', 'ticket.dismissFlags', "Clear a ticket's flags"),
+  post('tickets/:id/unvoid', 'ticket.unvoid', 'Bring back a void ticket'),
   deletes('tickets', 'ticket.delete', 'Delete a ticket that no payment is tied to'),
 
   ...saves('bins', 'bin', 'bin.save'),
@@ -44,7 +44,6 @@ export const ACTIONS: Action[] = [
   post('payments', 'payment.record', 'Record a payment on one sale'),
   { method: 'PATCH', path: 'payments/:id', command: 'payment.correct', summary: 'Correct a payment' },
   post('payments/:id/void', 'payment.void', 'Void a payment'),
-  post('payments/:id/dismiss-flags', 'payment.dismissFlags', "Clear a payment's flags"),
   post('settlements', 'settlement.record', 'Record one check that pays tickets over several sales'),
 
   ...saves('buyers', 'buyer', 'buyer.save'),
@@ -52,6 +51,10 @@ export const ACTIONS: Action[] = [
   deletes('buyers', 'buyer.delete', 'Delete a buyer that has no records'),
   ...saves('crops', 'crop', 'crop.save'),
   ...saves('fields', 'field', 'field.save'),
+
+  ...(['ticket', 'bin', 'contract', 'payment', 'buyer', 'crop', 'field'] as const).map((noun) =>
+    post(`${noun}s/:id/dismiss-flags`, `${noun}.dismissFlags`, `Clear a ${noun}'s flags`),
+  ),
 
   { method: 'PATCH', path: 'members/:id', command: 'member.update', summary: 'Change a role or finance' },
   post('members/:id/confirm', 'member.confirm', 'Let back in a member whom a restore suspended'),

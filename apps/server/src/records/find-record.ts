@@ -15,7 +15,7 @@ export const recordParams = farmParams.extend({ id: z.string() });
 
 /** Corn, soybeans and wheat have no row, and are shown as if they had. */
 export function asCropRow(crop: Crop): OtherCrop {
-  return { nameKey: crop.id, aliasOf: null, ...crop };
+  return { nameKey: crop.id, aliasOf: null, flags: [], flagged: false, ...crop };
 }
 
 async function lookUp(farm: FarmReader, table: TableName, id: string): Promise<Row | undefined> {

@@ -13,7 +13,7 @@ function shapeOf(schema: unknown): Shape {
 }
 
 export function flatShapeOf(input: z.ZodType): Shape {
-  const { changes, isNew: _isNew, ...outer } = shapeOf(input);
+  const { changes, isNew: _isNew, suggested: _suggested, ...outer } = shapeOf(input);
   return { ...outer, ...shapeOf(changes) };
 }
 

@@ -23,7 +23,7 @@ async function isAboutOldTeam(write: FarmWrite, name: string, id: string, epoch:
   return epoch > 0 && Date.parse(member.joinedAt) >= epoch;
 }
 
-/** A resent command never overwrites a later write. Answers what is left of it, if anything. */
+/** A resent command never overwrites a later write. What gives way is flagged. Answers what is left of it, if anything. */
 export async function withoutLaterWrites(
   write: FarmWrite,
   command: PushedCommand,
@@ -42,10 +42,9 @@ export async function withoutLaterWrites(
   const edited = editedBy(command);
   if (!edited) return command;
   const { changes, ...rest } = input as { changes: Record<string, unknown> };
-  const left = edited
-    .filter(([, field]) => !field || !later.includes(field))
-    .map(([key]) => [key, changes[key]]);
-  return left.length > 0 ? { ...command, input: { ...rest, changes: Object.fromEntries(left) } } : undefined;
+  const [left, yielding] = [{} as typeof changes, { ...command.yielding }];
+  for (const [key, field] of edited) (field && later.includes(field) ? yielding : left)[key] = changes[key];
+  return { ...command, input: { ...rest, changes: left }, yielding };
 }
 
 /** Whether another device's resend could still put right this refusal. A record that was deleted is not coming back. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { flaggable } from '../kernel/flag';
 import { defineTable, entered } from '../kernel/table';
 import { column } from '../values/column';
 
@@ -11,6 +12,7 @@ const binSchema = z.object({
   /** A movement is held because the book figure has no room for it. */
   needsCount: column.yesNo,
   archived: column.yesNo,
+  ...flaggable,
   ...entered,
 });
 

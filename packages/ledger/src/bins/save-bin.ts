@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { byId, defineCommand, fieldsOf, missing, nothingElse, saveOf, stamp } from '../kernel/command';
+import { UNFLAGGED } from '../kernel/flag';
 import { blocked, done, hasHistory, notFound } from '../kernel/outcome';
 import { first } from '../kernel/scan';
 import { findCrop } from '../lists/crops';
@@ -28,7 +29,7 @@ export const saveBin = defineCommand({
     const stored = await work.farm.get('bins', id);
     if (stored && isNew) return done(id);
     if (!stored && !isNew) return notFound('bin');
-    const before: Bin = stored ?? { id, ...BLANK_BIN, ...stamp(work) };
+    const before: Bin = stored ?? { id, ...BLANK_BIN, ...UNFLAGGED, ...stamp(work) };
     const bin = { ...before, ...changes, updatedAt: work.now };
 
     const crop = bin.crop && (await findCrop(work.farm, bin.crop))?.id;

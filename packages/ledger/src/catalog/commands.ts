@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { moveGrain, voidMovement } from '../bins/move';
 import { deleteBin, saveBin } from '../bins/save-bin';
 import { deleteContract, saveContract } from '../contracts/save-contract';
-import type { CommandDefinition } from '../kernel/command';
+import type { CommandDefinition, Fields } from '../kernel/command';
 import type { TableName } from '../kernel/tables';
 import { saveBuyer, saveCrop, saveField } from '../lists/save-item';
 import { priceContract } from '../money/price-contract';
@@ -12,7 +12,7 @@ import { attachSettlementPhoto, recordSettlement } from '../money/settlement';
 import { confirmMember, removeMember, updateMember } from '../team/commands';
 import { readTicket } from '../tickets/read-ticket';
 import { saveTicket } from '../tickets/save-ticket';
-import { deleteTicket, voidTicket } from '../tickets/void-ticket';
+import { deleteTicket, unvoidTicket, voidTicket } from '../tickets/void-ticket';
 import { deleteBuyer, mergeBuyer } from './buyers';
 import { dismissFlags } from './dismiss-flags';
 
@@ -21,15 +21,18 @@ export const COMMANDS = {
   'ticket.save': saveTicket,
   'ticket.read': readTicket,
   'ticket.void': voidTicket,
+  'ticket.unvoid': unvoidTicket,
   'ticket.delete': deleteTicket,
   'ticket.dismissFlags': dismissFlags('tickets', 'member'),
   'bin.save': saveBin,
   'bin.delete': deleteBin,
+  'bin.dismissFlags': dismissFlags('bins', 'owner'),
   'bin.move': moveGrain,
   'movement.void': voidMovement,
   'contract.save': saveContract,
   'contract.price': priceContract,
   'contract.delete': deleteContract,
+  'contract.dismissFlags': dismissFlags('contracts', 'finance'),
   'stored.sell': sellStored,
   'payment.record': recordPayment,
   'payment.correct': correctPayment,
@@ -40,8 +43,11 @@ export const COMMANDS = {
   'buyer.save': saveBuyer,
   'buyer.merge': mergeBuyer,
   'buyer.delete': deleteBuyer,
+  'buyer.dismissFlags': dismissFlags('buyers', 'finance'),
   'crop.save': saveCrop,
+  'crop.dismissFlags': dismissFlags('crops', 'finance'),
   'field.save': saveField,
+  'field.dismissFlags': dismissFlags('fields', 'finance'),
   'member.update': updateMember,
   'member.remove': removeMember,
   'member.confirm': confirmMember,
@@ -50,15 +56,24 @@ export const COMMANDS = {
 export type CommandName = keyof typeof COMMANDS;
 export type CommandInput<Name extends CommandName> = z.input<(typeof COMMANDS)[Name]['input']>;
 
+/** What a command carries beside its input. */
+interface Envelope {
+  /** The codes of the warnings that its person has said yes to. */
+  confirm?: readonly string[];
+  /** Its record as they saw it, with blanks left out. `conflicts.ts` says what for. */
+  seen?: Fields;
+  /** Values of an edit that are not among its changes, because they must give way. Each that loses is flagged. */
+  yielding?: Fields;
+}
+
 export type Command<Name extends CommandName = CommandName> = {
-  [N in Name]: { name: N; input: CommandInput<N>; confirm?: readonly string[] };
+  [N in Name]: { name: N; input: CommandInput<N> } & Envelope;
 }[Name];
 
 /** A command as it comes off the wire or out of storage, before anything has checked it. */
-export interface UncheckedCommand {
+export interface UncheckedCommand extends Envelope {
   name: string;
   input?: unknown;
-  confirm?: readonly string[];
 }
 
 export function definitionOf(name: string): CommandDefinition | undefined {

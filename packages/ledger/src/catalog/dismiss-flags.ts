@@ -1,11 +1,11 @@
 import { byId, type CommandDefinition, defineCommand, nothingElse } from '../kernel/command';
-import { setFlags } from '../kernel/flag';
+import { flagsUnseen, setFlags } from '../kernel/flag';
 import { done, notFound } from '../kernel/outcome';
 import type { Permission } from '../kernel/permission';
 
-/** Someone has looked at a flagged record and is content with it. */
+/** Someone has looked at a flagged record and is content with it. A flag that came after they looked stays. */
 export function dismissFlags(
-  table: 'tickets' | 'payments',
+  table: 'tickets' | 'payments' | 'contracts' | 'bins' | 'buyers' | 'crops' | 'fields',
   permission: Permission,
 ): CommandDefinition<typeof byId> {
   return defineCommand({
@@ -14,10 +14,10 @@ export function dismissFlags(
     permission,
     input: byId,
     refersTo: nothingElse,
-    async run({ farm }, { id }) {
+    async run({ farm, seen }, { id }) {
       const row = await farm.get(table, id);
       if (!row) return notFound(table.slice(0, -1));
-      await farm.put(table, setFlags(row, []));
+      await farm.put(table, setFlags(row, flagsUnseen(row, seen)));
       return done(id);
     },
   });

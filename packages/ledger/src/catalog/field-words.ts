@@ -1,11 +1,10 @@
+import type { Fields } from '../kernel/command';
 import type { FarmReader } from '../kernel/farm-reader';
 import type { Deduction } from '../money/records';
 import { TICKET_FIELDS, ticketFieldsWith } from '../tickets/fields';
 import { showValue } from '../tickets/show-value';
 import { sumOf } from '../values/exact';
 import type { FieldWords } from '../values/field';
-
-type Fields = Record<string, unknown>;
 
 /** The fields of records and commands that are worth telling of, in the order told. A name means the same on every record. */
 export const FIELD_WORDS: Record<string, FieldWords> = {

@@ -1,11 +1,10 @@
 import { dequal } from 'dequal/lite';
+import type { Fields } from '../kernel/command';
 import type { Change } from '../kernel/farm-reader';
 import type { Actor } from '../kernel/permission';
 import type { TableName } from '../kernel/tables';
 import { project } from './project';
 import { TABLES } from './tables';
-
-type Fields = Record<string, unknown>;
 
 /** What one command did to one record. `before` and `after` hold only the fields that differ. */
 export interface HistoryEvent {
@@ -46,7 +45,7 @@ function isBlank(value: unknown): boolean {
   return value === undefined || value === null || value === false || (Array.isArray(value) && !value.length);
 }
 
-function differences(was: Fields, now: Fields): Pick<HistoryEvent, 'before' | 'after'> | undefined {
+export function differences(was: Fields, now: Fields): Pick<HistoryEvent, 'before' | 'after'> | undefined {
   const before: Fields = {};
   const after: Fields = {};
   let differs = false;

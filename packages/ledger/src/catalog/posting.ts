@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { Context } from '../kernel/command';
+import type { Context, Work } from '../kernel/command';
 import type { Change, FarmReader } from '../kernel/farm-reader';
 import { forbidden, invalid, invalidField, type Outcome, type Problem } from '../kernel/outcome';
 import { may } from '../kernel/permission';
@@ -8,6 +8,7 @@ import { StagedFarm } from '../kernel/staged-farm';
 import { resum, totalsMovedBy } from '../money/totals';
 import type { Member } from '../team/records';
 import { definitionOf, type UncheckedCommand } from './commands';
+import { changedSince, flagConflicts } from './conflicts';
 import { type HistoryEvent, historyOf } from './history';
 
 export interface Posted {
@@ -51,10 +52,16 @@ export class Posting {
 
     if (!definition.defersTotals) await this.resumTotals();
     const farm = this.staged;
+    const { seen, yielding, confirm = [] } = command;
+    const before = (seen ?? yielding) && (await farm.get(definition.table, parsed.data.id));
+    const changed = seen && before ? changedSince(definition, seen, before, context.actor) : [];
+    const work: Work = { farm, confirmed: confirm, seen, changedSince: changed, ...context };
     let outcome: Outcome;
     farm.begin();
     try {
-      outcome = await definition.run({ farm, confirmed: command.confirm ?? [], ...context }, parsed.data);
+      outcome = await definition.run(work, parsed.data);
+      if (outcome.ok && before)
+        outcome.notices.push(...(await flagConflicts(work, definition, command, before)));
       if (outcome.ok) this.keep(command.name, context);
     } finally {
       farm.rollBack();

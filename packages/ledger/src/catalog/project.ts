@@ -1,4 +1,5 @@
 /** What a member without finance may see of a row, or keep of a command. Both follow from each table's `open` list. */
+import type { Fields } from '../kernel/command';
 import { type Actor, may } from '../kernel/permission';
 import type { Table } from '../kernel/table';
 import type { Row, TableName } from '../kernel/tables';
@@ -6,7 +7,6 @@ import { type Command, definitionOf } from './commands';
 import { TABLES } from './tables';
 
 type Viewer = Omit<Actor, 'id'>;
-type Fields = Record<string, unknown>;
 
 export function maySee(viewer: Viewer, table: TableName): boolean {
   return may(viewer, TABLES[table].open === 'nothing' ? 'finance' : 'member');
@@ -50,9 +50,6 @@ export function project<T extends TableName, Shown extends Partial<Row<T>>>(
     : undefined;
 }
 
-/** The parts of a command's input that hold its record's fields. */
-const FIELD_SETS = ['changes', 'suggested', 'seen'];
-
 /** What a member without finance may keep of a command that they once sent: nothing, unless they could send it now. */
 export function projectCommand(command: Command): Command | undefined {
   const definition = definitionOf(command.name);
@@ -64,10 +61,15 @@ export function projectCommand(command: Command): Command | undefined {
   const shorthand = [...(definition.kind === 'edit' ? definition.writes : [])]
     .filter(([key, field]) => !(key in schema.shape) && (field === null || open.includes(field)))
     .map(([key]) => key);
-  const input: Fields = { ...command.input };
-  for (const set of FIELD_SETS) {
-    if (input[set])
-      input[set] = masked(input[set] as Fields, [...open, ...shorthand], undefined, openInLists);
-  }
-  return { ...command, input } as Command;
+  const mask = (holder: object, sets: string[]): Fields => {
+    const kept: Fields = { ...holder };
+    for (const set of sets) {
+      if (kept[set]) kept[set] = masked(kept[set] as Fields, [...open, ...shorthand], undefined, openInLists);
+    }
+    return kept;
+  };
+  return {
+    ...mask(command, ['seen', 'yielding']),
+    input: mask(command.input, ['changes', 'suggested']),
+  } as Command;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { privatelyFlaggable } from '../kernel/flag';
 import { defineTable, entered } from '../kernel/table';
 import { column } from '../values/column';
 
@@ -35,6 +36,7 @@ const contractSchema = z.object({
   /** When a contract that began unpriced got its price. */
   pricedOn: column.day.nullable(),
   notes: column.text.nullable(),
+  ...privatelyFlaggable,
 });
 
 export type Contract = z.output<typeof contractSchema>;
@@ -47,6 +49,7 @@ export const contracts = defineTable({
     byEndDate: { by: [], order },
     byStatus: { by: ['status'], order },
     byBuyer: { by: ['buyerId'], order },
+    byFlag: { by: ['flagged'], order: [] },
     byParent: { by: ['parentId'], order: [] },
   },
   open: z.object(openFields).keyof().options,

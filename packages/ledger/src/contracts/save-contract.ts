@@ -11,6 +11,7 @@ import {
   stamp,
   type Work,
 } from '../kernel/command';
+import { addFlags, UNFLAGGED } from '../kernel/flag';
 import {
   blocked,
   done,
@@ -83,6 +84,7 @@ function blankContract(work: Work, id: string, { startDate = work.today }: Contr
     notes: null,
     archived: false,
     signedOn: startDate >= work.today ? work.today : null,
+    ...UNFLAGGED,
     ...stamp(work),
   };
 }
@@ -146,8 +148,8 @@ export async function changeContract(
     ...unusualBasis(changes.feePerBu, 'A fee'),
   ]);
   if (isRefused(answer)) return answer;
-  await farm.put('contracts', contract);
-  return done(contract.id);
+  await farm.put('contracts', addFlags(contract, answer));
+  return done(contract.id, answer);
 }
 
 export const saveContract = defineCommand({

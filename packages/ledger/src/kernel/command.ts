@@ -4,7 +4,7 @@ import type { Flag } from './flag';
 import { invalidField, notFound, type Outcome, type Refused, type Warning } from './outcome';
 import type { Actor, Permission } from './permission';
 import type { StagedFarm } from './staged-farm';
-import type { TableName } from './tables';
+import type { Row, TableName } from './tables';
 
 export const MAX_COMMANDS_PER_VERSION = 500;
 
@@ -27,10 +27,17 @@ export interface Context {
   entry: number;
 }
 
+/** Some of a record's fields, or of a command's, with nothing known of their shape. */
+export type Fields = Record<string, unknown>;
+
 /** What a command's rule works with. Its writes are dropped if it refuses. */
 export interface Work extends Context {
   farm: StagedFarm;
   confirmed: readonly string[];
+  /** The command's record as its sender saw it, unchecked. REST and imports say nothing of that. */
+  seen?: Fields;
+  /** The fields of that record which somebody has changed since. */
+  changedSince: readonly string[];
 }
 
 /** Ids by table. Blanks are passed over. */
@@ -44,7 +51,14 @@ export type Writes = ReadonlyMap<string, string | null>;
  * An `edit` sets the fields in its `changes`, and keeps those that nobody has set since. A `delete` and a `dismissal`
  * give way to any later edit. An `action` is anything else, and stands whole.
  */
-type Kind = { kind: 'edit'; writes: Writes } | { kind: 'delete' | 'dismissal' | 'action' };
+type Kind =
+  | {
+      kind: 'edit';
+      writes: Writes;
+      /** Whether the field holds what no person put there, so that replacing it unseen is no conflict. */
+      isNobodysChoice?(row: Row, field: string): boolean;
+    }
+  | { kind: 'delete' | 'dismissal' | 'action' };
 
 export type CommandDefinition<Input extends z.ZodType<{ id: string }> = z.ZodType<{ id: string }>> = Kind & {
   /** The table of the record that the outcome's id names. */
@@ -61,9 +75,9 @@ export type CommandDefinition<Input extends z.ZodType<{ id: string }> = z.ZodTyp
 export const nothingElse = (): References => ({});
 
 /** Each key sets the field of its own name, but for those that are another way to say the same thing. */
-export function fieldsOf<Fields extends z.ZodObject>(
-  fields: Fields,
-  sameAs: { [Key in keyof Fields['shape']]?: string | null } = {},
+export function fieldsOf<Schema extends z.ZodObject>(
+  fields: Schema,
+  sameAs: { [Key in keyof Schema['shape']]?: string | null } = {},
 ): Writes {
   return new Map(Object.keys(fields.shape).map((key) => [key, key in sameAs ? (sameAs[key] ?? null) : key]));
 }
@@ -74,32 +88,43 @@ export function defineCommand<Input extends z.ZodType<{ id: string }>>(
   return command;
 }
 
-type Save<Fields extends z.ZodObject> = z.ZodType<
-  { id: string; isNew: boolean; changes: Partial<z.output<Fields>> },
-  { id: string; isNew: boolean; changes: Partial<z.input<Fields>> }
->;
+interface SaveInput<Values> {
+  id: string;
+  isNew: boolean;
+  changes: Partial<Values>;
+  /** The defaults that an edit's form filled in, where the command takes them. */
+  suggested?: Partial<Values>;
+}
+
+type Save<Schema extends z.ZodObject> = z.ZodType<SaveInput<z.output<Schema>>, SaveInput<z.input<Schema>>>;
 
 /**
  * Every save has this shape. An edit carries only the fields that changed, and a create that was already made
  * changes nothing. A new record must give each of the `needed` fields.
  */
-export function saveOf<Fields extends z.ZodObject>(
-  fields: Fields,
-  needed: readonly (keyof Fields['shape'] & string)[] = [],
-): Save<Fields> {
+export function saveOf<Schema extends z.ZodObject>(
+  fields: Schema,
+  needed: readonly (keyof Schema['shape'] & string)[] = [],
+  { takesSuggested = false }: { takesSuggested?: boolean } = {},
+): Save<Schema> {
   const withNeeded = (given: Record<string, unknown>): object => {
     const left = needed.filter((field) => given[field] === undefined);
     return left.length > 0 ? { ...given, ...Object.fromEntries(left.map((field) => [field, null])) } : given;
   };
   const changes = fields.partial().transform(withoutUndefined);
   return z.discriminatedUnion('isNew', [
-    z.object({ id: input.anyId, isNew: z.literal(false), changes }),
+    z.object({
+      id: input.anyId,
+      isNew: z.literal(false),
+      changes,
+      ...(takesSuggested && { suggested: changes.optional() }),
+    }),
     z.object({
       id: input.id,
       isNew: z.literal(true),
       changes: z.preprocess((given) => withNeeded(Object(given)), changes),
     }),
-  ]) as unknown as Save<Fields>;
+  ]) as unknown as Save<Schema>;
 }
 
 /** An undefined field does not survive the trip to the server, so it must mean "not given" on the device too. */

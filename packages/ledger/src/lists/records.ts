@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { flaggable } from '../kernel/flag';
 import { defineTable } from '../kernel/table';
 import { column } from '../values/column';
 
@@ -9,6 +10,7 @@ const named = {
   /** Set on a second spelling or a merged item. It names the item to use, which is never an alias itself. */
   aliasOf: column.text.nullable(),
   archived: column.yesNo,
+  ...flaggable,
 };
 
 const indexes = {

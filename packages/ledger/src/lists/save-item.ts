@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineCommand, fieldsOf, nothingElse, saveOf, type Work } from '../kernel/command';
+import { UNFLAGGED } from '../kernel/flag';
 import { blocked, done, forbidden, notFound, type Outcome } from '../kernel/outcome';
 import { may } from '../kernel/permission';
 import type { Row } from '../kernel/tables';
@@ -7,7 +8,7 @@ import * as input from '../values/input';
 import { standardCrop } from './crops';
 import { itemById, itemByName, type ListName, nameKeyOf } from './names';
 
-type Named = Pick<Row<ListName>, 'id' | 'name' | 'nameKey' | 'aliasOf' | 'archived'>;
+type Named = Pick<Row<ListName>, 'id' | 'name' | 'nameKey' | 'aliasOf' | 'archived' | 'flags' | 'flagged'>;
 type Details<L extends ListName> = Omit<Row<L>, keyof Named>;
 
 interface Save<L extends ListName> {
@@ -42,7 +43,7 @@ async function saveItem<L extends ListName>(
   { id, isNew, changes }: Save<L>,
 ): Promise<Outcome> {
   if (isNew) {
-    const named: Named = { id, name: '', nameKey: '', aliasOf: null, archived: false };
+    const named: Named = { id, name: '', nameKey: '', aliasOf: null, archived: false, ...UNFLAGGED };
     return addItem(work, list, { ...named, ...blank, ...changes } as Row<L>);
   }
   if (!may(work.actor, 'finance')) return forbidden();

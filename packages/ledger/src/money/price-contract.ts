@@ -2,6 +2,7 @@ import { priceOf } from '../contracts/progress';
 import { changeContract, pricingFields } from '../contracts/save-contract';
 import { contractSaleId } from '../deliveries/sale-id';
 import { byId, defineCommand, nothingElse, stamp, withoutUndefined } from '../kernel/command';
+import { UNFLAGGED } from '../kernel/flag';
 import { blocked, done, invalidField, notFound } from '../kernel/outcome';
 import { reassignOldest } from '../tickets/reassign';
 import { subtract } from '../values/exact';
@@ -40,7 +41,7 @@ export const priceContract = defineCommand({
 
     const siblings = await farm.range('contracts', { index: 'byParent', key: [id] });
     const contractNo = `${parent.contractNo}-${siblings.length + 1}`;
-    const child = { ...parent, ...stamp(work), id: childId, parentId: id, contractNo, bushels };
+    const child = { ...parent, ...UNFLAGGED, ...stamp(work), id: childId, parentId: id, contractNo, bushels };
     const outcome = await changeContract(work, child, changes);
     if (!outcome.ok) return outcome;
     await farm.put('contracts', {

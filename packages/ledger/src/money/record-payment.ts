@@ -7,7 +7,7 @@ import {
   withReason,
   type Work,
 } from '../kernel/command';
-import { setFlags } from '../kernel/flag';
+import { answerFlags, setFlags } from '../kernel/flag';
 import { futureDay } from '../kernel/future-day';
 import { blocked, done, invalidField, isRefused, notFound, type Outcome } from '../kernel/outcome';
 import { sumOf } from '../values/exact';
@@ -66,7 +66,7 @@ export const correctPayment = defineCommand({
     const payment = await work.farm.get('payments', id);
     if (!payment) return notFound('payment');
     if (payment.status === 'recorded')
-      return changePayment(work, setFlags({ ...payment, reason }, []), changes);
+      return changePayment(work, answerFlags({ ...payment, reason }, work.seen), changes);
     return blocked('void', "A void payment can't be corrected. Record it again");
   },
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { PART_KINDS } from '../deliveries/records';
+import { fieldsOf } from '../kernel/command';
 import { pluck } from '../values/field';
 import * as input from '../values/input';
 import { TICKET_FIELDS } from './fields';
@@ -28,6 +29,12 @@ export const ticketFields = z.object({
   ...pluck(TICKET_FIELDS, 'input'),
   allocations: z.array(partInput).min(1).max(MAX_PARTS),
   hasPhoto: z.literal(true),
+});
+
+export const TICKET_WRITES = fieldsOf(ticketFields, {
+  contractId: 'allocations',
+  unitPrice: 'allocations',
+  hasPhoto: null,
 });
 
 /** What the reader looks for on a ticket. */

@@ -1,4 +1,4 @@
-import { defineCommand, fieldsOf, question, saveOf, stamp, type Work } from '../kernel/command';
+import { defineCommand, question, type References, saveOf, stamp, type Work } from '../kernel/command';
 import { addFlags, type Flag } from '../kernel/flag';
 import {
   blocked,
@@ -12,9 +12,17 @@ import {
 } from '../kernel/outcome';
 import { may } from '../kernel/permission';
 import { findCrop } from '../lists/crops';
-import { type TicketChanges, ticketFields } from './changes';
+import { TICKET_WRITES, type TicketChanges, ticketFields } from './changes';
 import { flagTwins } from './duplicates';
 import { blankTicket, figureTicket, problemsWith } from './figure';
+import {
+  isAsRead,
+  lostNetWeight,
+  setsPrice,
+  withAllSeen,
+  withPermittedPrices,
+  withSuggested,
+} from './late-edits';
 import { resolveContracts, resolveLinks } from './links';
 import { mergeTicket } from './merge';
 import { dropsPrice, partsAfter, trimParts, unevenParts } from './parts';
@@ -33,19 +41,26 @@ const ALREADY_SOLD: Flag = {
 };
 const BROUGHT_BACK: Flag = {
   code: 'was_deleted',
-  message: 'This ticket was deleted while someone was reviewing it, so it was saved again.',
+  message: 'This ticket was deleted while someone was working on it, so it was saved again.',
+};
+export const EDITED_WHEN_VOID: Flag = {
+  code: 'edited_when_void',
+  message: 'Someone saved this ticket without knowing that it was void. If the load is real, bring it back.',
 };
 
 export function lockedOut({ actor }: Work, ticket: Ticket): Refused | undefined {
   return ticket.locked && !may(actor, 'finance') ? forbidden('this ticket has been paid') : undefined;
 }
 
+/** A photo may arrive long after its ticket was paid or voided. */
+function isOnlyPhoto(changes: TicketChanges): boolean {
+  return Object.keys(changes).every((field) => field === 'hasPhoto');
+}
+
 function notAllowed(work: Work, before: Ticket, changes: TicketChanges): Refused | undefined {
-  const setsPrice = changes.unitPrice || changes.allocations?.some((part) => part.unitPrice);
-  if (setsPrice && !may(work.actor, 'finance'))
+  if (setsPrice(changes) && !may(work.actor, 'finance'))
     return forbidden('setting a price takes the finance permission');
-  // A photo may arrive long after its ticket was paid or voided.
-  if (Object.keys(changes).every((field) => field === 'hasPhoto')) return undefined;
+  if (isOnlyPhoto(changes)) return undefined;
   if (work.arrival === 'asked' && before.status === 'void')
     return blocked('void', "A void ticket can't be edited");
   if (work.arrival === 'asked' && before.status === 'reviewed' && changes.status === 'draft') {
@@ -94,8 +109,10 @@ async function allocate(
   return { ticket, flags: ticket.allocations === linked.parts ? flags : [...flags, TRIMMED] };
 }
 
-async function changeTicket(work: Work, before: Ticket, given: TicketChanges): Promise<Outcome> {
-  const links = notAllowed(work, before, given) ?? (await resolveLinks(work, before, given));
+export async function changeTicket(work: Work, before: Ticket, given: TicketChanges): Promise<Outcome> {
+  const priced = withPermittedPrices(work, before, given);
+  const links =
+    notAllowed(work, before, priced.changes) ?? (await resolveLinks(work, before, priced.changes));
   if (isRefused(links)) return links;
   const { changes } = links;
   const crop = changes.crop ? await findCrop(work.farm, changes.crop) : undefined;
@@ -111,10 +128,33 @@ async function changeTicket(work: Work, before: Ticket, given: TicketChanges): P
 
   // Every member sees a ticket's flags, so a question about its price never becomes one.
   const open = unanswered.filter((flag) => flag.code !== 'unusual_price');
-  const flags = [...links.flags, ...merged.flags, ...allocated.flags, ...open];
-  const ticket = addFlags(allocated.ticket, allocated.ticket.status === 'void' ? [] : flags);
+  const doubts = [
+    ...priced.flags,
+    ...links.flags,
+    ...merged.flags,
+    ...lostNetWeight(work, before, changes, merged.ticket),
+    ...allocated.flags,
+    ...open,
+  ];
+  const flags = before.status === 'void' && !isOnlyPhoto(changes) ? [EDITED_WHEN_VOID, ...doubts] : doubts;
+  const ticket = addFlags(allocated.ticket, flags);
   if (open.some((flag) => flag.code === 'duplicate')) await flagTwins(work, ticket);
   return done(ticket.id, [...flags, ...(await writeTicket(work, ticket))]);
+}
+
+function recordsNamed(changes: TicketChanges): References {
+  return {
+    buyers: [changes.buyerId],
+    crops: [changes.crop],
+    bins: [changes.binId],
+    fields: [changes.fieldId],
+    contracts: [changes, ...(changes.allocations ?? [])].map(({ contractId }) => contractId),
+  };
+}
+
+function addTicket(work: Work, id: string, given: TicketChanges, flags: Flag[]): Promise<Outcome> {
+  const { isOpeningBalance = false, ...changes } = given;
+  return changeTicket(work, addFlags({ ...blankTicket(id, stamp(work)), isOpeningBalance }, flags), changes);
 }
 
 export const saveTicket = defineCommand({
@@ -122,22 +162,21 @@ export const saveTicket = defineCommand({
   table: 'tickets',
   permission: 'member',
   defersTotals: true,
-  input: saveOf(ticketFields, ['status']),
-  writes: fieldsOf(ticketFields, { contractId: 'allocations', unitPrice: 'allocations', hasPhoto: null }),
-  refersTo: ({ changes }) => ({
-    buyers: [changes.buyerId],
-    crops: [changes.crop],
-    bins: [changes.binId],
-    fields: [changes.fieldId],
-    contracts: [changes, ...(changes.allocations ?? [])].map(({ contractId }) => contractId),
-  }),
-  async run(work, { id, isNew, changes: { isOpeningBalance = false, ...changes } }) {
+  input: saveOf(ticketFields, ['status'], { takesSuggested: true }),
+  writes: TICKET_WRITES,
+  isNobodysChoice: (ticket, field) => isAsRead(ticket as Ticket, field),
+  refersTo: ({ changes, suggested }) => recordsNamed({ ...suggested, ...changes }),
+  async run(work, { id, isNew, changes, suggested }) {
     const stored = await work.farm.get('tickets', id);
-    if (stored) return isNew ? done(id) : changeTicket(work, stored, changes);
-    const blank = { ...blankTicket(id, stamp(work)), isOpeningBalance };
-    if (isNew) return changeTicket(work, blank, changes);
-    // A review carries every field, so a load survives the deletion of its Draft by someone who took it for junk.
-    const isLateReview = work.arrival === 'pushed' && changes.status === 'reviewed' && !id.includes(':');
-    return isLateReview ? changeTicket(work, addFlags(blank, [BROUGHT_BACK]), changes) : notFound('ticket');
+    if (isNew) return stored ? done(id) : addTicket(work, id, changes, []);
+    const given = withSuggested(work, stored, changes, suggested);
+    const { isOpeningBalance: _setOnce, ...edit } = given;
+    if (stored) return changeTicket(work, stored, edit);
+
+    // A load survives the deletion of its Draft by someone who took it for junk. A plain edit brings nothing back.
+    const mayComeBack = work.arrival === 'pushed' || (work.arrival === 'asked' && work.seen);
+    const isWanted = changes.status === 'reviewed' || (changes.status && work.seen);
+    if (!mayComeBack || !isWanted || id.includes(':')) return notFound('ticket');
+    return addTicket(work, id, withAllSeen(work.seen ?? {}, given), [BROUGHT_BACK]);
   },
 });

@@ -25,7 +25,7 @@ const OPEN_ROWS: Partial<Record<TableName, Record<string, KeyValue[]>>> = {
   tickets: { status: ['draft'], flagged: [true] },
   movements: { status: ['held'] },
   deliveries: {},
-  contracts: { status: ['open'] },
+  contracts: { status: ['open'], flagged: [true] },
   sales: { status: ['owed', 'overpaid', 'unpriced'] },
   payments: { flagged: [true] },
 };

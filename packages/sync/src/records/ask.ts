@@ -7,6 +7,7 @@ import {
   type FarmReader,
   type Member,
   type Outcome,
+  withSeen,
 } from '@grain/ledger';
 import type { Clock } from '../device/device';
 import { letScreenDraw } from '../turns';
@@ -22,6 +23,8 @@ export const NOT_A_MEMBER: Outcome = {
 
 export interface Asked {
   outcomes: Outcome[];
+  /** The commands that went through, each with its record as the person saw it. */
+  accepted: Command[];
   changes: Change[];
   /** The farm with the changes made. */
   farm: FarmReader;
@@ -39,12 +42,16 @@ export async function ask(
   const today = clock.today();
   const posting = new Posting(farm);
   const outcomes: Outcome[] = [];
-  for (const command of commands) {
+  const accepted: Command[] = [];
+  for (const given of commands) {
+    const command = await withSeen(posting.farm, given);
     const context: Context | null = actor && { actor, arrival: 'asked', now, today, entry: nextEntry() };
-    outcomes.push(context ? await posting.run(command, context) : NOT_A_MEMBER);
+    const outcome = context ? await posting.run(command, context) : NOT_A_MEMBER;
+    outcomes.push(outcome);
+    if (outcome.ok) accepted.push(command);
   }
   const { changes } = await posting.finish();
-  return { outcomes, changes, farm: posting.farm, now, today };
+  return { outcomes, accepted, changes, farm: posting.farm, now, today };
 }
 
 export async function inBatches(

@@ -40,6 +40,8 @@ function pushed({ id, command, today, firstVersion }: Entry): PushedCommand {
     // Only what the ledger read here, so that a field which the server does not know is truly one.
     input: splitUnknown(command).known,
     confirm: command.confirm && [...command.confirm],
+    seen: command.seen,
+    yielding: command.yielding,
     today,
     firstVersion,
   };

@@ -209,10 +209,9 @@ export class LocalFarm {
   }
 
   private async record(commands: readonly Command[]): Promise<Outcome[]> {
-    const { outcomes, changes, now, today } = await this.ask(commands, this.shown.withoutWaiting());
+    const { outcomes, accepted, changes, now, today } = await this.ask(commands, this.shown.withoutWaiting());
     const effects =
       commands.length > 1 ? undefined : changes.map(({ table, id, after }) => ({ table, id, after }));
-    const accepted = commands.filter((_, at) => outcomes[at]?.ok);
     await this.outbox.add(
       accepted.map((command) => ({ id: this.device.newId(), command, now, today, effects })),
     );

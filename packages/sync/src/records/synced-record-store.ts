@@ -1,4 +1,11 @@
-import type { Command, FarmReader, Member, Outcome, TableName } from '@grain/ledger';
+import {
+  type Command,
+  type FarmReader,
+  type Member,
+  type Outcome,
+  projectCommand,
+  type TableName,
+} from '@grain/ledger';
 import type { Clock } from '../device/device';
 import type { Send } from '../http/connection';
 import { ApiRefusal, isRefusal, Unreachable } from '../http/errors';
@@ -12,6 +19,7 @@ import { inBatches } from './ask';
 import { Exchange, type Manner } from './exchange';
 import type { LocalFarm } from './local-farm';
 import type { RecordStore, RefusedWrite, SubmitAllOptions, SyncStatus } from './record-store';
+import { lacksFinance } from './standing';
 
 /** Keeps a server that never holds a pull open from being asked without a pause. */
 const SHORTEST_QUIET_ROUND_MS = 1_000;
@@ -89,7 +97,10 @@ export class SyncedRecordStore implements RecordStore {
     this.retries.take(async () => {
       const entry = this.local.outbox.refused.get(refusedId);
       if (!entry) return ALREADY_DEALT_WITH;
-      const outcome = await this.submit(corrected ?? entry.command);
+      const command = corrected ?? entry.command;
+      // A price that the person may no longer set must not hold back its load.
+      const permitted = lacksFinance(this.local.standing) ? projectCommand(command) : command;
+      const outcome = await this.submit(permitted ?? command);
       if (outcome.ok) await this.discard(refusedId);
       return outcome;
     });

@@ -13,7 +13,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 
-import { useMay } from '@/features/session';
+import { useFarm, useFarmQuery, useMay } from '@/features/session';
+import { flaggedSetup } from '@/features/sync/flagged-panel';
 import { useMembers } from '@/features/team/members-panel';
 import { type Glyph, Icon, Panel, Row } from '@/ui';
 
@@ -76,8 +77,17 @@ function useLockedOut(): Concern[] {
   ];
 }
 
+function useFlaggedSetup(): Concern[] {
+  const { member } = useFarm();
+  const [first, ...others] = useFarmQuery((farm) => flaggedSetup(farm, member), [member]) ?? [];
+  if (!first) return [];
+  const title =
+    others.length > 0 ? `${first.title} and ${others.length} more are flagged` : `${first.title} is flagged`;
+  return [{ title, detail: first.flags[0]?.message ?? '', icon: Flag, href: '/attention' }];
+}
+
 export function NeedsALook({ home, today }: { home: HomeSummary; today: string }): ReactElement | null {
-  const concerns = [...useLockedOut(), ...concernsOf(home, today)];
+  const concerns = [...useLockedOut(), ...useFlaggedSetup(), ...concernsOf(home, today)];
   if (concerns.length === 0) return null;
   return (
     <Panel title="Needs a look" rows testID="needs-a-look">

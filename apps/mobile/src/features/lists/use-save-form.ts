@@ -1,8 +1,8 @@
-import { type Command, formatNumber } from '@grain/ledger';
+import { type Command, COMMANDS, formatNumber } from '@grain/ledger';
 import { type FormikContextType, useFormik } from 'formik';
 import { useState } from 'react';
 
-import { newId, useCommand } from '@/features/session';
+import { newId, useCommand, useFarm } from '@/features/session';
 
 import { useAddNewNames } from './new-names';
 
@@ -30,10 +30,13 @@ export function useSaveForm<Values extends Texts>(options: SaveForm<Values>): Fo
   const { command, toSave = (values: Values): Values => values, onSaved } = options;
   const run = useCommand();
   const addNewNames = useAddNewNames();
-  const [{ id, isNew, initialValues }] = useState(() => ({
+  const { farm } = useFarm().records;
+  const [{ id, isNew, initialValues, opened }] = useState(() => ({
     id: options.id ?? newId(),
     isNew: options.id === undefined,
     initialValues: options.initialValues,
+    // The form does not follow other people's edits, so this is the record that its person has seen.
+    opened: options.id === undefined ? undefined : farm.get(COMMANDS[command].table, options.id),
   }));
 
   function commandFor(values: Values): Command {
@@ -47,7 +50,7 @@ export function useSaveForm<Values extends Texts>(options: SaveForm<Values>): Fo
     initialValues,
     async onSubmit(given, helpers) {
       const values = await addNewNames(toSave(given), helpers, commandFor);
-      const outcome = values && (await run(commandFor(values), helpers));
+      const outcome = values && (await run({ ...commandFor(values), seen: await opened }, helpers));
       if (outcome?.ok) onSaved(outcome.id);
     },
   });

@@ -1,8 +1,18 @@
-import { type Command, type FarmReader, type Flag, formatDay, formatDollars } from '@grain/ledger';
+import {
+  type Command,
+  COMMANDS,
+  type FarmReader,
+  type Flag,
+  formatDay,
+  formatDollars,
+  itemsOf,
+  may,
+  type Member,
+} from '@grain/ledger';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useCommand, useFarmQuery } from '@/features/session';
+import { useCommand, useFarm, useFarmQuery } from '@/features/session';
 import { Button, ButtonRow, Panel, Row } from '@/ui';
 
 export interface Flagged {
@@ -16,19 +26,46 @@ export interface Flagged {
 /** More appear as these are dealt with. */
 const MOST_SHOWN = 50;
 
-async function flaggedRecords(farm: FarmReader): Promise<Flagged[]> {
-  const flagged = { index: 'byFlag', key: [true], limit: MOST_SHOWN } as const;
-  const tickets = await farm.range('tickets', flagged);
+const FLAGGED = { index: 'byFlag', key: [true], limit: MOST_SHOWN } as const;
+
+/** Contracts, bins and the lists, for those who may put them right. */
+export async function flaggedSetup(farm: FarmReader, member: Member): Promise<Flagged[]> {
+  const contracts = await farm.range('contracts', FLAGGED);
+  const records = {
+    contract: contracts.map((contract) => ({ ...contract, name: `Contract ${contract.contractNo}` })),
+    bin: await farm.range('bins', { index: 'all' }),
+    buyer: await itemsOf(farm, 'buyers'),
+    crop: await itemsOf(farm, 'crops'),
+    field: await itemsOf(farm, 'fields'),
+  };
+  return (Object.keys(records) as (keyof typeof records)[]).flatMap((noun) => {
+    const dismissal = `${noun}.dismissFlags` as const;
+    if (!may(member, COMMANDS[dismissal].permission)) return [];
+    return records[noun]
+      .filter(({ flagged }) => flagged)
+      .map(({ id, name, flags }) => ({
+        id,
+        title: name,
+        flags: flags ?? [],
+        href: noun === 'contract' || noun === 'bin' ? `/${noun}s/${id}` : `/settings/${noun}s`,
+        dismiss: { name: dismissal, input: { id } },
+      }));
+  });
+}
+
+async function flaggedRecords(farm: FarmReader, member: Member): Promise<Flagged[]> {
+  const tickets = await farm.range('tickets', FLAGGED);
   // A device without finance holds no payments.
-  const payments = await farm.range('payments', flagged);
+  const payments = await farm.range('payments', FLAGGED);
   const bins = (await farm.range('bins', { index: 'all' })).filter(({ needsCount }) => needsCount);
   return [
-    ...tickets.map(({ id, ticketNo, flags }): Flagged => ({
+    ...tickets.map(({ id, ticketNo, status, flags }): Flagged => ({
       id,
       flags,
       title: ticketNo ? `Ticket ${ticketNo}` : 'Ticket with no number',
       href: `/tickets/${id}`,
-      dismiss: { name: 'ticket.dismissFlags', input: { id } },
+      // A void ticket is judged on its own page, where it can be brought back.
+      dismiss: status === 'void' ? undefined : { name: 'ticket.dismissFlags', input: { id } },
     })),
     ...payments.map(({ id, saleId, amount, date, flags }): Flagged => ({
       id,
@@ -38,6 +75,7 @@ async function flaggedRecords(farm: FarmReader): Promise<Flagged[]> {
       // Money with no sale is never right: dismissed, it would count toward nothing and be forgotten.
       dismiss: saleId ? { name: 'payment.dismissFlags', input: { id } } : undefined,
     })),
+    ...(await flaggedSetup(farm, member)),
     ...bins.map(({ id, name }) => ({
       id,
       title: `${name} needs a count`,
@@ -48,7 +86,8 @@ async function flaggedRecords(farm: FarmReader): Promise<Flagged[]> {
 }
 
 export function useFlagged(): Flagged[] | undefined {
-  return useFarmQuery(flaggedRecords, []);
+  const { member } = useFarm();
+  return useFarmQuery((farm) => flaggedRecords(farm, member), [member]);
 }
 
 /** Records that were saved with a doubt, because nobody was there to ask. */
@@ -57,7 +96,7 @@ export function FlaggedPanel({ records }: { records: Flagged[] }): ReactElement 
   return (
     <Panel title="Saved, but needs a look" rows>
       {records.map(({ id, title, flags, href, dismiss }) => (
-        <Row key={id} title={title} detail={flags.map(({ message }) => message).join('\n')}>
+        <Row key={id + title} title={title} detail={flags.map(({ message }) => message).join('\n')}>
           <ButtonRow>
             <Button
               size="small"

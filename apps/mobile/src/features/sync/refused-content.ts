@@ -12,15 +12,18 @@ const ACTIONS: Record<CommandName, string> = {
   'ticket.save': 'Saving a ticket',
   'ticket.read': 'Reading a ticket',
   'ticket.void': 'Voiding a ticket',
+  'ticket.unvoid': 'Bringing back a ticket',
   'ticket.delete': 'Deleting a ticket',
   'ticket.dismissFlags': 'Clearing a ticket’s flag',
   'bin.save': 'Saving a bin',
   'bin.delete': 'Deleting a bin',
+  'bin.dismissFlags': 'Clearing a bin’s flag',
   'bin.move': 'A bin movement',
   'movement.void': 'Voiding a bin movement',
   'contract.save': 'Saving a contract',
   'contract.price': 'Pricing a contract',
   'contract.delete': 'Deleting a contract',
+  'contract.dismissFlags': 'Clearing a contract’s flag',
   'stored.sell': 'Selling grain at the elevator',
   'payment.record': 'Recording a payment',
   'payment.correct': 'Correcting a payment',
@@ -31,8 +34,11 @@ const ACTIONS: Record<CommandName, string> = {
   'buyer.save': 'Saving a buyer',
   'buyer.merge': 'Merging buyers',
   'buyer.delete': 'Deleting a buyer',
+  'buyer.dismissFlags': 'Clearing a buyer’s flag',
   'crop.save': 'Saving a crop',
+  'crop.dismissFlags': 'Clearing a crop’s flag',
   'field.save': 'Saving a field',
+  'field.dismissFlags': 'Clearing a field’s flag',
   'member.update': 'Changing a member',
   'member.remove': 'Removing a member',
   'member.confirm': 'Confirming a member',
@@ -40,9 +46,13 @@ const ACTIONS: Record<CommandName, string> = {
 
 export interface RefusedContent {
   action: string;
-  /** The record's own name or number, if the farm has it. */
+  /** The record's own name or number. */
   subject?: string;
   href?: string;
+  /** Its record has been deleted, so trying again cannot work. */
+  isDeleted: boolean;
+  /** What would save a deleted ticket again, with this change. */
+  saveAgain?: Command;
   lines: { label: string; value: string }[];
 }
 
@@ -61,7 +71,15 @@ export function withFields(command: Command, fields: Fields): Command {
   return { ...command, input: { ...atTop, ...(inChanges && { changes: inChanges }) } } as Command;
 }
 
-export async function describeRefused(farm: FarmReader, { name, input }: Command): Promise<RefusedContent> {
+/** An edit that gives its ticket's status asks for the ticket itself, as its person saw it. */
+function asWholeTicket(command: Command): Command | undefined {
+  if (command.name !== 'ticket.save') return undefined;
+  const changes = { status: String(command.seen?.status), ...command.input.changes };
+  return { ...command, input: { ...command.input, changes } };
+}
+
+export async function describeRefused(farm: FarmReader, command: Command): Promise<RefusedContent> {
+  const { name, input, seen } = command;
   const definition = definitionOf(name);
   const parsed = definition?.input.safeParse(input).data;
   const table = definition?.table;
@@ -70,10 +88,15 @@ export async function describeRefused(farm: FarmReader, { name, input }: Command
     ? (await describeChanges(farm, {}, fieldsOf(parsed))).map(({ label, to }) => ({ label, value: to }))
     : Object.entries(fieldsOf(input)).map(([label, value]) => ({ label, value: JSON.stringify(value) }));
   const hasScreen = row && (table === 'tickets' || table === 'contracts' || table === 'bins');
+  const known = row ?? seen;
+  const isDeleted = !row && seen !== undefined;
   return {
     action: ACTIONS[name],
-    subject: (row?.ticketNo ?? row?.contractNo ?? row?.name ?? row?.displayName) as string | undefined,
+    subject: (known?.ticketNo ?? known?.contractNo ?? known?.name ?? known?.displayName) as
+      string | undefined,
     href: hasScreen ? `/${table}/${input.id}` : undefined,
+    isDeleted,
+    saveAgain: isDeleted ? asWholeTicket(command) : undefined,
     lines,
   };
 }

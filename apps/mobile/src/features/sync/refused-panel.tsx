@@ -1,4 +1,4 @@
-import { formatDay } from '@grain/ledger';
+import { type Command, formatDay } from '@grain/ledger';
 import type { RefusedWrite } from '@grain/sync';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -15,7 +15,9 @@ export function RefusedPanel({ write }: { write: RefusedWrite }): ReactElement |
   const content = useFarmQuery((farm) => describeRefused(farm, write.command), [write]);
   const [isFixing, setFixing] = useState(false);
   if (!content) return null;
-  const { action, subject, href, lines } = content;
+  const { action, subject, href, isDeleted, saveAgain, lines } = content;
+  const retry = (again: Command): Promise<unknown> =>
+    runCommand((command) => records.retry(write.id, command), again);
 
   async function discard(): Promise<void> {
     const isSure = await confirm({
@@ -34,7 +36,10 @@ export function RefusedPanel({ write }: { write: RefusedWrite }): ReactElement |
         <Heading>{subject ? `${action}: ${subject}` : action}</Heading>
         <Text variant="secondary">Made on {formatDay(write.madeOn)}</Text>
       </Stack>
-      <Notice tone="danger" message={write.message} />
+      <Notice
+        tone="danger"
+        message={isDeleted ? 'Someone deleted it before this change reached the farm.' : write.message}
+      />
       {lines.length > 0 && (
         <Stack gap="xs">
           {lines.map(({ label, value }) => (
@@ -48,13 +53,13 @@ export function RefusedPanel({ write }: { write: RefusedWrite }): ReactElement |
         </Stack>
       )}
       <ButtonRow>
-        {typedFields(write).length > 0 && (
+        {saveAgain && (
+          <Button kind="primary" label="Save the ticket again" onPress={() => retry(saveAgain)} />
+        )}
+        {!isDeleted && typedFields(write).length > 0 && (
           <Button kind="primary" label="Fix" onPress={() => setFixing(true)} />
         )}
-        <Button
-          label="Try again"
-          onPress={() => runCommand((command) => records.retry(write.id, command), write.command)}
-        />
+        {!isDeleted && <Button label="Try again" onPress={() => retry(write.command)} />}
         {href ? <Button label="Open record" onPress={() => router.push(href)} /> : null}
         <Button kind="danger" label="Discard" onPress={discard} />
       </ButtonRow>

@@ -4,8 +4,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
-import { useCommand, useFarmQuery } from '@/features/session';
-import { Button, ButtonRow, Notice } from '@/ui';
+import { useCommand, useFarmQuery, useMay } from '@/features/session';
+import { Button, ButtonRow, confirm, Notice } from '@/ui';
 
 import { openTicket } from '../open-ticket';
 
@@ -28,7 +28,7 @@ export function FlagNotice({ ticket }: { ticket: Ticket }): ReactElement | null 
         {twin && <Button size="small" label="Open the other" onPress={() => openTicket(twin)} />}
         <Button
           size="small"
-          label="It is right"
+          label={ticket.status === 'void' ? 'Leave it void' : 'It is right'}
           onPress={() => run({ name: 'ticket.dismissFlags', input: { id: ticket.id } })}
         />
       </ButtonRow>
@@ -37,7 +37,20 @@ export function FlagNotice({ ticket }: { ticket: Ticket }): ReactElement | null 
 }
 
 export function TicketNotices({ ticket }: { ticket: Ticket }): ReactElement {
-  const { status, voidReason } = ticket;
+  const { id, status, voidReason, locked } = ticket;
+  const run = useCommand();
+  const mayBringBack = useMay(locked ? 'finance' : 'member');
+
+  async function bringBack(): Promise<void> {
+    const isSure = await confirm({
+      title: 'Bring this ticket back?',
+      message:
+        'It counts again, as shown here, toward its contract and its bin. If it lacks something, it becomes a Draft.',
+      yes: 'Bring it back',
+    });
+    if (isSure) await run({ name: 'ticket.unvoid', input: { id } });
+  }
+
   return (
     <>
       {status === 'void' && (
@@ -46,7 +59,13 @@ export function TicketNotices({ ticket }: { ticket: Ticket }): ReactElement {
           icon={Ban}
           title="Void: it counts toward nothing"
           message={voidReason ?? 'No reason was given.'}
-        />
+        >
+          {mayBringBack && (
+            <ButtonRow>
+              <Button size="small" label="Bring back" onPress={bringBack} />
+            </ButtonRow>
+          )}
+        </Notice>
       )}
       <FlagNotice ticket={ticket} />
     </>

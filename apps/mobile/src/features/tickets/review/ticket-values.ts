@@ -91,8 +91,26 @@ export function editOf(values: TicketValues, from: TicketValues): TicketInput {
   return inputOf(pick(values, changedNames(values, from)));
 }
 
-/** A review carries every field: the person vouches for all that they saw. */
-export function reviewOf(values: TicketValues, figured: Ticket): TicketInput {
+/**
+ * A review of a stored Draft carries what was typed, as an edit does. What the form suggested for its blanks goes
+ * apart, so that it gives way to anyone who has chosen meanwhile.
+ */
+export function reviewOf(
+  values: TicketValues,
+  typedNames: Name[],
+  draft: Ticket,
+): { changes: TicketInput; suggested: TicketInput } {
+  // The crop year follows the date by itself.
+  const suggestedNames = changedNames(values, valuesOf(draft)).filter(
+    (name) => !typedNames.includes(name) && name !== 'cropYear',
+  );
+  return {
+    changes: { ...inputOf(pick(values, typedNames)), status: 'reviewed' },
+    suggested: inputOf(pick(values, suggestedNames)),
+  };
+}
+
+export function newTicketOf(values: TicketValues, figured: Ticket): TicketInput {
   return {
     ...inputOf(values),
     status: 'reviewed',

@@ -1,4 +1,4 @@
-import { bushelsOnContract, type FarmReader, type WarningCode } from '@grain/ledger';
+import { bushelsOnContract, type CommandInput, type FarmReader, type WarningCode } from '@grain/ledger';
 
 import { useAddNewNames } from '@/features/lists';
 import { useCommand, useFarm, useTrack } from '@/features/session';
@@ -6,7 +6,7 @@ import { ask, type StatusTarget } from '@/ui';
 
 import { overfillOffer } from './overfill';
 import { type PartValues, sized } from './part-values';
-import { editOf, reviewOf } from './ticket-values';
+import { changedNames, editOf, newTicketOf, reviewOf, type TicketValues } from './ticket-values';
 import type { TicketForm } from './use-ticket-form';
 
 interface Settled {
@@ -37,6 +37,20 @@ async function settleOverfill(
   });
 }
 
+/** `typed` is the form as it stands, and `values` is the same with an id for each new name. */
+function inputOf(
+  { ticket, figured, untyped, isReview }: TicketForm,
+  typed: TicketValues,
+  values: TicketValues,
+  isStored: boolean,
+): CommandInput<'ticket.save'> {
+  const { id, status } = ticket;
+  if (isReview && !isStored) return { id, isNew: true, changes: newTicketOf(values, figured) };
+  if (isReview) return { id, isNew: false, ...reviewOf(values, changedNames(typed, untyped), ticket) };
+  // Giving its status asks for a deleted ticket to be saved again.
+  return { id, isNew: false, changes: { ...editOf(values, untyped), ...(!isStored && { status }) } };
+}
+
 // Keeping a Draft is not the form's Save, and must not lift its guard.
 const UNSHOWN: StatusTarget = { setStatus: () => undefined };
 
@@ -57,30 +71,32 @@ export function useSaveTicket(): Saving {
 
   return {
     async save(open, helpers) {
-      const { form, figured, untyped, isReview } = open;
+      const { form, ticket, seen } = open;
       const settled = await settleOverfill(records.farm, open);
       if (!settled) return false;
       const { allocations, confirm } = settled;
       if (allocations !== form.values.allocations) void form.setFieldValue('allocations', allocations, false);
-      const values = await addNewNames({ ...form.values, allocations }, helpers);
+      const typed = { ...form.values, allocations };
+      const values = await addNewNames(typed, helpers);
       if (!values) return false;
 
-      const { id } = figured;
-      const changes = isReview ? reviewOf(values, figured) : editOf(values, untyped);
-      const input = { id, isNew: isReview && (await isUnstored(id)), changes };
-      const { ok } = await run({ name: 'ticket.save', input, confirm }, helpers);
+      const input = inputOf(open, typed, values, !(await isUnstored(ticket.id)));
+      const { ok } = await run({ name: 'ticket.save', input, confirm, seen: seen() }, helpers);
       if (ok) track('ticket_saved');
       return ok;
     },
 
-    async keepDraft({ form, ticket: { id }, untyped }) {
+    async keepDraft({ form, ticket: { id }, untyped, seen }) {
       const typed = await addNewNames(editOf(form.values, untyped), UNSHOWN);
       if (!typed) return false;
       const isNew = await isUnstored(id);
       const changes = { ...(isNew && { status: 'draft', date: form.values.date }), ...typed };
       // Its review will ask about a twin.
       return (
-        await run({ name: 'ticket.save', input: { id, isNew, changes }, confirm: ['duplicate'] }, UNSHOWN)
+        await run(
+          { name: 'ticket.save', input: { id, isNew, changes }, confirm: ['duplicate'], seen: seen() },
+          UNSHOWN,
+        )
       ).ok;
     },
   };

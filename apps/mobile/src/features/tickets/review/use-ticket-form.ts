@@ -7,6 +7,7 @@ import { useFarm, useFarmQuery, useToday } from '@/features/session';
 
 import { suggest } from './suggestions';
 import { changedNames, figureValues, rebase, type TicketValues, valuesOf } from './ticket-values';
+import { useSeen } from './use-seen';
 
 export interface TicketForm {
   form: FormikContextType<TicketValues>;
@@ -16,6 +17,8 @@ export interface TicketForm {
   figured: Ticket;
   /** What the form would hold if nobody had typed: the ticket, and what is suggested for its blanks. */
   untyped: TicketValues;
+  /** The ticket as the person has seen it, for a save to carry. */
+  seen: () => Ticket;
   /** A Draft or a new ticket, as opposed to an edit. It stays so while the screen closes after Save. */
   isReview: boolean;
   isBuyerGuessed: boolean;
@@ -76,12 +79,15 @@ export function useTicketForm(id: string, stored: Ticket | null, save: Save): Ti
   });
   useEffect(() => follow());
 
-  const form = { ...formik, errors: problems, dirty: changedNames(formik.values, untyped).length > 0 };
+  const typedNames = changedNames(formik.values, untyped);
+  const seen = useSeen(ticket, figured, typedNames);
+  const form = { ...formik, errors: problems, dirty: typedNames.length > 0 };
   const open: TicketForm = {
     form,
     ticket,
     figured,
     untyped,
+    seen,
     isReview,
     isBuyerGuessed: suggested?.isBuyerGuessed ?? false,
   };
