@@ -1,3 +1,4 @@
+import { EARLIER_FORMATS } from '@grain/ledger';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { Simulation } from './testing/simulator/simulation';
 import { createStage } from './testing/simulator/stage';
@@ -18,6 +19,13 @@ describe('the simulator', () => {
   it('finds nothing wrong in a quick set of seeds', async () => {
     expect(await failuresOf(40)).toEqual([]);
   });
+
+  it.each(EARLIER_FORMATS)(
+    'finds nothing wrong while a farm is upgraded from format %i',
+    async (fromFormat) => {
+      expect(await failuresOf(20, { fromFormat })).toEqual([]);
+    },
+  );
 
   it('catches a server that keeps no receipts', async () => {
     expect((await failuresOf(10, { receipts: false })).join('\n')).toContain('an edit was applied twice');

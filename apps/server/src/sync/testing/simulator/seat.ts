@@ -1,6 +1,8 @@
 import type { Command } from '@grain/ledger';
-import { ApiRefusal, Unreachable, type Client, type OpenFarm } from '@grain/sync';
+import type { Client, OpenFarm } from '@grain/sync';
 import { PowerCut, type Phone } from '../phone';
+import * as today from '../../../upgrades/testing/release';
+import type { Release } from '../../../upgrades/testing/stored-formats';
 import { credentialsOf, type Person } from './stage';
 
 const WARNINGS = [
@@ -9,6 +11,7 @@ const WARNINGS = [
 ];
 
 export interface Tab {
+  release: Release;
   client: Client;
   farm: OpenFarm;
 }
@@ -25,8 +28,11 @@ export class Seat {
     readonly people: Person[],
     readonly tabCount: number,
     private readonly farmId: string,
+    /** What a tab that starts now runs. */
+    private release: Release,
   ) {
     this.person = people[0]!;
+    phone.app = release;
   }
 
   get openTabs() {
@@ -44,9 +50,15 @@ export class Seat {
       const client = await this.phone.start();
       const credentials = credentialsOf(this.person);
       if (client.auth.session?.user.email !== credentials.email) await client.auth.signIn(credentials);
-      return (this.tabs[at] = { client, farm: await this.phone.openFarm(client, this.farmId) });
+      return (this.tabs[at] = {
+        release: this.release,
+        client,
+        farm: await this.phone.openFarm(client, this.farmId),
+      });
     } catch (error) {
-      if ([PowerCut, Unreachable, ApiRefusal].some((kind) => error instanceof kind)) return undefined;
+      // By name, since each release has classes of its own.
+      if (error instanceof PowerCut || ['Unreachable', 'ApiRefusal'].includes((error as Error).name))
+        return undefined;
       throw error;
     }
   }
@@ -63,6 +75,14 @@ export class Seat {
       if (error instanceof PowerCut) return false;
       throw error;
     }
+  }
+
+  /** A browser's second tab may run on as it was. */
+  upgrade({ everyTab }: { everyTab: boolean }) {
+    this.phone.app = this.release = today;
+    if (everyTab) this.kill();
+    this.tabs[0]?.farm.close();
+    this.tabs[0] = undefined;
   }
 
   kill() {
