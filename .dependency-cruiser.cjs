@@ -13,6 +13,7 @@ const LEDGER_LAYERS = [
   'deliveries',
   'contracts',
   'tickets',
+  'lessons',
   'money',
   'reports',
   'catalog',

@@ -70,6 +70,16 @@ export { type ReadingResult, type ReadValues, resultOf } from './tickets/reading
 export type { AiField, Part, Ticket } from './tickets/records';
 export * from './tickets/suggest';
 
+export { type Form, FORM_LIMITS } from './lessons/records';
+export {
+  canTeach,
+  figuresOf,
+  type SavedTicket,
+  savedTicketOf,
+  savedTickets,
+  worthKeeping,
+} from './lessons/saved-tickets';
+
 export { type Deduction, DEDUCTION_KINDS, type Payment, PAYMENT_METHODS, type Sale } from './money/records';
 export * from './money/sale';
 export {

@@ -1,4 +1,5 @@
 export * from './fixed-reader';
+export * from './learning/hints-after';
 export * from './photo';
 export * from './platform';
 export * from './read-error';

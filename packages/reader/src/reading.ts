@@ -1,4 +1,4 @@
-import type { ReadField, ReadingResult, ReadValues } from '@grain/ledger';
+import type { ReadField, ReadingResult, ReadValues, SavedTicket } from '@grain/ledger';
 import type { Corners, QuarterTurns } from './photo';
 
 /**
@@ -34,6 +34,8 @@ export interface FarmHints {
   otherCrops?: readonly { name: string; lbsPerBu: number }[];
   /** YYYY-MM-DD. A ticket dated after it is highlighted. */
   today?: string;
+  /** The farm's latest tickets, newest first. */
+  saved?: readonly SavedTicket[];
 }
 
 export interface ReadOptions {

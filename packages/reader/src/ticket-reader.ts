@@ -1,9 +1,12 @@
+import type { Form } from '@grain/ledger';
 import { isScaleTicket } from './fields/find-fields';
+import { learnForm } from './learning/learn-form';
+import { readWithMemory } from './learning/read-with-memory';
 import { WHOLE_PHOTO, type Corners, type PhotoCropper, type Pixels } from './photo';
 import type { ReaderPlatform } from './platform';
 import { ReadError } from './read-error';
 import { readPicture, readWords } from './read-picture';
-import type { TicketReader } from './reading';
+import type { FarmHints, TicketFields, TicketReader } from './reading';
 import { isConvex, turned } from './text/geometry';
 import { loadModels, type RunModel } from './text/models';
 import { findPaper } from './text/paper-edges';
@@ -15,6 +18,8 @@ import { toReading } from './to-reading';
 export interface BundledReader<Photo> extends TicketReader<Photo>, PhotoCropper<Photo> {
   /** Loads the models ahead of the first photo. */
   warmUp(): Promise<void>;
+  /** The form of a ticket that a person has saved, for `hints.saved`. Null if the photo has nothing new to teach. */
+  learn(photo: Photo, saved: TicketFields, hints?: FarmHints): Promise<Form | null>;
   /** All the print on a page of any kind. */
   readWords(photo: Photo): Promise<PlacedWords>;
 }
@@ -72,16 +77,20 @@ export function createTicketReader<Photo>(platform: ReaderPlatform<Photo>): Bund
         async (run, pixels) => {
           if (isSliver(pixels)) throw new ReadError('unreadable');
           const picture = await preparePicture(run, pixels);
-          const attempt = await readPicture(
-            picture,
-            typeof crop === 'object' ? usable(crop) : undefined,
-            hints,
-            allText,
-          );
+          const corners = typeof crop === 'object' ? usable(crop) : undefined;
+          const attempt = allText
+            ? await readPicture(picture, corners, hints, true)
+            : await readWithMemory(picture, corners, hints);
           if (!allText && !isScaleTicket(attempt.ticket)) throw new ReadError('unreadable');
           return toReading(attempt, crop ? attempt.corners : WHOLE_PHOTO, { allText, today: hints.today });
         },
         signal,
+      );
+    },
+
+    learn(photo, saved, hints = {}) {
+      return withPhoto(photo, async (run, pixels) =>
+        isSliver(pixels) ? null : learnForm(await preparePicture(run, pixels), saved, hints),
       );
     },
 

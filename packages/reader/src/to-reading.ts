@@ -77,7 +77,7 @@ const NOTHING_READ: Reading = { fields: mapFields(() => ({ state: 'absent' })), 
 
 /** What is no scale ticket gives no fields at all. */
 export function toReading(
-  { sheet, ticket }: Attempt,
+  { sheet, ticket }: Pick<Attempt, 'sheet' | 'ticket'>,
   corners: Corners,
   { allText, today }: { allText: boolean; today?: string },
 ): TicketReading {

@@ -44,6 +44,10 @@ program
   .description('read ticket photos, and print one line of JSON for each')
   .argument('<photo...>')
   .option('--threads <n>', 'how many processor threads to use')
+  .option(
+    '--confirmed <file>',
+    'first learn from saved tickets: a line of JSON for each, with its "file" and fields',
+  )
   .option('--text', 'add every line of print')
   .action(async (photos: string[], options) => (await import('./read')).read(photos, options));
 

@@ -27,6 +27,16 @@ const DENIAL = { suspended: 'suspended', removed: 'not_member', outsider: 'not_m
 const ALWAYS_REFUSED = ['PATCH /movements/:id'];
 /** REST runs it when a photo is PUT. */
 const ATTACH = { id: crypto.randomUUID(), name: 'settlement.attachPhoto', input: { id: 'check' } };
+/** Only a device sends it. */
+const LESSON = {
+  id: crypto.randomUUID(),
+  name: 'lesson.save',
+  input: {
+    id: 'spot',
+    taughtBy: '',
+    form: { marks: [], places: [], missed: [], isMetric: false, listsCrops: false },
+  },
+};
 
 const plantedIn = (text: string) => PLANTED.filter((secret) => text.includes(secret));
 
@@ -49,7 +59,7 @@ test('no route or command escapes these tests', () => {
   expect(onFarm.map(({ method, url }) => `${method} ${url.slice(FARM.length)}`).sort()).toEqual(
     Object.keys(SAMPLES).sort(),
   );
-  expect(new Set([...ACTIONS.map(({ command }) => command), ATTACH.name])).toEqual(
+  expect(new Set([...ACTIONS.map(({ command }) => command), ATTACH.name, LESSON.name])).toEqual(
     new Set(Object.keys(COMMANDS)),
   );
   expect(
@@ -96,8 +106,8 @@ test.each(Object.entries(SAMPLES))('%s', async (route, { needs, params, links })
 
 test('an employee who pushes every command is allowed just what REST allows, and sees no price', async () => {
   const farm = await plantFarm(server, crew);
-  const samples = [...ACTIONS.map(sampleOf), SAMPLES['PUT /settlements/:id/photo']];
-  const commands = [...ACTIONS.map((action) => sampleCommand(action, farm)), ATTACH];
+  const samples = [...ACTIONS.map(sampleOf), SAMPLES['PUT /settlements/:id/photo'], { needs: 'employee' }];
+  const commands = [...ACTIONS.map((action) => sampleCommand(action, farm)), ATTACH, LESSON];
   const { body, text } = await crew.employee.send('POST', `/farms/${farm.farmId}/push`, { commands });
   expect(body.receipts.map(({ refusal }, at) => [commands[at].name, refusal?.code])).toEqual(
     commands.map(({ name }, at) => [name, samples[at].needs === 'employee' ? undefined : 'forbidden']),

@@ -4,6 +4,7 @@ import { deleteBin, saveBin } from '../bins/save-bin';
 import { deleteContract, saveContract } from '../contracts/save-contract';
 import type { CommandDefinition, Fields } from '../kernel/command';
 import type { TableName } from '../kernel/tables';
+import { saveLesson } from '../lessons/save-lesson';
 import { saveBuyer, saveCrop, saveField } from '../lists/save-item';
 import { priceContract } from '../money/price-contract';
 import { correctPayment, recordPayment, voidPayment } from '../money/record-payment';
@@ -24,6 +25,7 @@ export const COMMANDS = {
   'ticket.unvoid': unvoidTicket,
   'ticket.delete': deleteTicket,
   'ticket.dismissFlags': dismissFlags('tickets', 'member'),
+  'lesson.save': saveLesson,
   'bin.save': saveBin,
   'bin.delete': deleteBin,
   'bin.dismissFlags': dismissFlags('bins', 'owner'),

@@ -6,6 +6,7 @@ import { MemoryTables } from '../kernel/memory-tables';
 import { positionIn } from '../kernel/position';
 import type { Index } from '../kernel/table';
 import { indexIn, type IndexName, type Row, type TableName } from '../kernel/tables';
+import { lessons } from '../lessons/records';
 import { buyers, crops, fields } from '../lists/records';
 import { payments, sales } from '../money/records';
 import { members } from '../team/records';
@@ -25,6 +26,7 @@ export const TABLES = {
   holdings,
   sales,
   payments,
+  lessons,
 };
 
 type FarmTables = typeof TABLES;

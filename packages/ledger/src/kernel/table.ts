@@ -19,7 +19,7 @@ export interface Table<Schema extends z.ZodObject = z.ZodObject, IndexName exten
   open: 'all' | 'nothing' | readonly FieldOf<Schema>[];
   /** The same, for the items of an open field that holds a list. */
   openInLists?: { [Field in FieldOf<Schema>]?: readonly string[] };
-  /** Worked out from other rows. No command writes it, and it has no history. */
+  /** Worked out from other rows or their photos. Nobody types it, and it has no history. */
   derived?: true;
 }
 

@@ -1,5 +1,5 @@
 /** What the reader made of a ticket's paper, field by field. */
-import type { z } from 'zod';
+import { z } from 'zod';
 import * as input from '../values/input';
 import { printedFields } from './changes';
 import type { boxSchema } from './shapes';
@@ -12,6 +12,11 @@ const readFields = printedFields.extend({
 export const READ_FIELDS = readFields.keyof().options;
 export type ReadField = (typeof READ_FIELDS)[number];
 export type ReadValue<Field extends ReadField> = NonNullable<z.output<typeof readFields>[Field]>;
+/** A ticket's fields as a person confirmed them. One that is left out is null. */
+export const readValuesSchema = z.object(
+  Object.fromEntries(READ_FIELDS.map((field) => [field, readFields.shape[field].prefault(null)])),
+) as unknown as typeof readFields;
+
 export type Box = z.output<typeof boxSchema>;
 
 export type FieldReading<Value> =

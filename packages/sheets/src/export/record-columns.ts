@@ -168,6 +168,7 @@ const LISTS = {
   fields,
   // Only in the download of everything.
   members: null,
+  lessons: null,
   // These only index the tickets.
   deliveries: null,
   holdings: null,

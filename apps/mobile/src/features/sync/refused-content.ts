@@ -15,6 +15,7 @@ const ACTIONS: Record<CommandName, string> = {
   'ticket.unvoid': 'Bringing back a ticket',
   'ticket.delete': 'Deleting a ticket',
   'ticket.dismissFlags': 'Clearing a ticket’s flag',
+  'lesson.save': 'Learning a buyer’s ticket',
   'bin.save': 'Saving a bin',
   'bin.delete': 'Deleting a bin',
   'bin.dismissFlags': 'Clearing a bin’s flag',

@@ -1,0 +1,219 @@
+/** The weights, grades and bushels of one ticket, read together, since each says something of the others. */
+import { decide, likeliest, SOMETHING_ELSE, weightOf, type Choice, type Option } from './choice';
+import type { Clue } from './clue';
+import { ROUNDING_BU, shrinkRules, type Load } from './shrink-rule';
+import type { FigureField } from './units';
+
+export type Clues = Partial<Record<FigureField, Clue>>;
+export type Figures = Partial<Record<FigureField, Choice<number>>>;
+
+/** What the farm knows of this buyer's loads, in the paper's units. */
+export interface Experience {
+  /** What its trucks have weighed empty. */
+  tares: number[];
+  /** What every weight so far was a multiple of. */
+  step: number;
+  loads: Load[];
+}
+
+/** A crop, and how many of the paper's units of weight make one of its units of net quantity. */
+export interface Measure {
+  crop: string;
+  weightEach: number;
+  /** The net quantity in bushels, for one of those units. */
+  bushelsEach: number;
+}
+
+type Range = readonly [least: number, most: number];
+
+/** Where nearly every load falls, and where any can. */
+const RANGES: Record<FigureField, [usual: Range, possible: Range]> = {
+  grossLbs: [
+    [10_000, 140_000],
+    [300, 200_000],
+  ],
+  tareLbs: [
+    [5000, 50_000],
+    [300, 100_000],
+  ],
+  netLbs: [
+    [5000, 100_000],
+    [100, 200_000],
+  ],
+  moisturePct: [
+    [7, 30],
+    [3, 45],
+  ],
+  testWeight: [
+    [30, 66],
+    [20, 75],
+  ],
+  dockagePct: [
+    [0, 6],
+    [0, 25],
+  ],
+  foreignMaterialPct: [
+    [0, 6],
+    [0, 30],
+  ],
+  netBushels: [
+    [100, 60_000],
+    [1, 100_000],
+  ],
+};
+/** How much likelier it is that a figure is the one worked out from others than any one other figure. */
+const WORKED_OUT = 1000;
+/** Fuel, mud and the driver. */
+const TARE_DRIFT = 300;
+
+function decimalsOf(clue: Clue): number {
+  return Math.max(...clue.places.map(({ decimals }) => decimals ?? 0));
+}
+
+function digitsOf(clue: Clue, value: number): string {
+  const decimals = decimalsOf(clue);
+  return String(Math.round(value * 10 ** decimals)).padStart(Math.max(0, decimals) + 1, '0');
+}
+
+function priorOf(field: FigureField, value: number, { tares, step }: Experience): number {
+  const [usual, possible] = RANGES[field].map(([least, most]) => value >= least && value <= most);
+  const inRange = usual ? 1 : possible ? 0.03 : 0;
+  if (!field.endsWith('Lbs')) return inRange;
+  const isKnownTare = field === 'tareLbs' && tares.some((tare) => Math.abs(tare - value) <= TARE_DRIFT);
+  return inRange * (value % step === 0 ? 1 : value % 10 === 0 ? 0.1 : 0.01) * (isKnownTare ? 8 : 1);
+}
+
+function optionsOf(field: FigureField, clue: Clue | undefined, experience: Experience): Option<number>[] {
+  if (!clue) return [];
+  const valueOf = (digits: string): number => Number(`${digits}e${-decimalsOf(clue)}`);
+  const prior = (digits: string): number => {
+    const value = valueOf(digits);
+    // Moisture and the rest are read to a tenth, however many decimals are printed.
+    const isOdd = !field.endsWith('Lbs') && field !== 'netBushels' && /\.\d\d/.test(String(value));
+    return (
+      priorOf(field, value, experience) * (digits === digitsOf(clue, value) ? 1 : 0.02) * (isOdd ? 0.1 : 1)
+    );
+  };
+  return clue.options(prior).map((option) => ({ ...option, value: valueOf(option.value) }));
+}
+
+const WEIGHTS = ['grossLbs', 'tareLbs', 'netLbs'] as const;
+type Trio = Record<(typeof WEIGHTS)[number], number>;
+
+/** The odds given to a weight of which nothing could be read. It is then never sure. */
+const UNSEEN = 1e-5;
+
+/** Every gross, tare and net that add up and that two of the three clues suggest. */
+function triosOf(clues: Clues, experience: Experience): Option<Trio>[] {
+  const [grosses, tares, nets] = WEIGHTS.map((field) =>
+    optionsOf(field, clues[field], experience)
+      .slice(0, 8)
+      .map(({ value }) => value),
+  ) as [number[], number[], number[]];
+  const pairs = [
+    ...grosses.flatMap((gross) =>
+      [...tares, ...nets.map((net) => gross - net)].map((tare) => [gross, tare] as const),
+    ),
+    ...tares.flatMap((tare) => nets.map((net) => [tare + net, tare] as const)),
+  ];
+  const distinct = new Map(
+    pairs.filter(([gross, tare]) => gross > tare && tare > 0).map((pair) => [pair.join(), pair]),
+  );
+  const trios = [...distinct.values()].map(([grossLbs, tareLbs]) => {
+    const value = { grossLbs, tareLbs, netLbs: grossLbs - tareLbs };
+    let [seen, prior] = [1, WORKED_OUT];
+    for (const field of WEIGHTS) {
+      const clue = clues[field];
+      seen *= Math.max(UNSEEN, clue?.oddsOf(digitsOf(clue, value[field])) ?? 0);
+      prior *= priorOf(field, value[field], experience);
+    }
+    return { value, seen, prior };
+  });
+  return likeliest(trios, 4);
+}
+
+const GRADES = ['moisturePct', 'dockagePct', 'foreignMaterialPct'] as const;
+type Whole = Option<Partial<Record<FigureField, number>>>;
+
+function combined(wholes: Whole[], field: FigureField, options: Option<number>[]): Whole[] {
+  if (options.length === 0) return wholes;
+  return wholes.flatMap((whole) =>
+    options.map(({ value, seen, prior }) => ({
+      value: { ...whole.value, [field]: value },
+      seen: whole.seen * seen,
+      prior: whole.prior * prior,
+    })),
+  );
+}
+
+/** Each reading of the other figures, with the net bushels that it leads to by the buyer's rule or with those as read. */
+function withBushels(wholes: Whole[], clue: Clue, measure: Measure, experience: Experience): Whole[] {
+  const { rules, ofNoRule } = shrinkRules(measure.crop, experience.loads);
+  const asRead = optionsOf('netBushels', clue, experience).slice(0, 3);
+  const unit = 10 ** -decimalsOf(clue);
+  const slack = Math.max(0.6 * unit, ROUNDING_BU / measure.bushelsEach);
+  return wholes.flatMap((whole) => {
+    const { netLbs = 0, moisturePct = 0, dockagePct = 0, foreignMaterialPct = 0 } = whole.value;
+    const scale = netLbs / measure.weightEach;
+    const chances = new Map<number, number>();
+    for (const { kept, chance } of rules) {
+      const exact = scale * kept({ crop: measure.crop, moisturePct, dockagePct, foreignMaterialPct });
+      for (let steps = Math.ceil((exact - slack) / unit); steps * unit < exact + slack; steps++) {
+        const share = Math.abs(steps * unit - exact) <= 0.6 * unit ? 1 : 0.1;
+        chances.set(steps, (chances.get(steps) ?? 0) + share * chance);
+      }
+    }
+    const ruled = [...chances].map(([steps, chance]) => {
+      const value = Number(`${steps}e${-decimalsOf(clue)}`);
+      return { value, seen: clue.oddsOf(digitsOf(clue, value)), prior: WORKED_OUT * chance };
+    });
+    const isPossible = (value: number): boolean => value <= scale + slack && value > 0.6 * scale;
+    const unruled = asRead.map((option) => ({
+      ...option,
+      prior: option.prior * ofNoRule * (isPossible(option.value) ? 1 : 0.003),
+    }));
+    const unread = { ...whole, seen: whole.seen * SOMETHING_ELSE * ofNoRule };
+    return [...combined([whole], 'netBushels', [...likeliest(ruled, 3), ...unruled]), unread];
+  });
+}
+
+/** Figures in the paper's own units. */
+export function readFigures(clues: Clues, measure: Measure | undefined, experience: Experience): Figures {
+  const options = (field: FigureField): Option<number>[] => optionsOf(field, clues[field], experience);
+  const hasSum = WEIGHTS.filter((field) => clues[field]?.readings.length).length >= 2;
+  const trios = hasSum ? triosOf(clues, experience) : [];
+  let wholes: Whole[] =
+    trios.length > 0
+      ? trios
+      : combined([{ value: {}, seen: 1, prior: 1 }], 'netLbs', options('netLbs').slice(0, 3));
+  const gradeOptions = GRADES.map((field) => [field, options(field).slice(0, 5)] as const);
+  for (const [field, some] of gradeOptions) wholes = likeliest(combined(wholes, field, some), 30);
+  const isChecked = clues.netBushels && measure && wholes[0]?.value.netLbs;
+  if (isChecked) wholes = withBushels(wholes, clues.netBushels!, measure, experience);
+
+  const figures: Figures = {};
+  for (const field of Object.keys(RANGES) as FigureField[]) {
+    const own = options(field);
+    const withValue = wholes.filter(({ value }) => value[field] !== undefined);
+    const choice = decide(
+      withValue.map((whole) => ({ ...whole, value: whole.value[field]! })),
+      wholes.filter((whole) => !withValue.includes(whole)).reduce((sum, whole) => sum + weightOf(whole), 0),
+    );
+    figures[field] = choice ? heldToPrint(choice, field, clues, trios) : decide(own);
+  }
+  return figures;
+}
+
+/** A figure that the sums lead to is only sure if the paper shows it too. */
+function heldToPrint(
+  choice: Choice<number>,
+  field: FigureField,
+  clues: Clues,
+  trios: Option<Trio>[],
+): Choice<number> {
+  const clue = clues[field];
+  const seen = clue?.oddsOf(digitsOf(clue, choice.value)) ?? 0;
+  const isSummed = field.endsWith('Lbs') && trios.length > 0;
+  const backing = isSummed ? weightOf(trios[0]!) / 10 : field === 'netBushels' ? 30 * seen : seen;
+  return { ...choice, confidence: choice.confidence * (backing / (backing + SOMETHING_ELSE)) };
+}

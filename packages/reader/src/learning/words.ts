@@ -1,0 +1,75 @@
+import { FORM_LIMITS } from '@grain/ledger';
+import { distance } from 'fastest-levenshtein';
+import type { Glyph } from '../text/recognise';
+
+/** A stretch of a line: digits with the marks between them, or letters with the spaces between them. */
+export interface Run {
+  isFigure: boolean;
+  glyphs: Glyph[];
+  /** Its digits, or its letters in capitals. */
+  text: string;
+}
+
+/** Pounds misread as 1b are no part of the weight before them. */
+const RUN =
+  /[1I|]b|\d(?:[.,:/-]?[OIl]?\d)*|(?:[A-Z]|(?<=[A-Z])\d(?=[A-Z]{2}))(?:[ .&'/-]{0,3}(?:[A-Z]|(?<=[A-Z])\d(?=[A-Z]{2})))*/gi;
+/** The recogniser drops most spaces. A step this many times the line's usual one had a space in it. */
+const SPACE_STEPS = 1.75;
+
+export function lettersOf(text: string): string {
+  return text
+    .toUpperCase()
+    .replace(/0/g, 'O')
+    .replace(/[^A-Z]/g, '');
+}
+
+/** The line with a space put back wherever two digits stand apart. */
+function spaced(glyphs: readonly Glyph[]): Glyph[] {
+  const steps = glyphs.slice(1).map((glyph, at) => glyph.x - glyphs[at]!.x);
+  const usual = [...steps].sort((a, b) => a - b)[steps.length >> 1] ?? 0;
+  return glyphs.flatMap((glyph, at) => {
+    const isApart =
+      at > 0 && steps[at - 1]! > SPACE_STEPS * usual && /\d\d/.test(glyphs[at - 1]!.char + glyph.char);
+    return isApart ? [{ char: ' ', x: glyph.x - usual, sure: 1 }, glyph] : [glyph];
+  });
+}
+
+export function runsOf(line: readonly Glyph[]): Run[] {
+  const glyphs = spaced(line);
+  const text = glyphs.map(({ char }) => char).join('');
+  return [...text.matchAll(RUN)].map(({ 0: found, index }) => {
+    const isFigure = /^\d(?!b)/i.test(found);
+    const digits = found.replace(/O/gi, '0').replace(/[Il]/gi, '1').replace(/\D/g, '');
+    return {
+      isFigure,
+      glyphs: glyphs.slice(index, index + found.length),
+      text: isFigure ? digits : lettersOf(found),
+    };
+  });
+}
+
+/** A weight without its unit, where that was misread as the digits 1 or 16. */
+export function withoutPounds<Figure extends Run>(run: Figure): Figure {
+  const unit = /(?<=^\d{3,5}0)1[68]?$/.exec(run.text)?.[0];
+  return unit
+    ? { ...run, text: run.text.slice(0, -unit.length), glyphs: run.glyphs.slice(0, -unit.length) }
+    : run;
+}
+
+/** A figure misread as letters, or spelled out. */
+const COULD_BE_FIGURE =
+  /^[OILSBZGD]{3,}$|ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT(?<![WHN]EIGHT)|NINE|TEN|ELEVEN|TWELVE|TEEN|TY(?<=(?:TWEN|THIR|FOR|FIF)TY)|HUNDRED|THOUSAND/g;
+
+/** The words that a form may keep of some print: nothing that could give away a price. */
+export function wordsOf(runs: readonly Run[]): string {
+  return runs
+    .filter((run) => !run.isFigure && run.text.length > 1)
+    .map(({ text }) => text.replace(COULD_BE_FIGURE, ''))
+    .join('')
+    .slice(0, FORM_LIMITS.letters);
+}
+
+/** From 0 to 1. */
+export function likeness(a: string, b: string): number {
+  return 1 - distance(a, b) / Math.max(1, a.length, b.length);
+}
