@@ -3,10 +3,11 @@ import { targetOf, type Push, type PushedCommand, type Receipt } from '@grain/sy
 import type { Caller } from '../farms/membership';
 import { writeFarm, type FarmWrite } from '../farms/write-farm';
 import type { Services } from '../services';
-import { startOf } from './cursor';
+import { parseCursor, startOf } from './cursor';
 import { mustUpdate } from './formats';
 import { readReceipts, saveReceipts } from './receipts';
 import { mayYetFit, RESEND_WINDOW_MS, withoutLaterWrites } from './resend';
+import { type CopyPlace, withSeenFromHistory } from './seen';
 
 /** Ends a transaction that has nothing to save, so that it spends no version and wakes nobody. */
 class NothingToSave extends Error {
@@ -36,7 +37,7 @@ function unknownField(path: string): Receipt['refusal'] {
 async function run(
   write: FarmWrite,
   sent: PushedCommand,
-  { epoch, mayWait }: { epoch: number; mayWait: boolean },
+  { epoch, mayWait, copy }: { epoch: number; mayWait: boolean; copy: CopyPlace },
 ): Promise<Receipt['refusal'] | 'waits'> {
   const { format = 1, today, firstVersion } = sent;
   const pushed = {
@@ -45,7 +46,10 @@ async function run(
   } as PushedCommand;
   const [unknown] = splitUnknown(pushed).unknown;
   if (unknown !== undefined) return unknownField(unknown);
-  const command = await withoutLaterWrites(write, pushed, epoch);
+  // A resent command is older than the copy that its device has now.
+  const place = firstVersion === undefined ? copy : { ...copy, version: undefined };
+  const seen = await withSeenFromHistory(write, pushed, place);
+  const command = await withoutLaterWrites(write, { ...pushed, ...seen } as PushedCommand, epoch);
   if (!command) return null;
   // Not only resent commands: work that was queued before the restore may name the same lost records.
   if (mayWait) {
@@ -77,12 +81,14 @@ export async function push(
     const mayWait = services.now() - epoch < RESEND_WINDOW_MS;
 
     const receipts = await readReceipts(write, commands);
+    const ownVersions = [...receipts.values()].map(({ version }) => version);
+    const copy = { version: parseCursor(claim.cursor ?? '')?.version, ownVersions };
     await write.expect(commands);
     const added: Receipt[] = [];
     const held = new Set<string | undefined>();
     for (const command of commands) {
       if (receipts.has(command.id) || held.has(targetOf(command))) continue;
-      const refusal = await run(write, command, { epoch, mayWait }).catch(bugOnly);
+      const refusal = await run(write, command, { epoch, mayWait, copy }).catch(bugOnly);
       if (refusal === 'waits') {
         held.add(targetOf(command));
       } else {

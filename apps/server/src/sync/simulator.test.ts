@@ -1,7 +1,9 @@
-import { EARLIER_FORMATS } from '@grain/ledger';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { COMMANDS, EARLIER_FORMATS } from '@grain/ledger';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { Simulation } from './testing/simulator/simulation';
 import { createStage } from './testing/simulator/stage';
+
+type SaveCall = Parameters<(typeof COMMANDS)['ticket.save']['run']>;
 
 async function failuresOf(seeds: number, options?: Parameters<typeof createStage>[0]) {
   const stage = await createStage(options);
@@ -24,6 +26,28 @@ describe('the simulator', () => {
     'finds nothing wrong while a farm is upgraded from format %i',
     async (fromFormat) => {
       expect(await failuresOf(20, { fromFormat })).toEqual([]);
+    },
+  );
+
+  it.each([
+    [
+      'takes a form’s defaults for a person’s changes',
+      (work, { suggested, ...input }) => [work, { ...input, changes: { ...suggested, ...input.changes } }],
+      'was undone by someone who did not touch it',
+    ],
+    [
+      'does not look at what the person saw',
+      (work, input) => [Object.assign(work, { changedSince: [] }), input],
+      'lost, and was not flagged',
+    ],
+  ] satisfies [string, (...call: SaveCall) => SaveCall, string][])(
+    'catches a ledger that %s',
+    async (_what, spoil, failure) => {
+      const save = COMMANDS['ticket.save'];
+      const { run } = save;
+      const spy = vi.spyOn(save, 'run').mockImplementation((...call) => run(...spoil(...call)));
+      onTestFinished(() => spy.mockRestore());
+      expect((await failuresOf(10)).join('\n')).toContain(failure);
     },
   );
 

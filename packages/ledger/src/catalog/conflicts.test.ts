@@ -213,6 +213,23 @@ describe('other records', () => {
     expect(farm.row(table, id).flagged).toBe(false);
   });
 
+  test('a pushed sale of stored grain sells what is left, and flags the rest', async () => {
+    await farm.must(addTicket('1'));
+    const sell = (id: string, bushels: number): Command => ({
+      name: 'stored.sell',
+      input: { id, buyerId: 'coop', crop: 'corn', date: '2026-10-12', bushels, unitPrice: 4.25 },
+    });
+    await farm.must(sell('a', 300));
+    expect(await farm.run(sell('b', 400))).toMatchObject({ refusal: { code: 'not_enough_grain' } });
+    await farm.must(sell('b', 400), { arrival: 'pushed' });
+    expect(farm.row('sales', 'spot:1:sale-b').bushels).toBe(200);
+    await farm.must(sell('c', 50), { arrival: 'pushed' });
+    expect(told()).toEqual([
+      expect.stringContaining('so 200 bu of a 400 bu sale are not recorded'),
+      expect.stringContaining('so 50 bu of a 50 bu sale are not recorded'),
+    ]);
+  });
+
   test('a pushed contract keeps its warning, which no driver is shown', async () => {
     await farm.must(addContract('dear', { pricePerBu: 450 }), { arrival: 'pushed', actor: BOOKKEEPER });
     const contract = farm.row('contracts', 'dear');

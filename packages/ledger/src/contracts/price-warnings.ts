@@ -1,3 +1,4 @@
+import type { Flag } from '../kernel/flag';
 import type { Warning } from '../kernel/outcome';
 import { DECIMALS, divide } from '../values/exact';
 import { formatPrice } from '../values/format';
@@ -17,6 +18,11 @@ export function unusualPrices(...prices: Typed[]): Warning[] {
   return prices.flatMap((price) =>
     price && price > HIGHEST_USUAL_PRICE ? [askAboutCents('unusual_price', 'A price', price)] : [],
   );
+}
+
+/** For a ticket, whose flags every member sees. */
+export function withoutPrice(flag: Flag): Flag {
+  return flag.code === 'unusual_price' ? { ...flag, message: 'Its price is unusual. Check it.' } : flag;
 }
 
 export function unusualBasis(basis: Typed, what: 'A basis' | 'A fee' = 'A basis'): Warning[] {

@@ -17,7 +17,7 @@ export const privatelyFlaggable = {
 
 export const UNFLAGGED = { flags: [] as Flag[], flagged: false };
 
-/** Two people changed one field, and the message names the value that lost. */
+/** Two people's work did not fit together, and the message names what lost. */
 export const CONFLICT = 'conflict';
 
 /** The record's history has any that are older. */

@@ -1,15 +1,16 @@
 import { z } from 'zod';
 import { contractWarnings, cropMismatch, overDelivery } from '../contracts/delivery-warnings';
-import { unusualPrices } from '../contracts/price-warnings';
+import { unusualPrices, withoutPrice } from '../contracts/price-warnings';
 import { holdingId } from '../deliveries/records';
 import { defineCommand, missing, question } from '../kernel/command';
+import { addFlags, CONFLICT } from '../kernel/flag';
 import { futureDay } from '../kernel/future-day';
 import { blocked, done, invalidField, isRefused } from '../kernel/outcome';
 import { first } from '../kernel/scan';
 import { findCrop } from '../lists/crops';
 import { itemById } from '../lists/names';
 import { reassignOldest } from '../tickets/reassign';
-import { sumOf } from '../values/exact';
+import { subtract, sumOf } from '../values/exact';
 import { formatBushels, formatDay } from '../values/format';
 import * as input from '../values/input';
 
@@ -47,14 +48,17 @@ export const sellStored = defineCommand({
 
     const stored = await farm.range('deliveries', { index: 'byDestination', key: [holding], to: date });
     const storedBu = sumOf(stored, (delivery) => delivery.bushels);
-    if (bushels > storedBu) {
-      const message = `${buyer.name} had only ${formatBushels(storedBu)} bu of yours unsold on ${formatDay(date)}`;
-      return blocked('not_enough_grain', message, 'bushels');
-    }
+    const soldBu = Math.min(bushels, storedBu);
+    const tooLittle = `${buyer.name} had only ${formatBushels(storedBu)} bu of yours unsold on ${formatDay(date)}`;
+    // A sale's flags go on its first load. With nothing left to sell, they go on the buyer's latest.
+    const latest = { index: 'byBuyerAndCrop', key: [buyer.id, crop.id], reverse: true } as const;
+    const flagged = stored[0]?.ticketId ?? (await first(farm, 'tickets', latest))?.id;
+    if (soldBu < bushels && (work.arrival !== 'pushed' || !flagged))
+      return blocked('not_enough_grain', tooLittle, 'bushels');
 
     const warnings = contract
       ? [
-          ...(await overDelivery(farm, contract, bushels)),
+          ...(await overDelivery(farm, contract, soldBu)),
           ...(await contractWarnings(farm, contract, { buyerId: buyer.id, date })),
         ]
       : unusualPrices(unitPrice);
@@ -63,7 +67,16 @@ export const sellStored = defineCommand({
     const sold = contract
       ? ({ kind: 'contract', contractId } as const)
       : ({ kind: 'spot', unitPrice } as const);
-    await reassignOldest(work, stored, bushels, partId, { ...sold, soldOn: date });
-    return done(holding);
+    await reassignOldest(work, stored, soldBu, partId, { ...sold, soldOn: date });
+
+    const flags = answer.map(withoutPrice);
+    if (soldBu < bushels) {
+      const lacking = formatBushels(subtract(bushels, soldBu));
+      const message = `${tooLittle}, so ${lacking} bu of a ${formatBushels(bushels)} bu sale are not recorded.`;
+      flags.push({ code: CONFLICT, message });
+    }
+    const ticket = flagged && flags.length > 0 && (await farm.get('tickets', flagged));
+    if (ticket) await farm.put('tickets', addFlags(ticket, flags));
+    return done(holding, flags);
   },
 });

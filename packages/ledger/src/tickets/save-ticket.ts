@@ -1,3 +1,4 @@
+import { withoutPrice } from '../contracts/price-warnings';
 import { defineCommand, question, type References, saveOf, stamp, type Work } from '../kernel/command';
 import { addFlags, type Flag } from '../kernel/flag';
 import {
@@ -126,8 +127,7 @@ export async function changeTicket(work: Work, before: Ticket, given: TicketChan
   const unanswered = question(work, await ticketWarnings(work, before, allocated.ticket));
   if (isRefused(unanswered)) return unanswered;
 
-  // Every member sees a ticket's flags, so a question about its price never becomes one.
-  const open = unanswered.filter((flag) => flag.code !== 'unusual_price');
+  const open = unanswered.map(withoutPrice);
   const doubts = [
     ...priced.flags,
     ...links.flags,

@@ -4,6 +4,7 @@ import { blocked, done, notFound, type Notice } from '../kernel/outcome';
 import { ticketFields } from './changes';
 import { unflagLastTwin } from './duplicates';
 import { problemsWith } from './figure';
+import { isAsRead } from './late-edits';
 import type { Ticket } from './records';
 import { changeTicket, EDITED_WHEN_VOID, lockedOut } from './save-ticket';
 import { writeTicket } from './write-ticket';
@@ -14,9 +15,9 @@ const VOIDED_UNSEEN: Flag = {
     'This ticket was thrown out by someone who had not seen its latest changes. If the load is real, bring it back.',
 };
 
-/** Somebody has reviewed or corrected the load since this person saw it. */
-function wasSavedSince({ changedSince }: Work, { status }: Ticket): boolean {
-  return status === 'reviewed' && changedSince.some((field) => field in ticketFields.shape);
+/** Somebody has reviewed or corrected the load since this person saw it. A reading that came late is nobody. */
+function wasSavedSince({ changedSince }: Work, ticket: Ticket): boolean {
+  return changedSince.some((field) => field in ticketFields.shape && !isAsRead(ticket, field));
 }
 
 async function reverse(work: Work, ticket: Ticket, voidReason: string | null): Promise<Notice[]> {

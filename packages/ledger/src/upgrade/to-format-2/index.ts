@@ -1,5 +1,4 @@
 import type { UpgradeStep } from '../step';
-import { reviews } from './reviews';
 
 /** One file for each feature, in the order that they run. */
-export const TO_FORMAT_2: UpgradeStep[] = [reviews];
+export const TO_FORMAT_2: UpgradeStep[] = [];

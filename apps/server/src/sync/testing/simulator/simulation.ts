@@ -79,6 +79,10 @@ export class Simulation {
         name: 'bin.move',
         input: { id: this.dice.uuid(), binId, type: 'in', bushels: 3000, crop: 'corn', date: '2026-10-01' },
       },
+      ...['North', 'South', 'West'].flatMap((name): Command[] => [
+        { name: 'field.save', input: { id: this.dice.uuid(), isNew: true, changes: { name } } },
+        { name: 'ticket.save', input: { id: this.dice.uuid(), isNew: true, changes: { status: 'draft' } } },
+      ]),
     ];
     await tab!.farm.records.submitAll(start);
     for (const seat of this.seats) await this.sync(seat, 0);
@@ -169,7 +173,8 @@ export class Simulation {
 
   private async submit(seat: Seat, tab: Tab, command: Command) {
     const meant = upgradeCommand(command, '2026-10-12', stepsFrom(tab.release.FORMAT)) as Command;
-    this.witness.tried(meant);
+    this.witness.tried(meant, await tab.farm.records.farm.get('tickets', command.input.id));
+    if (tab.release.FORMAT === 1) this.witness.savedByFirstRelease.add(command.input.id);
     const isSaved = await seat.submit(tab, command);
     this.story.push(`${seat.person}: ${isSaved ? 'saves' : 'cannot save'} ${JSON.stringify(command)}`);
     if (isSaved) this.witness.sawSaved(seat.person, meant);

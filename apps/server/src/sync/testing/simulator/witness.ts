@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
-import type { Command } from '@grain/ledger';
+import type { Command, Ticket, TicketInput } from '@grain/ledger';
 import type { Answer, Push, RefusedWrite } from '@grain/sync';
 import type { Records } from './audit';
+import { checkLastEditsWon, checkLossesFlagged, type MadeEdit } from './edits';
 import type { Person, Stage } from './stage';
 
-interface Edit {
+interface Edit extends MadeEdit {
   ticketId: string;
   /** Its place in the order of arrival, or null while the server has not taken it. */
   turn: [version: number, submitted: number] | null;
@@ -21,18 +22,24 @@ export class Witness {
   private readonly saved: { person: Person; command: Command }[] = [];
   private readonly edits = new Map<string, Edit>();
   private readonly deleted = new Set<string>();
+  /** Each ticket as someone saw it when they voided or deleted it. */
+  private readonly thrownOut: Ticket[] = [];
   /** Every picture that a ticket's photo may rightly end as. */
   readonly photos = new Map<string, string[]>();
   /** People whose devices had to drop the money that they had sent. */
   readonly lostMoney = new Set<Person>();
+  /** That release flags no conflict, so these are held only to the last edit winning. */
+  readonly savedByFirstRelease = new Set<string>();
   wasRestored = false;
 
   constructor(private readonly stage: Stage) {}
 
   /** Before the submit, since a power cut may leave it stored without the person having seen that. */
-  tried(command: Command) {
+  tried(command: Command, saw: Ticket | undefined) {
     const note = noteOf(command);
-    if (note) this.edits.set(note, { ticketId: command.input.id, turn: null, submitted: this.edits.size });
+    const { id: ticketId, changes } = command.input as { id: string; changes: TicketInput };
+    if (note) this.edits.set(note, { ticketId, changes, saw, turn: null, submitted: this.edits.size });
+    if (saw && /void|delete/.test(command.name)) this.thrownOut.push(saw);
     if (command.name === 'ticket.delete') this.deleted.add(command.input.id);
   }
 
@@ -50,17 +57,22 @@ export class Witness {
   }
 
   async check(records: Records, refused: RefusedWrite[]) {
-    await this.checkNothingAppliedTwice();
+    const history = await this.ticketHistory();
+    const notes = history.flatMap(({ after }) => after.note ?? []);
+    assert.equal(new Set(notes).size, notes.length, 'an edit was applied twice');
     for (const { person, command } of this.saved) this.checkKept(records, refused, person, command);
     for (const ticket of records.tickets) {
       if (this.deleted.has(ticket.id)) continue;
       const taken = [...this.edits].filter(([, edit]) => edit.ticketId === ticket.id && edit.turn);
       taken.sort(([, a], [, b]) => a.turn![0] - b.turn![0] || a.turn![1] - b.turn![1]);
-      assert.equal(
-        ticket.note,
-        taken.at(-1)?.[0] ?? null,
-        `the last edit of ticket ${ticket.id} did not win`,
-      );
+      const edits = taken.map(([, edit]) => edit);
+      checkLastEditsWon(ticket, records, edits);
+      if (!this.savedByFirstRelease.has(ticket.id))
+        checkLossesFlagged(ticket, records, {
+          edits,
+          thrownOutAs: this.thrownOut.filter(({ id }) => id === ticket.id),
+          flags: history.flatMap(({ recordId, after }) => (recordId === ticket.id && after.flags) || []),
+        });
 
       const labels = this.photos.get(ticket.id);
       const photo = this.stage.state.photos.get(`farms/${this.stage.farmId}/tickets/${ticket.id}.jpg`);
@@ -68,14 +80,13 @@ export class Witness {
     }
   }
 
-  private async checkNothingAppliedTwice() {
+  private async ticketHistory() {
     const history = await this.stage.database.read
       .selectFrom('history')
-      .select('after')
+      .select(['recordId', 'after'])
       .where('table', '=', 'tickets')
       .execute();
-    const notes = history.flatMap(({ after }) => JSON.parse(after).note ?? []);
-    assert.equal(new Set(notes).size, notes.length, 'an edit was applied twice');
+    return history.map(({ recordId, after }) => ({ recordId, after: JSON.parse(after) as Partial<Ticket> }));
   }
 
   /** A record that someone saw saved is on the server under their name, or waits whole in Needs attention. */

@@ -1,5 +1,13 @@
 /** What people do on their devices. Each command is made from what that device shows. */
-import { itemsOf, may, type Command, type FarmReader, type Member, type TicketInput } from '@grain/ledger';
+import {
+  itemsOf,
+  may,
+  type Command,
+  type FarmReader,
+  type Member,
+  type Ticket,
+  type TicketInput,
+} from '@grain/ledger';
 import type { Dice } from './dice';
 
 /** Every price that the simulator types ends in these digits, so that a leak can be searched for. */
@@ -21,7 +29,10 @@ export async function chooseWork(
   const buyer = pick(await itemsOf(farm, 'buyers'));
   const bins = await farm.range('bins', { index: 'all' });
   const contract = pick(await farm.range('contracts', { index: 'byEndDate' }));
-  const ticket = pick(await farm.range('tickets', { index: 'byDate' }));
+  const tickets = await farm.range('tickets', { index: 'byDate' });
+  // Half the time one of the first few, which every device has, so that people's work meets.
+  const ticket = pick(chance(50) ? tickets.sort((a, b) => a.entry - b.entry).slice(0, 3) : tickets);
+  const fields = await itemsOf(farm, 'fields');
   const sale = pick(await farm.range('sales', { index: 'byDate' }));
   const payment = pick(await farm.range('payments', { index: 'byDate' }));
   const movement = pick(await farm.range('movements', { index: 'byDate' }));
@@ -60,6 +71,16 @@ export async function chooseWork(
       [1, () => ({ binId: bin?.id })],
       [2, where],
     ]);
+  /** As the form makes it: what was typed, and on a review the defaults for the Draft's blanks. */
+  const saveOf = ({ status, fieldId }: Ticket) => {
+    const typed = {
+      note,
+      ...(chance(40) && { truck: note }),
+      ...(chance(30) && { fieldId: pick(fields)?.id }),
+    };
+    if (status !== 'draft' || chance(30)) return { changes: { ...edit(), ...typed } };
+    return { changes: { ...load(), ...typed }, suggested: fieldId ? {} : { fieldId: pick(fields)?.id } };
+  };
   const terms = () =>
     chance(60) ? { type: 'forward', pricePerBu: price() } : { type: 'hta', futuresPrice: price() };
   const window = { startDate: '2026-10-01', endDate: '2026-10-31' };
@@ -68,18 +89,10 @@ export async function chooseWork(
   const choices: [weight: number, name: Command['name'], input: () => object | undefined][] = [
     [20, 'ticket.save', () => ({ id, isNew: true, changes: load() })],
     [4, 'ticket.save', () => ({ id, isNew: true, changes: { status: 'draft', hasPhoto: true } })],
-    [
-      22,
-      'ticket.save',
-      () =>
-        ticket && {
-          id: ticket.id,
-          isNew: false,
-          changes: { ...(ticket.status === 'draft' ? load() : edit()), note },
-        },
-    ],
+    [30, 'ticket.save', () => ticket && { id: ticket.id, isNew: false, ...saveOf(ticket) }],
     [2, 'ticket.read', () => ticket && { id: ticket.id, reading: { ticketNo: '77', moisturePct: 15.5 } }],
     [3, 'ticket.void', () => ticket && { id: ticket.id, reason }],
+    [2, 'ticket.unvoid', () => (ticket?.status === 'void' ? { id: ticket.id } : undefined)],
     [1, 'ticket.dismissFlags', () => ticket && { id: ticket.id }],
     [2 * owner, 'ticket.delete', () => ticket && { id: ticket.id }],
     [

@@ -1,10 +1,9 @@
 /** A format 1 review sends every field of its form. Beside what its person saw, it becomes the fields that they changed. */
 import { dequal } from 'dequal/lite';
-import type { UncheckedCommand } from '../../catalog/commands';
-import type { Fields } from '../../kernel/command';
-import { type TicketChanges, ticketFields, WEIGHT_FIELDS } from '../../tickets/changes';
-import type { Ticket } from '../../tickets/records';
-import type { UpgradeStep } from '../step';
+import type { UncheckedCommand } from '../catalog/commands';
+import type { Fields } from '../kernel/command';
+import { type TicketChanges, ticketFields, WEIGHT_FIELDS } from '../tickets/changes';
+import type { Ticket } from '../tickets/records';
 
 /** That form filled these in by itself, and did not say whether a person then chose them. */
 const DEFAULTED = ['buyerId', 'crop', 'binId', 'fieldId'];
@@ -30,11 +29,11 @@ function mayBeDefault(field: string, given: TicketChanges, seen: Partial<Ticket>
   return isOne(seen.allocations, 'storage') && isOne(given.allocations, 'contract');
 }
 
-function upgradeReview(command: UncheckedCommand): UncheckedCommand {
-  const input = Object(command.input) as { changes?: Fields };
+export function narrowReview(command: UncheckedCommand): UncheckedCommand {
+  const input = Object(command.input) as { changes?: Fields; suggested?: Fields };
   const given = ticketFields.partial().safeParse(input.changes).data as TicketChanges | undefined;
   const seen = command.seen as Partial<Ticket> | undefined;
-  if (given?.status !== 'reviewed' || !seen) return command;
+  if (given?.status !== 'reviewed' || !seen || input.suggested) return command;
 
   const [changes, suggested]: [Fields, Fields] = [{}, {}];
   for (const field of Object.keys(given) as (keyof TicketChanges)[]) {
@@ -43,5 +42,3 @@ function upgradeReview(command: UncheckedCommand): UncheckedCommand {
   }
   return { ...command, input: { ...input, changes, suggested }, yielding: suggested };
 }
-
-export const reviews: UpgradeStep = { commands: { 'ticket.save': upgradeReview } };
