@@ -40,7 +40,7 @@ async function save(services: Services, caller: Caller, commands: Command[]): Pr
   await writeFarm(services, caller, async (write) => {
     await write.expect(commands);
     for (const command of commands) {
-      // These were rehearsed, so a refusal means that the farm changed meanwhile. Sending the file again carries on.
+      // These passed a dry run, so a refusal means that the farm changed meanwhile. Sending the file again carries on.
       accepted(await write.run(command, { arrival: 'asked' }));
       await pause();
     }

@@ -47,7 +47,7 @@ type BinRow = ReadRow<typeof BIN_FIELDS>;
 async function begin({
   farm,
   lists,
-  rehearsal,
+  dryRun,
 }: ImportWork): Promise<(row: BinRow, id: string) => Promise<RowResult>> {
   const named = new Map(
     (await farm.range('bins', { index: 'all' })).map((bin) => [nameKeyOf(bin.name), bin]),
@@ -57,15 +57,15 @@ async function begin({
 
   return async (row, rowId) => {
     const { name, capacityBu, measuredBu, lbsPerBu, archived } = row.values;
-    const known = (await rehearsal.farm.get('bins', rowId)) ?? named.get(nameKeyOf(name ?? ''));
+    const known = (await dryRun.farm.get('bins', rowId)) ?? named.get(nameKeyOf(name ?? ''));
     const id = known?.id ?? rowId;
     const earlierRow = inFile.get(nameKeyOf(name ?? ''));
     if (name && earlierRow && row.values.id === null)
       return skipped(row.about('name', `Row ${earlierRow} has this bin too`));
     inFile.set(nameKeyOf(name ?? ''), row.number);
     // A bin that has a balance of its own is past opening.
-    const isOpened = await first(rehearsal.farm, 'movements', { index: 'byStatus', key: [id, 'applied'] });
-    const wasOpened = await rehearsal.farm.get('movements', openingCountId(id));
+    const isOpened = await first(dryRun.farm, 'movements', { index: 'byStatus', key: [id, 'applied'] });
+    const wasOpened = await dryRun.farm.get('movements', openingCountId(id));
     if (isOpened || wasOpened) return { outcome: 'there' };
     if (row.problems.length > 0) return skipped(...row.problems);
     if (known && !measuredBu) return { outcome: 'there' };
@@ -80,11 +80,11 @@ async function begin({
     const changes = { name, capacityBu, crop: crop.id, archived: isYes(archived) };
     const made = known
       ? undefined
-      : await rehearsal.add({ name: 'bin.save', input: { id, isNew: true, changes } }, { uses });
+      : await dryRun.add({ name: 'bin.save', input: { id, isNew: true, changes } }, { uses });
     if (made && !made.ok) return skipped(...problemsIn(row, made.refusal));
 
     // As a count, it leaves the balance alone when older tickets from this bin are entered later.
-    const date = row.values.date ?? rehearsal.importer.today;
+    const date = row.values.date ?? dryRun.importer.today;
     const count = {
       id: openingCountId(id),
       binId: id,
@@ -95,7 +95,7 @@ async function begin({
       note: OPENING_NOTE,
     };
     const isCounted = Boolean(measuredBu) || (measuredBu === 0 && !crop.id);
-    const counted = isCounted ? await rehearsal.add({ name: 'bin.move', input: count }, { uses }) : undefined;
+    const counted = isCounted ? await dryRun.add({ name: 'bin.move', input: count }, { uses }) : undefined;
     const problems = counted && !counted.ok ? problemsIn(row, counted.refusal) : [];
     if (known && problems.length > 0) return skipped(...problems);
     const bushels = counted?.ok ? measuredBu : 0;

@@ -62,7 +62,7 @@ function saveOf(id: string, values: ContractValues, buyerId: string | null, crop
 
 /** What was hauled before now becomes one marked ticket, with bushels and no weights. */
 async function openBalance(
-  { rehearsal, notes }: ImportWork,
+  { dryRun, notes }: ImportWork,
   row: ContractRow,
   contract: Contract,
 ): Promise<CellProblem[]> {
@@ -75,7 +75,7 @@ async function openBalance(
     );
     return [];
   }
-  const { today } = rehearsal.importer;
+  const { today } = dryRun.importer;
   const { buyerId, crop, cropYear, endDate } = contract;
   const date = endDate < today ? endDate : today;
   const changes = {
@@ -89,7 +89,7 @@ async function openBalance(
     date,
     netBushels,
   };
-  const attempt = await rehearsal.add({
+  const attempt = await dryRun.add({
     name: 'ticket.save',
     input: { id: openingTicketId(contract.id), isNew: true, changes },
   });
@@ -107,7 +107,7 @@ async function openBalance(
 }
 
 async function begin(work: ImportWork): Promise<(row: ContractRow, id: string) => Promise<RowResult>> {
-  const { farm, lists, rehearsal, claimed } = work;
+  const { farm, lists, dryRun, claimed } = work;
   const byNumber = new Map<string, Contract[]>();
   for (const contract of await farm.range('contracts', { index: 'byEndDate' })) {
     const number = plainNumber(contract.contractNo);
@@ -119,7 +119,7 @@ async function begin(work: ImportWork): Promise<(row: ContractRow, id: string) =
   return async (row, id) => {
     const { values } = row;
     const isExported = values.id !== null;
-    if (await rehearsal.farm.get('contracts', id)) return { outcome: 'there' };
+    if (await dryRun.farm.get('contracts', id)) return { outcome: 'there' };
     if (row.problems.length > 0) return skipped(...row.problems);
     const buyer = await lists.buyer(values.buyer, isExported);
     const crop = await lists.crop(values.crop, values.lbsPerBu, isExported);
@@ -147,12 +147,12 @@ async function begin(work: ImportWork): Promise<(row: ContractRow, id: string) =
       );
     }
 
-    const attempt = await rehearsal.add(saveOf(id, values, buyer.id, crop.id), {
+    const attempt = await dryRun.add(saveOf(id, values, buyer.id, crop.id), {
       uses: [buyer.id, crop.id],
       isExported,
     });
     if (!attempt.ok) return skipped(...problemsIn(row, attempt.refusal));
-    const contract = (await rehearsal.farm.get('contracts', id)) as Contract;
+    const contract = (await dryRun.farm.get('contracts', id)) as Contract;
     const { contractNo: name, endDate: date, bushels, type: status } = contract;
     const added = { id, name, date, buyer: values.buyer, crop: contract.crop, bushels, status };
     const problems = await openBalance(work, row, contract);

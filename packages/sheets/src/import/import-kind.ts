@@ -1,8 +1,8 @@
 import type { FarmReader, Permission, Refusal } from '@grain/ledger';
 import type { Fields, Values } from '../reading/field';
 import type { CellProblem, ReadRow } from '../reading/read-rows';
+import type { DryRun } from './dry-run';
 import type { Found, Lists } from './lists';
-import type { Rehearsal } from './rehearsal';
 
 /** A record that a row becomes, as the preview shows it. */
 export interface Added {
@@ -21,9 +21,9 @@ export type RowResult =
   | { outcome: 'saved' | 'draft'; problems: CellProblem[]; added: Added };
 
 export interface ImportWork {
-  /** The farm without the rows that are being rehearsed. Those already saved are in it, and in `claimed`. */
+  /** The farm without the rows that are in the dry run. Those already saved are in it, and in `claimed`. */
   farm: FarmReader;
-  rehearsal: Rehearsal;
+  dryRun: DryRun;
   lists: Lists;
   /** The ids that the file's rows stand for, and of the records that they were found to be. */
   claimed: Set<string>;

@@ -10,7 +10,7 @@ import {
   plainCropName,
   USUAL_LBS_PER_BU,
 } from '@grain/ledger';
-import type { Rehearsal } from './rehearsal';
+import type { DryRun } from './dry-run';
 import { idFor } from './row-ids';
 
 export interface Found {
@@ -28,12 +28,12 @@ export class Lists {
     fields: new Map<string, Found>(),
   };
 
-  constructor(private readonly rehearsal: Rehearsal) {}
+  constructor(private readonly dryRun: DryRun) {}
 
   /** An export's names are exact: its farm may well keep "ADM" and "ADM Inc" apart. */
   buyer(name: string | null, isExact: boolean): Promise<Found> {
     return this.once('buyers', name, async (name) => {
-      const { farm } = this.rehearsal;
+      const { farm } = this.dryRun;
       const match = isExact ? undefined : await matchBuyer(farm, name);
       if (match?.sure) return { id: match.buyer.id };
       const found = await this.findOrAdd('buyers', name, (id) => ({
@@ -46,7 +46,7 @@ export class Lists {
 
   crop(written: string | null, lbsPerBu: number | null, isExact: boolean): Promise<Found> {
     return this.once('crops', written, async (written) => {
-      const { farm } = this.rehearsal;
+      const { farm } = this.dryRun;
       const plain = isExact ? undefined : plainCropName(written);
       // A crop with pounds a bushel of its own is its own crop, though it be called "White corn".
       const isPlain =
@@ -101,13 +101,13 @@ export class Lists {
     name: string,
     save: (id: string) => Command,
   ): Promise<Found> {
-    const { farm } = this.rehearsal;
+    const { farm } = this.dryRun;
     const id = idFor(list, nameKeyOf(name));
     // By its id, an item that an earlier import added is found even after it has been renamed.
     const item =
       (await itemByName(farm, list, name.replaceAll('\0', ''))) ?? (await itemById(farm, list, id));
     if (item) return { id: item.id };
-    const attempt = await this.rehearsal.offer(save(id));
+    const attempt = await this.dryRun.offer(save(id));
     return attempt.ok ? { id } : { id: null, problem: attempt.refusal.message };
   }
 }

@@ -17,9 +17,9 @@ import type { Table } from '../reading/find-table';
 import { type CellProblem, type ReadRow, rowReader, type Spelling } from '../reading/read-rows';
 import { binImport } from './bins';
 import { contractImport } from './contracts';
+import { DryRun, type Importer } from './dry-run';
 import { type Added, type ImportKind, type ImportWork, type RowResult, skipped } from './import-kind';
 import { Lists } from './lists';
-import { type Importer, Rehearsal } from './rehearsal';
 import { survey } from './survey';
 import { ticketImport } from './tickets';
 
@@ -123,11 +123,11 @@ export async function planImport(
   }
 
   const { ids, repeatedNumbers } = await survey(kind, records.length, (at) => read(at).values, pause);
-  const rehearsal = new Rehearsal(farm, options);
+  const dryRun = new DryRun(farm, options);
   const work: ImportWork = {
     farm,
-    rehearsal,
-    lists: new Lists(rehearsal),
+    dryRun,
+    lists: new Lists(dryRun),
     claimed: new Set(ids),
     notes: new Set(),
   };
@@ -163,13 +163,13 @@ export async function planImport(
         batch.map(({ id, row }) => ({ name: 'ticket.save', input: { id, changes: row.values } })),
       );
     for (const { id, row } of batch) {
-      await tally(plan, row.number, await resultOf(row, id), rehearsal.farm);
-      rehearsal.endRow();
+      await tally(plan, row.number, await resultOf(row, id), dryRun.farm);
+      dryRun.endRow();
       await pause();
     }
-    if (options.save) await rehearsal.saveBatch(options.save);
+    if (options.save) await dryRun.saveBatch(options.save);
     else {
-      const commands = await rehearsal.rememberBatch((change) => mattersLater(change, repeatedNumbers));
+      const commands = await dryRun.rememberBatch((change) => mattersLater(change, repeatedNumbers));
       if (!options.countsOnly) plan.commands.push(...commands);
     }
     options.onProgress?.((first + batch.length) / ids.length);
@@ -179,7 +179,7 @@ export async function planImport(
   plan.notes = [
     ...tableNotes(table),
     ...(summaries.length > 0 ? [leftOut] : []),
-    ...listNotes(rehearsal.newEntries, work.lists),
+    ...listNotes(dryRun.newItems, work.lists),
     ...work.notes,
   ].slice(0, MOST_NOTES);
   return plan;

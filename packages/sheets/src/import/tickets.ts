@@ -67,7 +67,7 @@ function changesOf(
 }
 
 async function save(
-  { rehearsal }: ImportWork,
+  { dryRun }: ImportWork,
   row: TicketRow,
   id: string,
   changes: TicketInput,
@@ -83,19 +83,19 @@ async function save(
     input: { id, isNew: true, changes: { status, ...changes } },
   });
   const status = statusOf(values);
-  const reviewed = status === 'reviewed' ? await rehearsal.add(saveAs('reviewed'), options) : undefined;
+  const reviewed = status === 'reviewed' ? await dryRun.add(saveAs('reviewed'), options) : undefined;
   // The ledger decides what is complete: a row that it takes only as a Draft is one.
   const lacks = reviewed && !reviewed.ok ? reviewed.refusal : undefined;
   const attempt =
-    !reviewed || lacks?.kind === 'invalid' ? await rehearsal.add(saveAs('draft'), options) : reviewed;
+    !reviewed || lacks?.kind === 'invalid' ? await dryRun.add(saveAs('draft'), options) : reviewed;
   if (!attempt.ok) return skipped(...problemsIn(row, attempt.refusal));
   if (status === 'void') {
     const voidFor = (reason: string): Command => ({ name: 'ticket.void', input: { id, reason } });
-    const voided = values.voidReason ? await rehearsal.add(voidFor(values.voidReason)) : undefined;
-    if (!voided?.ok) await rehearsal.add(voidFor('Void in the imported file'));
+    const voided = values.voidReason ? await dryRun.add(voidFor(values.voidReason)) : undefined;
+    if (!voided?.ok) await dryRun.add(voidFor('Void in the imported file'));
   }
 
-  const ticket = await rehearsal.farm.get('tickets', id);
+  const ticket = await dryRun.farm.get('tickets', id);
   const { ticketNo: name, date, buyer } = values;
   const added = {
     id,
@@ -115,7 +115,7 @@ async function save(
 }
 
 async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => Promise<RowResult>> {
-  const { farm, lists, rehearsal } = work;
+  const { farm, lists, dryRun } = work;
   const claim = ticketClaimer(farm, work.claimed);
   const links = await ticketLinks(work);
 
@@ -123,7 +123,7 @@ async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => 
     const { values } = row;
     const { ticketNo, date } = values;
     const isExported = values.id !== null;
-    if (await rehearsal.farm.get('tickets', id)) return { outcome: 'there' };
+    if (await dryRun.farm.get('tickets', id)) return { outcome: 'there' };
     if (row.problems.length > 0) return skipped(...row.problems);
     if (!isExported && links.binNamed(values.buyer)) {
       return skipped(row.about('buyer', 'That is one of your bins. Log this load as grain moved into it'));
@@ -142,7 +142,7 @@ async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => 
 
     const remarks: CellProblem[] = [];
     if (!isExported && weights.netLbs) {
-      const lbsPerBu = crop.id ? (await findCrop(rehearsal.farm, crop.id))?.standardLbsPerBu : undefined;
+      const lbsPerBu = crop.id ? (await findCrop(dryRun.farm, crop.id))?.standardLbsPerBu : undefined;
       if (lbsPerBu && netBushels && netBushels * lbsPerBu > weights.netLbs * SUSPECT_RATIO) {
         return skipped(
           row.about(

@@ -22,7 +22,7 @@ interface Place {
   epoch?: number;
 }
 
-export interface Manner {
+export interface ExchangeOptions {
   /** Ends a pull, so that a new save never waits behind one. */
   signal?: AbortSignal;
   /**
@@ -62,7 +62,7 @@ export class Exchange {
   constructor(
     private readonly local: LocalFarm,
     private readonly server: { send: Send; farmId: string; onAnswer(): void },
-    private readonly manner: Manner,
+    private readonly options: ExchangeOptions,
   ) {}
 
   async run(): Promise<void> {
@@ -72,7 +72,7 @@ export class Exchange {
       if (answer) await this.absorb(answer, batch);
       batch = this.nextBatch();
       // Held commands are tried again after the next news, so that an exchange never spins on them.
-      const owesListen = this.manner.listening && wasPush && this.held.size > 0;
+      const owesListen = this.options.listening && wasPush && this.held.size > 0;
       if (batch.length === 0 && !answer?.page.more && !owesListen) return;
     }
   }
@@ -120,7 +120,7 @@ export class Exchange {
   }
 
   private async pull(): Promise<Answer | null> {
-    const { signal, listening } = this.manner;
+    const { signal, listening } = this.options;
     if (signal?.aborted) return null;
     const ended = new Promise<null>((resolve) => signal?.addEventListener('abort', () => resolve(null)));
     return Promise.race([ended, this.ahead ?? this.request(this.place, listening)]);
@@ -133,7 +133,7 @@ export class Exchange {
       query: { ...place, wait },
       // A wait that runs far over has lost its connection. The pull after a failure has no wait, and gets longer.
       timeLimitMs: wait > 0 ? (wait + 15) * 1000 : LONG_TIME_LIMIT_MS,
-      signal: listening ?? this.manner.signal,
+      signal: listening ?? this.options.signal,
     });
   }
 

@@ -16,7 +16,7 @@ import { MUST_UPDATE } from '../protocol';
 import { RetryLoop } from '../retry-loop';
 import { Turns } from '../turns';
 import { inBatches } from './ask';
-import { Exchange, type Manner } from './exchange';
+import { Exchange, type ExchangeOptions } from './exchange';
 import type { LocalFarm } from './local-farm';
 import type { RecordStore, RefusedWrite, SubmitAllOptions, SyncStatus } from './record-store';
 import { lacksFinance } from './standing';
@@ -155,14 +155,14 @@ export class SyncedRecordStore implements RecordStore {
   }
 
   /** Answers whether it went through. */
-  private exchange(manner: Manner): Promise<boolean> {
+  private exchange(options: ExchangeOptions): Promise<boolean> {
     const onAnswer = (): void => void (this.link = { online: true, signedOut: false, error: null });
     return this.exchanges.take(async () => {
       if (this.closed) return false;
       const wasOffline = this.link.online === false;
       try {
         await this.local.load();
-        await new Exchange(this.local, { ...this.server, onAnswer }, manner)
+        await new Exchange(this.local, { ...this.server, onAnswer }, options)
           .run()
           .catch((error: unknown) => this.heed(error))
           .finally(() => this.local.settle());

@@ -38,9 +38,9 @@ export interface Importer {
 export type Attempt = { ok: true; remarks: string[] } | { ok: false; refusal: Refusal };
 
 /** Runs an import's commands by the ledger's rules without saving, a batch at a time. */
-export class Rehearsal {
+export class DryRun {
   /** The commands for the buyers, crops and fields that the import adds. */
-  readonly newEntries: Command[] = [];
+  readonly newItems: Command[] = [];
   /** The commands of the row in hand. */
   private readonly accepted: Command[] = [];
   /** Those of the batch's finished rows. No row is split between two, so a failure leaves none half saved. */
@@ -83,11 +83,11 @@ export class Rehearsal {
     if (!outcome.ok) return outcome;
 
     for (const id of uses) {
-      const entry = this.offered.get(id ?? '');
-      if (!entry) continue;
-      this.offered.delete(entry.input.id);
-      this.newEntries.push(entry);
-      this.accepted.push(entry);
+      const item = this.offered.get(id ?? '');
+      if (!item) continue;
+      this.offered.delete(item.input.id);
+      this.newItems.push(item);
+      this.accepted.push(item);
     }
     this.accepted.push(confirmed);
     return { ok: true, remarks: [...warnings, ...outcome.notices].map(({ message }) => message) };
