@@ -6,6 +6,7 @@ import { guardRoutes } from './http/access';
 import type { App } from './http/app-type';
 import { readBodies } from './http/bodies';
 import { answerError } from './http/errors';
+import { shareFairly } from './http/fair-share';
 import { describeRoutes } from './http/openapi';
 import { sendSecurityHeaders } from './http/security-headers';
 import { LIMITS } from './limits';
@@ -46,6 +47,7 @@ export async function buildApp(services: Services): Promise<App> {
   await sendSecurityHeaders(app, settings);
   readBodies(app);
   await guardRoutes(app, services);
+  shareFairly(app);
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     globalDecompression: false,

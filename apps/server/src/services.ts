@@ -1,12 +1,15 @@
 import { EventEmitter } from 'node:events';
 import type { FastifyBaseLogger } from 'fastify';
+import { Allowances } from './accounts/allowance';
 import { createMailer, type Mailer } from './accounts/mailer';
 import { PASSWORD_COST, type PasswordCost } from './accounts/passwords';
 import type { BackupState } from './backups/backup-schedule';
 import type { Database } from './db/database';
 import { openDatabase } from './db/open-database';
+import { FarmTurns } from './farms/turns';
 import type { FileStore } from './files/file-store';
 import { openStore } from './files/open-store';
+import { POSTGRES_TIME_LIMITS, TURNS } from './limits';
 import { createLog } from './log';
 import { photosIn, type Photos } from './photos/photos';
 import type { Settings } from './settings';
@@ -24,6 +27,9 @@ export interface Services {
   health: { isDamaged: boolean };
   /** Tells of each commit. The prefix keeps a farm whose id is `error` from being taken for one. */
   commits: EventEmitter<CommitEvents>;
+  /** Taken before a connection to the database, which a farm that only waits must not hold. */
+  turns: Record<'writes' | 'reads', FarmTurns>;
+  allowances: Allowances;
   mailer: Mailer | undefined;
   log: FastifyBaseLogger;
   passwordCost: PasswordCost;
@@ -34,13 +40,15 @@ export interface Services {
 export async function createServices(settings: Settings, given: Partial<Services> = {}): Promise<Services> {
   return {
     settings,
-    database: given.database ?? (await openDatabase(settings)),
+    database: given.database ?? (await openDatabase(settings, POSTGRES_TIME_LIMITS)),
     commits: new EventEmitter<CommitEvents>().setMaxListeners(0),
     log: given.log ?? createLog(settings.logLevel),
     photos: photosIn(await openStore(settings.photoStore)),
     backupStore: await openStore(settings.backupStore),
     backupState: {},
     health: { isDamaged: false },
+    turns: { writes: new FarmTurns(TURNS.writes), reads: new FarmTurns(TURNS.reads) },
+    allowances: new Allowances(),
     mailer: createMailer(settings),
     passwordCost: PASSWORD_COST,
     now: Date.now,

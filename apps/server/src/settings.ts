@@ -1,5 +1,6 @@
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
+import { isLoopback } from './http/local-url';
 import { OperatorError } from './operator-error';
 import { PACKAGE } from './package-info';
 
@@ -29,7 +30,8 @@ export interface Settings {
   smtpUrl: string | undefined;
   mailFrom: string | undefined;
   aiExtractionEnabled: boolean;
-  signUp: 'open' | 'invited';
+  /** `local` is open only to people at this machine, and is the default of a server that nobody else can reach. */
+  signUp: 'open' | 'invited' | 'local';
   /** The addresses whose X-Forwarded-For is believed. */
   trustProxy: string[];
   requestsPerMinute: number;
@@ -77,7 +79,7 @@ const environment = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be like smtps://user:password@host' }).optional(),
   MAIL_FROM: z.string().optional(),
   AI_EXTRACTION_ENABLED: z.stringbool({ error: 'must be true or false' }).default(true),
-  SIGN_UP: z.enum(['open', 'invited'], { error: 'must be open or invited' }).default('open'),
+  SIGN_UP: z.enum(['open', 'invited'], { error: 'must be open or invited' }).optional(),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(/\s*,\s*/))
@@ -107,6 +109,11 @@ function placeOf(text: string, given: z.infer<typeof environment>): Place {
   return { name, prefix, endpoint, region: given.S3_REGION, accessKeyId, secretAccessKey };
 }
 
+function isReachable({ HOST, PUBLIC_URL, TRUST_PROXY }: z.infer<typeof environment>): boolean {
+  const hosts = [HOST, ...(PUBLIC_URL ? [new URL(PUBLIC_URL).hostname] : [])];
+  return TRUST_PROXY.length > 0 || !hosts.every(isLoopback);
+}
+
 /** Reads the settings from environment variables. A blank one counts as unset. */
 export function readSettings(variables: Record<string, string | undefined>): Settings {
   const parsed = environment.safeParse(
@@ -130,7 +137,7 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     smtpUrl: given.SMTP_URL,
     mailFrom: given.MAIL_FROM,
     aiExtractionEnabled: given.AI_EXTRACTION_ENABLED,
-    signUp: given.SIGN_UP,
+    signUp: given.SIGN_UP ?? (isReachable(given) ? 'invited' : 'local'),
     trustProxy: given.TRUST_PROXY,
     requestsPerMinute: given.REQUESTS_PER_MINUTE,
     snapshotDays: given.SNAPSHOT_DAYS,

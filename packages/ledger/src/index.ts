@@ -25,7 +25,7 @@ export type {
 } from './kernel/outcome';
 export * from './kernel/permission';
 export { compareRows } from './kernel/position';
-export { first, scan } from './kernel/scan';
+export { first, LARGEST_PAGE, scan } from './kernel/scan';
 export { StagedFarm } from './kernel/staged-farm';
 export type { Index } from './kernel/table';
 export type { IndexName, Row, Rows, TableName } from './kernel/tables';

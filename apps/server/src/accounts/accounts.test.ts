@@ -1,5 +1,6 @@
 import { millisecondsInDay as DAY, millisecondsInMinute as MINUTE } from 'date-fns/constants';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { readSettings } from '../settings';
 import { Client, PASSWORD } from '../testing/client';
 import { sharedServer } from '../testing/shared-server';
 import { createTestStorage } from '../testing/test-database';
@@ -7,7 +8,7 @@ import { startTestServer } from '../testing/test-server';
 import { forgetExpired } from './expiry';
 import { hashPassword, isPassword, PASSWORD_COST } from './passwords';
 
-const server = await sharedServer({ TRUST_PROXY: 'loopback' });
+const server = await sharedServer({ TRUST_PROXY: 'loopback', SIGN_UP: 'open' });
 const { stranger } = server;
 
 const signIn = (email: string, password: string, address = '192.0.2.1', client = stranger) =>
@@ -144,6 +145,38 @@ describe('guessing passwords', () => {
     current = await startTestServer(storage.env);
     expect((await signIn(email, PASSWORD, '192.0.2.99', current.stranger)).status).toBe(429);
   });
+});
+
+test.each([
+  [{}, {}, 3],
+  [{}, { 'x-forwarded-for': '192.0.2.1' }, 1],
+  [{ TRUST_PROXY: 'loopback' }, {}, 1],
+  [{ PUBLIC_URL: 'https://grain.example.com' }, {}, 1],
+  [{ PUBLIC_URL: 'https://grain.example.com', SIGN_UP: 'open' }, {}, 3],
+])(
+  'with the settings %j and the headers %j, of three strangers at once %i get in',
+  async (env, headers, count) => {
+    const fresh = await startTestServer(env);
+    onTestFinished(() => fresh.close());
+    const answers = await Promise.all(
+      ['a', 'b', 'c'].map((name) =>
+        fresh.stranger.send(
+          'POST',
+          '/auth/sign-up',
+          { email: `${name}@example.com`, password: PASSWORD },
+          headers,
+        ),
+      ),
+    );
+    expect(answers.filter(({ status }) => status === 201)).toHaveLength(count);
+    expect((await fresh.stranger.send('GET', '/flags', undefined, headers)).body.sign_up_open).toBe(
+      count > 1,
+    );
+  },
+);
+
+test('a server that listens to other machines is by invitation', () => {
+  expect(readSettings({ HOST: '0.0.0.0' }).signUp).toBe('invited');
 });
 
 test('a closed server takes its first account, and after that only invited people', async () => {

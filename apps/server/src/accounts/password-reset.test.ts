@@ -31,7 +31,11 @@ afterAll(() => new Promise<void>((closed) => smtp.close(closed)));
 const smtpUrl = (password: string) =>
   `smtp://farm:${password}@127.0.0.1:${(smtp.server.address() as AddressInfo).port}`;
 
-const server = await sharedServer({ SMTP_URL: smtpUrl('secret'), PUBLIC_URL: 'https://grain.example.com/' });
+const server = await sharedServer({
+  SMTP_URL: smtpUrl('secret'),
+  PUBLIC_URL: 'https://grain.example.com/',
+  SIGN_UP: 'open',
+});
 const { stranger } = server;
 
 async function mailedToken(email: string) {

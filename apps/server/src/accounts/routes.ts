@@ -1,21 +1,19 @@
 import { z } from 'zod';
-import { inviteCodeSchema, joinFarm } from '../farms/invites';
+import { inviteCodeSchema } from '../farms/invites';
 import { bearerToken } from '../http/access';
 import { DONE, doneSchema } from '../http/answers';
-import { ApiError } from '../http/api-error';
 import type { App } from '../http/app-type';
 import type { Services } from '../services';
 import { endSession } from './sessions';
+import { admitAccount } from './sign-up';
 import { throttleTries } from './throttle';
 import {
   displayNameSchema,
   emailSchema,
-  isSignUpOpen,
   newPasswordSchema,
   passwordSchema,
   sessionSchema,
   signIn,
-  signUp,
   userById,
 } from './users';
 
@@ -40,21 +38,10 @@ export function accountRoutes(app: App, services: Services): void {
         response: { 201: sessionSchema },
       },
     },
-    async ({ body, ip }, reply) => {
+    async (request, reply) => {
+      const { body, ip } = request;
       await throttleTries(services, { signUpByAddress: ip });
-      if (await isSignUpOpen(services)) return reply.status(201).send(await signUp(services, body));
-      const code = body.inviteCode ?? body.code;
-      if (!code) {
-        throw new ApiError(
-          403,
-          'invite_required',
-          "This server is by invitation. Ask the farm's owner for a code.",
-        );
-      }
-      // Joining at once spends the code, so that one code makes one account.
-      const session = await signUp(services, body, (store, userId) =>
-        joinFarm(services, code, { userId, address: ip, signUp: store }),
-      );
+      const session = await admitAccount(services, request, body, body.inviteCode ?? body.code);
       return reply.status(201).send(session);
     },
   );

@@ -27,10 +27,10 @@ export async function userIdOfToken(
   );
   if (!session || session.expiresAt <= now()) return undefined;
 
-  // Extended once a day, so that reading rarely costs a write; and a full disk must not stop reading.
+  // Extended once a day, so that reading rarely costs a write; and neither a full disk nor a long write holds up a read.
   const expiresAt = now() + SESSION_MS;
   if (expiresAt - session.expiresAt > millisecondsInDay) {
-    await database
+    void database
       .write((tx) =>
         tx.updateTable('sessions').set({ expiresAt }).where('tokenHash', '=', tokenHash).execute(),
       )

@@ -50,12 +50,6 @@ export function userByEmail(sql: Sql, email: string): Promise<Schema['users'] | 
   return sql.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
-/** A closed server still lets its first person in, or nobody could ever invite anyone. */
-export async function isSignUpOpen({ settings, database }: Services): Promise<boolean> {
-  if (settings.signUp === 'open') return true;
-  return !(await database.read.selectFrom('users').select('id').limit(1).executeTakeFirst());
-}
-
 /** `save` runs the storing in a transaction of its choice, so that an invite can be spent in the same one. */
 export async function signUp(
   { database, now, passwordCost }: Services,

@@ -15,7 +15,7 @@ Settings, as environment variables:
   PUBLIC_URL             The address that people use, for links in mail
   SMTP_URL, MAIL_FROM    smtps://user:password@host, for password resets
   AI_EXTRACTION_ENABLED  true; false means photo and manual entry
-  SIGN_UP                open; invited lets in only people with an invite code
+  SIGN_UP                invited, after the first account, if others can reach it; or open
   TRUST_PROXY            Addresses of your proxies, such as loopback
   REQUESTS_PER_MINUTE    60000, for each account or address
   SNAPSHOT_DAYS          14 daily backups are kept; 0 takes none

@@ -4,7 +4,7 @@ import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 import type { Database } from './database';
 import { migrate } from './migrate';
-import { openPostgres } from './postgres';
+import { openPostgres, type TimeLimits } from './postgres';
 import { openSqlite } from './sqlite';
 
 export function sqlitePath(dataDir: string): string {
@@ -19,7 +19,7 @@ export function databaseName({ dataDir, databaseUrl }: Location): string {
 }
 
 /** Opens the database that the settings name, and brings it up to date. */
-export async function openDatabase(location: Location): Promise<Database> {
+export async function openDatabase(location: Location, limits?: TimeLimits): Promise<Database> {
   const { dataDir, databaseUrl } = location;
   let database: Database | undefined;
   try {
@@ -30,7 +30,9 @@ export async function openDatabase(location: Location): Promise<Database> {
   try {
     database = databaseUrl ? openPostgres(databaseUrl) : openSqlite(sqlitePath(dataDir));
     await migrate(database);
-    return database;
+    if (!databaseUrl || !limits) return database;
+    await database.close();
+    return openPostgres(databaseUrl, limits);
   } catch (cause) {
     await database?.close();
     if (cause instanceof OperatorError) throw cause;

@@ -1,5 +1,7 @@
 import {
   indexOf,
+  LARGEST_PAGE,
+  scan,
   TABLES,
   type FarmReader,
   type FigureField,
@@ -103,12 +105,14 @@ export class SqlFarm implements FarmReader {
   }
 
   async range<T extends TableName>(table: T, query: Query<T>): Promise<Row<T>[]> {
+    const { limit = Infinity } = query;
+    // In pages, between which other farms are served.
+    if (limit > LARGEST_PAGE) return scan(this, table, query, () => true);
     const index = indexOf(table, query.index);
     const only = index.by[0] ? query.key?.[0] : query.from === query.to ? query.from : undefined;
     if (this.isAbsent(table, index.by[0] ?? index.order[0], only)) return [];
     const direction = query.reverse ? 'desc' : 'asc';
     const order = [...index.order, 'id'].map((name) => `"${name}" ${direction}`);
-    const limit = Math.min(query.limit ?? Infinity, Number.MAX_SAFE_INTEGER);
     const conditions = conditionsOf(table, query as Selection);
     const rows = await this.select<RecordRow>(table, '*', conditions, { order: order.join(), limit });
     return rows.map((row) => fromSql(table, row));

@@ -1,7 +1,20 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type BetterSqlite from 'better-sqlite3';
 import { CompiledQuery, type DatabaseConnection, type Driver, type QueryResult } from 'kysely';
 
 const MAX_STATEMENTS = 500;
+
+const LONGEST_STRETCH_MS = 20;
+
+let busySince: number | undefined;
+
+/** SQLite answers at once, so a long job that only awaits it would never let the server hear another request. */
+function hasHeldThread(): boolean {
+  if (busySince !== undefined) return performance.now() - busySince > LONGEST_STRETCH_MS;
+  busySince = performance.now();
+  void nextTurn().then(() => (busySince = undefined));
+  return false;
+}
 
 class Connection implements DatabaseConnection {
   private readonly statements = new Map<string, BetterSqlite.Statement>();
@@ -9,6 +22,8 @@ class Connection implements DatabaseConnection {
   constructor(readonly file: BetterSqlite.Database) {}
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+    // A database in memory is a simulation's, which must run the same way each time.
+    if (!this.file.memory && hasHeldThread()) await nextTurn();
     const statement = this.prepare(sql);
     if (statement.reader) return { rows: statement.all(parameters) as Row[] };
     return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };

@@ -41,9 +41,9 @@ export async function commitToFarm<T>(
   farm: string | Schema['farms'],
   work: (commit: Commit) => Promise<Posted & { result: T }>,
 ): Promise<T> {
-  const { database, commits } = services;
+  const { database, commits, turns, allowances, now } = services;
   const farmId = typeof farm === 'string' ? farm : farm.id;
-  const { version, result, changes } = await database.write(async (tx) => {
+  const transaction = async (tx: Sql): Promise<Posted & { result: T; version: number }> => {
     if (typeof farm !== 'string') {
       await tx
         .insertInto('farms')
@@ -53,12 +53,16 @@ export async function commitToFarm<T>(
     }
     const commit = await lockFarm(tx, farmId);
     const posted = await work(commit);
-    await saveCommit(commit, posted);
+    const author = posted.history[0]?.userId;
+    if (author) allowances.refuseIfSpent(author, ['history', 'edits'], now());
+    const stored = await saveCommit(commit, posted);
+    if (author) allowances.spend(author, stored);
     if (database.dialect === 'postgres') {
       await sql`select pg_notify(${COMMITS_CHANNEL}, ${`${farmId} ${commit.version}`})`.execute(tx);
     }
     return { ...posted, version: commit.version };
-  });
+  };
+  const { version, result, changes } = await turns.writes.take(farmId, () => database.write(transaction));
   commits.emit(`farm:${farmId}`, version);
   for (const { id } of changes.filter(endsOwnership)) await noteLostAccess(services, { userId: id, farmId });
   return result;

@@ -6,6 +6,7 @@ import { fromSql } from '../db/columns';
 import type { Sql } from '../db/database';
 import { SqlFarm } from '../db/sql-farm';
 import { ApiError } from '../http/api-error';
+import { LIMITS } from '../limits';
 import type { Services } from '../services';
 import { commitToFarm } from './commit';
 import { notMember } from './membership';
@@ -82,6 +83,18 @@ export function appointOwner(services: Services, farmId: string, user: User): Pr
   });
 }
 
+/** Those that they have since left count too. */
+async function foundedBy(tx: Sql, userId: string): Promise<number> {
+  const farms = await tx
+    .selectFrom('members')
+    .innerJoin('farms', 'farms.id', 'members.farmId')
+    .select('farms.id')
+    .where('members.id', '=', userId)
+    .where('farms.ownerId', '=', userId)
+    .execute();
+  return farms.length;
+}
+
 export function createFarm(
   services: Services,
   userId: string,
@@ -93,6 +106,9 @@ export function createFarm(
     const isRepeat = commit.version > 1;
     if (isRepeat && (await new SqlFarm(commit.tx, id).get('members', userId))?.status !== 'active') {
       throw new ApiError(409, 'id_taken', 'Another farm has that id.');
+    }
+    if (!isRepeat && (await foundedBy(commit.tx, userId)) >= LIMITS.farmsPerAccount) {
+      throw new ApiError(409, 'too_many_farms', `An account may create ${LIMITS.farmsPerAccount} farms.`);
     }
     return admit(commit, { userId, role: 'owner', at });
   });

@@ -15,17 +15,18 @@ export interface FarmRead {
 
 /** Reads a farm as it stood at one version, with the member as they stood then too. */
 export function readFarm<T>(
-  { database }: Services,
+  { database, turns }: Services,
   caller: Caller,
   work: (read: FarmRead) => Promise<T>,
 ): Promise<T> {
   const { farmId } = caller;
-  return database.snapshot(async (tx) => {
+  const read = async (tx: Sql): Promise<T> => {
     const member = await checkMember(tx, caller);
     const [row] = await runCompiled(tx, 'farm version', [farmId], () =>
       tx.selectFrom('farms').select('version').where('id', '=', farmId),
     );
     if (!row) throw notMember();
     return work({ tx, farmId, farm: new SqlFarm(tx, farmId), member, version: row.version });
-  });
+  };
+  return turns.reads.take(farmId, () => database.snapshot(read));
 }

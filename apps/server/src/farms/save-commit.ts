@@ -51,7 +51,25 @@ async function saveTable(
 const HISTORY_FIELDS = ['table', 'recordId', 'command', 'action', 'userId', 'at', 'entry'] as const;
 const HISTORY_COLUMNS = ['farmId', 'version', 'position', 'before', 'after', ...HISTORY_FIELDS];
 
-export async function saveCommit(commit: Commit, { changes, history }: Posted): Promise<void> {
+/** The size of a commit's history, and of the part that tells of changes to records that were already there. */
+type StoredBytes = Record<'history' | 'edits', number>;
+
+async function saveHistory(
+  { tx, farmId, version }: Commit,
+  history: Posted['history'],
+): Promise<StoredBytes> {
+  const stored = { history: 0, edits: 0 };
+  const events = history.map((event, position) => {
+    const [before, after] = [JSON.stringify(event.before), JSON.stringify(event.after)];
+    stored.history += before.length + after.length;
+    if (event.action === 'changed') stored.edits += before.length + after.length;
+    return [farmId, version, position, before, after, ...HISTORY_FIELDS.map((name) => event[name])];
+  });
+  await insertRows(tx, { table: 'history', columns: HISTORY_COLUMNS }, events);
+  return stored;
+}
+
+export async function saveCommit(commit: Commit, { changes, history }: Posted): Promise<StoredBytes> {
   const { tx, farmId, version } = commit;
   const tables = TABLE_NAMES.filter((name) => changes.some(({ table }) => table === name));
   for (const name of tables) {
@@ -62,18 +80,11 @@ export async function saveCommit(commit: Commit, { changes, history }: Posted): 
     );
   }
 
-  const events = history.map((event, position) => [
-    farmId,
-    version,
-    position,
-    JSON.stringify(event.before),
-    JSON.stringify(event.after),
-    ...HISTORY_FIELDS.map((name) => event[name]),
-  ]);
-  await insertRows(tx, { table: 'history', columns: HISTORY_COLUMNS }, events);
+  const stored = await saveHistory(commit, history);
 
   const token = randomBytes(9).toString('base64url');
   await insertRows(tx, { table: 'commits', columns: ['farmId', 'version', 'token', 'rowCount', 'tables'] }, [
     [farmId, version, token, changes.length, tables.join()],
   ]);
+  return stored;
 }

@@ -2,7 +2,9 @@ import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
+import { openDatabase } from '../db/open-database';
 import { createLog } from '../log';
+import { readSettings } from '../settings';
 import { createTestStorage, POSTGRES_URL } from '../testing/test-database';
 import { startTestServer } from '../testing/test-server';
 
@@ -32,10 +34,11 @@ test.skipIf(POSTGRES_URL)(
 /** Stands between the server and PostgreSQL, so that a test can pull the plug. */
 async function startRelay(target: URL) {
   const sockets = new Set<Socket>();
+  let isSilent = false;
   const relay = createServer((near) => {
     const far = connect(Number(target.port || 5432), target.hostname);
     for (const socket of [near, far]) sockets.add(socket.on('error', () => socket.destroy()));
-    near.pipe(far).pipe(near);
+    if (!isSilent) near.pipe(far).pipe(near);
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
   const { port } = relay.address() as AddressInfo;
@@ -44,6 +47,11 @@ async function startRelay(target: URL) {
     stop() {
       relay.close();
       for (const socket of sockets) socket.destroy();
+    },
+    /** Passes nothing on and closes nothing, as a cut cable does. */
+    silence() {
+      isSilent = true;
+      for (const socket of sockets) socket.unpipe().pause();
     },
     start: () => once(relay.listen(port, '127.0.0.1'), 'listening'),
   };
@@ -78,5 +86,26 @@ test.runIf(POSTGRES_URL)(
     await relay.start();
     for (const id of ids) expect((await save(id)).status).toBe(201);
     expect(await owner.list('/tickets')).toHaveLength(20);
+  },
+);
+
+test.runIf(POSTGRES_URL)(
+  'a link that goes silent is a 503 within its limit, and the server still stops',
+  async () => {
+    const storage = await createTestStorage();
+    const relay = await startRelay(new URL(storage.env.DATABASE_URL));
+    onTestFinished(async () => {
+      relay.stop();
+      await storage.remove();
+    });
+    const env = { ...storage.env, DATABASE_URL: relay.url };
+    const database = await openDatabase(readSettings(env), { lockMs: 2000, silenceMs: 2000 });
+    const server = await startTestServer(env, { log, database });
+    const { owner } = await server.createFarm();
+    await Promise.all([owner.list('/tickets'), owner.list('/bins'), owner.list('/buyers')]);
+
+    relay.silence();
+    expect((await owner.send('POST', '/tickets', { status: 'draft' })).status).toBe(503);
+    await server.close();
   },
 );

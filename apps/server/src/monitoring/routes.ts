@@ -1,6 +1,6 @@
 import { EVENT_NAMES } from '@grain/sync';
 import { z } from 'zod';
-import { isSignUpOpen } from '../accounts/users';
+import { isSignUpOpen } from '../accounts/sign-up';
 import { DONE, doneSchema } from '../http/answers';
 import { damaged } from '../http/api-error';
 import type { App } from '../http/app-type';
@@ -54,10 +54,10 @@ export function monitoringRoutes(app: App, services: Services): void {
       config: { access: 'public' },
       schema: { tags, summary: 'What this server has switched on', response: { 200: flagsSchema } },
     },
-    async () => ({
+    async (request) => ({
       ai_extraction_enabled: settings.aiExtractionEnabled,
       mail_enabled: mailer !== undefined,
-      sign_up_open: await isSignUpOpen(services),
+      sign_up_open: await isSignUpOpen(services, request),
     }),
   );
 

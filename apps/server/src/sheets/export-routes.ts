@@ -26,7 +26,7 @@ export function exportRoutes(app: App, services: Services): void {
       app.get(
         `/farms/:farmId/exports/${name}`,
         {
-          config: { access: TABLES[table].open === 'nothing' ? 'finance' : 'member' },
+          config: { access: TABLES[table].open === 'nothing' ? 'finance' : 'member', turns: 'exports' },
           schema: {
             ...about,
             querystring,
@@ -49,7 +49,10 @@ export function exportRoutes(app: App, services: Services): void {
 
   app.get(
     '/farms/:farmId/exports/everything.zip',
-    { config: { access: 'owner' }, schema: { ...about, summary: 'Every record and photo, as a ZIP' } },
+    {
+      config: { access: 'owner', turns: 'exports' },
+      schema: { ...about, summary: 'Every record and photo, as a ZIP' },
+    },
     async (request, reply) => {
       const zip = await turns.take(() => zipEverything(services, callerOf(request)));
       return asFile(reply, 'everything.zip', 'application/zip').send(zip);

@@ -67,7 +67,7 @@ export function importRoutes(app: App, services: Services): void {
     app.post(
       `/farms/:farmId/imports/${kind}`,
       {
-        config: { access: IMPORTS[kind].permission },
+        config: { access: IMPORTS[kind].permission, turns: 'imports' },
         bodyLimit: SHEET_LIMITS.fileBytes,
         schema: {
           tags: ['imports'],

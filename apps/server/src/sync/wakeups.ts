@@ -37,6 +37,7 @@ export class Wakeups {
       connectionString: settings.databaseUrl,
       connectionTimeoutMillis: 10_000,
       keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
     });
     this.listener = client;
     const lost = (err: unknown): void => {
@@ -73,6 +74,8 @@ export class Wakeups {
   private async hangUp(): Promise<void> {
     const client = this.listener;
     this.listener = undefined;
+    // Over a silent link, no goodbye is ever answered.
+    setTimeout(() => client?.connection.stream.destroy(), RECONNECT_MS).unref();
     await client?.end().catch(() => undefined);
   }
 }

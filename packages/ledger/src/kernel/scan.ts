@@ -3,7 +3,7 @@ import { positionIn } from './position';
 import { indexIn, type Row, type TableName } from './tables';
 
 const FIRST_PAGE = 64;
-const LARGEST_PAGE = 4096;
+export const LARGEST_PAGE = 4096;
 
 export async function first<T extends TableName>(
   farm: FarmReader,
