@@ -11,6 +11,7 @@ import {
   type UncheckedCommand,
 } from '@grain/ledger';
 import { SqlFarm } from '../db/sql-farm';
+import { LIMITS } from '../limits';
 import type { Services } from '../services';
 import { FieldWrites } from '../sync/field-writes';
 import { commitToFarm } from './commit';
@@ -49,7 +50,7 @@ export function writeFarm<T>(
   return commitToFarm(services, caller.farmId, async (commit) => {
     const member = await checkMember(commit.tx, caller);
     const stored = new SqlFarm(commit.tx, commit.farmId);
-    const posting = new Posting(stored);
+    const posting = new Posting(stored, LIMITS.changedRows);
     const moment = new Date(services.now());
     const [now, serverToday] = [moment.toISOString(), localDay(moment)];
     const fieldWrites = new FieldWrites();

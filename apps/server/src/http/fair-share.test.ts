@@ -102,3 +102,23 @@ test('an account creates only so many farms', async () => {
     201, 201, 409, 201,
   ]);
 });
+
+test('a merge that would change too many records is refused whole, and the other way round goes through', async () => {
+  const { owner } = await server.createFarm();
+  for (const id of ['large', 'small']) await owner.post('/buyers', { id, name: id });
+  const rows = Array.from({ length: 100 }, (_, at) => `${at},2026-10-12,${at ? 'large' : 'small'},Corn,900`);
+  await owner.ok(
+    'POST',
+    '/imports/tickets',
+    Buffer.from(['Ticket,Date,Buyer,Crop,Bushels', ...rows].join('\n')),
+  );
+  lower(LIMITS, { changedRows: 80 });
+  const refused = await owner.send('POST', '/buyers/large/merge', { intoId: 'small' });
+  expect(refused.body.error.code).toBe('too_many_changes');
+  expect(await owner.list('/tickets?buyerId=large')).toHaveLength(99);
+  await owner.post('/buyers/small/merge', { intoId: 'large' });
+  lower(LIMITS, { changedRows: 1000 });
+  await owner.post('/buyers', { id: 'third', name: 'third' });
+  await owner.post('/buyers/large/merge', { intoId: 'third' });
+  expect(await owner.list('/tickets?buyerId=third')).toHaveLength(100);
+});

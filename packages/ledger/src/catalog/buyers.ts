@@ -1,6 +1,6 @@
 import { byId, defineCommand, missing, nothingElse } from '../kernel/command';
 import { done, hasHistory, invalidField, notFound } from '../kernel/outcome';
-import { first } from '../kernel/scan';
+import { eachPage, first } from '../kernel/scan';
 import type { IndexName, Row, TableName } from '../kernel/tables';
 import { itemById } from '../lists/names';
 import type { Ticket } from '../tickets/records';
@@ -41,10 +41,12 @@ export const mergeBuyer = defineCommand({
     if (merged.id === kept.id) return done(kept.id);
 
     for (const table of BUYERS_TABLES) {
-      for (const row of await farm.range(table, { index: 'byBuyer', key: [merged.id] })) {
-        if (table === 'tickets') await writeTicket(work, { ...(row as Ticket), buyerId: kept.id });
-        else await farm.put<Moved>(table, { ...row, buyerId: kept.id });
-      }
+      await eachPage(farm, table, { index: 'byBuyer', key: [merged.id] }, async (rows) => {
+        for (const row of rows) {
+          if (table === 'tickets') await writeTicket(work, { ...(row as Ticket), buyerId: kept.id });
+          else await farm.put<Moved>(table, { ...row, buyerId: kept.id });
+        }
+      });
     }
     const aliases = await farm.range('buyers', { index: 'byAlias', key: [merged.id] });
     for (const alias of [merged, ...aliases]) await farm.put('buyers', { ...alias, aliasOf: kept.id });

@@ -1,15 +1,18 @@
 import type { z } from 'zod';
 import type { Context, Work } from '../kernel/command';
 import type { Change, FarmReader } from '../kernel/farm-reader';
-import { forbidden, invalid, invalidField, type Outcome, type Problem } from '../kernel/outcome';
+import { blocked, forbidden, invalid, invalidField, type Outcome, type Problem } from '../kernel/outcome';
 import { may } from '../kernel/permission';
 import { remembering } from '../kernel/remembering';
-import { StagedFarm } from '../kernel/staged-farm';
+import { StagedFarm, TooManyChanges } from '../kernel/staged-farm';
 import { resum, totalsMovedBy } from '../money/totals';
 import type { Member } from '../team/records';
 import { definitionOf, type UncheckedCommand } from './commands';
 import { changedSince, flagConflicts } from './conflicts';
 import { type HistoryEvent, historyOf } from './history';
+
+const TOO_MANY_CHANGES =
+  'That changes too many records at once. Do it in smaller parts, or merge the one with fewer loads into the other';
 
 export interface Posted {
   changes: Change[];
@@ -33,7 +36,11 @@ export class Posting {
   private readonly history: HistoryEvent[] = [];
   private readonly staleTotals = new Set<string>();
 
-  constructor(farm: FarmReader) {
+  /** `room` is how many rows its commands may change in all, which bounds its memory. */
+  constructor(
+    farm: FarmReader,
+    private room: number = Infinity,
+  ) {
     this.staged = new StagedFarm(remembering(farm));
   }
 
@@ -57,12 +64,15 @@ export class Posting {
     const changed = seen && before ? changedSince(definition, seen, before, context.actor) : [];
     const work: Work = { farm, confirmed: confirm, seen, changedSince: changed, ...context };
     let outcome: Outcome;
-    farm.begin();
+    farm.begin(this.room);
     try {
       outcome = await definition.run(work, parsed.data);
       if (outcome.ok && before)
         outcome.notices.push(...(await flagConflicts(work, definition, command, before)));
       if (outcome.ok) this.keep(command.name, context);
+    } catch (error) {
+      if (!(error instanceof TooManyChanges)) throw error;
+      return blocked('too_many_changes', TOO_MANY_CHANGES);
     } finally {
       farm.rollBack();
     }
@@ -89,6 +99,7 @@ export class Posting {
 
   private keep(command: string, context: Pick<Context, 'actor' | 'now' | 'entry'>): void {
     const changes = this.staged.commit();
+    this.room -= changes.length;
     for (const id of changes.flatMap(totalsMovedBy)) this.staleTotals.add(id);
     const authorship = { command, userId: context.actor.id, at: context.now, entry: context.entry };
     for (const event of historyOf(changes, authorship)) this.history.push(event);

@@ -13,6 +13,22 @@ export async function first<T extends TableName>(
   return (await farm.range(table, { limit: 1, ...selection }))[0];
 }
 
+/** Hands a selection to `take` in pages that grow, until it answers false. One that stops early has loaded little. */
+export async function eachPage<T extends TableName>(
+  farm: FarmReader,
+  table: T,
+  { limit: firstPage = FIRST_PAGE, ...selection }: Query<T>,
+  take: (rows: Row<T>[]) => boolean | Promise<void>,
+): Promise<void> {
+  let { after } = selection;
+  for (let size = firstPage; ; size = Math.min(size * 4, LARGEST_PAGE)) {
+    const rows = await farm.range(table, { ...selection, after, limit: size });
+    const last = rows[size - 1];
+    if ((await take(rows)) === false || !last) return;
+    after = positionIn(indexIn(farm.tables, table, selection.index), last);
+  }
+}
+
 /** The first `limit` rows that pass a test which no index answers, reading no more of the table than it must. */
 export async function scan<T extends TableName>(
   farm: FarmReader,
@@ -21,13 +37,9 @@ export async function scan<T extends TableName>(
   passes: (row: Row<T>) => boolean,
 ): Promise<Row<T>[]> {
   const found: Row<T>[] = [];
-  let { after } = selection;
-  const firstPage = Math.min(Math.max(FIRST_PAGE, limit), LARGEST_PAGE);
-  for (let size = limit === Infinity ? FIRST_PAGE : firstPage; ; size = Math.min(size * 4, LARGEST_PAGE)) {
-    const rows = await farm.range(table, { ...selection, after, limit: size });
-    for (const row of rows) if (passes(row) && found.push(row) >= limit) return found;
-    const last = rows[size - 1];
-    if (!last) return found;
-    after = positionIn(indexIn(farm.tables, table, selection.index), last);
-  }
+  const firstPage = limit === Infinity ? FIRST_PAGE : Math.min(Math.max(FIRST_PAGE, limit), LARGEST_PAGE);
+  await eachPage(farm, table, { ...selection, limit: firstPage }, (rows) =>
+    rows.every((row) => !passes(row) || found.push(row) < limit),
+  );
+  return found;
 }

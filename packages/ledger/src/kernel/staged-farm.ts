@@ -5,6 +5,8 @@ import { MemoryTables } from './memory-tables';
 import { compareRows } from './position';
 import { indexIn, type Row, type TableName, type Tables } from './tables';
 
+export class TooManyChanges extends Error {}
+
 /**
  * Writes laid over a farm that does not change meanwhile. It makes a command all-or-nothing, lets a batch reach
  * SQL in one go, and shows a device's unsent work on top of the server's copy.
@@ -17,6 +19,7 @@ export class StagedFarm implements FarmReader {
   private readonly touched = new Map<TableName, Set<string>>();
   /** Each row written since `begin`, as it was then and as it is now. */
   private journal: Map<string, Change> | undefined;
+  private room = Infinity;
 
   constructor(private readonly base: FarmReader) {
     this.tables = base.tables;
@@ -79,8 +82,9 @@ export class StagedFarm implements FarmReader {
     for (const { table, id, before, after } of changes) this.stage(table, id, before, after);
   }
 
-  /** Starts a step that can be taken back. */
-  begin(): void {
+  /** Starts a step that can be taken back. Changing more than `room` rows in it throws `TooManyChanges`. */
+  begin(room: number = Infinity): void {
+    this.room = room;
     this.journal = new Map();
   }
 
@@ -113,6 +117,7 @@ export class StagedFarm implements FarmReader {
     if (this.journal) {
       const key = `${table} ${id}`;
       const earlier = this.journal.get(key);
+      if (!earlier && this.journal.size >= this.room) throw new TooManyChanges();
       this.journal.set(key, { table, id, before: earlier ? earlier.before : before, after } as Change);
     }
     if (!this.isTouched(table, id)) {

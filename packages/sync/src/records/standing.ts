@@ -7,6 +7,7 @@ export interface Standing {
   member: Member | null;
   access: 'member' | 'suspended' | 'removed';
   epoch?: number;
+  /** The server's clock, but never moving on faster than the device's did. What is kept for a restore expires by it. */
   serverNow: number;
   syncedAt: number | null;
 }
@@ -14,7 +15,9 @@ export interface Standing {
 export const NEVER_SYNCED: Standing = { member: null, access: 'member', serverNow: 0, syncedAt: null };
 
 export function standingAfter(before: Standing, { member, epoch, now }: Answer, syncedAt: number): Standing {
-  return { member: kept(before.member, member), access: 'member', epoch, serverNow: now, syncedAt };
+  const elapsed = before.syncedAt === null ? Infinity : Math.max(0, syncedAt - before.syncedAt);
+  const serverNow = Math.min(now, before.serverNow + elapsed);
+  return { member: kept(before.member, member), access: 'member', epoch, serverNow, syncedAt };
 }
 
 export function lacksFinance({ member, access }: Standing): boolean {
