@@ -27,6 +27,8 @@ export const DAILY_BYTES: Record<'photos' | 'replacedPhotos' | 'history' | 'edit
 export const TURNS = {
   writes: { atOnce: 1, waitMs: MINUTE / 2 },
   reads: { atOnce: 3, waitMs: MINUTE / 2 },
+  /** For each photo, not each farm. */
+  photos: { atOnce: 1, waitMs: MINUTE },
   imports: { atOnce: 1, waitMs: 5 * MINUTE },
   exports: { atOnce: 2, waitMs: 5 * MINUTE },
   /** Larger than a JSON body may be. */

@@ -28,7 +28,7 @@ export interface Services {
   /** Tells of each commit. The prefix keeps a farm whose id is `error` from being taken for one. */
   commits: EventEmitter<CommitEvents>;
   /** Taken before a connection to the database, which a farm that only waits must not hold. */
-  turns: Record<'writes' | 'reads', FarmTurns>;
+  turns: Record<'writes' | 'reads' | 'photos', FarmTurns>;
   allowances: Allowances;
   mailer: Mailer | undefined;
   log: FastifyBaseLogger;
@@ -47,7 +47,11 @@ export async function createServices(settings: Settings, given: Partial<Services
     backupStore: await openStore(settings.backupStore),
     backupState: {},
     health: { isDamaged: false },
-    turns: { writes: new FarmTurns(TURNS.writes), reads: new FarmTurns(TURNS.reads) },
+    turns: {
+      writes: new FarmTurns(TURNS.writes),
+      reads: new FarmTurns(TURNS.reads),
+      photos: new FarmTurns(TURNS.photos),
+    },
     allowances: new Allowances(),
     mailer: createMailer(settings),
     passwordCost: PASSWORD_COST,

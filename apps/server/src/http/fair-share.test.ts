@@ -94,6 +94,27 @@ test('an account that has sent a day of edits is told to wait, and nobody else i
   await driver.patch('/tickets/load', { note: 'More' });
 });
 
+test("an account that has replaced a day's photos may still send new ones", async () => {
+  const { owner } = await server.createFarm();
+  for (const id of ['old', 'new']) await owner.post('/tickets', { id, status: 'draft' });
+  lower(DAILY_BYTES, { replacedPhotos: 1000 });
+  const put = async (id: string, fill: string) =>
+    (
+      await owner.send(
+        'PUT',
+        `/tickets/${id}/photo`,
+        Buffer.concat([JPEG, Buffer.alloc(1000, fill)]),
+        AS_JPEG,
+      )
+    ).status;
+  expect([
+    await put('old', 'a'),
+    await put('old', 'b'),
+    await put('old', 'c'),
+    await put('new', 'a'),
+  ]).toEqual([200, 200, 429, 200]);
+});
+
 test('an account creates only so many farms', async () => {
   const person = await server.signUp();
   lower(LIMITS, { farmsPerAccount: 2 });

@@ -19,7 +19,7 @@ export function replacedKey(key: string, tag: string): string {
   return `${dir}/replaced/${name}.${tag}${ext}`;
 }
 
-export function photosIn(store: FileStore): Photos {
+export function photosIn(store: Pick<FileStore, 'read' | 'write'>): Photos {
   return {
     read: (key) => store.read(key),
     async write(key, bytes) {

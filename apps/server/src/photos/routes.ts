@@ -12,6 +12,7 @@ import { accepted } from '../records/refusals';
 import { paymentsOfSettlement } from '../records/settlements';
 import type { Services } from '../services';
 import { photoTag } from './photos';
+import { storePhoto } from './store-photo';
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
@@ -53,6 +54,9 @@ function addSubject(app: App, services: Services, { folder, access, mayHavePhoto
       schema: {
         ...about,
         summary: 'Store a photo, sent as image/jpeg',
+        querystring: z.object({
+          resent: z.stringbool().optional().describe('After a restore: leave a photo that replaced this one'),
+        }),
         response: { 200: z.object({ photoKey: z.string() }) },
       },
     },
@@ -62,12 +66,14 @@ function addSubject(app: App, services: Services, { folder, access, mayHavePhoto
         throw new ApiError(400, 'invalid', 'A photo must be a JPEG, sent as image/jpeg.');
       }
       const photoKey = keyOf(params);
-      // Under the farm's lock, so that of two photos sent at once, the one that loses is still kept.
-      await writeFarm(services, callerOf(request), async (write) => {
-        if (!(await mayHavePhoto(write.farm, params.id)))
-          accepted(await write.run(attach(params.id), { arrival: 'asked' }));
-        await photos.write(photoKey, jpeg);
-      });
+      const caller = callerOf(request);
+      const isNamed = await readFarm(services, caller, ({ farm }) => mayHavePhoto(farm, params.id));
+      await storePhoto(services, caller, { key: photoKey, bytes: jpeg, isResent: request.query.resent });
+      if (!isNamed) {
+        await writeFarm(services, caller, async (write) =>
+          accepted(await write.run(attach(params.id), { arrival: 'asked' })),
+        );
+      }
       return reply.header('etag', `"${photoTag(jpeg)}"`).send({ photoKey });
     },
   );

@@ -93,7 +93,7 @@ describe("a device's photos", () => {
     expect(await other.photos.load(photo)).toEqual(jpegOf('second'));
   });
 
-  it("are kept with their commands for 30 days by the server's clock, and then let go", async () => {
+  it('are kept with their commands until both clocks say 30 days, and then let go', async () => {
     const { app, command, photo } = await setUp();
     await app.do(command);
     await app.photos.save(photo, jpegOf('first'));
@@ -105,6 +105,14 @@ describe("a device's photos", () => {
     await app.sync();
     expect(kept()).toEqual([1, true]);
 
+    // The server's clock is wrong for a moment.
+    server.advance(31 * DAY);
+    await app.sync();
+    server.advance(-31 * DAY);
+    await app.sync();
+    expect(kept()).toEqual([1, true]);
+
+    app.phone.clockOffMs += 2 * DAY;
     server.advance(2 * DAY);
     await app.sync();
     expect(kept()).toEqual([0, false]);

@@ -1,5 +1,6 @@
 import { TABLE_NAMES } from '@grain/ledger';
 import { describe, expect, it, vi } from 'vitest';
+import { photosIn } from '../photos/photos';
 import { Client, PASSWORD } from '../testing/client';
 import { sharedServer } from '../testing/shared-server';
 import { afterRestore } from './after-restore';
@@ -11,7 +12,10 @@ let photos = new Map<string, Buffer>();
 const server = await sharedServer(
   {},
   {
-    photos: { read: async (key) => photos.get(key), write: async (key, jpeg) => void photos.set(key, jpeg) },
+    photos: photosIn({
+      read: async (key) => photos.get(key),
+      write: async (key, jpeg) => void photos.set(key, jpeg),
+    }),
   },
 );
 const { database, now } = server.services;
@@ -78,6 +82,21 @@ const newContract = (buyerId: string) =>
   }) as const;
 
 describe('after a restore', () => {
+  it('a retake comes back, and the photo that it replaced does not', async () => {
+    const { farmId, old, office, cab, comeBack, rest, confirm } = await setUp();
+    const photo = { kind: 'ticket', id: old } as const;
+    await cab.photos.save(photo, jpegOf('blurred'));
+    await cab.sync();
+    const restore = await backUp(farmId);
+    await office.photos.save(photo, jpegOf('retaken'));
+    await office.sync();
+
+    await restore();
+    await confirm();
+    await comeBack(office, cab);
+    expect((await (await rest()).send('GET', `/tickets/${old}/photo`)).text).toContain('retaken');
+  });
+
   it("a driver's tickets and photos come back once an Owner confirms him", async () => {
     const { links, cab, restore, comeBack, rest, confirm } = await setUp();
     const id = await cab.do(newTicket(links));

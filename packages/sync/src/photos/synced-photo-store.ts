@@ -88,7 +88,7 @@ export class SyncedPhotoStore implements PhotoStore, Belongings {
         try {
           await this.advance(photo);
         } catch (thrown) {
-          if (!isRefusal(thrown, 400, 401, 403, 404, 409, 413, 507)) return false;
+          if (!isRefusal(thrown, 400, 401, 403, 404, 409, 413, 429, 507)) return false;
           error = thrown.message;
           if (thrown.status === 401 || thrown.status === 507) break;
         }
@@ -137,13 +137,15 @@ export class SyncedPhotoStore implements PhotoStore, Belongings {
   /** Answers the photo's next state. */
   private async send(photo: OwnPhoto, now: number): Promise<OwnPhoto | null> {
     const uploaded: OwnPhoto = { ...photo, state: 'uploaded', since: now };
-    // A photo that a restored server still has, or has a later crop of, is left alone.
-    if (photo.state === 'check' && (await this.get(photo.subject, photo.etag)) !== null) return uploaded;
+    const isResent = photo.state === 'check';
+    // A restored server may have another photo. Only it can tell a later crop from the one that this replaced.
+    if (isResent && (await this.get(photo.subject, photo.etag)) === 'unchanged') return uploaded;
     const body = await this.device.files.read(photo.path);
     if (!body) return null;
     const etag = await this.server.send({
       ...this.callFor(photo.subject, { 'content-type': 'image/jpeg' }),
       method: 'PUT',
+      ...(isResent && { query: { resent: 'true' } }),
       body,
       read: (response) => nothing(response).then(() => response.headers.get('etag')),
     });

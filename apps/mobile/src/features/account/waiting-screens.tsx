@@ -78,7 +78,7 @@ export function NoAccessScreen({
       lead={
         isRemoved
           ? 'The farm’s records have been taken off this device. The tickets that you sent stay with the farm.'
-          : `${name} was restored from a backup. Ask an Owner to confirm you, under Settings and Team.`
+          : `${name} was restored from a backup. Ask an Owner to confirm you, under Settings and Team. If no Owner can get in, ask whoever restored it.`
       }
     >
       {unsent ? (

@@ -35,6 +35,7 @@ import {
   Text,
 } from '@/ui';
 
+import { BackupPanel } from './backup-panel';
 import { ChangePasswordSheet } from './change-password-sheet';
 import { RenameFarmSheet } from './rename-farm-sheet';
 
@@ -138,6 +139,7 @@ export const SettingsScreen = steady(function SettingsScreen(): ReactElement {
           <Links title="Lists" links={LISTS} />
         </Stack>
         <Stack>
+          {isOwner && <BackupPanel />}
           <Later>
             <Links title="Records" links={RECORDS} />
             <Links title="This device" links={DEVICE} />
