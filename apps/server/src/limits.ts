@@ -9,7 +9,7 @@ export const LIMITS = {
   usualPageRows: 200,
   passwordLength: 256,
   eventsPerRequest: 100,
-  farmsPerAccount: 100,
+  farmsPerAccount: 500,
   /** In one request or push. A write is held in memory until it commits. */
   changedRows: 40_000,
   stalledDownloadMs: MINUTE,
