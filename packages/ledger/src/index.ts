@@ -55,14 +55,14 @@ export * from './contracts/progress';
 
 export { type TicketChanges, ticketFields, type TicketInput } from './tickets/changes';
 export { deliveriesOf } from './tickets/deliveries';
-export { twinsOf } from './tickets/duplicates';
+export { savedTwinsOf, twinsOf } from './tickets/duplicates';
 export { blankTicket, figureTicket, problemsWith } from './tickets/figure';
 export * from './tickets/average-load';
 export * from './tickets/fields';
 export * from './tickets/find';
 export { numberKeyOf, plainNumber } from './tickets/number';
 export { AT_ELEVATOR, bushelsOnContract, type SizedPart, sizedParts } from './tickets/parts';
-export { aiMarkOf, readingOn, ticketFieldOf, wasRead, withChecked } from './tickets/ai-fields';
+export { aiMarkOf, isSameBushels, readingOn, wasRead } from './tickets/ai-fields';
 export * from './tickets/doubts';
 export { withFarmNames } from './tickets/read-ticket';
 export * from './tickets/reading';

@@ -9,7 +9,11 @@ import { type FieldReading, mapFields, READ_FIELDS, type ReadField, type Reading
 import type { AiField, Ticket } from './records';
 
 /** Elevators round bushels in their own ways, and a difference this small is not shrink. */
-export const ROUNDING_BU = 0.015;
+const ROUNDING_BU = 0.015;
+
+export function isSameBushels(printed: number, other: number | null): boolean {
+  return other !== null && Math.abs(printed - other) <= ROUNDING_BU;
+}
 
 /** The field of a ticket that each read field fills. */
 export function ticketFieldOf<Field extends ReadField>(
@@ -39,19 +43,6 @@ export function isUntyped(ticket: Ticket, field: ReadField): boolean {
   if (field === 'netLbs' && ticket.grossLbs !== null && ticket.tareLbs !== null) return true;
   const own = ticketFieldOf(field);
   return ticket[own] === (ticket.aiFields[own]?.value ?? null);
-}
-
-/** A person who gives a field has looked at it, even if they give what the reader did. */
-export function withChecked(draft: Ticket, givenFields: readonly string[]): Ticket {
-  const isGiven = (field: ReadField): boolean =>
-    givenFields.includes(ticketFieldOf(field)) ||
-    (field === 'contractNo' && givenFields.includes('allocations'));
-  const checked = draft.status === 'draft' && wasRead(draft) ? READ_FIELDS.filter(isGiven) : [];
-  if (checked.length === 0) return draft;
-  const aiFields = { ...draft.aiFields };
-  for (const field of checked)
-    aiFields[field] = { value: null, confidence: 0, ...aiFields[field], isChecked: true };
-  return { ...draft, aiFields };
 }
 
 /** The Draft with only what was typed: for a new reading, or a new photo that may be of another ticket. */
@@ -85,34 +76,34 @@ function asMarked(mark: AiField | undefined): FieldReading<string | number> {
   return value === null ? { state: 'unread', box } : { state: 'read', value, confidence, box };
 }
 
-function fieldOn(draft: Ticket, field: ReadField): FieldReading<string | number> {
-  const own = ticketFieldOf(field);
-  const [value, mark] = [draft[own], markOf(draft, field)];
+function fieldOn(
+  draft: Ticket,
+  field: ReadField,
+  confirmed: readonly ReadField[],
+): FieldReading<string | number> {
+  const [value, mark] = [draft[ticketFieldOf(field)], markOf(draft, field)];
   const checked = { state: 'checked', value, box: mark?.box } as const;
-  if (draft.aiFields[field]?.isChecked) return checked;
+  if (confirmed.includes(field) || !isUntyped(draft, field)) return checked;
 
-  if (field === 'netBushels') {
-    if (draft.overriddenBy === 'person') return checked;
-    const printed = mark?.value;
-    const isSetAside =
-      typeof printed === 'number' && Math.abs(printed - (draft.netBushels ?? 0)) > ROUNDING_BU;
-    return isSetAside ? { state: 'outdated', value: printed, box: mark?.box } : asMarked(mark);
+  if (
+    field === 'netBushels' &&
+    typeof mark?.value === 'number' &&
+    !isSameBushels(mark.value, draft.netBushels)
+  ) {
+    return { state: 'outdated', value: mark.value, box: mark.box };
   }
   if (field === 'netLbs' && draft.grossLbs !== null && draft.tareLbs !== null) {
-    const weights = [fieldOn(draft, 'grossLbs'), fieldOn(draft, 'tareLbs')];
+    const weights = [fieldOn(draft, 'grossLbs', confirmed), fieldOn(draft, 'tareLbs', confirmed)];
     const checks = weights.filter(({ state }) => state === 'checked').length;
-    return checks === 2 || (checks === 1 && mark?.value === value) ? checked : asMarked(mark);
+    if (checks === 2 || (checks === 1 && mark?.value === value)) return checked;
   }
-  // A name that matched no record has no id to compare. Review offers one, and that is not typing.
-  const isOnlyPrinted = mark?.value && !draft.aiFields[own];
-  if (isOnlyPrinted)
-    return field === 'crop' && value === null ? { state: 'unread', box: mark.box } : asMarked(mark);
-  return isUntyped(draft, field) ? asMarked(mark) : checked;
+  // A crop that the farm lacks cannot go into the field.
+  return field === 'crop' && mark && value === null ? { state: 'unread', box: mark.box } : asMarked(mark);
 }
 
-/** A Draft's reading as it stands, with what people have typed and checked since. */
-export function readingOn(draft: Ticket): Reading {
-  return { fields: mapFields((field) => fieldOn(draft, field)), scaleBushels: draft.scaleBushels };
+/** A Draft's reading as it stands, with what people have typed since, and what they have `confirmed` as it was read. */
+export function readingOn(draft: Ticket, confirmed: readonly ReadField[] = []): Reading {
+  return { fields: mapFields((field) => fieldOn(draft, field, confirmed)), scaleBushels: draft.scaleBushels };
 }
 
 /** A saved ticket keeps what was read. The rest is for Review, and is most of a scan's bytes on every device. */

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { editTicket, farmWithCorn } from '../testing';
-import { readingOn, withChecked } from './ai-fields';
+import { readingOn } from './ai-fields';
 import { doubtsOf, HIGHLIGHT_BELOW } from './doubts';
 import { READ_FIELDS } from './reading';
 import { readingOf, resultOf, resultSchema } from './reading-result';
@@ -66,10 +66,10 @@ test.each([
   },
 );
 
-test('giving a field ends its doubt, even with the figure that was read', async () => {
+test('confirming a field ends its doubt, even with the figure that was read', async () => {
   const { draft } = await draftOf({ ...CLEAR, moisturePct: null, confidence: { tareLbs: 0.5, buyer: 0.5 } });
-  const checked = withChecked(draft(), ['tareLbs', 'moisturePct']);
-  expect(Object.keys(doubtsOf(readingOn(checked)))).toEqual(['buyer']);
+  const checked = readingOn(draft(), ['tareLbs', 'moisturePct']);
+  expect(Object.keys(doubtsOf(checked))).toEqual(['buyer']);
 });
 
 test('typing the weights that glare hid keeps the printed bushels, since the net is the same', async () => {

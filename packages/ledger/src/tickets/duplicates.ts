@@ -17,7 +17,7 @@ export async function twinsOf(farm: FarmReader, { id, ticketNo, buyerId }: Numbe
   );
 }
 
-async function savedTwinsOf(farm: FarmReader, ticket: Numbered): Promise<Ticket[]> {
+export async function savedTwinsOf(farm: FarmReader, ticket: Numbered): Promise<Ticket[]> {
   return (await twinsOf(farm, ticket)).filter(({ status }) => status === 'reviewed');
 }
 

@@ -3,7 +3,7 @@ import type { FarmReader } from '../kernel/farm-reader';
 import { done, notFound } from '../kernel/outcome';
 import { matchCrop } from '../lists/crop-names';
 import { matchBuyer } from '../lists/match-buyer';
-import { isUntyped, ROUNDING_BU, withoutReading } from './ai-fields';
+import { isSameBushels, isUntyped, withoutReading } from './ai-fields';
 import type { TicketChanges } from './changes';
 import { figureTicket } from './figure';
 import { plainNumber } from './number';
@@ -76,7 +76,7 @@ function withPrintedBushels(draft: Ticket, { fields }: Reading): Ticket {
     (!isUntyped(draft, 'grossLbs') || !isUntyped(draft, 'tareLbs') || !isUntyped(draft, 'netLbs')) &&
     draft.netLbs !== (valueIn(fields.netLbs) ?? draft.netLbs);
   if (printed === null || isReweighed || !isUntyped(draft, 'netBushels')) return draft;
-  const isScale = Math.abs(printed - (draft.scaleBushels ?? 0)) <= ROUNDING_BU;
+  const isScale = isSameBushels(printed, draft.scaleBushels);
   return isScale ? draft : { ...draft, netBushels: printed, overriddenBy: 'reader' };
 }
 

@@ -25,7 +25,6 @@ export const aiFieldSchema = z.object({
   /** Null, on a Draft, for what is printed but was not read. */
   value: z.union([z.string(), z.number()]).nullable(),
   confidence: z.number(),
-  isChecked: z.literal(true).optional(),
   box: boxSchema.optional(),
 });
 

@@ -1,4 +1,4 @@
-import type { Ticket } from '@grain/ledger';
+import { type Ticket, wasRead } from '@grain/ledger';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Crop from 'lucide-react-native/icons/crop';
@@ -14,6 +14,8 @@ import { retakePhoto } from './open-ticket';
 
 /** Above the fields, the photo grows with the window's width, until it would hide them all. */
 const HEIGHT_PER_WIDTH = 0.56;
+/** A Draft's doubts each have their own strip of it, and need the room. */
+const READ_HEIGHT_PER_WIDTH = 0.34;
 const MOST_HEIGHT = 380;
 /** In less, Crop and Retake share a line only without their icons. */
 const ICONS_WIDTH = 375;
@@ -43,7 +45,8 @@ export function BesidePhoto({ ticket, photo, notices, children }: BesidePhotoPro
   const isBeside = width >= size.wide && hasPhoto;
   const hasIcons = width / useTextScale() >= ICONS_WIDTH;
   const page = usePageStyle(hasPhoto ? 'page' : 'form');
-  const height = Math.min(MOST_HEIGHT, Math.round(width * HEIGHT_PER_WIDTH));
+  const share = ticket.status === 'draft' && wasRead(ticket) ? READ_HEIGHT_PER_WIDTH : HEIGHT_PER_WIDTH;
+  const height = Math.min(MOST_HEIGHT, Math.round(width * share));
   const mayEdit = useMayEdit(ticket);
   const retake = (): void => retakePhoto(ticket.id);
   const crop = (): void => router.push(`/tickets/${ticket.id}/crop`);

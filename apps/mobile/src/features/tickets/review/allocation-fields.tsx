@@ -1,4 +1,4 @@
-import { formatTwoDecimals } from '@grain/ledger';
+import { aiMarkOf, formatTwoDecimals } from '@grain/ledger';
 import Split from 'lucide-react-native/icons/split';
 import { Fragment, type ReactElement } from 'react';
 
@@ -29,7 +29,7 @@ interface AllocationProps {
 }
 
 function PartFields({ at, lookOf, choices }: AllocationProps & { at: number }): ReactElement {
-  const { form, figured } = useOpenTicket();
+  const { form, figured, ticket } = useOpenTicket();
   const canFinance = useMay('finance');
   const { allocations } = form.values;
   const part = sized(allocations, figured.netBushels)[at];
@@ -37,6 +37,8 @@ function PartFields({ at, lookOf, choices }: AllocationProps & { at: number }): 
   const isLast = at === allocations.length - 1;
   const numbered = (label: string): string => (isSplit ? `${label} ${at + 1}` : label);
   const chosen = choices.find(({ value }) => value === allocations[at]?.contractId);
+  const printed = at === 0 && ticket.aiFields.contractNo?.value;
+  const isOther = printed && !aiMarkOf(ticket, 'contractId', allocations[at]?.contractId);
   const others = allocations.filter((_, index) => index !== at);
   return (
     <>
@@ -53,11 +55,14 @@ function PartFields({ at, lookOf, choices }: AllocationProps & { at: number }): 
         </Inline>
       )}
       <SelectField
-        {...(at === 0 && lookOf('contractId'))}
+        {...(at === 0 && lookOf('contractNo'))}
         name={`allocations.${at}.contractId`}
         label={numbered('Contract')}
         options={choices}
-        hint={chosen?.detail}
+        hint={
+          [chosen?.detail, isOther && `The ticket names contract ${printed}`].filter(Boolean).join('. ') ||
+          undefined
+        }
       />
       {isSplit && !isLast && (
         <NumberField name={`allocations.${at}.bushels`} label={numbered('Bushels')} unit="bu" />
@@ -84,7 +89,7 @@ function PartFields({ at, lookOf, choices }: AllocationProps & { at: number }): 
   );
 }
 
-/** Where the load came from, and where its bushels go. */
+/** The driver's choices: where the load's bushels go, and where it came from. */
 export function AllocationFields(props: AllocationProps): ReactElement {
   const { form } = useOpenTicket();
   const { allocations } = form.values;
@@ -108,17 +113,25 @@ export function AllocationFields(props: AllocationProps): ReactElement {
         </Inline>
       </Panel>
       <Panel title="Came from">
-        <Columns min={190}>
+        <Columns min={140}>
           <BinField label="Source bin" none="No bin" />
           <FieldField />
         </Columns>
         <LandlordOffer />
-        <Columns min={190}>
-          <TextField name="truck" label="Truck" />
-          <NumberField name="cropYear" label="Crop year" whole />
-          <TextField name="note" label="Note" />
-        </Columns>
       </Panel>
     </>
+  );
+}
+
+/** What is seldom changed. */
+export function OtherFields(): ReactElement {
+  return (
+    <Panel>
+      <Columns min={140}>
+        <TextField name="truck" label="Truck" />
+        <NumberField name="cropYear" label="Crop year" whole />
+      </Columns>
+      <TextField name="note" label="Note" hint="Everyone on the farm sees this, so leave prices out." />
+    </Panel>
   );
 }

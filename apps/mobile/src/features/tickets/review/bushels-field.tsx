@@ -1,14 +1,22 @@
-import { formatNumber, formatTwoDecimals, type Ticket } from '@grain/ledger';
+import { type Doubt, formatNumber, formatTwoDecimals, isSameBushels, type Ticket } from '@grain/ledger';
 import { type ReactElement, useState } from 'react';
 
-import { Button, type FieldLook, Input, Notice } from '@/ui';
+import { Button, Input, Notice, Stack } from '@/ui';
 import { useBoundField } from '@/ui/fields/use-bound-field';
 import { textStyles } from '@/ui/text';
 
 import { describeOverride } from '../describe-override';
+import { useOpenDoubts } from './use-doubts';
+import type { Look } from './use-looks';
 import { useOpenTicket } from './use-ticket-form';
 
 const LARGE = { fontFamily: textStyles.figure.fontFamily, fontSize: textStyles.figure.fontSize };
+
+const WHY_DOUBTED: Partial<Record<Doubt['reason'], string>> = {
+  unread: 'The ticket’s own bushels were not read, so this is the figure before shrink. Type the ticket’s.',
+  outdated:
+    'The net weight or the crop is no longer as it was read, so this was worked out again, with no shrink.',
+};
 
 function workingOf({ netLbs, standardLbsPerBu, overriddenBy }: Ticket): string | undefined {
   if (overriddenBy) return undefined;
@@ -17,21 +25,20 @@ function workingOf({ netLbs, standardLbsPerBu, overriddenBy }: Ticket): string |
   return `${formatNumber(netLbs)} lbs ÷ ${formatNumber(standardLbsPerBu)} lbs a bushel`;
 }
 
-/** The bushels printed after shrink, when they have been set aside but the weights are still those of the photo. */
-function unusedPrinted(
-  read: Ticket,
-  { overriddenBy, scaleBushels, grossLbs, tareLbs }: Ticket,
-): number | undefined {
-  const printed = read.overriddenBy === 'reader' ? read.netBushels : null;
-  const isSameLoad = grossLbs === read.grossLbs && tareLbs === read.tareLbs;
-  return printed && isSameLoad && !overriddenBy && printed < (scaleBushels ?? 0) ? printed : undefined;
+/** The bushels that the ticket prints, while the scale's stand in their place. */
+function unusedPrinted({ aiFields }: Ticket, { overriddenBy, scaleBushels }: Ticket): number | undefined {
+  const printed = aiFields.netBushels?.value;
+  return typeof printed === 'number' && !overriddenBy && !isSameBushels(printed, scaleBushels)
+    ? printed
+    : undefined;
 }
 
 /** Net bushels: worked out live from the weights, until a printed or typed figure stands in for them. */
-export function BushelsField({ look }: { look: FieldLook }): ReactElement {
+export function BushelsField({ look }: { look: Look }): ReactElement {
   const { ticket, figured } = useOpenTicket();
   const { netBushels, scaleBushels, overriddenBy } = figured;
-  const field = useBoundField<string | null>({ ...look, name: 'netBushels' });
+  const field = useBoundField<string | null>(look);
+  const doubt = useOpenDoubts().doubts.netBushels;
   const [isFocused, setIsFocused] = useState(false);
   /** The scale bushels that the person last saw beside their own figure. */
   const [checkedAgainst, setCheckedAgainst] = useState(ticket.scaleBushels);
@@ -48,12 +55,12 @@ export function BushelsField({ look }: { look: FieldLook }): ReactElement {
   }
 
   return (
-    <>
+    <Stack gap="sm">
       <Input
         {...look}
         {...field}
         highlighted={look.highlighted || isStale}
-        hint={workingOf(figured)}
+        hint={look.hint ?? (doubt && WHY_DOUBTED[doubt.reason]) ?? workingOf(figured)}
         value={isTyped ? (field.value ?? '') : worked}
         placeholder={worked}
         suffix="bu"
@@ -89,6 +96,6 @@ export function BushelsField({ look }: { look: FieldLook }): ReactElement {
           onPress={() => type(formatTwoDecimals(printed))}
         />
       )}
-    </>
+    </Stack>
   );
 }

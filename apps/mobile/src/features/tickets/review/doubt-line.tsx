@@ -1,39 +1,34 @@
+import { formatTwoDecimals, READ_FIELDS } from '@grain/ledger';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, use } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FieldOrderContext, Icon, size, space, Text, Touch } from '@/ui';
 
-import { doubtOf, LABELS, type ReadField } from './doubts';
-import { useOpenTicket } from './use-ticket-form';
-
-const MOST_NAMED = 3;
-
-/** Where the control to go to has another name. Net weight is worked out, so it is mended by the weights. */
-const MENDED_AT: Partial<Record<ReadField, string>> = {
-  netLbs: 'grossLbs',
-  contractId: 'allocations.0.contractId',
-};
+import { whatToCheck } from './read-labels';
+import { controlOf, useOpenDoubts } from './use-doubts';
 
 /** Stands by Save, since a highlighted field may be below the fold. A tap goes to the first. */
 export function DoubtLine(): ReactElement | null {
-  const open = useOpenTicket();
+  const { doubts, reading } = useOpenDoubts();
   const order = use(FieldOrderContext);
-  const doubtful = (Object.keys(LABELS) as ReadField[]).filter((field) => doubtOf(open, field).needsLook);
+  const doubtful = READ_FIELDS.filter((field) => doubts[field]);
   if (doubtful.length === 0) return null;
-  const named = doubtful.map((field) => LABELS[field].toLowerCase()).join(', ');
+  // Net weight is worked out, so it is mended by the weights.
+  const controls = doubtful.map((field) => controlOf(field === 'netLbs' ? 'grossLbs' : field));
+  const bushels = reading.fields.netBushels;
+  const printed =
+    bushels.state === 'outdated' ? `: the ticket prints ${formatTwoDecimals(bushels.value)} bu` : '';
   return (
     <Touch
       style={styles.line}
       pressedColor={null}
       testID="doubts"
-      onPress={() =>
-        order?.focusFirst((name) => doubtful.some((field) => (MENDED_AT[field] ?? field) === name))
-      }
+      onPress={() => order?.focusFirst((name) => controls.includes(name))}
     >
       <Icon icon={TriangleAlert} color="amber" size={20} />
       <Text variant="caption" color="amber" style={styles.link}>
-        Check the {doubtful.length > MOST_NAMED ? `${doubtful.length} highlighted fields` : named}
+        {whatToCheck(doubtful) + printed}
       </Text>
     </Touch>
   );
@@ -49,5 +44,5 @@ const styles = StyleSheet.create({
     marginTop: -space.md,
     marginBottom: -space.sm,
   },
-  link: { textDecorationLine: 'underline' },
+  link: { flexShrink: 1, textDecorationLine: 'underline' },
 });

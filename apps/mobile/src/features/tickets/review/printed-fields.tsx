@@ -1,30 +1,27 @@
+import type { ReadField } from '@grain/ledger';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { BuyerField, CropField, CropSheet, typed } from '@/features/lists';
-import { Button, Columns, DateField, Input, Later, NumberField, Panel, TextField, useIsWide } from '@/ui';
+import { Button, Columns, DateField, Input, NumberField, Panel, Stack, TextField, useIsWide } from '@/ui';
 
 import { BushelsField } from './bushels-field';
-import type { LookOf } from './use-looks';
+import { useOpenDoubts } from './use-doubts';
+import type { Look, LookOf } from './use-looks';
 import { useOpenTicket } from './use-ticket-form';
 
-type Look = ReturnType<LookOf>;
+/** The contract is printed too, but is one of the driver's choices. */
+type PrintedField = Exclude<ReadField, 'contractNo'>;
 
-/** Wider than any screen: a field with a strip of photo needs a line to itself. */
-const ALONE = 2000;
-
-function Pair({
-  looks,
-  min = 140,
-  children,
-}: {
-  looks: Look[];
-  min?: number;
-  children: ReactNode;
-}): ReactElement {
-  const isAlone = looks.some(({ evidence }) => evidence);
-  return <Columns min={isAlone ? ALONE : min}>{children}</Columns>;
-}
+/** Fields that share a line if each gets its `min` width, in the order of the paper. */
+const LINES: { fields: PrintedField[]; min: number }[] = [
+  { fields: ['ticketNo', 'date'], min: 190 },
+  { fields: ['buyer', 'crop'], min: 230 },
+  { fields: ['grossLbs', 'tareLbs'], min: 140 },
+  { fields: ['netLbs', 'netBushels'], min: 190 },
+  { fields: ['moisturePct', 'testWeight'], min: 140 },
+  { fields: ['dockagePct', 'foreignMaterialPct'], min: 140 },
+];
 
 /** The reader found a crop that the farm does not have. It needs its pounds a bushel before it can be used. */
 function UnlistedCrop(): ReactElement | null {
@@ -45,54 +42,76 @@ function UnlistedCrop(): ReactElement | null {
   );
 }
 
-export function PrintedFields({ lookOf }: { lookOf: LookOf }): ReactElement {
+function Control({ field, look }: { field: PrintedField; look: Look }): ReactElement {
   const { form, figured, ticket, isReview } = useOpenTicket();
-  const isWide = useIsWide();
-  const startsTyping = isWide && isReview && ticket.photoKey === null;
-  const [number, date, buyer, crop] = [lookOf('ticketNo'), lookOf('date'), lookOf('buyerId'), lookOf('crop')];
-  const [gross, tare, net] = [lookOf('grossLbs'), lookOf('tareLbs'), lookOf('netLbs')];
-  const [moisture, testWeight] = [lookOf('moisturePct'), lookOf('testWeight')];
-  const [dockage, foreign] = [lookOf('dockagePct'), lookOf('foreignMaterialPct')];
+  const startsTyping = useIsWide() && isReview && ticket.photoKey === null;
   const isNetWorkedOut = form.values.grossLbs !== '' && form.values.tareLbs !== '';
+  switch (field) {
+    case 'ticketNo':
+      return <TextField {...look} autoFocus={startsTyping} input={{ autoCapitalize: 'characters' }} />;
+    case 'date':
+      return <DateField {...look} />;
+    case 'buyer':
+      return <BuyerField {...look} />;
+    case 'crop':
+      return (
+        <Stack gap="sm">
+          <CropField {...look} />
+          <UnlistedCrop />
+        </Stack>
+      );
+    case 'netLbs':
+      if (isNetWorkedOut) return <Input {...look} suffix="lbs" value={typed(figured.netLbs)} disabled />;
+      return <NumberField {...look} unit="lbs" whole />;
+    case 'grossLbs':
+    case 'tareLbs':
+      return <NumberField {...look} unit="lbs" whole />;
+    case 'netBushels':
+      return <BushelsField look={look} />;
+    case 'testWeight':
+      return <NumberField {...look} unit="lbs/bu" />;
+    case 'moisturePct':
+    case 'dockagePct':
+    case 'foreignMaterialPct':
+      return <NumberField {...look} unit="%" />;
+  }
+}
+
+/** What the reader doubted, each on a line of its own with its strip of the photo. */
+export function DoubtfulFields({ lookOf }: { lookOf: LookOf }): ReactElement | null {
+  const { first } = useOpenDoubts();
+  const doubtful = LINES.flatMap(({ fields }) => fields).filter((field) => first.includes(field));
+  if (doubtful.length === 0) return null;
   return (
-    <>
-      <Panel>
-        <Pair looks={[number, date]} min={190}>
-          <TextField {...number} autoFocus={startsTyping} input={{ autoCapitalize: 'characters' }} />
-          <DateField {...date} />
-        </Pair>
-        <Pair looks={[buyer, crop]} min={280}>
-          <BuyerField {...buyer} />
-          <CropField {...crop} />
-        </Pair>
-        <UnlistedCrop />
-      </Panel>
-      <Later atOnce={isWide || ticket.photoKey === null}>
-        <Panel title="Weight">
-          <Pair looks={[gross, tare]}>
-            <NumberField {...gross} unit="lbs" whole />
-            <NumberField {...tare} unit="lbs" whole />
-          </Pair>
-          {isNetWorkedOut ? (
-            <Input {...net} suffix="lbs" value={typed(figured.netLbs)} onChange={() => undefined} disabled />
-          ) : (
-            <NumberField {...net} unit="lbs" whole />
-          )}
-          <BushelsField look={lookOf('netBushels')} />
-        </Panel>
-      </Later>
-      <Later atOnce={isWide}>
-        <Panel title="Grade">
-          <Pair looks={[moisture, testWeight]}>
-            <NumberField {...moisture} unit="%" />
-            <NumberField {...testWeight} unit="lbs/bu" />
-          </Pair>
-          <Pair looks={[dockage, foreign]}>
-            <NumberField {...dockage} unit="%" />
-            <NumberField {...foreign} unit="%" />
-          </Pair>
-        </Panel>
-      </Later>
-    </>
+    <Panel title="Check against the ticket" testID="doubtful-fields">
+      {doubtful.map((field) => (
+        <Control key={field} field={field} look={lookOf(field)} />
+      ))}
+    </Panel>
+  );
+}
+
+/** The rest of what the ticket prints. */
+export function PrintedFields({ lookOf }: { lookOf: LookOf }): ReactElement {
+  const { first } = useOpenDoubts();
+  const lines = LINES.map(({ fields, min }) => ({
+    min,
+    key: fields[0],
+    fields: fields.filter((field) => !first.includes(field)),
+  }));
+  return (
+    <Panel title="On the ticket">
+      <Stack gap="sm">
+        {lines
+          .filter(({ fields }) => fields.length > 0)
+          .map(({ key, fields, min }) => (
+            <Columns key={key} min={min} gap="sm">
+              {fields.map((field) => (
+                <Control key={field} field={field} look={lookOf(field)} />
+              ))}
+            </Columns>
+          ))}
+      </Stack>
+    </Panel>
   );
 }

@@ -1,4 +1,4 @@
-import { formatNumber, type Ticket } from '@grain/ledger';
+import { formatNumber, type Ticket, wasRead } from '@grain/ledger';
 import type { ReadErrorCode } from '@grain/reader';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactElement } from 'react';
@@ -8,7 +8,7 @@ import { useFarm, useFlags, useStoreValue } from '@/features/session';
 import { Button, ButtonRow, Notice } from '@/ui';
 
 import { retakePhoto } from '../open-ticket';
-import { wasRead } from './doubts';
+import { TwinNotice } from './twin-notice';
 import { useOpenTicket } from './use-ticket-form';
 
 const ADVICE: Partial<Record<ReadErrorCode, string>> = {
@@ -65,7 +65,7 @@ function sumProblem({ aiFields, grossLbs, tareLbs, netLbs }: Ticket): string | u
 }
 
 /** What to know about the read before trusting the fields below. */
-export function ReadingNotices(): ReactElement | null {
+export function ReadingNotices({ onDiscarded }: { onDiscarded: () => void }): ReactElement | null {
   const open = useOpenTicket();
   if (!open.isReview) return null;
 
@@ -74,6 +74,7 @@ export function ReadingNotices(): ReactElement | null {
   return (
     <>
       <ReadingState />
+      <TwinNotice onDiscarded={onDiscarded} />
       {sum && <Notice tone="danger" title="The printed weights don’t add up" message={sum} />}
       {unit && (
         <Notice

@@ -25,11 +25,13 @@ interface SaveButtonsProps {
   choices: Option[];
   /** Which parts to draw here. */
   parts: Pinned;
+  /** Nothing can be pressed yet. */
+  isHeld: boolean;
   second?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
 /** Save says what it will do, since a contract or bin may have been chosen for the person, out of sight. */
-export function SaveButtons({ label, choices, parts, second }: SaveButtonsProps): ReactElement {
+export function SaveButtons({ label, choices, parts, isHeld, second }: SaveButtonsProps): ReactElement {
   const { form, figured } = useOpenTicket();
   const names = useNames();
   const isWide = useIsWide();
@@ -43,12 +45,14 @@ export function SaveButtons({ label, choices, parts, second }: SaveButtonsProps)
     binId && `out of ${names.bin(binId)}`,
     fieldId && `from ${newNameIn(fieldId) ?? names.field(fieldId)}`,
   ];
-  const save = <SubmitButton size="main" label={label} detail={effects.filter(Boolean).join(', ')} />;
+  const save = (
+    <SubmitButton size="main" label={label} disabled={isHeld} detail={effects.filter(Boolean).join(', ')} />
+  );
   const size = isWide ? 'control' : 'small';
   const other = (bins.length > 0 || second) && (
     <ButtonRow>
       {bins.length > 0 && <BinPrompt bins={bins} size={size} />}
-      {second && <Button {...second} size={size} disabled={form.isSubmitting} />}
+      {second && <Button {...second} size={size} disabled={isHeld || form.isSubmitting} />}
     </ButtonRow>
   );
   return isWide ? (

@@ -1,4 +1,4 @@
-import { countOf, type Ticket } from '@grain/ledger';
+import { countOf, type Ticket, wasRead } from '@grain/ledger';
 import { type ReactElement, useRef } from 'react';
 
 import { useFarm, useFarmQuery } from '@/features/session';
@@ -6,14 +6,16 @@ import { Form, Later, Screen, Stack, useIsWide } from '@/ui';
 
 import { BesidePhoto, useTicketPhoto } from '../ticket-photo';
 import { AFTER_SAVE, draftsAfter, reviewNext } from './after-save';
-import { AllocationFields } from './allocation-fields';
+import { AllocationFields, OtherFields } from './allocation-fields';
 import { DiscardButton } from './discard-button';
 import { KeptDraft } from './kept-draft';
-import { PrintedFields } from './printed-fields';
+import { DoubtfulFields, PrintedFields } from './printed-fields';
 import { ReadingNotices } from './reading-notices';
 import { SaveButtons } from './save-buttons';
 import { saySaved } from './say-saved';
 import { useContractChoices } from './use-contract-choices';
+import { DoubtsContext, useDoubts } from './use-doubts';
+import { useJustOpened } from './use-just-opened';
 import { useLooks } from './use-looks';
 import { type Pinned, usePinned } from './use-pinned';
 import { useSaveTicket } from './use-save-ticket';
@@ -21,13 +23,14 @@ import { TicketFormContext, useOpenTicket, useTicketForm } from './use-ticket-fo
 
 interface PageProps {
   isStored: boolean;
+  isInTurn: boolean;
   /** The Drafts still to review after this one, when going through them in turn. */
   queue: Ticket[] | undefined;
   /** Saves, and then goes somewhere other than usual. */
   saveThen: (go: () => void) => Promise<void>;
 }
 
-function TicketPage({ isStored, queue, saveThen }: PageProps): ReactElement {
+function TicketPage({ isStored, isInTurn, queue, saveThen }: PageProps): ReactElement {
   const { ticket, isReview } = useOpenTicket();
   const photo = useTicketPhoto(ticket);
   const lookOf = useLooks(photo.photo);
@@ -39,17 +42,23 @@ function TicketPage({ isStored, queue, saveThen }: PageProps): ReactElement {
     : { label: 'Save and add another', onPress: () => saveThen(AFTER_SAVE.another) };
   const skip = next && { label: 'Skip for now', onPress: () => reviewNext(next) };
 
+  const isHeld = useJustOpened(isInTurn);
   const isWide = useIsWide();
   const pinned = usePinned();
   const afterFields = { save: !pinned.save, doubts: !pinned.doubts, others: !pinned.others };
   const buttons = (parts: Pinned): ReactElement => (
     <SaveButtons
       parts={parts}
+      isHeld={isHeld}
       label={next ? 'Save and review next' : 'Save'}
       choices={choices}
       second={queue ? skip : isReview ? again : undefined}
     />
   );
+
+  // After a scan, what is left to do comes first. A ticket that is typed follows the order of its paper.
+  const isScanned = isReview && wasRead(ticket);
+  const allocation = <AllocationFields lookOf={lookOf} choices={choices} />;
 
   return (
     <Screen
@@ -60,10 +69,19 @@ function TicketPage({ isStored, queue, saveThen }: PageProps): ReactElement {
       actions={isReview && isStored && <DiscardButton onDiscarded={() => reviewNext(next)} />}
       footer={pinned.save && buttons(pinned)}
     >
-      <BesidePhoto ticket={ticket} photo={photo} notices={<ReadingNotices />}>
-        <PrintedFields lookOf={lookOf} />
+      <BesidePhoto
+        ticket={ticket}
+        photo={photo}
+        notices={<ReadingNotices onDiscarded={() => reviewNext(next)} />}
+      >
+        <DoubtfulFields lookOf={lookOf} />
+        {isScanned && allocation}
+        <Later atOnce={isWide || !isScanned}>
+          <PrintedFields lookOf={lookOf} />
+        </Later>
         <Later atOnce={isWide}>
-          <AllocationFields lookOf={lookOf} choices={choices} />
+          {!isScanned && allocation}
+          <OtherFields />
         </Later>
         {afterFields.others && <Stack gap="sm">{buttons(afterFields)}</Stack>}
       </BesidePhoto>
@@ -80,7 +98,7 @@ interface TicketFormProps {
 }
 
 /** One form reviews a scan, enters a ticket by hand and edits a saved one. */
-export function TicketForm({ id, stored, isInTurn }: TicketFormProps): ReactElement {
+export function TicketForm({ id, stored, isInTurn = false }: TicketFormProps): ReactElement {
   const { records } = useFarm();
   const { save, keepDraft } = useSaveTicket();
   const queue = useFarmQuery(async (farm) => (isInTurn ? draftsAfter(farm, id) : undefined), [id, isInTurn]);
@@ -94,6 +112,8 @@ export function TicketForm({ id, stored, isInTurn }: TicketFormProps): ReactElem
     else AFTER_SAVE.back();
   });
 
+  const doubts = useDoubts(open);
+
   async function saveThen(go: () => void): Promise<void> {
     elsewhere.current = go;
     await open.form.submitForm();
@@ -104,7 +124,9 @@ export function TicketForm({ id, stored, isInTurn }: TicketFormProps): ReactElem
     <TicketFormContext value={open}>
       <KeptDraft keepDraft={keepDraft} />
       <Form form={open.form} guard={!open.isReview}>
-        <TicketPage isStored={stored !== null} queue={queue} saveThen={saveThen} />
+        <DoubtsContext value={doubts}>
+          <TicketPage isStored={stored !== null} isInTurn={isInTurn} queue={queue} saveThen={saveThen} />
+        </DoubtsContext>
       </Form>
     </TicketFormContext>
   );
