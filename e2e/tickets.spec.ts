@@ -87,6 +87,22 @@ test('checks 6 and 7: a ticket draws down its contract and bin, and voiding it r
   expect(await farm.owner.get(`/bins/${binId}`)).toMatchObject({ currentBu: 8000 });
 });
 
+test('a truck typed on the form is on the ticket’s page, and a correction is in its history', async ({
+  farm,
+  ownerPage: page,
+}) => {
+  await stockFarm(farm.owner);
+  await startTicket(page, { Truck: 'Red Mack' });
+  await saveButton(page).click();
+  await expect(ticketRows(page)).toContainText('Reviewed');
+  await expectSynced(page);
+  await ticketRows(page).click();
+  await expect(seen(page, 'Red Mack')).toBeVisible();
+  const [{ id }] = await farm.owner.list('/tickets');
+  await farm.owner.patch(`/tickets/${id}`, { truck: 'Blue Pete' });
+  await expect(shown(page, 'history')).toContainText('Truck: Blue Pete (was Red Mack)');
+});
+
 test('check 12: the same number from the same buyer warns, and offers both ways on', async ({
   farm,
   ownerPage: page,
