@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ContractRow, useHauling } from '@/features/contracts';
 import { REPORTS } from '@/features/reports/link';
 import { useFarm, useFarmQuery, useStoreValue, useToday } from '@/features/session';
+import { BackupWarning } from '@/features/settings/backup-panel';
 import {
   Columns,
   Inline,
@@ -107,6 +108,7 @@ export const HomeScreen = steady(function HomeScreen(): ReactElement {
   }, []);
   return (
     <Screen title={title} mainAction={home === null && !isDownloading ? undefined : SCAN}>
+      <BackupWarning />
       {isDownloading ? (
         <Loading label="Getting the farm’s records…" />
       ) : home ? (

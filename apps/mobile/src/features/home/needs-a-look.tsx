@@ -8,7 +8,6 @@ import {
 } from '@grain/ledger';
 import { router } from 'expo-router';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import Flag from 'lucide-react-native/icons/flag';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -16,8 +15,6 @@ import type { ReactElement } from 'react';
 
 import { useFarm, useFarmQuery, useMay } from '@/features/session';
 import { flaggedSetup } from '@/features/sync/flagged-panel';
-import { useBackupStatus } from '@/features/settings/backup-panel';
-import { backupWords } from '@/features/settings/backup-words';
 import { useMembers } from '@/features/team/members-panel';
 import { type Glyph, Icon, Panel, Row } from '@/ui';
 
@@ -89,20 +86,8 @@ function useFlaggedSetup(): Concern[] {
   return [{ title, detail: first.flags[0]?.message ?? '', icon: Flag, href: '/attention' }];
 }
 
-function useBackupTrouble(): Concern[] {
-  const status = useBackupStatus().value;
-  if (status?.state !== 'failing' && status?.state !== 'old') return [];
-  const { title, last } = backupWords(status);
-  return [{ title, detail: last, icon: DatabaseBackup, href: '/settings' }];
-}
-
 export function NeedsALook({ home, today }: { home: HomeSummary; today: string }): ReactElement | null {
-  const concerns = [
-    ...useLockedOut(),
-    ...useBackupTrouble(),
-    ...useFlaggedSetup(),
-    ...concernsOf(home, today),
-  ];
+  const concerns = [...useLockedOut(), ...useFlaggedSetup(), ...concernsOf(home, today)];
   if (concerns.length === 0) return null;
   return (
     <Panel title="Needs a look" rows testID="needs-a-look">

@@ -49,14 +49,14 @@ export function backupWords({ state, lastGoodAt, problem, isKeptApart }: BackupS
       };
     case 'waiting':
       return { tone: 'neutral', title: last, last: 'The first is made within the hour.' };
-    case 'good': {
-      const advice = `It is on the server’s own disk, and would be lost with it. Ask whoever runs the server to send backups somewhere else.`;
+    case 'good':
+      if (isKeptApart) return { tone: 'good', title: 'Records and photos are backed up', last };
       return {
-        tone: 'good',
-        title: 'Records and photos are backed up',
+        tone: 'warning',
+        title: 'Backed up only on the server’s own disk',
         last,
-        ...(!isKeptApart && { advice }),
+        advice:
+          'If that disk is lost, so are the backups. Ask whoever runs the server to send them somewhere else.',
       };
-    }
   }
 }
