@@ -14,7 +14,7 @@ import { bufferEntry, writeArchive } from './archive';
 import { backUp } from './back-up';
 import { restore } from './restore';
 import { filesUnder, newFile, newStorage, rowsIn, signInTo } from './testing/storage';
-import { storedFormat } from './testing/stored-formats';
+import { storedFormat } from '../upgrades/testing/stored-formats';
 
 const now = Date.now;
 const BACKUP = storedFormat(1).backup;
