@@ -34,6 +34,7 @@ function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
 expose({
   warmUp: () => inTurn(() => bundled.warmUp()),
   read: (photo, options) => inTurn(() => bundled.read(photo, options)),
+  learn: (photo, saved, hints) => inTurn(() => bundled.learn(photo, saved, hints)),
   crop: (photo, corners, turns) =>
     inTurn(async () => {
       const { data, width, height } = await bundled.straighten(photo, corners, turns);

@@ -18,6 +18,7 @@ const bundled = createTicketReader<Photo>({
 export const reader: PhotoReader = {
   warmUp: () => bundled.warmUp(),
   read: (photo, options) => bundled.read(photo, options),
+  learn: (photo, saved, hints) => bundled.learn(photo, saved, hints),
 
   crop: async (photo, corners, turns) => pixels().encodeJpeg(await bundled.straighten(photo, corners, turns)),
 };

@@ -69,5 +69,6 @@ function inTime<Result>(call: Call<Result>, signal?: AbortSignal): Promise<Resul
 export const reader: PhotoReader = {
   warmUp: () => send((remote) => remote.warmUp()),
   read: (photo, { signal, ...options } = {}) => inTime((remote) => remote.read(photo, options), signal),
+  learn: (photo, saved, hints) => inTime((remote) => remote.learn(photo, saved, hints)),
   crop: (photo, corners, turns) => inTime((remote) => remote.crop(photo, corners, turns)),
 };

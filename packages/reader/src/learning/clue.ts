@@ -4,7 +4,7 @@ import type { Spot } from './locate';
 import type { Place, Span } from './memory';
 import type { Paper, Seen } from './paper';
 import { Print } from './print';
-import { runsOf, withoutPounds } from './words';
+import { runsOf, withoutUnit } from './words';
 
 /** The odds that one look is no guide at all. */
 const BAD_LOOK = 1e-5;
@@ -42,6 +42,14 @@ export class Clue {
     return this.spot.lessons.map(({ place }) => place);
   }
 
+  /** Where lessons differ, the fewer: a trailing zero is then passed over. */
+  get decimals(): number {
+    const each = this.places.map(({ decimals = 0 }) => decimals);
+    return Math.min(
+      ...(each.some((decimals) => decimals > 0) ? each.filter((decimals) => decimals > 0) : each),
+    );
+  }
+
   get hasLookLeft(): boolean {
     return this.seen.length < this.plan.length;
   }
@@ -60,7 +68,7 @@ export class Clue {
     const { field } = this.places[0]!;
     const figures = runsOf(seen.glyphs)
       .filter(({ isFigure }) => isFigure)
-      .map((run) => (field.endsWith('Lbs') ? withoutPounds(run) : run))
+      .map((run) => withoutUnit(run, field.endsWith('Lbs') ? 'weight' : this.decimals))
       .filter(
         ({ glyphs }) =>
           glyphs.filter((glyph) => isInside(glyph, span)).length >= Math.min(2, 0.6 * glyphs.length),
@@ -88,7 +96,9 @@ export class Clue {
     const odds = this.prints.map(
       (print, at) => print.oddsOf(text) + (this.readings[at]!.length < longest ? CUT_SHORT : BAD_LOOK),
     );
-    return odds.reduce((product, each) => product * each) ** (1 / odds.length ** SHARED);
+    const together = odds.reduce((product, each) => product * each) ** (1 / odds.length ** SHARED);
+    // A slashed zero is an 8 to every look, so more of them hardly lessen its chance.
+    return Math.max(together, Math.min(...odds) / 4);
   }
 
   /** The likeliest strings of digits: those that were read or are `supposed`, and those a slip or two away. */

@@ -1,22 +1,46 @@
+/** What the farm's saved tickets say of a buyer's loads. */
 import type { SavedTicket } from '@grain/ledger';
 import { lbsPerBushel } from '../fields/crop';
-import type { FarmHints } from '../reading';
-import type { Experience } from './figures';
-import type { Load } from './shrink-rule';
+import type { FarmHints, FieldName } from '../reading';
+import type { PlaceDoubt } from './gather';
+import { followsRule, isShrunk, isWet, type Load } from './shrink-rule';
 import { LBS_PER_KG } from './units';
 
 /** The latest say enough, and a buyer may change its rule. */
 const LOADS_WEIGHED = 6;
+/** Fuel, mud and the driver. */
+export const TARE_DRIFT = 400;
 
-export function loadOf(ticket: SavedTicket, hints: FarmHints): Load[] {
-  const { crop, netLbs, netBushels, moisturePct } = ticket;
+/** Weights are in the paper's units. */
+export interface Experience {
+  /** What the farm's trucks have weighed empty, at any buyer. */
+  tares: number[];
+  /** What every weight so far was a multiple of. */
+  step: number;
+  loads: Load[];
+}
+
+function loadOf(
+  figure: (
+    field: 'netLbs' | 'netBushels' | `${'moisture' | 'dockage' | 'foreignMaterial'}Pct`,
+  ) => number | null,
+  crop: string | null,
+  hints: FarmHints,
+): Load[] {
+  const [netLbs, netBushels, moisturePct] = [figure('netLbs'), figure('netBushels'), figure('moisturePct')];
   const lbsPerBu = crop && lbsPerBushel(crop, hints);
   if (!crop || !lbsPerBu || !netLbs || !netBushels || moisturePct === null) return [];
-  const [dockagePct, foreignMaterialPct] = [ticket.dockagePct ?? 0, ticket.foreignMaterialPct ?? 0];
+  const [dockagePct, foreignMaterialPct] = [figure('dockagePct') ?? 0, figure('foreignMaterialPct') ?? 0];
   return [{ crop, moisturePct, dockagePct, foreignMaterialPct, scaleBushels: netLbs / lbsPerBu, netBushels }];
 }
 
-/** `own` are one buyer's tickets. The farm's trucks weigh the same at every buyer. */
+function loadsOf(own: readonly SavedTicket[], hints: FarmHints): Load[] {
+  return own
+    .flatMap((ticket) => loadOf((field) => ticket[field], ticket.crop, hints))
+    .slice(0, LOADS_WEIGHED);
+}
+
+/** `own` are one buyer's tickets. */
 export function experienceOf(own: readonly SavedTicket[], isMetric: boolean, hints: FarmHints): Experience {
   const onPaper = (lbs: number | null): number[] =>
     lbs ? [isMetric ? Math.round(lbs / LBS_PER_KG) : lbs] : [];
@@ -24,6 +48,28 @@ export function experienceOf(own: readonly SavedTicket[], isMetric: boolean, hin
   return {
     tares: (hints.saved ?? []).flatMap(({ tareLbs }) => onPaper(tareLbs)),
     step: [20, 10, 5].find((step) => weights.every((weight) => weight % step === 0)) ?? 1,
-    loads: own.flatMap((ticket) => loadOf(ticket, hints)).slice(0, LOADS_WEIGHED),
+    loads: loadsOf(own, hints),
+  };
+}
+
+/** The doubts about places that a ticket's figures, taken together, lift or raise. */
+export function borneOut(
+  figure: (field: FieldName) => number | null,
+  crop: string | null,
+  own: readonly SavedTicket[],
+  hints: FarmHints,
+): Partial<Record<FieldName, PlaceDoubt | undefined>> {
+  const [[load], earlier] = [loadOf(figure, crop, hints), loadsOf(own, hints)];
+  const isRuled = !!load && followsRule(load, earlier);
+  const tare = figure('tareLbs') ?? Infinity;
+  const isKnownTruck = own.some(({ tareLbs }) => tareLbs && Math.abs(tareLbs - tare) <= TARE_DRIFT);
+  const isSpared = (each: Load): boolean => (isWet(each) || each.dockagePct > 0) && !isShrunk(each);
+  return {
+    // A sum holds with its tare and net exchanged, so only the bushels or the truck can say which is which.
+    ...((isRuled || isKnownTruck) && { grossLbs: undefined, tareLbs: undefined, netLbs: undefined }),
+    ...(isRuled &&
+      isShrunk(load) && { netBushels: undefined, ...(isWet(load) && { moisturePct: undefined }) }),
+    // Until a wet load has shown that this buyer takes nothing off, these may be the gross bushels.
+    ...(load && isSpared(load) && !earlier.some(isSpared) && { netBushels: 'unproven' }),
   };
 }

@@ -1,28 +1,11 @@
 /** The weights, grades and bushels of one ticket, read together, since each says something of the others. */
 import { decide, likeliest, SOMETHING_ELSE, weightOf, type Choice, type Option } from './choice';
 import type { Clue } from './clue';
-import { ROUNDING_BU, shrinkRules, type Load } from './shrink-rule';
-import type { FigureField } from './units';
+import { type Experience, TARE_DRIFT } from './experience';
+import { ROUNDING_BU, shrinkRules } from './shrink-rule';
+import { type FigureField, type Figures, type Measure, WEIGHTS } from './units';
 
-export type Clues = Partial<Record<FigureField, Clue>>;
-export type Figures = Partial<Record<FigureField, Choice<number>>>;
-
-/** What the farm knows of this buyer's loads, in the paper's units. */
-export interface Experience {
-  /** What its trucks have weighed empty. */
-  tares: number[];
-  /** What every weight so far was a multiple of. */
-  step: number;
-  loads: Load[];
-}
-
-/** A crop, and how many of the paper's units of weight make one of its units of net quantity. */
-export interface Measure {
-  crop: string;
-  weightEach: number;
-  /** The net quantity in bushels, for one of those units. */
-  bushelsEach: number;
-}
+type Clues = Partial<Record<FigureField, Clue>>;
 
 type Range = readonly [least: number, most: number];
 
@@ -63,15 +46,11 @@ const RANGES: Record<FigureField, [usual: Range, possible: Range]> = {
 };
 /** How much likelier it is that a figure is the one worked out from others than any one other figure. */
 const WORKED_OUT = 1000;
-/** Fuel, mud and the driver. */
-const TARE_DRIFT = 300;
-
-function decimalsOf(clue: Clue): number {
-  return Math.max(...clue.places.map(({ decimals }) => decimals ?? 0));
-}
+/** A sum may choose between readings. Where it overrules every look, the person must see to it. */
+const OVERRULED = 0.45;
 
 function digitsOf(clue: Clue, value: number): string {
-  const decimals = decimalsOf(clue);
+  const { decimals } = clue;
   return String(Math.round(value * 10 ** decimals)).padStart(Math.max(0, decimals) + 1, '0');
 }
 
@@ -80,24 +59,23 @@ function priorOf(field: FigureField, value: number, { tares, step }: Experience)
   const inRange = usual ? 1 : possible ? 0.03 : 0;
   if (!field.endsWith('Lbs')) return inRange;
   const isKnownTare = field === 'tareLbs' && tares.some((tare) => Math.abs(tare - value) <= TARE_DRIFT);
-  return inRange * (value % step === 0 ? 1 : value % 10 === 0 ? 0.1 : 0.01) * (isKnownTare ? 8 : 1);
+  return inRange * (value % step === 0 ? 1 : value % 10 === 0 ? 0.1 : 5e-4) * (isKnownTare ? 8 : 1);
 }
 
 function optionsOf(field: FigureField, clue: Clue | undefined, experience: Experience): Option<number>[] {
   if (!clue) return [];
-  const valueOf = (digits: string): number => Number(`${digits}e${-decimalsOf(clue)}`);
+  const valueOf = (digits: string): number => Number(`${digits}e${-clue.decimals}`);
   const prior = (digits: string): number => {
     const value = valueOf(digits);
     // Moisture and the rest are read to a tenth, however many decimals are printed.
     const isOdd = !field.endsWith('Lbs') && field !== 'netBushels' && /\.\d\d/.test(String(value));
     return (
-      priorOf(field, value, experience) * (digits === digitsOf(clue, value) ? 1 : 0.02) * (isOdd ? 0.1 : 1)
+      priorOf(field, value, experience) * (digits === digitsOf(clue, value) ? 1 : 0.02) * (isOdd ? 0.02 : 1)
     );
   };
   return clue.options(prior).map((option) => ({ ...option, value: valueOf(option.value) }));
 }
 
-const WEIGHTS = ['grossLbs', 'tareLbs', 'netLbs'] as const;
 type Trio = Record<(typeof WEIGHTS)[number], number>;
 
 /** The odds given to a weight of which nothing could be read. It is then never sure. */
@@ -150,7 +128,7 @@ function combined(wholes: Whole[], field: FigureField, options: Option<number>[]
 function withBushels(wholes: Whole[], clue: Clue, measure: Measure, experience: Experience): Whole[] {
   const { rules, ofNoRule } = shrinkRules(measure.crop, experience.loads);
   const asRead = optionsOf('netBushels', clue, experience).slice(0, 3);
-  const unit = 10 ** -decimalsOf(clue);
+  const unit = 10 ** -clue.decimals;
   const slack = Math.max(0.6 * unit, ROUNDING_BU / measure.bushelsEach);
   return wholes.flatMap((whole) => {
     const { netLbs = 0, moisturePct = 0, dockagePct = 0, foreignMaterialPct = 0 } = whole.value;
@@ -164,7 +142,7 @@ function withBushels(wholes: Whole[], clue: Clue, measure: Measure, experience: 
       }
     }
     const ruled = [...chances].map(([steps, chance]) => {
-      const value = Number(`${steps}e${-decimalsOf(clue)}`);
+      const value = Number(`${steps}e${-clue.decimals}`);
       return { value, seen: clue.oddsOf(digitsOf(clue, value)), prior: WORKED_OUT * chance };
     });
     const isPossible = (value: number): boolean => value <= scale + slack && value > 0.6 * scale;
@@ -200,6 +178,19 @@ export function readFigures(clues: Clues, measure: Measure | undefined, experien
       wholes.filter((whole) => !withValue.includes(whole)).reduce((sum, whole) => sum + weightOf(whole), 0),
     );
     figures[field] = choice ? heldToPrint(choice, field, clues, trios) : decide(own);
+  }
+  const isOverruled = (field: FigureField): boolean => {
+    const [clue, figure] = [clues[field], figures[field]];
+    if (!clue || !figure || clue.readings.some((digits) => digits.includes(digitsOf(clue, figure.value))))
+      return false;
+    // Two weights may mend a third that is smudged, or that no scale would print.
+    return !field.endsWith('Lbs') || options(field).some(({ seen, prior }) => seen > 0.9 && prior >= 1);
+  };
+  const overruled = (Object.keys(figures) as FigureField[]).filter(isOverruled);
+  for (const field of overruled.some((each) => each.endsWith('Lbs'))
+    ? [...WEIGHTS, ...overruled]
+    : overruled) {
+    if (figures[field]) figures[field].confidence = Math.min(figures[field].confidence, OVERRULED);
   }
   return figures;
 }

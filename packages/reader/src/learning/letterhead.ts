@@ -1,3 +1,4 @@
+import { spell } from '../fields/spelling';
 import type { Choice } from './choice';
 import { LESSONS_USED, type Overlay } from './know-form';
 import { overlap, type Span } from './memory';
@@ -41,7 +42,7 @@ export async function byLetterhead(paper: Paper, overlays: readonly Overlay[]): 
       if (!read.some(isHere)) read.push({ span: head.span, words: await wordsAt(paper, head.span, look) });
       head.likeness = Math.max(
         head.likeness,
-        ...head.names.map((name) => likeness(name, read.find(isHere)!.words)),
+        ...head.names.map((name) => likeness(spell(name).shape, spell(read.find(isHere)!.words).shape)),
       );
     }
     if (heads.some((head) => head.likeness >= SAME_NAME)) break;

@@ -4,11 +4,13 @@ import type { Frames } from '../text/recognise';
 
 /** What each digit is most often taken for: other digits, then letters and strokes. */
 const MISREAD_AS = ['869', '74', '73', '859', '19', '63', '058', '12', '0369', '083'];
-const LOOKS_LIKE = ['OoDQCU', 'Ili|!/[]()', 'Zz', '', 'A', 'Ss', 'Gb', 'T', 'B', 'gq'];
+const LOOKS_LIKE = ['OoDQCUB@', 'Ili|!/[]()', 'Zz', '', 'A', 'Ss', 'Gb', 'T', 'B', 'gq'];
+const LIKE_LETTERS = ['HMNW', 'DOQ', 'CG', 'IL', 'UVY'];
 
 /** The odds that the recogniser, however sure it seems, made each kind of slip. */
 const SLIP = {
   lookAlike: 0.3,
+  likeLetter: 0.1,
   likeDigit: 2e-3,
   other: 2e-4,
   inkIsNothing: 1.5e-3,
@@ -28,6 +30,10 @@ function oddsOfSlip(printed: string, read: string): number {
   const digit = /\d/.test(printed) ? Number(printed) : undefined;
   if (read && digit !== undefined && LOOKS_LIKE[digit]!.includes(read)) return SLIP.lookAlike;
   if (/\d/.test(read) && LOOKS_LIKE[Number(read)]!.toUpperCase().includes(printed)) return SLIP.lookAlike;
+  if (
+    LIKE_LETTERS.some((letters) => read && letters.includes(printed) && letters.includes(read.toUpperCase()))
+  )
+    return SLIP.likeLetter;
   if (!isInk) return digit === undefined ? SLIP.letterIsLost : SLIP.other / 4;
   if (digit === undefined || !/\d/.test(read)) return SLIP.likeDigit;
   return MISREAD_AS[digit]!.includes(read) ? SLIP.likeDigit : SLIP.other;

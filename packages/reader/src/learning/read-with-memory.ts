@@ -53,7 +53,7 @@ function ticketOf(known: KnownReading, view: View, hints: FarmHints, sight?: Att
   const { netLbs, netBushels } = findings;
   const atOdds = seen?.warnings.filter(({ code }) => code === 'weights_do_not_add_up') ?? [];
   const unread = known.missed
-    .filter((name) => !findings[name] && known.isExpected(name))
+    .filter((name) => !findings[name] && known.placed.includes(name))
     .map((name) => [name, []]);
   return {
     findings,
@@ -96,6 +96,6 @@ export async function readWithMemory(
     ...sight,
     ticket: ticketOf(known, sheet.view, hints, sight),
     lessons,
-    fromSight: READ_FIELDS.filter((name) => !known.fields[name] && !known.isExpected(name)),
+    fromSight: READ_FIELDS.filter((name) => !known.fields[name] && !known.placed.includes(name)),
   };
 }

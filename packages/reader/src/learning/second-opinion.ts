@@ -1,24 +1,24 @@
 /** Settles what a known form left open by a reading at first sight, which knows nothing of the form. */
 import { HIGHLIGHT_BELOW, plainNumber, READ_FIELDS } from '@grain/ledger';
-import type { Findings } from '../fields/find-fields';
 import type { FieldName } from '../reading';
-import type { KnownField, KnownReading } from './known-form';
-import { likeness } from './words';
+import type { Choice } from './choice';
+import type { KnownReading } from './known-form';
+import { OFTEN_BLANK } from './memory';
+import { likeness, significant } from './words';
 
-export const IN_DOUBT = 0.6;
+const IN_DOUBT = 0.6;
 /** Below this, a value is no more than the least bad of many. */
 const WORTHLESS = 0.02;
-
-type Seen = NonNullable<Findings[FieldName]>;
-
-export function isSure(field: KnownField): boolean {
-  return field.confidence >= HIGHLIGHT_BELOW && !field.isPlaceInDoubt;
-}
+/** Above this, a field is merely highlighted: reading the whole page would take longer than checking it. */
+const WORTH_ASKING = 0.5;
+/** At first sight, a value less sure than this is a guess. */
+const GUESS = 0.35;
 
 export function needsSecondOpinion({ fields, missed, newFigures }: KnownReading): boolean {
-  const isOpen = (field: KnownField | undefined): boolean =>
-    !!field && (field.confidence < 0.5 || !!field.isPlaceInDoubt);
-  return missed.length > 0 || newFigures.length > 0 || READ_FIELDS.some((name) => isOpen(fields[name]));
+  const isOpen = READ_FIELDS.some(
+    (name) => fields[name]?.doubt ?? (fields[name]?.confidence ?? 1) < WORTH_ASKING,
+  );
+  return isOpen || missed.length > 0 || newFigures.length > 0;
 }
 
 export function areSame(a: string | number, b: string | number): boolean {
@@ -29,23 +29,27 @@ export function areSame(a: string | number, b: string | number): boolean {
 export function weigh(
   name: FieldName,
   { fields, missed, newFigures }: KnownReading,
-  seen: Seen | null,
+  seen: Choice<string | number> | null,
 ): { by: 'form' | 'sight'; confidence: number } | undefined {
   const known = fields[name];
   if (!known) {
-    const digits = String(seen?.value).replace(/\D/g, '');
-    const isNew = name === 'contractNo' && newFigures.some((figure) => likeness(figure, digits) > 0.5);
+    const digits = significant(String(seen?.value));
+    const isNew =
+      name === 'contractNo' && newFigures.some((figure) => likeness(significant(figure), digits) > 0.5);
     return seen && (isNew || missed.includes(name))
       ? { by: 'sight', confidence: seen.confidence }
       : undefined;
   }
-  if (isSure(known)) return { by: 'form', confidence: known.confidence };
-  if (!seen) return { by: 'form', confidence: Math.min(IN_DOUBT, known.confidence) };
-  if (areSame(known.value, seen.value)) {
-    return { by: 'form', confidence: Math.max(known.confidence, seen.confidence) };
+  const { confidence, doubt } = known;
+  if (confidence >= HIGHLIGHT_BELOW && !doubt) return { by: 'form', confidence };
+  if (!seen) {
+    const isAbsent = OFTEN_BLANK.includes(name) && (doubt === 'changed' || confidence < 0.1);
+    return isAbsent ? undefined : { by: 'form', confidence: Math.min(IN_DOUBT, confidence) };
   }
-  const standing = known.confidence * (known.isPlaceInDoubt ? HIGHLIGHT_BELOW : 1);
-  const confidence =
-    known.confidence < WORTHLESS ? seen.confidence : Math.min(IN_DOUBT, Math.max(standing, seen.confidence));
-  return { by: standing >= seen.confidence ? 'form' : 'sight', confidence };
+  if (areSame(known.value, seen.value))
+    return { by: 'form', confidence: Math.max(confidence, seen.confidence) };
+  const standing = doubt === 'changed' ? 0 : doubt ? HIGHLIGHT_BELOW * confidence : confidence;
+  if (seen.confidence <= Math.max(standing, GUESS))
+    return { by: 'form', confidence: Math.min(IN_DOUBT, confidence) };
+  return { by: 'sight', confidence: Math.min(seen.confidence, standing < WORTHLESS ? 1 : IN_DOUBT) };
 }

@@ -1,6 +1,7 @@
 /** Ticket and contract numbers, which nothing on the paper can check but which follow from the buyer's earlier ones. */
 import { decide, type Choice } from './choice';
 import type { Clue } from './clue';
+import { significant, textOf } from './words';
 
 /** A scale's numbers rise by about this many between one farm's loads. */
 const USUAL_RISE = 300;
@@ -12,24 +13,22 @@ function digitsOf(number: string): string {
   return number.replace(/\D/g, '');
 }
 
-function significant(number: string): string {
-  return digitsOf(number).replace(/^0+/, '');
-}
-
 /** Digits set in the letters and dashes of an earlier number: 184138 after T184133 is T184138. */
-function dressed(digits: string, earlier: string): string {
+function dressed(digits: string, earlier: string, { seen }: Clue): string {
   const count = digitsOf(earlier).length;
-  if (digits.length > count) return /^\D*/.exec(earlier)![0] + digits;
   const padded = [...(digitsOf(earlier).startsWith('0') ? digits.padStart(count, '0') : digits)];
-  return padded.length < count
-    ? /^\D*/.exec(earlier)![0] + digits
-    : earlier.replace(/\d/g, () => padded.shift()!);
+  if (padded.length === count) return earlier.replace(/\d/g, () => padded.shift()!);
+  const withDashes = new RegExp([...digits].join('-?'));
+  const [longest = digits] = seen
+    .flatMap(({ glyphs }) => withDashes.exec(textOf(glyphs)) ?? [])
+    .sort((a, b) => b.length - a.length);
+  return /^\D*/.exec(earlier)![0] + longest;
 }
 
 /** Whether the letter printed against the digits is another than the earlier number began with. */
 function hasOtherPrefix({ seen }: Clue, digits: string, earlier: string): boolean {
   const letter = /([A-Z])\W?\d/i.exec(earlier)?.[1]?.toUpperCase();
-  const lines = seen.map(({ glyphs }) => glyphs.map(({ char }) => char.toUpperCase()).join(''));
+  const lines = seen.map(({ glyphs }) => textOf(glyphs).toUpperCase());
   const printed = lines.flatMap(
     (line) => new RegExp(`([A-Z])\\W?0*${digits.slice(0, 2)}`).exec(line)?.[1] ?? [],
   );
@@ -53,7 +52,7 @@ function readSerial(
   const wasRead = clue.readings.some((digits) => significant(digits).endsWith(choice.value));
   const isSound = wasRead && !hasOtherPrefix(clue, choice.value, like);
   return {
-    value: dressed(choice.value, like),
+    value: dressed(choice.value, like, clue),
     confidence: Math.min(choice.confidence, isSound ? 1 : GUESSED),
   };
 }
@@ -71,6 +70,6 @@ export function readContractNo(clue: Clue, known: readonly string[]): Choice<str
   const numbers = known.map(significant);
   return readSerial(clue, known, (digits) => {
     if (numbers.includes(digits)) return KNOWN_CONTRACT;
-    return numbers.some((number) => number.length === digits.length) ? 1 : 0.02;
+    return numbers.some((number) => number.length === digits.length) ? 1 : 0.2;
   });
 }

@@ -89,7 +89,10 @@ export function followsRule(load: Load, earlier: readonly Load[]): boolean {
   );
 }
 
-/** Whether nothing would be taken from a load under any rule, so that its net bushels are its scale bushels. */
-export function isDryAndClean({ crop, moisturePct, dockagePct }: Grades): boolean {
-  return dockagePct === 0 && moisturePct <= basesOf(crop)[0]!;
+export function isWet({ crop, moisturePct }: Grades): boolean {
+  return moisturePct > basesOf(crop)[0]!;
+}
+
+export function isShrunk({ scaleBushels, netBushels }: Load): boolean {
+  return scaleBushels - netBushels > ROUNDING_BU;
 }

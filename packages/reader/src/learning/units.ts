@@ -1,9 +1,13 @@
+import { DECIMALS } from '@grain/ledger';
 import { lbsPerBushel } from '../fields/crop';
 import type { FarmHints, FieldName } from '../reading';
+import type { Choice } from './choice';
 
+export const WEIGHTS = ['grossLbs', 'tareLbs', 'netLbs'] as const;
 export const LBS_PER_KG = 2.20462262;
 
 export type FigureField = Exclude<FieldName, 'ticketNo' | 'date' | 'buyer' | 'crop' | 'contractNo'>;
+export type Figures = Partial<Record<FigureField, Choice<number>>>;
 
 /**
  * A saved figure as the paper has it, and the decimals that it may have there. A metric ticket prints kilograms,
@@ -21,4 +25,37 @@ export function asPrinted(
   if (!isMetric) return { value, decimals: isWeight ? [0] : [2, 1, 0] };
   const lbsEach = isWeight ? 1 : crop && lbsPerBushel(crop, hints);
   return lbsEach ? { value: Math.round((value * lbsEach) / LBS_PER_KG), decimals: [0, -1] } : undefined;
+}
+
+/** How a ticket measures one crop. Its net quantity is in bushels, or on a metric ticket in kilograms. */
+export interface Measure {
+  crop: string;
+  /** The weight of one unit of the net quantity, in the paper's unit. */
+  weightEach: number;
+  /** And that unit in bushels. */
+  bushelsEach: number;
+}
+
+export function measureOf(crop: string, isMetric: boolean, hints: FarmHints): Measure | undefined {
+  const lbsPerBu = lbsPerBushel(crop, hints);
+  if (!lbsPerBu) return undefined;
+  return isMetric
+    ? { crop, weightEach: 1, bushelsEach: LBS_PER_KG / lbsPerBu }
+    : { crop, weightEach: lbsPerBu, bushelsEach: 1 };
+}
+
+export function inFarmUnits(figures: Figures, isMetric: boolean, measure: Measure | undefined): Figures {
+  if (!isMetric) return figures;
+  const times = (
+    figure: Choice<number> | undefined,
+    by: number,
+    decimals: number,
+  ): Choice<number> | undefined =>
+    figure && { ...figure, value: Number((figure.value * by).toFixed(decimals)) };
+  const [gross, tare, net] = WEIGHTS.map((field) => times(figures[field], LBS_PER_KG, 0));
+  // Rounding each on its own could leave them a pound apart.
+  if (gross && tare && net && Math.abs(gross.value - tare.value - net.value) < 2)
+    net.value = gross.value - tare.value;
+  const netBushels = measure && times(figures.netBushels, measure.bushelsEach, DECIMALS.bushels);
+  return { ...figures, grossLbs: gross, tareLbs: tare, netLbs: net, netBushels };
 }

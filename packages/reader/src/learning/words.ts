@@ -12,9 +12,18 @@ export interface Run {
 
 /** Pounds misread as 1b are no part of the weight before them. */
 const RUN =
-  /[1I|]b|\d(?:[.,:/-]?[OIl]?\d)*|(?:[A-Z]|(?<=[A-Z])\d(?=[A-Z]{2}))(?:[ .&'/-]{0,3}(?:[A-Z]|(?<=[A-Z])\d(?=[A-Z]{2})))*/gi;
+  /[1I|]b|\d(?:[.,:/-]?[OCIl]{0,2}\d)*(?:[.,]?O+(?![A-Z]))?|(?:[A-Z]|(?<=[A-Z])\d(?=[A-Z]{2}))(?:[ .&'/-]{0,3}(?:[A-Z]|(?<=[A-Z])\d(?=[A-Z]{2})))*/gi;
 /** The recogniser drops most spaces. A step this many times the line's usual one had a space in it. */
 const SPACE_STEPS = 1.75;
+
+export function textOf(glyphs: readonly Glyph[]): string {
+  return glyphs.map(({ char }) => char).join('');
+}
+
+/** A number's digits, without the zeros that pad it. */
+export function significant(number: string): string {
+  return number.replace(/\D/g, '').replace(/^0+/, '');
+}
 
 export function lettersOf(text: string): string {
   return text
@@ -36,10 +45,10 @@ function spaced(glyphs: readonly Glyph[]): Glyph[] {
 
 export function runsOf(line: readonly Glyph[]): Run[] {
   const glyphs = spaced(line);
-  const text = glyphs.map(({ char }) => char).join('');
+  const text = textOf(glyphs);
   return [...text.matchAll(RUN)].map(({ 0: found, index }) => {
     const isFigure = /^\d(?!b)/i.test(found);
-    const digits = found.replace(/O/gi, '0').replace(/[Il]/gi, '1').replace(/\D/g, '');
+    const digits = found.replace(/[OC]/gi, '0').replace(/[Il]/gi, '1').replace(/\D/g, '');
     return {
       isFigure,
       glyphs: glyphs.slice(index, index + found.length),
@@ -48,12 +57,18 @@ export function runsOf(line: readonly Glyph[]): Run[] {
   });
 }
 
-/** A weight without its unit, where that was misread as the digits 1 or 16. */
-export function withoutPounds<Figure extends Run>(run: Figure): Figure {
-  const unit = /(?<=^\d{3,5}0)1[68]?$/.exec(run.text)?.[0];
-  return unit
-    ? { ...run, text: run.text.slice(0, -unit.length), glyphs: run.glyphs.slice(0, -unit.length) }
-    : run;
+/**
+ * A figure without its unit, where that was misread as digits: lb as 1 or 16, and % as anything.
+ * `decimals` is how many it has, so that whatever follows them is no part of it.
+ */
+export function withoutUnit<Figure extends Run>(run: Figure, decimals: number | 'weight'): Figure {
+  const unit =
+    decimals === 'weight'
+      ? /(?<=^\d{3,5}0)7?1(?:[68]5?)?$/.exec(run.text)
+      : decimals > 0 && new RegExp(`(?<=^\\d{1,2}[.,]\\d{${decimals}})\\d+$`).exec(textOf(run.glyphs));
+  if (!unit) return run;
+  const kept = -unit[0].length;
+  return { ...run, text: run.text.slice(0, kept), glyphs: run.glyphs.slice(0, kept) };
 }
 
 /** A figure misread as letters, or spelled out. */

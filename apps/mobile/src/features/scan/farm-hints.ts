@@ -1,4 +1,4 @@
-import { itemsOf, type FarmReader } from '@grain/ledger';
+import { itemsOf, type FarmReader, savedTickets } from '@grain/ledger';
 import type { FarmHints } from '@grain/reader';
 
 /** What the farm knows that helps the reader choose between readings. */
@@ -11,5 +11,6 @@ export async function farmHints(farm: FarmReader, today: string): Promise<FarmHi
     otherCrops: crops.map(({ name, standardLbsPerBu }) => ({ name, lbsPerBu: standardLbsPerBu })),
     openContractNos: contracts.map(({ contractNo }) => contractNo),
     today,
+    saved: await savedTickets(farm),
   };
 }

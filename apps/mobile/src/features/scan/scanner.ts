@@ -1,4 +1,4 @@
-import type { Command } from '@grain/ledger';
+import { canTeach, type Command, figuresOf, savedTicketOf, type Ticket } from '@grain/ledger';
 import { type Corners, type QuarterTurns, ReadError, type ReadErrorCode, WHOLE_PHOTO } from '@grain/reader';
 import type { EventName, PhotoStore, RecordStore } from '@grain/sync';
 
@@ -99,6 +99,26 @@ export class Scanner {
       if (failure !== 'cancelled') track('extraction_failed');
       if (this.isCurrent(id, scan)) this.note(id, { ...scan, isReading: false, failure });
       return false;
+    }
+  }
+
+  /**
+   * Learns the buyer's form from a ticket that was just reviewed or corrected, given as it was `before`.
+   * It never rejects: if this one teaches nothing, the next will.
+   */
+  async learnFrom(before: Ticket): Promise<void> {
+    const { records, reader, isReaderOn, today } = this.parts;
+    try {
+      const ticket = await records.farm.get('tickets', before.id);
+      if (!canTeach(ticket) || !ticket.photoKey || !isReaderOn()) return;
+      const taughtBy = figuresOf(ticket);
+      if (canTeach(before) && figuresOf(before) === taughtBy) return;
+      const { original } = await this.scanOf(ticket.id);
+      const saved = await savedTicketOf(records.farm, ticket);
+      const form = await reader.learn(original, saved, await farmHints(records.farm, today()));
+      if (form) await records.submit({ name: 'lesson.save', input: { id: ticket.id, form, taughtBy } });
+    } catch {
+      // The ticket is saved, which is all that the person asked for.
     }
   }
 

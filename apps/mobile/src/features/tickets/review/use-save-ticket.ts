@@ -1,6 +1,7 @@
 import { bushelsOnContract, type CommandInput, type FarmReader, type WarningCode } from '@grain/ledger';
 
 import { useAddNewNames } from '@/features/lists';
+import { useScanner } from '@/features/scan';
 import { useCommand, useFarm, useTrack } from '@/features/session';
 import { ask, type StatusTarget } from '@/ui';
 
@@ -66,6 +67,7 @@ export function useSaveTicket(): Saving {
   const run = useCommand();
   const addNewNames = useAddNewNames();
   const track = useTrack();
+  const scanner = useScanner();
   // A Draft that someone else deleted while it was open here is saved afresh.
   const isUnstored = async (id: string): Promise<boolean> => !(await records.farm.get('tickets', id));
 
@@ -82,8 +84,10 @@ export function useSaveTicket(): Saving {
 
       const input = inputOf(open, typed, values, !(await isUnstored(ticket.id)));
       const { ok } = await run({ name: 'ticket.save', input, confirm, seen: seen() }, helpers);
-      if (ok) track('ticket_saved');
-      return ok;
+      if (!ok) return false;
+      track('ticket_saved');
+      void scanner.learnFrom(ticket);
+      return true;
     },
 
     async keepDraft({ form, ticket: { id }, untyped, seen }) {
