@@ -31,19 +31,16 @@ function explainListenFailure(error: unknown, { host, port }: Settings): unknown
   return reason ? new OperatorError(reason) : error;
 }
 
-export async function startServer(settings: Settings, given?: Partial<Services>): Promise<RunningServer> {
+async function listen(settings: Settings, given?: Partial<Services>): Promise<RunningServer> {
   await refuseDamaged(settings);
   const services = await createServices(settings, given);
   const app = await buildApp(services);
-  let releaseFolder: (() => void) | undefined;
   try {
-    if (!settings.databaseUrl) releaseFolder = claimFolder(settings.dataDir);
     await refuseEmptied(services);
     await app.listen({ host: settings.host, port: settings.port });
   } catch (error) {
     await app.close();
     await services.database.close();
-    releaseFolder?.();
     throw explainListenFailure(error, settings);
   }
 
@@ -64,7 +61,18 @@ export async function startServer(settings: Settings, given?: Partial<Services>)
       clearInterval(closeIdle);
       clearTimeout(giveUp);
       await services.database.close();
-      releaseFolder?.();
     },
   };
+}
+
+export async function startServer(settings: Settings, given?: Partial<Services>): Promise<RunningServer> {
+  // First, or a newer release could migrate the file under the server that is running.
+  const releaseFolder = settings.databaseUrl ? undefined : claimFolder(settings.dataDir);
+  try {
+    const server = await listen(settings, given);
+    return { ...server, close: () => server.close().finally(releaseFolder) };
+  } catch (error) {
+    releaseFolder?.();
+    throw error;
+  }
 }

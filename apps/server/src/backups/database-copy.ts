@@ -7,8 +7,7 @@ import BetterSqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import type { Database, Sql } from '../db/database';
 import { formatOf, migrate, refuseNewer } from '../db/migrate';
-import { databaseName, sqlitePath } from '../db/open-database';
-import { openPostgres } from '../db/postgres';
+import { databaseName, openAsItIs, sqlitePath } from '../db/open-database';
 import { openSqlite } from '../db/sqlite';
 import { OperatorError } from '../operator-error';
 import type { Storage } from '../settings';
@@ -103,25 +102,21 @@ export function postgresCopier(tx: Sql): CopyDatabase {
   };
 }
 
-export function nothingToBackUp(storage: Storage): OperatorError {
-  return new OperatorError(
+export async function refuseIfEmpty(storage: Storage): Promise<void> {
+  const holdsData = storage.databaseUrl
+    ? await closing(openAsItIs(storage), ({ read }) => postgresHoldsData(read))
+    : sqliteHoldsData(sqlitePath(storage.dataDir));
+  if (holdsData) return;
+  throw new OperatorError(
     `There is nothing to back up in ${databaseName(storage)}. Give this command the same settings as the server.`,
   );
 }
 
 /** Copies on connections of its own, which have none of the server's time limits. */
 export function copierOf(storage: Storage): CopyDatabase {
-  const { dataDir, databaseUrl } = storage;
   return async (to) => {
-    if (!databaseUrl) {
-      if (!sqliteHoldsData(sqlitePath(dataDir))) throw nothingToBackUp(storage);
-      return sqliteCopier(sqlitePath(dataDir))(to);
-    }
-    return closing(openPostgres(databaseUrl), (database) =>
-      database.snapshot(async (tx) => {
-        if (!(await postgresHoldsData(tx))) throw nothingToBackUp(storage);
-        return postgresCopier(tx)(to);
-      }),
-    );
+    await refuseIfEmpty(storage);
+    if (!storage.databaseUrl) return sqliteCopier(sqlitePath(storage.dataDir))(to);
+    return closing(openAsItIs(storage), (database) => database.snapshot((tx) => postgresCopier(tx)(to)));
   };
 }

@@ -3,7 +3,7 @@ import { dirname, join, resolve } from 'node:path';
 import { diskStore } from '../files/disk-store';
 import type { FileStore } from '../files/file-store';
 import { OperatorError } from '../operator-error';
-import { dailyBackupsIn, markIn } from './daily-backup';
+import { dailyBackupsIn, latestOf, markIn } from './daily-backup';
 import { refuseOtherFiles } from './read-backup';
 
 export interface FoundBackup {
@@ -22,15 +22,18 @@ export async function findBackup(wanted: string, daily: FileStore): Promise<Foun
 
   const names = await dailyBackupsIn(daily);
   const fitting = names.filter((name) => wanted === 'latest' || name.startsWith(wanted));
-  const name = fitting.at(-1);
+  const last = fitting.at(-1);
   if (names.length === 0) throw new OperatorError(`There are no daily backups in ${daily.name}.`);
-  if (!name) throw new OperatorError(`${daily.name} has no ${wanted}. It has:\n${names.join('\n')}`);
+  if (!last) throw new OperatorError(`${daily.name} has no ${wanted}. It has:\n${names.join('\n')}`);
   // The newest may be that of a server which was started afresh, and holds next to nothing.
   if (new Set(fitting.map(markIn)).size > 1) {
     throw new OperatorError(
       `${daily.name} has backups of several databases. Name one:\n${fitting.join('\n')}`,
     );
   }
+  // Not by its name alone, which a wrong clock may once have put in the future.
+  const latest = await latestOf(daily, markIn(last)!);
+  const name = fitting.find((each) => each === latest?.name) ?? last;
   return {
     pool: daily,
     async fetch(folder) {

@@ -126,6 +126,15 @@ describe("the daily backup's photos", () => {
   });
 });
 
+test('`backup` adds to the daily ones, and `latest` is the last one made, whatever the clock said', async () => {
+  const { storage, server, scan } = await farmWithPhotos();
+  await backUpIfDue({ ...server.services, now: () => now() + 31 * DAY });
+  await scan('three');
+  expect((await spawnCli(['backup'], storage.env).exited).stdout).toContain('3 photos, 1 new');
+  const fresh = { ...(await newStorage()), backupStore: storage.backupStore };
+  expect(await restore(fresh, 'latest', { now })).toMatchObject({ photos: 3 });
+});
+
 test('a backup to a file never has no photos, or replaces a fuller one, unasked', async () => {
   const [{ storage, photos, farmId }, file] = [await farmWithPhotos(), await newFile()];
   await backUp(storage, file, now());

@@ -2,9 +2,9 @@ import { statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { backUp } from '../backups/back-up';
 import { dailyBackupsIn, markOf, takeDailyBackup } from '../backups/daily-backup';
-import { closing, nothingToBackUp } from '../backups/database-copy';
+import { closing, refuseIfEmpty } from '../backups/database-copy';
 import { restore, restorePhotos } from '../backups/restore';
-import { openDatabase, reasonOf } from '../db/open-database';
+import { makeDataDir, openAsItIs, reasonOf } from '../db/open-database';
 import { openStore } from '../files/open-store';
 import { OperatorError } from '../operator-error';
 import { readSettings, type Settings } from '../settings';
@@ -37,13 +37,12 @@ export function backupTo(file: string, options: { force?: boolean }): Promise<vo
 export function backupNow(): Promise<void> {
   return attempt('back up', async (settings) => {
     const backupStore = await openStore(settings.backupStore);
+    await refuseIfEmpty(settings);
+    makeDataDir(settings.dataDir);
     const { name, photos, copiedPhotos, missingPhotos } = await closing(
-      await openDatabase(settings),
-      async (database) => {
-        const mark = await markOf(database.read);
-        if (!mark) throw nothingToBackUp(settings);
-        return takeDailyBackup({ settings, database, backupStore, now: Date.now }, mark);
-      },
+      openAsItIs(settings),
+      async (database) =>
+        takeDailyBackup({ settings, database, backupStore, now: Date.now }, (await markOf(database.read))!),
     );
     console.log(
       `Wrote ${backupStore.name}/${name}: the database and ${count(photos, 'photo')}, ${copiedPhotos} new.`,

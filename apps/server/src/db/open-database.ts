@@ -18,17 +18,26 @@ export function databaseName({ dataDir, databaseUrl }: Location): string {
   return databaseUrl ? 'the database at DATABASE_URL' : sqlitePath(dataDir);
 }
 
-/** Opens the database that the settings name, and brings it up to date. */
-export async function openDatabase(location: Location, limits?: TimeLimits): Promise<Database> {
-  const { dataDir, databaseUrl } = location;
-  let database: Database | undefined;
+export function makeDataDir(dataDir: string): void {
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   } catch (cause) {
     throw new OperatorError(`Cannot use ${dataDir} as DATA_DIR: ${reasonOf(cause)}`, { cause });
   }
+}
+
+/** Without migrating it, which a backup taken before an upgrade must not do. */
+export function openAsItIs({ dataDir, databaseUrl }: Location): Database {
+  return databaseUrl ? openPostgres(databaseUrl) : openSqlite(sqlitePath(dataDir));
+}
+
+/** Opens the database that the settings name, and brings it up to date. */
+export async function openDatabase(location: Location, limits?: TimeLimits): Promise<Database> {
+  const { dataDir, databaseUrl } = location;
+  let database: Database | undefined;
+  makeDataDir(dataDir);
   try {
-    database = databaseUrl ? openPostgres(databaseUrl) : openSqlite(sqlitePath(dataDir));
+    database = openAsItIs(location);
     await migrate(database);
     if (!databaseUrl || !limits) return database;
     await database.close();
