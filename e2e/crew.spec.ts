@@ -15,6 +15,7 @@ import {
   test,
   title,
 } from './support';
+import { addContract, addTicket, saveButton, stockFarm } from './support/tickets';
 
 async function switchTo(page: Page, farmName: string) {
   await tab(page, 'Settings').click();
@@ -109,7 +110,7 @@ test('a ticket that is being typed when its driver is removed is kept as unsent 
   await farm.owner.delete(`/members/${employee.userId}`);
   await expect(seen(driver, /Your access to this farm has ended/)).toBeVisible();
   await fill(driver, { Tare: '32000' });
-  await button(driver, /^Save(?! and)/).click();
+  await saveButton(driver).click();
   await expect(title(driver, /no longer on the team/)).toBeVisible();
   await expect(seen(driver, 'Not sent yet: 1 change')).toBeVisible();
 
@@ -153,4 +154,84 @@ test('a ticket’s link survives signing in, and the end of a session survives a
   await page.reload();
   await expect(seen(page, /Anything not yet sent is still on this device/)).toBeVisible();
   await expect(field(page, 'E-mail')).toHaveValue(farm.owner.email);
+});
+
+test('an offline driver’s review of a Draft undoes none of the office’s, and a shared field is flagged', async ({
+  farm,
+  openDevice,
+}) => {
+  const { buyerId, binId } = await stockFarm(farm.owner);
+  const contractId = await addContract(farm.owner, buyerId, { contractNo: 'F-202', endDate: '2041-12-31' });
+  const id = await addTicket(farm.owner, { status: 'draft', buyerId, moisturePct: 15 });
+  const driver = await openDevice(await farm.hire());
+  await driver.goto(`/tickets/${id}/review`);
+  await expect(saveButton(driver)).toContainText('F-101');
+  await driver.context().setOffline(true);
+  await fill(driver, { Moisture: '16' });
+  await saveButton(driver).click();
+
+  const office = { status: 'reviewed', grossLbs: 65_600, binId, contractId, note: 'Reweighed' };
+  await farm.owner.patch(`/tickets/${id}`, { ...office, moisturePct: 14 });
+  await driver.context().setOffline(false);
+  await expect
+    .poll(() => farm.owner.get(`/tickets/${id}`))
+    .toMatchObject({ ...office, netBushels: 600, moisturePct: 16, flags: [{ code: 'conflict' }] });
+  await driver.goto(`/tickets/${id}`);
+  await expect(seen(driver, /16% stands, in place of 14%/)).toBeVisible();
+});
+
+test('a load that was voided or deleted under an offline edit can be made to count again', async ({
+  farm,
+  openDevice,
+}) => {
+  const links = await stockFarm(farm.owner);
+  const voided = await addTicket(farm.owner, links);
+  const deleted = await addTicket(farm.owner, { ...links, ticketNo: '1002' });
+  const driver = await openDevice(await farm.hire());
+  await tab(driver, 'Tickets').click();
+  await expect(seen(driver, /1002/)).toBeVisible();
+  await driver.context().setOffline(true);
+  for (const ticketNo of ['1001', '1002']) {
+    await driver.getByTestId('ticket-row').filter({ hasText: ticketNo }).click();
+    await button(driver, 'Edit').click();
+    await fill(driver, { Gross: '65600' });
+    await saveButton(driver).click();
+    await expect(title(driver, `Ticket ${ticketNo}`)).toBeVisible();
+    await button(driver, 'Back').click();
+  }
+  await farm.owner.post(`/tickets/${voided}/void`, { reason: 'Entered twice' });
+  await farm.owner.delete(`/tickets/${deleted}`);
+  await driver.context().setOffline(false);
+
+  await expect(syncStatus(driver)).toContainText('Needs attention');
+  await syncStatus(driver).click();
+  await expect(seen(driver, 'Saving a ticket: 1002')).toBeVisible();
+  await expect(button(driver, 'Try again')).toHaveCount(0);
+  await button(driver, 'Save the ticket again').click();
+  await button(driver, 'Open Ticket 1001').click();
+  await expect(seen(driver, /without knowing that it was void/)).toBeVisible();
+  await button(driver, 'Bring back').click();
+  await button(driver, 'Bring it back').click();
+  await expect
+    .poll(() => farm.owner.get(`/contracts/${links.contractId}`))
+    .toMatchObject({ deliveredBu: 1200 });
+  expect((await farm.owner.get(`/bins/${links.binId}`)).currentBu).toBe(6800);
+});
+
+test('a contract that is saved over an edit made while its form was open is flagged with both prices', async ({
+  farm,
+  ownerPage: owner,
+}) => {
+  const { contractId } = await stockFarm(farm.owner);
+  await owner.goto(`/contracts/${contractId}/edit`);
+  await fill(owner, { 'Price per bushel': '4.70' });
+  await farm.owner.patch(`/contracts/${contractId}`, { pricePerBu: 4.6 });
+  await button(owner, 'Save').click();
+  await expect.poll(() => farm.owner.get(`/contracts/${contractId}`)).toMatchObject({ flagged: true });
+
+  await owner.goto('/');
+  await seen(owner, 'Contract F-101 is flagged').click();
+  await expect(seen(owner, /\$4.70 stands, in place of \$4.60/)).toBeVisible();
+  await button(owner, 'It is right: Contract F-101').click();
+  await expect(seen(owner, 'Nothing needs you')).toBeVisible();
 });

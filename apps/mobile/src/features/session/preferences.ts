@@ -7,8 +7,8 @@ interface Preferences {
   server: string;
   /** Who is signed in. Other tabs watch it. */
   user: string | null;
-  /** Whose session a server ended, until someone signs in there. */
-  [expiredAt: `expired/${string}`]: string | null;
+  /** Who signed in at a server and has not signed out. With no session there, the server has ended it. */
+  [emailAt: `email/${string}`]: string | null;
   /** The farms that a person has opened here, the latest first. */
   [farmsOf: `farms/${string}`]: Farm[];
 }

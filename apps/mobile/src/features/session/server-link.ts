@@ -52,19 +52,21 @@ export class ServerLink {
   private async connect(): Promise<Client> {
     const chosen = homeServer.isFixed ? undefined : await readPreference('server');
     const client = await createClient(device, chosen ?? homeServer.url);
-    const expiredKey = `expired/${client.serverUrl}` as const;
-    const lastExpired = await readPreference(expiredKey);
+    const emailKey = `email/${client.serverUrl}` as const;
+    const lastEmail = await readPreference(emailKey);
+    const email = client.auth.session?.user.email;
+    if (email && email !== lastEmail) void writePreference(emailKey, email);
     this.disconnect();
     this.stopListening = client.auth.onSessionChange((session, expired) => {
       const expiredEmail = expired ? this.connected?.account?.user.email : undefined;
-      void writePreference(expiredKey, expiredEmail ?? null);
+      if (!expired) void writePreference(emailKey, session?.user.email ?? null);
       if (!expired) this.changeSession(client);
       // Saving needs no session, so an open form is finished first, and its work waits with the rest.
       else if (afterTyping(() => this.changeSession(client, expiredEmail)))
         toast.warning('Your session has ended. Save this, and then sign in again.', { duration: NOTICE_MS });
       if (session) askToKeepStorage();
     });
-    this.takeSession(client, lastExpired ?? undefined);
+    this.takeSession(client, email ? undefined : (lastEmail ?? undefined));
     return client;
   }
 
