@@ -56,7 +56,8 @@ describe.each(RELEASED_FORMATS)('format %i', (format) => {
 
   test('its database can be backed up before it is upgraded', async () => {
     const [file, restored] = [await newFile(), await newStorage()];
-    await backUp(await withStoredDatabase(format), file, Date.now());
+    // The stored database comes without its photos.
+    await backUp(await withStoredDatabase(format), file, Date.now(), { force: true });
     expect(await restore(restored, file, { now: Date.now })).toMatchObject({ format });
     expect(await closing(await openDatabase(restored), serverFigures)).toEqual(figures.database);
   });

@@ -1,7 +1,7 @@
 import { FORMAT, indexesOf, TABLE_NAMES, type Column, type Row, type TableName } from '@grain/ledger';
 import { COLUMNS } from '../columns';
 import type { Database, Sql } from '../database';
-import format1 from './columns/format-1.json';
+import format1 from './columns/format-1.json' with { type: 'json' };
 import { createTable, type TablePlan } from './table-plan';
 
 /** The columns of each earlier format, as `npm run store-format` wrote them. */
