@@ -202,7 +202,7 @@ test('check 11: a ticket scanned with no signal outlasts the page, then syncs wi
   await device.setOffline(false);
   await expect(ticketRows(page)).not.toContainText('Pending sync', { timeout: 30_000 });
   const id = await expectOnlyTicket(farm.owner, { status: 'reviewed', ticketNo: '77', grossLbs: 61_240 });
-  expect(await shapeOf(await storedPhoto(farm.owner, id))).toBeGreaterThan(1.6);
+  await expect.poll(async () => shapeOf(await storedPhoto(farm.owner, id))).toBeGreaterThan(1.6);
 });
 
 test('a photo taken before the reader could be fetched is read when the signal is back', async ({
@@ -392,6 +392,7 @@ test('a person corrects the crop, from the photo as it was taken', async ({ farm
   // Turned, the photo is 3 wide and 4 tall. These taps bring its lower corners up to 3 by 3.
   for (const x of [24, width - 24]) await frame.click({ position: { x, y: 24 + 0.75 * (height - 48) } });
   await button(page, 'Use this crop').click();
+  await button(page, 'Replace it').click();
   await expect(title(page, 'Ticket 9428688')).toBeVisible();
   await expect.poll(async () => shapeOf(await storedPhoto(farm.owner, id))).toBeCloseTo(1, 1);
 });

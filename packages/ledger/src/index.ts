@@ -64,10 +64,12 @@ export { numberKeyOf, plainNumber } from './tickets/number';
 export { AT_ELEVATOR, bushelsOnContract, type SizedPart, sizedParts } from './tickets/parts';
 export { aiMarkOf, isSameBushels, readingOn, wasRead } from './tickets/ai-fields';
 export * from './tickets/doubts';
+export { FIRST_ORIGINAL, originalKey, originalsOf, shownOriginal } from './tickets/photos';
 export { withFarmNames } from './tickets/read-ticket';
 export * from './tickets/reading';
 export { type ReadingResult, type ReadValues, resultOf } from './tickets/reading-result';
 export type { AiField, Part, Ticket } from './tickets/records';
+export { showValue } from './tickets/show-value';
 export * from './tickets/suggest';
 
 export { type Form, FORM_LIMITS } from './lessons/records';

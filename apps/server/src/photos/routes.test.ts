@@ -117,3 +117,21 @@ test('a full photo disk is a 507, and the ticket does not claim a photo', async 
   expect((await owner.send('PUT', PATH, JPEG, AS_JPEG)).status).toBe(507);
   expect((await owner.get('/tickets/load')).photoKey).toBeNull();
 });
+
+test('an original is stored once, outlasts every crop, and a ticket with none keeps its earliest picture', async () => {
+  const { owner } = await farmWithTicket();
+  const original = async (id: string) => (await owner.send('GET', `/tickets/load/originals/${id}`)).bytes;
+  await owner.ok('PUT', PATH, photoOf('earliest'), AS_JPEG);
+  expect(await original('first')).toEqual(photoOf('earliest'));
+
+  for (const words of ['retaken', 'another']) {
+    await owner.ok('PUT', '/tickets/load/originals/second', photoOf(words), AS_JPEG);
+    await owner.ok('PUT', PATH, photoOf(`${words}, cropped`), AS_JPEG);
+  }
+  expect([await original('first'), await original('second')]).toEqual([
+    photoOf('earliest'),
+    photoOf('retaken'),
+  ]);
+  expect((await owner.send('GET', '/tickets/load/originals/third')).status).toBe(404);
+  expect((await owner.send('PUT', '/tickets/other/originals/first', JPEG, AS_JPEG)).status).toBe(404);
+});

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { readFarm } from '../farms/read-farm';
 import { writeFarm } from '../farms/write-farm';
 import { callerOf } from '../http/access';
-import { ApiError } from '../http/api-error';
 import type { App } from '../http/app-type';
 import { LIMITS } from '../limits';
 import { findRecord, recordParams } from '../records/find-record';
@@ -11,10 +10,9 @@ import { photoKeyIn } from '../records/present';
 import { accepted } from '../records/refusals';
 import { paymentsOfSettlement } from '../records/settlements';
 import type { Services } from '../services';
-import { photoTag } from './photos';
+import { etagOf, jpegIn, sendJpeg } from './jpeg';
+import { keepEarliestPicture, originalRoutes } from './originals';
 import { storePhoto } from './store-photo';
-
-const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
 interface Subject {
   folder: string;
@@ -22,6 +20,7 @@ interface Subject {
   /** Throws if there is no such record. Only the id of one that exists ever becomes a file's name. */
   mayHavePhoto(farm: FarmReader, id: string): Promise<boolean>;
   attach(id: string): Command;
+  beforeReplacing?(services: Services, farmId: string, id: string): Promise<void>;
 }
 
 const SUBJECTS: Subject[] = [
@@ -30,6 +29,7 @@ const SUBJECTS: Subject[] = [
     access: 'member',
     mayHavePhoto: async (farm, id) => (await findRecord(farm, 'tickets', id)).photoKey !== null,
     attach: (id) => ({ name: 'ticket.save', input: { id, isNew: false, changes: { hasPhoto: true } } }),
+    beforeReplacing: keepEarliestPicture,
   },
   {
     folder: 'settlements',
@@ -39,7 +39,8 @@ const SUBJECTS: Subject[] = [
   },
 ];
 
-function addSubject(app: App, services: Services, { folder, access, mayHavePhoto, attach }: Subject): void {
+function addSubject(app: App, services: Services, subject: Subject): void {
+  const { folder, access, mayHavePhoto, attach, beforeReplacing } = subject;
   const { photos } = services;
   const url = `/farms/:farmId/${folder}/:id/photo`;
   const about = { tags: [folder], params: recordParams };
@@ -61,20 +62,19 @@ function addSubject(app: App, services: Services, { folder, access, mayHavePhoto
       },
     },
     async (request, reply) => {
-      const { body: jpeg, params } = request;
-      if (!Buffer.isBuffer(jpeg) || !JPEG_START.equals(jpeg.subarray(0, 3))) {
-        throw new ApiError(400, 'invalid', 'A photo must be a JPEG, sent as image/jpeg.');
-      }
+      const { params } = request;
+      const jpeg = jpegIn(request.body);
       const photoKey = keyOf(params);
       const caller = callerOf(request);
       const isNamed = await readFarm(services, caller, ({ farm }) => mayHavePhoto(farm, params.id));
+      if (isNamed) await beforeReplacing?.(services, params.farmId, params.id);
       await storePhoto(services, caller, { key: photoKey, bytes: jpeg, isResent: request.query.resent });
       if (!isNamed) {
         await writeFarm(services, caller, async (write) =>
           accepted(await write.run(attach(params.id), { arrival: 'asked' })),
         );
       }
-      return reply.header('etag', `"${photoTag(jpeg)}"`).send({ photoKey });
+      return reply.header('etag', etagOf(jpeg)).send({ photoKey });
     },
   );
 
@@ -82,17 +82,11 @@ function addSubject(app: App, services: Services, { folder, access, mayHavePhoto
     url,
     { config: { access }, schema: { ...about, summary: 'The photo, as image/jpeg' } },
     async (request, reply) => {
-      const { params, headers } = request;
+      const { params } = request;
       const isExpected = await readFarm(services, callerOf(request), ({ farm }) =>
         mayHavePhoto(farm, params.id),
       );
-      const jpeg = isExpected && (await photos.read(keyOf(params)));
-      if (!jpeg) throw new ApiError(404, 'no_photo', 'No photo has arrived for this record.');
-      const etag = `"${photoTag(jpeg)}"`;
-      void reply.header('etag', etag);
-      return headers['if-none-match']?.includes(etag)
-        ? reply.status(304).send()
-        : reply.type('image/jpeg').send(jpeg);
+      return sendJpeg(request, reply, isExpected ? await photos.read(keyOf(params)) : undefined);
     },
   );
 }
@@ -102,4 +96,5 @@ export function photoRoutes(app: App, services: Services): void {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
   for (const subject of SUBJECTS) addSubject(app, services, subject);
+  originalRoutes(app, services);
 }

@@ -27,6 +27,11 @@ function deletes(path: string, command: CommandName, summary: string): Action {
 export const ACTIONS: Action[] = [
   ...saves('tickets', 'ticket', 'ticket.save'),
   post('tickets/:id/read', 'ticket.read', "Fill a Draft's untyped fields from a reader's result"),
+  post(
+    'tickets/:id/photo-changes',
+    'ticket.changePhoto',
+    "Note that a ticket's photo was retaken, cropped or restored",
+  ),
   post('tickets/:id/void', 'ticket.void', 'Void a ticket'),
   post('tickets/:id/unvoid', 'ticket.unvoid', 'Bring back a void ticket'),
   deletes('tickets', 'ticket.delete', 'Delete a ticket that no payment is tied to'),

@@ -2,7 +2,7 @@
 import { once } from 'node:events';
 import type { FileHandle } from 'node:fs/promises';
 import { PassThrough, Readable } from 'node:stream';
-import type { Row, Ticket } from '@grain/ledger';
+import { originalKey, originalsOf, type Row, type Ticket } from '@grain/ledger';
 import { EXPORT_TABLES, type ExportTable, recordList, type TicketNumbers, writeFile } from '@grain/sheets';
 import { ZipFile } from 'yazl';
 import type { Caller } from '../farms/membership';
@@ -20,10 +20,13 @@ lists/    One spreadsheet for each list. To move to another farm or server, impo
 records/  The same records and the team, with every field: one JSON object a line.
           history.jsonl says who changed what and when, newest first.
 photos/   Each is named by the Record ID of its ticket, or by its check's settlementId.
+          tickets/originals/ has each photo as it was taken.
 `;
 
 function photoKeysOf(row: Row): string[] {
-  return 'photoKey' in row && row.photoKey ? [row.photoKey] : [];
+  const originals =
+    'photoChanges' in row ? originalsOf(row).map((original) => originalKey(row.id, original)) : [];
+  return 'photoKey' in row && row.photoKey ? [row.photoKey, ...originals] : [];
 }
 
 function jsonLines(rows: object[]): string {

@@ -11,6 +11,7 @@ import { correctPayment, recordPayment, voidPayment } from '../money/record-paym
 import { sellStored } from '../money/sell-stored';
 import { attachSettlementPhoto, recordSettlement } from '../money/settlement';
 import { confirmMember, removeMember, updateMember } from '../team/commands';
+import { changePhoto } from '../tickets/photos';
 import { readTicket } from '../tickets/read-ticket';
 import { saveTicket } from '../tickets/save-ticket';
 import { deleteTicket, unvoidTicket, voidTicket } from '../tickets/void-ticket';
@@ -21,6 +22,7 @@ import { dismissFlags } from './dismiss-flags';
 export const COMMANDS = {
   'ticket.save': saveTicket,
   'ticket.read': readTicket,
+  'ticket.changePhoto': changePhoto,
   'ticket.void': voidTicket,
   'ticket.unvoid': unvoidTicket,
   'ticket.delete': deleteTicket,

@@ -8,7 +8,7 @@ import { entered } from '../kernel/table';
 import { column } from '../values/column';
 import { type Field, type FieldsWith, internal, pluck, type ShownField, typed } from '../values/field';
 import * as input from '../values/input';
-import { aiFieldSchema, partSchema } from './shapes';
+import { aiFieldSchema, partSchema, photoChangeSchema } from './shapes';
 
 /** No load is this many bushels, and hardly any is fewer pounds. */
 const BUSHELS_OR_POUNDS = 3000;
@@ -159,6 +159,13 @@ export const TICKET_FIELDS = {
     kind: 'photo',
     label: 'Photo',
     column: column.text.nullable(),
+    seenBy: 'everyone',
+    title: null,
+  },
+  photoChanges: {
+    kind: 'photoChanges',
+    label: 'Photo',
+    column: z.array(photoChangeSchema),
     seenBy: 'everyone',
     title: null,
   },

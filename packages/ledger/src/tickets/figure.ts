@@ -21,6 +21,7 @@ export function blankTicket(id: string, entered: Pick<Ticket, 'createdBy' | 'ent
     status: 'draft',
     allocations: [AT_ELEVATOR],
     isOpeningBalance: false,
+    photoChanges: [],
     aiFields: {},
     locked: false,
     numberKey: '',

@@ -99,3 +99,17 @@ test('a reviewed ticket keeps what was read, and no longer where it is printed',
   await farm.must(editTicket('1', { status: 'reviewed' }));
   expect(draft().aiFields.moisturePct).toEqual({ value: 18.5, confidence: 0.5 });
 });
+
+test('another photo takes away what was read, even if it cannot be read itself, and a crop does not', async () => {
+  const change = (originalId, how) =>
+    farm.must({ name: 'ticket.changePhoto', input: { id: '1', changeId: how, originalId, how } });
+  await read();
+  await farm.must(editTicket('1', { testWeight: 57 }));
+  await change('first', 'cropped');
+  expect(draft().ticketNo).toBe('1188');
+
+  await change('second', 'retaken');
+  await change('second', 'retaken');
+  expect(draft()).toMatchObject({ ticketNo: null, netBushels: null, contractId: null, testWeight: 57 });
+  expect(farm.history.at(-1).after.photoChanges.map(({ how }) => how)).toEqual(['cropped', 'retaken']);
+});

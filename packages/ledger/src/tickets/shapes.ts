@@ -29,3 +29,10 @@ export const aiFieldSchema = z.object({
 });
 
 export type AiField = z.output<typeof aiFieldSchema>;
+
+/** How a ticket's picture came to be another, and the original that it is now cut from. */
+export const photoChangeSchema = z.object({
+  id: column.text,
+  originalId: column.text,
+  how: z.enum(['retaken', 'cropped', 'restored']),
+});

@@ -13,6 +13,7 @@ export const PLAIN_KINDS = {
   choice: (value: string) => (value === 'hta' ? 'HTA' : value.charAt(0).toUpperCase() + value.slice(1)),
   yesNo: (value: boolean) => (value ? 'Yes' : 'No'),
   photo: () => 'attached',
+  photoChanges: (changes: { how: string }[]) => changes.map(({ how }) => how).join(', then '),
   day: formatDay,
   month: formatMonth,
   year: String,

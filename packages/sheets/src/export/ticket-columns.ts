@@ -17,6 +17,7 @@ function writings(names: Names): Record<FieldKind, Writing> {
     code: 'text',
     month: 'text',
     photo: 'text',
+    photoChanges: 'text',
     day: 'day',
     year: 'number',
     number: 'number',

@@ -1,13 +1,13 @@
 import type { PhotoFiles } from '../device/device';
 import { segmentOf } from '../device/shelf';
 import { Listeners } from '../listeners';
-import type { PhotoStore, PhotoSubject } from './photo-store';
+import { fileNameOf, type PhotoStore, type PhotoSubject } from './photo-store';
 
 /** Photos kept in the device's file system alone, laid out as on the server's disk. */
 export function createLocalPhotoStore(files: PhotoFiles, farmId: string): PhotoStore {
   const listeners = new Listeners<[PhotoSubject?]>();
-  const pathOf = ({ kind, id }: PhotoSubject): string =>
-    `farms/${segmentOf(farmId)}/${kind}s/${segmentOf(id)}.jpg`;
+  const pathOf = (subject: PhotoSubject): string =>
+    `farms/${segmentOf(farmId)}/${subject.kind}s/${fileNameOf(subject)}.jpg`;
   return {
     async save(subject, jpeg) {
       await files.write(pathOf(subject), jpeg);

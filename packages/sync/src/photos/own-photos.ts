@@ -1,7 +1,7 @@
 import type { Device } from '../device/device';
-import { segmentOf, type Shelf } from '../device/shelf';
+import type { Shelf } from '../device/shelf';
 import { Turns } from '../turns';
-import type { PhotoSubject } from './photo-store';
+import { fileNameOf, type PhotoSubject } from './photo-store';
 
 export interface OwnPhoto {
   subject: PhotoSubject;
@@ -14,8 +14,8 @@ export interface OwnPhoto {
   etag?: string | null;
 }
 
-export function nameOf({ kind, id }: PhotoSubject): string {
-  return `${kind}-${segmentOf(id)}`;
+export function nameOf(subject: PhotoSubject): string {
+  return `${subject.kind}-${fileNameOf(subject)}`;
 }
 
 /** The photos taken on this device: one key and one file each. */
@@ -44,9 +44,8 @@ export class OwnPhotos {
   }
 
   /** The earlier file goes last, so a crash at any point leaves one whole photo. */
-  save({ kind, id }: PhotoSubject, jpeg: Uint8Array): Promise<void> {
+  save(subject: PhotoSubject, jpeg: Uint8Array): Promise<void> {
     return this.turns.take(async () => {
-      const subject = { kind, id };
       const earlier = await this.shelf.readJson<OwnPhoto>(nameOf(subject));
       const path = `${this.shelf.prefix}${this.device.newId()}.jpg`;
       const photo: OwnPhoto = { subject, path, state: 'waiting' };

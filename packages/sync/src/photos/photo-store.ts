@@ -1,13 +1,16 @@
+import { segmentOf } from '../device/shelf';
 import type { Unsubscribe } from '../listeners';
 
 /** What a photo is of. A settlement's sheet is for finance users only. */
 export interface PhotoSubject {
   kind: 'ticket' | 'settlement';
   id: string;
+  /** Names one of a ticket's photos as it was taken. Without it, the picture that the ticket shows. */
+  originalId?: string;
 }
 
 export interface PhotoStatus {
-  /** Photos that the server does not have yet. */
+  /** Records whose photos the server does not all have yet. */
   waiting: number;
   /** The server's reason for turning an upload down. It is tried again all the same. */
   error: string | null;
@@ -28,6 +31,11 @@ export interface PhotoStore {
 }
 
 /** The photo's address under its farm. */
-export function routeOf({ kind, id }: PhotoSubject): string {
-  return `${kind}s/${encodeURIComponent(id)}/photo`;
+export function routeOf({ kind, id, originalId }: PhotoSubject): string {
+  return `${kind}s/${encodeURIComponent(id)}/${originalId ? `originals/${encodeURIComponent(originalId)}` : 'photo'}`;
+}
+
+/** The photo's name among those of its kind, safe in a path or a key. */
+export function fileNameOf({ id, originalId }: PhotoSubject): string {
+  return originalId ? `${segmentOf(id)}.${segmentOf(originalId)}` : segmentOf(id);
 }

@@ -180,9 +180,8 @@ export class SyncedPhotoStore implements PhotoStore, Belongings {
   }
 
   private report(replaced?: PhotoSubject, error: string | null = this.status.error): void {
-    const waiting = this.own
-      .all()
-      .filter(({ state, since }) => state !== 'uploaded' && since === undefined).length;
+    const unsent = this.own.all().filter(({ state, since }) => state !== 'uploaded' && since === undefined);
+    const waiting = new Set(unsent.map(({ subject }) => subject.id)).size;
     if (waiting !== this.status.waiting || error !== this.status.error) this.status = { waiting, error };
     this.listeners.call(replaced);
   }

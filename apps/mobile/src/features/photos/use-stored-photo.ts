@@ -37,7 +37,7 @@ export function useStoredPhoto(subject: PhotoSubject | null): StoredPhoto {
   const { photos } = farm;
   const [state, setState] = useState<Omit<StoredPhoto, 'reload'>>({});
   const [attempt, setAttempt] = useState(0);
-  const { kind, id } = subject ?? {};
+  const { kind, id, originalId } = subject ?? {};
   // Each sync is a chance that a missing photo has arrived.
   const syncedAt = useStoreValue(farm, () => (state.problem ? farm.records.status.syncedAt : null));
   const [triedAt, setTriedAt] = useState(syncedAt);
@@ -52,7 +52,7 @@ export function useStoredPhoto(subject: PhotoSubject | null): StoredPhoto {
     if (!kind || !id) return undefined;
     let isLive = true;
     const load = async (): Promise<void> => {
-      const jpeg = await photos.load({ kind, id });
+      const jpeg = await photos.load({ kind, id, originalId });
       const photo = jpeg ? await show(jpeg) : undefined;
       if (isLive) setState(photo ? { photo } : { problem: NOT_SENT });
       else if (photo) forgetAddress(photo.uri);
@@ -63,7 +63,7 @@ export function useStoredPhoto(subject: PhotoSubject | null): StoredPhoto {
     return () => {
       isLive = false;
     };
-  }, [photos, kind, id, attempt, triedAt]);
+  }, [photos, kind, id, originalId, attempt, triedAt]);
 
   const uri = state.photo?.uri;
   useEffect(() => (uri ? () => forgetAddress(uri) : undefined), [uri]);

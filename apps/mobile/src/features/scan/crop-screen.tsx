@@ -4,14 +4,17 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { useFarm } from '@/features/session';
 import { Button, ButtonRow, goBack, Loading, Notice, Screen } from '@/ui';
 
 import { CropFrame } from './crop-frame';
+import { mayReplacePhoto } from './may-replace-photo';
 import { type Crop, whyNotKept } from './scanner';
 import { useScan, useScanner } from './use-scanner';
 
 export function CropScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const { records } = useFarm();
   const scanner = useScanner();
   const scan = useScan(id);
   const [changed, setChanged] = useState<Crop>();
@@ -24,6 +27,8 @@ export function CropScreen(): ReactElement {
   }, [scanner, id]);
 
   async function save(): Promise<void> {
+    const ticket = await records.farm.get('tickets', id);
+    if (changed && ticket && !(await mayReplacePhoto(ticket))) return;
     setIsSaving(true);
     try {
       if (changed) await scanner.recrop(id, changed);

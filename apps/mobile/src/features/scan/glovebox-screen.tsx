@@ -35,6 +35,9 @@ export function GloveboxScreen({ photos }: { photos: PickedPhoto[] }): ReactElem
     <Button label="Cancel" onPress={() => stop.abort()} />
   ) : (
     <>
+      {read > 1 && (
+        <Button label="Save those that check out" onPress={() => router.replace('/tickets/drafts')} />
+      )}
       {first && (
         <Button
           kind="primary"

@@ -1,2 +1,3 @@
-export { type Scan, waitsForSignal } from './scanner';
+export { mayReplacePhoto } from './may-replace-photo';
+export { type Scan, waitsForSignal, whyNotKept } from './scanner';
 export { useScan, useScanner } from './use-scanner';

@@ -95,7 +95,7 @@ test('the Draft is stored before reading, and a late read fills only what nobody
   const app = await renderApp({ url: '/scan', seed });
   await press('Take photo');
   await untilShown('Reading ticket…');
-  await until(() => jest.mocked(reader.read).mock.lastCall);
+  await until(() => app.events.includes('ticket_scanned'));
   expect(await ticketsOf(app)).toMatchObject([
     { status: 'draft', photoKey: expect.any(String), ticketNo: null },
   ]);

@@ -1,12 +1,20 @@
-import { canTeach, type Command, figuresOf, savedTicketOf, type Ticket } from '@grain/ledger';
-import { type Corners, type QuarterTurns, ReadError, type ReadErrorCode, WHOLE_PHOTO } from '@grain/reader';
-import type { EventName, PhotoStore, RecordStore } from '@grain/sync';
+import { canTeach, figuresOf, savedTicketOf, shownOriginal, type Ticket } from '@grain/ledger';
+import {
+  type Corners,
+  type QuarterTurns,
+  ReadError,
+  type ReadErrorCode,
+  type TicketReading,
+  WHOLE_PHOTO,
+} from '@grain/reader';
+import type { EventName } from '@grain/sync';
 
 import { BadPhoto, type Photo, type PhotoReader, type PickedPhoto } from '@/platform/photo';
 import { addressOf, openPhoto, storedJpeg } from '@/platform/photos';
 import { observable } from '@/ui';
 
 import { farmHints } from './farm-hints';
+import { replacePicture, storeOriginal, type Stores, submit } from './ticket-photos';
 
 export interface Crop {
   corners: Corners;
@@ -16,15 +24,25 @@ export interface Crop {
 /** A ticket's photo while the app is open: the uncropped original, and what has been done with it. */
 export interface Scan extends Crop {
   original: Photo;
+  originalId: string;
   /** The person set the corners, and every later read keeps to them. */
   isOwnCrop?: boolean;
   isReading: boolean;
+  /** The Draft is filled, and the picture that its boxes lie on is not stored yet. */
+  awaitsCrop?: boolean;
   failure?: ReadErrorCode;
 }
 
-interface ScannerParts {
-  records: RecordStore;
-  photos: PhotoStore;
+const NOT_SENT = 'The photo has not reached the server yet.';
+const UNCROPPED = { corners: WHOLE_PHOTO, quarterTurns: 0, isReading: false } as const;
+
+interface ReadOptions {
+  signal?: AbortSignal;
+  /** Called once the Draft is filled, which is before its picture is cropped. */
+  onFilled?: () => void;
+}
+
+interface ScannerParts extends Stores {
   reader: PhotoReader;
   isReaderOn: () => boolean;
   today: () => string;
@@ -45,6 +63,8 @@ export function waitsForSignal(scan: Scan | undefined): boolean {
 /** Turns photos into Drafts. It outlives any screen, so a read goes on when the person moves to Review. */
 export class Scanner {
   readonly scans = observable<Readonly<Record<string, Scan>>>({});
+  /** Readings begun while their photos were being stored. */
+  private readonly ahead = new WeakMap<Photo, Promise<TicketReading>>();
 
   constructor(private readonly parts: ScannerParts) {
     const { records } = parts;
@@ -56,43 +76,48 @@ export class Scanner {
     });
   }
 
-  /** Stores the photo, and a Draft if the ticket is new. It comes before reading, so that nothing is lost with a read. */
-  async keep(id: string, picked: PickedPhoto): Promise<void> {
-    const { records, photos, track } = this.parts;
+  /** Stores the photo, and a Draft if the ticket is new. No reading is used before that, so nothing is lost with one. */
+  async keep(id: string, picked: PickedPhoto, { readAhead = false } = {}): Promise<void> {
     const original = await openPhoto(picked);
-    await photos.save({ kind: 'ticket', id }, await storedJpeg(original));
-    const isNew = !(await records.farm.get('tickets', id));
-    const changes = { hasPhoto: true, ...(isNew && { status: 'draft' }) } as const;
-    try {
-      await this.submit({ name: 'ticket.save', input: { id, isNew, changes } });
-    } catch (error) {
-      if (isNew) await photos.discard({ kind: 'ticket', id });
-      throw error;
+    if (readAhead && this.parts.isReaderOn()) {
+      const reading = this.askReader(original, 'find');
+      // `read` hears of a failure. If the photo cannot be stored, nobody needs to.
+      reading.catch(() => undefined);
+      this.ahead.set(original, reading);
     }
-    this.note(id, { original, corners: WHOLE_PHOTO, quarterTurns: 0, isReading: false });
-    track('ticket_scanned');
+    const originalId = await storeOriginal(this.parts, id, await storedJpeg(original));
+    this.note(id, { original, originalId, ...UNCROPPED });
+    this.parts.track('ticket_scanned');
   }
 
-  /** Crops the photo, stands it upright and fills the Draft. Answers whether it did, and never rejects. */
-  async read(id: string, options: { signal?: AbortSignal } = {}): Promise<boolean> {
-    const { records, reader, isReaderOn, today, track } = this.parts;
+  /** Fills the Draft, then crops its picture and stands it upright. Answers whether it read, and never rejects. */
+  async read(id: string, { signal, onFilled }: ReadOptions = {}): Promise<boolean> {
+    const { records, isReaderOn, track } = this.parts;
     const scan = isReaderOn() && (await this.scanOf(id).catch(() => undefined));
     if (!scan) return false;
     this.note(id, { ...scan, isReading: true, failure: undefined });
     try {
-      const hints = await farmHints(records.farm, today());
-      const { corners, quarterTurns, ...reading } = await reader.read(scan.original, {
-        hints,
-        crop: scan.isOwnCrop ? scan.corners : 'find',
-        signal: options.signal,
-      });
-      const jpeg = await reader.crop(scan.original, corners, quarterTurns);
+      const ahead = this.ahead.get(scan.original);
+      this.ahead.delete(scan.original);
+      const crop = scan.isOwnCrop ? scan.corners : 'find';
+      const { corners, quarterTurns, ...reading } = await (ahead ??
+        this.askReader(scan.original, crop, signal));
       const ticket = await records.farm.get('tickets', id);
       // Meanwhile the person may have taken another photo, or deleted the Draft.
       if (!ticket || !this.isCurrent(id, scan)) return false;
-      await this.parts.photos.save({ kind: 'ticket', id }, jpeg);
-      if (ticket.status === 'draft') await this.submit({ name: 'ticket.read', input: { id, reading } });
-      this.note(id, { ...scan, corners, quarterTurns, isReading: false, failure: undefined });
+      if (ticket.status === 'draft')
+        await submit(this.parts, { name: 'ticket.read', input: { id, reading } });
+      const filled = this.note(id, {
+        ...scan,
+        corners,
+        quarterTurns,
+        isReading: false,
+        awaitsCrop: true,
+        failure: undefined,
+      });
+      onFilled?.();
+      // If this fails, the whole photo stays on the ticket.
+      await this.storeCrop(id, filled).catch(() => undefined);
       return true;
     } catch (error) {
       const failure = error instanceof ReadError ? error.code : 'unavailable';
@@ -124,23 +149,57 @@ export class Scanner {
 
   /** Stores the person's own crop. A Draft is then read again from it. */
   async recrop(id: string, crop: Crop): Promise<void> {
-    const { records, photos, reader } = this.parts;
-    const { original } = await this.scanOf(id);
-    await photos.save({ kind: 'ticket', id }, await reader.crop(original, crop.corners, crop.quarterTurns));
+    const { original, originalId } = await this.scanOf(id);
+    const jpeg = await this.parts.reader.crop(original, crop.corners, crop.quarterTurns);
     // A new object for the original, so that a read still under way leaves this crop alone.
-    this.note(id, { original: { ...original }, ...crop, isOwnCrop: true, isReading: false });
-    const ticket = await records.farm.get('tickets', id);
-    if (ticket?.status === 'draft') void this.read(id);
+    this.note(id, { original: { ...original }, originalId, ...crop, isOwnCrop: true, isReading: false });
+    await replacePicture(this.parts, id, originalId, 'cropped', jpeg);
+    await this.readIfDraft(id);
   }
 
-  /** For a photo from another day or device, the stored one stands in for the original. */
+  /** Puts an earlier photo back on its ticket, whole. A Draft is then read from it. */
+  async restore(id: string, originalId: string): Promise<void> {
+    const jpeg = await this.parts.photos.load({ kind: 'ticket', id, originalId });
+    if (!jpeg) throw new BadPhoto(NOT_SENT);
+    this.note(id, { original: await openPhoto({ uri: addressOf(jpeg) }), originalId, ...UNCROPPED });
+    await replacePicture(this.parts, id, originalId, 'restored', jpeg);
+    await this.readIfDraft(id);
+  }
+
+  /** With no signal to fetch another device's original, the ticket's picture stands in for it. */
   async scanOf(id: string): Promise<Scan> {
+    const { records, photos } = this.parts;
+    const ticket = await records.farm.get('tickets', id);
+    const originalId = ticket && shownOriginal(ticket);
     const known = this.scans.get()[id];
-    if (known) return known;
-    const jpeg = await this.parts.photos.load({ kind: 'ticket', id });
-    if (!jpeg) throw new BadPhoto('The photo has not reached the server yet.');
-    const original = await openPhoto({ uri: addressOf(jpeg) });
-    return this.note(id, { original, corners: WHOLE_PHOTO, quarterTurns: 0, isReading: false });
+    if (known && known.originalId === originalId) return known;
+    const jpeg =
+      (await photos.load({ kind: 'ticket', id, originalId }).catch(() => null)) ??
+      (await photos.load({ kind: 'ticket', id }));
+    if (!jpeg || !originalId) throw new BadPhoto(NOT_SENT);
+    return this.note(id, { original: await openPhoto({ uri: addressOf(jpeg) }), originalId, ...UNCROPPED });
+  }
+
+  private async askReader(
+    photo: Photo,
+    crop: Corners | 'find',
+    signal?: AbortSignal,
+  ): Promise<TicketReading> {
+    const { records, reader, today } = this.parts;
+    return reader.read(photo, { hints: await farmHints(records.farm, today()), crop, signal });
+  }
+
+  private async storeCrop(id: string, scan: Scan): Promise<void> {
+    const jpeg = await this.parts.reader.crop(scan.original, scan.corners, scan.quarterTurns);
+    if (!this.isCurrent(id, scan)) return;
+    await this.parts.photos.save({ kind: 'ticket', id }, jpeg);
+    this.note(id, { ...scan, awaitsCrop: false });
+  }
+
+  /** Starts the read, and does not wait for it. */
+  private async readIfDraft(id: string): Promise<void> {
+    const ticket = await this.parts.records.farm.get('tickets', id);
+    if (ticket?.status === 'draft') void this.read(id);
   }
 
   private async readWaiting(): Promise<void> {
@@ -158,10 +217,5 @@ export class Scanner {
   private note(id: string, scan: Scan): Scan {
     this.scans.set({ ...this.scans.get(), [id]: scan });
     return scan;
-  }
-
-  private async submit(command: Command): Promise<void> {
-    const outcome = await this.parts.records.submit(command);
-    if (!outcome.ok) throw new BadPhoto(outcome.refusal.message);
   }
 }

@@ -43,9 +43,9 @@ export function useCapture(forTicket: string | undefined, onDone: (ticketId: str
       const picked = await take().catch(() => undefined);
       if (!picked) return setProblem('The camera did not take the photo. Try again.');
       setWorking({});
-      await scanner.keep(ticketId, picked);
+      await scanner.keep(ticketId, picked, { readAhead: true });
       setWorking({ uri: picked.uri, ticketId });
-      await scanner.read(ticketId);
+      await scanner.read(ticketId, { onFilled: finish });
       finish();
     } catch (error) {
       setWorking(undefined);

@@ -11,6 +11,7 @@ type Fields = Record<string, unknown>;
 const ACTIONS: Record<CommandName, string> = {
   'ticket.save': 'Saving a ticket',
   'ticket.read': 'Reading a ticket',
+  'ticket.changePhoto': 'Changing a ticket’s photo',
   'ticket.void': 'Voiding a ticket',
   'ticket.unvoid': 'Bringing back a ticket',
   'ticket.delete': 'Deleting a ticket',

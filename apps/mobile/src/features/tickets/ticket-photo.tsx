@@ -2,12 +2,14 @@ import { type Ticket, wasRead } from '@grain/ledger';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Crop from 'lucide-react-native/icons/crop';
+import Images from 'lucide-react-native/icons/images';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PhotoViewer, type StoredPhoto, useStoredPhoto } from '@/features/photos';
+import { mayReplacePhoto } from '@/features/scan';
 import { useMay } from '@/features/session';
-import { Button, size, space, usePageStyle, useTextScale } from '@/ui';
+import { Button, IconButton, size, space, usePageStyle, useTextScale } from '@/ui';
 import { keyboardScrollable } from '@/ui/screen';
 
 import { retakePhoto } from './open-ticket';
@@ -18,7 +20,7 @@ const HEIGHT_PER_WIDTH = 0.56;
 const READ_HEIGHT_PER_WIDTH = 0.34;
 const MOST_HEIGHT = 380;
 /** In less, Crop and Retake share a line only without their icons. */
-const ICONS_WIDTH = 375;
+const ICONS_WIDTH = 440;
 
 export function useTicketPhoto({ id, photoKey }: Ticket): StoredPhoto {
   return useStoredPhoto(photoKey === null ? null : { kind: 'ticket', id });
@@ -48,10 +50,18 @@ export function BesidePhoto({ ticket, photo, notices, children }: BesidePhotoPro
   const share = ticket.status === 'draft' && wasRead(ticket) ? READ_HEIGHT_PER_WIDTH : HEIGHT_PER_WIDTH;
   const height = Math.min(MOST_HEIGHT, Math.round(width * share));
   const mayEdit = useMayEdit(ticket);
-  const retake = (): void => retakePhoto(ticket.id);
+  const retake = async (): Promise<void> => {
+    if (await mayReplacePhoto(ticket)) retakePhoto(ticket.id);
+  };
   const crop = (): void => router.push(`/tickets/${ticket.id}/crop`);
   const picture = hasPhoto ? (
     <PhotoViewer photo={photo} height={isBeside ? undefined : height}>
+      <IconButton
+        onSteel
+        icon={Images}
+        label="See the photos as taken"
+        onPress={() => router.push(`/tickets/${ticket.id}/photos`)}
+      />
       {mayEdit && photo.photo && (
         <Button kind="steel" size="small" label="Crop" icon={hasIcons ? Crop : undefined} onPress={crop} />
       )}

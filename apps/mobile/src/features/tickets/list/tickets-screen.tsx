@@ -27,6 +27,7 @@ import { TicketFilters } from './ticket-filters';
 import { useTicketListing } from './ticket-listing';
 import { useAllMatching } from './use-all-matching';
 import { useTicketFilter } from './use-ticket-filter';
+import { WaitingDrafts } from './waiting-drafts';
 
 function describeTotals({ loads, netBushels, moisturePct }: TicketTotals): string {
   const moisture = moisturePct === null ? '' : ` · ${formatNumber(moisturePct)}% moisture`;
@@ -87,6 +88,7 @@ export const TicketsScreen = withParams<Record<string, unknown>>(function Ticket
         header={
           <>
             <HeldDraws />
+            <WaitingDrafts />
             {(isFiltered || items?.length !== 0) && <TicketFilters {...filtering} />}
             {!isTable && totals && totals.loads > 0 && (
               <Text variant="caption" tabular testID="totals">

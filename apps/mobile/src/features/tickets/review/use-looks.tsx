@@ -43,7 +43,7 @@ export function useLooks(photo: Photo | undefined): LookOf {
   const { reading, doubts, first, confirm } = useOpenDoubts();
   const scan = useScan(open.ticket.id);
   // The boxes are of the cropped picture, which is stored just after the reading.
-  const picture = scan?.isReading || scan?.failure ? undefined : photo;
+  const picture = scan?.isReading || scan?.awaitsCrop || scan?.failure ? undefined : photo;
   return (name) => {
     const field: FieldReading<unknown> = reading.fields[name];
     const [doubt, label] = [doubts[name], LABELS[name]];

@@ -1,0 +1,1 @@
+export { OriginalsScreen as default } from '@/features/tickets/originals-screen';
