@@ -11,7 +11,7 @@ const CLEAR = {
   ...{ grossLbs: 82_140, tareLbs: 27_060, netLbs: 55_080 },
   ...{ scaleBushels: 983.57, netBushels: 935.38, printedBushels: 935.38 },
 };
-const SCALE_ONLY = { netBushels: 983.57, printedBushels: null };
+const SCALE_ONLY = { netBushels: 983.57, printedBushels: null, moisturePct: 15 };
 
 async function draftOf(reading) {
   const farm = await farmWithCorn();
@@ -24,6 +24,7 @@ async function draftOf(reading) {
 test.each([
   ['a clear ticket', {}, []],
   ['a clear ticket that prints no bushels', SCALE_ONLY, []],
+  ['a wet load with no bushels read', { ...SCALE_ONLY, moisturePct: 18.69 }, ['netBushels']],
   ['a guess', { confidence: { ticketNo: 0.79, date: 0.8 } }, ['ticketNo']],
   ['doubted printed bushels', { confidence: { netBushels: 0.41 } }, ['netBushels']],
   ['printed bushels that were missed', { ...SCALE_ONLY, confidence: { netBushels: 0.41 } }, ['netBushels']],

@@ -9,6 +9,9 @@ export const HIGHLIGHT_BELOW = 0.8;
 /** Weights turned from kilograms are rounded one by one. */
 const ROUNDING_LBS = 2;
 
+/** Any buyer takes 2% or more off a load wetter than this, and most print what is left. */
+const WET_PCT = 17;
+
 export interface Doubt {
   reason: 'unsure' | 'unread' | 'unlikely' | 'outdated' | 'follows';
   /** Where the highlight alone would not say what is wrong. */
@@ -85,5 +88,6 @@ export function doubtsOf(reading: Reading, today?: string): Doubts {
   }
   const isWorkedOut = fields.netBushels.state === 'absent' && reading.scaleBushels !== null;
   if (isWorkedOut && (doubts.netLbs ?? doubts.crop)) doubts.netBushels = { reason: 'follows' };
+  if (isWorkedOut && (valueIn(fields.moisturePct) ?? 0) > WET_PCT) doubts.netBushels = { reason: 'unread' };
   return doubts;
 }

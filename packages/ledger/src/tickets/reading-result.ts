@@ -49,7 +49,11 @@ export function resultOf(asRead: Reading, today?: string): ReadingResult {
         doubts[name]?.reason === 'unlikely' ? Math.min(field.confidence, DOUBTED) : field.confidence;
     } else if (doubts[name]) confidence[name] = 0;
   }
-  if (fields.netBushels.state === 'absent' && scaleBushels !== null) {
+  if (
+    fields.netBushels.state === 'absent' &&
+    scaleBushels !== null &&
+    doubts.netBushels?.reason !== 'unread'
+  ) {
     confidence.netBushels = workedOutConfidence(confidence);
   }
 

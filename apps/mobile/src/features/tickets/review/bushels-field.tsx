@@ -13,7 +13,8 @@ import { useOpenTicket } from './use-ticket-form';
 const LARGE = { fontFamily: textStyles.figure.fontFamily, fontSize: textStyles.figure.fontSize };
 
 const WHY_DOUBTED: Partial<Record<Doubt['reason'], string>> = {
-  unread: 'The ticket’s own bushels were not read, so this is the figure before shrink. Type the ticket’s.',
+  unread:
+    'No bushels were read, so this is the figure before shrink. If the ticket prints its own, type them.',
   outdated:
     'The net weight or the crop is no longer as it was read, so this was worked out again, with no shrink.',
 };
