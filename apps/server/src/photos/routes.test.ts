@@ -59,7 +59,7 @@ test('every photo that is replaced is kept, even when they race, and a retry add
   await Promise.all(photos.map((photo) => owner.ok('PUT', PATH, photo, AS_JPEG)));
   await owner.ok('PUT', PATH, (await owner.send('GET', PATH)).bytes, AS_JPEG);
   const files = readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter(
-    (name) => name !== 'replaced',
+    (name) => name.endsWith('.jpg') && !name.startsWith('originals'),
   );
   expect(files.map((name) => readFileSync(join(folder, name))).sort(Buffer.compare)).toEqual(photos);
 });

@@ -82,6 +82,20 @@ export const SAMPLES: Record<string, Sample> = {
   'POST /tickets/:id/dismiss-flags': employee('spot'),
   'PUT /tickets/:id/photo': { ...employee('stored', JPEG), headers: AS_JPEG },
   'GET /tickets/:id/photo': employee('spot'),
+  'POST /tickets/:id/photo-changes': employee('spot', {
+    changeId: 'crop',
+    originalId: 'first',
+    how: 'cropped',
+  }),
+  'PUT /tickets/:id/originals/:originalId': {
+    ...employee('stored', JPEG),
+    params: { id: 'stored', originalId: 'first' },
+    headers: AS_JPEG,
+  },
+  'GET /tickets/:id/originals/:originalId': {
+    ...employee('spot'),
+    params: { id: 'spot', originalId: 'first' },
+  },
 
   'GET /bins': employee(),
   'POST /bins': owner(undefined, { name: 'Bin 3', capacityBu: 3000 }),

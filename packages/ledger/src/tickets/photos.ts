@@ -40,7 +40,7 @@ export const changePhoto = defineCommand({
   refersTo: nothingElse,
   async run(work, { id, changeId, originalId, how }) {
     const ticket = await work.farm.get('tickets', id);
-    if (!ticket) return notFound('ticket');
+    if (!ticket) return work.arrival === 'pushed' ? done(id) : notFound('ticket');
     if (ticket.photoChanges.some((change) => change.id === changeId)) return done(id);
     // One that was pushed has happened, and leaving it out would only hide its original.
     const refused = work.arrival === 'asked' && lockedOut(work, ticket);

@@ -1,11 +1,4 @@
-import {
-  type FarmReader,
-  findCrop,
-  matchBuyer,
-  suggestContract,
-  suggestSource,
-  type Ticket,
-} from '@grain/ledger';
+import { type FarmReader, suggestContract, suggestSource, type Ticket, withFarmNames } from '@grain/ledger';
 
 import { newName } from '@/features/lists';
 
@@ -14,8 +7,6 @@ import type { TicketValues } from './ticket-values';
 
 export interface Suggestions {
   values: Partial<TicketValues>;
-  /** The printed name is only like one of the farm's buyers. */
-  isBuyerGuessed?: boolean;
 }
 
 interface Situation {
@@ -27,17 +18,13 @@ interface Situation {
 }
 
 /** Names that the farm lacked when the photo was read. The Draft before this one may have added them since. */
-async function printedNames(farm: FarmReader, { aiFields, buyerId, crop }: Ticket): Promise<Suggestions> {
-  const buyerName = !buyerId && !aiFields.buyerId && aiFields.buyer?.value;
-  const cropName = !crop && aiFields.cropName?.value;
-  const match = buyerName ? await matchBuyer(farm, String(buyerName)) : undefined;
-  const found = cropName ? await findCrop(farm, String(cropName)) : undefined;
+async function printedNames(farm: FarmReader, draft: Ticket): Promise<Partial<TicketValues>> {
+  const { buyerId, crop, aiFields } = await withFarmNames(farm, draft);
+  const unlisted = !buyerId && !aiFields.buyerId && aiFields.buyer?.value;
   return {
-    values: {
-      ...(buyerName && { buyerId: match?.buyer.id ?? newName(String(buyerName)) }),
-      ...(found && { crop: found.id }),
-    },
-    isBuyerGuessed: match?.sure === false,
+    ...(buyerId && { buyerId }),
+    ...(unlisted && { buyerId: newName(String(unlisted)) }),
+    ...(crop && { crop }),
   };
 }
 
@@ -46,9 +33,9 @@ export async function suggest(
   farm: FarmReader,
   { draft, load, userId, today }: Situation,
 ): Promise<Suggestions> {
-  const { values, isBuyerGuessed } = await printedNames(farm, draft);
+  const values = await printedNames(farm, draft);
   const [part, second] = draft.allocations;
-  if (!load.crop) return { values, isBuyerGuessed };
+  if (!load.crop) return { values };
 
   const source = await suggestSource(farm, { userId, crop: load.crop, today });
   values.binId = draft.binId ?? source.binId ?? '';
@@ -60,5 +47,5 @@ export async function suggest(
     const contractId = (await suggestContract(farm, load))?.id ?? null;
     values.allocations = [partValuesOf({ ...part, kind: contractId ? 'contract' : 'storage', contractId })];
   }
-  return { values, isBuyerGuessed };
+  return { values };
 }

@@ -21,7 +21,6 @@ export interface TicketForm {
   seen: () => Ticket;
   /** A Draft or a new ticket, as opposed to an edit. It stays so while the screen closes after Save. */
   isReview: boolean;
-  isBuyerGuessed: boolean;
 }
 
 export const TicketFormContext = createContext<TicketForm | null>(null);
@@ -89,7 +88,6 @@ export function useTicketForm(id: string, stored: Ticket | null, save: Save): Ti
     untyped,
     seen,
     isReview,
-    isBuyerGuessed: suggested?.isBuyerGuessed ?? false,
   };
   return open;
 }
