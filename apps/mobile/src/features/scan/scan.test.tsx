@@ -103,7 +103,8 @@ test('the Draft is stored before reading, and a late read fills only what nobody
   await press('Don’t wait');
   await fill({ Tare: '33,240' });
   answer!(createFixedReader().read(TICKET));
-  await untilShown('Check the buyer');
+  // The typed tare does not go with the printed net.
+  await untilShown('Check the 4 highlighted fields');
   expect(screen.getByLabelText('Tare')).toHaveDisplayValue('33,240');
   expect(screen.getByLabelText('Net bushels')).toHaveDisplayValue('500.00');
 
