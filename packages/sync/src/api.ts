@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { jsonOf, LONG_TIME_LIMIT_MS, nothing, type Call, type Send } from './http/connection';
+import { bytesOf, jsonOf, LONG_TIME_LIMIT_MS, nothing, type Call, type Send } from './http/connection';
 import { backupStatusSchema, type BackupStatus } from './monitoring/backup-status';
 
 const farmSchema = z.looseObject({ id: z.string(), name: z.string() });
@@ -90,7 +90,7 @@ export class Api {
       timeLimitMs: 10 * LONG_TIME_LIMIT_MS,
       async read(response) {
         if (response.headers.get('content-type')?.includes('html')) throw new Error('Not a file');
-        return new Uint8Array(await response.arrayBuffer());
+        return bytesOf(response);
       },
     });
   }

@@ -28,6 +28,17 @@ export function jsonOf<Result>(schema: z.ZodType<Result>): Call<Result>['read'] 
   return async (response) => schema.parse(await response.json());
 }
 
+/** On Android, expo/fetch ends a download that was cut as if it were whole. */
+export async function bytesOf(response: Response): Promise<Uint8Array> {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  if (
+    bytes.length < Number(response.headers.get('content-length')) &&
+    !response.headers.has('content-encoding')
+  )
+    throw new Error('The download was cut short');
+  return bytes;
+}
+
 /** For a call whose answer holds nothing. A captive portal answers 200 too, but with a page. */
 export async function nothing(response: Response): Promise<void> {
   if (response.status !== 204) await response.json();

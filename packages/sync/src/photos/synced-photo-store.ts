@@ -1,7 +1,7 @@
 import { farmPath } from '../api';
 import type { Device } from '../device/device';
 import type { Shelf } from '../device/shelf';
-import { type Call, LONG_TIME_LIMIT_MS, nothing, type Send } from '../http/connection';
+import { bytesOf, type Call, LONG_TIME_LIMIT_MS, nothing, type Send } from '../http/connection';
 import { isRefusal } from '../http/errors';
 import { Listeners } from '../listeners';
 import { KEEP_SENT_MS } from '../outbox/sent-commands';
@@ -24,7 +24,7 @@ export interface PhotoRecords {
 async function pictureOf(response: Response): Promise<Picture | 'unchanged'> {
   if (response.status === 304) return 'unchanged';
   if (!response.headers.get('content-type')?.startsWith('image/')) throw new Error('Not a photo');
-  return { jpeg: new Uint8Array(await response.arrayBuffer()), etag: response.headers.get('etag') };
+  return { jpeg: await bytesOf(response), etag: response.headers.get('etag') };
 }
 
 /** The real `PhotoStore`: this device's photos queue for the server, and other people's are fetched and cached. */
