@@ -5,6 +5,16 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.{test,spec}.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
+const ITERATOR = 'CallExpression[callee.property.name=/^(keys|values|entries)$/][arguments.length=0]';
+const HELPER = 'map|filter|flatMap|forEach|reduce|some|every|find|take|drop|toArray';
+/** Node and the browsers have these, so no test would miss them. */
+const NOT_IN_HERMES = [
+  'MemberExpression[property.name="toSorted"]',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  'MemberExpression[object.name="Iterator"]',
+  `MemberExpression[property.name=/^(${HELPER})$/] > :matches(${ITERATOR}, CallExpression[callee.property.name="matchAll"]).object`,
+].map((selector) => ({ selector, message: 'Hermes, which runs the phone apps, lacks this.' }));
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'apps/mobile/{android,ios}/', 'test-results/', 'data/']),
   { files: ['**/*.{ts,tsx,mts}'], extends: [js.configs.recommended] },
@@ -34,6 +44,11 @@ export default defineConfig(
     ),
   },
   {
+    files: ['apps/mobile/src/**', 'packages/*/src/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-syntax': ['error', ...NOT_IN_HERMES] },
+  },
+  {
     files: ['packages/ledger/src/**'],
     ignores: TESTS,
     rules: {
@@ -45,6 +60,7 @@ export default defineConfig(
       ],
       'no-restricted-syntax': [
         'error',
+        ...NOT_IN_HERMES,
         {
           selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
           message: 'The ledger has no clock: the day and the time come with each command.',
