@@ -25,15 +25,25 @@ const EDITS = [
     from: 'spec.dependency "onnxruntime-c"\n',
     to: `spec.dependency "onnxruntime-c", "~> ${version.replace(/\d+$/, '0')}"\n`,
   },
+  {
+    why: 'Play refuses a library that is not aligned to 16 KB pages',
+    file: 'android/build.gradle',
+    from: 'arguments "-DANDROID_STL=c++_shared",',
+    to: 'arguments "-DANDROID_SUPPORT_FLEXIBLE_PAGE_SIZES=ON", "-DANDROID_STL=c++_shared",',
+  },
 ];
 
 function mendOnnxruntime() {
   // With this file, Expo takes it for an Expo module and leaves it out of Android's autolinking.
   rmSync(path.join(home, 'unimodule.json'), { force: true });
   for (const { why, file, from, to } of EDITS) {
-    const text = readFileSync(path.join(home, file), 'utf8');
-    if (text.includes(from)) writeFileSync(path.join(home, file), text.replace(from, to));
-    else if (!text.includes(to)) throw new Error(`onnxruntime-react-native's ${file} has changed: ${why}`);
+    const target = path.join(home, file);
+    const text = readFileSync(target, 'utf8');
+    if (text.includes(to)) continue;
+    if (!text.includes(from)) throw new Error(`onnxruntime-react-native's ${file} has changed: ${why}`);
+    // A new file, since a package manager may have linked the old one to its cache.
+    rmSync(target);
+    writeFileSync(target, text.replace(from, to));
   }
 }
 

@@ -12,6 +12,7 @@ const NATIVE_MODULES = [
   'react-native-nitro-modules',
   'react-native-mmkv',
 ];
+const EXPO_MODULES = ['expo-sqlite', 'expo-background-task', 'expo-task-manager'];
 const { resolve } = createRequire(import.meta.url);
 
 function run(script: string, args: string[], cwd: string): string {
@@ -34,6 +35,24 @@ function checkProjects(project: string): void {
     'iOS does not say why it wants the camera',
   );
   assert.doesNotMatch(plist, /NSMicrophoneUsageDescription/, 'iOS asks for the microphone');
+  assert.match(plist, /NSLocalNetworkUsageDescription/, 'iOS would not reach a server on the farm’s network');
+  // Built with Xcode 27, an app without scenes dies at launch.
+  assert.match(plist, /UISceneDelegateClassName/, 'iOS has no scene delegate');
+  assert.match(
+    read(project, 'ios/GrainTickets/AppDelegate.swift'),
+    /ExpoReactNativeFactoryProvider/,
+    'The scene delegate cannot start React Native',
+  );
+  assert.match(
+    plist,
+    /UIBackgroundModes<\/key>\s*<array>(\s*<string>\w+<\/string>)*\s*<string>processing/,
+    'iOS would run no background task',
+  );
+  assert.match(
+    plist,
+    /com\.expo\.modules\.backgroundtask\.processing/,
+    'iOS does not know the background task',
+  );
   assert.doesNotMatch(read(project, 'ios/Podfile'), /\.\.\/node_modules/, 'The Podfile assumes no workspace');
 }
 
@@ -41,6 +60,7 @@ function checkRuntime(): void {
   const home = path.dirname(resolve('onnxruntime-react-native/package.json'));
   const gradle = read(home, 'android/build.gradle');
   assert.doesNotMatch(gradle, /VersionNumber/, 'The runtime’s build.gradle needs Gradle 8');
+  assert.match(gradle, /FLEXIBLE_PAGE_SIZES=ON", "-DANDROID_STL/, 'The Android runtime is not 16 KB aligned');
   assert.match(gradle, /onnxruntime-android:\d+\.\d+\.\d+@aar/, 'The Android runtime is not pinned');
   assert.match(
     read(home, 'onnxruntime-react-native.podspec'),
@@ -58,6 +78,14 @@ function checkAutolinking(platform: 'android' | 'ios'): void {
     const { sourceDir, podspecPath } = dependencies[name]?.platforms[platform] ?? {};
     assert.ok(existsSync(sourceDir ?? podspecPath ?? ''), `${name} is not linked on ${platform}`);
   }
+  const { modules } = JSON.parse(
+    run('expo/bin/autolinking', ['resolve', '--platform', platform, '--json'], APP),
+  ) as { modules: { packageName: string }[] };
+  for (const name of EXPO_MODULES)
+    assert.ok(
+      modules.some(({ packageName }) => packageName === name),
+      `${name} is not linked on ${platform}`,
+    );
 }
 
 // Prebuild rewrites package.json, so it gets a copy: inside the app, where the packages resolve as usual.
@@ -75,4 +103,4 @@ try {
 checkRuntime();
 checkAutolinking('android');
 checkAutolinking('ios');
-console.log(`Prebuild works, and both systems link ${NATIVE_MODULES.join(', ')}.`);
+console.log(`Prebuild works, and both systems link ${[...NATIVE_MODULES, ...EXPO_MODULES].join(', ')}.`);
