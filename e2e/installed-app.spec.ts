@@ -38,6 +38,10 @@ test('a new version waits for the person, and never reloads a form', async ({ op
     await button(page, 'Save').click();
 
     await tab(page, 'Bins').click();
+    // Another tab may take the update, and this version's files with it. So the rest is loaded before it is asked for.
+    await page.waitForFunction(() =>
+      performance.getEntriesByType('resource').some(({ name }) => /\/index-\w+\.js/.test(name)),
+    );
     await Promise.all([page.waitForEvent('load'), button(page, 'Update now').click()]);
     await expectSynced(page);
     await expect(seen(page, 'Bin 1')).toBeVisible();

@@ -64,9 +64,7 @@ test('reports are worked out, printed and exported with no signal', async ({ pag
   await openReport(page, 'Cash received');
   await choose(page, 'Year', '2025');
   await expect(figures(page).first()).toHaveText('Cash received$31,461.05');
-  await expect((await print(page)).locator('body')).toContainText(
-    'Drying$284.79Discount$37.83Checkoff$90.87',
-  );
+  await expect(await print(page)).toContainText('Drying$284.79Discount$37.83Checkoff$90.87');
   expect(await exportFirstTable()).toMatch(/Wheat,5552\.08,37\.83,5514\.25/);
 
   await openReport(page, 'Bushel tie-out');
@@ -102,7 +100,7 @@ test('an employee without finance gets the bushels, and no price on any report',
   for (const [name, figure] of Object.entries(bushels)) {
     await openReport(page, name);
     await expect(seen(page, figure)).toBeVisible();
-    const printed = (await print(page)).locator('body');
+    const printed = await print(page);
     await expect(printed).toContainText(figure);
     await expect(printed).not.toContainText(/7\.31917|\$|Unpriced/);
     await expect(page.locator('body')).not.toContainText(/7\.31917|\$/);

@@ -39,4 +39,8 @@ function project(platform) {
 }
 
 // The first test of a run compiles React Native.
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  globalSetup: '<rootDir>/src/testing/start-server.mjs',
+  testTimeout: 180_000,
+};

@@ -1,17 +1,15 @@
-import { expect, type FrameLocator, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { button } from './actions';
 
 /** Presses Print and answers the page that was sent. A browser with no screen opens no dialog, but says that it would. */
-export async function print(page: Page): Promise<FrameLocator> {
+export async function print(page: Page): Promise<Locator> {
   await page.evaluate(() => {
-    const watch = ({ target }: Event): void => {
-      if (!(target instanceof HTMLIFrameElement)) return;
-      target.contentWindow?.addEventListener('beforeprint', () => target.setAttribute('data-printed', ''));
-    };
-    document.addEventListener('load', watch, { capture: true });
+    const mark = () => document.getElementById('page-to-print')?.setAttribute('data-printed', '');
+    addEventListener('beforeprint', mark, { once: true });
   });
   await button(page, 'Print or save PDF').click();
-  await expect(page.locator('iframe[data-printed]')).toBeAttached();
-  return page.frameLocator('iframe[data-printed]');
+  const printed = page.locator('[data-printed]');
+  await expect(printed).toBeAttached();
+  return printed;
 }

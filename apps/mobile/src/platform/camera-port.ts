@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import type { PickedPhoto, Size } from './photo';
 
 export interface Camera {
-  /** `missing`: there is no camera, another app has it, or the page is not on HTTPS. */
-  state: 'starting' | 'ready' | 'denied' | 'missing';
+  /** `missing`: there is no camera, or another app has it. `insecure`: the page is not on HTTPS. */
+  state: 'starting' | 'ready' | 'denied' | 'missing' | 'insecure';
   /** The live picture. It fills its parent. */
   view: ReactNode;
   /** The picture's size, where it is shown whole and so may leave bands beside it. */

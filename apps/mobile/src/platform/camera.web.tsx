@@ -27,10 +27,9 @@ export function useCamera({ isOn, torch }: CameraOptions): Camera {
   const hasTorch = Boolean(track && Reflect.get(track.getCapabilities(), 'torch'));
 
   useEffect(() => {
-    if (!isOn) return undefined;
+    if (!isOn || !window.isSecureContext) return undefined;
     let isLive = true;
-    // `mediaDevices` is absent over plain HTTP, so the call goes inside a promise.
-    const opening = (async () => navigator.mediaDevices.getUserMedia({ video: WANTED }))();
+    const opening = navigator.mediaDevices.getUserMedia({ video: WANTED });
     opening.then(
       (opened) => isLive && setStream(opened),
       (error: Error) => isLive && setState(error.name === 'NotAllowedError' ? 'denied' : 'missing'),
@@ -53,7 +52,7 @@ export function useCamera({ isOn, torch }: CameraOptions): Camera {
   }, [track, hasTorch, torch]);
 
   return {
-    state,
+    state: window.isSecureContext ? state : 'insecure',
     view: stream && (
       <video
         ref={video}

@@ -46,3 +46,6 @@ export function addressOf(jpeg: Uint8Array): string {
 export function forgetAddress(uri: string): void {
   URL.revokeObjectURL(uri);
 }
+
+/** A browser leaves no files behind. */
+export function deleteWorkingPhotos(): void {}

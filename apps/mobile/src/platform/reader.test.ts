@@ -2,26 +2,43 @@ import './testing/phone';
 
 import path from 'node:path';
 
-import { WHOLE_PHOTO } from '@grain/reader';
+import { ReadError, WHOLE_PHOTO } from '@grain/reader';
+import { NativeModules } from 'react-native';
+import { NitroModules } from 'react-native-nitro-modules';
 import sharp from 'sharp';
 
 import { openPhoto, storedJpeg } from './photos';
 import { reader } from './reader';
 import { cacheFile, FIXTURES, uriOf } from './testing/files';
 import { heldImages } from './testing/images';
+import { fatalErrors } from './testing/late-require';
 import { linkOnnxruntime } from './testing/onnxruntime';
 
 const CLEAR_CORN = path.join(FIXTURES, 'clear-corn.jpg');
 const measure = (jpeg: Uint8Array) => sharp(Buffer.from(jpeg)).metadata();
 
-test('with the runtime not linked the app still starts, and a read asks for manual entry', async () => {
+test.each([
+  ['is not linked', undefined],
+  ['does not install', { install: () => false }],
+])('when the runtime %s the app stays open, and a read asks for manual entry', async (_, native) => {
+  NativeModules.Onnxruntime = native;
   const photo = await openPhoto({ uri: uriOf(CLEAR_CORN) });
   await expect(reader.read(photo)).rejects.toMatchObject({ code: 'unavailable' });
 });
 
+afterEach(() => expect(fatalErrors).toEqual([]));
+
 describe('with the runtime linked', () => {
   beforeAll(linkOnnxruntime);
   afterEach(() => expect(heldImages.size).toBe(0));
+
+  test('an image library that is not linked fails the read, and not the app', async () => {
+    const link = jest.mocked(NitroModules.createHybridObject).mockImplementation(() => {
+      throw new Error('It has not been registered in the Nitro Modules HybridObjectRegistry');
+    });
+    await expect(reader.read(await openPhoto({ uri: uriOf(CLEAR_CORN) }))).rejects.toThrow(ReadError);
+    link.mockReset();
+  });
 
   test('a 12-megapixel photo turned by EXIF is read, and stored upright at 1600 px', async () => {
     const large = await sharp(CLEAR_CORN).resize(4000).toBuffer();

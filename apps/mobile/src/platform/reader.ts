@@ -1,12 +1,24 @@
 import { createTicketReader, type Runtime } from '@grain/reader';
+import { NativeModules } from 'react-native';
+import { NitroModules } from 'react-native-nitro-modules';
 
 import type { Photo, PhotoReader } from './photo';
 
-/* eslint-disable @typescript-eslint/no-require-imports -- these modules bind native code as they load, so each is
-   required at its first use: a failure then means manual entry, and not a crash at start. */
-const runtime = (): Runtime => require('onnxruntime-react-native') as Runtime;
+/* eslint-disable @typescript-eslint/no-require-imports -- these modules bind native code as they load, and Metro closes
+   the app when a late `require` throws. So each binding is tried first, where a failure only means manual entry. */
+function runtime(): Runtime {
+  if (!('OrtApi' in globalThis)) NativeModules.Onnxruntime.install();
+  if (!('OrtApi' in globalThis)) throw new Error('ONNX Runtime did not install');
+  return require('onnxruntime-react-native') as Runtime;
+}
+
+function pixels(): typeof import('./phone-pixels') {
+  for (const name of ['ImageFactory', 'ImageLoaderFactory', 'ImageUtils'])
+    NitroModules.createHybridObject(name);
+  return require('./phone-pixels');
+}
+
 const models = (): typeof import('./phone-models') => require('./phone-models');
-const pixels = (): typeof import('./phone-pixels') => require('./phone-pixels');
 /* eslint-enable @typescript-eslint/no-require-imports */
 
 const bundled = createTicketReader<Photo>({

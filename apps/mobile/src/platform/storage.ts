@@ -1,23 +1,10 @@
 import type { KeyValueStore, PhotoFiles, SecretStore } from '@grain/sync';
 import { File, Paths } from 'expo-file-system';
-import * as SecureStore from 'expo-secure-store';
-import { createMMKV } from 'react-native-mmkv';
 
-const mmkv = createMMKV({ id: 'grain-tickets' });
+import { createKeychain } from './keychain';
+import { createPhoneStorage } from './phone-storage';
 
-export const storage: KeyValueStore = {
-  read: async (keys) => keys.map((key) => mmkv.getString(key) ?? null),
-  keys: async (prefix) => mmkv.getAllKeys().filter((key) => key.startsWith(prefix)),
-  // MMKV is synchronous, so nothing can come between the check and the changes.
-  async write(changes, guard) {
-    if (guard && (mmkv.getString(guard.key) ?? null) !== guard.value) return false;
-    for (const [key, value] of changes) {
-      if (value === null) mmkv.remove(key);
-      else mmkv.set(key, value);
-    }
-    return true;
-  },
-};
+export const storage: KeyValueStore = createPhoneStorage();
 
 /** Looked up at each use: an app update moves the documents folder. */
 function fileAt(path: string): File {
@@ -42,11 +29,9 @@ export const files: PhotoFiles = {
   },
 };
 
-export const secrets: SecretStore = {
-  read: (key) => SecureStore.getItemAsync(key),
-  write: (key, value) => SecureStore.setItemAsync(key, value),
-  remove: (key) => SecureStore.deleteItemAsync(key),
-};
+export const secrets: SecretStore = createKeychain(storage);
 
 /** A phone never clears an app's documents. */
-export function askToKeepStorage(): void {}
+export async function askToKeepStorage(): Promise<boolean> {
+  return true;
+}

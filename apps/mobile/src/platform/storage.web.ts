@@ -1,34 +1,28 @@
 import type { KeyValueStore, PhotoFiles, SecretStore } from '@grain/sync';
-import { openDB } from 'idb';
 
-const STORES = ['values', 'files', 'secrets'] as const;
-// "Saved" must mean on the disk, not in a buffer that a flat battery empties.
-const DURABLE = { durability: 'strict' } as const;
+import { transact } from './indexed-db';
 
-const database = openDB('grain-tickets', 1, {
-  upgrade: (created) => STORES.forEach((name) => created.createObjectStore(name)),
-});
 const otherTabs = new BroadcastChannel('grain-tickets');
 
 export const storage: KeyValueStore = {
-  async read(keys) {
-    const { store } = (await database).transaction('values');
-    return Promise.all(keys.map(async (key) => ((await store.get(key)) as string | undefined) ?? null));
-  },
-  async keys(prefix) {
-    return (await (
-      await database
-    ).getAllKeys('values', IDBKeyRange.bound(prefix, `${prefix}\uffff`))) as string[];
-  },
+  read: (keys) =>
+    transact('values', 'readonly', (store) =>
+      Promise.all(keys.map(async (key) => ((await store.get(key)) as string | undefined) ?? null)),
+    ),
+  keys: (prefix) =>
+    transact('values', 'readonly', (store) =>
+      store.getAllKeys(IDBKeyRange.bound(prefix, `${prefix}\uffff`)),
+    ) as Promise<string[]>,
   async write(changes, guard) {
-    const { store, done } = (await database).transaction('values', 'readwrite', DURABLE);
-    if (guard && ((await store.get(guard.key)) ?? null) !== guard.value) return false;
-    await Promise.all([
-      ...changes.map(([key, value]) => (value === null ? store.delete(key) : store.put(value, key))),
-      done,
-    ]);
-    otherTabs.postMessage(changes.map(([key]) => key));
-    return true;
+    const isWritten = await transact('values', 'readwrite', async (store) => {
+      if (guard && ((await store.get(guard.key)) ?? null) !== guard.value) return false;
+      await Promise.all(
+        changes.map(([key, value]) => (value === null ? store.delete(key) : store.put(value, key))),
+      );
+      return true;
+    });
+    if (isWritten) otherTabs.postMessage(changes.map(([key]) => key));
+    return isWritten;
   },
   watch(listener) {
     const hear = (event: MessageEvent<string[]>): void => listener(event.data);
@@ -37,25 +31,29 @@ export const storage: KeyValueStore = {
   },
 };
 
-async function put(name: 'files' | 'secrets', key: string, value: Uint8Array | string): Promise<void> {
-  const { store, done } = (await database).transaction(name, 'readwrite', DURABLE);
-  await Promise.all([store.put(value, key), done]);
+interface Store<Value> {
+  read(key: string): Promise<Value | null>;
+  write(key: string, value: Value): Promise<void>;
+  remove(key: string): Promise<void>;
 }
 
-export const files: PhotoFiles = {
-  read: async (path) => ((await (await database).get('files', path)) as Uint8Array | undefined) ?? null,
-  write: (path, bytes) => put('files', path, bytes),
-  remove: async (path) => (await database).delete('files', path),
-};
+function storeOf<Value>(name: 'files' | 'secrets'): Store<Value> {
+  return {
+    read: (key) => transact(name, 'readonly', async (store) => ((await store.get(key)) as Value) ?? null),
+    write: (key, value) => transact(name, 'readwrite', async (store) => void (await store.put(value, key))),
+    remove: (key) => transact(name, 'readwrite', (store) => store.delete(key)),
+  };
+}
+
+export const files: PhotoFiles = storeOf('files');
 
 /** Browsers have no keychain. The server's content security policy keeps other scripts off the page. */
-export const secrets: SecretStore = {
-  read: async (key) => ((await (await database).get('secrets', key)) as string | undefined) ?? null,
-  write: (key, value) => put('secrets', key, value),
-  remove: async (key) => (await database).delete('secrets', key),
-};
+export const secrets: SecretStore = storeOf('secrets');
 
-/** Without this, a browser short of room may clear the site, unsent tickets and all. Plain HTTP has no such call. */
-export function askToKeepStorage(): void {
-  if (window.isSecureContext) void navigator.storage.persist();
+/**
+ * Answers whether the browser has promised not to clear the site, unsent tickets and all, when it is short of room.
+ * One that refuses may agree later, once the app is installed or much used. Plain HTTP has no such call.
+ */
+export async function askToKeepStorage(): Promise<boolean> {
+  return window.isSecureContext && navigator.storage.persist();
 }

@@ -1,95 +1,135 @@
 import path from 'node:path';
 
-import { type Command, MemoryFarm, type Member, newMember } from '@grain/ledger';
+import type { Command, Member } from '@grain/ledger';
 import * as sync from '@grain/sync';
+import Database from 'better-sqlite3';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
+import { Account } from '@/features/session/account';
+import { farmsOpenedKey, writePreference } from '@/features/session/preferences';
 import { device } from '@/platform/device';
+import { reinstall } from '@/platform/testing/native-storage';
 
-jest.mock('@grain/sync', () => ({ ...jest.requireActual('@grain/sync'), createClient: jest.fn() }));
+import { type Client, createFarm, PASSWORD, type TestFarm } from '../../../server/src/testing/client';
+import { Network, nodeFetch, SERVER } from './network';
 
 export { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
-
-export const ACCOUNT = {
-  email: 'owner@example.com',
-  password: 'a long enough password',
-  displayName: 'Owner',
-};
-const FARM = { id: 'north-field', name: 'North Field' };
 
 export interface AppOptions {
   url?: string;
   /** Run as the Owner before the app starts. A refusal fails the test. */
   seed?: Command[];
-  member?: Partial<Member>;
+  /** Who holds the phone, if not the Owner. */
+  member?: Partial<Pick<Member, 'role' | 'canFinance'>>;
+  /** The farm also has an employee who was suspended, as a restore leaves one. */
+  hasSuspended?: boolean;
   signedOut?: boolean;
   flags?: sync.FlagValues;
 }
 
 export interface RenderedApp {
-  records: sync.RecordStore;
-  photos: sync.PhotoStore;
-  auth: sync.AuthService;
-  /** The names of the events tracked. */
+  /** The app's own, for the farm on the screen. */
+  readonly records: sync.RecordStore;
+  readonly photos: sync.PhotoStore;
+  /** The farm as the server has it. */
+  farm: TestFarm;
+  credentials: sync.Credentials;
+  network: Network;
+  /** The names of the events sent. */
   events: string[];
   pathname(): string;
+  /** Closes the app, does what is given, and opens it again. */
+  restart(meanwhile?: () => unknown): Promise<void>;
 }
 
-/** The real routes on the in-memory AuthService and RecordStore and the local PhotoStore, with no server in reach. */
-export async function renderApp({
-  url = '/',
-  seed = [],
-  member,
-  signedOut,
-  flags,
-}: AppOptions = {}): Promise<RenderedApp> {
-  const auth = sync.createMemoryAuth(device.newId);
-  const { user } = await auth.signUp(ACCOUNT);
-  if (signedOut) await auth.signOut();
+let network = new Network();
 
-  const farm = new MemoryFarm();
-  const owner = newMember(user, 'owner', new Date().toISOString());
-  for (const outcome of await sync
-    .createMemoryRecordStore({ member: owner, clock: device.clock, farm })
-    .submitAll(seed)) {
-    if (!outcome.ok) throw new Error(outcome.refusal.message);
+async function signIn(on: sync.Device, { email }: Client, farmId: string) {
+  const client = await sync.createClient(on, SERVER);
+  const { user } = await client.auth.signIn({ email, password: PASSWORD });
+  const [farms] = await Promise.all([client.fetchFarms(), client.flags.refresh()]);
+  const open = await client.openFarm(farmId, { live: false });
+  await open.sync();
+  return { user, farms, open };
+}
+
+async function sow({ owner, farmId }: TestFarm, seed: Command[]): Promise<void> {
+  const office = { ...device, storage: sync.createMemoryStorage(), secrets: sync.createMemorySecrets() };
+  const { open } = await signIn(office, owner, farmId);
+  const outcomes = await open.records.submitAll(seed);
+  await open.sync();
+  open.close();
+  const [refusal] = [
+    ...outcomes.flatMap((outcome) => (outcome.ok ? [] : outcome.refusal)),
+    ...open.records.refused,
+  ];
+  if (refusal) throw new Error(refusal.message);
+}
+
+/** No route suspends anyone. */
+function suspend({ userId }: Client): void {
+  const database = new Database(path.join(process.env.TEST_SERVER_DATA!, 'grain.sqlite'));
+  database.prepare("UPDATE members SET status = 'suspended' WHERE id = ?").run(userId);
+  database.close();
+}
+
+/** A phone that has signed in to a new farm and synced: the real routes, storage and sync, on the real server. */
+export async function renderApp(options: AppOptions = {}): Promise<RenderedApp> {
+  const { url = '/', seed, member, hasSuspended, signedOut, flags } = options;
+  globalThis.fetch = nodeFetch;
+  network = new Network(flags);
+  device.fetch = network.fetchNow;
+  reinstall();
+
+  const farm = await createFarm(process.env.TEST_SERVER_URL!);
+  const person = member ? await farm.hire(member) : farm.owner;
+  if (hasSuspended) suspend(await farm.hire());
+  if (seed) await sow(farm, seed);
+  if (!signedOut) {
+    const { user, farms, open } = await signIn(device, person, farm.farmId);
+    open.close();
+    await writePreference('server', SERVER);
+    await writePreference(farmsOpenedKey(SERVER, user), farms);
   }
-  const records = sync.createMemoryRecordStore({
-    member: { ...owner, ...member },
-    clock: device.clock,
-    farm,
-  });
-  const photos = sync.createLocalPhotoStore(sync.createMemoryFiles(), FARM.id);
 
-  const offline = await jest.requireActual<typeof sync>('@grain/sync').createClient(
-    {
-      ...device,
-      storage: sync.createMemoryStorage(),
-      secrets: sync.createMemorySecrets(),
-      fetch: () => Promise.reject(new TypeError('Network request failed')),
+  const started = jest.spyOn(Account.prototype, 'start');
+  const current = () => (started.mock.contexts.at(-1) as Account).state.get().current!;
+  let routes: ReturnType<typeof renderRouter>;
+  async function start(initialUrl: string): Promise<void> {
+    device.fetch = network.fetch;
+    routes = renderRouter(path.join(__dirname, '../app'), { initialUrl });
+    await settle();
+  }
+  await start(url);
+  return {
+    get records() {
+      return current().records;
     },
-    'https://grain.example.com',
-  );
-  if (flags) offline.flags.values = flags;
-  const events: string[] = [];
-  offline.telemetry.track = async (name) => void events.push(name);
-  offline.api.send = () => Promise.reject(new sync.Unreachable());
-  jest.mocked(sync.createClient).mockResolvedValue({
-    ...offline,
-    auth,
-    knownFarms: async () => [FARM],
-    fetchFarms: async () => [FARM],
-    openFarm: async () => ({ records, photos, sync: async () => {}, close() {} }),
-  });
-
-  const app = renderRouter(path.join(__dirname, '../app'), { initialUrl: url });
-  await settle();
-  return { records, photos, auth, events, pathname: app.getPathname };
+    get photos() {
+      return current().photos;
+    },
+    farm,
+    credentials: { email: person.email, password: PASSWORD },
+    network,
+    events: network.events,
+    pathname: () => routes.getPathname(),
+    async restart(meanwhile) {
+      routes.unmount();
+      device.fetch = network.fetchNow;
+      await meanwhile?.();
+      await start('/');
+    },
+  };
 }
 
-/** Lets queries and navigation finish. The router's test library runs on fake timers. */
+/** Lets queries, requests and navigation finish. The router's test library runs on fake timers. */
 export async function settle(ms = 50): Promise<void> {
-  for (let turn = 0; turn < 3; turn++) await act(() => jest.advanceTimersByTimeAsync(ms));
+  for (let quiet = 0; quiet < 3; quiet++) {
+    await act(async () => {
+      if (await network.answerAll()) quiet = 0;
+      await jest.advanceTimersByTimeAsync(ms);
+    });
+  }
 }
 
 export async function press(

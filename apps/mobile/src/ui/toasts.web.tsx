@@ -8,6 +8,8 @@ import { fonts, size } from './tokens';
 
 export { toast } from 'sonner';
 
+const CLEAR_OF_NOTCH = { top: 'calc(env(safe-area-inset-top) + 8px)', left: 8, right: 8 };
+
 /** sonner-native's authors advise this one in a browser, where theirs would bring Reanimated and its megabyte. */
 export function Toasts(): ReactElement {
   const colors = useColors();
@@ -20,8 +22,8 @@ export function Toasts(): ReactElement {
       duration={3000}
       visibleToasts={2}
       theme={useColorScheme() === 'dark' ? 'dark' : 'light'}
-      offset={8}
-      mobileOffset={8}
+      offset={CLEAR_OF_NOTCH}
+      mobileOffset={CLEAR_OF_NOTCH}
       toastOptions={{
         style: {
           background: colors.panel,

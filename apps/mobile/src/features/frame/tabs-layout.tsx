@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { type ReactElement, useMemo } from 'react';
 
 import { StatusLine } from '@/features/sync/status-line';
+import { StorageLine } from '@/features/sync/storage-line';
 import { UpdateLine } from '@/features/sync/update-line';
 import { ScreenFrame, useIsWide } from '@/ui';
 
@@ -20,6 +21,7 @@ export function TabsLayout(): ReactElement {
       banner: (
         <>
           {!isWide && <StatusLine />}
+          <StorageLine />
           <UpdateLine />
         </>
       ),

@@ -24,6 +24,17 @@ export function NoCamera({ camera, onLibrary }: { camera: Camera; onLibrary: () 
     icon: Settings,
     onPress: camera.openSettings ?? (() => showBrowserSteps(camera)),
   };
+  if (camera.state === 'insecure') {
+    return (
+      <EmptyState
+        icon={CameraOff}
+        title="The camera needs HTTPS"
+        message="Browsers give the camera only to an address that starts with https. Ask whoever runs the farm’s server for one. Until then, take the photo with the phone’s own camera and pick it here."
+      >
+        <Button kind="primary" {...library} />
+      </EmptyState>
+    );
+  }
   return camera.state === 'denied' ? (
     <EmptyState
       icon={CameraOff}

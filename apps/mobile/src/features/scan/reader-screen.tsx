@@ -7,6 +7,7 @@ import { addressOf, forgetAddress } from '@/platform/photos';
 import { Button, Chip, Columns, Fact, Figure, Notice, Panel, Screen, Text } from '@/ui';
 
 import { type ReaderTest, testReader } from './reader-test';
+import { ReadinessPanel } from './readiness-panel';
 
 type Result = ReaderTest & { uri: string };
 
@@ -98,6 +99,7 @@ export function ReaderScreen(): ReactElement {
           </Text>
         </Panel>
       )}
+      <ReadinessPanel />
     </Screen>
   );
 }

@@ -59,7 +59,7 @@ export function ScanScreen(): ReactElement {
   const byHand = !forTicket && (
     <Button label="Type it in" icon={Keyboard} onPress={() => router.replace('/tickets/new')} />
   );
-  if (camera.state === 'denied' || camera.state === 'missing') {
+  if (camera.state !== 'starting' && camera.state !== 'ready') {
     return (
       <Screen title={title} width="form" footer={byHand}>
         {refusal}

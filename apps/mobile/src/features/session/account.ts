@@ -3,7 +3,7 @@ import type { Client, Farm, OpenFarm, User } from '@grain/sync';
 import { afterTyping, NOTICE_MS, observable, toast } from '@/ui';
 
 import { BackgroundFarms, type UnsentWork } from './background-farms';
-import { readPreference, writePreference } from './preferences';
+import { farmsOpenedKey, readPreference, writePreference } from './preferences';
 
 export interface AccountState {
   /** Null until the server has been asked once on this device. */
@@ -128,7 +128,7 @@ export class Account {
   }
 
   private get openedKey(): `farms/${string}` {
-    return `farms/${this.client.serverUrl}/${this.user.email}`;
+    return farmsOpenedKey(this.client.serverUrl, this.user);
   }
 
   private update(changes: Partial<AccountState>): void {

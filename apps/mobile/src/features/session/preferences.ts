@@ -1,6 +1,7 @@
-import type { Farm } from '@grain/sync';
+import type { Farm, User } from '@grain/sync';
 
 import { device } from '@/platform/device';
+import { homeServer } from '@/platform/home-server';
 
 /** What this device remembers outside any farm. */
 interface Preferences {
@@ -33,4 +34,12 @@ export async function writePreference<Key extends keyof Preferences>(
 export function watchPreference(key: keyof Preferences, listener: () => void): () => void {
   const stop = device.storage.watch?.((keys) => keys.includes(PREFIX + key) && listener());
   return () => stop?.();
+}
+
+export async function chosenServer(): Promise<string> {
+  return (homeServer.isFixed ? undefined : await readPreference('server')) ?? homeServer.url;
+}
+
+export function farmsOpenedKey(serverUrl: string, { email }: User): `farms/${string}` {
+  return `farms/${serverUrl}/${email}`;
 }

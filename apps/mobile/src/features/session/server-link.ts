@@ -1,13 +1,12 @@
 import { type Client, createClient } from '@grain/sync';
 
 import { device } from '@/platform/device';
-import { homeServer } from '@/platform/home-server';
 import { onUncaught, onWake } from '@/platform/lifecycle';
 import { askToKeepStorage } from '@/platform/storage';
 import { afterTyping, NOTICE_MS, observable, toast } from '@/ui';
 
 import { Account } from './account';
-import { readPreference, watchPreference, writePreference } from './preferences';
+import { chosenServer, readPreference, watchPreference, writePreference } from './preferences';
 
 export interface Connected {
   client: Client;
@@ -50,8 +49,7 @@ export class ServerLink {
   }
 
   private async connect(): Promise<Client> {
-    const chosen = homeServer.isFixed ? undefined : await readPreference('server');
-    const client = await createClient(device, chosen ?? homeServer.url);
+    const client = await createClient(device, await chosenServer());
     const emailKey = `email/${client.serverUrl}` as const;
     const lastEmail = await readPreference(emailKey);
     const email = client.auth.session?.user.email;
@@ -64,7 +62,7 @@ export class ServerLink {
       // Saving needs no session, so an open form is finished first, and its work waits with the rest.
       else if (afterTyping(() => this.changeSession(client, expiredEmail)))
         toast.warning('Your session has ended. Save this, and then sign in again.', { duration: NOTICE_MS });
-      if (session) askToKeepStorage();
+      if (session) void askToKeepStorage();
     });
     this.takeSession(client, email ? undefined : (lastEmail ?? undefined));
     return client;

@@ -1,22 +1,21 @@
-import type { MemoryFarm } from '@grain/ledger';
-
-import { act, fireEvent, press, renderApp, screen } from '@/testing/render-app';
+import { act, fireEvent, press, renderApp, screen, settle } from '@/testing/render-app';
 
 test('a flagged ticket waits under Needs attention until someone says that it is right', async () => {
-  const { records } = await renderApp({
-    seed: [
-      {
-        name: 'ticket.save',
-        input: { id: 't1', isNew: true, changes: { status: 'draft', ticketNo: '1001' } },
-      },
-    ],
+  const { farm, records } = await renderApp({
+    seed: [{ name: 'buyer.save', input: { id: 'co-op', isNew: true, changes: { name: 'Co-op' } } }],
   });
-  const flags = [{ code: 'duplicate', message: 'Ticket 1001 was saved twice' }];
-  (records.farm as MemoryFarm).put('tickets', {
-    ...(await records.farm.get('tickets', 't1'))!,
-    flags,
-    flagged: true,
-  });
+  const changes = {
+    ticketNo: '1001',
+    date: '2025-10-12',
+    buyerId: 'co-op',
+    crop: 'corn',
+    netBushels: 900,
+    status: 'reviewed',
+  } as const;
+  // The office saves it first, and the phone has not heard.
+  await farm.owner.post('/tickets', changes);
+  await act(() => records.submit({ name: 'ticket.save', input: { id: 't1', isNew: true, changes } }));
+  await settle();
 
   await press(/All saved/);
   expect(screen.getByText('Ticket 1001 was saved twice')).toBeVisible();
@@ -25,24 +24,12 @@ test('a flagged ticket waits under Needs attention until someone says that it is
 });
 
 test('Home tells the Owner of employees that a restore has locked out', async () => {
-  const { records } = await renderApp({
+  await renderApp({
     seed: [
       { name: 'bin.save', input: { id: 'b1', isNew: true, changes: { name: 'Bin 1', capacityBu: 100 } } },
     ],
-    url: '/bins',
+    hasSuspended: true,
   });
-  (records.farm as MemoryFarm).put('members', {
-    ...records.member!,
-    id: 'driver',
-    role: 'employee',
-    status: 'suspended',
-  });
-  // No command suspends anyone. Any that is saved makes the screens read the farm again.
-  await act(() =>
-    records.submit({ name: 'buyer.save', input: { id: 'co-op', isNew: true, changes: { name: 'Co-op' } } }),
-  );
-
-  fireEvent.press(screen.getByRole('tab', { name: 'Home' }));
   fireEvent.press(await screen.findByText('1 employee to confirm'));
   expect(await screen.findByText('Needs confirming')).toBeVisible();
 });

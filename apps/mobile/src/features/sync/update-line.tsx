@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 
+import { loadSheets } from '@/features/export/load-sheets';
 import { useFarm, useStoreValue } from '@/features/session';
 import { lookForUpdate, watchForUpdates } from '@/platform/app-updates';
 import { Button, Inline, observable, space, Text, useColors, useObservable } from '@/ui';
@@ -7,7 +8,11 @@ import { Button, Inline, observable, space, Text, useColors, useObservable } fro
 const update = observable<{ install: () => void } | null>(null);
 
 export function startWatchingUpdates(): void {
-  watchForUpdates((install) => update.set({ install }));
+  watchForUpdates((install) => {
+    update.set({ install });
+    // Once any tab takes the update, this version's files are gone. So this tab loads the rest of itself now.
+    loadSheets().catch(() => undefined);
+  });
 }
 
 /** Stands only on the tabs, where reloading can lose nothing that was typed. */

@@ -1,24 +1,14 @@
-import type { MemoryFarm } from '@grain/ledger';
-
 import { press, renderApp, screen } from '@/testing/render-app';
 
 test('an Owner confirms a member whom a restore suspended, and can give them finance in the same step', async () => {
-  const { records } = await renderApp();
-  const driver = {
-    ...records.member!,
-    id: 'driver',
-    displayName: 'Driver',
-    role: 'employee',
-    canFinance: false,
-  } as const;
-  (records.farm as MemoryFarm).put('members', { ...driver, status: 'suspended' });
-
+  const { farm } = await renderApp({ hasSuspended: true });
   await press('Settings', 'tab');
   await press(/Needs confirming/);
   await press(/Finance/, 'checkbox');
   await press('Confirm member');
 
-  expect(await records.farm.get('members', 'driver')).toMatchObject({ status: 'active', canFinance: true });
+  const employees = (await farm.owner.list('/members')).filter(({ role }) => role === 'employee');
+  expect(employees).toMatchObject([{ status: 'active', canFinance: true }]);
   expect(screen.queryByText('Needs confirming')).toBeNull();
 });
 

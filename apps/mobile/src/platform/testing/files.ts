@@ -12,8 +12,9 @@ export const uriOf = (file: string) => pathToFileURL(file).href;
 export const pathOf = (uri: string) => fileURLToPath(uri);
 
 let made = 0;
-export function cacheFile(bytes: Uint8Array): string {
-  const file = path.join(ROOT, `${++made}.jpg`);
+export function cacheFile(bytes: Uint8Array, folder = ''): string {
+  const file = path.join(ROOT, folder, `${++made}.jpg`);
+  fs.mkdirSync(path.dirname(file), { recursive: true });
   fs.writeFileSync(file, bytes);
   return uriOf(file);
 }
@@ -27,18 +28,26 @@ class File {
   get exists() {
     return fs.existsSync(pathOf(this.uri));
   }
-  create = () => fs.writeFileSync(pathOf(this.uri), '', { flag: 'wx' });
+  create({ intermediates = false, overwrite = false } = {}) {
+    if (intermediates) fs.mkdirSync(path.dirname(pathOf(this.uri)), { recursive: true });
+    fs.writeFileSync(pathOf(this.uri), '', { flag: overwrite ? 'w' : 'wx' });
+  }
   write = (bytes: Uint8Array) => fs.writeFileSync(pathOf(this.uri), bytes);
   bytes = async () => new Uint8Array(fs.readFileSync(pathOf(this.uri)));
   delete = () => fs.rmSync(pathOf(this.uri));
   copy = async (to: File) => fs.copyFileSync(pathOf(this.uri), pathOf(to.uri));
-  move = async (to: File) => {
+  move = async (to: File) => this.moveSync(to);
+  moveSync = (to: File) => {
     fs.renameSync(pathOf(this.uri), pathOf(to.uri));
     this.uri = to.uri;
   };
 }
 
-export const expoFileSystem = { File, Paths: { cache: uriOf(ROOT), document: uriOf(ROOT) } };
+class Directory extends File {
+  override delete = () => fs.rmSync(pathOf(this.uri), { recursive: true });
+}
+
+export const expoFileSystem = { File, Directory, Paths: { cache: uriOf(ROOT), document: uriOf(ROOT) } };
 
 /** A bundled file's "number" is its path here. It is served from inside the app's bundle. */
 export const expoAsset = {

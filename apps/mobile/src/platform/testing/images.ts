@@ -55,7 +55,11 @@ export const expoImageManipulator = {
           const bitmap = await bitmapOf(image.clone());
           const { width, height } = bitmap;
           const saveAsync = async ({ compress }: { compress: number }) => {
-            return { uri: cacheFile(await jpegOf(bitmap, 100 * compress)), width, height };
+            return {
+              uri: cacheFile(await jpegOf(bitmap, 100 * compress), 'ImageManipulator'),
+              width,
+              height,
+            };
           };
           return hold({ width, height, saveAsync });
         },

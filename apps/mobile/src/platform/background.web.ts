@@ -1,0 +1,2 @@
+/** A browser sends only while a tab is open. */
+export function runInBackground(_work: () => Promise<void>): void {}
