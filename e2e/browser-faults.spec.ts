@@ -5,6 +5,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { buildSync } from 'esbuild';
 
+import { PASSWORD } from '../apps/server/src/testing/client';
 import { STORAGE_CONTRACT } from '../packages/sync/src/testing/storage-contract';
 import { button, expect, expectSynced, fill, seen, signIn, tab, test } from './support';
 import { print } from './support/printing';
@@ -113,7 +114,10 @@ test('with nothing stored the device is not ready, and over plain HTTP the camer
 test('a toast stands clear of the notch', async ({ ownerPage: page }) => {
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 59 } });
-  await addBin(page, 'East');
+  await page.goto('/settings');
+  await button(page, 'Change password').click();
+  await fill(page, { 'Current password': PASSWORD, 'New password': 'another long password' });
+  await page.keyboard.press('Enter');
   await expect
     .poll(async () => (await page.locator('[data-sonner-toast]').boundingBox())?.y)
     .toBeGreaterThanOrEqual(59);
@@ -126,7 +130,7 @@ test('the top page prints as the report alone, and is the app again at the next 
   const printed = await print(page);
   await expect(printed).toBeHidden();
   const paper = execFileSync('pdftotext', ['-', '-'], { input: await page.pdf(), encoding: 'utf8' });
-  expect(paper).toMatch(/North Field\s+Grain position/);
+  expect(paper).toContain('North Field · Grain position');
   expect(paper).toContain('Page 1 of 1');
   expect(paper).not.toContain('Print or save');
   await button(page, 'Back').click();

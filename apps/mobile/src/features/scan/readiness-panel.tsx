@@ -7,7 +7,7 @@ import { Button, Chip, Fact, Panel } from '@/ui';
 const LABELS: Record<keyof Readiness, string> = {
   app: 'The app opens',
   reader: 'Tickets are read',
-  storage: 'Unsent work is never cleared',
+  storage: 'Unsent work is kept',
 };
 
 export function ReadinessPanel(): ReactElement | null {
