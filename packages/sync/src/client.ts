@@ -2,7 +2,7 @@ import type { AuthService, User } from './accounts/auth-service';
 import { ServerAuth } from './accounts/server-auth';
 import { Api, type Farm } from './api';
 import type { Device } from './device/device';
-import { segmentOf, Shelf } from './device/shelf';
+import { segmentOf, Namespace } from './device/namespace';
 import { checkStoreFormat } from './device/store-format';
 import { Connection } from './http/connection';
 import { signedOut } from './http/errors';
@@ -29,18 +29,18 @@ export interface Client {
 export async function createClient(device: Device, address: string): Promise<Client> {
   const serverUrl = address.trim().replace(/\/+$/, '');
   const connection = new Connection(device, serverUrl);
-  const shelf = new Shelf(device.storage, `${segmentOf(serverUrl)}/`);
+  const namespace = new Namespace(device.storage, `${segmentOf(serverUrl)}/`);
   const [auth, flags] = await Promise.all([
     ServerAuth.open(connection, device.secrets),
-    Flags.open(connection, shelf),
+    Flags.open(connection, namespace),
     checkStoreFormat(device.storage),
   ]);
 
   // A person's things go by their address, not their id: one whose account was lost in a restore signs up again and finds them.
-  function signedIn(): { user: User; own: Shelf } {
+  function signedIn(): { user: User; own: Namespace } {
     if (!auth.session) throw signedOut();
     const { user } = auth.session;
-    return { user, own: shelf.under(`people/${segmentOf(user.email.toLowerCase())}`) };
+    return { user, own: namespace.under(`people/${segmentOf(user.email.toLowerCase())}`) };
   }
 
   return {
@@ -48,7 +48,7 @@ export async function createClient(device: Device, address: string): Promise<Cli
     auth,
     api: new Api(auth.sender()),
     flags,
-    telemetry: new Telemetry(device, shelf.under('events'), auth.sender()),
+    telemetry: new Telemetry(device, namespace.under('events'), auth.sender()),
     knownFarms: async () => signedIn().own.readJson<Farm[]>('farms'),
     async fetchFarms() {
       const { user, own } = signedIn();

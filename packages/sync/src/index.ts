@@ -27,4 +27,4 @@ export { EVENT_NAMES, type EventName, type Telemetry } from './monitoring/teleme
 export { createLocalPhotoStore } from './photos/local-photo-store';
 export type { PhotoStatus, PhotoStore, PhotoSubject } from './photos/photo-store';
 export type { RecordStore, RefusedWrite, SubmitAllOptions, SyncStatus } from './records/record-store';
-export { coalesced, letScreenDraw, Turns } from './turns';
+export { coalesced, letScreenDraw, TaskQueue } from './scheduling';

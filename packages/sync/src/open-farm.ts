@@ -1,5 +1,5 @@
 import type { Device } from './device/device';
-import type { Shelf } from './device/shelf';
+import type { Namespace } from './device/namespace';
 import type { Send } from './http/connection';
 import type { Unsubscribe } from './listeners';
 import type { PhotoStore, PhotoSubject } from './photos/photo-store';
@@ -8,7 +8,7 @@ import { targetOf } from './protocol';
 import { LocalFarm } from './records/local-farm';
 import type { RecordStore } from './records/record-store';
 import { SyncedRecordStore } from './records/synced-record-store';
-import { coalesced } from './turns';
+import { coalesced } from './scheduling';
 
 /** The first screen draws from the working set before the rest of a large farm starts to load. */
 const FIRST_SCREEN_MS = 500;
@@ -60,23 +60,23 @@ function tidyWhenQuiet(local: LocalFarm): Unsubscribe {
 /** Puts one person's records and photos of one farm together. */
 export async function openFarm(
   device: Device,
-  shelf: Shelf,
+  namespace: Namespace,
   server: { send: Send; farmId: string },
   { live = true, beforeLosingAccess }: OpenFarmOptions = {},
 ): Promise<OpenFarm> {
-  const photos: SyncedPhotoStore = new SyncedPhotoStore(device, shelf.under('photos'), server, {
+  const photos: SyncedPhotoStore = new SyncedPhotoStore(device, namespace.under('photos'), server, {
     whereIs: (subject) => whereIs(local, subject),
-    serverNow: () => local.standing.serverNow,
+    serverNow: () => local.membership.serverNow,
   });
-  const local = new LocalFarm(device, shelf, photos);
+  const local = new LocalFarm(device, namespace, photos);
   const [isLoaded] = await Promise.all([local.open(), photos.reload()]);
   const records = new SyncedRecordStore(local, server, device.clock, beforeLosingAccess);
 
   const stops = [
     records.onSynced.add((wasOffline) => (wasOffline ? photos.loop.wake() : photos.loop.nudge())),
     live ? tidyWhenQuiet(local) : ignore,
-    shelf.under('photos/own').watch(coalesced(() => photos.reload())),
-    shelf.under('outbox').watch(
+    namespace.under('photos/own').watch(coalesced(() => photos.reload())),
+    namespace.under('outbox').watch(
       coalesced(async () => {
         if (await local.reloadOutbox()) records.wake();
       }),

@@ -2,7 +2,7 @@
  * A phone's values are in MMKV, which never syncs its file to the disk and empties it when its one checksum fails.
  * So each is first committed to SQLite, and MMKV is rebuilt from that. Only a farm's copy is not: the server has it.
  */
-import { type KeyChange, type KeyValueStore, Turns } from '@grain/sync';
+import { type KeyChange, type KeyValueStore, TaskQueue } from '@grain/sync';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { createMMKV } from 'react-native-mmkv';
 
@@ -35,7 +35,7 @@ async function commit(journal: SQLiteDatabase, changes: readonly KeyChange[]): P
 
 export function createPhoneStorage(): KeyValueStore {
   const mmkv = createMMKV({ id: 'grain-tickets' });
-  const turns = new Turns();
+  const queue = new TaskQueue();
   const valueOf = (key: string): string | null => mmkv.getString(key) ?? null;
   /** Set while MMKV is known to agree with it. */
   let opened: SQLiteDatabase | undefined;
@@ -62,7 +62,7 @@ export function createPhoneStorage(): KeyValueStore {
 
   /** A read waits its turn too, so that none sees a half-rebuilt MMKV. */
   function inTurn<Result>(task: (journal: SQLiteDatabase) => Result | Promise<Result>): Promise<Result> {
-    return turns.take(async () => {
+    return queue.run(async () => {
       if (!opened || !mmkv.contains(INTACT)) {
         const journal = opened ?? (await openJournal());
         await rebuild(journal);

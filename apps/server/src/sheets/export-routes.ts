@@ -1,6 +1,6 @@
 import { TABLES } from '@grain/ledger';
 import { EXPORT_TABLES, FILE_TYPES, type FileFormat } from '@grain/sheets';
-import { Turns } from '@grain/sync';
+import { TaskQueue } from '@grain/sync';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { callerOf } from '../http/access';
@@ -18,7 +18,7 @@ function asFile(reply: FastifyReply, name: string, type: string): FastifyReply {
 export function exportRoutes(app: App, services: Services): void {
   const about = { tags: ['exports'], params: farmParams };
   // Each holds a connection to the database while it is written, and other requests need those.
-  const turns = new Turns();
+  const queue = new TaskQueue();
   for (const table of EXPORT_TABLES) {
     for (const format of Object.keys(FILE_TYPES) as FileFormat[]) {
       const name = `${table}.${format}`;
@@ -34,7 +34,7 @@ export function exportRoutes(app: App, services: Services): void {
           },
         },
         async (request, reply) => {
-          const file = await turns.take(() =>
+          const file = await queue.run(() =>
             exportList(services, callerOf(request), table, request.query as Filter, format),
           );
           return asFile(
@@ -54,7 +54,7 @@ export function exportRoutes(app: App, services: Services): void {
       schema: { ...about, summary: 'Every record and photo, as a ZIP' },
     },
     async (request, reply) => {
-      const zip = await turns.take(() => zipEverything(services, callerOf(request)));
+      const zip = await queue.run(() => zipEverything(services, callerOf(request)));
       return asFile(reply, 'everything.zip', 'application/zip').send(zip);
     },
   );

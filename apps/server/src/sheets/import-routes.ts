@@ -1,5 +1,5 @@
 import { DATE_ORDERS, DECIMAL_MARKS, type ImportName, IMPORTS, SHEET_LIMITS } from '@grain/sheets';
-import { Turns } from '@grain/sync';
+import { TaskQueue } from '@grain/sync';
 import { z } from 'zod';
 import { callerOf } from '../http/access';
 import { farmParams } from '../http/answers';
@@ -61,7 +61,7 @@ export function importRoutes(app: App, services: Services): void {
   // A file is judged by its bytes, whatever type its sender claims.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
-  const turns = new Turns();
+  const queue = new TaskQueue();
 
   for (const kind of Object.keys(IMPORTS) as ImportName[]) {
     app.post(
@@ -85,7 +85,7 @@ export function importRoutes(app: App, services: Services): void {
         const { column, ...options } = request.query;
         const run = (): ReturnType<typeof importFile> =>
           importFile(services, callerOf(request), { ...options, kind, bytes, columns: corrections(column) });
-        return bytes.length <= SMALL_FILE_BYTES ? run() : turns.take(run);
+        return bytes.length <= SMALL_FILE_BYTES ? run() : queue.run(run);
       },
     );
   }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { SecretStore } from '../device/device';
-import { segmentOf } from '../device/shelf';
+import { segmentOf } from '../device/namespace';
 import { jsonOf, nothing, type Call, type Connection, type Send } from '../http/connection';
 import { isRefusal, signedOut, Unreachable } from '../http/errors';
 import { Listeners } from '../listeners';

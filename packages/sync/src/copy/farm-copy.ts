@@ -1,6 +1,6 @@
 import { indexesOf, MemoryFarm, TABLE_NAMES, type FarmReader } from '@grain/ledger';
 import type { PulledPage } from '../protocol';
-import { letScreenDraw } from '../turns';
+import { letScreenDraw } from '../scheduling';
 import { applyChanges, applyTable, type Changes, tablesOf } from './changes';
 import { CopyMoved, type Manifest, type StoredCopy } from './stored-copy';
 import { type WorkingSet, WorkingSetFarm } from './working-set';

@@ -1,8 +1,8 @@
 import { TABLE_NAMES, type MemoryFarm, type TableName } from '@grain/ledger';
 import type { KeyChange } from '../device/device';
-import type { Shelf } from '../device/shelf';
+import type { Namespace } from '../device/namespace';
 import type { PulledPage } from '../protocol';
-import { letScreenDraw } from '../turns';
+import { letScreenDraw } from '../scheduling';
 import { type Changes, rowsOf, sizeOf, tablesOf } from './changes';
 import { packRows } from './columns';
 import { type WorkingSet, workingSetOf } from './working-set';
@@ -69,23 +69,23 @@ export class StoredCopy {
   private appended: Manifest | null = null;
 
   constructor(
-    private readonly shelf: Shelf,
+    private readonly namespace: Namespace,
     private readonly newId: () => string,
   ) {}
 
   manifest(): Promise<Manifest | null> {
-    return this.shelf.readJson(MANIFEST);
+    return this.namespace.readJson(MANIFEST);
   }
 
   async read<Value extends Changes | WorkingSet>(keys: string[]): Promise<Value[]> {
-    const values = await this.shelf.readAllJson<Value>(keys);
+    const values = await this.namespace.readAllJson<Value>(keys);
     if (values.length < keys.length) throw new CopyMoved();
     return values;
   }
 
   /** Each segment as it is stored, or null if one is gone. */
   async readTexts({ segments }: Manifest): Promise<string[] | null> {
-    const texts = await this.shelf.read(segments.map(({ key }) => key));
+    const texts = await this.namespace.read(segments.map(({ key }) => key));
     return texts.every((text) => text !== null) ? texts : null;
   }
 
@@ -109,24 +109,24 @@ export class StoredCopy {
   }
 
   async clear(): Promise<void> {
-    await this.shelf.remove([MANIFEST]);
+    await this.namespace.remove([MANIFEST]);
     await this.sweep();
   }
 
   isEmpty(): Promise<boolean> {
-    return this.shelf.keys().then((keys) => keys.length === 0);
+    return this.namespace.keys().then((keys) => keys.length === 0);
   }
 
   /** Removes whatever the manifest does not name. */
   async sweep(): Promise<void> {
-    const keys = await this.shelf.keys();
+    const keys = await this.namespace.keys();
     const manifest = await this.manifest();
     const used = new Set([
       MANIFEST,
       manifest?.workingSet?.key,
       ...(manifest?.segments ?? []).map(({ key }) => key),
     ]);
-    await this.shelf.remove(keys.filter((key) => !used.has(key)));
+    await this.namespace.remove(keys.filter((key) => !used.has(key)));
   }
 
   /** When enough has piled up, joins the small segments and makes a new working set. `farm` is the copy at `cursor`. */
@@ -194,6 +194,6 @@ export class StoredCopy {
 
   private replace(old: Manifest | null, next: Manifest, writes: KeyChange[]): Promise<boolean> {
     const guard = { key: MANIFEST, value: old && JSON.stringify(old) };
-    return this.shelf.write([...writes, [MANIFEST, JSON.stringify(next)]], guard);
+    return this.namespace.write([...writes, [MANIFEST, JSON.stringify(next)]], guard);
   }
 }

@@ -11,13 +11,17 @@ import {
   type Member,
   type StoredRow,
 } from '@grain/ledger';
-import type { Shelf } from '../device/shelf';
-import { letScreenDraw } from '../turns';
+import type { Namespace } from '../device/namespace';
+import { letScreenDraw } from '../scheduling';
 import { type Changes, rowsOf, tablesOf } from './changes';
 import { StoredCopy } from './stored-copy';
 
-export function storedCopyIn(farmShelf: Shelf, newId: () => string, format: number = FORMAT): StoredCopy {
-  return new StoredCopy(farmShelf.under(format === 1 ? 'copy' : `copy-${format}`), newId);
+export function storedCopyIn(
+  farmNamespace: Namespace,
+  newId: () => string,
+  format: number = FORMAT,
+): StoredCopy {
+  return new StoredCopy(farmNamespace.under(format === 1 ? 'copy' : `copy-${format}`), newId);
 }
 
 async function upgradedFarm(segments: string[], format: number, member: Member): Promise<MemoryFarm> {
@@ -52,13 +56,13 @@ async function upgradedFarm(segments: string[], format: number, member: Member):
  * by it the server sees that a fresh copy is due, and whether it was restored meanwhile.
  */
 export async function upgradeCopy(
-  farmShelf: Shelf,
+  farmNamespace: Namespace,
   newId: () => string,
   member: Member | null,
 ): Promise<void> {
-  const current = storedCopyIn(farmShelf, newId);
+  const current = storedCopyIn(farmNamespace, newId);
   for (const format of [...EARLIER_FORMATS].reverse()) {
-    const old = storedCopyIn(farmShelf, newId, format);
+    const old = storedCopyIn(farmNamespace, newId, format);
     if (await old.isEmpty()) continue;
     const manifest = await old.manifest();
     if (manifest && member && !(await current.manifest())) {

@@ -17,7 +17,7 @@ export function createMemoryStorage(values: Map<string, string> = new Map()): Ke
 }
 
 /** Serves as `PhotoFiles` or as a `SecretStore`. */
-function createMemoryShelf<Value>(values: Map<string, Value>): {
+function createMemoryMap<Value>(values: Map<string, Value>): {
   read(key: string): Promise<Value | null>;
   write(key: string, value: Value): Promise<void>;
   remove(key: string): Promise<void>;
@@ -30,9 +30,9 @@ function createMemoryShelf<Value>(values: Map<string, Value>): {
 }
 
 export function createMemoryFiles(files: Map<string, Uint8Array> = new Map()): PhotoFiles {
-  return createMemoryShelf(files);
+  return createMemoryMap(files);
 }
 
 export function createMemorySecrets(secrets: Map<string, string> = new Map()): SecretStore {
-  return createMemoryShelf(secrets);
+  return createMemoryMap(secrets);
 }

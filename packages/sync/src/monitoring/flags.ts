@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Shelf } from '../device/shelf';
+import type { Namespace } from '../device/namespace';
 import { jsonOf, type Connection } from '../http/connection';
 import { Listeners } from '../listeners';
 
@@ -16,12 +16,12 @@ export class Flags {
 
   private constructor(
     private readonly connection: Connection,
-    private readonly shelf: Shelf,
+    private readonly namespace: Namespace,
     public values: FlagValues,
   ) {}
 
-  static async open(connection: Connection, shelf: Shelf): Promise<Flags> {
-    return new Flags(connection, shelf, { ...DEFAULTS, ...(await shelf.readJson<object>(KEY)) });
+  static async open(connection: Connection, namespace: Namespace): Promise<Flags> {
+    return new Flags(connection, namespace, { ...DEFAULTS, ...(await namespace.readJson<object>(KEY)) });
   }
 
   /** Never rejects: with no signal, the cached values stand. */
@@ -32,7 +32,7 @@ export class Flags {
       if (JSON.stringify(values) === JSON.stringify(this.values)) return;
       this.values = values;
       this.listeners.call();
-      await this.shelf.writeJson(KEY, values);
+      await this.namespace.writeJson(KEY, values);
     } catch {
       // The next refresh tries again.
     }

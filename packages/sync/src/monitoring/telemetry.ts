@@ -1,8 +1,8 @@
 import type { Device } from '../device/device';
-import type { Shelf } from '../device/shelf';
+import type { Namespace } from '../device/namespace';
 import { nothing, type Send } from '../http/connection';
 import { isRefusal } from '../http/errors';
-import { Turns } from '../turns';
+import { TaskQueue } from '../scheduling';
 
 export const EVENT_NAMES = [
   'ticket_scanned',
@@ -25,11 +25,11 @@ function framesOf({ stack = '', message }: Error): string[] {
 
 /** Events and crashes, queued for the app's own server. An event is a name and a time, so it cannot carry a record. */
 export class Telemetry {
-  private readonly turns = new Turns();
+  private readonly sends = new TaskQueue();
 
   constructor(
     private readonly device: Pick<Device, 'clock' | 'newId'>,
-    private readonly shelf: Shelf,
+    private readonly namespace: Namespace,
     private readonly send: Send,
   ) {}
 
@@ -47,28 +47,28 @@ export class Telemetry {
 
   /** Never rejects: what could not be sent waits for the next flush. */
   flush(): Promise<void> {
-    return this.turns.take(() => this.sendQueued()).catch(() => undefined);
+    return this.sends.run(() => this.sendQueued()).catch(() => undefined);
   }
 
   private async queue(report: Report): Promise<void> {
     const at = new Date(this.device.clock.now()).toISOString();
-    await this.shelf.writeJson(`${at}/${this.device.newId()}`, { ...report, at }).catch(() => undefined);
+    await this.namespace.writeJson(`${at}/${this.device.newId()}`, { ...report, at }).catch(() => undefined);
     void this.flush();
   }
 
   private async sendQueued(): Promise<void> {
-    const keys = await this.shelf.keys();
-    await this.shelf.remove(keys.splice(0, Math.max(0, keys.length - MOST_KEPT)));
+    const keys = await this.namespace.keys();
+    await this.namespace.remove(keys.splice(0, Math.max(0, keys.length - MOST_KEPT)));
     while (keys.length > 0) {
       const batch = keys.splice(0, MOST_SENT);
-      const events = await this.shelf.readAllJson<Report>(batch);
+      const events = await this.namespace.readAllJson<Report>(batch);
       try {
         await this.send({ method: 'POST', path: '/events', json: { events }, read: nothing });
       } catch (error) {
         // A batch that the server will never take must not hold up the rest.
         if (!isRefusal(error, 400, 413)) throw error;
       }
-      await this.shelf.remove(batch);
+      await this.namespace.remove(batch);
     }
   }
 }

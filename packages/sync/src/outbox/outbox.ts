@@ -1,6 +1,6 @@
 import { FORMAT } from '@grain/ledger';
 import type { KeyChange } from '../device/device';
-import type { Shelf } from '../device/shelf';
+import type { Namespace } from '../device/namespace';
 import type { Receipt } from '../protocol';
 import { type Entry, inSendingOrder, upgraded, withoutEffects } from './entry';
 
@@ -16,11 +16,11 @@ export class Outbox {
   readonly refused = new Map<string, Entry>();
   private lastOrder = 0;
 
-  constructor(private readonly shelf: Shelf) {}
+  constructor(private readonly namespace: Namespace) {}
 
   /** Reads the entries that are new to this tab, and answers whether anything changed. */
   async reload(): Promise<boolean> {
-    const keys = new Set(await this.shelf.keys());
+    const keys = new Set(await this.namespace.keys());
     const found = await this.read([...keys].filter((id) => !this.has(id)));
     // One that another tab has finished with stays on this tab's screen until its own copy shows it.
     const dismissed = [...this.refused.keys()].filter((id) => !keys.has(id));
@@ -95,13 +95,13 @@ export class Outbox {
   }
 
   async remove(ids: readonly string[]): Promise<void> {
-    await this.shelf.remove(ids);
+    await this.namespace.remove(ids);
     for (const id of ids) for (const pile of this.piles()) pile.delete(id);
   }
 
   /** An upgraded entry is stored again, or its old effects would outlast the right to see them. */
   private async read(ids: readonly string[]): Promise<Entry[]> {
-    const stored = await this.shelf.readAllJson<Entry>(ids);
+    const stored = await this.namespace.readAllJson<Entry>(ids);
     const entries = stored.map(upgraded);
     await this.store(entries.filter((entry, at) => entry !== stored[at]));
     return entries;
@@ -111,7 +111,7 @@ export class Outbox {
   private async store(entries: readonly Entry[]): Promise<string[]> {
     const texts = entries.map((entry) => JSON.stringify(entry));
     if (texts.length > 0)
-      await this.shelf.write(entries.map(({ id }, at): KeyChange => [id, texts[at] as string]));
+      await this.namespace.write(entries.map(({ id }, at): KeyChange => [id, texts[at] as string]));
     return texts;
   }
 

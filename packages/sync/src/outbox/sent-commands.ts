@@ -1,5 +1,5 @@
 import { projectCommand } from '@grain/ledger';
-import type { Shelf } from '../device/shelf';
+import type { Namespace } from '../device/namespace';
 import { type Entry, holdsMoney, upgraded, withoutEffects } from './entry';
 import type { Outbox } from './outbox';
 
@@ -18,7 +18,7 @@ function moneyless(entries: Entry[]): Entry[] {
 /** Acknowledged commands, in batches named by the server's clock: a wrong clock here must not expire them early. */
 export class SentCommands {
   constructor(
-    private readonly shelf: Shelf,
+    private readonly namespace: Namespace,
     private readonly outbox: Outbox,
     private readonly newId: () => string,
   ) {}
@@ -29,7 +29,7 @@ export class SentCommands {
     const entries = await this.outbox.stillAccepted(accepted);
     const kept = (mayHoldMoney ? entries : moneyless(entries)).map(withoutEffects);
     for (let at = 0; at < kept.length; at += ENTRIES_A_KEY) {
-      await this.shelf.writeJson(`${serverNow}_${this.newId()}`, kept.slice(at, at + ENTRIES_A_KEY));
+      await this.namespace.writeJson(`${serverNow}_${this.newId()}`, kept.slice(at, at + ENTRIES_A_KEY));
     }
     await this.outbox.remove(entries.map(({ id }) => id));
   }
@@ -39,8 +39,8 @@ export class SentCommands {
    * Without finance a ticket goes without its price, and a payment goes to be refused, so that a person sees it.
    */
   async resend(mayHoldMoney: boolean): Promise<void> {
-    const keys = await this.shelf.keys();
-    const batches = await this.shelf.readAllJson<Entry[]>(keys);
+    const keys = await this.namespace.keys();
+    const batches = await this.namespace.readAllJson<Entry[]>(keys);
     const entries = [...batches.flat().map(upgraded), ...this.outbox.accepted.values()];
     await this.outbox.put(
       entries.map(({ receipt, ...entry }) => ({
@@ -49,18 +49,18 @@ export class SentCommands {
         firstVersion: entry.firstVersion ?? receipt?.version,
       })),
     );
-    await this.shelf.remove(keys);
+    await this.namespace.remove(keys);
   }
 
   async dropMoney(): Promise<void> {
-    for (const key of await this.shelf.keys()) {
-      const entries = (await this.shelf.readJson<Entry[]>(key))?.map(upgraded);
-      if (entries?.some(holdsMoney)) await this.shelf.writeJson(key, moneyless(entries));
+    for (const key of await this.namespace.keys()) {
+      const entries = (await this.namespace.readJson<Entry[]>(key))?.map(upgraded);
+      if (entries?.some(holdsMoney)) await this.namespace.writeJson(key, moneyless(entries));
     }
   }
 
   async expire(serverNow: number): Promise<void> {
-    const keys = await this.shelf.keys();
-    await this.shelf.remove(keys.filter((key) => serverNow - parseInt(key, 10) > KEEP_SENT_MS));
+    const keys = await this.namespace.keys();
+    await this.namespace.remove(keys.filter((key) => serverNow - parseInt(key, 10) > KEEP_SENT_MS));
   }
 }

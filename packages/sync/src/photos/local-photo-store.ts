@@ -1,5 +1,5 @@
 import type { PhotoFiles } from '../device/device';
-import { segmentOf } from '../device/shelf';
+import { segmentOf } from '../device/namespace';
 import { Listeners } from '../listeners';
 import { fileNameOf, type PhotoStore, type PhotoSubject } from './photo-store';
 

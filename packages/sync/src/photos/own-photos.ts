@@ -1,6 +1,6 @@
 import type { Device } from '../device/device';
-import type { Shelf } from '../device/shelf';
-import { Turns } from '../turns';
+import type { Namespace } from '../device/namespace';
+import { TaskQueue } from '../scheduling';
 import { fileNameOf, type PhotoSubject } from './photo-store';
 
 export interface OwnPhoto {
@@ -21,16 +21,16 @@ export function nameOf(subject: PhotoSubject): string {
 /** The photos taken on this device: one key and one file each. */
 export class OwnPhotos {
   private photos = new Map<string, OwnPhoto>();
-  private readonly turns = new Turns();
+  private readonly queue = new TaskQueue();
 
   constructor(
     private readonly device: Pick<Device, 'files' | 'newId'>,
-    private readonly shelf: Shelf,
+    private readonly namespace: Namespace,
   ) {}
 
   reload(): Promise<void> {
-    return this.turns.take(async () => {
-      const photos = await this.shelf.readAllJson<OwnPhoto>(await this.shelf.keys());
+    return this.queue.run(async () => {
+      const photos = await this.namespace.readAllJson<OwnPhoto>(await this.namespace.keys());
       this.photos = new Map(photos.map((photo) => [nameOf(photo.subject), photo]));
     });
   }
@@ -45,12 +45,12 @@ export class OwnPhotos {
 
   /** The earlier file goes last, so a crash at any point leaves one whole photo. */
   save(subject: PhotoSubject, jpeg: Uint8Array): Promise<void> {
-    return this.turns.take(async () => {
-      const earlier = await this.shelf.readJson<OwnPhoto>(nameOf(subject));
-      const path = `${this.shelf.prefix}${this.device.newId()}.jpg`;
+    return this.queue.run(async () => {
+      const earlier = await this.namespace.readJson<OwnPhoto>(nameOf(subject));
+      const path = `${this.namespace.prefix}${this.device.newId()}.jpg`;
       const photo: OwnPhoto = { subject, path, state: 'waiting' };
       await this.device.files.write(path, jpeg);
-      await this.shelf.writeJson(nameOf(subject), photo);
+      await this.namespace.writeJson(nameOf(subject), photo);
       this.photos.set(nameOf(subject), photo);
       if (earlier) await this.device.files.remove(earlier.path);
     });
@@ -58,11 +58,11 @@ export class OwnPhotos {
 
   /** Does nothing if the photo was replaced meanwhile, here or in another tab. `null` removes it. */
   change(photo: OwnPhoto, next: OwnPhoto | null): Promise<void> {
-    return this.turns.take(async () => {
+    return this.queue.run(async () => {
       const name = nameOf(photo.subject);
       const guard = { key: name, value: JSON.stringify(photo) };
-      const changed = await this.shelf.write([[name, next && JSON.stringify(next)]], guard);
-      const stored = changed ? next : await this.shelf.readJson<OwnPhoto>(name);
+      const changed = await this.namespace.write([[name, next && JSON.stringify(next)]], guard);
+      const stored = changed ? next : await this.namespace.readJson<OwnPhoto>(name);
       if (stored) this.photos.set(name, stored);
       else this.photos.delete(name);
       if (changed && !next) await this.device.files.remove(photo.path);

@@ -1,4 +1,4 @@
-import { segmentOf } from '../device/shelf';
+import { segmentOf } from '../device/namespace';
 import type { Unsubscribe } from '../listeners';
 
 /** What a photo is of. A settlement's sheet is for finance users only. */

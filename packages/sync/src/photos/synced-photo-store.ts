@@ -1,13 +1,13 @@
 import { farmPath } from '../api';
 import type { Device } from '../device/device';
-import type { Shelf } from '../device/shelf';
+import type { Namespace } from '../device/namespace';
 import { bytesOf, type Call, LONG_TIME_LIMIT_MS, nothing, type Send } from '../http/connection';
 import { isRefusal } from '../http/errors';
 import { Listeners } from '../listeners';
 import { KEEP_SENT_MS } from '../outbox/sent-commands';
-import type { Belongings } from '../records/local-farm';
+import type { PhotoHooks } from '../records/local-farm';
 import { RetryLoop } from '../retry-loop';
-import { Turns } from '../turns';
+import { TaskQueue } from '../scheduling';
 import { nameOf, type OwnPhoto, OwnPhotos } from './own-photos';
 import { type PhotoStatus, type PhotoStore, type PhotoSubject, routeOf } from './photo-store';
 import { type Picture, ViewedPhotos } from './viewed-photos';
@@ -28,24 +28,24 @@ async function pictureOf(response: Response): Promise<Picture | 'unchanged'> {
 }
 
 /** The real `PhotoStore`: this device's photos queue for the server, and other people's are fetched and cached. */
-export class SyncedPhotoStore implements PhotoStore, Belongings {
+export class SyncedPhotoStore implements PhotoStore, PhotoHooks {
   status: PhotoStatus = { waiting: 0, error: null };
   private readonly listeners = new Listeners<[PhotoSubject?]>();
   readonly subscribe = this.listeners.add;
   readonly loop = new RetryLoop(async () => ((await this.upload()) ? IDLE_MS : 'failed'));
   private readonly own: OwnPhotos;
   private readonly viewed: ViewedPhotos;
-  private readonly uploads = new Turns();
+  private readonly uploads = new TaskQueue();
   private readonly checkedAt = new Map<string, number>();
 
   constructor(
     private readonly device: Pick<Device, 'files' | 'clock' | 'newId'>,
-    shelf: Shelf,
+    namespace: Namespace,
     private readonly server: { send: Send; farmId: string },
     private readonly records: PhotoRecords,
   ) {
-    this.own = new OwnPhotos(device, shelf.under('own'));
-    this.viewed = new ViewedPhotos(device, shelf.under('viewed'));
+    this.own = new OwnPhotos(device, namespace.under('own'));
+    this.viewed = new ViewedPhotos(device, namespace.under('viewed'));
   }
 
   async reload(): Promise<void> {
@@ -82,7 +82,7 @@ export class SyncedPhotoStore implements PhotoStore, Belongings {
 
   /** Uploads every photo whose record the server has. Answers whether all went through; one refusal stops no other. */
   upload(): Promise<boolean> {
-    return this.uploads.take(async () => {
+    return this.uploads.run(async () => {
       let error: string | null = null;
       for (const photo of this.own.all()) {
         try {

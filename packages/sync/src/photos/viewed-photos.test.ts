@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { Shelf } from '../device/shelf';
+import { Namespace } from '../device/namespace';
 import { testDevice } from '../testing/test-device';
 import { ViewedPhotos } from './viewed-photos';
 
@@ -7,7 +7,7 @@ const picture = { jpeg: new Uint8Array(100), etag: null };
 
 function setUp() {
   const { device, files } = testDevice();
-  return { files, viewed: new ViewedPhotos(device, new Shelf(device.storage, 'viewed/'), 250) };
+  return { files, viewed: new ViewedPhotos(device, new Namespace(device.storage, 'viewed/'), 250) };
 }
 
 it('stays within its bound by dropping the photo that was seen longest ago', async () => {

@@ -10,7 +10,7 @@ import {
   withSeen,
 } from '@grain/ledger';
 import type { Clock } from '../device/device';
-import { letScreenDraw } from '../turns';
+import { letScreenDraw } from '../scheduling';
 import type { SubmitAllOptions } from './record-store';
 
 /** Small enough that the screen draws between two batches on a phone. */

@@ -90,7 +90,7 @@ export class Exchange {
   }
 
   private get place(): Place {
-    return { cursor: this.local.copy.place?.cursor, epoch: this.local.standing.epoch };
+    return { cursor: this.local.copy.place?.cursor, epoch: this.local.membership.epoch };
   }
 
   private nextBatch(): Entry[] {

@@ -3,57 +3,57 @@ import { FarmCopy } from '../copy/farm-copy';
 import { storedCopyIn, upgradeCopy } from '../copy/upgrade-copy';
 import { NotLoaded } from '../copy/working-set';
 import type { Device } from '../device/device';
-import type { Shelf } from '../device/shelf';
+import type { Namespace } from '../device/namespace';
 import { Listeners } from '../listeners';
 import { type Entry, holdsMoney, showsMoney } from '../outbox/entry';
 import { Outbox } from '../outbox/outbox';
 import { ENTRIES_A_KEY, SentCommands } from '../outbox/sent-commands';
 import type { Answer, Receipt } from '../protocol';
-import { letScreenDraw, Turns } from '../turns';
+import { letScreenDraw, TaskQueue } from '../scheduling';
 import { ask, type Asked, BATCH_SIZE } from './ask';
 import { ShownFarm } from './shown-farm';
-import { lacksFinance, NEVER_SYNCED, type Standing, standingAfter } from './standing';
+import { lacksFinance, NEVER_SYNCED, type Membership, membershipAfter } from './membership';
 
 /** The other things that a device keeps for a farm: its photos. Each call is repeated if a crash cuts it short. */
-export interface Belongings {
+export interface PhotoHooks {
   resend(): Promise<void>;
   dropMoney(): Promise<void>;
   dropCopy(): Promise<void>;
 }
 
-const STANDING = 'standing';
+const MEMBERSHIP_KEY = 'standing';
 
 /** All that one device holds of one farm for one person. Every change to it takes its turn here. */
 export class LocalFarm {
-  standing = NEVER_SYNCED;
+  membership = NEVER_SYNCED;
   readonly outbox: Outbox;
   readonly copy: FarmCopy;
   readonly shown: ShownFarm;
   readonly onRecords = new Listeners();
   readonly onChange = new Listeners();
   private readonly sent: SentCommands;
-  private readonly turns = new Turns();
-  private readonly submits = new Turns();
+  private readonly queue = new TaskQueue();
+  private readonly submits = new TaskQueue();
   private loading: Promise<void> | null = null;
   private hasNews = false;
 
   constructor(
     private readonly device: Pick<Device, 'clock' | 'newId'>,
-    private readonly shelf: Shelf,
-    private readonly belongings: Belongings,
+    private readonly namespace: Namespace,
+    private readonly photos: PhotoHooks,
   ) {
     const newId = (): string => device.newId();
-    this.outbox = new Outbox(shelf.under('outbox'));
-    this.sent = new SentCommands(shelf.under('sent'), this.outbox, newId);
-    this.copy = new FarmCopy(storedCopyIn(shelf, newId));
+    this.outbox = new Outbox(namespace.under('outbox'));
+    this.sent = new SentCommands(namespace.under('sent'), this.outbox, newId);
+    this.copy = new FarmCopy(storedCopyIn(namespace, newId));
     this.shown = new ShownFarm(this.copy);
   }
 
   /** Gets the first screen ready. Answers whether that took loading everything. */
   async open(): Promise<boolean> {
     const whole = (): Promise<FarmReader> => this.load().then(() => this.shown.farm);
-    this.standing = (await this.shelf.readJson<Standing>(STANDING)) ?? NEVER_SYNCED;
-    await upgradeCopy(this.shelf, () => this.device.newId(), this.standing.member);
+    this.membership = (await this.namespace.readJson<Membership>(MEMBERSHIP_KEY)) ?? NEVER_SYNCED;
+    await upgradeCopy(this.namespace, () => this.device.newId(), this.membership.member);
     const [workingSet] = await Promise.all([this.copy.loadWorkingSet(whole), this.outbox.reload()]);
     const pending = this.pending();
     const startsEarly = workingSet !== null && pending.every((entry) => entry.effects);
@@ -66,13 +66,14 @@ export class LocalFarm {
   load(): Promise<void> {
     const show = async (): Promise<void> => {
       // A second tab may have stored a price before it heard, and been closed.
-      if (lacksFinance(this.standing)) await this.dropMoney(this.standing.serverNow).catch(() => undefined);
+      if (lacksFinance(this.membership))
+        await this.dropMoney(this.membership.serverNow).catch(() => undefined);
       await this.rebase();
       this.announce();
     };
     return (this.loading ??= this.copy
       .load()
-      .then(() => this.turns.take(show))
+      .then(() => this.queue.run(show))
       .catch((error: unknown) => {
         this.loading = null;
         throw error;
@@ -81,14 +82,14 @@ export class LocalFarm {
 
   ask(commands: readonly Command[], farm: FarmReader = this.shown.farm): Promise<Asked> {
     const { nextEntry } = this.shown;
-    return ask(farm, commands, { actor: this.standing.member, clock: this.device.clock, nextEntry });
+    return ask(farm, commands, { actor: this.membership.member, clock: this.device.clock, nextEntry });
   }
 
   /** A command that needs no old row, such as a scan's Draft, does not wait for them to load. */
   submit(commands: readonly Command[]): Promise<Outcome[]> {
     const record = (): Promise<Outcome[]> => this.record(commands);
-    return this.submits.take(() =>
-      this.inTurn(record).catch((error: unknown) => {
+    return this.submits.run(() =>
+      this.enqueue(record).catch((error: unknown) => {
         if (error instanceof NotLoaded) return this.change(record);
         throw error;
       }),
@@ -106,12 +107,12 @@ export class LocalFarm {
     const reload = async (): Promise<boolean> => {
       const hasNews = await this.outbox.reload();
       // That tab may not have heard yet that this person lost finance.
-      if (hasNews && lacksFinance(this.standing)) await this.outbox.dropEffects(showsMoney);
+      if (hasNews && lacksFinance(this.membership)) await this.outbox.dropEffects(showsMoney);
       if (hasNews) await this.rebase();
       this.announce();
       return hasNews;
     };
-    return this.submits.take(() => this.change(reload));
+    return this.submits.run(() => this.change(reload));
   }
 
   /** For a command that the server would not even read. */
@@ -129,24 +130,24 @@ export class LocalFarm {
       if (restored) {
         await this.outbox.reloadAll();
         await this.sent.resend(may(member, 'finance'));
-        await this.belongings.resend();
+        await this.photos.resend();
       }
       await this.outbox.answer(receipts);
-      const standing = standingAfter(this.standing, answer, this.device.clock.now());
+      const membership = membershipAfter(this.membership, answer, this.device.clock.now());
       if (page.fresh) {
         // No crash may leave a copy beside a member whom it was not made for.
-        if (lacksFinance(standing)) await this.dropMoney(now);
+        if (lacksFinance(membership)) await this.dropMoney(now);
         await this.copy.drop();
-        await this.shelf.writeJson(STANDING, standing);
+        await this.namespace.writeJson(MEMBERSHIP_KEY, membership);
       }
-      this.standing = standing;
+      this.membership = membership;
       await this.copy.receive(page);
 
       // A long outbox is replayed once, when it is through, and not after each of its batches.
       const isWorthIt = page.fresh || this.pending().length <= BATCH_SIZE;
       if (isWorthIt && (this.copy.isBehind || receipts.length > 0)) await this.rebase();
       if (page.fresh || !page.more) this.announce();
-      await this.shelf.writeJson(STANDING, this.standing);
+      await this.namespace.writeJson(MEMBERSHIP_KEY, this.membership);
     });
   }
 
@@ -161,28 +162,28 @@ export class LocalFarm {
   /** Housekeeping, for a quiet moment. */
   async tidy(): Promise<void> {
     await this.load();
-    while (await this.turns.take(() => this.fileSomeSent())) await letScreenDraw();
+    while (await this.queue.run(() => this.fileSomeSent())) await letScreenDraw();
     await this.copy.tidy();
-    await this.sent.expire(this.standing.serverNow);
+    await this.sent.expire(this.membership.serverNow);
   }
 
   /** A suspended person keeps everything. A removed one keeps only their own work, with no money in what was sent. */
   loseAccess(access: 'suspended' | 'removed'): Promise<void> {
     return this.change(async () => {
-      if (access === this.standing.access) return;
+      if (access === this.membership.access) return;
       if (access === 'removed') {
-        await this.dropMoney(this.standing.serverNow);
+        await this.dropMoney(this.membership.serverNow);
         await this.outbox.dropEffects(() => true);
-        await this.belongings.dropCopy();
+        await this.photos.dropCopy();
         await this.copy.drop();
       }
-      const standing = {
-        ...this.standing,
+      const membership = {
+        ...this.membership,
         access,
-        member: access === 'removed' ? null : this.standing.member,
+        member: access === 'removed' ? null : this.membership.member,
       };
-      await this.shelf.writeJson(STANDING, standing);
-      this.standing = standing;
+      await this.namespace.writeJson(MEMBERSHIP_KEY, membership);
+      this.membership = membership;
       await this.rebase();
     });
   }
@@ -193,8 +194,8 @@ export class LocalFarm {
     const shown = [...this.outbox.accepted.values()].filter(({ receipt }) => receipt!.version <= reached);
     await this.sent.keep(
       shown.slice(0, ENTRIES_A_KEY),
-      this.standing.serverNow,
-      !lacksFinance(this.standing),
+      this.membership.serverNow,
+      !lacksFinance(this.membership),
     );
     return shown.length > ENTRIES_A_KEY;
   }
@@ -205,7 +206,7 @@ export class LocalFarm {
     await this.sent.keep([...this.outbox.accepted.values()].filter(holdsMoney), serverNow, false);
     await this.outbox.dropEffects(showsMoney);
     await this.sent.dropMoney();
-    await this.belongings.dropMoney();
+    await this.photos.dropMoney();
   }
 
   private async record(commands: readonly Command[]): Promise<Outcome[]> {
@@ -223,11 +224,11 @@ export class LocalFarm {
 
   private async change<Result>(task: () => Promise<Result>): Promise<Result> {
     await this.load();
-    return this.inTurn(task);
+    return this.enqueue(task);
   }
 
-  private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    return this.turns.take(task).finally(this.onChange.call);
+  private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.queue.run(task).finally(this.onChange.call);
   }
 
   private pending(): Entry[] {
@@ -236,7 +237,7 @@ export class LocalFarm {
 
   private rebase(): Promise<void> {
     this.hasNews = true;
-    return this.shown.rebase(this.pending(), this.standing.member);
+    return this.shown.rebase(this.pending(), this.membership.member);
   }
 
   private announce(): void {

@@ -1,7 +1,7 @@
 import { MemoryFarm, type Command, type Member, type Outcome } from '@grain/ledger';
 import type { Clock } from '../device/device';
 import { Listeners } from '../listeners';
-import { Turns } from '../turns';
+import { TaskQueue } from '../scheduling';
 import { ask, inBatches, NOT_A_MEMBER } from './ask';
 import type { RecordStore } from './record-store';
 
@@ -19,14 +19,14 @@ export function createMemoryRecordStore({
   farm = new MemoryFarm(),
 }: MemoryRecordStoreOptions): RecordStore {
   const listeners = new Listeners();
-  const turns = new Turns();
+  const queue = new TaskQueue();
   farm.put('members', member);
   let entry = 0;
   const nextEntry = (): number => (entry = Math.max(entry + 1, clock.now()));
   const actor = (): Member | null => farm.rows('members').get(member.id) ?? null;
 
   const submitBatch = (commands: readonly Command[]): Promise<Outcome[]> =>
-    turns.take(async () => {
+    queue.run(async () => {
       const { outcomes, changes } = await ask(farm, commands, { actor: actor(), clock, nextEntry });
       farm.apply(changes);
       if (changes.length > 0) listeners.call();

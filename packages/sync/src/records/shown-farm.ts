@@ -11,7 +11,7 @@ import {
 import type { FarmCopy } from '../copy/farm-copy';
 import type { WorkingSetFarm } from '../copy/working-set';
 import type { Entry } from '../outbox/entry';
-import { letScreenDraw } from '../turns';
+import { letScreenDraw } from '../scheduling';
 import { BATCH_SIZE } from './ask';
 
 /** What the screens read: the server's copy with the outbox replayed on top. */

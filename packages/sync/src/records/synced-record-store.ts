@@ -14,12 +14,12 @@ import { Listeners } from '../listeners';
 import { inSendingOrder } from '../outbox/entry';
 import { MUST_UPDATE } from '../protocol';
 import { RetryLoop } from '../retry-loop';
-import { Turns } from '../turns';
+import { TaskQueue } from '../scheduling';
 import { inBatches } from './ask';
 import { Exchange, type ExchangeOptions } from './exchange';
 import type { LocalFarm } from './local-farm';
 import type { RecordStore, RefusedWrite, SubmitAllOptions, SyncStatus } from './record-store';
-import { lacksFinance } from './standing';
+import { lacksFinance } from './membership';
 
 /** Keeps a server that never holds a pull open from being asked without a pause. */
 const SHORTEST_QUIET_ROUND_MS = 1_000;
@@ -56,8 +56,8 @@ export class SyncedRecordStore implements RecordStore {
   /** Called after each exchange that went through. */
   readonly onSynced = new Listeners<[wasOffline: boolean]>();
   readonly loop = new RetryLoop(() => this.round());
-  private readonly exchanges = new Turns();
-  private readonly retries = new Turns();
+  private readonly exchanges = new TaskQueue();
+  private readonly retries = new TaskQueue();
   private link: Link = { online: null, signedOut: false, error: null };
   private pulling = new AbortController();
   private listening = new AbortController();
@@ -77,7 +77,7 @@ export class SyncedRecordStore implements RecordStore {
   }
 
   get member(): Member | null {
-    return this.local.standing.member;
+    return this.local.membership.member;
   }
 
   readonly submit = async (command: Command): Promise<Outcome> =>
@@ -94,12 +94,12 @@ export class SyncedRecordStore implements RecordStore {
   readonly isPending = (table: TableName, id: string): boolean => this.local.shown.isPending(table, id);
 
   readonly retry = (refusedId: string, corrected?: Command): Promise<Outcome> =>
-    this.retries.take(async () => {
+    this.retries.run(async () => {
       const entry = this.local.outbox.refused.get(refusedId);
       if (!entry) return ALREADY_DEALT_WITH;
       const command = corrected ?? entry.command;
       // A price that the person may no longer set must not hold back its load.
-      const permitted = lacksFinance(this.local.standing) ? projectCommand(command) : command;
+      const permitted = lacksFinance(this.local.membership) ? projectCommand(command) : command;
       const outcome = await this.submit(permitted ?? command);
       if (outcome.ok) await this.discard(refusedId);
       return outcome;
@@ -157,7 +157,7 @@ export class SyncedRecordStore implements RecordStore {
   /** Answers whether it went through. */
   private exchange(options: ExchangeOptions): Promise<boolean> {
     const onAnswer = (): void => void (this.link = { online: true, signedOut: false, error: null });
-    return this.exchanges.take(async () => {
+    return this.exchanges.run(async () => {
       if (this.closed) return false;
       const wasOffline = this.link.online === false;
       try {
@@ -179,7 +179,7 @@ export class SyncedRecordStore implements RecordStore {
 
   private async heed(error: unknown): Promise<never> {
     const access = isRefusal(error, 403) ? LOST_ACCESS.get(error.code) : undefined;
-    if (access && access !== this.local.standing.access) {
+    if (access && access !== this.local.membership.access) {
       await this.beforeLosingAccess?.();
       await this.local.loseAccess(access);
     }
@@ -187,14 +187,14 @@ export class SyncedRecordStore implements RecordStore {
   }
 
   private report(): void {
-    const { standing, outbox, copy } = this.local;
+    const { membership, outbox, copy } = this.local;
     const { online, signedOut, error, mustUpdate = null } = this.link;
     this.status = kept(this.status, {
-      access: signedOut ? 'signed-out' : standing.access,
+      access: signedOut ? 'signed-out' : membership.access,
       online,
-      downloading: standing.access === 'member' && copy.place?.whole !== true,
+      downloading: membership.access === 'member' && copy.place?.whole !== true,
       waiting: outbox.queued.size,
-      syncedAt: standing.syncedAt,
+      syncedAt: membership.syncedAt,
       error,
       mustUpdate,
     });

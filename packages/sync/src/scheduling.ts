@@ -1,8 +1,8 @@
 /** Runs tasks one at a time, in the order given. A task that fails does not stop the next. */
-export class Turns {
+export class TaskQueue {
   private last: Promise<unknown> = Promise.resolve();
 
-  take<Result>(task: () => Promise<Result>): Promise<Result> {
+  run<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = this.last.then(task);
     this.last = result.catch(() => undefined);
     return result;
@@ -11,7 +11,7 @@ export class Turns {
 
 /** However often it is asked for during one run, the task runs once more. A failed run waits for the next asking. */
 export function coalesced(task: () => Promise<void>): () => void {
-  const turns = new Turns();
+  const queue = new TaskQueue();
   let isAsked = false;
   return () => {
     if (isAsked) return;
@@ -20,7 +20,7 @@ export function coalesced(task: () => Promise<void>): () => void {
       isAsked = false;
       return task();
     };
-    turns.take(run).catch(() => undefined);
+    queue.run(run).catch(() => undefined);
   };
 }
 

@@ -6,14 +6,14 @@ export function segmentOf(text: string): string {
 }
 
 /** The part of the device's storage under one prefix. */
-export class Shelf {
+export class Namespace {
   constructor(
     private readonly storage: KeyValueStore,
     readonly prefix: string,
   ) {}
 
-  under(name: string): Shelf {
-    return new Shelf(this.storage, `${this.prefix}${name}/`);
+  under(name: string): Namespace {
+    return new Namespace(this.storage, `${this.prefix}${name}/`);
   }
 
   read(keys: readonly string[]): Promise<(string | null)[]> {
@@ -52,7 +52,7 @@ export class Shelf {
     if (keys.length > 0) await this.write(keys.map((key) => [key, null]));
   }
 
-  /** Calls back when another tab changes a key of this shelf. */
+  /** Calls back when another tab changes a key of this namespace. */
   watch(listener: () => void): () => void {
     const stop = this.storage.watch?.((keys) => {
       if (keys.some((key) => key.startsWith(this.prefix))) listener();
