@@ -8,6 +8,8 @@ export interface Option<Value> {
 export interface Choice<Value> {
   value: Value;
   confidence: number;
+  /** What the farm knows led to it, and no look read it so. The person must see to that. */
+  isOverruled?: boolean;
 }
 
 /** The weight of everything that no option covers: a smudge, a wrong place, a figure unlike any before. */

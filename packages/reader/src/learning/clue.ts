@@ -1,7 +1,7 @@
 import { LOOKS, type Glyph } from '../text/recognise';
 import { likeliest, type Option } from './choice';
 import type { Spot } from './locate';
-import type { Place, Span } from './memory';
+import { overlap, type Place, type Span } from './memory';
 import type { Paper, Seen } from './paper';
 import { Print } from './print';
 import { runsOf, withoutUnit } from './words';
@@ -26,6 +26,7 @@ export class Clue {
   readonly seen: Seen[] = [];
   /** The digits as each look read them. */
   readonly readings: string[] = [];
+  private isOnPrint = false;
   private readonly prints: Print[] = [];
   private readonly plan: { span: Span; look: number }[];
 
@@ -54,10 +55,13 @@ export class Clue {
     return this.seen.length < this.plan.length;
   }
 
-  /** Whether any look found a letter or a digit where the value belongs. */
+  /** Whether the detector found print, or any look a letter or a digit, where the value belongs. */
   get hasInk(): boolean {
-    return this.seen.some(({ glyphs }) =>
-      glyphs.some((glyph) => /[a-z\d]/i.test(glyph.char) && isInside(glyph, this.spot.span)),
+    return (
+      this.isOnPrint ||
+      this.seen.some(({ glyphs }) =>
+        glyphs.some((glyph) => /[a-z\d]/i.test(glyph.char) && isInside(glyph, this.spot.span)),
+      )
     );
   }
 
@@ -65,6 +69,9 @@ export class Clue {
     const { span, look } = this.plan[this.seen.length]!;
     const seen = await paper.see(span, look);
     this.seen.push(seen);
+    this.isOnPrint ||= paper
+      .stripsAt(span)
+      .some((strip) => overlap(strip, span) > 0.7 * (span.right - span.left));
     const { field } = this.places[0]!;
     const figures = runsOf(seen.glyphs)
       .filter(({ isFigure }) => isFigure)

@@ -171,17 +171,22 @@ export function readFigures(clues: Clues, measure: Measure | undefined, experien
 
   const figures: Figures = {};
   for (const field of Object.keys(RANGES) as FigureField[]) {
-    const own = options(field);
     const withValue = wholes.filter(({ value }) => value[field] !== undefined);
     const choice = decide(
       withValue.map((whole) => ({ ...whole, value: whole.value[field]! })),
       wholes.filter((whole) => !withValue.includes(whole)).reduce((sum, whole) => sum + weightOf(whole), 0),
     );
-    figures[field] = choice ? heldToPrint(choice, field, clues, trios) : decide(own);
+    figures[field] = choice
+      ? { ...choice, confidence: choice.confidence * shownBy(clues, field, choice.value, trios[0]) }
+      : decide(options(field));
   }
   const isOverruled = (field: FigureField): boolean => {
     const [clue, figure] = [clues[field], figures[field]];
-    if (!clue || !figure || clue.readings.some((digits) => digits.includes(digitsOf(clue, figure.value))))
+    if (
+      !clue?.readings.length ||
+      !figure ||
+      clue.readings.some((digits) => digits.includes(digitsOf(clue, figure.value)))
+    )
       return false;
     // Two weights may mend a third that is smudged, or that no scale would print.
     return !field.endsWith('Lbs') || options(field).some(({ seen, prior }) => seen > 0.9 && prior >= 1);
@@ -190,21 +195,25 @@ export function readFigures(clues: Clues, measure: Measure | undefined, experien
   for (const field of overruled.some((each) => each.endsWith('Lbs'))
     ? [...WEIGHTS, ...overruled]
     : overruled) {
-    if (figures[field]) figures[field].confidence = Math.min(figures[field].confidence, OVERRULED);
+    const figure = figures[field];
+    if (figure)
+      figures[field] = { ...figure, confidence: Math.min(figure.confidence, OVERRULED), isOverruled: true };
   }
   return figures;
 }
 
-/** A figure that the sums lead to is only sure if the paper shows it too. */
-function heldToPrint(
-  choice: Choice<number>,
-  field: FigureField,
-  clues: Clues,
-  trios: Option<Trio>[],
-): Choice<number> {
-  const clue = clues[field];
-  const seen = clue?.oddsOf(digitsOf(clue, choice.value)) ?? 0;
-  const isSummed = field.endsWith('Lbs') && trios.length > 0;
-  const backing = isSummed ? weightOf(trios[0]!) / 10 : field === 'netBushels' ? 30 * seen : seen;
-  return { ...choice, confidence: choice.confidence * (backing / (backing + SOMETHING_ELSE)) };
+/** How far the print itself shows a figure that the sums lead to, from 0 to 1. */
+function shownBy(clues: Clues, field: FigureField, value: number, trio: Option<Trio> | undefined): number {
+  const seenOf = (each: FigureField, figure: number): number =>
+    clues[each]?.oddsOf(digitsOf(clues[each], figure)) ?? 0;
+  const share = (backing: number): number => backing / (backing + SOMETHING_ELSE);
+  const seen = seenOf(field, value);
+  if (!field.endsWith('Lbs') || !trio) return share(field === 'netBushels' ? 30 * seen : seen);
+  const isSummed = WEIGHTS.every((each) => clues[each]);
+  if (clues[field]?.readings.length) return share(isSummed ? Math.max(weightOf(trio) / 10, seen / 50) : seen);
+  // A weight that was not read is worked out from the other two. Only a net may go unprinted.
+  const others = WEIGHTS.filter((each) => each !== field).map((each) =>
+    share(seenOf(each, trio.value[each]) / 10),
+  );
+  return Math.min(...others) * (field === 'netLbs' && !clues.netLbs ? 1 : OVERRULED);
 }

@@ -3,7 +3,7 @@ import type { Choice } from './choice';
 import { LESSONS_USED, type Overlay } from './know-form';
 import { overlap, type Span } from './memory';
 import { spanOf, type Paper } from './paper';
-import { lettersOf, likeness, runsOf, wordsOf } from './words';
+import { keptOf, likeness, runsOf, wordsOf } from './words';
 
 const SAME_NAME = 0.88;
 const LIKE_NAME = 0.7;
@@ -28,10 +28,7 @@ async function wordsAt(paper: Paper, span: Span, look: number): Promise<string> 
 export async function byLetterhead(paper: Paper, overlays: readonly Overlay[]): Promise<Known> {
   const heads = overlays.flatMap((overlay) => {
     const place = overlay.taught.form.places.find(({ field }) => field === 'buyer');
-    const names = [
-      place?.label?.words ?? '',
-      wordsOf([{ isFigure: false, glyphs: [], text: lettersOf(overlay.taught.buyer ?? '') }]),
-    ];
+    const names = [place?.label?.words ?? '', keptOf(overlay.taught.buyer ?? '')];
     return place ? [{ overlay, place, names, span: overlay.alignment.place(place), likeness: 0 }] : [];
   });
   for (const look of [0, 1]) {

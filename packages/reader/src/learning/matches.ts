@@ -9,7 +9,17 @@ import { CODE_LETTERS, cropNames } from './crop-name';
 import { DATE_PATTERNS, spellDay } from './days';
 import type { Place, Span } from './memory';
 import { spanOf } from './paper';
-import { lettersOf, likeness, runsOf, significant, textOf, withoutUnit, wordsOf, type Run } from './words';
+import {
+  keptOf,
+  lettersOf,
+  likeness,
+  runsOf,
+  significant,
+  textOf,
+  withoutUnit,
+  wordsOf,
+  type Run,
+} from './words';
 
 export interface PlacedRun extends Run {
   strip: Strip;
@@ -111,7 +121,7 @@ export function dateMatches(lines: readonly Line[], day: string): Match[] {
 
 /** Each line, by how unlike the buyer's name it is. A name set on two lines is known by its first. */
 export function letterheadMatches(lines: readonly Line[], buyer: string): Match[] {
-  const name = spell(lettersOf(buyer)).shape;
+  const name = spell(keptOf(buyer)).shape;
   return lines.flatMap(({ strip, glyphs }) => {
     const [span, words] = [spanOf(strip), wordsOf(runsOf(glyphs))];
     const { shape } = spell(words);

@@ -18,12 +18,14 @@ export async function newFiguresOn(
     const covering = marks.filter(
       (mark) => Math.abs(mark.y - span.y) < 0.6 * mark.height && overlap(mark, span) > 0,
     );
-    return span.right - Math.max(span.left, ...covering.map(({ right }) => right));
+    const before = Math.min(span.right, ...covering.map(({ left }) => left)) - span.left;
+    const after = span.right - Math.max(span.left, ...covering.map(({ right }) => right));
+    return Math.min(span.right - span.left, Math.max(0, before) + Math.max(0, after));
   };
   const spans = paper.sheet.strips
     .map(spanOf)
     .filter((span) => span.height > 0.7 * printHeight && span.right - span.left < 14 * span.height)
-    .filter((span) => beyondMarks(span) > 1.8 * printHeight)
+    .filter((span) => beyondMarks(span) > 1.3 * printHeight)
     .sort((a, b) => beyondMarks(b) - beyondMarks(a));
   const figures: string[] = [];
   for (const span of spans.slice(0, MOST_READ)) {

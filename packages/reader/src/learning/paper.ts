@@ -17,6 +17,11 @@ export interface Seen {
 /** A strip no longer than this many heights is read whole, since a character cut in half misleads. */
 const READ_WHOLE = 9;
 
+/** A later look takes in more, in case a faint character at either end was cut. */
+function widened(span: Span): Span {
+  return { ...span, left: span.left - 0.3 * span.height, right: span.right + 0.3 * span.height };
+}
+
 /** An upright page, on which any span can be read, whether or not the detector found a line there. */
 export class Paper {
   constructor(
@@ -44,7 +49,12 @@ export class Paper {
 
   /** Takes one of the `LOOKS` at a span. */
   async see(span: Span, look: number): Promise<Seen> {
-    const frames = await framesOf(this.picture, this.sheet.view, this.stripFor(span), LOOKS[look]!);
+    const frames = await framesOf(
+      this.picture,
+      this.sheet.view,
+      this.stripFor(look > 0 ? widened(span) : span),
+      LOOKS[look]!,
+    );
     return { frames, glyphs: decode(frames.best, frames.odds, frames.xAt) };
   }
 

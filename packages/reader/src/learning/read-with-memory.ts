@@ -14,7 +14,7 @@ import { type KnownReading, readKnownForm } from './known-form';
 import { byLetterhead } from './letterhead';
 import type { Span, Taught } from './memory';
 import { Paper } from './paper';
-import { needsSecondOpinion, weigh } from './second-opinion';
+import { isShaky, needsSecondOpinion, weigh } from './second-opinion';
 
 export interface Remembered extends Pick<Attempt, 'sheet' | 'ticket'> {
   corners: Corners;
@@ -64,6 +64,32 @@ function ticketOf(known: KnownReading, view: View, hints: FarmHints, sight?: Att
   };
 }
 
+interface ByForm {
+  known: KnownReading;
+  lessons: number;
+  sheet: Sheet;
+}
+
+async function readByForm(
+  picture: Picture,
+  sheet: Sheet,
+  learned: Taught[],
+  hints: FarmHints,
+): Promise<ByForm | undefined> {
+  const paper = new Paper(picture, sheet);
+  const form = await byLetterhead(paper, await overlaysOn(sheet, learned));
+  const lessons = form.overlays.length;
+  if (lessons === 0) return undefined;
+  const known = await readKnownForm(paper, form, hints);
+  return { known, lessons, sheet };
+}
+
+/** How many fields a reading has settled. */
+function worthOf(byForm: ByForm | undefined): number {
+  const fields = Object.values(byForm?.known.fields ?? {});
+  return fields.reduce((sum, field) => sum + (field?.confidence ?? 0) * (field?.doubt ? 0.5 : 1), 0);
+}
+
 /** Reads a ticket by its form if the farm has saved one like it, and at first sight as far as it has not. */
 export async function readWithMemory(
   picture: Picture,
@@ -72,18 +98,10 @@ export async function readWithMemory(
 ): Promise<Remembered> {
   const learned = (hints.saved ?? []).filter((ticket): ticket is Taught => ticket.form !== undefined);
   const laidOut = await layOut(picture, crop);
-  const atFirstSight = (): ReturnType<typeof readPicture> =>
-    readPicture(picture, crop, hints, false, laidOut);
-  if (learned.length === 0) return { ...(await atFirstSight()), lessons: 0, fromSight: READ_FIELDS };
-
-  const sheet = await standUpright(new Sheet(picture, laidOut.layout));
-  const paper = new Paper(picture, sheet);
-  const form = await byLetterhead(paper, await overlaysOn(sheet, learned));
-  const lessons = form.overlays.length;
-  if (lessons === 0) return { ...(await atFirstSight()), lessons, fromSight: READ_FIELDS };
-
-  const known = await readKnownForm(paper, form, hints);
-  if (!needsSecondOpinion(known))
+  const upright = learned.length > 0 && (await standUpright(new Sheet(picture, laidOut.layout)));
+  const quick = upright ? await readByForm(picture, upright, learned, hints) : undefined;
+  if (quick && !needsSecondOpinion(quick.known)) {
+    const { known, sheet, lessons } = quick;
     return {
       sheet,
       ticket: ticketOf(known, sheet.view, hints),
@@ -91,11 +109,15 @@ export async function readWithMemory(
       lessons,
       fromSight: [],
     };
-  const sight = await atFirstSight();
-  return {
-    ...sight,
-    ticket: ticketOf(known, sheet.view, hints, sight),
-    lessons,
-    fromSight: READ_FIELDS.filter((name) => !known.fields[name] && !known.placed.includes(name)),
-  };
+  }
+
+  const sight = await readPicture(picture, crop, hints, false, laidOut);
+  // With every line read, and perhaps from closer, a form may be found or laid on better.
+  const isWorthRedoing = upright && (!quick || isShaky(quick.known));
+  const again = isWorthRedoing ? await readByForm(picture, sight.sheet, learned, hints) : undefined;
+  const best = worthOf(again) > worthOf(quick) ? again : quick;
+  if (!best) return { ...sight, lessons: 0, fromSight: READ_FIELDS };
+  const { known, sheet, lessons } = best;
+  const fromSight = READ_FIELDS.filter((name) => !known.fields[name] && !known.placed.includes(name));
+  return { ...sight, ticket: ticketOf(known, sheet.view, hints, sight), lessons, fromSight };
 }

@@ -13,12 +13,19 @@ const WORTHLESS = 0.02;
 const WORTH_ASKING = 0.5;
 /** At first sight, a value less sure than this is a guess. */
 const GUESS = 0.35;
+/** What a value keeps of its confidence against first sight's. A person's word, though given once, counts for more. */
+const STANDING = { unproven: 1.1, disputed: 0.8, changed: 0 };
 
-export function needsSecondOpinion({ fields, missed, newFigures }: KnownReading): boolean {
+/** Whether some place on the form was not read well, or may be the wrong one. */
+export function isShaky({ fields, placed, missed }: KnownReading): boolean {
   const isOpen = READ_FIELDS.some(
     (name) => fields[name]?.doubt ?? (fields[name]?.confidence ?? 1) < WORTH_ASKING,
   );
-  return isOpen || missed.length > 0 || newFigures.length > 0;
+  return isOpen || placed.length === 0 || missed.some((name) => placed.includes(name));
+}
+
+export function needsSecondOpinion(known: KnownReading): boolean {
+  return isShaky(known) || known.missed.length > 0 || known.newFigures.length > 0;
 }
 
 export function areSame(a: string | number, b: string | number): boolean {
@@ -47,8 +54,11 @@ export function weigh(
     return isAbsent ? undefined : { by: 'form', confidence: Math.min(IN_DOUBT, confidence) };
   }
   if (areSame(known.value, seen.value))
-    return { by: 'form', confidence: Math.max(confidence, seen.confidence) };
-  const standing = doubt === 'changed' ? 0 : doubt ? HIGHLIGHT_BELOW * confidence : confidence;
+    return {
+      by: 'form',
+      confidence: Math.max(confidence, Math.min(seen.confidence, known.isOverruled ? IN_DOUBT : 1)),
+    };
+  const standing = confidence * (doubt ? STANDING[doubt] : 1);
   if (seen.confidence <= Math.max(standing, GUESS))
     return { by: 'form', confidence: Math.min(IN_DOUBT, confidence) };
   return { by: 'sight', confidence: Math.min(seen.confidence, standing < WORTHLESS ? 1 : IN_DOUBT) };

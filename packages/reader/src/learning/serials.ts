@@ -54,6 +54,7 @@ function readSerial(
   return {
     value: dressed(choice.value, like, clue),
     confidence: Math.min(choice.confidence, isSound ? 1 : GUESSED),
+    isOverruled: !wasRead,
   };
 }
 

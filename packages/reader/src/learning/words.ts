@@ -71,17 +71,20 @@ export function withoutUnit<Figure extends Run>(run: Figure, decimals: number | 
   return { ...run, text: run.text.slice(0, kept), glyphs: run.glyphs.slice(0, kept) };
 }
 
-/** A figure misread as letters, or spelled out. */
-const COULD_BE_FIGURE =
-  /^[OILSBZGD]{3,}$|ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT(?<![WHN]EIGHT)|NINE|TEN|ELEVEN|TWELVE|TEEN|TY(?<=(?:TWEN|THIR|FOR|FIF)TY)|HUNDRED|THOUSAND/g;
+/** A figure misread as letters, and one that is spelled out. */
+const LOOKS_LIKE_FIGURE = /[\dOILSBZ]+[.,][\dOILSBZ]+(?![A-Z])|\b[OILSBZ]{3,}\b/g;
+const NUMBER_WORDS =
+  /(?:THIR|FOU?R|FIF|SIX|SEVEN|EIGH|NINE|TWEN)(?:TEEN|TY)|ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|(?<![WHN]|FR)EIGHT|NINE|TEN|ELEVEN|TWELVE|HUNDRED|THOUSAND/g;
 
-/** The words that a form may keep of some print: nothing that could give away a price. */
+/** The letters that a form may keep of some words: none that could give away a price. */
+export function keptOf(words: string): string {
+  const letters = lettersOf(words.toUpperCase().replace(LOOKS_LIKE_FIGURE, ''));
+  return letters.replace(NUMBER_WORDS, '').slice(0, FORM_LIMITS.letters);
+}
+
 export function wordsOf(runs: readonly Run[]): string {
-  return runs
-    .filter((run) => !run.isFigure && run.text.length > 1)
-    .map(({ text }) => text.replace(COULD_BE_FIGURE, ''))
-    .join('')
-    .slice(0, FORM_LIMITS.letters);
+  const worded = runs.filter((run) => !run.isFigure && run.text.length > 1);
+  return keptOf(worded.map(({ glyphs }) => textOf(glyphs)).join(' '));
 }
 
 /** From 0 to 1. */
