@@ -26,6 +26,8 @@ const placeSchema = z.strictObject({
   label: markSchema.optional(),
   /** Below zero where the last digit is not printed, as with tonnes to two decimals. */
   decimals: z.int().min(-1).max(2).optional(),
+  /** A zero here was read as an 8. */
+  hasSlashedZero: z.boolean().optional(),
   /** A date's parts in their printed order, as date-fns names them. */
   datePattern: z
     .string()

@@ -43,12 +43,21 @@ export class Clue {
     return this.spot.lessons.map(({ place }) => place);
   }
 
-  /** Where lessons differ, the fewer: a trailing zero is then passed over. */
+  /** Where lessons differ, the most: the others lost a last digit. */
   get decimals(): number {
-    const each = this.places.map(({ decimals = 0 }) => decimals);
-    return Math.min(
-      ...(each.some((decimals) => decimals > 0) ? each.filter((decimals) => decimals > 0) : each),
+    return Math.max(...this.places.map(({ decimals = 0 }) => decimals));
+  }
+
+  private get hasSlashedZeros(): boolean {
+    return this.spot.lessons.some(({ overlay }) =>
+      overlay.taught.form.places.some((place) => place.hasSlashedZero),
     );
+  }
+
+  /** Whether some look read these digits. */
+  wasRead(digits: string): boolean {
+    const pattern = new RegExp(this.hasSlashedZeros ? digits.replace(/0/g, '[08]') : digits);
+    return this.readings.some((reading) => pattern.test(reading));
   }
 
   get hasLookLeft(): boolean {
@@ -90,8 +99,14 @@ export class Clue {
       );
     if (glyphs.length === 0) return;
     const [edge, reach] = [0.15 * span.height, (field === 'date' ? 4 : 1) * span.height];
+    const { hasSlashedZeros } = this;
     this.prints.push(
-      new Print(seen.frames, { left: glyphs[0]!.x - edge, right: glyphs.at(-1)!.x + edge, reach }),
+      new Print(seen.frames, {
+        left: glyphs[0]!.x - edge,
+        right: glyphs.at(-1)!.x + edge,
+        reach,
+        hasSlashedZeros,
+      }),
     );
     this.readings.push(figures.map(({ text }) => text).join(''));
   }

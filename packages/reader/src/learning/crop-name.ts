@@ -37,8 +37,7 @@ export async function readCrop(
     for (const { span, lessons } of spots.slice(0, 2)) {
       const isCoded = lessons.some(({ place }) => place.label!.words.length <= CODE_LETTERS);
       // The next crop's name may be longer, or come after a word such as Yellow.
-      const wide = paper.along({
-        ...span,
+      const wide = paper.along(span, {
         left: span.left - 3 * span.height,
         right: span.right + 5 * span.height,
       });

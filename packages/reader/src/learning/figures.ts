@@ -1,4 +1,5 @@
 /** The weights, grades and bushels of one ticket, read together, since each says something of the others. */
+import { distance } from 'fastest-levenshtein';
 import { decide, likeliest, SOMETHING_ELSE, weightOf, type Choice, type Option } from './choice';
 import type { Clue } from './clue';
 import { type Experience, TARE_DRIFT } from './experience';
@@ -76,6 +77,14 @@ function optionsOf(field: FigureField, clue: Clue | undefined, experience: Exper
   return clue.options(prior).map((option) => ({ ...option, value: valueOf(option.value) }));
 }
 
+/** Whether a figure was read that is a usual one for its field. */
+export function isUsual(field: FigureField, clue: Clue): boolean {
+  const [least, most] = RANGES[field][0];
+  return clue.readings.some(
+    (digits) => Number(digits) >= least * 10 ** clue.decimals && Number(digits) <= most * 10 ** clue.decimals,
+  );
+}
+
 type Trio = Record<(typeof WEIGHTS)[number], number>;
 
 /** The odds given to a weight of which nothing could be read. It is then never sure. */
@@ -137,14 +146,16 @@ function withBushels(wholes: Whole[], clue: Clue, measure: Measure, experience: 
     for (const { kept, chance } of rules) {
       const exact = scale * kept({ crop: measure.crop, moisturePct, dockagePct, foreignMaterialPct });
       for (let steps = Math.ceil((exact - slack) / unit); steps * unit < exact + slack; steps++) {
-        const share = Math.abs(steps * unit - exact) <= 0.6 * unit ? 1 : 0.1;
+        const share = Math.abs(steps * unit - exact) <= 0.6 * unit ? 1 : 0.3;
         chances.set(steps, (chances.get(steps) ?? 0) + share * chance);
       }
     }
-    const ruled = [...chances].map(([steps, chance]) => {
-      const value = Number(`${steps}e${-clue.decimals}`);
-      return { value, seen: clue.oddsOf(digitsOf(clue, value)), prior: WORKED_OUT * chance };
-    });
+    const ruled = [...chances]
+      .filter(([steps]) => clue.readings.some((digits) => distance(digits, String(steps)) <= 2))
+      .map(([steps, chance]) => {
+        const value = Number(`${steps}e${-clue.decimals}`);
+        return { value, seen: clue.oddsOf(digitsOf(clue, value)), prior: WORKED_OUT * chance };
+      });
     const isPossible = (value: number): boolean => value <= scale + slack && value > 0.6 * scale;
     const unruled = asRead.map((option) => ({
       ...option,
@@ -165,7 +176,7 @@ export function readFigures(clues: Clues, measure: Measure | undefined, experien
       ? trios
       : combined([{ value: {}, seen: 1, prior: 1 }], 'netLbs', options('netLbs').slice(0, 3));
   const gradeOptions = GRADES.map((field) => [field, options(field).slice(0, 5)] as const);
-  for (const [field, some] of gradeOptions) wholes = likeliest(combined(wholes, field, some), 30);
+  for (const [field, some] of gradeOptions) wholes = likeliest(combined(wholes, field, some), 16);
   const isChecked = clues.netBushels && measure && wholes[0]?.value.netLbs;
   if (isChecked) wholes = withBushels(wholes, clues.netBushels!, measure, experience);
 
@@ -182,14 +193,9 @@ export function readFigures(clues: Clues, measure: Measure | undefined, experien
   }
   const isOverruled = (field: FigureField): boolean => {
     const [clue, figure] = [clues[field], figures[field]];
-    if (
-      !clue?.readings.length ||
-      !figure ||
-      clue.readings.some((digits) => digits.includes(digitsOf(clue, figure.value)))
-    )
-      return false;
+    if (!clue?.readings.length || !figure || clue.wasRead(digitsOf(clue, figure.value))) return false;
     // Two weights may mend a third that is smudged, or that no scale would print.
-    return !field.endsWith('Lbs') || options(field).some(({ seen, prior }) => seen > 0.9 && prior >= 1);
+    return !field.endsWith('Lbs') || options(field).some(({ seen, prior }) => seen > 0.6 && prior >= 1);
   };
   const overruled = (Object.keys(figures) as FigureField[]).filter(isOverruled);
   for (const field of overruled.some((each) => each.endsWith('Lbs'))

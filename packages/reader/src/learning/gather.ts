@@ -1,9 +1,11 @@
 /** Takes a first look at each field's place, and says how far that place can be trusted. */
 import type { FieldName } from '../reading';
 import { Clue } from './clue';
+import { isUsual } from './figures';
 import { hasOtherLabel } from './labels';
 import { isAgreed, type Spot } from './locate';
 import type { Paper } from './paper';
+import { isFigureField } from './units';
 
 /**
  * `unproven`: it rests on one saved ticket, which may have been saved wrong. `disputed`: another saved ticket's place
@@ -39,18 +41,22 @@ export async function gather(
   const isRepeat = (spot: Spot): boolean =>
     spot.lessons.every(({ overlay }) => first.lessons.some((lesson) => lesson.overlay === overlay));
   const ties = others.filter((spot) => spot.lessons.length === first.lessons.length);
-  const clue = new Clue(first, LONG.includes(field) ? ties.filter(isRepeat) : []);
-  await clue.look(paper);
-
   const trustsRepeats = field !== 'netBushels' && (LONG.includes(field) || isAgreed(first));
   const rivals = ties.filter((spot) => !(trustsRepeats && isRepeat(spot))).map((spot) => new Clue(spot));
-  for (const rival of rivals) await rival.look(paper);
-  const differing = rivals.filter(({ readings }) => readings.length > 0 && readings[0] !== clue.readings[0]);
+  const all = [new Clue(first, LONG.includes(field) ? ties.filter(isRepeat) : []), ...rivals];
+  for (const each of all) await each.look(paper);
+
+  // A place that holds no such value on this ticket is no rival.
+  const filled = all.filter((each) =>
+    isFigureField(field) ? isUsual(field, each) : each.readings.length > 0,
+  );
+  const clue = filled[0] ?? all[0]!;
+  const differing = filled.filter(({ readings }) => readings[0] !== clue.readings[0]);
   if (field === 'netBushels' && differing.length > 0 && differing.every(({ spot }) => isRepeat(spot))) {
     return { clue: leastOf(clue, differing) };
   }
   if (LABELLED.includes(field) && clue.hasInk && (await hasOtherLabel(paper, clue)))
     return { clue, doubt: 'changed' };
   if (differing.length > 0) return { clue, doubt: 'disputed' };
-  return first.lessons.length === 1 && !isAgreed(first) ? { clue, doubt: 'unproven' } : { clue };
+  return clue.spot.lessons.length === 1 && !isAgreed(clue.spot) ? { clue, doubt: 'unproven' } : { clue };
 }

@@ -23,6 +23,8 @@ interface Shift {
   down: number;
 }
 
+const NO_SHIFT: Shift = { across: 0, down: 0 };
+
 export function shifted(span: Span, { across, down }: Shift): Span {
   const { left, right, y, height } = span;
   return { left: left + across * height, right: right + across * height, y: y + down * height, height };
@@ -32,58 +34,65 @@ export function shifted(span: Span, { across, down }: Shift): Span {
  * What was printed with a value moved with it. Of the shifts that would put a neighbouring figure on some strip,
  * the best puts most of them on one. In a column, a shift of a whole row too many loses the figure at its end.
  */
-function shiftAt(span: Span, marks: readonly Mark[], strips: readonly Strip[]): Shift {
-  const away = (mark: Span): number =>
-    Math.hypot(Math.max(0, -overlap(mark, span)) / 2, mark.y - span.y) / span.height;
-  const isLabel = (strip: Strip, other: Mark): boolean =>
-    marks.some((mark) => {
-      if (!mark.words || mark === other || overlap(mark, strip) < 0) return false;
-      const { across, down, isWhole } = missOf(mark, strip);
-      return isWhole && Math.abs(down) < 0.35 && Math.abs(across) < 0.7;
-    });
-  const neighbours = marks
-    .filter((mark) => !mark.words || away(mark) < 2.5)
-    .sort((a, b) => away(a) - away(b))
-    .slice(0, NEIGHBOURS)
-    .map((mark) => {
-      const near = strips.filter(
-        (strip) =>
-          overlap(strip, mark) > -span.height && Math.abs(strip.spine[0]! - mark.y) < 6 * span.height,
-      );
-      const isRunTogether = (strip: Strip): boolean => strip.height > 1.6 * mark.height;
-      return {
-        weight: (mark.words && away(mark) > 0.4 ? 0.4 : 1) / (1 + (away(mark) / NEIGHBOURHOOD) ** 2),
-        // Where the detector ran close rows together, a figure may be anywhere in the blot.
-        isBlotted: near.some(
-          (strip) =>
-            isRunTogether(strip) &&
-            overlap(strip, mark) > 0 &&
-            Math.abs(strip.spine[0]! - mark.y) < 0.55 * strip.height,
-        ),
-        misses: near
-          .filter((strip) => !isRunTogether(strip) && (mark.words || !isLabel(strip, mark)))
-          .map((strip) => missOf({ ...mark, height: span.height }, strip))
-          .filter(({ across, down }) => Math.hypot(across, down) < FARTHEST_SHIFT),
-      };
-    })
-    .filter(({ isBlotted }) => !isBlotted);
-  const support = (shift: Shift): number =>
-    neighbours.reduce((sum, { weight, misses }) => {
-      const fits = misses.map(
-        ({ across, down, isWhole }) =>
-          (isWhole ? 1 : 0.5) *
-          Math.exp(-(((across - shift.across) / 0.7) ** 2) - ((down - shift.down) / 0.3) ** 2),
-      );
-      return sum + weight * Math.max(0, ...fits);
-    }, 0) /
-    (1 + 0.1 * Math.hypot(shift.across, shift.down));
-  const none = { across: 0, down: 0 };
-  let best = { shift: none, support: support(none) + 0.3 };
+function shiftAt(
+  span: Span,
+  marks: readonly Mark[],
+  strips: readonly Strip[],
+  labels: ReadonlySet<Strip>,
+): Shift {
+  const nearest = marks
+    .map((mark) => ({
+      mark,
+      away: Math.hypot(Math.max(0, -overlap(mark, span)) / 2, mark.y - span.y) / span.height,
+    }))
+    .filter(({ mark, away }) => !mark.words || away < 2.5)
+    .sort((a, b) => a.away - b.away)
+    .slice(0, NEIGHBOURS);
+  const neighbours = nearest.flatMap(({ mark, away }) => {
+    const rows = (strip: Strip): number => Math.abs(strip.spine[0]! - mark.y);
+    const near = strips.filter(
+      (strip) => overlap(strip, mark) > -span.height && rows(strip) < 6 * span.height,
+    );
+    // Where the detector ran close rows together, a figure may be anywhere in the blot.
+    const blots = near.filter((strip) => strip.height > 1.6 * mark.height);
+    if (blots.some((blot) => overlap(blot, mark) > 0 && rows(blot) < 0.55 * blot.height)) return [];
+    const misses = near
+      .filter((strip) => !blots.includes(strip) && (mark.words || !labels.has(strip)))
+      .map((strip) => missOf({ ...mark, height: span.height }, strip))
+      .filter(({ across, down }) => Math.hypot(across, down) < FARTHEST_SHIFT);
+    return [{ misses, weight: (mark.words && away > 0.4 ? 0.4 : 1) / (1 + (away / NEIGHBOURHOOD) ** 2) }];
+  });
+  const supportOf = (shift: Shift): number => {
+    let support = 0;
+    for (const { weight, misses } of neighbours) {
+      let fit = 0;
+      for (const { across, down, isWhole } of misses) {
+        const off = ((across - shift.across) / 0.7) ** 2 + ((down - shift.down) / 0.3) ** 2;
+        if (off < 9) fit = Math.max(fit, (isWhole ? 1 : 0.5) * Math.exp(-off));
+      }
+      support += weight * fit;
+    }
+    return support / (1 + 0.1 * Math.hypot(shift.across, shift.down)) - 0.3 * Math.abs(shift.down);
+  };
+  let best = { shift: NO_SHIFT, support: supportOf(NO_SHIFT) + 0.3 };
   for (const shift of neighbours.flatMap(({ misses }) => misses)) {
-    const each = support(shift) - 0.3 * Math.abs(shift.down);
-    if (each > best.support) best = { shift, support: each };
+    const support = supportOf(shift);
+    if (support > best.support) best = { shift, support };
   }
   return best.shift;
+}
+
+/** The strips that are the form's own words, and so no figure. */
+function labelsAmong(strips: readonly Strip[], marks: readonly Mark[]): Set<Strip> {
+  const isAt = (mark: Mark, strip: Strip): boolean => {
+    const { across, down, isWhole } = missOf(mark, strip);
+    return isWhole && Math.abs(down) < 0.35 && Math.abs(across) < 0.7;
+  };
+  return new Set(
+    strips.filter((strip) =>
+      marks.some((mark) => mark.words && overlap(mark, strip) > 0 && isAt(mark, strip)),
+    ),
+  );
 }
 
 function isSameSpot(a: Span, b: Span): boolean {
@@ -113,9 +122,10 @@ export function locate(overlays: readonly Overlay[], strips: readonly Strip[]): 
   for (const overlay of overlays) {
     const { alignment, taught } = overlay;
     const marks = taught.form.marks.map((mark) => ({ ...alignment.place(mark), words: mark.words }));
+    const labels = labelsAmong(strips, marks);
     for (const place of taught.form.places) {
       const expected = alignment.place(place);
-      const shift = place.field === 'buyer' ? { across: 0, down: 0 } : shiftAt(expected, marks, strips);
+      const shift = place.field === 'buyer' ? NO_SHIFT : shiftAt(expected, marks, strips, labels);
       const span = shifted(expected, shift);
       const spots = found.get(place.field) ?? [];
       const same = spots.find(({ spans }) => isSameSpot(spans[0]!, span));

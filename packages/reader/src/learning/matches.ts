@@ -32,6 +32,8 @@ export interface Match extends Pick<Place, 'decimals' | 'datePattern' | 'label'>
   slips: number;
   /** Every character was read clearly, so a slip is more likely another value than a misreading. */
   isClear?: boolean;
+  /** It is the value, but for zeros that were read as eights. */
+  hasSlashedZero?: boolean;
 }
 
 const CLEAR = 0.97;
@@ -50,12 +52,12 @@ export function placedRuns(lines: readonly Line[]): PlacedRun[] {
 }
 
 function matchOf(glyphs: readonly Glyph[], strip: Strip, read: string, wanted: string): Match {
+  const span = spanOver(glyphs, strip, wanted.length - read.length);
+  const isSlashed =
+    read !== wanted && wanted.length > 3 && new RegExp(`^${wanted.replace(/0/g, '[08]')}$`).test(read);
+  if (isSlashed) return { span, slips: 0.1 * distance(read, wanted), hasSlashedZero: true };
   const isClear = read.length === wanted.length && glyphs.every(({ sure }) => sure >= CLEAR);
-  return {
-    span: spanOver(glyphs, strip, wanted.length - read.length),
-    slips: distance(read, wanted),
-    isClear,
-  };
+  return { span, slips: distance(read, wanted), isClear };
 }
 
 export function serialMatches(figures: readonly PlacedRun[], serial: string): Match[] {

@@ -39,12 +39,13 @@ export class Paper {
     return near.filter((strip) => miss(strip) < miss(near[0]!) + 0.25);
   }
 
-  /** A span cut to the ends of the detected lines that it lies on. */
-  along(span: Span): Span {
+  /** A span lengthened as far as the detected line that it lies on, or with none a little, but never past the `most`. */
+  along(span: Span, most: Pick<Span, 'left' | 'right'>): Span {
     const strips = this.stripsAt(span);
-    const left = Math.max(span.left, Math.min(...strips.map((strip) => strip.left)));
-    const right = Math.min(span.right, Math.max(...strips.map((strip) => strip.right)));
-    return strips.length > 0 ? { ...span, left, right } : span;
+    const ends = strips.length > 0 ? strips : [{ left: span.left - span.height, right: most.right }];
+    const left = Math.max(most.left, Math.min(span.left, ...ends.map((end) => end.left)));
+    const right = Math.min(most.right, Math.max(span.right, ...ends.map((end) => end.right)));
+    return { ...span, left, right };
   }
 
   /** Takes one of the `LOOKS` at a span. */

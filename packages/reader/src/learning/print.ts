@@ -21,8 +21,10 @@ const SLIP = {
 const NOTHING = '';
 /** Stands for any mark between a date's parts. */
 const STROKE = '/';
+const SLASHED_ZERO = 'Ø';
 
 function oddsOfSlip(printed: string, read: string): number {
+  if (printed === SLASHED_ZERO) return read === '8' ? SLIP.lookAlike : oddsOfSlip('0', read);
   const isInk = /[a-z\d]/i.test(read);
   if (printed === NOTHING) return !isInk ? 1 : /\d/.test(read) ? SLIP.inkIsNothing : SLIP.letterIsNothing;
   if (printed === STROKE) return isInk ? (/[17IlV]/.test(read) ? 0.03 : SLIP.other) : read ? 1 : 0.2;
@@ -69,7 +71,10 @@ export class Print {
   private readonly scores = new Map<string, number>();
 
   /** With no `own` part, a text may be anywhere in the line. */
-  constructor(frames: Frames, own?: { left: number; right: number; reach: number }) {
+  constructor(
+    frames: Frames,
+    private readonly own?: { left: number; right: number; reach: number; hasSlashedZeros: boolean },
+  ) {
     for (let frame = 0; frame < frames.best.length; frame++) {
       const x = frames.xAt(frame + 0.5);
       if (own && (x < own.left - own.reach || x > own.right + own.reach)) continue;
@@ -86,7 +91,7 @@ export class Print {
 
   private column(printed: string): number[] {
     if (!this.columns.has(printed)) {
-      const slips = slipsOf(printed);
+      const slips = slipsOf(printed === '0' && this.own?.hasSlashedZeros ? SLASHED_ZERO : printed);
       this.columns.set(
         printed,
         this.frames.map(({ classes }) => classes.reduce((sum, { at, odds }) => sum + odds * slips[at]!, 0)),

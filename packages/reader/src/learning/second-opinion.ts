@@ -53,7 +53,10 @@ export function weigh(
     const isAbsent = OFTEN_BLANK.includes(name) && (doubt === 'changed' || confidence < 0.1);
     return isAbsent ? undefined : { by: 'form', confidence: Math.min(IN_DOUBT, confidence) };
   }
-  if (areSame(known.value, seen.value))
+  // The form knows a number's letters better, so its digits are enough.
+  const isSameNumber =
+    name.endsWith('No') && significant(String(known.value)) === significant(String(seen.value));
+  if (isSameNumber || areSame(known.value, seen.value))
     return {
       by: 'form',
       confidence: Math.max(confidence, Math.min(seen.confidence, known.isOverruled ? IN_DOUBT : 1)),

@@ -49,7 +49,7 @@ function readSerial(
     earlier[0] ??
     '';
   // What the farm knows may choose between readings. Where it overrules them all, the person must see to it.
-  const wasRead = clue.readings.some((digits) => significant(digits).endsWith(choice.value));
+  const wasRead = clue.wasRead(choice.value);
   const isSound = wasRead && !hasOtherPrefix(clue, choice.value, like);
   return {
     value: dressed(choice.value, like, clue),

@@ -76,7 +76,7 @@ function bestPlaces(field: FieldName, matches: Match[], seen: Ticket): Place[] {
   return best
     .filter((match) => best.find((other) => isOn(other.span, match.span)) === match)
     .map((match) => {
-      const { span, decimals, datePattern, label } = match;
+      const { span, decimals, datePattern, label, hasSlashedZero } = match;
       const isAgreed = field === 'buyer' ? match.slips < 1.5 : isWhereSeen(match);
       return {
         ...span,
@@ -85,6 +85,7 @@ function bestPlaces(field: FieldName, matches: Match[], seen: Ticket): Place[] {
         ...(decimals !== undefined && { decimals }),
         ...(datePattern && { datePattern }),
         ...(label && { label }),
+        ...(hasSlashedZero && { hasSlashedZero }),
       };
     })
     .sort((a, b) => Number(b.isAgreed) - Number(a.isAgreed) || a.y - b.y)

@@ -7,6 +7,11 @@ export const WEIGHTS = ['grossLbs', 'tareLbs', 'netLbs'] as const;
 export const LBS_PER_KG = 2.20462262;
 
 export type FigureField = Exclude<FieldName, 'ticketNo' | 'date' | 'buyer' | 'crop' | 'contractNo'>;
+
+export function isFigureField(field: FieldName): field is FigureField {
+  return !['ticketNo', 'date', 'buyer', 'crop', 'contractNo'].includes(field);
+}
+
 export type Figures = Partial<Record<FigureField, Choice<number>>>;
 
 /**

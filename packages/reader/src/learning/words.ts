@@ -13,8 +13,8 @@ export interface Run {
 /** Pounds misread as 1b are no part of the weight before them. */
 const RUN =
   /[1I|]b|\d(?:[.,:/-]?[OCIl]{0,2}\d)*(?:[.,]?O+(?![A-Z]))?|(?:[A-Z]|(?<=[A-Z])\d(?=[A-Z]{2}))(?:[ .&'/-]{0,3}(?:[A-Z]|(?<=[A-Z])\d(?=[A-Z]{2})))*/gi;
-/** The recogniser drops most spaces. A step this many times the line's usual one had a space in it. */
-const SPACE_STEPS = 1.75;
+/** The recogniser drops most spaces. A step this many times the line's mean one had a space in it. */
+const SPACE_STEPS = 1.65;
 
 export function textOf(glyphs: readonly Glyph[]): string {
   return glyphs.map(({ char }) => char).join('');
@@ -35,7 +35,7 @@ export function lettersOf(text: string): string {
 /** The line with a space put back wherever two digits stand apart. */
 function spaced(glyphs: readonly Glyph[]): Glyph[] {
   const steps = glyphs.slice(1).map((glyph, at) => glyph.x - glyphs[at]!.x);
-  const usual = [...steps].sort((a, b) => a - b)[steps.length >> 1] ?? 0;
+  const usual = steps.reduce((sum, step) => sum + step, 0) / steps.length;
   return glyphs.flatMap((glyph, at) => {
     const isApart =
       at > 0 && steps[at - 1]! > SPACE_STEPS * usual && /\d\d/.test(glyphs[at - 1]!.char + glyph.char);
