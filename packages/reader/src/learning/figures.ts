@@ -1,6 +1,6 @@
 /** The weights, grades and bushels of one ticket, read together, since each says something of the others. */
 import { distance } from 'fastest-levenshtein';
-import { decide, likeliest, SOMETHING_ELSE, weightOf, type Choice, type Option } from './choice';
+import { decide, likeliest, SOMETHING_ELSE, weightOf, type Option } from './choice';
 import type { Clue } from './clue';
 import { type Experience, TARE_DRIFT } from './experience';
 import { ROUNDING_BU, shrinkRules } from './shrink-rule';

@@ -65,6 +65,7 @@ export class Scanner {
   readonly scans = observable<Readonly<Record<string, Scan>>>({});
   /** Readings begun while their photos were being stored. */
   private readonly ahead = new WeakMap<Photo, Promise<TicketReading>>();
+  private learning = Promise.resolve();
 
   constructor(private readonly parts: ScannerParts) {
     const { records } = parts;
@@ -128,23 +129,11 @@ export class Scanner {
   }
 
   /**
-   * Learns the buyer's form from a ticket that was just reviewed or corrected, given as it was `before`.
-   * It never rejects: if this one teaches nothing, the next will.
+   * Learns the buyer's form from a ticket that was just reviewed, or corrected from what it was `before`.
+   * Tickets take turns, so that a stack of them keeps no scan waiting. If one teaches nothing, the next will.
    */
-  async learnFrom(before: Ticket): Promise<void> {
-    const { records, reader, isReaderOn, today } = this.parts;
-    try {
-      const ticket = await records.farm.get('tickets', before.id);
-      if (!canTeach(ticket) || !ticket.photoKey || !isReaderOn()) return;
-      const taughtBy = figuresOf(ticket);
-      if (canTeach(before) && figuresOf(before) === taughtBy) return;
-      const { original } = await this.scanOf(ticket.id);
-      const saved = await savedTicketOf(records.farm, ticket);
-      const form = await reader.learn(original, saved, await farmHints(records.farm, today()));
-      if (form) await records.submit({ name: 'lesson.save', input: { id: ticket.id, form, taughtBy } });
-    } catch {
-      // The ticket is saved, which is all that the person asked for.
-    }
+  learnFrom(id: string, before?: Ticket): void {
+    this.learning = this.learning.then(() => this.learn(id, before)).catch(() => undefined);
   }
 
   /** Stores the person's own crop. A Draft is then read again from it. */
@@ -178,6 +167,18 @@ export class Scanner {
       (await photos.load({ kind: 'ticket', id }));
     if (!jpeg || !originalId) throw new BadPhoto(NOT_SENT);
     return this.note(id, { original: await openPhoto({ uri: addressOf(jpeg) }), originalId, ...UNCROPPED });
+  }
+
+  private async learn(id: string, before: Ticket | undefined): Promise<void> {
+    const { records, reader, isReaderOn, today } = this.parts;
+    const ticket = await records.farm.get('tickets', id);
+    if (!canTeach(ticket) || !ticket.photoKey || !isReaderOn()) return;
+    const taughtBy = figuresOf(ticket);
+    if (canTeach(before) && figuresOf(before) === taughtBy) return;
+    const { original } = await this.scanOf(id);
+    const saved = await savedTicketOf(records.farm, ticket);
+    const form = await reader.learn(original, saved, await farmHints(records.farm, today()));
+    if (form) await records.submit({ name: 'lesson.save', input: { id, form, taughtBy } });
   }
 
   private async askReader(

@@ -12,6 +12,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useState } from 'react';
 
 import { BinField, FieldField, useNames } from '@/features/lists';
+import { useScanner } from '@/features/scan';
 import { useCommand, useFarm, useFarmQuery, useToday, useTrack } from '@/features/session';
 import {
   Button,
@@ -66,6 +67,7 @@ function DraftChoice({ load, isTicked, onChange }: DraftChoiceProps): ReactEleme
 export function DraftsScreen(): ReactElement {
   const { member: actor } = useFarm();
   const [today, names, run, track] = [useToday(), useNames(), useCommand(), useTrack()];
+  const scanner = useScanner();
   const [leftOutIds, setLeftOutIds] = useState<string[]>([]);
   const farmCrops = useFarmQuery(allCrops, []) ?? [];
   const isHeld = useJustOpened(true);
@@ -73,9 +75,10 @@ export function DraftsScreen(): ReactElement {
     initialValues: Object.fromEntries(farmCrops.map(({ id }) => [id, { binId: '', fieldId: '' }])),
     enableReinitialize: true,
     async onSubmit(_sources, helpers) {
-      for (const { command } of ready.filter(({ load }) => !leftOutIds.includes(load.id))) {
+      for (const { command, load } of ready.filter((each) => !leftOutIds.includes(each.load.id))) {
         if (!(await run(command, helpers)).ok) return;
         track('ticket_saved');
+        scanner.learnFrom(load.id);
       }
       toast.success(`${countOf(ready.length, 'ticket')} saved`);
       if (doubtful.length === 0) AFTER_SAVE.list();

@@ -86,7 +86,7 @@ export function useSaveTicket(): Saving {
       const { ok } = await run({ name: 'ticket.save', input, confirm, seen: seen() }, helpers);
       if (!ok) return false;
       track('ticket_saved');
-      void scanner.learnFrom(ticket);
+      scanner.learnFrom(ticket.id, ticket);
       return true;
     },
 
