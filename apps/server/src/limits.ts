@@ -7,6 +7,7 @@ export const LIMITS = {
   photoBytes: 15 * MEGABYTE,
   pageRows: 1000,
   usualPageRows: 200,
+  unpaidRows: 10_000,
   passwordLength: 256,
   eventsPerRequest: 100,
   farmsPerAccount: 500,
@@ -29,6 +30,7 @@ export const TURNS = {
   reads: { atOnce: 3, waitMs: MINUTE / 2 },
   /** For each photo, not each farm. */
   photos: { atOnce: 1, waitMs: MINUTE },
+  summaries: { atOnce: 1, waitMs: 2 * MINUTE },
   imports: { atOnce: 1, waitMs: 5 * MINUTE },
   exports: { atOnce: 2, waitMs: 5 * MINUTE },
   /** Larger than a JSON body may be. */

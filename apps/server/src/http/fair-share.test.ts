@@ -143,3 +143,16 @@ test('a merge that would change too many records is refused whole, and the other
   await owner.post('/buyers/large/merge', { intoId: 'third' });
   expect(await owner.list('/tickets?buyerId=third')).toHaveLength(100);
 });
+
+test('a long list of unpaid loads comes in pages', async () => {
+  const { owner } = await server.createFarm();
+  const rows = ['1', '2', '3', '4', '5'].map((day) => `${day},2026-10-0${day},Co-op,Corn,900,4.50`);
+  await owner.ok(
+    'POST',
+    '/imports/tickets',
+    Buffer.from(['Ticket,Date,Buyer,Crop,Bushels,Price', ...rows].join('\n')),
+  );
+  lower(LIMITS, { unpaidRows: 2 });
+  expect((await owner.get('/unpaid')).items).toHaveLength(2);
+  expect((await owner.list('/unpaid')).map(({ ticket }) => ticket.ticketNo).join()).toBe('1,2,3,4,5');
+});

@@ -9,7 +9,7 @@ import type { App } from './app-type';
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** For a farm's route that takes much memory or time, the turns that it waits for. */
-    turns?: 'imports' | 'exports';
+    turns?: 'summaries' | 'imports' | 'exports';
   }
 }
 
@@ -25,6 +25,7 @@ function bodyBytes({ headers, routeOptions }: FastifyRequest): number {
 /** Heavy requests wait their farm's turn before their body is read, so that waiting costs no memory. */
 export function shareFairly(app: App): void {
   const turns = {
+    summaries: new FarmTurns(TURNS.summaries),
     imports: new FarmTurns(TURNS.imports),
     exports: new FarmTurns(TURNS.exports),
     largeBodies: new FarmTurns(TURNS.largeBodies),
@@ -61,6 +62,7 @@ export function shareFairly(app: App): void {
     for (const answered of working.get(request) ?? []) answered();
     working.delete(request);
     // The timer starts again whenever some of it has gone.
-    if (payload instanceof Readable) reply.raw.socket?.setTimeout?.(LIMITS.stalledDownloadMs);
+    if (payload instanceof Readable || request.routeOptions.config.turns)
+      reply.raw.socket?.setTimeout?.(LIMITS.stalledDownloadMs);
   });
 }

@@ -4,6 +4,8 @@ import { readFarm } from '../farms/read-farm';
 import { callerOf } from '../http/access';
 import { farmParams, pageSchema } from '../http/answers';
 import type { App } from '../http/app-type';
+import { pageQuery, readCursor, toPage } from '../http/paging';
+import { LIMITS } from '../limits';
 import type { Services } from '../services';
 import { present, RECORD_SCHEMAS } from './present';
 
@@ -50,7 +52,7 @@ export function summaryRoutes(app: App, services: Services): void {
   app.get(
     '/farms/:farmId/home',
     {
-      config: { access: 'member' },
+      config: { access: 'member', turns: 'summaries' },
       schema: { tags, summary: "Home's figures", params: farmParams, response: { 200: homeSchema } },
     },
     (request) =>
@@ -75,23 +77,30 @@ export function summaryRoutes(app: App, services: Services): void {
   app.get(
     '/farms/:farmId/unpaid',
     {
-      config: { access: 'finance' },
+      config: { access: 'finance', turns: 'summaries' },
       schema: {
         tags,
         summary: 'Loads that were delivered and not paid, or paid short, oldest first',
         params: farmParams,
-        querystring: z.object({ buyerId: input.anyId.optional() }),
+        querystring: z.object({ buyerId: input.anyId.optional(), cursor: pageQuery.shape.cursor }),
         response: { 200: pageSchema(unpaidSchema) },
       },
     },
     (request) =>
-      readFarm(services, callerOf(request), async (read) => ({
-        items: (await unpaidLoads(read.farm, request.query.buyerId)).map(({ ticket, sale, ...figures }) => ({
-          ticket: present('tickets', ticket, read),
-          saleId: sale.id,
-          ...figures,
-        })),
-        next: null,
-      })),
+      readFarm(services, callerOf(request), async (read) => {
+        const { buyerId, cursor } = request.query;
+        const loads = await unpaidLoads(read.farm, buyerId);
+        const [from] = readCursor(cursor, z.tuple([z.int().min(0)])) ?? [0];
+        const to = from + LIMITS.unpaidRows;
+        const { items, next } = toPage(loads.slice(from, to + 1), LIMITS.unpaidRows, () => [to]);
+        return {
+          items: items.map(({ ticket, sale, ...figures }) => ({
+            ticket: present('tickets', ticket, read),
+            saleId: sale.id,
+            ...figures,
+          })),
+          next,
+        };
+      }),
   );
 }
