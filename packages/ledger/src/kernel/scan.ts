@@ -3,7 +3,8 @@ import { positionIn } from './position';
 import { indexIn, type Row, type TableName } from './tables';
 
 const FIRST_PAGE = 64;
-export const LARGEST_PAGE = 4096;
+/** A server reads a page without a pause, and other farms wait for it. */
+export const LARGEST_PAGE = 1024;
 
 export async function first<T extends TableName>(
   farm: FarmReader,
