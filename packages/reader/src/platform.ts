@@ -16,6 +16,8 @@ export interface Session {
 export interface SessionOptions {
   intraOpNumThreads?: number;
   graphOptimizationLevel: 'all';
+  enableCpuMemArena: false;
+  enableMemPattern: false;
   logSeverityLevel: 3;
 }
 

@@ -1,15 +1,17 @@
 import { HIGHLIGHT_BELOW } from '@grain/ledger';
-import { doubtfulStrips, emptyLabels, missingFields } from './doubts';
+import { listedCrops, tickBefore } from './fields/crop';
 import { findFields, type Ticket } from './fields/find-fields';
 import { sureOf } from './fields/line';
 import { Page } from './fields/page';
 import { WHOLE_PHOTO, type Corners } from './photo';
 import type { FarmHints } from './reading';
-import { amongFields, nextToFields, smallPrint, startsAsField } from './small-print';
-import { detectLines, USUAL_PIXELS, type Layout } from './text/detect';
+import { doubtfulStrips, missingFields } from './second-looks';
+import { amongFields, nextToFields, prose, smallPrint, startsAsField } from './small-print';
+import { closer, detectLines, USUAL_PIXELS, type Layout } from './text/detect';
+import { markedWord } from './text/marks';
 import { findPaper } from './text/paper-edges';
 import type { Picture } from './text/picture';
-import type { PlacedWords } from './text/placed-words';
+import type { Line, PlacedWords } from './text/placed-words';
 import { LOOKS } from './text/recognise';
 import { Sheet } from './text/sheet';
 import type { Strip } from './text/strips';
@@ -27,21 +29,17 @@ export interface Attempt {
 /** Gives every line one look, and a second if it is unclear. */
 async function readEveryLine(sheet: Sheet): Promise<void> {
   await sheet.lookAt(sheet.strips.filter((strip) => sheet.looksAt(strip) === 0));
+  await sheet.partRows(sheet.strips);
   await sheet.lookAt(sheet.strips.filter((strip) => sureOf(sheet.glyphsOf(strip)) < 0.95));
 }
 
-/** Reads as little as will settle the ticket: the short lines, then small print if need be, then the doubtful again. */
-async function readSheet(sheet: Sheet, hints: FarmHints, allText: boolean): Promise<Attempt> {
-  const unread = (strips: Strip[]): Strip[] => strips.filter((strip) => sheet.looksAt(strip) === 0);
-  let page: Page | undefined;
-  const after = async (strips: Iterable<Strip>): Promise<Attempt> => {
-    await sheet.lookAt(strips);
-    page = new Page(sheet.lines, page);
-    return { sheet, page, ticket: findFields(page, hints) };
-  };
-  if (allText) await readEveryLine(sheet);
+/** Reads what a ticket's fields can be in: the short lines, and then such small print as lies among them or starts as one does. */
+async function firstLooks(sheet: Sheet, look: (strips: Strip[]) => Promise<Attempt>): Promise<Attempt> {
+  const skipped = prose(sheet.strips);
+  const unread = (strips: Strip[]): Strip[] =>
+    strips.filter((strip) => sheet.looksAt(strip) === 0 && !skipped.includes(strip));
   const waiting = smallPrint(sheet.strips);
-  let attempt = await after(unread(sheet.strips.filter((strip) => !waiting.includes(strip))));
+  let attempt = await look(unread(sheet.strips.filter((strip) => !waiting.includes(strip))));
   const peeked = new Set<Strip>();
   for (;;) {
     const wanted = amongFields(unread(waiting), attempt.ticket);
@@ -52,15 +50,37 @@ async function readSheet(sheet: Sheet, hints: FarmHints, allText: boolean): Prom
       }
     }
     if (wanted.length === 0 && missingFields(attempt.ticket).length > 0) wanted.push(...unread(waiting));
-    if (wanted.length === 0) break;
-    attempt = await after(wanted);
+    if (wanted.length === 0) return attempt;
+    attempt = await look(wanted);
   }
-  for (let round = 1; round < LOOKS.length + 1; round++) {
+}
+
+/** The tick in a printed list of crops, as a line of print. */
+async function tickOn(sheet: Sheet, page: Page, hints: FarmHints): Promise<Line[]> {
+  const crops = listedCrops(page, hints);
+  const ticked = crops.length > 0 ? await markedWord(sheet.picture, sheet.view, crops) : undefined;
+  return ticked ? [tickBefore(ticked.word, ticked.sure)] : [];
+}
+
+/** Reads as little as will settle the ticket: each line once, and then the doubtful again. */
+async function readSheet(sheet: Sheet, hints: FarmHints, allText: boolean): Promise<Attempt> {
+  let ticks: Line[] = [];
+  const look = async (strips: Strip[]): Promise<Attempt> => {
+    await sheet.lookAt(strips);
+    await sheet.partRows(strips);
+    let page = new Page([...sheet.lines, ...ticks]);
+    if (ticks.length === 0 && (ticks = await tickOn(sheet, page, hints)).length > 0)
+      page = new Page([...page.lines, ...ticks]);
+    return { sheet, page, ticket: findFields(page, hints) };
+  };
+  if (allText) await readEveryLine(sheet);
+  let attempt = await firstLooks(sheet, look);
+  for (let round = 1; round < LOOKS.length; round++) {
     const doubtful = [...doubtfulStrips(sheet, attempt.page, attempt.ticket)].filter(
       (strip) => sheet.looksAt(strip) < LOOKS.length,
     );
     if (doubtful.length === 0) break;
-    attempt = await after(doubtful);
+    attempt = await look(doubtful);
   }
   return attempt;
 }
@@ -110,11 +130,15 @@ export async function readPicture(
   const { layout, corners } = laidOut ?? (await layOut(picture, crop, pixels));
   const read = async (lines: Layout): Promise<Attempt> =>
     readSheet(await standUpright(new Sheet(picture, lines)), hints, allText);
-  const first = await read(layout);
-  const missing = missingFields(first.ticket).length;
-  if (missing + emptyLabels(first.page, first.ticket).length === 0) return { ...first, corners };
+  const first = await read(await closer(picture, layout));
+  const missing = missingFields(first.ticket);
+  // An edge that was taken for the paper's may have cut its head off, and faint print may show only from closer.
+  const isCut =
+    !crop && corners !== WHOLE_PHOTO && missing.some((field) => field === 'ticketNo' || field === 'buyer');
+  const isCoarse = first.sheet.view.width * first.sheet.view.height < 0.7 * CLOSER * pixels;
+  if (missing.length === 0 || !(isCut || isCoarse)) return { ...first, corners };
 
-  const wider = missing > 1 ? (crop ?? WHOLE_PHOTO) : corners;
+  const wider = isCut || missing.length > 1 ? (crop ?? WHOLE_PHOTO) : corners;
   const second = await read(await detectLines(picture, wider, CLOSER * pixels));
   return worthOf(second) > worthOf(first) + 0.5 ? { ...second, corners: wider } : { ...first, corners };
 }

@@ -20,6 +20,15 @@ function rowOf(strip: Strip): number {
   return strip.spine[strip.spine.length >> 1]!;
 }
 
+/** Terms and legal notices: lines as long as a sentence, in small type. No field is sought in them. */
+export function prose(strips: readonly Strip[]): Strip[] {
+  const usualHeight = median(strips.map((strip) => strip.height));
+  return strips.filter(({ left, right, height }) => {
+    const [length, size] = [(right - left) / height, height / usualHeight];
+    return size < 0.5 || (length > 24 && size < 0.9) || (length > 36 && size < 1.1);
+  });
+}
+
 /**
  * The lines that can wait: long ones with a row to themselves, in type no larger than the rest.
  * Addresses and terms look like this, and take a third of the time.
@@ -53,7 +62,7 @@ export function nextToFields(waiting: readonly Strip[], ticket: Ticket): Strip[]
   const [top, bottom] = extentOf(ticket);
   const isProse = (strip: Strip): boolean =>
     strip.right - strip.left > 14 * strip.height && ticket.printedBushels !== null;
-  const above = waiting.filter((strip) => rowOf(strip) < top).slice(-1);
+  const above = waiting.filter((strip) => rowOf(strip) < top).slice(-4);
   const below = waiting.filter((strip) => rowOf(strip) > bottom).slice(0, 3);
   return [...above, ...below].filter((strip) => !isProse(strip));
 }

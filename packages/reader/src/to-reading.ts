@@ -1,10 +1,10 @@
-import { HIGHLIGHT_BELOW, mapFields, type Reading, resultOf } from '@grain/ledger';
+import { mapFields, type Reading, resultOf } from '@grain/ledger';
 import { isScaleTicket, type Ticket } from './fields/find-fields';
 import { textOf, type Line } from './fields/line';
 import type { Place } from './fields/tokens';
 import type { Box, Corners, Point, QuarterTurns } from './photo';
 import type { Attempt } from './read-picture';
-import type { FieldName, TicketReading } from './reading';
+import type { TicketReading } from './reading';
 import { clamp, inverse, project, projectionOnto, turned } from './text/geometry';
 import type { View } from './text/picture';
 
@@ -50,12 +50,7 @@ function inReadingOrder(lines: Line[]): Line[] {
   return rows.flatMap((row) => row.sort((a, b) => a.strip.left - b.strip.left));
 }
 
-interface Found extends Ticket {
-  /** Where a field is printed that could not be read. An empty box is not one. */
-  unread?: Partial<Record<FieldName, Place[]>>;
-}
-
-function readingOf(ticket: Found, boxOf: (places: Place[]) => Box | undefined): Reading {
+export function readingOf(ticket: Ticket, boxOf: (places: Place[]) => Box | undefined): Reading {
   const { findings, unread, scaleBushels, printedBushels } = ticket;
   const fields = mapFields((name) => {
     const finding = findings[name];
@@ -64,11 +59,8 @@ function readingOf(ticket: Found, boxOf: (places: Place[]) => Box | undefined): 
       const confidence = rounded(clamp(finding.confidence, 0, 1), 2);
       return { state: 'read', value: finding.value, confidence, box: boxOf(finding.places) };
     }
-    // Scale bushels that are doubted beyond their weight and crop stand in for a printed figure that was missed.
-    const sources = [findings.netLbs, findings.crop].map((source) => source?.confidence ?? 1);
-    const isMissed = finding && finding.confidence < Math.min(HIGHLIGHT_BELOW, ...sources);
     const places = unread?.[name];
-    return places || isMissed ? { state: 'unread', box: boxOf(places ?? []) } : { state: 'absent' };
+    return places ? { state: 'unread', box: boxOf(places) } : { state: 'absent' };
   });
   return { fields, scaleBushels };
 }

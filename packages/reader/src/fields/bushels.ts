@@ -1,93 +1,154 @@
 import { distance } from 'fastest-levenshtein';
-import { asBushels, digitsOf } from './figures';
-import { bestOf, confirmed, doubted, settle, type Finding } from './finding';
+import { band, facts, type Choose } from './chooser';
+import type { Evidence } from './clues';
+import { asBushels, asWeight, digitsOf } from './figures';
+import { decide, type Candidate, type Decision } from './finding';
+import type { Weighed } from './grades';
 import type { Page } from './page';
-import type { Figure } from './tokens';
+import { agree, isWet, ruleThatLeaves, SHRINK_RULES, shrunk, type Graded } from './shrink';
+import type { Figure, Place } from './tokens';
+import { CLARITY, DOUBT_LEFT } from './tuning';
 
-/** Elevators round in their own ways. */
-const ROUNDING_BU = 0.016;
-/** Wet, dirty grain loses less than this share. */
-const MOST_SHRINK = 0.45;
+/** Wet, dirty grain keeps more than this share of its scale bushels. */
+const LEAST_KEPT = 0.55;
 
-export function agree(a: number, b: number): boolean {
-  return Math.abs(a - b) < ROUNDING_BU;
+interface Printed {
+  figure: Figure;
+  value: number;
+  fit: number;
 }
 
-export function printedBushels(page: Page): { figure: Figure; value: number; fit: number }[] {
-  return page.figures.flatMap((figure) => {
+/** What is left of the scale bushels after the deductions that the ticket prints, under whatever rule they were taken. */
+function lessDeductions(
+  page: Page,
+  printed: Printed[],
+  { scaleBushels, lbsPerBu }: Weighed,
+): { named: number[]; any: number[] } {
+  const small = printed.filter(
+    ({ figure, value }) =>
+      value > 0 && value < scaleBushels * (1 - LEAST_KEPT) && /\.\d\d$/.test(figure.text),
+  );
+  const left = (some: Printed[]): number[] =>
+    some.flatMap((first, at) => [
+      scaleBushels - first.value,
+      ...some.slice(0, at).map((second) => scaleBushels - first.value - second.value),
+    ]);
+  const inPounds = page.figures.flatMap((figure) =>
+    page.chance(figure, 'payWeight') > 0.4 ? (asWeight(figure)?.value ?? []) : [],
+  );
+  const named = left(small.filter(({ figure }) => page.chance(figure, 'shrink') > 0.4));
+  return { named: [...named, ...inPounds.map((pounds) => pounds / lbsPerBu)], any: left(small) };
+}
+
+/** The net bushels that the ticket prints. */
+export function findNetBushels(
+  evidence: Evidence,
+  choose: Choose,
+  load: Weighed | null,
+  graded: Graded | null,
+): Decision<number> {
+  const { page } = evidence;
+  const printed = page.figures.flatMap((figure): Printed[] => {
     const amount = asBushels(figure);
     return amount ? [{ figure, ...amount }] : [];
   });
-}
-
-/**
- * The net bushels that the ticket prints. `scale` is net weight ÷ standard pounds, and `expected` what the
- * usual rules of shrink would leave of it, for the grades as read.
- */
-export function findNetBushels(
-  page: Page,
-  scale: number | null,
-  expected: readonly number[],
-): Finding<number> | null {
-  const printed = printedBushels(page);
+  const scale = load?.scaleBushels;
   const isPlausible = (value: number): boolean =>
-    scale === null ? value > 0 : value < scale + 1 && value > scale * (1 - MOST_SHRINK);
-  const lessShrink = printed
-    .filter(({ figure }) => scale !== null && page.chance(figure, 'shrink') > 0.4)
-    .map(({ value }) => scale! - value);
-  const afterAll = scale === null ? [] : [lessShrink.reduce((left, each) => left - (scale - each), scale)];
-  const workedOut = lessShrink.length > 0 ? [...lessShrink, ...afterAll] : [];
+    scale ? value < 1.1 * scale && value > LEAST_KEPT * scale : value > 20;
+  const left = load ? lessDeductions(page, printed, load) : { named: [], any: [] };
+  const among = (values: number[], value: number): boolean => values.some((each) => agree(each, value));
+  const isScale = (value: number): boolean => !!scale && agree(value, scale);
+  const context = {
+    ...evidence.labelsPresent('netBushels', 'grossBushels', 'shrink', 'bushels'),
+    ...facts(
+      !load && 'not weighed',
+      graded &&
+        (isWet(graded.crop, graded.moisturePct) || graded.dockagePct > 0
+          ? 'should shrink'
+          : 'need not shrink'),
+      printed.some(({ value }) => isScale(value)) && 'scale bushels printed',
+    ),
+  };
 
-  const candidates = printed.flatMap(({ figure, value: asRead, fit }) => {
-    const hasBushels = figure.unit === 'bu' || /[.,]\d\d$/.test(figure.text);
-    const named = page.chance(figure, 'netBushels') + (hasBushels ? page.chance(figure, 'net') : 0);
-    // 6,013 for 601.3, or 46775 for 467.75: the point may be anywhere or nowhere.
-    const shifted = [10, 100].map((by) => Number(digitsOf(figure)) / by).find(isPlausible);
-    const value = isPlausible(asRead) || scale === null || named < 0.5 ? asRead : (shifted ?? asRead);
-    const foreign = page.chanceOfOther(figure, 'netBushels', 'net', 'bushels');
-    const vague =
-      figure.unit === 'bu' || page.chance(figure, 'bushels') > 0.5
-        ? 0.85
-        : hasBushels && scale !== null
-          ? 0.5
-          : 0;
-    const isScale = scale !== null && agree(value, scale);
-    const explained = !isScale && [...workedOut, ...expected].some((each) => agree(each, value));
-    const chance = Math.max(
-      named,
-      (1 - foreign) * vague * (isScale ? 0.3 : 1),
-      explained && hasBushels ? 0.98 * (1 - foreign / 2) : 0,
+  const candidate = (
+    { figure, value: asRead, fit }: Printed,
+    value: number,
+    how: string,
+  ): Candidate<number> => {
+    const rule =
+      graded &&
+      !isScale(value) &&
+      (ruleThatLeaves(graded, [value]) ?? ruleThatLeaves({ ...graded, dockagePct: 0 }, [value]));
+    const others = printed
+      .filter((other) => other.figure !== figure && other.value > 20 && /\.\d\d$/.test(other.figure.text))
+      .map((other) => other.value);
+    const own = facts(
+      how,
+      scale
+        ? isScale(value)
+          ? 'is scale'
+          : band('of scale', value / scale, [LEAST_KEPT, 0.8, 0.92, 1, 1.1])
+        : band('bushels', value, [100, 1300]),
+      among(left.named, value) ? 'less named deductions' : among(left.any, value) && 'less some figures',
+      rule && `by ${rule} rule`,
+      others.some(
+        (part) =>
+          among(others, value - part) && isPlausible(value) && part > 0.2 * value && part < 0.8 * value,
+      ) && 'sum of shares',
+      others.some((part) => part > 0.2 * value && among(others, value + part)) && 'a share',
+      others.some((other) => other < value - 0.02 && isPlausible(other)) && 'lower one printed',
     );
-    if (!isPlausible(value) && named < 0.5) return [];
+    const isProved = isScale(value) || among(left.named, value) || rule === 'usual';
+    const clarity =
+      figure.sure * Math.max(fit, CLARITY.mended) * (/\.\d$/.test(figure.text) ? CLARITY.oddEnding : 1);
+    const doubtLeft = isProved ? DOUBT_LEFT.proved : rule ? DOUBT_LEFT.likely : 1;
+    const isAsRead = value === asRead || digitsOf(figure) === value.toFixed(2).replace('.', '');
     const sure =
-      explained || isScale
-        ? 0.995
-        : figure.sure * (value === asRead ? Math.max(fit, 0.85) : 0.6) * (isPlausible(value) ? 0.96 : 0.4);
-    return [{ value, chance, sure, place: figure }];
-  });
-  const found = settle(candidates);
-  if (found && [...workedOut, ...expected].some((each) => agree(each, found.value))) return found;
+      isAsRead || (among(left.named, value) && rule)
+        ? 1 - (1 - clarity * (value === asRead ? 1 : CLARITY.mended)) * doubtLeft
+        : CLARITY.mended;
+    return { value, clues: { ...evidence.about(figure), ...context, ...own }, sure, places: [figure] };
+  };
 
-  // Gross bushels less the printed shrink says what a misread figure was.
-  const place =
-    found?.places[0] ??
-    page.pairs.find((pair) => pair.label.kind === 'netBushels' && pair.chance > 0.3)?.value;
-  const digits = place && 'form' in place ? digitsOf(place as Figure) : '';
-  const slipsTo = (value: number): number => distance(value.toFixed(2).replace('.', ''), digits);
-  const mended = bestOf(workedOut.filter(isPlausible), (value) => 1 / (1 + slipsTo(value)));
-  const mend = (value: number): Finding<number> => ({
-    value: Number(value.toFixed(2)),
-    confidence: 0.5,
-    places: place ? [place] : [],
+  const expected = [
+    ...left.named,
+    ...(scale ? [scale] : []),
+    ...(graded ? shrunk(graded, SHRINK_RULES.slice(0, 1)) : []),
+  ];
+  const mendable = [...new Set(expected.filter(isPlausible).map((value) => value.toFixed(2)))];
+  const candidates = page.figures.flatMap((figure) => {
+    const read = printed.find((each) => each.figure === figure) ?? { figure, value: 0, fit: 0 };
+    const digits = digitsOf(figure);
+    if (figure.form !== 'number' || digits.length < 3) return [];
+    const isNamed = page.chance(figure, 'netBushels', 'bushels') > 0.3;
+    // 6,013 for 601.3, or 46775 for 467.75: the point may be anywhere or nowhere.
+    const shifted =
+      isPlausible(read.value) || !scale
+        ? undefined
+        : [100, 10].map((by) => Number(digits) / by).find(isPlausible);
+    const slipsTo = (value: string): number => distance(value.replace('.', ''), digits);
+    const near = among(expected, read.value)
+      ? []
+      : mendable.filter((value) => slipsTo(value) > 0 && slipsTo(value) <= (isNamed ? 2 : 1));
+    return [
+      ...(read.value > 0 && (isPlausible(read.value) || isNamed)
+        ? [candidate(read, read.value, 'as read')]
+        : []),
+      ...(shifted ? [candidate(read, shifted, 'point moved')] : []),
+      ...near.map((value) => candidate(read, Number(value), `mended ${slipsTo(value)}`)),
+    ];
   });
-  if (mended !== null && expected.some((each) => agree(each, mended))) return confirmed(mend(mended), 0.88);
-  if (
-    mended !== null &&
-    (!found || (slipsTo(mended) <= 1 && (found.confidence < 0.6 || !isPlausible(found.value))))
-  )
-    return mend(mended);
-  if (mended !== null && found && slipsTo(mended) <= 1) return doubted(found, 0.7);
-  const near = expected.find((value) => slipsTo(value) <= 1);
-  if (found && near !== undefined) return found.confidence < 0.7 ? mend(near) : doubted(found, 0.75);
-  return found;
+  const decision = decide(choose, 'netBushels', candidates, context);
+  if (decision.finding || !context['should shrink']) return decision;
+  // Wet grain with no bushels in sight: a figure that nothing else claims may be them, with its point and label lost.
+  const isUnclaimed = (place: Place): boolean =>
+    !page.pairs.some(({ value, chance }) => value === place && chance > 0.5);
+  const strays = candidates
+    .filter(({ value, clues }) => clues['as read'] && value < scale! && value > 0.8 * scale!)
+    .flatMap(({ places }) => places.filter(isUnclaimed));
+  return {
+    ...decision,
+    suspects: [...decision.suspects, ...strays],
+    isUnread: decision.isUnread || strays.length > 0,
+  };
 }

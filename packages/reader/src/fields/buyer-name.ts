@@ -61,6 +61,8 @@ function titleCase(word: string): string {
 export function tidyName(printed: string): string {
   return printed
     .replace(/(?<=[A-Za-z-])0|0(?=[A-Za-z])/g, 'O')
+    .replace(/(?<=[A-Za-z]{2})5(?!\d)/g, 's')
+    .replace(/[l1](?=nc\W*$)/, ' I')
     .replace(/(?<=[a-z])[1I](?=[a-z])/g, 'l')
     .replace(/(?<=[A-Z])1|(?<=[A-Z]{2})l|(?<=[A-Z])l(?=[A-Z]{2})/g, 'I')
     .replace(/(?<=[a-z]{3})(?=[A-Z][a-z])/g, ' ')

@@ -1,125 +1,141 @@
-import { STANDARD_LBS_PER_BU, USUAL_LBS_PER_BU } from '@grain/ledger';
 import type { FarmHints } from '../reading';
-import { settle, type Finding } from './finding';
+import { band, facts, type Choose } from './chooser';
+import type { Evidence } from './clues';
+import { cropNamed, lbsPerBushel } from './crop-names';
+import { confirmed, decide, doubted, type Decision } from './finding';
 import { textOf, type Line } from './line';
 import type { Page } from './page';
-import { lettersOf, slips, spell, type Spelling } from './spelling';
-import type { Words } from './tokens';
+import type { Place, Words } from './tokens';
+import { CLARITY, DOUBT_LEFT } from './tuning';
+import type { Echoes } from './weight-figures';
 
-const NAMES: Record<string, string> = {
-  corn: 'CORN, MAIZE, YC, YCORN, YELCORN, CRN',
-  soybeans: 'SOYBEANS, SOYBEAN, SOYABEANS, BEANS, SOY, SOYS, YSB, SB, SBNS',
-  wheat: 'WHEAT, WHT, HRW, SRW, HRS, SWW, HWW, DNS, CWRS, HRWW, SRWW, HRSW, DURUM',
-  milo: 'MILO',
-  sorghum: 'SORGHUM',
-  oats: 'OATS',
-  barley: 'BARLEY',
-  rye: 'RYE',
-  canola: 'CANOLA',
-  flax: 'FLAX, FLAXSEED',
-  peas: 'PEAS',
-  sunflowers: 'SUNFLOWERS, SUNFLOWER',
-  popcorn: 'POPCORN',
-  lentils: 'LENTILS',
-  rice: 'RICE',
-  millet: 'MILLET',
-  buckwheat: 'BUCKWHEAT',
-  'dry beans': 'DRY BEANS, PINTO BEANS, NAVY BEANS, BLACK BEANS, EDIBLE BEANS',
-};
-const QUALIFIER =
-  'US|NO|YELLO[WNHM]?|YEL|YLW|Y|WHITE|HARD|SOFT|RE[DO]|WINTER|SPRING|DARK|NORTHERN|SHELLED|GRAIN|BULK|NON|GMO|ORGANIC|FEED|MALTING|DENT|FIELD|WET|DRY|HRW|SRW|HRS|GRADE';
-const QUALIFIERS = new RegExp(`^(?:${QUALIFIER})+|(?:${QUALIFIER})+$`, 'g');
-const LEADING_QUALIFIERS = new RegExp(`^(?:${QUALIFIER})+`);
-const COMMON = Object.keys(STANDARD_LBS_PER_BU);
+/** Stands in placed words for a mark that was made in a box. */
+export const TICK = '✓';
 
-interface Name extends Spelling {
-  crop: string;
-}
-
-function nameOf(crop: string, printed: string): Name {
-  return { crop, ...spell(lettersOf(printed)) };
-}
-
-const USUAL_NAMES = Object.entries(NAMES).flatMap(([crop, list]) =>
-  list.split(',').map((name) => nameOf(crop, name)),
-);
-
-export function lbsPerBushel(crop: string, hints: FarmHints): number | null {
-  const own = hints.otherCrops?.find(({ name }) => name.toLowerCase() === crop);
-  const known: Record<string, number> = { ...USUAL_LBS_PER_BU, ...STANDARD_LBS_PER_BU };
-  return own?.lbsPerBu ?? known[crop] ?? null;
-}
-
-/** The crops that some words could name. `alone` if nothing but qualifiers stand with the name. */
-function cropsIn(words: Words, names: Name[]): { crop: string; likeness: number; alone: boolean }[] {
-  // In small print, rn closes up into m.
-  const text = words.text.replace(/CO[MN](?![A-Z])/, 'CORN');
-  const all = lettersOf(text);
-  const parts = text.split(/[^A-Z]+/).map(spell);
-  const bare = [all, all.replace(QUALIFIERS, ''), all.replace(LEADING_QUALIFIERS, '')].map(spell);
-  const ends = Array.from({ length: Math.max(0, all.length - 1) }, (_, length) =>
-    length > 3 && length < 12 ? [all.slice(-length), all.slice(0, length)].map(spell) : [],
-  );
-  return names.flatMap((name) => {
-    const { crop, letters } = name;
-    const among = (readings: Spelling[]): number =>
-      readings.reduce((least, read) => Math.min(least, slips(read, name)), Infinity);
-    const alone = among(bare);
-    const count = Math.min(alone, among(parts), among(ends[letters.length] ?? []));
-    if (
-      count === Infinity ||
-      (count > 0 && (letters.length < 4 || !(alone === count || COMMON.includes(crop))))
-    )
-      return [];
-    return [{ crop, likeness: 1 - count / letters.length, alone: alone === count }];
-  });
-}
-
-/** Whether words are a crop's name and nothing else, as "Yellow Corn" is and "Corn Belt Grain" is not. */
-export function isCropName(words: Words): boolean {
-  return cropsIn(words, USUAL_NAMES).some(({ alone, likeness }) => alone && likeness === 1);
-}
-
-/** Crops named on the ticket. `fits` says whether the printed bushels were figured at a crop's pounds, if that can be told. */
-export function findCrop(
+/** Each crop's name among the words, which may be a list of them: CORN BEANS WHEAT. */
+function mentions(
   page: Page,
-  letterhead: readonly Line[],
   hints: FarmHints,
-  fits: (crop: string) => boolean | null,
-): Finding<string> | null {
-  const names = [
-    ...(hints.otherCrops ?? []).map(({ name }) => nameOf(name.toLowerCase(), name)),
-    ...USUAL_NAMES,
-  ];
-  const candidates = page.words.flatMap((words) => {
-    const inAddress =
-      /\d{5}\W*$|^\W*\d{3,} /.test(textOf(words.line.glyphs)) && page.chance(words, 'crop') < 0.5;
-    if (letterhead.includes(words.line) || inAddress || words.text.length > 40) return [];
-    const [best] = cropsIn(words, names).sort(
-      (a, b) => Number(b.alone) - Number(a.alone) || b.likeness - a.likeness,
-    );
-    if (!best) return [];
-    // "US No. 2 Yellow Corn" is several tokens, of which the label takes only the first.
-    const labelled = Math.max(
-      ...page.words.filter(({ line }) => line === words.line).map((each) => page.chance(each, 'crop')),
-    );
-    const unlabelled =
-      (best.alone ? (words.text.length > 2 ? 0.93 : 0.7) : words.line.glyphs.length > 32 ? 0.02 : 0.5) *
-      (1 - 0.9 * page.chance(words, 'person', 'buyer'));
-    const chance = (1 - (1 - labelled) * (1 - unlabelled)) * best.likeness ** 0.5;
-    const fit = fits(best.crop);
-    return [
-      {
-        value: best.crop,
-        chance: fit === null ? chance : fit ? 1 - (1 - chance) / 3 : chance * 0.6,
-        sure: 0.99,
-        place: words,
-      },
-    ];
+): ({ words: Words; place: Place } & NonNullable<ReturnType<typeof cropNamed>>)[] {
+  return page.words.flatMap((words) => {
+    const parts = [...words.text.matchAll(/[A-Z]{3,}/g)].flatMap(({ 0: text, index }) => {
+      const named = cropNamed(text, hints);
+      const xOf = (at: number): number => words.line.glyphs[words.start + at]!.x;
+      const [left, right] = [
+        xOf(index) - 0.3 * words.height,
+        xOf(index + text.length - 1) + 0.3 * words.height,
+      ];
+      return named?.alone ? [{ ...named, words, place: { ...words, left, right } }] : [];
+    });
+    // A box, or the cross in it, may be read as a letter.
+    const boxed = /^[XKVODR][A-Z]{4}/.test(words.text) ? cropNamed(words.text.slice(1), hints) : undefined;
+    const whole = cropNamed(words.text, hints);
+    if (boxed?.alone && boxed.likeness === 1 && !(whole?.alone && whole.likeness === 1)) {
+      return [
+        {
+          ...boxed,
+          words,
+          place: { ...words, left: words.line.glyphs[words.start + 1]!.x - 0.3 * words.height },
+        },
+      ];
+    }
+    const isList = new Set(parts.map(({ crop }) => crop)).size > 1 && words.text.length < 12 * parts.length;
+    if (isList && !whole?.alone) return parts;
+    return whole ? [{ ...whole, words, place: words }] : [];
   });
-  // Of the three great crops, only corn is figured at 56 lb.
-  return (
-    settle(candidates.filter(({ chance }) => chance > 0.15)) ??
-    (fits('corn') ? { value: 'corn', confidence: 0.6, places: [] } : null)
+}
+
+/** A name in a printed list, and the free paper before it. */
+type Listed = Place & { clearFrom: number };
+
+/** The names of a printed list of crops, of which one should be ticked. Empty if the form has no such list. */
+export function listedCrops(page: Page, hints: FarmHints): Listed[] {
+  const names = mentions(page, hints).filter(({ alone }) => alone);
+  const inLine = (a: Place, b: Place): boolean =>
+    Math.abs(page.rows.below(a, b)) < 0.8 ||
+    (Math.abs(a.left - b.left) < a.height && Math.abs(a.y - b.y) < 3 * a.height);
+  const listed = names.filter(({ crop, place }) =>
+    names.some((other) => other.crop !== crop && inLine(place, other.place)),
   );
+  const print = [...listed.map(({ place }) => place), ...page.tokens.filter(({ text }) => text.length > 2)];
+  return listed.map(({ place }) => {
+    const before = print.filter(
+      ({ right, y }) => right < place.left + 0.3 * place.height && Math.abs(y - place.y) < 0.6 * place.height,
+    );
+    return { ...place, clearFrom: Math.max(0, ...before.map(({ right }) => right)) };
+  });
+}
+
+export function tickBefore({ left, y, height }: Place, sure: number): Line {
+  const x = left - height;
+  return {
+    strip: { left: x - height / 2, right: x + height / 2, height, spine: [y, y] },
+    glyphs: [{ char: TICK, x, sure }],
+  };
+}
+
+/** How surely a name is ticked: 0 if it is not. */
+function tickOf(page: Page, { left, y, height, line }: Place): number {
+  if (/[[(][xX][\])] ?$|[✓✔☒☑] ?$/.test(textOf(line.glyphs.filter(({ x }) => x < left)))) return 1;
+  const isBeside = ({ glyphs, strip }: Line): boolean =>
+    glyphs[0]?.char === TICK &&
+    Math.abs(strip.spine[0]! - y) < 0.6 * height &&
+    Math.abs(left - height - glyphs[0].x) < height;
+  return page.lines.find(isBeside)?.glyphs[0]!.sure ?? 0;
+}
+
+export function findCrop(
+  evidence: Evidence,
+  choose: Choose,
+  hints: FarmHints,
+  { letterhead, netLbs, echoes }: { letterhead: readonly Line[]; netLbs: number | undefined; echoes: Echoes },
+): Decision<string> {
+  const { page } = evidence;
+  // A firm, a farm, a town and the terms may all have a crop in them.
+  const isElsewhere = (words: Words): boolean =>
+    page.chance(words, 'crop') < 0.5 &&
+    (letterhead.includes(words.line) ||
+      page.chance(words, 'person') > 0.8 ||
+      words.text.length > 32 ||
+      /\d{5}\W*$/.test(textOf(words.line.glyphs)));
+  const all = mentions(page, hints).filter(({ alone, words }) => alone || !isElsewhere(words));
+  const figuredAt = (crop: string): boolean =>
+    !!netLbs && echoes.inBushels(netLbs, [lbsPerBushel(crop, hints) ?? NaN]);
+  const isFigured = !!netLbs && echoes.inBushels(netLbs);
+  const anyTicked = all.some(({ place }) => tickOf(page, place) > 0);
+  const candidates = all.map(({ crop, likeness, alone, words, place }) => {
+    const rivals = new Set(
+      all.filter((other) => other.crop !== crop && other.alone).map((other) => other.crop),
+    );
+    const own = facts(
+      alone && 'only its name',
+      band('likeness', likeness, [0.8, 1]),
+      band('letters', words.text.length, [3, 4, 16, 28]),
+      band('rivals', rivals.size, [1, 2]),
+      letterhead.includes(words.line) && 'in letterhead',
+      anyTicked && (tickOf(page, place) > 0 ? 'ticked' : 'not ticked'),
+      isFigured && (figuredAt(crop) ? 'fits bushels' : 'misfits bushels'),
+      // "US No. 2 Yellow Corn" is several tokens, of which the label takes only the first.
+      page.tokensIn(words.line).some((token) => page.chance(token, 'crop') > 0.5) && 'line labelled crop',
+    );
+    // Of a printed list with no tick in sight, any could be meant.
+    const isGuess = rivals.size > 1 && !own.ticked && !own['fits bushels'];
+    return {
+      value: crop,
+      clues: { ...evidence.about(words), ...own },
+      sure: isGuess ? CLARITY.odd : tickOf(page, place) || 1,
+      places: [place],
+    };
+  });
+  const decision = decide(choose, 'crop', candidates, evidence.labelsPresent('crop', 'moisture'));
+  const isOnlyName =
+    all.length > 0 &&
+    all.every(
+      ({ crop, alone, likeness, words }) =>
+        crop === decision.finding?.value && alone && likeness === 1 && words.text.length > 3,
+    );
+  if (isOnlyName) return { ...decision, finding: confirmed(decision.finding!, DOUBT_LEFT.likely) };
+  // Of the three great crops, only corn is figured at 56 lb.
+  if (decision.finding || !figuredAt('corn')) return decision;
+  return { ...decision, finding: doubted({ value: 'corn', confidence: 1, places: [] }), isUnread: false };
 }

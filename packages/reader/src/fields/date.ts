@@ -1,13 +1,16 @@
-import { parseDay } from './dates';
+import { facts, type Choose } from './chooser';
+import type { Evidence } from './clues';
+import { readDay, type DateOrder } from './dates';
+import { decide, type Decision } from './finding';
 import { textOf } from './line';
 import { settleLookAlikes } from './look-alikes';
-import { settle, type Finding } from './finding';
 import type { Page } from './page';
 import type { Figure } from './tokens';
+import { CLARITY } from './tuning';
 
 /** A guess at a date whose strokes were lost or read as digits, or the reverse: 0712926, 07/2926, 9//2026, 89/12/25. */
 function garbledDay(figure: Figure): string | undefined {
-  const text = settleLookAlikes(textOf(figure.line.glyphs)).replace(/ (?=\d\d?:).*/, '');
+  const text = settleLookAlikes(textOf(figure.line.glyphs)).replace(/(?: \d\d?|(?<=\d)\d\d):.*/, '');
   const run =
     [...text.matchAll(/[\d/.-]+/g)].find(({ 0: found, index }) => index + found.length > figure.start)?.[0] ??
     '';
@@ -19,38 +22,64 @@ function garbledDay(figure: Figure): string | undefined {
   const parts =
     /^(20\d\d)\D?([01]\d)\D?([0-3]\d)$/.exec(mended) ??
     /^(0\d|1[0-2]|\d)[17/.-]??([0-3]\d|\d)[17/.-]??((?:20)?[23]\d)$/.exec(mended);
-  return parts ? parseDay(parts.slice(1).join('/'))?.day : undefined;
+  return parts ? readDay(parts.slice(1).join('/'))?.day : undefined;
+}
+
+function orderAsked(page: Page): DateOrder | undefined {
+  const says = (pattern: RegExp): boolean => page.lines.some(({ glyphs }) => pattern.test(textOf(glyphs)));
+  if (says(/\bY+[-/]M+[-/]D+\b/i)) return 'year first';
+  return says(/\bD+[-/]M+[-/]Y+\b/i) ? 'day first' : undefined;
+}
+
+/** Whether digits follow that are not the time of day, so that the date may end elsewhere. */
+function runsOn(page: Page, figure: Figure): boolean {
+  const isTime = (next: Figure): boolean =>
+    next.line === figure.line && next.start === figure.end && next.form === 'time';
+  return /\d/.test(figure.line.glyphs[figure.end]?.char ?? '') && !page.figures.some(isTime);
 }
 
 /** `dayFirstToo` where the ticket is from a country in which 05/08 may be the fifth of August. */
 export function findDate(
-  page: Page,
+  evidence: Evidence,
+  choose: Choose,
   today: string | undefined,
   dayFirstToo: boolean,
-): Finding<string> | null {
-  const isNamed = page.figures.some((figure) => figure.form === 'date' && page.chance(figure, 'date') > 0.5);
-  return settle(
-    page.figures.flatMap((figure) => {
-      const named = page.chance(figure, 'date');
-      const read = figure.form === 'date' ? parseDay(figure.text) : null;
-      if (!read) {
-        const value = named > 0.2 ? garbledDay(figure) : undefined;
-        return value ? [{ value, chance: named, sure: 0.4, place: figure }] : [];
-      }
-      const chance = named + (1 - named) * (isNamed ? 0.3 : 0.95) * (1 - page.chance(figure, 'otherDate'));
-      const runsOn =
-        /\d/.test(figure.line.glyphs[figure.end]?.char ?? '') &&
-        !page.figures.some(
-          (next) => next.line === figure.line && next.start === figure.end && next.form === 'time',
-        );
-      const isOdd =
-        runsOn ||
-        read.mended ||
-        /[A-Z].*\/|\/.*[A-Z]/.test(figure.text) ||
-        read.order === 'day first' ||
-        (read.order === 'either' && dayFirstToo) ||
-        read.day > (today ?? '2040');
-      return [{ value: read.day, chance, sure: figure.sure * (isOdd ? 0.5 : 1), place: figure }];
-    }),
-  );
+): Decision<string> {
+  const { page } = evidence;
+  const asks = orderAsked(page);
+  const days = page.figures.flatMap((figure) => {
+    if (page.chance(figure, 'otherDate') > 0.9) return [];
+    const read = figure.form === 'date' ? readDay(figure.text, asks) : null;
+    if (!read) {
+      const couldBe =
+        page.chance(figure, 'date') > 0.2 ||
+        /\/.*\d{3}|\d{3}.*\/|\d{8} ?\d\d?:\d\d/.test(textOf(figure.line.glyphs));
+      const value = couldBe ? garbledDay(figure) : undefined;
+      return value ? [{ figure, value, flaw: 'garbled' }] : [];
+    }
+    const isOdd =
+      read.mended ||
+      /[A-Z].*\/|\/.*[A-Z]/.test(figure.text) ||
+      read.order === 'day first' ||
+      (read.order === 'either' && dayFirstToo) ||
+      read.day > (today ?? '2040');
+    return [{ figure, value: read.day, flaw: isOdd ? 'odd' : runsOn(page, figure) ? 'runs on' : '' }];
+  });
+  const present = evidence.labelsPresent('date');
+  const candidates = days.map(({ figure, value, flaw }) => {
+    const others = days.filter((other) => other.figure !== figure).map((other) => other.value);
+    const own = facts(
+      flaw,
+      others.includes(value) && 'same day again',
+      others.some((other) => other < value) && 'earlier day printed',
+      others.some((other) => other > value) && 'later day printed',
+    );
+    return {
+      value,
+      clues: { ...evidence.about(figure), ...present, ...own },
+      sure: figure.sure * (flaw ? CLARITY.odd : 1),
+      places: [figure],
+    };
+  });
+  return decide(choose, 'date', candidates, present);
 }

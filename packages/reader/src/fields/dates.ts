@@ -1,10 +1,11 @@
-import { isExists } from 'date-fns/isExists';
+import { dayOf, splitDay, swapped } from '@grain/ledger';
 
-const MONTHS = ['JAN', 'FEB', 'MAR', 'APR', 'MAY', 'JUN', 'JUL', 'AUG', 'SEP', 'OCT', 'NOV', 'DEC'];
-const MONTH = `(?:${MONTHS.join('|').replace('OCT', '[O0D]CT').replace('NOV', 'N[O0]V')})(?:UARY|RUARY|CH|[I1]L|E|Y|UST|TEMBER|T|OBER|EMBER)?`;
-/** A clock time often follows with no space, so "2010:45" is the year 20 and not 2010. */
-const YEAR = String.raw`(?:2[0689]\d\d(?!:\d\d(?!\d)|\d\d\d\d\d)|\d\d)`;
+const MONTH =
+  '(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|[O0D]CT|N[O0]V|DEC)(?:UARY|RUARY|CH|[I1]L|E|Y|UST|TEMBER|T|OBER|EMBER)?';
+/** A clock time often follows with no space, so "2610:45" is the year 26. A slashed zero may be read as 6, 8 or 9. */
+const YEAR = String.raw`(?:20[2-6]\d|2[0689]\d\d(?!:\d\d(?!\d)|\d\d\d\d\d)|\d\d)`;
 
+/** Finds a date among other print. */
 export const DATE_PATTERN = [
   String.raw`20\d\d ?[-/.] ?[01]?\d ?[-/.] ?[0-3]?\d`,
   String.raw`[0-3]?\d ?(?:[-/] ?[0-3]?\d ?[-/]|\.[0-3]?\d\.) ?${YEAR}`,
@@ -12,6 +13,9 @@ export const DATE_PATTERN = [
   String.raw`[0-3]?\d[-/ .]?${MONTH}[-/ .,]{0,2}${YEAR}`,
   String.raw`${MONTH}[-/ .]{0,2}[0-3]?\d(?:ST|ND|RD|TH)?(?:[-/ .,']{1,3}${YEAR}|20\d\d)`,
 ].join('|');
+
+/** The order that a form asks for beside its date, as in "Date (y/m/d)". */
+export type DateOrder = 'year first' | 'day first';
 
 export interface Day {
   /** YYYY-MM-DD. */
@@ -22,26 +26,22 @@ export interface Day {
   mended: boolean;
 }
 
-function dayOf(year: number, month: number, date: number, order: Day['order']): Day | null {
-  const fullYear = 2000 + (year % 100);
-  if (fullYear > 2079 || !isExists(fullYear, month - 1, date)) return null;
-  return {
-    day: [fullYear, month, date].map((part) => String(part).padStart(2, '0')).join('-'),
-    order,
-    mended: year > 2099,
-  };
-}
-
-/** Reads text that `DATE_PATTERN` matched. Month first, as in the United States. */
-export function parseDay(text: string): Day | null {
-  const name = new RegExp(MONTH).exec(text)?.[0];
-  const parts = (name ? text.replace(name, ' ') : text).match(/\d{1,2}(?=20\d\d$)|\d+/g)!;
-  const [first, second, third] = parts.map(Number) as [number, number, number];
-  if (name) {
-    const month = MONTHS.indexOf(name.slice(0, 3).replace(/0|D(?=CT)/, 'O')) + 1;
-    return first > 31 ? dayOf(first, month, second, 'clear') : dayOf(second, month, first, 'clear');
-  }
-  if (first > 999) return dayOf(first, second, third, 'clear');
-  if (first > 12) return dayOf(third, second, first, 'day first');
-  return dayOf(third, first, second, second > 12 || first === second ? 'clear' : 'either');
+/** Reads text that `DATE_PATTERN` matched. Month first, as in the United States, unless the form `asks` otherwise. */
+export function readDay(text: string, asks?: DateOrder): Day | null {
+  const spelt = text
+    .replace(/[0D]CT/, 'OCT')
+    .replace('N0V', 'NOV')
+    .replace('PR1L', 'PRIL')
+    .replace(/ ?([-/]) ?/g, '/')
+    .replace(/(?<=[A-Z]\W*\d\d?)(?=20\d\d$)/, ' ');
+  const clear = spelt.replace(/2[689](?=\d\d$)/, '20');
+  const written = splitDay(
+    asks === 'year first' && /^\d\d\W\d\d?\W\d\d?$/.test(clear) ? `20${clear}` : clear,
+  );
+  if (!written) return null;
+  const isOpen = written.mark !== undefined && written.month !== written.day;
+  const isDayFirst = isOpen && (asks === 'day first' || written.month > 12);
+  const day = dayOf(isDayFirst ? swapped(written) : written);
+  const order = asks || !isOpen ? 'clear' : isDayFirst ? 'day first' : written.day > 12 ? 'clear' : 'either';
+  return day && day >= '2000' ? { day, order, mended: clear !== spelt } : null;
 }

@@ -10,7 +10,7 @@ export type Range = readonly [least: number, most: number];
 
 /** From a pickup with a seed tender to a Michigan train. */
 const WEIGHT: Range = [300, 200_000];
-const BUSHELS: Range = [0, 4000];
+const BUSHELS: Range = [0, 6000];
 
 export const GRADES = {
   moisture: [5, 40],
@@ -31,7 +31,7 @@ export function digitsOf(figure: Figure): string {
 /** Whole pounds, or kilograms: 41.250 tonnes has the same digits. A comma is often read as a point. */
 export function asWeight(figure: Figure): Amount | null {
   const { text, unit, form } = figure;
-  if (form !== 'number' || unit === '%' || unit === 'bu' || unit === '$') return null;
+  if (form !== 'number' || (unit && unit !== 'lb' && unit !== 'kg' && unit !== 't')) return null;
   if (unit === 't' && /^\d\d?\.\d\d?$/.test(text)) return within(WEIGHT, Math.round(Number(text) * 1000), 1);
   const whole = /^(\d+|\d{1,3}[,. ]+\d{3})(?:\.00?)?$/.exec(text)?.[1];
   if (!whole) return null;
@@ -52,7 +52,7 @@ export function asBushels(figure: Figure): Amount | null {
 export function asGrade(figure: Figure, grade: Grade): Amount | null {
   const { text, unit, form } = figure;
   if (form === 'date' || form === 'phone' || figure.prefix) return null;
-  if (unit && unit !== (grade === 'testWeight' ? 'lb' : '%')) return null;
+  if (unit && !(grade === 'testWeight' ? unit.startsWith('lb') : unit === '%')) return null;
   const range = GRADES[grade];
   const [, whole, decimals] = /^(\d*)(?:[ .,:-]+(\d{1,3}))?$/.exec(text) ?? [];
   if (whole === undefined) return null;

@@ -1,32 +1,151 @@
 import { DECIMALS, exact } from '@grain/ledger';
 import type { FarmHints, FieldName, ReadingWarning, TicketFields } from '../reading';
-import { agree, findNetBushels, printedBushels } from './bushels';
+import { findNetBushels } from './bushels';
 import { findBuyer } from './buyer';
-import { findCrop, lbsPerBushel } from './crop';
+import { chooseAsFitted, type Choose } from './chooser';
+import { Evidence } from './clues';
+import { findCrop } from './crop';
+import { lbsPerBushel } from './crop-names';
+import { crossCheck } from './cross-check';
 import { findDate } from './date';
-import { doubted, type Finding } from './finding';
-import { findGrade } from './grades';
-import { inPounds, metricUnit } from './metric';
+import { total, type Decision, type Finding } from './finding';
+import { findGrade, type Weighed } from './grades';
+import { FIELD_OF } from './labels';
+import { allDoubted, cleanKilos, couldBeTonnes, inPounds, metricUnit } from './metric';
 import type { Page } from './page';
 import { findContractNo, findTicketNo } from './serials';
-import { crossCheck, usualNetBushels } from './shrink';
-import { findWeights } from './weights';
+import type { Place } from './tokens';
+import { Echoes, LBS_PER_KG } from './weight-figures';
+import { findWeights, type Weights } from './weights';
 
 export type Findings = { [Field in FieldName]: Finding<NonNullable<TicketFields[Field]>> | null };
+type Decisions = { [Field in FieldName]: Decision<NonNullable<TicketFields[Field]>> };
 
 export interface Ticket {
+  /** With no bushels printed, `netBushels` is the scale bushels, and has no place. */
   findings: Findings;
+  /** Where a field is printed that could not be read. An empty box is not one. */
+  unread?: Partial<Record<FieldName, Place[]>>;
+  /** Where each field may be printed, given or not. */
+  suspects?: Partial<Record<FieldName, Place[]>>;
   scaleBushels: number | null;
   printedBushels: number | null;
   warnings: ReadingWarning[];
 }
 
-const COMMON_LBS_PER_BU = [56, 60];
+const NOT_SOUGHT: Decision<never> = { finding: null, suspects: [], isUnread: false };
 
-/** With no bushels printed, a load's bushels are its scale bushels, unless there is a sign that some were missed. */
-function scaleAsNet(page: Page, scale: number, { netLbs, crop }: Findings): Finding<number> {
-  const finding = { value: scale, confidence: Math.min(netLbs!.confidence, crop!.confidence), places: [] };
-  return page.has('netBushels', 'shrink', 'grossBushels', 'bushels') ? doubted(finding) : finding;
+function warningsOf({ gross, tare, net, atOdds }: Weights, unit: 'kg' | 't' | null): ReadingWarning[] {
+  const warnings: ReadingWarning[] = unit ? [{ code: 'metric', unit }] : [];
+  if (!atOdds || !gross || !tare || !net) return warnings;
+  return [
+    ...warnings,
+    { code: 'weights_do_not_add_up', grossLbs: gross.value, tareLbs: tare.value, printedNetLbs: net.value },
+  ];
+}
+
+/** A metric receipt prints no bushels. They follow from its weight after dockage. */
+function metricBushels(
+  page: Page,
+  kilos: number,
+  { lbsPerBu }: Weighed,
+  dockagePct: number | undefined,
+): Decision<number> {
+  const clean = cleanKilos(page, kilos, dockagePct);
+  const finding = clean && {
+    ...clean,
+    value: Number(((clean.value * LBS_PER_KG) / lbsPerBu).toFixed(DECIMALS.bushels)),
+  };
+  return { ...NOT_SOUGHT, finding };
+}
+
+/** Each field in turn, since the weights help to find the crop, and both to find the grades and bushels. */
+function decideFields(
+  page: Page,
+  hints: FarmHints,
+  choose: Choose,
+): { decisions: Decisions; load: Weighed | null; warnings: ReadingWarning[] } {
+  const [evidence, echoes] = [new Evidence(page), new Echoes(page)];
+  const printed = findWeights(evidence, echoes, choose);
+  const unit = metricUnit(page, printed);
+  const weights = unit ? inPounds(printed) : couldBeTonnes(printed, echoes) ? allDoubted(printed) : printed;
+  const weight = (finding: Finding<number> | null): Decision<number> => ({
+    finding,
+    suspects: weights.suspects,
+    isUnread: false,
+  });
+  const netLbs = weights.net?.value;
+
+  const buyer = findBuyer(evidence, choose, hints.buyers ?? []);
+  const letterhead = buyer.finding?.places.map(({ line }) => line) ?? [];
+  const crop = findCrop(evidence, choose, hints, { letterhead, netLbs, echoes });
+  const lbsPerBu = crop.finding && lbsPerBushel(crop.finding.value, hints);
+  const load =
+    netLbs && lbsPerBu
+      ? {
+          crop: crop.finding!.value,
+          lbsPerBu,
+          netLbs,
+          scaleBushels: exact.divide(netLbs, lbsPerBu, DECIMALS.bushels),
+        }
+      : null;
+
+  const dockagePct = findGrade(evidence, choose, 'dockage', load);
+  const dockage = dockagePct.finding?.value;
+  const moisturePct = findGrade(evidence, choose, 'moisture', load, dockage);
+  const graded = load &&
+    moisturePct.finding && { ...load, moisturePct: moisturePct.finding.value, dockagePct: dockage ?? 0 };
+  const bushels = findNetBushels(evidence, choose, load, graded);
+  const netBushels =
+    unit && load && !bushels.finding ? metricBushels(page, printed.net!.value, load, dockage) : bushels;
+
+  const amounts = [weights.gross, weights.tare, weights.net, netBushels.finding].flatMap(
+    (finding) => finding?.places ?? [],
+  );
+  const contractNo = findContractNo(evidence, choose, amounts, hints.openContractNos ?? []);
+  const decisions = {
+    ticketNo: findTicketNo(
+      evidence,
+      choose,
+      [...amounts, ...(contractNo.finding?.places ?? [])],
+      buyer.finding?.places[0],
+    ),
+    date: findDate(evidence, choose, hints.today, unit !== null),
+    buyer,
+    crop,
+    grossLbs: weight(weights.gross),
+    tareLbs: weight(weights.tare),
+    netLbs: weight(weights.net),
+    moisturePct,
+    // A metric ticket gives kilograms a hectolitre.
+    testWeight: unit ? NOT_SOUGHT : findGrade(evidence, choose, 'testWeight', load),
+    dockagePct,
+    foreignMaterialPct: findGrade(evidence, choose, 'foreignMaterial', load),
+    netBushels,
+    contractNo,
+  };
+  return { decisions, load, warnings: warningsOf(weights, unit) };
+}
+
+/** Where a field that was not given is printed all the same: a likely figure, or a garbled one by its label. */
+function unreadAt(
+  page: Page,
+  field: FieldName,
+  { isUnread, suspects }: Decision<unknown>,
+  taken: Place[],
+): Place[] | undefined {
+  const garbled = page.pairs
+    .filter(
+      ({ label, value, chance }) =>
+        FIELD_OF[label.kind] === field && chance > 0.5 && value.sure < 0.9 && !taken.includes(value),
+    )
+    .map(({ value }) => value);
+  // Missed bushels would be paid as if nothing were shrunk, so any sign of them counts.
+  const isMissed =
+    field === 'netBushels' &&
+    (page.has('netBushels') ||
+      page.figures.some((figure) => page.chance(figure, 'grossBushels', 'shrink') > 0.5));
+  return isUnread || isMissed || garbled.length > 0 ? [...suspects, ...garbled] : undefined;
 }
 
 /** A power for every confidence. Where many digits are unclear, the clear-looking ones are wrong more often too. */
@@ -35,83 +154,45 @@ function cautionFor(page: Page): number {
   return 1.25 + Math.min(1.5, (4 * unclear) / Math.max(1, page.figures.length));
 }
 
-export function findFields(page: Page, hints: FarmHints): Ticket {
-  const bushels = printedBushels(page).filter(({ figure }) => /[.,]\d\d$/.test(figure.text));
-  const figuredAt = (net: number, lbsPerBu: number | null): boolean =>
-    !!lbsPerBu && bushels.some(({ value }) => agree(value, net / lbsPerBu));
-  const printed = findWeights(page, (net) => COMMON_LBS_PER_BU.some((lbs) => figuredAt(net, lbs)));
-  const unit = metricUnit(page, printed);
-  const { gross, tare, net, atOdds } = unit ? inPounds(printed) : printed;
-
-  const buyer = findBuyer(page, hints.buyers ?? []);
-  const crop = findCrop(page, buyer?.places.map((place) => place.line) ?? [], hints, (name) => {
-    if (net && figuredAt(net.value, lbsPerBushel(name, hints))) return true;
-    return net && COMMON_LBS_PER_BU.some((lbs) => figuredAt(net.value, lbs)) ? false : null;
+export function findFields(page: Page, hints: FarmHints, choose: Choose = chooseAsFitted): Ticket {
+  const { decisions, load, warnings } = decideFields(page, hints, choose);
+  const entries = Object.entries(decisions) as [FieldName, Decision<unknown>][];
+  const findings = Object.fromEntries(entries.map(([field, { finding }]) => [field, finding])) as Findings;
+  const taken = entries.flatMap(([, { finding }]) => finding?.places ?? []);
+  const unread = entries.flatMap(([field, decision]) => {
+    const places = decision.finding ? undefined : unreadAt(page, field, decision, taken);
+    return places ? [[field, places] as const] : [];
   });
-  const lbsPerBu = crop && lbsPerBushel(crop.value, hints);
-  const scale = net && lbsPerBu ? exact.divide(net.value, lbsPerBu, DECIMALS.bushels) : null;
-  const [moisturePct, dockagePct] = [findGrade(page, 'moisture'), findGrade(page, 'dockage')];
-  const expected =
-    scale && crop && moisturePct
-      ? usualNetBushels(crop.value, scale, moisturePct.value, dockagePct?.value ?? 0)
-      : [];
-  const netBushels = findNetBushels(page, scale, expected);
-  const amounts = [gross, tare, net, netBushels].flatMap((finding) => finding?.places ?? []);
-  const contractNo = findContractNo(page, amounts, hints.openContractNos ?? []);
-
-  const findings: Findings = {
-    ticketNo: findTicketNo(page, [...amounts, ...(contractNo?.places ?? [])]),
-    date: findDate(page, hints.today, unit !== null),
-    buyer,
-    crop,
-    grossLbs: gross,
-    tareLbs: tare,
-    netLbs: net,
-    moisturePct,
-    // A metric ticket gives kilograms a hectolitre.
-    testWeight: unit ? null : findGrade(page, 'testWeight'),
-    dockagePct,
-    foreignMaterialPct: findGrade(page, 'foreignMaterial'),
-    netBushels,
-    contractNo,
-  };
-  if (scale) {
-    Object.assign(findings, crossCheck(findings, scale));
-    findings.netBushels ??= scaleAsNet(page, scale, findings);
-  }
-  // Bushels are printed to two decimals. With one, a thin last digit may have been lost.
-  if (
-    findings.netBushels &&
-    page.figures.some((figure) => netBushels?.places.includes(figure) && /\.\d$/.test(figure.text))
-  ) {
-    findings.netBushels = doubted(findings.netBushels, 0.75);
+  if (load) {
+    Object.assign(findings, crossCheck(findings, load.scaleBushels));
+    const confidence = Math.min(findings.netLbs!.confidence, findings.crop!.confidence);
+    findings.netBushels ??= { value: load.scaleBushels, confidence, places: [] };
   }
   const caution = cautionFor(page);
   for (const finding of Object.values(findings)) if (finding) finding.confidence **= caution;
-  const warnings: ReadingWarning[] = unit ? [{ code: 'metric', unit }] : [];
-  if (atOdds && gross && tare && net) {
-    warnings.push({
-      code: 'weights_do_not_add_up',
-      grossLbs: gross.value,
-      tareLbs: tare.value,
-      printedNetLbs: net.value,
-    });
-  }
-  return { findings, scaleBushels: scale, printedBushels: netBushels?.value ?? null, warnings };
+  return {
+    findings,
+    unread: Object.fromEntries(unread),
+    suspects: Object.fromEntries(entries.map(([field, { suspects }]) => [field, suspects])),
+    scaleBushels: load?.scaleBushels ?? null,
+    printedBushels: decisions.netBushels.finding?.value ?? null,
+    warnings,
+  };
 }
 
-/** A shop's receipt has a name, a number and a date too. A scale ticket has weights, or two other signs of grain. */
-export function isScaleTicket({ findings, printedBushels: bushels }: Ticket): boolean {
-  const { grossLbs, tareLbs, netLbs, crop, moisturePct, testWeight } = findings;
-  const signs = [
-    grossLbs,
-    tareLbs,
-    netLbs,
-    crop,
-    moisturePct,
-    testWeight,
-    bushels === null ? null : findings.netBushels,
+/**
+ * A shop's receipt has a name, a number and a date too, and a contract has a crop and a moisture. A scale ticket has
+ * a weight, or else bushels or two grades with its crop. Part of one is worth more than none.
+ */
+export function isScaleTicket({ findings, printedBushels }: Ticket): boolean {
+  const { grossLbs, tareLbs, netLbs, crop, moisturePct, testWeight, netBushels, ticketNo, contractNo } =
+    findings;
+  const belief = (signs: (Finding<unknown> | null)[]): number =>
+    total(signs, (sign) => (sign?.places.length ? sign.confidence : 0));
+  const [weights, grain] = [
+    belief([grossLbs, tareLbs, netLbs]),
+    belief([crop, moisturePct, testWeight, printedBushels === null ? null : netBushels]),
   ];
-  const seen = signs.filter((sign) => sign !== null).filter(({ places }) => places.length > 0);
-  return seen.length >= 4 || seen.reduce((sum, { confidence }) => sum + confidence, 0) >= 1.5;
+  if (weights >= 0.7 || (weights >= 0.2 && grain >= 0.5)) return true;
+  return grain >= 1.4 && (contractNo === null || belief([ticketNo]) >= 0.5);
 }

@@ -22,11 +22,31 @@ for (const [kind, spellings] of Object.entries(LABELS) as [LabelKind, readonly s
   }
 }
 
+export function kindSpelt(letters: string): LabelKind | undefined {
+  return KNOWN.get(letters);
+}
+
 /** Real words that are one slip from a label. */
 const NOT_LABELS =
-  /^(FARMS|FARMERS|WHEAT|CROSSING|GRAINS|DURUM|PRODUCE|PRODUCTS|PRODUCERS|GROWERS|RIVER|MILLST|NOT|WET)$/;
+  /^(FARMS|FARMERS|WHEAT|CROSSING|GRAINS|DURUM|PRODUCE|PRODUCTS|PRODUCERS|GROWERS|RIVER|MILLST|NOT|WET|CORN|FARMSINC|STORAGE|COUNTY|PRAIRIE)$/;
 
-function closest(letters: string): { kind: LabelKind; slips: number; ambiguous?: boolean } | null {
+interface Closest {
+  kind: LabelKind;
+  slips: number;
+  ambiguous?: boolean;
+}
+
+/** A farm's tickets repeat the same few hundred words, and seeking each among the labels is a third of the rules' work. */
+const SOUGHT = new Map<string, Closest | null>();
+const MOST_REMEMBERED = 20_000;
+
+function closest(letters: string): Closest | null {
+  if (SOUGHT.size > MOST_REMEMBERED) SOUGHT.clear();
+  if (!SOUGHT.has(letters)) SOUGHT.set(letters, seek(letters));
+  return SOUGHT.get(letters)!;
+}
+
+function seek(letters: string): Closest | null {
   const exact = KNOWN.get(letters);
   if (exact) return { kind: exact, slips: 0 };
   if (NOT_LABELS.test(letters)) return null;
@@ -65,9 +85,7 @@ export function findLabels(letters: string, breaks: ReadonlySet<number>): LabelM
         part.length >= 5 && (end <= nextWord || breaks.has(end) || !part.endsWith('NO'))
           ? KNOWN.get(part)
           : undefined;
-      const match: ReturnType<typeof closest> | undefined = whole
-        ? closest(part)
-        : exact && { kind: exact, slips: 0 };
+      const match: Closest | null | undefined = whole ? closest(part) : exact && { kind: exact, slips: 0 };
       if (!match || (!whole && NOT_LABELS.test(letters.slice(start, nextWord)))) continue;
       const rest = bestFrom(end);
       const worth = rest.worth + part.length - 2.2 * match.slips - (whole ? 0.6 : 1);

@@ -1,10 +1,28 @@
+import { facts, type Choose, type Clues, type Question } from './chooser';
 import type { Place } from './tokens';
+import { DOUBT_LEFT, DOUBTED, LEAST_CHANCE } from './tuning';
 
 /** A field's value, how far to trust it, and where it is printed. */
 export interface Finding<Value> {
   value: Value;
   confidence: number;
   places: Place[];
+}
+
+/** A value that a field could have. `clues` say whether it is the field; `sure`, whether it was read right. */
+export interface Candidate<Value> {
+  value: Value;
+  clues: Clues;
+  sure: number;
+  places: Place[];
+}
+
+export interface Decision<Value> {
+  finding: Finding<Value> | null;
+  /** Where the field may be, whether or not it was given. */
+  suspects: Place[];
+  /** It was not given, though it is probably printed. */
+  isUnread: boolean;
 }
 
 export function bestOf<Item>(items: Iterable<Item>, worth: (item: Item) => number): Item | null {
@@ -16,35 +34,46 @@ export function bestOf<Item>(items: Iterable<Item>, worth: (item: Item) => numbe
   return best;
 }
 
-/**
- * The likeliest of several findings. One printed twice gains from it, and one with a rival loses.
- * `chance` says whether this is the field; `sure` whether its characters were read right.
- */
-export function settle<Value>(
-  candidates: { value: Value; chance: number; sure: number; place: Place }[],
-): Finding<Value> | null {
-  const backing = (value: Value): typeof candidates => candidates.filter((other) => other.value === value);
-  const either = (chances: number[]): number => 1 - chances.reduce((none, chance) => none * (1 - chance), 1);
-  const chanceOf = (value: Value): number => either(backing(value).map(({ chance }) => chance));
-  const best = bestOf(candidates, ({ value, chance, sure }) => (chanceOf(value) + chance / 100) * (3 + sure));
-  if (!best || chanceOf(best.value) < 0.1) return null;
-  const rival = Math.max(
-    0,
-    ...candidates.filter(({ value }) => value !== best.value).map(({ chance }) => chance),
+export function total<Item>(items: readonly Item[], amount: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + amount(item), 0);
+}
+
+const USUAL: Question[] = ['ticketNo', 'date', 'buyer', 'crop', 'moisturePct'];
+
+/** The likeliest value. One that is printed twice has both chances, and two readings of its characters. */
+export function decide<Value>(
+  choose: Choose,
+  question: Question,
+  candidates: readonly Candidate<Value>[],
+  ofNone: Clues,
+): Decision<Value> {
+  const [none, ...chances] = choose(question, [
+    { value: null, clues: { ...ofNone, ...facts('none') } },
+    ...candidates,
+  ]);
+  const weighed = candidates
+    .map((candidate, at) => ({ ...candidate, chance: chances[at]! }))
+    .filter(({ chance }) => chance > 1e-3);
+  const chanceOf = (value: Value): number =>
+    total(weighed, (other) => (other.value === value ? other.chance : 0));
+  const best = bestOf(weighed, ({ value, chance }) => chanceOf(value) + chance / 100);
+  const suspects = weighed.filter(({ chance }) => chance > 0.08).flatMap(({ places }) => places);
+  const least = LEAST_CHANCE[USUAL.includes(question) ? 'usual' : 'optional'];
+  if (!best || chanceOf(best.value) < least)
+    return { finding: null, suspects, isUnread: 1 - none! > LEAST_CHANCE.unread };
+  const readings = candidates.filter(
+    ({ value, places }) => value === best.value && places[0] !== best.places[0],
   );
-  const sure = either(backing(best.value).map((each) => each.sure));
-  return {
-    value: best.value,
-    confidence: chanceOf(best.value) * (1 - rival ** 2 / 2) * sure,
-    places: [best.place],
-  };
+  const doubt = (1 - best.sure) * Math.min(1, ...readings.map(({ sure }) => 1.3 - sure));
+  const finding = { value: best.value, confidence: chanceOf(best.value) * (1 - doubt), places: best.places };
+  return { finding, suspects, isUnread: false };
 }
 
 /** The same finding, when other figures on the ticket bear it out. */
-export function confirmed<Value>(finding: Finding<Value>, confidence = 0.98): Finding<Value> {
-  return { ...finding, confidence: Math.max(finding.confidence, confidence) };
+export function confirmed<Value>(finding: Finding<Value>, doubtLeft = DOUBT_LEFT.proved): Finding<Value> {
+  return { ...finding, confidence: 1 - (1 - finding.confidence) * doubtLeft };
 }
 
-export function doubted<Value>(finding: Finding<Value>, confidence = 0.6): Finding<Value> {
-  return { ...finding, confidence: Math.min(finding.confidence, confidence) };
+export function doubted<Value>(finding: Finding<Value>): Finding<Value> {
+  return { ...finding, confidence: Math.min(finding.confidence, DOUBTED) };
 }

@@ -1,74 +1,72 @@
-import { median } from '../text/geometry';
 import { middleAt } from '../text/strips';
 import { isAllKnownWords, isTradeName, tidyName } from './buyer-name';
-import { isCropName } from './crop';
-import { bestOf, type Finding } from './finding';
+import { band, facts, type Clues } from './chooser';
+import type { Evidence } from './clues';
+import { cropNamed } from './crop-names';
+import { total, type Candidate } from './finding';
 import { sureOf, textOf, type Line } from './line';
-import type { Page } from './page';
 import { lettersOf } from './spelling';
 import type { Place } from './tokens';
+import { CLARITY } from './tuning';
 
 const ADDRESS = /\d{3}|\d.*\b(HWY|HIGHWAY|ROAD|RD|STREET|ST|AVE)\b|\bBOX\b|WWW|\.COM|@/i;
 const NOT_A_NAME =
-  /^(ORIGINAL|DUPLICATE|REPRINT|.*COPY|.*NEGOTIABLE.*|THANKYOU.*|.*TICKET|.*CERTIFICATE|.*RECEIPT|INBOUND|OUTBOUND)$/;
+  /^(ORIGINAL|DUPLICATE|REPRINT|.*COPY|.*NEGOTIABLE.*|THANKYOU.*|.*TICKET|.*CERTIFICATE.*|.*RECEIPT|.*RECORD|.*REPORT|.*SLIP|INBOUND|OUTBOUND)$/;
+const SLOGAN = /[-*.,].*[-*.,].*[-*.,]| - .* - |, ?[A-Z]{2}$|SINCE|DIVISION|DEALERS|SERVING|HOUSES/i;
+const STARTS_WITH_TRADE =
+  /^(grain|co-?op|bean|feed|farmers? elev|renewable|river term|elevator|ag |inc|llc|ethanol|company)/i;
 
 function placeOf(line: Line): Place {
   const { left, right, height } = line.strip;
   return { line, left, right, height, y: middleAt(line.strip, (left + right) / 2) };
 }
 
-/** Whether a line is a label, or starts with one. "Grain Growers Co-op" is made of labels and is none. */
-function isLabelLine(page: Page, line: Line): boolean {
-  const text = textOf(line.glyphs);
-  const labels = page.tokensIn(line).filter((token) => token.type === 'label');
-  const leading = labels.find((label) => label === page.tokensIn(line)[0]);
-  const isMostlyLabels = labels.reduce((sum, label) => sum + label.text.length, 0) >= 0.7 * text.length;
-  if (leading?.colon) return true;
-  if (isTradeName(text)) return isMostlyLabels && labels.some(({ kind }) => kind === 'title');
-  return isMostlyLabels || leading?.kind === 'person' || leading?.kind === 'title';
+function isCropName(text: string): boolean {
+  const named = text.length < 24 && !isTradeName(text) ? cropNamed(text.toUpperCase()) : undefined;
+  return !!named?.alone && named.likeness === 1;
 }
 
-/** Whether a line names the crop, the farmer or the driver. */
-function isValueLine(page: Page, line: Line): boolean {
-  const isTrade = (each: Line): boolean => isTradeName(textOf(each.glyphs));
-  if (!isTrade(line) && page.tokensIn(line).some((token) => token.type === 'words' && isCropName(token)))
-    return true;
-  const labels = page.pairs
-    .filter(({ value, chance }) => value.line === line && chance > 0.6)
-    .map(({ label }) => label);
-  return labels.some(
-    (label) =>
-      label.kind === 'person' || (label.kind === 'crop' && label.line !== line && !isTrade(label.line)),
+function couldBeName({ glyphs }: Line): boolean {
+  const text = textOf(glyphs);
+  return (
+    lettersOf(text).length >= 2 &&
+    text.length < 60 &&
+    !ADDRESS.test(text) &&
+    !NOT_A_NAME.test(lettersOf(text)) &&
+    !isCropName(text)
   );
 }
 
-function couldBeName(page: Page, line: Line): boolean {
-  const text = textOf(line.glyphs);
-  const isWords = lettersOf(text).length >= 2 && !ADDRESS.test(text) && !NOT_A_NAME.test(lettersOf(text));
-  return isWords && !isLabelLine(page, line) && !isValueLine(page, line);
+/** A firm's name at the start of a line that runs on into its address or the ticket's number. */
+function leadingName(place: Place): Place[] {
+  const { strip, glyphs } = place.line;
+  const end = textOf(glyphs).search(/ ?[-|*,] ?(?=\d|P\.? ?O\b)|\d|P\.? ?O\.? ?BOX|(SCALE ?)?TICKET/i);
+  const line = { strip, glyphs: glyphs.slice(0, Math.max(0, end)) };
+  return end > 7 && couldBeName(line) && isTradeName(textOf(line.glyphs))
+    ? [{ ...place, line, right: glyphs[end]!.x }]
+    : [];
 }
 
-/** The line with the rest of its name: pieces beside it, and a second line in the same large type. */
-function wholeName(first: Place, others: Place[], usualHeight: number): Place[] {
-  const parts = [first];
-  const continues = (part: Place, other: Place): boolean => {
-    const [rows, gap] = [
-      Math.abs(other.y - part.y) / part.height,
-      Math.max(other.left - part.right, part.left - other.right) / part.height,
-    ];
-    const ratio = Math.min(part.height, other.height) / Math.max(part.height, other.height);
-    if (rows < 0.5) return gap < 0.9 && ratio > 0.65;
-    const [upper, lower] = other.y < part.y ? [other, part] : [part, other];
-    const [upperText, lowerText] = [textOf(upper.line.glyphs), textOf(lower.line.glyphs).trim()];
-    const isTown = /, ?[A-Z]{2}$/.test(lowerText);
-    // "Kettle Creek" wants a second line; "Kettle Creek Grain" takes one only in the same large type.
-    const inLargeType = upper.height > 1.2 * usualHeight ? 0.88 : 1;
-    const leastRatio = isTradeName(upperText) ? inLargeType : isTradeName(lowerText) ? 0.68 : 0.88;
-    return rows < 1.6 && gap < 0 && !isTown && ratio > leastRatio;
-  };
-  for (const part of parts)
-    parts.push(...others.filter((other) => !parts.includes(other) && continues(part, other)));
-  return parts.sort((a, b) => (Math.abs(a.y - b.y) < 0.5 * a.height ? a.left - b.left : a.y - b.y));
+/** The piece that may carry a name on: the next in its row, or else the line under it. */
+function continuation(part: Place, others: Place[]): Place | undefined {
+  const rows = (other: Place): number => (other.y - part.y) / part.height;
+  const alike = others.filter(
+    (other) =>
+      other !== part && Math.min(part.height, other.height) > 0.6 * Math.max(part.height, other.height),
+  );
+  return (
+    alike.find(
+      (other) =>
+        Math.abs(rows(other)) < 0.5 &&
+        other.right > part.right &&
+        other.left > part.left &&
+        other.left - part.right < part.height,
+    ) ??
+    alike.find(
+      (other) =>
+        rows(other) >= 0.5 && rows(other) < 2.1 && other.left < part.right && part.left < other.right,
+    )
+  );
 }
 
 function joined(parts: Place[]): string {
@@ -85,51 +83,99 @@ function joined(parts: Place[]): string {
     .join(' ');
 }
 
-/** The name at the head of the ticket: large, high, and with a word of the trade in it. */
-export function letterhead(page: Page): Finding<string> | null {
-  const places = page.lines.filter((line) => couldBeName(page, line)).map(placeOf);
-  const usualHeight = median(page.lines.map((line) => line.strip.height));
-  const worth = (place: Place): number => {
-    const text = textOf(place.line.glyphs);
-    const above = page.lines.filter((line) => placeOf(line).y < place.y - 0.7 * place.height).length;
-    return (
-      Math.min(2, place.height / usualHeight) +
-      Number(isTradeName(text)) +
-      1.5 / (1 + above / 2) -
-      (lettersOf(text).length < 4 ? 0.6 : 0) -
-      (text.length > 45 ? 1 : 0)
-    );
-  };
-  const best = bestOf(places, worth);
-  if (!best || worth(best) < 1.9) return null;
-  const parts = wholeName(best, places, usualHeight);
-  const lead = worth(best) - Math.max(0, ...places.filter((place) => !parts.includes(place)).map(worth));
-  const name = tidyName(joined(parts));
-  const last = parts.at(-1)!;
-  const beside = page.lines.map(placeOf).filter((other) => !parts.some((part) => part.line === other.line));
-  const isAddressed = beside.some(
-    ({ line, y }) => y > last.y && y < last.y + 2.5 * last.height && ADDRESS.test(textOf(line.glyphs)),
-  );
-  // Something else in the name's row, and close, may be a part of it that was misread.
-  const isCrowded = beside.some(
-    (other) =>
-      Math.abs(other.y - best.y) < 0.5 * best.height &&
-      Math.max(other.left - best.right, best.left - other.right) < best.height,
-  );
-  const startsWithTrade =
-    /^(grain|co-?op|bean|feed|farmers? elev|renewable|river term|elevator|ag |inc|llc)/i.test(name) &&
-    name.split(' ').length <= 3;
-  const isPlain =
-    worth(best) + 0.5 * Number(isAddressed) >= 2.7 &&
-    lead >= 0.4 &&
-    !isCrowded &&
-    !startsWithTrade &&
-    !/[,&-]\s*$/.test(joined(parts));
-  const chance = !isPlain ? 0.6 : parts.length > 1 || !isTradeName(name) ? 0.88 : 0.99;
-  const sure = sureOf(parts.flatMap((part) => part.line.glyphs));
+function cluesOf(evidence: Evidence, parts: Place[], name: string, all: Place[]): Clues {
+  const { page } = evidence;
+  const [first, last] = [parts[0]!, parts.at(-1)!];
+  const tokens = parts.flatMap(({ line }) => page.tokensIn(line));
+  const labels = tokens.filter((token) => token.type === 'label');
+  const others = all.filter((other) => !parts.some(({ line }) => line.strip === other.line.strip));
+  const rowsBelow = (other: Place): number => (other.y - last.y) / last.height;
+  const isUnder = (other: Place): boolean =>
+    rowsBelow(other) > 0.4 && other.left < last.right && last.left < other.right;
+  const address = others.find((other) => isUnder(other) && ADDRESS.test(textOf(other.line.glyphs)));
+  const named = (kind: 'person' | 'buyer' | 'crop'): number =>
+    Math.max(0, ...tokens.map((token) => page.chance(token, kind)));
+  const heights = parts.map(({ height }) => height);
   return {
-    value: name,
-    confidence: chance * (isAllKnownWords(name) ? Math.max(0.95, sure) : 0.93 * sure ** 1.5),
-    places: parts,
+    ...evidence.position(first),
+    'label person': named('person'),
+    'label buyer': named('buyer'),
+    'label crop': named('crop'),
+    ...facts(
+      band('parts', parts.length, [2, 3]),
+      parts.length > 1 && band('size of parts', Math.min(...heights) / Math.max(...heights), [0.75, 0.88]),
+      band('lines above', others.filter(({ y }) => y < first.y - 0.7 * first.height).length, [1, 2, 4, 8]),
+      band('taller lines', others.filter(({ height }) => height > 1.05 * first.height).length, [1, 2, 5]),
+      band('letters', lettersOf(name).length, [4, 8, 13, 32]),
+      band('of labels', total(labels, ({ text }) => text.length) / name.length, [0.01, 0.4, 0.8]),
+      band('sure', sureOf(parts.flatMap(({ line }) => line.glyphs)), [0.5, 0.8]),
+      address ? band('rows to address', rowsBelow(address), [1.5, 2.6, 4]) : 'no address',
+      tokens[0]?.type === 'label' && `starts with ${tokens[0].kind}`,
+      labels.some(({ colon }) => colon) && 'colon',
+      !page.lines.includes(first.line) && 'start of its line',
+      tokens.some(({ type }) => type === 'figure') && 'figure',
+      isTradeName(name) && 'trade word',
+      isTradeName(name.split(' ').at(-1)!) && 'ends with trade word',
+      parts.slice(0, -1).some(({ line }) => isTradeName(textOf(line.glyphs))) && 'trade word in first part',
+      STARTS_WITH_TRADE.test(name) && 'starts with trade word',
+      /\bFARMS?\b|TRUST|TRUCKING/i.test(name) && 'like a farm',
+      /[,&-]\s*$/.test(joined(parts)) && 'unfinished',
+      SLOGAN.test(joined(parts)) && 'like a slogan',
+      // Something else in the name's row, and close, may be a part of it that was misread.
+      others.some(
+        (other) =>
+          Math.abs(other.y - first.y) < 0.5 * first.height &&
+          Math.max(other.left - last.right, first.left - other.right) < first.height,
+      ) && 'crowded',
+    ),
   };
+}
+
+/** How two pieces stand to each other, and what one of them says. */
+function likeness(name: string, first: Place, second: Place, told: Place): Clues {
+  const rows = (second.y - first.y) / first.height;
+  const text = textOf(told.line.glyphs);
+  return facts(
+    band(`${name} rows`, rows, [0.5, 1.3, 1.7]),
+    band(`${name} size`, second.height / first.height, [0.75, 0.88, 1.14, 1.33]),
+    isTradeName(text) && `${name} trade word`,
+    lettersOf(text).length < 4 && `${name} initials`,
+    SLOGAN.test(text) && `${name} slogan`,
+  );
+}
+
+/** A known word was read right, however faintly. Only the others' letters are in doubt. */
+function clarityOf(name: string, parts: Place[]): number {
+  const letters = parts.flatMap(({ line }) => line.glyphs).filter(({ char }) => /\w/.test(char));
+  let done = 0;
+  const doubtful = name.split(' ').flatMap((word) => {
+    const glyphs = letters.slice(done, (done += word.replace(/\W/g, '').length));
+    return isAllKnownWords(word) ? [] : glyphs;
+  });
+  return doubtful.length > 0 ? CLARITY.unknownName * sureOf(doubtful) : 1;
+}
+
+/** Each line that could be a firm's name: by itself, and with the lines that may continue it. */
+export function names(evidence: Evidence): Candidate<string>[] {
+  const all = evidence.page.lines.map(placeOf);
+  const places = all.flatMap((place) => (couldBeName(place.line) ? [place] : leadingName(place)));
+  const isPromising = (place: Place, at: number): boolean =>
+    at < 8 || place.height > 1.15 * evidence.usualHeight || isTradeName(textOf(place.line.glyphs));
+  const nextOf = new Map(places.filter(isPromising).map((place) => [place, continuation(place, places)]));
+  return [...nextOf].flatMap(([first, second]) => {
+    const third = second && continuation(second, places);
+    const chain = [first, second, third].filter((part) => part !== undefined);
+    const before = [...nextOf].find(([, next]) => next === first)?.[0];
+    return chain.map((_, at) => {
+      const parts = chain.slice(0, at + 1);
+      const value = tidyName(joined(parts));
+      const clues = {
+        ...cluesOf(evidence, parts, value, all),
+        ...(at > 0 && likeness('joins', parts[at - 1]!, parts[at]!, parts[at]!)),
+        ...(chain[at + 1] && likeness('leaves after', parts[at]!, chain[at + 1]!, chain[at + 1]!)),
+        ...(before && likeness('leaves before', before, first, before)),
+      };
+      return { value, clues, sure: clarityOf(value, parts), places: parts };
+    });
+  });
 }

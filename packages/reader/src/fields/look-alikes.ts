@@ -17,8 +17,17 @@ export function settleLookAlikes(text: string): string {
   return (
     text
       .replace(/(?<=\d)l(?![a-z])|(?<![a-z])l(?=[\d.]\d)/gi, (char) => (char === 'l' ? '1' : char))
+      .replace(/(?<=^\W*\d+)b(?=[\d.])/, '6')
+      // By hand, a crossed 7 is read as a plus, and a slanting 1 as a stroke. 11+19 is a time, and 07/2926 a date.
+      .replace(/(?<=^\d+)\+(?=\d+$)/, (plus) => (/^[012]?\d\+[0-5]\d$/.test(text) ? plus : '7'))
+      .replace(/(?<=^\d+)\/(?=\d+$)/, (stroke) =>
+        text.length < 5 || /^[01]?\d\/|\/(20)?[23]\d$/.test(text) ? stroke : '1',
+      )
+      .replace(/(?<=\d)q|(?<![a-z])q(?=\d)/g, '9')
+      .replace(/(?<=\d ?)[1I](?=bs?(?![a-z\d]))/g, 'l')
       .toUpperCase()
       .replace(/[}\]!|](?=[\d/-])(?<=[\d/-].)|(?<=\d[/.-]?)[}!]|(?<=\d)V(?=\/)/g, '1')
+      .replace(/\bJU1(?=[-/ Y])/g, 'JUL')
       .replace(/\bH2[O0](?!\d)/g, 'HZO')
       .replace(/\bGR[O0][S5]{2}/g, 'GROSS')
       // Pounds, as 1b, Ibs, L85 or 16s.

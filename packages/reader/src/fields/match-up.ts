@@ -1,7 +1,7 @@
 import type { Side } from './placement';
 import type { Figure, Label, Token, Words } from './tokens';
 
-export interface Candidate {
+interface Link {
   label: Label;
   value: Figure | Words;
   side: Side;
@@ -9,7 +9,7 @@ export interface Candidate {
 }
 
 /** That a value belongs to a label, and how likely that is given every other pair. */
-export interface Pair extends Candidate {
+export interface Pair extends Link {
   chance: number;
 }
 
@@ -19,7 +19,7 @@ const ROUNDS = 15;
  * A label has one value and a value one label. Belief propagation over that rule (Williams and Lau, 2014)
  * turns each pair's odds into its chance, so a row that could be read two ways comes out doubtful.
  */
-function weigh(candidates: Candidate[]): Pair[] {
+function weigh(candidates: Link[]): Pair[] {
   const totals = new Map<Token, { sum: number }>();
   const totalOf = (token: Token): { sum: number } =>
     totals.get(token) ?? totals.set(token, { sum: 1 }).get(token)!;
@@ -50,9 +50,9 @@ function areNeighbours(label: Label, other: Label): boolean {
 }
 
 /** Labels in a row or a column keep their values on the same side, so each pair is weighed again by its neighbours'. */
-export function matchUp(candidates: Candidate[]): Pair[] {
+export function matchUp(candidates: Link[]): Pair[] {
   const first = weigh(candidates).filter((pair) => pair.chance > 0.05);
-  const fashion = ({ label, side }: Candidate): number => {
+  const fashion = ({ label, side }: Link): number => {
     const near = first.filter((pair) => areNeighbours(label, pair.label));
     const total = (pairs: Pair[]): number => pairs.reduce((sum, pair) => sum + pair.chance, 0);
     const [same, all] = [total(near.filter((pair) => pair.side === side)), total(near)];

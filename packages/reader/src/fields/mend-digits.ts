@@ -1,24 +1,38 @@
+import { bestOf } from './finding';
 import type { Figure } from './tokens';
 
 /** What each digit, as read, most often really is. A slashed or dotted zero is the great offender. */
 const REALLY = ['869', '74', '73', '859', '19', '63', '058', '12', '0369', '083'];
-const PATHS_KEPT = 200;
+const PATHS_KEPT = 30;
+/** Times the odds, for a net that the printed bushels agree with. */
+const BORNE_OUT = 200;
 /** The odds of what digit-by-digit mending cannot see: a digit lost, a wrong figure, a true misprint. */
 const UNEXPLAINED = 2e-5;
 
-/** For each place, from the units up, the odds of each digit. */
-function digitOdds(figure: Figure): number[][] {
-  const glyphs = figure.line.glyphs.slice(figure.start, figure.end);
-  const read = [...figure.text].flatMap((char, at) =>
-    /\d/.test(char) ? [{ digit: Number(char), sure: glyphs[at]!.sure }] : [],
+/** The first `length` digits of a figure. */
+interface Digits {
+  figure: Figure;
+  length: number;
+}
+
+export function digitsRead({ line, start, text }: Figure): { digit: number; sure: number }[] {
+  return [...text].flatMap((char, at) =>
+    /\d/.test(char) ? [{ digit: Number(char), sure: line.glyphs[start + at]!.sure }] : [],
   );
-  return read.reverse().map(({ digit, sure }) => {
-    const doubt = Math.min(0.7, 1.01 - sure);
-    return Array.from({ length: 10 }, (_, other) => {
-      const rank = REALLY[digit]!.indexOf(String(other));
-      return other === digit ? 1 - doubt : doubt * (rank === 0 ? 0.5 : rank > 0 ? 0.12 : 0.025);
+}
+
+/** For each place, from the units up, the odds of each digit. */
+function digitOdds({ figure, length }: Digits): number[][] {
+  return digitsRead(figure)
+    .slice(0, length)
+    .reverse()
+    .map(({ digit, sure }) => {
+      const doubt = Math.min(0.7, 1.01 - sure);
+      return Array.from({ length: 10 }, (_, other) => {
+        const rank = REALLY[digit]!.indexOf(String(other));
+        return other === digit ? 1 - doubt : doubt * (rank === 0 ? 0.5 : rank > 0 ? 0.12 : 0.025);
+      });
     });
-  });
 }
 
 /** Scales step by 20 lb or by 10, so a weight nearly always ends in 0, and most often after an even digit. */
@@ -32,9 +46,9 @@ function stepOdds(place: number, digit: number): number {
  * the sum as on paper, from the units up, keeping the best paths.
  */
 export function mendDigits(
-  figures: Figure[],
+  figures: Digits[],
   checksNet: (net: number) => boolean,
-): { value: number; confidence: number }[] | null {
+): { tare: number; net: number } | null {
   const [gross, tare, net] = figures.map(digitOdds) as [number[][], number[][], number[][]];
   if (gross.length > 6 || gross.length < Math.max(tare.length, net.length)) return null;
   let paths = [{ tare: 0, net: 0, odds: 1 }];
@@ -55,19 +69,8 @@ export function mendDigits(
     paths = next.sort((a, b) => b.odds - a.odds).slice(0, PATHS_KEPT);
     if (paths.length === 0) return null;
   }
-  const sums = paths
-    .filter((path) => path.tare > 0 && path.net > 0 && path.tare + path.net < 10 ** gross.length)
-    .map((path) => ({
-      values: [path.tare + path.net, path.tare, path.net],
-      odds: path.odds * (checksNet(path.net) ? 200 : 1),
-    }))
-    .sort((a, b) => b.odds - a.odds);
-  const [best] = sums;
-  if (!best || best.odds < UNEXPLAINED) return null;
-  const total = (some: typeof sums): number => some.reduce((sum, { odds }) => sum + odds, 0);
-  return best.values.map((value, role) => ({
-    value,
-    confidence:
-      (0.98 * total(sums.filter(({ values }) => values[role] === value))) / (total(sums) + 10 * UNEXPLAINED),
-  }));
+  const sums = paths.filter(
+    (path) => path.tare > 0 && path.net > 0 && path.tare + path.net < 10 ** gross.length,
+  );
+  return bestOf(sums, (path) => path.odds * (checksNet(path.net) ? BORNE_OUT : 1) - UNEXPLAINED);
 }

@@ -1,10 +1,17 @@
-import { parseDay } from './dates';
+import { readDay } from './dates';
 import { asBushels, asGrade, asWeight, fitAsSerial } from './figures';
+import { total } from './finding';
+import { joinHeadings } from './join-headings';
 import type { LabelKind } from './labels';
 import type { Line } from './line';
 import { matchUp, type Pair } from './match-up';
-import { placement, rowDrop } from './placement';
+import { placement } from './placement';
+import { Rows } from './rows';
 import { tokensOf, type Figure, type Label, type Token, type Words } from './tokens';
+import { FIT } from './tuning';
+
+/** Lines are read many times over as more of a page comes in, and split only once. */
+const TOKENS = new WeakMap<Line, Token[]>();
 
 /** A ticket's print, with its values matched to their labels. */
 export class Page {
@@ -12,52 +19,36 @@ export class Page {
   readonly labels: Label[];
   readonly figures: Figure[];
   readonly words: Words[];
+  readonly rows: Rows;
   readonly pairs: Pair[];
 
-  private readonly tokensByLine = new Map<Line, Token[]>();
-
-  /** Lines that an `earlier` page had are not split again. */
-  constructor(
-    readonly lines: readonly Line[],
-    earlier?: Page,
-  ) {
-    this.tokens = lines.flatMap((line) => earlier?.tokensByLine.get(line) ?? tokensOf(line));
-    for (const token of this.tokens) this.tokensByLine.set(token.line, [...this.tokensIn(token.line), token]);
+  constructor(readonly lines: readonly Line[]) {
+    this.tokens = joinHeadings(lines.flatMap((line) => this.tokensIn(line)));
     this.labels = this.tokens.filter((token) => token.type === 'label');
     this.figures = this.tokens.filter((token) => token.type === 'figure');
     this.words = this.tokens.filter((token) => token.type === 'words');
-    const drop = rowDrop(lines);
-    const candidates = this.labels.flatMap((label) =>
-      [...this.figures, ...this.words].flatMap((value) => {
-        const fit = fitOf(label.kind, value);
+    this.rows = new Rows(lines, this.labels, this.figures);
+    const values = [...this.figures, ...this.words];
+    const links = this.labels.flatMap((label) =>
+      values.flatMap((value) => {
+        const isNear = Math.abs(value.y - label.y) < 7 * Math.max(label.height, value.height);
+        const fit = isNear ? fitOf(label.kind, value) * label.likeness ** 3 : 0;
         if (fit === 0) return [];
-        const { side, odds } = placement(label, value, this.tokens, drop);
-        const likeness = fit * label.likeness ** 3;
-        return odds * likeness > 0.01 ? [{ label, value, side, odds: odds * likeness }] : [];
+        const { side, odds } = placement(label, value, this.tokens, this.rows);
+        return odds * fit > 0.01 ? [{ label, value, side, odds: odds * fit }] : [];
       }),
     );
-    this.pairs = matchUp(candidates).map((pair) =>
-      pair.label.ambiguous ? { ...pair, chance: 0.65 * pair.chance } : pair,
-    );
+    this.pairs = matchUp(links);
   }
 
   tokensIn(line: Line): Token[] {
-    return this.tokensByLine.get(line) ?? [];
+    return TOKENS.get(line) ?? TOKENS.set(line, tokensOf(line)).get(line)!;
   }
 
   /** The chance that a value has a label of one of these kinds. */
   chance(value: Token, ...kinds: LabelKind[]): number {
-    return this.pairs.reduce(
-      (sum, pair) => (pair.value === value && kinds.includes(pair.label.kind) ? sum + pair.chance : sum),
-      0,
-    );
-  }
-
-  /** The chance that it has a label of any other kind. */
-  chanceOfOther(value: Token, ...kinds: LabelKind[]): number {
-    return this.pairs.reduce(
-      (sum, pair) => (pair.value === value && !kinds.includes(pair.label.kind) ? sum + pair.chance : sum),
-      0,
+    return total(this.pairs, (pair) =>
+      pair.value === value && kinds.includes(pair.label.kind) ? pair.chance : 0,
     );
   }
 
@@ -69,55 +60,65 @@ export class Page {
 /** How well a value suits a kind of label, from 0 to 1. */
 function fitOf(kind: LabelKind, value: Figure | Words): number {
   if (kind === 'crop' || kind === 'person' || kind === 'buyer')
-    return value.type === 'words' ? 1 : kind === 'person' ? 0.1 * fitAsSerial(value) : 0;
-  if (value.type === 'words') return kind === 'otherNumber' || kind === 'contractNo' ? 0.1 : 0;
-  const stray = value.form === 'number' && value.text.length > 1 ? 0.02 : 0;
+    return value.type === 'words' ? 1 : kind === 'person' ? FIT.unlikely * fitAsSerial(value) : 0;
+  if (value.type === 'words') return kind === 'otherNumber' || kind === 'contractNo' ? FIT.unlikely : 0;
+  const isNumber = value.form === 'number';
+  const stray = isNumber && value.text.length > 1 ? FIT.stray : 0;
   switch (kind) {
     case 'ticketNo':
     case 'contractNo':
     case 'number':
       return fitAsSerial(value);
     case 'title':
-      return 0.05 * fitAsSerial(value);
+      return FIT.serialByTitle * fitAsSerial(value);
     case 'date':
     case 'otherDate':
-      return value.form === 'date'
-        ? parseDay(value.text)
-          ? 2
-          : 0.5
-        : value.text.length > 3
-          ? 3 * stray
-          : stray;
+      if (value.form === 'date') return readDay(value.text) ? FIT.date : FIT.impossibleDate;
+      return value.text.length > 3 ? 3 * stray : stray;
+    case 'time':
+      return value.form === 'time' ? 1 : value.form === 'date' ? FIT.loose : stray;
     case 'gross':
     case 'net':
       return Math.max(
         asWeight(value)?.fit ?? stray,
-        0.5 * (asBushels(value)?.fit ?? 0) * Number(value.text.length > 4),
+        FIT.bushelsForWeight * (asBushels(value)?.fit ?? 0) * Number(value.text.length > 4),
       );
     case 'tare':
     case 'weighing':
+    case 'payWeight':
       return asWeight(value)?.fit ?? stray;
+    case 'axle':
+    case 'lostWeight':
+      return asWeight(value)?.fit ?? (isNumber ? FIT.loose : 0);
     case 'grossBushels':
     case 'shrink':
     case 'netBushels':
       return asBushels(value)?.fit ?? stray;
     case 'bushels':
-      return 0.3 * (asBushels(value)?.fit ?? 0);
+      return FIT.loose * (asBushels(value)?.fit ?? 0);
     case 'moisture':
     case 'testWeight':
     case 'dockage':
     case 'foreignMaterial':
       return asGrade(value, kind)?.fit ?? stray;
     case 'otherGrade':
-      return value.form === 'number' && value.text.length <= 5
-        ? (asGrade(value, 'foreignMaterial')?.fit ?? 0.3)
-        : 0;
+      return isNumber && value.text.length <= 5 ? (asGrade(value, 'foreignMaterial')?.fit ?? FIT.loose) : 0;
     case 'otherNumber':
-      return value.form === 'date' || value.unit === '%' || value.unit === 'lb'
-        ? 0
-        : /^\d+\.\d\d?$/.test(value.text)
-          ? 0.2
-          : 1;
+      if (value.form === 'date' || value.unit) return 0;
+      return /^\d+\.\d\d?$/.test(value.text) || value.form === 'time' ? FIT.unlikely : 1;
+    case 'tons':
+    case 'share':
+      return isNumber && /\.|^\d\d$/.test(value.text) ? FIT.loose : 0;
+    case 'money':
+      return value.unit === '$' ? 1 : isNumber && /\.\d\d/.test(value.text) ? FIT.loose : 0;
+    case 'running':
+    case 'earlier':
+      return isNumber ? 2 * FIT.loose : 0;
+    // These head whole columns, whose figures have labels of their own.
+    case 'limit':
+    case 'found':
+    case 'pounds':
+    case 'kilos':
     case 'filler':
       return 0;
   }

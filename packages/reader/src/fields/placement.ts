@@ -1,60 +1,40 @@
-import type { Line } from './line';
+import { isUnitLabel } from './labels';
+import { middle, type Rows } from './rows';
 import type { Label, Place, Token } from './tokens';
+import { PASSES, PLACEMENT, SIDE_ODDS } from './tuning';
 
-/** How far the paper's rows drop between two places, judged by the slope of the print near by. */
-export type Drop = (from: Place, to: Place) => number;
-
-export function middle({ left, right }: Place): number {
-  return (left + right) / 2;
-}
-
-export function rowDrop(lines: readonly Line[]): Drop {
-  const pieces = lines.flatMap(({ strip: { left, right, spine } }) => {
-    const step = (right - left) / (spine.length - 1);
-    // A short line's spine is level for want of knowing better.
-    if (spine[0] === spine[1]) return [];
-    return spine
-      .slice(1)
-      .map((y, at) => ({ x: left + (at + 0.5) * step, y, slope: (y - spine[at]!) / step, step }));
-  });
-  const slopeAt = (x: number, y: number, reach: number): number => {
-    let [sum, weights] = [0, 0.3 * reach];
-    for (const piece of pieces) {
-      const weight = piece.step / (1 + ((piece.x - x) ** 2 + (piece.y - y) ** 2 / 4) / reach ** 2) ** 2;
-      sum += weight * piece.slope;
-      weights += weight;
-    }
-    return sum / weights;
-  };
-  return (from, to) => {
-    const run = middle(to) - middle(from);
-    const slopes = [1 / 6, 3 / 6, 5 / 6].map((share) =>
-      slopeAt(middle(from) + share * run, from.y, 4 * from.height),
-    );
-    return (run * (slopes[0]! + slopes[1]! + slopes[2]!)) / 3;
-  };
-}
+const NEGLIGIBLE = 1e-4;
 
 /** What a token lets through when it stands between a label and a value. */
 function passes(token: Token): number {
-  if (token.type === 'label') return token.kind === 'filler' ? 1 : token.kind === 'number' ? 0.5 : 0.002;
-  if (token.type === 'words') return token.text.length <= 2 ? 0.4 : 0.01;
+  if (token.type === 'label')
+    return isUnitLabel(token.kind) ? 1 : token.kind === 'number' ? PASSES.numberSign : PASSES.label;
+  if (token.type === 'words') return token.text.length <= 2 ? PASSES.letters : PASSES.words;
   // The grade before a crop's name: #2 Yellow Corn.
-  if (/^0?[1-3]$/.test(token.text) && token.end < token.line.glyphs.length - 2) return 0.8;
-  return token.form === 'time' || token.form === 'date' ? 0.6 : token.text.length === 1 ? 0.1 : 0.02;
+  if (/^0?[1-3]$/.test(token.text) && token.end < token.line.glyphs.length - 2) return PASSES.gradeOfCrop;
+  if (token.form === 'time' || token.form === 'date') return PASSES.clock;
+  return token.text.length === 1 ? PASSES.digit : PASSES.figure;
 }
 
-function alongRow(first: Token, second: Token, tokens: readonly Token[], drop: Drop): number {
+/** How nearly level two lines of print are, from 0 to 1. */
+function levelness(first: Token, second: Token, gap: number, rows: Rows): number {
+  const spread = PLACEMENT.wander + PLACEMENT.drift * Math.max(0, gap);
+  const below = rows.below(first, second);
+  const at = (slip: number): number => Math.exp(-(((below - slip) / spread) ** 2) / 2);
+  return first.type === 'label' ? Math.max(at(rows.slip), PLACEMENT.notSlipped * at(0)) : at(0);
+}
+
+function alongRow(first: Token, second: Token, tokens: readonly Token[], rows: Rows): number {
   const height = (first.height + second.height) / 2;
-  const gap = second.left - first.right;
+  const gap = (second.left - first.right) / height;
   const sameLine = first.line === second.line;
-  if (sameLine ? second.start < first.start : gap < -0.6 * height) return 0;
-  if (Math.abs(second.y - first.y) > 1.2 * height + 0.1 * gap) return 0;
-  const miss = sameLine
-    ? 0
-    : (second.y - first.y - drop(first, second)) / (0.3 * height + 0.018 * Math.max(0, gap));
-  let odds = Math.exp(-(miss ** 2) / 2) * (sameLine ? 3 : gap < 3 * height ? 1.5 : 1);
+  if (sameLine ? second.start < first.start : gap < -0.6) return 0;
+  if (Math.abs(second.y - first.y) / height > 1.4 + 0.1 * gap) return 0;
+  let odds = sameLine
+    ? PLACEMENT.sameLine
+    : levelness(first, second, gap, rows) * (gap < 3 ? PLACEMENT.close : 1);
   for (const token of tokens) {
+    if (odds < NEGLIGIBLE) return 0;
     const share = (middle(token) - middle(first)) / (middle(second) - middle(first));
     if (share <= 0 || share >= 1 || token === first || token === second) continue;
     const clear = middle(token) > first.right && middle(token) < second.left;
@@ -64,28 +44,34 @@ function alongRow(first: Token, second: Token, tokens: readonly Token[], drop: D
   return odds;
 }
 
-function downColumn(upper: Token, lower: Token, tokens: readonly Token[], drop: Drop): number {
+function downColumn(upper: Token, lower: Token, tokens: readonly Token[], rows: Rows): number {
   const height = (upper.height + lower.height) / 2;
   if (upper.line === lower.line || lower.y < upper.y || lower.y - upper.y > 6 * height) return 0;
   const apart = Math.max(lower.left - upper.right, upper.left - lower.right) / height;
   if (apart > 20) return 0;
-  const rows = (lower.y - upper.y - drop(upper, lower)) / height;
-  if (rows < 0.45) return 0;
+  const down = rows.below(upper, lower);
+  if (down < 0.45) return 0;
   const offsets = [lower.left - upper.left, middle(lower) - middle(upper), lower.right - upper.right];
   const offset = Math.min(...offsets.map(Math.abs)) / height;
   // In a form's box the label is at the top left, and the value anywhere below.
   const inBox =
-    lower.left > upper.left && upper.type === 'label' ? 0.3 * Math.exp(-Math.max(0, apart) / 10) : 0;
-  const aligned = Math.max(Math.exp(-(offset ** 2) / 1.5) * (apart > 0 ? 0.2 : 1), apart < 0 ? 0.35 : inBox);
-  let odds = aligned * Math.exp(-0.5 * Math.max(0, rows - 1.5) ** 2 - 0.3 * Math.max(0, rows - 1));
+    lower.left > upper.left && upper.type === 'label'
+      ? PLACEMENT.inBox * Math.exp(-Math.max(0, apart) / 10)
+      : 0;
+  const aligned = Math.max(
+    Math.exp(-(offset ** 2) / 1.5) * (apart > 0 ? 0.2 : 1),
+    apart < 0 ? PLACEMENT.overlapping : inBox,
+  );
+  let odds = aligned * Math.exp(-0.5 * Math.max(0, down - 1.5) ** 2 - 0.3 * Math.max(0, down - 1));
   for (const token of tokens) {
+    if (odds < NEGLIGIBLE) return 0;
     if (token === upper || token === lower) continue;
     const between = token.y > upper.y + 0.5 * height && token.y < lower.y - 0.5 * height;
     const overlaps =
       token.left < Math.min(upper.right, lower.right) && token.right > Math.max(upper.left, lower.left);
-    if (between && overlaps)
-      odds *= passes(token) * (token.type === 'label' && token.kind === 'filler' ? 2 : 1);
-    else if (apart > 0 && standsBetween(token, upper, lower, height)) odds *= 0.05;
+    // A heading's second line puts its value a row lower, which is no mark against it.
+    if (between && overlaps) odds *= passes(token) === 1 ? 2 : passes(token);
+    else if (apart > 0 && standsBetween(token, upper, lower, height)) odds *= PASSES.nearerNeighbour;
   }
   return odds;
 }
@@ -99,24 +85,23 @@ function standsBetween(token: Token, upper: Token, lower: Token, height: number)
   );
 }
 
-export const SIDES = ['right', 'under', 'left', 'over'] as const;
-export type Side = (typeof SIDES)[number];
+export type Side = keyof typeof SIDE_ODDS;
 
 /** The odds, by place alone, that `value` belongs to `label`: right of it, under it, or more rarely before or over it. */
 export function placement(
   label: Label,
   value: Token,
   tokens: readonly Token[],
-  drop: Drop,
+  rows: Rows,
 ): { side: Side; odds: number } {
-  const leadsRight = label.colon ? 0.3 : 1;
   const isUnder = value.y > label.y;
-  const odds = [
-    100 * alongRow(label, value, tokens, drop),
-    isUnder ? 70 * leadsRight * downColumn(label, value, tokens, drop) : 0,
-    label.colon ? 0 : 5 * alongRow(value, label, tokens, drop),
-    isUnder ? 0 : 12 * leadsRight * downColumn(value, label, tokens, drop),
+  const inColumn = isUnder ? downColumn(label, value, tokens, rows) : downColumn(value, label, tokens, rows);
+  const sides: [Side, number][] = [
+    ['right', alongRow(label, value, tokens, rows)],
+    [isUnder ? 'under' : 'over', inColumn * (label.colon ? PLACEMENT.pastColon : 1)],
+    ['left', label.colon ? 0 : alongRow(value, label, tokens, rows)],
   ];
-  const most = Math.max(...odds);
-  return { side: SIDES[odds.indexOf(most)]!, odds: most };
+  return sides
+    .map(([side, odds]) => ({ side, odds: odds * SIDE_ODDS[side] }))
+    .reduce((best, each) => (each.odds > best.odds ? each : best));
 }

@@ -1,67 +1,95 @@
 import { distance } from 'fastest-levenshtein';
-import { median } from '../text/geometry';
-import { fitAsSerial } from './figures';
-import { confirmed, settle, type Finding } from './finding';
+import { band, facts, type Choose, type Clues } from './chooser';
+import type { Evidence } from './clues';
+import { asWeight, digitsOf, fitAsSerial } from './figures';
+import { confirmed, decide, doubted, type Candidate, type Decision } from './finding';
+import { textOf } from './line';
 import type { Page } from './page';
-import type { Figure, Place } from './tokens';
+import type { Figure, Place, Token } from './tokens';
+import { CLARITY } from './tuning';
 
-function serialOf(figure: Figure): string {
-  return figure.prefix + figure.text.replace(/[ .,:]/g, '');
+/** The pieces of a number such as 26C-0412A, which is split wherever letters meet digits. */
+function piecesOf(page: Page, figure: Figure): Token[] {
+  const tokens = page.tokensIn(figure.line);
+  const text = textOf(figure.line.glyphs);
+  const startOf = (token: Token): number => token.start - (token.type === 'figure' ? token.prefix.length : 0);
+  const joins = (first: Token | undefined, second: Token | undefined): boolean =>
+    !!first &&
+    !!second &&
+    /^-?$/.test(text.slice(first.end, startOf(second))) &&
+    [first, second].every((token) =>
+      token.type === 'figure'
+        ? token.form === 'number' && !token.unit
+        : token.text.length <= 2 && !(token.type === 'label' && token.kind === 'number'),
+    );
+  let [from, to] = [tokens.indexOf(figure), tokens.indexOf(figure)];
+  while (joins(tokens[from - 1], tokens[from])) from--;
+  while (joins(tokens[to], tokens[to + 1])) to++;
+  return tokens.slice(from, to + 1);
 }
 
-/** Nothing on a ticket can check its numbers, so their digits must be clear in themselves. */
-function candidate(
-  page: Page,
-  figure: Figure,
-  chance: number,
-): { value: string; chance: number; sure: number; place: Figure } {
-  const touching = page
-    .tokensIn(figure.line)
-    .find((token) => token.start === figure.end && token.type !== 'label');
-  const suffix = touching?.type === 'words' && touching.text.length <= 2 ? touching.text : '';
-  // Letters a space before it, which the detector took for a line of their own: BI 110366.
-  const apart =
-    figure.start > 0 || figure.prefix
-      ? undefined
-      : page.words.find(
-          ({ text, right, y }) =>
-            /^[A-Z]{1,3}$/.test(text) &&
-            Math.abs(y - figure.y) < 0.4 * figure.height &&
-            Math.abs(figure.left - right - figure.height) < figure.height,
-        );
-  const odd = touching || apart || /^[IOLSBZ]$/.test(figure.prefix) ? 0.75 : 1;
-  return {
-    value: (apart ? `${apart.text} ` : '') + serialOf(figure) + suffix,
-    chance,
-    sure: figure.sure * odd * Math.max(0.5, fitAsSerial(figure)),
-    place: figure,
-  };
+/** Letters a space before a number, which the detector took for a line of their own: BI 110366. */
+function lettersBefore(page: Page, figure: Figure): string {
+  const isBefore = ({ text, right, y }: Token): boolean =>
+    /^[A-Z]{1,3}$/.test(text) &&
+    Math.abs(y - figure.y) < 0.4 * figure.height &&
+    Math.abs(figure.left - right - 0.3 * figure.height) < 0.8 * figure.height;
+  const letters = figure.start > 0 || figure.prefix ? undefined : page.words.find(isBefore);
+  return letters ? `${letters.text} ` : '';
+}
+
+/** Nothing on a ticket can check its numbers, so their characters must be clear in themselves. */
+function serials(evidence: Evidence, taken: readonly Place[], context: Clues): Candidate<string>[] {
+  const { page } = evidence;
+  return page.figures
+    .filter((figure) => fitAsSerial(figure) > 0 && digitsOf(figure).length > 1)
+    .map((figure) => {
+      const [pieces, apart] = [piecesOf(page, figure), lettersBefore(page, figure)];
+      const value =
+        apart +
+        pieces
+          .map((piece) =>
+            piece.type === 'figure' ? piece.prefix + piece.text.replace(/[ .,:]/g, '') : piece.text,
+          )
+          .join('');
+      const runsOn = page
+        .tokensIn(figure.line)
+        .some(({ type, start }) => type === 'words' && start === figure.end);
+      const isOdd =
+        runsOn ||
+        pieces.length > 1 ||
+        !!apart ||
+        /^[IOLSBZ]$/.test(figure.prefix) ||
+        fitAsSerial(figure) < 0.1;
+      const weight = asWeight(figure)?.value;
+      const own = facts(
+        taken.some((place) => place === figure || digitsOf(place as Figure) === digitsOf(figure)) && 'taken',
+        isOdd && 'odd',
+        band('length', value.length, [3, 4, 5, 9]),
+        !!weight && weight % 20 === 0 && 'like a weight',
+        /[A-Z]{2},? ?\d{5}\W*$/.test(textOf(figure.line.glyphs)) &&
+          page.tokensIn(figure.line).some(({ type }) => type === 'words') &&
+          'like a zip code',
+      );
+      const sure = Math.min(...pieces.map((piece) => piece.sure)) * (isOdd ? CLARITY.oddEnding : 1);
+      return { value, clues: { ...evidence.about(figure), ...context, ...own }, sure, places: [figure] };
+    });
 }
 
 /** `taken` holds the figures that are already known to be something else. */
-export function findTicketNo(page: Page, taken: readonly Place[]): Finding<string> | null {
-  const figures = page.figures.filter((figure) => fitAsSerial(figure) > 0 && !taken.includes(figure));
-  const isNamed = figures.some((figure) => page.chance(figure, 'ticketNo') > 0.5);
-  const usualHeight = median(page.tokens.map((token) => token.height));
-  const [top, bottom] = [Math.min, Math.max].map((end) => end(...page.tokens.map((token) => token.y))) as [
-    number,
-    number,
-  ];
-  return settle(
-    figures.map((figure) => {
-      const loosely = (isNamed ? 0.2 : 0.98) * page.chance(figure, 'number', 'title') * fitAsSerial(figure);
-      const named = page.chance(figure, 'ticketNo') + loosely;
-      // A printer's serial number stands alone near the top, with no label.
-      const alone =
-        page.tokensIn(figure.line).every((token) => token === figure || token.text === '#') &&
-        /^[\d-]{4,}$/.test(figure.text);
-      const isLarge = figure.height > 1.1 * usualHeight;
-      const serial =
-        alone && !isNamed ? (figure.y > top + 0.4 * (bottom - top) ? 0.3 : isLarge ? 0.9 : 0.7) : 0;
-      const unclaimed = 1 - page.chanceOfOther(figure, 'ticketNo', 'number', 'title', 'weighing');
-      return candidate(page, figure, named + (1 - named) * serial * unclaimed);
-    }),
-  );
+export function findTicketNo(
+  evidence: Evidence,
+  choose: Choose,
+  taken: readonly Place[],
+  letterhead: Place | undefined,
+): Decision<string> {
+  const present = evidence.labelsPresent('ticketNo', 'title', 'number', 'earlier');
+  const candidates = serials(evidence, taken, present).map((candidate) => {
+    const rows = letterhead && (candidate.places[0]!.y - letterhead.y) / evidence.usualHeight;
+    const near = facts(rows !== undefined && band('rows from letterhead', rows, [-1, 1.5, 4, 8]));
+    return { ...candidate, clues: { ...candidate.clues, ...near } };
+  });
+  return decide(choose, 'ticketNo', candidates, present);
 }
 
 function plain(number: string): string {
@@ -72,27 +100,34 @@ function plain(number: string): string {
 }
 
 export function findContractNo(
-  page: Page,
+  evidence: Evidence,
+  choose: Choose,
   taken: readonly Place[],
   openNumbers: readonly string[],
-): Finding<string> | null {
-  const figures = page.figures.filter((figure) => fitAsSerial(figure) > 0 && !taken.includes(figure));
+): Decision<string> {
   const openAs = (value: string, slips: number): string[] =>
     openNumbers.filter((open) => distance(plain(open), plain(value)) <= slips);
-  const found = settle(
-    figures.flatMap((figure) => {
-      const isOpen = plain(serialOf(figure)).length >= 4 && openAs(serialOf(figure), 0).length > 0;
-      const chance = Math.max(
-        page.chance(figure, 'contractNo'),
-        isOpen ? 0.9 * (1 - page.chanceOfOther(figure, 'contractNo')) : 0,
-      );
-      return chance > 0.35 ? [candidate(page, figure, chance)] : [];
-    }),
+  const present = evidence.labelsPresent('contractNo');
+  const candidates = serials(evidence, taken, present);
+  const decision = decide(choose, 'contractNo', candidates, present);
+  // One of the farm's own numbers needs no label.
+  const unlabelled = candidates.find(
+    ({ value, clues }) => plain(value).length >= 4 && !clues.taken && openAs(value, 0).length > 0,
   );
-  if (!found) return null;
-  const [same] = openAs(found.value, 0);
-  const near = openAs(found.value, 1);
+  const found =
+    decision.finding ??
+    (unlabelled &&
+      doubted({ value: unlabelled.value, confidence: unlabelled.sure, places: unlabelled.places }));
+  if (!found) return decision;
+  const [[same], near] = [openAs(found.value, 0), openAs(found.value, 1)];
+  const isUnclear = candidates.every(({ value, sure }) => value !== found.value || sure < 0.9);
+  const answer = (finding: typeof found): Decision<string> => ({ ...decision, finding, isUnread: false });
   // A farm's contracts are often numbered in a row, and then a match is no proof.
-  if (same) return near.length === 1 ? confirmed({ ...found, value: same }) : { ...found, value: same };
-  return near.length === 1 && found.confidence < 0.9 ? { ...found, value: near[0]!, confidence: 0.7 } : found;
+  if (same)
+    return answer(
+      near.length === 1 && decision.finding
+        ? confirmed({ ...found, value: same })
+        : { ...found, value: same },
+    );
+  return answer(near.length === 1 && isUnclear ? doubted({ ...found, value: near[0]! }) : found);
 }

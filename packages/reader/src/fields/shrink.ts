@@ -1,75 +1,72 @@
-import { agree } from './bushels';
-import type { Findings } from './find-fields';
-import { confirmed, type Finding } from './finding';
+/** Elevators round in their own ways. */
+const ROUNDING_BU = 0.016;
 
 /** Percent of moisture that buyers allow before they shrink a load. */
 const BASE_MOISTURE: Record<string, number[]> = {
-  corn: [15, 15.5],
+  corn: [15, 15.5, 14],
   soybeans: [13],
-  wheat: [13.5],
+  wheat: [13.5, 13],
   milo: [14],
-  sorghum: [14],
+  oats: [13.5, 14],
+  barley: [13.5, 14.5],
+  canola: [10],
 };
-/** Percent of weight that most take for each point above it. */
-const SHRINK_PER_POINT = 1.4;
 
-/** The net bushels that the trade's usual rule gives, with dockage taken off alongside or afterwards. */
-export function usualNetBushels(
-  crop: string,
-  scaleBushels: number,
-  moisturePct: number,
-  dockagePct: number,
+/** The share of a load that is taken for so many points of moisture over a base. */
+export type ShrinkRule = (points: number, base: number) => number;
+
+/** Percent of weight for each point. The first is by far the most common. */
+const RATES = [1.4, 1.183, 1.2, 1.25, 1.3, 1.35, 1.5, 2, 3];
+
+export const SHRINK_RULES: ShrinkRule[] = [
+  ...RATES.map(
+    (rate): ShrinkRule =>
+      (points) =>
+        (points * rate) / 100,
+  ),
+  // By each half point or part of one.
+  ...RATES.map(
+    (rate): ShrinkRule =>
+      (points) =>
+        (Math.ceil(2 * points - 1e-6) * rate) / 200,
+  ),
+  // The water alone.
+  (points, base) => points / (100 - base),
+];
+
+export function agree(a: number, b: number): boolean {
+  return Math.abs(a - b) < ROUNDING_BU;
+}
+
+export function isWet(crop: string, moisturePct: number): boolean {
+  return moisturePct > Math.max(...(BASE_MOISTURE[crop] ?? [Infinity]));
+}
+
+/** A load as weighed and graded. */
+export interface Graded {
+  crop: string;
+  scaleBushels: number;
+  moisturePct: number;
+  dockagePct: number;
+}
+
+/** The net bushels that rules of shrink would leave, with dockage taken off alongside or afterwards. */
+export function shrunk(
+  { crop, scaleBushels, moisturePct, dockagePct }: Graded,
+  rules = SHRINK_RULES,
 ): number[] {
-  return (BASE_MOISTURE[crop] ?? []).flatMap((base) => {
-    const [water, dirt] = [(Math.max(0, moisturePct - base) * SHRINK_PER_POINT) / 100, dockagePct / 100];
-    return [scaleBushels * (1 - water - dirt), scaleBushels * (1 - water) * (1 - dirt)];
-  });
-}
-
-/** What a doubtful grade could have been: a digit changed, a % sign read as a digit, or a point lost. */
-function nearReadings(grade: Finding<number> | null): number[] {
-  if (!grade || grade.confidence >= 0.97) return [];
-  const tenths = String(Math.floor(grade.value * 10 + 1e-6)).padStart(2, '0');
-  const changed = [...tenths].flatMap((_, at) =>
-    [...'0123456789'].map((digit) => tenths.slice(0, at) + digit + tenths.slice(at + 1)),
+  const dirt = dockagePct / 100;
+  return (BASE_MOISTURE[crop] ?? [moisturePct]).flatMap((base) =>
+    rules.flatMap((rule) => {
+      const water = rule(Math.max(0, moisturePct - base), base);
+      return [scaleBushels * (1 - water - dirt), scaleBushels * (1 - water) * (1 - dirt)];
+    }),
   );
-  return [Number(tenths) / 10, grade.value / 10, ...changed.map((digits) => Number(digits) / 10)];
 }
 
-/**
- * A ticket that fits the usual rule has confirmed its moisture, dockage and bushels at once. One that does not
- * proves nothing, since each buyer has its own schedule, unless one doubtful digit would make it fit.
- */
-export function crossCheck(
-  { crop, moisturePct, dockagePct, netBushels }: Findings,
-  scale: number,
-): Partial<Findings> {
-  if (!crop || !moisturePct || !netBushels || agree(netBushels.value, scale)) return {};
-  const fits = (moisture: number, dockage: number): boolean =>
-    usualNetBushels(crop.value, scale, moisture, dockage).some((each) => agree(each, netBushels.value));
-  const [moisture, dockage] = [moisturePct.value, dockagePct?.value ?? 0];
-  const taken = [dockage, 0].find((each) => fits(moisture, each));
-  if (taken !== undefined) {
-    // Drier grain is not shrunk, so its bushels say nothing of its moisture.
-    const isShrunk = !fits(0, taken);
-    return {
-      netBushels: confirmed(netBushels),
-      moisturePct: isShrunk ? confirmed(moisturePct) : moisturePct,
-      dockagePct: dockagePct && taken > 0 ? confirmed(dockagePct) : dockagePct,
-    };
-  }
-  const mend = (grade: Finding<number>, value: number): Finding<number> => ({
-    ...grade,
-    value,
-    confidence: 0.7,
-  });
-  const otherDockage = nearReadings(dockagePct).find((each) => fits(moisture, each));
-  const otherMoisture = nearReadings(moisturePct).find((each) => fits(each, dockage));
-  if (
-    otherMoisture !== undefined &&
-    (otherDockage === undefined || moisturePct.confidence < dockagePct!.confidence)
-  ) {
-    return { moisturePct: mend(moisturePct, otherMoisture) };
-  }
-  return otherDockage === undefined ? {} : { dockagePct: mend(dockagePct!, otherDockage) };
+/** Whether the trade's usual rule leaves these bushels, or else any that buyers are known to use. */
+export function ruleThatLeaves(load: Graded, bushels: readonly number[]): 'usual' | 'other' | null {
+  const fits = (rules: ShrinkRule[]): boolean =>
+    shrunk(load, rules).some((left) => bushels.some((each) => agree(each, left)));
+  return fits(SHRINK_RULES.slice(0, 1)) ? 'usual' : fits(SHRINK_RULES) ? 'other' : null;
 }

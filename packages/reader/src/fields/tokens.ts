@@ -1,9 +1,10 @@
 import { middleAt } from '../text/strips';
 import { DATE_PATTERN } from './dates';
 import { findLabels } from './find-labels';
-import type { LabelKind } from './labels';
+import { ONLY_ALONE, type LabelKind } from './labels';
 import { sureOf, textOf, type Line } from './line';
 import { settleLookAlikes } from './look-alikes';
+import { CLARITY } from './tuning';
 
 export interface Place {
   line: Line;
@@ -30,7 +31,7 @@ export interface Label extends Printed {
   colon: boolean;
 }
 
-export type Unit = 'lb' | 'kg' | 't' | 'bu' | '%' | '$';
+export type Unit = 'lb' | 'kg' | 't' | 'bu' | 'lb/bu' | 'tons' | '%' | '$';
 
 export interface Figure extends Printed {
   type: 'figure';
@@ -51,7 +52,7 @@ export type Token = Label | Figure | Words;
 const FIGURE = new RegExp(
   [
     `(${DATE_PATTERN})`,
-    String.raw`((?:[01]?\d|2[0-3]):[0-5]\d(?::[0-5]\d)?(?![\d%])(?: ?[AP]M)?)`,
+    String.raw`((?:[01]?\d|2[0-3]):[0-5]\d(?::[0-5]\d)?(?:(?![\d%])|(?=\d\d?[-/]\d\d?[-/]))(?: ?[AP]M)?)`,
     String.raw`(\(?\d{3}[) .-]+\d{3}[.-]\d{4}(?!\d))`,
     // Thousands set off by a space; a point that was lost; two decimals run together; any other number.
     String.raw`\d{1,3}(?:[,.] | ,| )\d{3}(?![\d.,:/])|\d{1,3}(?: ?[.,] ?| )\d{1,2}(?![\d.,:/-])|\d+\.\d\d(?=\d+\.\d\d?(?![\d.]))`,
@@ -60,8 +61,8 @@ const FIGURE = new RegExp(
   'g',
 );
 const UNIT =
-  /^ ?(?:(%)|(LBS? ?\/ ?BU)|(L[BE8D]S?|POUNDS|#(?! ?\d))|(KGS?)|(TONNES?|MT(?! ?[:\d]))|(BU(?:SHELS|S)?(?![A-Z])))\.?/;
-const UNITS: (Unit | null)[] = ['%', null, 'lb', 'kg', 't', 'bu'];
+  /^ ?(?:(%)|(LBS? ?\/ ?BU)|(L[BE8D]S?|POUNDS|#(?! ?\d))|(KGS?)|(TONNES?|MT(?! ?[:\d]))|(BU(?:SHELS|S)?(?![A-Z]))|((?:TONS?|TN|CWT)(?![A-Z])))\.?/;
+const UNITS: Unit[] = ['%', 'lb/bu', 'lb', 'kg', 't', 'bu', 'tons'];
 const STAMP = /^ ?\(?(?:(GROSS\W*$|GR?|GS)|(TARE\W*$|TA?|TR|PT)|(NET\W*$|NT?))\)?(?![A-Z.]| (?!MAN)[A-Z]{3})/;
 const STAMPS = ['gross', 'tare', 'net'] as const;
 
@@ -73,7 +74,15 @@ function printed(line: Line, text: string, start: number, end: number): Printed 
   const reach = 0.3 * strip.height;
   const [left, right] = [glyphs[start]!.x - reach, glyphs[end - 1]!.x + reach];
   const place = { line, left, right, y: middleAt(strip, (left + right) / 2), height: strip.height };
-  return { ...place, text: text.slice(start, end), start, end, sure: sureOf(glyphs.slice(start, end)) };
+  const read = glyphs.slice(start, end);
+  const isSupposed = read.some(({ char }, at) => /[+/bq]/.test(char) && /\d/.test(text[start + at]!));
+  return {
+    ...place,
+    text: text.slice(start, end),
+    start,
+    end,
+    sure: sureOf(read) * (isSupposed ? CLARITY.mended : 1),
+  };
 }
 
 /** The labels, and the words that are left, in a stretch with no figure. */
@@ -106,6 +115,7 @@ function wordsBetween(line: Line, text: string, from: number, to: number): Token
       HEADS.includes(kind) &&
       end - start >= 4 &&
       likeness === 1;
+    if (ONLY_ALONE.has(label.text) && !colon && (end < places.length || start > done)) continue;
     if (amongWords && !colon && !figureNext && !endsHeading && kind !== 'title') continue;
     if (start > done) tokens.push({ ...span(done, start), type: 'words' });
     tokens.push({ ...label, type: 'label', kind, likeness, ambiguous, colon });
@@ -184,13 +194,14 @@ export function tokensOf(line: Line): Token[] {
 }
 
 function isPrefix(before: Token, gap: string, figure: Figure): boolean {
-  if (!/^[A-Z]{1,3}$/.test(before.text) || !/^\d[\d-]{2,}$/.test(figure.text)) return false;
-  if (before.type === 'words') return /^[- ]?$/.test(gap);
+  if (!/^[A-Z]{1,4}$/.test(before.text) || !/^\d[\d-]{2,}$/.test(figure.text)) return false;
+  if (before.type === 'words') return before.text.length < 4 ? /^[- ]?$/.test(gap) : gap === '-';
   // M40213 and TR-5521 are numbers, whatever M and TR mean elsewhere.
   return (
     before.type === 'label' &&
     before.text.length < 3 &&
     before.kind !== 'number' &&
+    before.text !== 'ID' &&
     /^-?$/.test(gap) &&
     figure.text.length > 3
   );

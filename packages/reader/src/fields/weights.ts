@@ -1,126 +1,264 @@
-import { bestOf, doubted, type Finding } from './finding';
-import { mendDigits } from './mend-digits';
+import { distance } from 'fastest-levenshtein';
+import { band, facts, type Choose, type Clues } from './chooser';
+import type { Evidence } from './clues';
+import { digitsOf } from './figures';
+import { bestOf, doubted, total, type Finding } from './finding';
+import { digitsRead, mendDigits } from './mend-digits';
 import type { Page } from './page';
-import type { Figure } from './tokens';
+import type { Place } from './tokens';
+import { DOUBT_LEFT, LEAST_CHANCE } from './tuning';
 import {
-  candidates,
   each,
-  labelled,
-  onStep,
+  ENDS_IN_LB,
   ROLES,
-  stacked,
+  stepOf,
+  weightFigures,
   type Each,
-  type NetCheck,
+  type Echoes,
   type Role,
   type Weight,
-  type Weights,
-} from './weight-candidates';
-import { repair } from './weight-repair';
+} from './weight-figures';
+
+/** In the ticket's own unit. */
+export interface Weights extends Each<Finding<number> | null> {
+  /** Each was read clearly, and gross − tare is not net. */
+  atOdds: boolean;
+  /** Where they may be printed. */
+  suspects: Place[];
+}
+
+/** A whole reading of the weights. Either they add up, or all but one are null. */
+export type Trio = Each<number | null>;
 
 /** A weight read this surely is not overruled by the other two. */
 const CLEAR = 0.97;
+const RIVALS = 3;
+/** With more digits wrong than this, a figure is no sighting of a value. */
+const MOST_SLIPS = 2;
 
-function precedes(first: Figure, second: Figure): boolean {
-  const rows = (second.y - first.y) / first.height;
-  return Math.abs(rows) < 0.6 || (Math.abs(rows) < 2 && Math.abs(second.left - first.left) > 5 * first.height)
-    ? first.left < second.left
-    : rows > 0;
+function weightDigits({ figure, value }: Weight): string {
+  return value !== null && value < 110_000 ? String(value) : digitsOf(figure).replace(ENDS_IN_LB, '$1');
 }
 
-/** Three figures that subtract exactly need no labels, though labels say which of the smaller two is the tare. */
-function addingUp(weights: Weight[], checksNet: NetCheck): Weights | null {
-  const trios: Each<Weight>[] = [];
-  for (const gross of weights) {
-    for (const tare of weights) {
-      const nets = weights.filter(
-        (net) => net !== tare && net.value && tare.value && net.value + tare.value === gross.value,
-      );
-      trios.push(...nets.map((net) => ({ gross, tare, net })));
-    }
-  }
-  const inBoth = trios.some(({ gross }) => gross.figure.unit === 'lb');
-  const named = ({ tare, net }: Each<Weight>): number =>
-    tare.chances.tare + net.chances.net + Number(checksNet(net.value!));
-  const worth = (trio: Each<Weight>): number =>
-    named(trio) +
-    trio.gross.chances.gross +
-    0.3 * Number(precedes(trio.tare.figure, trio.net.figure)) +
-    ROLES.reduce(
-      (sum, role) =>
-        sum +
-        0.3 * onStep(trio[role].value!) +
-        0.3 * Number(trio[role].figure.unit === 'lb') -
-        1.2 * Number(inBoth && trio[role].figure.unit === 'kg') -
-        0.5 * trio[role].foreign,
-      0,
-    ) -
-    (trio.gross.value! < 5000 ? 2 : 0.5);
-  const best = bestOf(trios, worth);
-  if (!best) return null;
-  const lead = named(best) - named({ ...best, tare: best.net, net: best.tare });
-  // One misread digit breaks the sum. It takes two to fool it.
-  const [, second] = ROLES.map((role) => best[role].figure.sure).sort((a, b) => a - b) as [
-    number,
-    number,
-    number,
-  ];
-  const confidence = checksNet(best.net.value!) && second > 0.6 ? 0.99 : 0.6 + 0.39 * second;
-  const finding = (role: Role): Finding<number> => ({
-    value: best[role].value!,
-    confidence: role === 'gross' || lead > 0.5 ? confidence : Math.min(confidence, 0.7),
-    places: [best[role].figure],
-  });
-  return { ...each(finding), atOdds: false };
-}
-
-export function findWeights(page: Page, checksNet: NetCheck): Weights {
-  const weights = candidates(page);
-  const exact = addingUp(weights, checksNet);
-  if (exact && ROLES.every((role) => onStep(exact[role]!.value) > 0 || exact[role]!.confidence > 0.97))
-    return exact;
-
-  const named = labelled(weights);
-  const read = ROLES.some((role) => named[role]) ? named : (stacked(weights) ?? named);
-  const asRead = (most: number): Each<Finding<number> | null> =>
-    each((role) => {
-      const { value, figure, chances } = read[role] ?? {};
-      if (!value || !figure || !chances) return null;
-      const confidence =
-        role === 'net' && checksNet(value)
-          ? 0.98
-          : chances[role] * figure.sure ** 2 * (onStep(value) > 0 ? 1 : 0.7);
-      return { value, confidence: Math.min(most, confidence), places: [figure] };
-    });
-  const isClear = (weight: Weight | null): boolean =>
-    !!weight?.value && weight.figure.sure >= CLEAR && onStep(weight.value) > 0;
-  if (ROLES.every((role) => isClear(read[role]))) return { ...asRead(0.5), atOdds: true };
-
-  const [best, next] = ROLES.flatMap((role) => repair(read, role, page, checksNet) ?? []).sort(
-    (a, b) => b.worth - a.worth,
+/** How many digits would have to be wrong. A slashed zero is read as 6, 8 or 9 so often that it counts for half. */
+function slipsBetween(digits: string, value: number): number {
+  const wanted = String(value);
+  const slips = distance(digits, wanted);
+  if (digits.length !== wanted.length || slips === 0) return slips;
+  const cost = (digit: string, at: number): number =>
+    digit === wanted[at] ? 0 : wanted[at] === '0' && '689'.includes(digit) ? 0.5 : 1;
+  return Math.min(
+    slips,
+    [...digits].reduce((sum, digit, at) => sum + cost(digit, at), 0),
   );
-  const trio = ROLES.map((role) => read[role]?.figure);
-  const mended =
-    trio.every((figure) => figure !== undefined) && best && !best.restoresDigit
-      ? mendDigits(trio, checksNet)
-      : null;
-  if (mended) {
-    const finding = (role: Role): Finding<number> => ({
-      ...mended[ROLES.indexOf(role)]!,
-      places: [read[role]!.figure],
-    });
-    const hedged = (role: Role): Finding<number> =>
-      read === named ? finding(role) : doubted(finding(role), 0.7);
-    return { ...each(hedged), atOdds: false };
-  }
-  if (exact) return exact;
+}
 
-  if (!best) return { ...asRead(page.has('gross', 'tare', 'weighing') ? 0.7 : 0.98), atOdds: false };
-  if (!next || best.worth - next.worth > 0.7) return best.weights;
-  const hedge = (role: Role): Finding<number> => {
-    const finding = best.weights[role]!;
-    return finding.value === next.weights[role]!.value
-      ? finding
-      : { ...finding, confidence: Math.min(0.6, finding.confidence) };
+/** A figure as read, and as it would be if its last digit were the 0 that it nearly always is. */
+function valuesOf(weight: Weight): number[] {
+  const digits = weightDigits(weight);
+  const values = [weight.value ?? 0, Number(digits), Number(digits.replace(/.$/, '0'))];
+  return [...new Set(values)].filter((value) => value >= 300 && value <= 200_000);
+}
+
+function likeliest(weights: Weight[], role: Role): Weight[] {
+  return weights
+    .filter(({ chances }) => chances[role] > 0.01)
+    .sort((a, b) => b.chances[role] - a.chances[role]);
+}
+
+/** Every reading worth weighing: any two weights give the third. */
+function triosOf(weights: Weight[], echoes: Echoes): Trio[] {
+  const ranked = each((role) => likeliest(weights, role));
+  const { gross, tare, net } = each((role) => [...new Set(ranked[role].slice(0, RIVALS).flatMap(valuesOf))]);
+  const isSighted = (value: number): boolean =>
+    ranked.net.some((weight) => slipsBetween(weightDigits(weight), value) <= MOST_SLIPS);
+  net.push(...echoes.weights().filter((value) => !net.includes(value) && isSighted(value)));
+  const top = ROLES.flatMap((role) => ranked[role][0] ?? []);
+  const read = top.map((weight) => ({ figure: weight.figure, length: weightDigits(weight).length }));
+  const mended = new Set(top).size === 3 ? mendDigits(read, (value) => echoes.inBushels(value)) : null;
+  const parts = [
+    ...gross.flatMap((whole) => [
+      ...tare.map((part) => [part, whole - part]),
+      ...net.map((part) => [whole - part, part]),
+    ]),
+    ...tare.flatMap((first) => net.map((second) => [first, second])),
+    ...(mended ? [[mended.tare, mended.net]] : []),
+  ] as [number, number][];
+  const distinct = new Map(
+    parts.filter((pair) => Math.min(...pair) >= 300).map((pair) => [pair.join(), pair]),
+  );
+  const nothing = each(() => null);
+  return [
+    nothing,
+    ...ROLES.flatMap((role) =>
+      ({ gross, tare, net })[role].slice(0, 2).map((value) => ({ ...nothing, [role]: value })),
+    ),
+    ...[...distinct.values()].map(([first, second]) => ({ gross: first + second, tare: first, net: second })),
+  ];
+}
+
+/** The figure that best shows a value in a role, and how many of its digits would have to be wrong. */
+interface Sighting {
+  weight: Weight;
+  slips: number;
+}
+
+function sightingOf(weights: Weight[], role: Role, value: number): Sighting | null {
+  const sightings = weights.map((weight) => ({
+    weight,
+    slips: slipsBetween(weightDigits(weight), value),
+  }));
+  return bestOf(sightings, ({ weight, slips }) =>
+    slips > MOST_SLIPS ? 0 : (weight.chances[role] + 1e-4) * 0.02 ** slips,
+  );
+}
+
+/** How much would have to be disbelieved: about 1 for each clear digit that differs from the value's, and little for an unclear one. */
+function overruled(weight: Weight, value: number): number {
+  const [wanted, length] = [String(value), weightDigits(weight).length];
+  const read = digitsRead(weight.figure).slice(0, length);
+  if (read.length !== wanted.length) return 0;
+  return read.reduce(
+    (sum, { digit, sure }, at) => sum + (digit === Number(wanted[at]) ? 0 : -Math.log(1.005 - sure) / 5),
+    0,
+  );
+}
+
+function roleClues(
+  weights: Weight[],
+  role: Role,
+  value: number | null,
+  seen: Sighting | null,
+  echoes: Echoes,
+): Clues {
+  const top = likeliest(weights, role)[0];
+  const passedOver = top && top !== seen?.weight && top.value !== value ? top : undefined;
+  const clues: Clues = {
+    ...(passedOver && {
+      [`${role} passes over ${passedOver.figure.sure > 0.9 && passedOver.value ? 'clear' : 'unclear'}`]:
+        passedOver.chances[role],
+    }),
+    ...facts(value === null ? `${role} blank` : `${role} slips ${seen?.slips ?? 'unseen'}`),
   };
-  return { ...each(hedge), atOdds: false };
+  if (value === null) return clues;
+  if (seen) {
+    const chance = total(weights, (weight) =>
+      weightDigits(weight) === weightDigits(seen.weight) ? weight.chances[role] : 0,
+    );
+    clues[`${role} doubt`] = -Math.log(chance + 1e-4) / 4;
+    clues[
+      band(`${role} ${seen.slips > 0 ? 'mended' : 'kept'} sure`, seen.weight.figure.sure, [0.6, 0.85, 0.96])
+    ] = 1;
+    clues[`${role} overruled`] = overruled(seen.weight, value);
+    if (weightDigits(seen.weight).length !== String(value).length) clues[`${role} other length`] = 1;
+  }
+  return {
+    ...clues,
+    ...facts(
+      `${role} step ${stepOf(value)}`,
+      band(role, value, [2500, 6000, 21_000, 34_000, 62_000, 110_000]),
+      echoes.inTons(value) && `${role} in tons too`,
+      role !== 'gross' && echoes.inBushels(value) && `${role} in bushels too`,
+      role === 'net' && echoes.isNearBushels(value) && 'net near bushels',
+    ),
+  };
+}
+
+/** Three clear, well-named weights that do not add up are the scale house's mistake, and are left as printed. */
+function atOdds(page: Page, weights: Weight[]): Each<Finding<number>> | null {
+  const top = each((role) =>
+    weights.find(({ figure }) => figure.stamp === role || page.chance(figure, role) > 0.8),
+  );
+  const isClear = (role: Role): boolean => {
+    const weight = top[role];
+    return !!weight?.value && weight.figure.sure >= CLEAR && stepOf(weight.value) > 1 && weight.value > 2500;
+  };
+  if (!ROLES.every(isClear) || top.gross!.value === top.tare!.value! + top.net!.value!) return null;
+  if (weights.some(({ value }) => value === top.gross!.value! - top.tare!.value!)) return null;
+  return each((role) => doubted({ value: top[role]!.value!, confidence: 1, places: [top[role]!.figure] }));
+}
+
+/**
+ * A scale's printer may strike its rows so close that the labels and one row are lost. A weight that is left
+ * under the gross is then the net if it is the larger part, and otherwise the tare.
+ */
+function overprinted(page: Page, weights: Weight[], gross: Finding<number>): Partial<Weights> {
+  const [place] = gross.places;
+  const part = weights.find((weight) => {
+    const { figure } = weight;
+    const share = Number(weightDigits(weight)) / gross.value;
+    const isInPounds = figure.unit === 'lb' || ENDS_IN_LB.test(digitsOf(figure));
+    const isUnder = !!place && figure.y > place.y && Math.abs(figure.left - place.left) < 2 * place.height;
+    return (
+      isInPounds &&
+      isUnder &&
+      share > 0.2 &&
+      share < 0.8 &&
+      page.chance(figure, 'axle', 'otherNumber', 'running', 'earlier', 'gross') < 0.5
+    );
+  });
+  if (!part) return {};
+  const value = valuesOf(part).at(-1)!;
+  const seen = doubted({ value, confidence: 1, places: [part.figure] });
+  const rest = doubted({ value: gross.value - value, confidence: 1, places: [] });
+  return value > rest.value ? { net: seen, tare: rest } : { net: rest, tare: seen };
+}
+
+/** Weighs whole readings against each other, so that the sum, the labels and the bushels all have their say at once. */
+export function findWeights(evidence: Evidence, echoes: Echoes, choose: Choose): Weights {
+  const weights = weightFigures(evidence, echoes, choose);
+  const suspects = weights
+    .filter(({ chances }) => ROLES.some((role) => chances[role] > 0.08))
+    .map(({ figure }) => figure);
+  const misprinted = atOdds(evidence.page, weights);
+  if (misprinted) return { ...misprinted, atOdds: true, suspects };
+
+  const readings = triosOf(weights, echoes).map((value) => {
+    const seen = each((role) => (value[role] === null ? null : sightingOf(weights, role, value[role])));
+    const exact = ROLES.filter((role) => seen[role]?.slips === 0).length;
+    const given = ROLES.filter((role) => value[role] !== null).length;
+    const parts = ROLES.map((role) => roleClues(weights, role, value[role], seen[role], echoes));
+    const clues: Clues = Object.assign(facts(`${exact} of ${given} seen`), ...parts);
+    return { value, seen, clues };
+  });
+  const chances = choose('weights', [...readings, { value: null, clues: facts('none') }]);
+  const best = readings[chances.indexOf(Math.max(...chances.slice(0, -1)))]!;
+
+  // Two parts of a sum that nothing names, and that are much of a size, could be the other way round.
+  const isNamed = (role: Role): boolean => {
+    const figure = best.seen[role]?.weight.figure;
+    return (
+      !!figure &&
+      (figure.stamp === role ||
+        figure.prefix === role[0]!.toUpperCase() ||
+        evidence.page.chance(figure, role, 'weighing') > 0.3)
+    );
+  };
+  const { tare, net } = best.value;
+  const couldSwap =
+    !!tare && !!net && net < 1.5 * tare && !isNamed('tare') && !isNamed('net') && !echoes.inBushels(net);
+
+  const finding = (role: Role): Finding<number> | null => {
+    const [value, seen] = [best.value[role], best.seen[role]];
+    const chance = readings.reduce(
+      (sum, reading, at) => sum + (reading.value[role] === value ? chances[at]! : 0),
+      0,
+    );
+    if (value === null || chance < LEAST_CHANCE.usual) return null;
+    const isEchoed = echoes.inTons(value) || (role === 'net' && echoes.inBushels(value));
+    // One misread digit breaks the sum. Where there is no sum to break, the digits must be clear in themselves.
+    const isSummed = ROLES.every((other) => (best.seen[other]?.slips ?? Infinity) <= 1);
+    const sure =
+      isEchoed || isSummed ? 1 - DOUBT_LEFT.proved : seen?.slips === 0 ? seen.weight.figure.sure : 0;
+    const found = { value, confidence: chance * sure, places: seen ? [seen.weight.figure] : [] };
+    if (sure === 0) return doubted({ ...found, confidence: chance });
+    return role !== 'gross' && couldSwap ? doubted(found) : found;
+  };
+  const found = each(finding);
+  return {
+    ...found,
+    ...(found.gross && !found.net && overprinted(evidence.page, weights, found.gross)),
+    atOdds: false,
+    suspects,
+  };
 }

@@ -1,6 +1,6 @@
 /** What the farm's saved tickets say of a buyer's loads. */
 import type { SavedTicket } from '@grain/ledger';
-import { lbsPerBushel } from '../fields/crop';
+import { lbsPerBushel } from '../fields/crop-names';
 import type { FarmHints, FieldName } from '../reading';
 import type { PlaceDoubt } from './gather';
 import { followsRule, isShrunk, isWet, type Load } from './shrink-rule';

@@ -1,5 +1,5 @@
 import { DECIMALS, exact, READ_FIELDS } from '@grain/ledger';
-import { lbsPerBushel } from '../fields/crop';
+import { lbsPerBushel } from '../fields/crop-names';
 import type { Findings, Ticket } from '../fields/find-fields';
 import type { Place } from '../fields/tokens';
 import type { Corners } from '../photo';

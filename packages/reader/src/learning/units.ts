@@ -1,5 +1,5 @@
 import { DECIMALS } from '@grain/ledger';
-import { lbsPerBushel } from '../fields/crop';
+import { lbsPerBushel } from '../fields/crop-names';
 import type { FarmHints, FieldName } from '../reading';
 import type { Choice } from './choice';
 

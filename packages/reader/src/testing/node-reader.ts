@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { buildModels } from '../../build/build-models';
 import { nodePlatform } from '../node';
 
-export function fixture(name: 'clear-corn' | 'creased-thermal' | 'hand-filled'): string {
+export function fixture(name: string): string {
   return fileURLToPath(new URL(`../../fixtures/${name}.jpg`, import.meta.url));
 }
 

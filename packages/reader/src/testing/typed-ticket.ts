@@ -1,3 +1,4 @@
+import { HIGHLIGHT_BELOW } from '@grain/ledger';
 import { findFields, isScaleTicket } from '../fields/find-fields';
 import { Page } from '../fields/page';
 import type { FarmHints } from '../reading';
@@ -32,6 +33,10 @@ export function readTyped(typed: string, { slope = 0, ...hints }: FarmHints & { 
     ...ticket,
     isTicket: isScaleTicket(ticket),
     fields: Object.fromEntries(found.map(([field, finding]) => [field, finding?.value ?? null])),
-    highlighted: found.filter(([, finding]) => finding && finding.confidence < 0.8).map(([field]) => field),
+    highlighted: found
+      .filter(
+        ([field, finding]) => finding && (finding.confidence < HIGHLIGHT_BELOW || field in ticket.unread!),
+      )
+      .map(([field]) => field),
   };
 }

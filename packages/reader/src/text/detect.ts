@@ -2,13 +2,14 @@ import type { Corners } from '../photo';
 import { findBlobs, type Blob } from './blobs';
 import { clamp, mapCorners, median, project, projectionOnto, sizeWithin } from './geometry';
 import { cut, wholeOf, type Picture, type View } from './picture';
-import { stripsOf, type Strip } from './strips';
+import { heightOf, stripsOf, type Strip } from './strips';
 
 export const USUAL_PIXELS = 230_000;
-const MOST_PIXELS = 1_300_000;
-/** The thickness of a line's core: below the first, small print is lost; the second is aimed for then. */
-const THINNEST_PX = 3.8;
-const GOOD_PX = 6;
+const MOST_PIXELS = 900_000;
+/** The usual line's height: below the first, print is lost; below the second, close rows run together and small labels break up. */
+const TINY_PX = 9.5;
+const SMALL_PX = 14;
+const GOOD_PX = 17;
 const MOST_TILT = 0.07;
 const EDGE_PX = 7;
 /** No ticket has more lines. A page of a book is cut short, so that it is refused soon. */
@@ -51,7 +52,11 @@ function tiltOf(lines: Blob[]): number {
 }
 
 /** The tilted rectangle round all the print, as corners on the photo, and its area in the view. */
-function around(blobs: Blob[], tilt: number, view: View): { corners: Corners; area: number } {
+function around(
+  blobs: Pick<Blob, 'x' | 'y' | 'length'>[],
+  tilt: number,
+  view: View,
+): { corners: Corners; area: number } {
   const [cos, sin] = [Math.cos(tilt), Math.sin(tilt)];
   const margin = 0.05 * Math.max(view.width, view.height);
   const along = blobs.flatMap(({ x, y, length }) =>
@@ -77,26 +82,49 @@ function around(blobs: Blob[], tilt: number, view: View): { corners: Corners; ar
   return { corners, area: (right - left) * (bottom - top) };
 }
 
-/** Finds the lines inside `corners`, and looks again if they prove tilted, sideways or small. `runsOff` if the corners cut through print. */
+/** How many times the pixels would show lines this high well. A line's core is never very thin, so small print is smaller than it seems. */
+function zoomFor(height: number): number {
+  return (GOOD_PX / height) ** 3;
+}
+
+async function layoutIn(picture: Picture, corners: Corners, pixels: number): Promise<Layout> {
+  const view = viewOf(picture, corners, Math.min(pixels, MOST_PIXELS));
+  return { view, strips: stripsOf((await blobsIn(picture, view)).slice(0, MOST_LINES)) };
+}
+
+/** Finds the lines inside `corners`, and looks again if they prove tilted, sideways or tiny. `runsOff` if the corners cut through print. */
 export async function detectLines(
   picture: Picture,
   corners: Corners,
   pixels: number,
 ): Promise<Layout & { runsOff: boolean }> {
-  let view = viewOf(picture, corners, pixels);
-  let blobs = await blobsIn(picture, view);
+  const view = viewOf(picture, corners, pixels);
+  const blobs = await blobsIn(picture, view);
   const lines = blobs.filter((blob) => blob.length > 3 * blob.thickness);
   const runsOff = lines.filter((line) => touchesEdge(line, view)).length >= 2;
   const tilt = tiltOf(lines);
-  const thickness = median(lines.map((line) => line.thickness));
-  if (lines.length > 0 && (Math.abs(tilt) > MOST_TILT || thickness < THINNEST_PX)) {
-    const print = around(blobs, tilt, view);
-    view = viewOf(
-      picture,
-      print.corners,
-      clamp(print.area * (GOOD_PX / thickness) ** 2, pixels, MOST_PIXELS),
-    );
-    blobs = await blobsIn(picture, view);
+  const height = median(lines.map(({ length, thickness }) => heightOf(length, thickness)));
+  if (lines.length === 0 || (Math.abs(tilt) <= MOST_TILT && height >= TINY_PX)) {
+    return { view, strips: stripsOf(blobs.slice(0, MOST_LINES)), runsOff };
   }
-  return { view, strips: stripsOf(blobs.slice(0, MOST_LINES)), runsOff };
+  // Another look is needed anyway, so it is taken from near enough to be the last.
+  const print = around(blobs, tilt, view);
+  const wanted = height < SMALL_PX ? print.area * zoomFor(height) : 0;
+  return { ...(await layoutIn(picture, print.corners, Math.max(pixels, wanted))), runsOff };
+}
+
+/** The same lines, found again from closer if their print is small. */
+export async function closer(picture: Picture, layout: Layout): Promise<Layout> {
+  const { view, strips } = layout;
+  const lines = strips.filter(({ left, right, height }) => right - left > 2 * height);
+  const height = median(lines.map((line) => line.height));
+  if (lines.length === 0 || height >= SMALL_PX || view.width * view.height > 1.5 * USUAL_PIXELS)
+    return layout;
+  const spots = strips.map(({ left, right, spine }) => ({
+    x: (left + right) / 2,
+    y: spine[spine.length >> 1]!,
+    length: right - left,
+  }));
+  const print = around(spots, 0, view);
+  return layoutIn(picture, print.corners, print.area * zoomFor(height));
 }

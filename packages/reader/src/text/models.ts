@@ -29,12 +29,20 @@ export type RunModel = <Name extends ModelName>(
   feeds: Signatures[Name][0],
 ) => Promise<Signatures[Name][1]>;
 
+/** Every line has a width of its own, so memory that is kept for one seldom fits the next, and only piles up. */
+const OPTIONS = {
+  graphOptimizationLevel: 'all',
+  enableCpuMemArena: false,
+  enableMemPattern: false,
+  logSeverityLevel: 3,
+} as const;
+
 export async function loadModels(platform: Omit<ReaderPlatform<never>, 'decodeImage'>): Promise<RunModel> {
   const runtime = await platform.runtime();
   const threads = platform.threads ? { intraOpNumThreads: platform.threads } : {};
   const sessions = new Map<ModelName, Session>();
   for (const name of MODEL_NAMES) {
-    const options = { ...threads, graphOptimizationLevel: 'all', logSeverityLevel: 3 } as const;
+    const options = { ...threads, ...OPTIONS };
     sessions.set(name, await runtime.InferenceSession.create(await platform.loadModel(name), options));
   }
 

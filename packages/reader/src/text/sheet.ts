@@ -1,14 +1,22 @@
 import { consensus, type Opinion } from './consensus';
 import type { Layout } from './detect';
-import { clamp, turned } from './geometry';
+import { clamp, median, turned } from './geometry';
 import type { Picture, View } from './picture';
 import type { Line, PlacedWords } from './placed-words';
 import { LOOKS, recognise, type Glyph, type Look } from './recognise';
-import { middleAt, upsideDown, type Strip } from './strips';
+import { middleAt, rowsOf, upsideDown, type Strip } from './strips';
 
 const PEEK_HEIGHTS = 4;
 /** The recogniser steps 8 pixels, and needs a step between twin characters. */
 const CHARACTER_PX = 14.5;
+
+/** Times the usual height, from which a strip may hold two rows, or three. */
+const TWO_ROWS = 1.3;
+const THREE_ROWS = 1.9;
+
+function clearCount(glyphs: readonly Glyph[]): number {
+  return glyphs.reduce((count, { char, sure }) => count + (/\w/.test(char) ? sure ** 3 : 0), 0);
+}
 
 /** The lines of one view, read only as far and as closely as they are asked for. */
 export class Sheet {
@@ -17,7 +25,7 @@ export class Sheet {
   private readonly read = new Map<Strip, { opinions: Opinion[]; line: Line }>();
 
   constructor(
-    private readonly picture: Picture,
+    readonly picture: Picture,
     { view, strips }: Layout,
   ) {
     this.view = view;
@@ -51,6 +59,27 @@ export class Sheet {
       const glyphs = await recognise(this.picture, this.view, strip, look);
       const opinions = [...(this.read.get(strip)?.opinions ?? []), { glyphs, trust: look.trust }];
       this.read.set(strip, { opinions, line: { strip, glyphs: consensus(opinions) } });
+    }
+  }
+
+  /**
+   * Rows that touch are found as one tall line, which reads as nonsense. Each such strip is read again as two rows
+   * and as three, and gives way to them if they make more sense.
+   */
+  async partRows(strips: readonly Strip[]): Promise<void> {
+    const usual = median(this.strips.map(({ height }) => height));
+    for (const strip of strips.filter((each) => this.looksAt(each) === 1)) {
+      const glyphs = this.glyphsOf(strip);
+      const isClear = glyphs.length > 1 && clearCount(glyphs) > 0.75 * glyphs.length;
+      if (isClear || strip.height < TWO_ROWS * usual || strip.height > 4.5 * usual) continue;
+      let [best, most] = [[strip], clearCount(glyphs) + 2];
+      for (const count of strip.height > THREE_ROWS * usual ? [2, 3] : [2]) {
+        const rows = rowsOf(strip, count);
+        await this.lookAt(rows);
+        const clear = clearCount(rows.flatMap((row) => this.glyphsOf(row)));
+        if (clear > most) [best, most] = [rows, clear];
+      }
+      this.strips.splice(this.strips.indexOf(strip), 1, ...best);
     }
   }
 

@@ -20,12 +20,17 @@ export function middleAt({ left, right, spine }: Strip, x: number): number {
 /** The detector marks a line's core, shrunk by this share of area ÷ perimeter on every side. */
 const GROWTH = 1.5;
 
+/** The height of the line whose core has these sides. */
+export function heightOf(length: number, thickness: number): number {
+  return thickness + (GROWTH * length * thickness) / (length + thickness);
+}
+
 function stripOf(blob: Pick<Blob, 'runs' | 'area' | 'y'>): Strip {
   const left = Math.min(...blob.runs.map((run) => run.left));
   const right = Math.max(...blob.runs.map((run) => run.right));
   const thickness = blob.area / (right - left);
-  const margin = (GROWTH * blob.area) / (2 * (right - left + thickness));
-  const height = thickness + 2 * margin;
+  const height = heightOf(right - left, thickness);
+  const margin = (height - thickness) / 2;
 
   // The middle of each piece of a few characters. A short line is too round to show its slope.
   const pieces = Math.max(1, Math.floor((right - left) / (2 * height)));
@@ -81,6 +86,16 @@ export function stripsOf(blobs: readonly Blob[]): Strip[] {
     const whole = stripOf({ runs: parts.flatMap((part) => part.runs), area, y: parts[0]!.y });
     return { ...whole, height: Math.max(...line.map(({ strip }) => strip.height)) };
   });
+}
+
+/** A strip that was taken for one row, as `count` rows. Its margins were grown for print that tall, and are cut back. */
+export function rowsOf({ left, right, height, spine }: Strip, count: number): Strip[] {
+  const pitch = (0.8 * height) / count;
+  const ends = { left: left + 0.1 * height, right: right - 0.1 * height, height: 1.25 * pitch };
+  return Array.from({ length: count }, (_, row) => ({
+    ...ends,
+    spine: spine.map((y) => y + (row - (count - 1) / 2) * pitch),
+  }));
 }
 
 export function upsideDown({ left, right, height, spine }: Strip, view: Size): Strip {
