@@ -12,8 +12,8 @@ const SMALL_PX = 14;
 const GOOD_PX = 17;
 const MOST_TILT = 0.07;
 const EDGE_PX = 7;
-/** No ticket has more lines. A page of a book is cut short, so that it is refused soon. */
-const MOST_LINES = 400;
+/** No paper has more lines for the pixels that it needs. A page of a book, read as a ticket, is cut short and refused soon. */
+const PIXELS_A_LINE = 575;
 
 /** Lines of print that run level in their view, though perhaps upside down. */
 export interface Layout {
@@ -87,9 +87,14 @@ function zoomFor(height: number): number {
   return (GOOD_PX / height) ** 3;
 }
 
-async function layoutIn(picture: Picture, corners: Corners, pixels: number): Promise<Layout> {
-  const view = viewOf(picture, corners, Math.min(pixels, MOST_PIXELS));
-  return { view, strips: stripsOf((await blobsIn(picture, view)).slice(0, MOST_LINES)) };
+function layoutOf(view: View, blobs: Blob[], pixels: number): Layout {
+  return { view, strips: stripsOf(blobs.slice(0, pixels / PIXELS_A_LINE)) };
+}
+
+/** Looks with the `pixels` asked for, or with more, up to a limit, if they are `wanted`. */
+async function layoutIn(picture: Picture, corners: Corners, pixels: number, wanted: number): Promise<Layout> {
+  const view = viewOf(picture, corners, Math.max(pixels, Math.min(wanted, MOST_PIXELS)));
+  return layoutOf(view, await blobsIn(picture, view), pixels);
 }
 
 /** Finds the lines inside `corners`, and looks again if they prove tilted, sideways or tiny. `runsOff` if the corners cut through print. */
@@ -105,12 +110,12 @@ export async function detectLines(
   const tilt = tiltOf(lines);
   const height = median(lines.map(({ length, thickness }) => heightOf(length, thickness)));
   if (lines.length === 0 || (Math.abs(tilt) <= MOST_TILT && height >= TINY_PX)) {
-    return { view, strips: stripsOf(blobs.slice(0, MOST_LINES)), runsOff };
+    return { ...layoutOf(view, blobs, pixels), runsOff };
   }
   // Another look is needed anyway, so it is taken from near enough to be the last.
   const print = around(blobs, tilt, view);
   const wanted = height < SMALL_PX ? print.area * zoomFor(height) : 0;
-  return { ...(await layoutIn(picture, print.corners, Math.max(pixels, wanted))), runsOff };
+  return { ...(await layoutIn(picture, print.corners, pixels, wanted)), runsOff };
 }
 
 /** The same lines, found again from closer if their print is small. */
@@ -126,5 +131,5 @@ export async function closer(picture: Picture, layout: Layout): Promise<Layout> 
     length: right - left,
   }));
   const print = around(spots, 0, view);
-  return layoutIn(picture, print.corners, print.area * zoomFor(height));
+  return layoutIn(picture, print.corners, USUAL_PIXELS, print.area * zoomFor(height));
 }
