@@ -41,6 +41,8 @@ export * from './lists/names';
 export type { Buyer, Field, OtherCrop } from './lists/records';
 
 export { balanceOf, fillPct, latestCount, roomBu } from './bins/balance';
+export { cropYearsIn } from './bins/crop-years';
+export { baseMoistureOf, standardBaseOf } from './bins/dry-bushels';
 export * from './bins/history';
 export * from './bins/measure';
 export { type Bin, type Movement, MOVEMENT_TYPES } from './bins/records';

@@ -38,7 +38,7 @@ export const ACTIONS: Action[] = [
 
   ...saves('bins', 'bin', 'bin.save'),
   deletes('bins', 'bin.delete', 'Delete a bin that has no movements'),
-  post('movements', 'bin.move', 'Log an In, Out, Transfer, Adjust or count'),
+  post('movements', 'bin.move', 'Log a weighed load, or an In, Out, Transfer, Adjust or count'),
   post('movements/:id/void', 'movement.void', 'Void a manual movement'),
 
   ...saves('contracts', 'contract', 'contract.save'),
@@ -55,6 +55,7 @@ export const ACTIONS: Action[] = [
   post('buyers/:id/merge', 'buyer.merge', 'Merge a buyer into another'),
   deletes('buyers', 'buyer.delete', 'Delete a buyer that has no records'),
   ...saves('crops', 'crop', 'crop.save'),
+  post('bases', 'crop.setBase', 'Set the moisture that a crop, named by `id`, is dried to'),
   ...saves('fields', 'field', 'field.save'),
 
   ...(['ticket', 'bin', 'contract', 'payment', 'buyer', 'crop', 'field'] as const).map((noun) =>

@@ -150,6 +150,7 @@ export const SAMPLES: Record<string, Sample> = {
   'POST /crops': employee(undefined, { name: 'Rye', standardLbsPerBu: 56 }),
   'GET /crops/:id': employee('oats'),
   'PATCH /crops/:id': finance('oats', { standardLbsPerBu: 34 }),
+  'POST /bases': linking(finance(undefined, { id: 'oats', baseMoisturePct: 13 })),
   'POST /crops/:id/dismiss-flags': finance('oats'),
   'GET /fields': employee(),
   'POST /fields': employee(undefined, { name: 'Creek 80', acres: 80 }),

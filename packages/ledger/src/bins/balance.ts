@@ -10,7 +10,7 @@ import { type Bin, type Movement, movements as movementTable } from './records';
 
 const ORDER = movementTable.indexes.byBin;
 
-function placeOf(movement: Movement): Position {
+export function placeOf(movement: Movement): Position {
   return positionIn(ORDER, movement);
 }
 
@@ -54,7 +54,7 @@ export function contentsAfter(movements: Movement[]): Pick<Bin, 'crop' | 'curren
 }
 
 /** The book balance just before a movement's place in its bin's history. */
-function balanceBefore(farm: FarmReader, movement: Movement): Promise<number> {
+export function balanceBefore(farm: FarmReader, movement: Movement): Promise<number> {
   const earlier = { key: [movement.binId, 'applied'], reverse: true, after: placeOf(movement) };
   return farm.sum('movements', { index: 'byStatus', ...earlier }, 'changeBu');
 }

@@ -20,6 +20,8 @@ import * as input from '../values/input';
 import { misfitOf, notEnoughGrain } from './fit';
 import { applyOrHold, BLANK_MOVEMENT, legsOf, releaseHeld, setStatus } from './post';
 import { type Bin, type Movement, MOVEMENT_TYPES } from './records';
+import { figureLoad, isWeighed, problemsWithWeights, weightsInput } from './weighed-load';
+import { endOfPath } from './wet-bins';
 
 const moveInput = z.object({
   id: input.id,
@@ -34,17 +36,28 @@ const moveInput = z.object({
   toBinId: input.reference('bin').default(null),
   fieldId: input.reference('field').default(null),
   cropYear: input.cropYear.default(null),
+  ...weightsInput.shape,
+  truck: input.text('Truck').default(null),
+  /** Says that the load has already passed through this wet bin, so `binId` is where it stays. */
+  wetBinId: input.reference('bin').default(null),
   date: input.required(input.day, 'Enter the date').optional(),
   note: input.note('Note').default(null),
 });
 
-function problemsWith({ type, bushels, measuredBu, binId, toBinId }: z.output<typeof moveInput>): Problem[] {
+function problemsWith(move: z.output<typeof moveInput>): Problem[] {
+  const { type, bushels, measuredBu, binId, toBinId } = move;
   const problems: Problem[] = [];
+  if (isWeighed(move)) {
+    if (type !== 'in') return [{ field: 'netLbs', message: 'Only a load into a bin is given in pounds' }];
+    if (bushels !== null) return [{ field: 'bushels', message: 'Give the pounds or the bushels, not both' }];
+    problems.push(...problemsWithWeights(move));
+  }
   if (measuredBu !== null) {
     if (type !== 'adjust')
       problems.push({ field: 'measuredBu', message: 'Only an Adjust takes a measurement' });
-  } else if (bushels === null) problems.push({ field: 'bushels', message: 'Enter the bushels' });
-  else if (bushels === 0 || (bushels < 0 && type !== 'adjust')) {
+  } else if (bushels === null) {
+    if (!isWeighed(move)) problems.push({ field: 'bushels', message: 'Enter the bushels' });
+  } else if (bushels === 0 || (bushels < 0 && type !== 'adjust')) {
     problems.push({ field: 'bushels', message: 'Bushels must be more than 0' });
   }
   if (type === 'transfer' && (!toBinId || toBinId === binId)) {
@@ -54,8 +67,8 @@ function problemsWith({ type, bushels, measuredBu, binId, toBinId }: z.output<ty
 }
 
 /** Grain taken from a bin that the book calls empty is what the bin last held. */
-async function unnamedCrop(farm: FarmReader, bin: Bin, changeBu: number): Promise<string | null> {
-  if (bin.crop || changeBu >= 0) return bin.crop;
+async function unnamedCrop(farm: FarmReader, bin: Bin, isTaking: boolean): Promise<string | null> {
+  if (bin.crop || !isTaking) return bin.crop;
   const latest = { index: 'byStatus', key: [bin.id, 'applied'], reverse: true, limit: 1 } as const;
   return (await scan(farm, 'movements', latest, ({ crop }) => crop !== null))[0]?.crop ?? null;
 }
@@ -66,34 +79,52 @@ export const moveGrain = defineCommand({
   permission: 'member',
   defersTotals: true,
   input: moveInput,
-  refersTo: (move) => ({ bins: [move.binId, move.toBinId], fields: [move.fieldId], crops: [move.crop] }),
+  refersTo: (move) => ({
+    bins: [move.binId, move.toBinId, move.wetBinId],
+    fields: [move.fieldId],
+    crops: [move.crop],
+  }),
   async run(work, move) {
     const { farm } = work;
-    const { id, binId, type, measuredBu, note, date = work.today } = move;
+    const { id, type, measuredBu, note, date = work.today } = move;
     if (type === 'adjust' && !may(work.actor, 'owner')) return forbidden('only an Owner adjusts a bin');
     if (await farm.get('movements', id)) return done(id);
     const problems = problemsWith(move);
     if (problems.length > 0) return invalid(problems);
 
-    const bin = await farm.get('bins', binId);
+    const named = await farm.get('bins', move.binId);
     const toBinId = type === 'transfer' ? move.toBinId : null;
     const field = type === 'in' && move.fieldId ? await itemById(farm, 'fields', move.fieldId) : null;
-    if (!bin) return missing(work, 'binId', 'bin');
+    if (!named) return missing(work, 'binId', 'bin');
+    if (move.wetBinId && !(await farm.get('bins', move.wetBinId))) return missing(work, 'wetBinId', 'bin');
     if (toBinId && !(await farm.get('bins', toBinId))) return missing(work, 'toBinId', 'bin');
     if (field === undefined) return missing(work, 'fieldId', 'field');
-    const bushels = measuredBu === null ? (move.bushels ?? 0) : 0;
-    const changeBu = type === 'out' || type === 'transfer' ? -bushels : bushels;
-    const crop = move.crop ? (await findCrop(farm, move.crop))?.id : await unnamedCrop(farm, bin, changeBu);
-    if (crop === undefined) return missing(work, 'crop', 'crop');
-    if (crop === null && changeBu < 0)
-      return blocked('not_enough_grain', notEnoughGrain(bin).message, 'bushels');
+    const bin = type === 'in' && !move.wetBinId ? await endOfPath(farm, named) : named;
+    const binId = bin.id;
+    const isTaking =
+      type === 'out' || type === 'transfer' || (measuredBu === null && (move.bushels ?? 0) < 0);
+    const cropName = move.crop ?? (await unnamedCrop(farm, bin, isTaking)) ?? named.crop;
+    const found = cropName === null ? null : await findCrop(farm, cropName);
+    if (found === undefined) return missing(work, 'crop', 'crop');
+    const crop = found?.id ?? null;
+    if (crop === null && isTaking) return blocked('not_enough_grain', notEnoughGrain(bin).message, 'bushels');
     if (crop === null && measuredBu !== 0) return invalidField('crop', 'Choose the crop');
 
+    const load = found && isWeighed(move) ? await figureLoad(farm, found, move) : undefined;
+    const bushels = load?.bushels ?? (measuredBu === null ? (move.bushels ?? 0) : 0);
+    const changeBu = type === 'out' || type === 'transfer' ? -bushels : bushels;
     const answer = question(work, futureDay(work, date));
     if (isRefused(answer)) return answer;
 
     const shared = { ...BLANK_MOVEMENT, ...stamp(work), sourceId: id, crop, bushels, date, note };
-    const harvest = { fieldId: field?.id ?? null, cropYear: move.cropYear ?? defaultCropYear(crop, date) };
+    const harvest = {
+      fieldId: field?.id ?? null,
+      cropYear: move.cropYear ?? defaultCropYear(crop, date),
+      moisturePct: move.moisturePct,
+      truck: move.truck,
+      wetBinId: bin === named ? move.wetBinId : named.id,
+      ...load,
+    };
     const counted = { measuredBu, isCount: measuredBu !== null };
     const legs: Movement[] = [
       { ...shared, ...counted, ...(type === 'in' && harvest), id, binId, type, changeBu, toBinId },
@@ -109,6 +140,11 @@ export const moveGrain = defineCommand({
       });
 
     const misfit = await applyOrHold(farm, legs);
+    // A weighed load is a fact, like a ticket.
+    if (misfit && load)
+      return done(id, [
+        { ...misfit, message: `${misfit.message}. The load is saved; the bin needs a count.` },
+      ]);
     if (!misfit || work.arrival !== 'asked') return done(id, misfit && [misfit]);
     return blocked(misfit.code, misfit.message, counted.isCount ? 'measuredBu' : 'bushels');
   },

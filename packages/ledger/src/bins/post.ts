@@ -2,6 +2,7 @@
 import { first } from '../kernel/scan';
 import type { StagedFarm } from '../kernel/staged-farm';
 import { balanceOf, countAfter, workedOut } from './balance';
+import { withCropYears } from './crop-years';
 import { type Misfit, misfitOf } from './fit';
 import type { Movement } from './records';
 
@@ -23,7 +24,8 @@ export async function setStatus(
   status: Movement['status'],
 ): Promise<void> {
   for (const leg of legs) {
-    await farm.put('movements', { ...(status === 'applied' ? await workedOut(farm, leg) : leg), status });
+    const figured = status === 'applied' ? await withCropYears(farm, await workedOut(farm, leg)) : leg;
+    await farm.put('movements', { ...figured, status });
     const count = await countAfter(farm, leg);
     if (count) await farm.put('movements', await workedOut(farm, count));
   }
@@ -75,6 +77,15 @@ export const BLANK_MOVEMENT = {
   ticketId: null,
   fieldId: null,
   cropYear: null,
+  cropYears: [] as Movement['cropYears'],
+  grossLbs: null,
+  tareLbs: null,
+  netLbs: null,
+  moisturePct: null,
+  standardLbsPerBu: null,
+  baseMoisturePct: null,
+  truck: null,
+  wetBinId: null,
   note: null,
   voidReason: null,
 } as const satisfies Partial<Movement>;

@@ -9,6 +9,8 @@ const binSchema = z.object({
   capacityBu: column.bushels,
   crop: column.text.nullable(),
   currentBu: column.bushels,
+  /** Set on a wet bin. A load put in it is booked to that bin instead. */
+  driesIntoId: column.text.nullable(),
   /** A movement is held because the book figure has no room for it. */
   needsCount: column.yesNo,
   archived: column.yesNo,
@@ -17,6 +19,8 @@ const binSchema = z.object({
 });
 
 export const MOVEMENT_TYPES = ['in', 'out', 'transfer', 'adjust'] as const;
+
+const yearsGrainSchema = z.object({ cropYear: column.whole, bushels: column.bushels });
 
 /** One bin's side of a move. A transfer is two: `transfer` out of the source, and `in` to the target. */
 const movementSchema = z.object({
@@ -39,6 +43,19 @@ const movementSchema = z.object({
   sourceId: column.text,
   fieldId: column.text.nullable(),
   cropYear: column.whole.nullable(),
+  /** On a transfer's second leg: the harvests that it brought. */
+  cropYears: z.array(yearsGrainSchema),
+  grossLbs: column.pounds.nullable(),
+  tareLbs: column.pounds.nullable(),
+  /** Set on a weighed load, whose `bushels` are dry ones. */
+  netLbs: column.pounds.nullable(),
+  moisturePct: column.percent.nullable(),
+  /** These two are kept with the load, so that changing a crop's figures later leaves it alone. */
+  standardLbsPerBu: column.hundredths.nullable(),
+  baseMoisturePct: column.percent.nullable(),
+  truck: column.text.nullable(),
+  /** The wet bin that the load passed through on its way here. */
+  wetBinId: column.text.nullable(),
   date: column.day,
   note: column.text.nullable(),
   voidReason: column.text.nullable(),
@@ -47,6 +64,7 @@ const movementSchema = z.object({
 
 export type Bin = z.output<typeof binSchema>;
 export type Movement = z.output<typeof movementSchema>;
+export type YearsGrain = z.output<typeof yearsGrainSchema>;
 
 export const bins = defineTable({
   schema: binSchema,
@@ -65,5 +83,12 @@ export const movements = defineTable({
     byCount: { by: ['binId', 'status', 'isCount'], order },
     bySource: { by: ['sourceId'], order: [] },
   },
+  open: 'all',
+});
+
+/** The moisture that the farm dries a crop to, by the crop's id. Null or no row is the standard one. */
+export const bases = defineTable({
+  schema: z.object({ id: column.text, baseMoisturePct: column.percent.nullable() }),
+  indexes: { all: { by: [], order: [] } },
   open: 'all',
 });

@@ -1,21 +1,31 @@
 import { z } from 'zod';
 import { byId, defineCommand, fieldsOf, missing, nothingElse, saveOf, stamp } from '../kernel/command';
 import { UNFLAGGED } from '../kernel/flag';
-import { blocked, done, hasHistory, notFound } from '../kernel/outcome';
-import { first } from '../kernel/scan';
+import { blocked, done, hasHistory, invalidField, notFound } from '../kernel/outcome';
+import { first, scan } from '../kernel/scan';
 import { findCrop } from '../lists/crops';
 import * as input from '../values/input';
 import { releaseHeld } from './post';
 import type { Bin } from './records';
+import { pathFrom } from './wet-bins';
 
 const binFields = z.object({
   name: input.required(input.text('Name'), 'Enter a name'),
   capacityBu: input.required(input.bushels('Capacity'), 'Enter the capacity in bushels'),
   crop: input.text('Crop'),
+  driesIntoId: input.reference('bin'),
   archived: z.boolean(),
 });
 
-const BLANK_BIN = { name: '', capacityBu: 0, crop: null, currentBu: 0, needsCount: false, archived: false };
+const BLANK_BIN = {
+  name: '',
+  capacityBu: 0,
+  crop: null,
+  driesIntoId: null,
+  currentBu: 0,
+  needsCount: false,
+  archived: false,
+};
 
 export const saveBin = defineCommand({
   kind: 'edit',
@@ -24,7 +34,7 @@ export const saveBin = defineCommand({
   defersTotals: true,
   input: saveOf(binFields, ['name', 'capacityBu']),
   writes: fieldsOf(binFields),
-  refersTo: ({ changes }) => ({ crops: [changes.crop] }),
+  refersTo: ({ changes }) => ({ crops: [changes.crop], bins: [changes.driesIntoId] }),
   async run(work, { id, isNew, changes }) {
     const stored = await work.farm.get('bins', id);
     if (stored && isNew) return done(id);
@@ -34,6 +44,10 @@ export const saveBin = defineCommand({
 
     const crop = bin.crop && (await findCrop(work.farm, bin.crop))?.id;
     if (crop === undefined) return missing(work, 'crop', 'crop');
+    const dryBin = changes.driesIntoId ? await work.farm.get('bins', changes.driesIntoId) : null;
+    if (dryBin === undefined) return missing(work, 'driesIntoId', 'bin');
+    if (dryBin && (await pathFrom(work.farm, dryBin)).some((passed) => passed.id === id))
+      return invalidField('driesIntoId', `Grain from ${dryBin.name} would come back to this bin`);
     if (bin.currentBu > 0 && crop !== before.crop) {
       return blocked(
         'holds_grain',
@@ -60,6 +74,16 @@ export const deleteBin = defineCommand({
     const bin = await farm.get('bins', id);
     if (!bin) return notFound('bin');
     if (await first(farm, 'movements', { index: 'byBin', key: [id] })) return hasHistory(bin.name);
+    const [passed] = await scan(
+      farm,
+      'movements',
+      { index: 'byDate', limit: 1 },
+      (leg) => leg.wetBinId === id,
+    );
+    if (passed) return hasHistory(bin.name);
+    for (const wet of await farm.range('bins', { index: 'all' })) {
+      if (wet.driesIntoId === id) await farm.put('bins', { ...wet, driesIntoId: null });
+    }
     await farm.delete('bins', id);
     return done(id);
   },

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { setBaseMoisture } from '../bins/dry-bushels';
 import { moveGrain, voidMovement } from '../bins/move';
 import { deleteBin, saveBin } from '../bins/save-bin';
 import { deleteContract, saveContract } from '../contracts/save-contract';
@@ -49,6 +50,7 @@ export const COMMANDS = {
   'buyer.delete': deleteBuyer,
   'buyer.dismissFlags': dismissFlags('buyers', 'finance'),
   'crop.save': saveCrop,
+  'crop.setBase': setBaseMoisture,
   'crop.dismissFlags': dismissFlags('crops', 'finance'),
   'field.save': saveField,
   'field.dismissFlags': dismissFlags('fields', 'finance'),

@@ -37,6 +37,7 @@ const UNTOLD = new Set([
   'changeBu',
   'sourceId',
   'isCount',
+  'cropYears',
   'scaleBushels',
   'deliveredBu',
 ]);

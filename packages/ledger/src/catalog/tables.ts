@@ -1,4 +1,4 @@
-import { bins, movements } from '../bins/records';
+import { bases, bins, movements } from '../bins/records';
 import { contracts } from '../contracts/records';
 import { deliveries, holdings } from '../deliveries/records';
 import type { Position } from '../kernel/farm-reader';
@@ -20,6 +20,7 @@ export const TABLES = {
   fields,
   bins,
   movements,
+  bases,
   contracts,
   tickets,
   deliveries,

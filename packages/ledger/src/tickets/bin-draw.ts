@@ -11,9 +11,10 @@ export function drawSourceId(ticketId: string): string {
   return `ticket:${ticketId}`;
 }
 
-export function drawOf(ticket: Ticket | undefined): Draw | undefined {
+export function drawOf(ticket: Ticket | undefined): (Draw & Pick<Movement, 'cropYear'>) | undefined {
   if (ticket?.status !== 'reviewed' || !ticket.binId || !ticket.date || !ticket.netBushels) return undefined;
-  return { binId: ticket.binId, crop: ticket.crop, date: ticket.date, changeBu: -ticket.netBushels };
+  const { binId, crop, cropYear, date, netBushels } = ticket;
+  return { binId, crop, cropYear, date, changeBu: -netBushels };
 }
 
 /** The smallest set of movements that turns what was drawn into what should be. */
@@ -37,6 +38,8 @@ export async function drawForTicket(work: Work, ticket: Ticket): Promise<Notice[
   const earlier = await farm.range('movements', { index: 'bySource', key: [sourceId] });
   const having = (status: Movement['status']): Movement[] => earlier.filter((leg) => leg.status === status);
   await setStatus(farm, having('held'), 'void');
+  const { cropYear } = ticket;
+  for (const leg of having('applied')) await farm.put('movements', { ...leg, cropYear });
 
   const byBinAndCrop = new Map<string, Movement[]>();
   corrections(having('applied'), drawOf(ticket)).forEach((draw, at) => {
@@ -49,6 +52,7 @@ export async function drawForTicket(work: Work, ticket: Ticket): Promise<Notice[
       type: draw.changeBu < 0 ? 'out' : 'in',
       bushels: Math.abs(draw.changeBu),
       ticketId: ticket.id,
+      cropYear,
       sourceId,
       // The ticket's own place in its day keeps a correction on the same side of a count as the load was.
       entry: ticket.entry,

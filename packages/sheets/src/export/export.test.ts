@@ -127,7 +127,7 @@ test('payments and movements name their sales, tickets and bins', async () => {
     'Spot ticket 1001,Recorded,Check,88107,8686.88,43.65,,,43.65,,,,,,1001 (885 bu)',
   );
   expect(await text(farm, 'movements')).toContain(
-    '2026-01-14,Bin 2,Out,Applied,Corn,,952.86,-952.86,,,,20533',
+    '2026-01-14,Bin 2,Out,Applied,Corn,2025,952.86,-952.86,,,,20533',
   );
 });
 

@@ -38,6 +38,7 @@ const ACTIONS: Record<CommandName, string> = {
   'buyer.delete': 'Deleting a buyer',
   'buyer.dismissFlags': 'Clearing a buyer’s flag',
   'crop.save': 'Saving a crop',
+  'crop.setBase': 'Changing a base moisture',
   'crop.dismissFlags': 'Clearing a crop’s flag',
   'field.save': 'Saving a field',
   'field.dismissFlags': 'Clearing a field’s flag',

@@ -1,4 +1,5 @@
 import type { UpgradeStep } from '../step';
+import { binCropYears } from './bin-crop-years';
 
 /** One file for each feature, in the order that they run. */
-export const TO_FORMAT_2: UpgradeStep[] = [];
+export const TO_FORMAT_2: UpgradeStep[] = [binCropYears];

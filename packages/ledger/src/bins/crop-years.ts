@@ -1,0 +1,101 @@
+/**
+ * Which harvests a bin holds. Grain comes in with its crop year, and leaves from the oldest unless it names another.
+ * A bin with 3,000 bu of 2025 and 4,000 of 2026 that gives up 5,000 is left with 2,000 of 2026.
+ */
+import type { FarmReader, Selection } from '../kernel/farm-reader';
+import { eachPage } from '../kernel/scan';
+import { defaultCropYear } from '../lists/crops';
+import { add, subtract, sumOf } from '../values/exact';
+import { balanceBefore, balanceOf, levelOf, placeOf } from './balance';
+import type { Movement, YearsGrain } from './records';
+
+function totalOf(years: YearsGrain[]): number {
+  return sumOf(years, ({ bushels }) => bushels);
+}
+
+/** The applied movements, oldest first, from when the bin was last empty until a point where it held `endBu`. */
+async function sinceEmpty(
+  farm: FarmReader,
+  binId: string,
+  endBu: number,
+  until: Pick<Selection, 'to' | 'after'>,
+): Promise<Movement[]> {
+  const movements: Movement[] = [];
+  let bookBu = endBu;
+  const latest = { index: 'byStatus', key: [binId, 'applied'], ...until, reverse: true } as const;
+  await eachPage(farm, 'movements', latest, (page) =>
+    page.every((movement) => {
+      // A ticket's corrections are never parted from its draw.
+      if (bookBu === 0 && movement.sourceId !== movements.at(-1)?.sourceId) return false;
+      movements.push(movement);
+      bookBu = subtract(bookBu, movement.changeBu);
+      return true;
+    }),
+  );
+  return movements.reverse();
+}
+
+/** A ticket's draw and its corrections, as the one movement that they come to. */
+function netted(movements: Movement[]): Movement[] {
+  const net: Movement[] = [];
+  for (const movement of movements) {
+    const last = net.at(-1);
+    if (last?.sourceId !== movement.sourceId) net.push(movement);
+    else net[net.length - 1] = { ...last, changeBu: add(last.changeBu, movement.changeBu) };
+  }
+  return net;
+}
+
+/** The crop years of so many bushels taken from a bin. It is short by whatever the bin does not have. */
+function takenFrom(held: YearsGrain[], bushels: number, firstYear?: number | null): YearsGrain[] {
+  const isFirst = ({ cropYear }: YearsGrain): number => Number(cropYear === firstYear);
+  const taken: YearsGrain[] = [];
+  let left = bushels;
+  for (const year of [...held].sort((a, b) => isFirst(b) - isFirst(a))) {
+    if (left > 0) taken.push({ cropYear: year.cropYear, bushels: Math.min(left, year.bushels) });
+    left = subtract(left, year.bushels);
+  }
+  return taken;
+}
+
+function changed(held: YearsGrain[], by: YearsGrain[], sign: 1 | -1): YearsGrain[] {
+  const years = new Map(held.map(({ cropYear, bushels }) => [cropYear, bushels]));
+  for (const { cropYear, bushels } of by) years.set(cropYear, add(years.get(cropYear) ?? 0, sign * bushels));
+  return [...years]
+    .map(([cropYear, bushels]) => ({ cropYear, bushels }))
+    .filter(({ bushels }) => bushels > 0)
+    .sort((a, b) => a.cropYear - b.cropYear);
+}
+
+/** Grain that names no year, as when a count finds more than the book, is of the newest that the bin has. */
+function arriving(held: YearsGrain[], movement: Movement): YearsGrain[] {
+  const { cropYears, changeBu, crop, date } = movement;
+  const cropYear = movement.cropYear ?? held.at(-1)?.cropYear ?? defaultCropYear(crop, date);
+  return [...cropYears, { cropYear, bushels: subtract(changeBu, totalOf(cropYears)) }];
+}
+
+function yearsAfter(movements: Movement[]): YearsGrain[] {
+  let held: YearsGrain[] = [];
+  let bookBu = 0;
+  for (const movement of netted(movements)) {
+    if (movement.changeBu > 0) held = changed(held, arriving(held, movement), 1);
+    bookBu = add(bookBu, movement.changeBu);
+    // By the level and not by the movement, since a book that was overdrawn takes its due from what comes next.
+    const goneBu = subtract(totalOf(held), levelOf(bookBu));
+    if (goneBu > 0) held = changed(held, takenFrom(held, goneBu, movement.cropYear), -1);
+  }
+  return held;
+}
+
+/** Oldest first, now or at the end of a day. They add up to what the bin held. */
+export async function cropYearsIn(farm: FarmReader, binId: string, day?: string): Promise<YearsGrain[]> {
+  return yearsAfter(await sinceEmpty(farm, binId, await balanceOf(farm, binId, day), { to: day }));
+}
+
+/** A transfer's second leg brings the oldest grain that its source had. Any other movement is returned as it is. */
+export async function withCropYears(farm: FarmReader, leg: Movement): Promise<Movement> {
+  if (!leg.fromBinId) return leg;
+  const out = { ...leg, id: leg.sourceId, binId: leg.fromBinId };
+  const before = await sinceEmpty(farm, out.binId, await balanceBefore(farm, out), { after: placeOf(out) });
+  return { ...leg, cropYears: takenFrom(yearsAfter(before), leg.bushels) };
+}
