@@ -136,10 +136,16 @@ test('a double tap saves one Draft, and the twin of a saved one is discarded in 
   ];
   await page.goto(`/tickets/${first}/review?then=next`);
   await expect(seen(page, '2 more Drafts after this')).toBeVisible();
+  // The second tap is made in the page, in the frame that shows the next Draft, since this process may be slower.
+  const secondTap = page.waitForFunction(() => {
+    if (!document.body.innerText.includes('1 more Draft after this')) return false;
+    const buttons = [...document.querySelectorAll('button')];
+    buttons.findLast(({ textContent }) => textContent.startsWith('Save and review next'))!.click();
+    return true;
+  });
   await button(page, /^Save and review next/).click();
+  await secondTap;
   await expect(field(page, 'Ticket number')).toHaveValue('2');
-  await page.mouse.down();
-  await page.mouse.up();
 
   await button(page, 'Skip for now').click();
   await button(page, 'Discard this copy').click();

@@ -99,7 +99,8 @@ test.each(DIRECTIONS)('every row and photo goes from %s to %s', async (fromKind,
   }));
   await server.services.database.write((tx) => tx.insertInto('fieldWrites').values(many).execute());
 
-  expect(await backUp(from, file, now())).toMatchObject({ photos: 2 });
+  // The picture, the one that it replaced, and that one again as the ticket's first original.
+  expect(await backUp(from, file, now())).toMatchObject({ photos: 3 });
   expect(readdirSync(dirname(file))).toEqual(['farm.tar']);
   expect(statSync(file).mode & 0o777).toBe(0o600);
   expect(await restore(to, file, { now })).toMatchObject({ farms: 1, keptIn: [] });
