@@ -3,7 +3,7 @@ import { defineTable } from '../kernel/table';
 import { READ_FIELDS } from '../tickets/reading';
 import { column } from '../values/column';
 
-export const FORM_LIMITS = { marks: 90, places: 40, letters: 40 };
+export const FORM_LIMITS = { marks: 90, places: 48, letters: 40 };
 
 /** Letters only. A form has no room for a figure, so it cannot show a price to a member without finance. */
 const letters = z
@@ -42,7 +42,7 @@ export const formSchema = z.strictObject({
   /** Fields that it seems to print, and that have no place. */
   missed: z.array(z.enum(READ_FIELDS)).max(READ_FIELDS.length),
   isMetric: z.boolean(),
-  /** It lists the crops, and one is ticked. */
+  /** It lists the crops for one to be ticked, and each of them has a place. */
   listsCrops: z.boolean(),
 });
 

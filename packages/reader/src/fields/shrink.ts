@@ -2,7 +2,7 @@
 const ROUNDING_BU = 0.016;
 
 /** Percent of moisture that buyers allow before they shrink a load. */
-const BASE_MOISTURE: Record<string, number[]> = {
+export const BASE_MOISTURE: Record<string, number[]> = {
   corn: [15, 15.5, 14],
   soybeans: [13],
   wheat: [13.5, 13],

@@ -1,10 +1,11 @@
 /** The crop, where a form prints it. */
 import { CROP_SPELLINGS, plainCropName } from '@grain/ledger';
 import type { FarmHints } from '../reading';
+import { markedWord } from '../text/marks';
 import { decide, type Choice } from './choice';
 import type { Spot } from './locate';
 import type { Span } from './memory';
-import type { Paper } from './paper';
+import { type Paper, spanOf } from './paper';
 import { Print } from './print';
 import { lettersOf } from './words';
 
@@ -35,7 +36,7 @@ export async function readCrop(
   let best: (Choice<string> & { span: Span }) | undefined;
   for (const look of [0, 1]) {
     for (const { span, lessons } of spots.slice(0, 2)) {
-      const isCoded = lessons.some(({ place }) => place.label!.words.length <= CODE_LETTERS);
+      const isCoded = lessons.some(({ place }) => (place.label?.words.length ?? Infinity) <= CODE_LETTERS);
       // The next crop's name may be longer, or come after a word such as Yellow.
       const wide = paper.along(span, {
         left: span.left - 3 * span.height,
@@ -57,4 +58,27 @@ export async function readCrop(
     }
   }
   return best;
+}
+
+/** Which of the crops that a form lists is plainly ticked. */
+export async function readTick(
+  { picture, sheet }: Paper,
+  spots: readonly Spot[],
+  hints: FarmHints,
+): Promise<(Choice<string> & { span: Span }) | undefined> {
+  const words = [
+    ...spots.map(({ span }) => span),
+    ...sheet.strips.map(spanOf).filter(({ left, right, height }) => right - left > 2.5 * height),
+  ];
+  const listed = spots.map(({ span, lessons }) => {
+    const before = words.filter(
+      ({ right, y }) => right < span.left && Math.abs(y - span.y) < 0.6 * span.height,
+    );
+    const { crop } = cropNames(hints).find(({ letters }) => letters === lessons[0]!.place.label?.words) ?? {};
+    return { ...span, crop, span, clearFrom: Math.max(0, ...before.map(({ right }) => right)) };
+  });
+  const ticked = listed.length > 1 ? await markedWord(picture, sheet.view, listed) : undefined;
+  return ticked?.sure === 1 && ticked.word.crop
+    ? { value: ticked.word.crop, confidence: 0.95, span: ticked.word.span }
+    : undefined;
 }

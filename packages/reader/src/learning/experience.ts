@@ -1,10 +1,11 @@
 /** What the farm's saved tickets say of a buyer's loads. */
 import type { SavedTicket } from '@grain/ledger';
 import { lbsPerBushel } from '../fields/crop-names';
+import { isWet } from '../fields/shrink';
+import { LBS_PER_KG } from '../fields/weight-figures';
 import type { FarmHints, FieldName } from '../reading';
 import type { PlaceDoubt } from './gather';
-import { followsRule, isShrunk, isWet, type Load } from './shrink-rule';
-import { LBS_PER_KG } from './units';
+import { followsRule, isShrunk, type Load } from './shrink-rule';
 
 /** The latest say enough, and a buyer may change its rule. */
 const LOADS_WEIGHED = 6;
@@ -63,12 +64,16 @@ export function borneOut(
   const isRuled = !!load && followsRule(load, earlier);
   const tare = figure('tareLbs') ?? Infinity;
   const isKnownTruck = own.some(({ tareLbs }) => tareLbs && Math.abs(tareLbs - tare) <= TARE_DRIFT);
-  const isSpared = (each: Load): boolean => (isWet(each) || each.dockagePct > 0) && !isShrunk(each);
+  const isSpared = (each: Load): boolean =>
+    (isWet(each.crop, each.moisturePct) || each.dockagePct > 0) && !isShrunk(each);
   return {
     // A sum holds with its tare and net exchanged, so only the bushels or the truck can say which is which.
     ...((isRuled || isKnownTruck) && { grossLbs: undefined, tareLbs: undefined, netLbs: undefined }),
     ...(isRuled &&
-      isShrunk(load) && { netBushels: undefined, ...(isWet(load) && { moisturePct: undefined }) }),
+      isShrunk(load) && {
+        netBushels: undefined,
+        ...(isWet(load.crop, load.moisturePct) && { moisturePct: undefined }),
+      }),
     // Until a wet load has shown that this buyer takes nothing off, these may be the gross bushels.
     ...(load && isSpared(load) && !earlier.some(isSpared) && { netBushels: 'unproven' }),
   };

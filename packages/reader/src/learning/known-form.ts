@@ -3,13 +3,13 @@ import { HIGHLIGHT_BELOW, READ_FIELDS } from '@grain/ledger';
 import type { FarmHints, FieldName } from '../reading';
 import type { Choice } from './choice';
 import type { Clue } from './clue';
-import { isCrop, readCrop } from './crop-name';
+import { isCrop, readCrop, readTick } from './crop-name';
 import { readDay } from './days';
 import { borneOut, type Experience, experienceOf } from './experience';
 import { readFigures } from './figures';
 import { gather, type PlaceDoubt } from './gather';
 import type { Known } from './letterhead';
-import { locate } from './locate';
+import { isSameSpot, locate } from './locate';
 import { OFTEN_BLANK, type Span, type Taught } from './memory';
 import { newFiguresOn } from './new-print';
 import type { Paper } from './paper';
@@ -52,6 +52,15 @@ async function settle(paper: Paper, clues: Clues, choose: () => Choices): Promis
   }
 }
 
+/** The fields that were found on the very print that another was. One of each pair is wrong. */
+function onOnePlace(clues: Clues): FieldName[] {
+  const all = Object.values(clues);
+  return READ_FIELDS.filter((field) => {
+    const clue = clues[field];
+    return clue && all.some((other) => other !== clue && isSameSpot(clue.spot.span, other.spot.span));
+  });
+}
+
 /** Whether a field that the form has no place for may be on this ticket. */
 function mayBePrinted(
   field: FieldName,
@@ -83,7 +92,7 @@ export async function readKnownForm(
 
   const spots = locate(overlays, paper.sheet.strips);
   const listsCrops = taught.some(({ form }) => form.listsCrops);
-  const crop = listsCrops ? undefined : await readCrop(paper, spots.get('crop') ?? [], hints);
+  const crop = await (listsCrops ? readTick : readCrop)(paper, spots.get('crop') ?? [], hints);
   const measure = crop && measureOf(crop.value, isMetric, hints);
   const clues: Clues = {};
   const doubts: Partial<Record<FieldName, PlaceDoubt>> = {};
@@ -103,6 +112,7 @@ export async function readKnownForm(
 
   const figure = (field: FieldName): number | null => (choices[field] ? Number(choices[field].value) : null);
   Object.assign(doubts, borneOut(figure, crop?.value ?? null, own, hints));
+  for (const field of onOnePlace(clues)) doubts[field] = 'changed';
   const read = READ_FIELDS.filter((field) => (choices[field]?.confidence ?? 0) >= HIGHLIGHT_BELOW);
   const checksOut = read.length >= Object.keys(clues).length / 3;
   const fields: KnownReading['fields'] = { buyer, crop };

@@ -29,6 +29,6 @@ export async function learnForm(
 ): Promise<Form | null> {
   if (await isKnownWell(picture, saved, hints)) return null;
   // Read with no knowledge of the farm, so that where it agrees with the person, it is a second witness.
-  const { sheet, ticket } = await readPicture(picture, undefined, { otherCrops: hints.otherCrops }, true);
-  return teach(sheet.words, ticket, saved, hints);
+  const attempt = await readPicture(picture, undefined, { otherCrops: hints.otherCrops }, true);
+  return teach(attempt, saved, hints);
 }

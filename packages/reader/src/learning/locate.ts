@@ -95,7 +95,7 @@ function labelsAmong(strips: readonly Strip[], marks: readonly Mark[]): Set<Stri
   );
 }
 
-function isSameSpot(a: Span, b: Span): boolean {
+export function isSameSpot(a: Span, b: Span): boolean {
   return (
     Math.abs(a.y - b.y) < 0.55 * a.height &&
     overlap(a, b) > 0.3 * Math.min(a.right - a.left, b.right - b.left)
@@ -125,7 +125,8 @@ export function locate(overlays: readonly Overlay[], strips: readonly Strip[]): 
     const labels = labelsAmong(strips, marks);
     for (const place of taught.form.places) {
       const expected = alignment.place(place);
-      const shift = place.field === 'buyer' ? NO_SHIFT : shiftAt(expected, marks, strips, labels);
+      const isOfTheForm = place.field === 'buyer' || (place.field === 'crop' && taught.form.listsCrops);
+      const shift = isOfTheForm ? NO_SHIFT : shiftAt(expected, marks, strips, labels);
       const span = shifted(expected, shift);
       const spots = found.get(place.field) ?? [];
       const same = spots.find(({ spans }) => isSameSpot(spans[0]!, span));

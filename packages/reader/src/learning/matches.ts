@@ -136,10 +136,7 @@ export function letterheadMatches(lines: readonly Line[], buyer: string): Match[
 }
 
 /** The crop that each run of words names. A code must be a word by itself, and a long name may have a letter misread. */
-export function cropMatches(
-  runs: readonly PlacedRun[],
-  hints: FarmHints,
-): (Match & { crop: string; isAlone: boolean })[] {
+export function cropMatches(runs: readonly PlacedRun[], hints: FarmHints): (Match & { crop: string })[] {
   return runs
     .filter(({ isFigure }) => !isFigure)
     .flatMap(({ glyphs, strip, text }) => {
@@ -156,7 +153,7 @@ export function cropMatches(
           const span = spanOver(stretch, strip);
           // A crop in a long line is more likely part of a name or an address.
           const rank = slips / 2 + (text.length > 30 ? 0.4 : 0) - letters.length / 100;
-          return [{ crop, isAlone, span, label: { ...span, words: letters }, slips: rank }];
+          return [{ crop, span, label: { ...span, words: letters }, slips: rank }];
         }),
       );
       return fewestSlips(found);

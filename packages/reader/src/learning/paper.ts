@@ -25,7 +25,7 @@ function widened(span: Span): Span {
 /** An upright page, on which any span can be read, whether or not the detector found a line there. */
 export class Paper {
   constructor(
-    private readonly picture: Picture,
+    readonly picture: Picture,
     readonly sheet: Sheet,
   ) {}
 

@@ -53,14 +53,14 @@ function ticketOf(known: KnownReading, view: View, hints: FarmHints, sight?: Att
   const { netLbs, netBushels } = findings;
   const atOdds = seen?.warnings.filter(({ code }) => code === 'weights_do_not_add_up') ?? [];
   const unread = known.missed
-    .filter((name) => !findings[name] && known.placed.includes(name))
-    .map((name) => [name, []]);
+    .filter((name) => !findings[name] && (known.placed.includes(name) || seen?.unread?.[name]))
+    .map((name) => [name, seen?.unread?.[name] ?? []]);
   return {
     findings,
     scaleBushels: netLbs && lbsPerBu ? exact.divide(netLbs.value, lbsPerBu, DECIMALS.bushels) : null,
     printedBushels: netBushels?.value ?? null,
     warnings: [...(known.isMetric ? [{ code: 'metric', unit: 'kg' } as const] : []), ...atOdds],
-    ...{ unread: Object.fromEntries(unread) },
+    unread: Object.fromEntries(unread) as Ticket['unread'],
   };
 }
 

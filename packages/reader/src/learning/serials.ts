@@ -71,6 +71,7 @@ export function readContractNo(clue: Clue, known: readonly string[]): Choice<str
   const numbers = known.map(significant);
   return readSerial(clue, known, (digits) => {
     if (numbers.includes(digits)) return KNOWN_CONTRACT;
-    return numbers.some((number) => number.length === digits.length) ? 1 : 0.2;
+    if (numbers.some((number) => number.length === digits.length)) return 1;
+    return digits.length < 3 ? 0 : 0.2;
   });
 }

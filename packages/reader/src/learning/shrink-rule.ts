@@ -1,6 +1,7 @@
 /** How one buyer turns scale bushels into net bushels, narrowed from the trade's rules by its saved tickets. */
+import { BASE_MOISTURE, SHRINK_RULES, type ShrinkRule } from '../fields/shrink';
 
-export interface Grades {
+interface Grades {
   crop: string;
   moisturePct: number;
   dockagePct: number;
@@ -13,8 +14,7 @@ export interface Load extends Grades {
 }
 
 interface Rule {
-  /** The share of weight that is taken for moisture. */
-  water: (moisturePct: number, basePct: number) => number;
+  water: ShrinkRule;
   /** The share that is kept, of a load that loses `water`. */
   kept: (water: number, grades: Grades) => number;
 }
@@ -24,24 +24,11 @@ export const ROUNDING_BU = 0.021;
 /** The odds of a saved ticket that a buyer's rule does not explain: it was saved wrong, or its crop has another rule. */
 const EXCEPTION = 0.02;
 
-const BASES: Record<string, number[]> = {
-  corn: [15, 15.5, 14, 14.5],
-  soybeans: [13],
-  wheat: [13.5, 13, 14, 14.5],
-};
-const OTHER_BASES = [14, 13.5, 13, 14.5, 10];
-const PCT_A_POINT = [1, 1.18, 1.2, 1.25, 1.3, 1.35, 1.4, 1.5, 2, 2.5, 3];
+/** For a crop whose base the trade does not agree on. */
+const ANY_BASE = [14, 13.5, 13, 10];
 
-const over = (moisture: number, base: number): number => Math.max(0, moisture - base);
-const WATER: Rule['water'][] = [
-  () => 0,
-  (moisture, base) => over(moisture, base) / (100 - base),
-  ...PCT_A_POINT.flatMap((pct): Rule['water'][] => [
-    (moisture, base) => (over(moisture, base) * pct) / 100,
-    // By the half point, or any part of one.
-    (moisture, base) => (Math.ceil(2 * over(moisture, base) - 1e-6) * pct) / 200,
-  ]),
-];
+const over = (pct: number, allowed: number): number => Math.max(0, pct - allowed);
+const WATER: ShrinkRule[] = [() => 0, ...SHRINK_RULES];
 const KEPT: Rule['kept'][] = [
   (water) => 1 - water,
   (water, { dockagePct }) => 1 - water - dockagePct / 100,
@@ -51,11 +38,11 @@ const KEPT: Rule['kept'][] = [
 const RULES = WATER.flatMap((water) => KEPT.map((kept) => ({ water, kept })));
 
 function basesOf(crop: string): number[] {
-  return BASES[crop] ?? OTHER_BASES;
+  return BASE_MOISTURE[crop] ?? ANY_BASE;
 }
 
 function keptBy({ water, kept }: Rule, base: number, grades: Grades): number {
-  return kept(water(grades.moisturePct, base), grades);
+  return kept(water(over(grades.moisturePct, base), base), grades);
 }
 
 /** The rules that may be this buyer's for a crop. Their chances, with `ofNoRule`, sum to 1. */
@@ -87,10 +74,6 @@ export function followsRule(load: Load, earlier: readonly Load[]): boolean {
   return shrinkRules(load.crop, earlier).rules.some(
     ({ kept }) => Math.abs(load.scaleBushels * kept(load) - load.netBushels) < ROUNDING_BU,
   );
-}
-
-export function isWet({ crop, moisturePct }: Grades): boolean {
-  return moisturePct > basesOf(crop)[0]!;
 }
 
 export function isShrunk({ scaleBushels, netBushels }: Load): boolean {

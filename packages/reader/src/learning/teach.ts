@@ -1,8 +1,9 @@
 /** Learns a form from one saved ticket, by finding on the paper each value that the person confirmed. */
 import { type Form, FORM_LIMITS, HIGHLIGHT_BELOW, READ_FIELDS } from '@grain/ledger';
+import { listedCrops } from '../fields/crop';
 import type { Ticket } from '../fields/find-fields';
+import type { Attempt } from '../read-picture';
 import type { FarmHints, FieldName, TicketFields } from '../reading';
-import type { PlacedWords } from '../text/placed-words';
 import { isCrop } from './crop-name';
 import {
   cropMatches,
@@ -22,6 +23,7 @@ import { runsOf, significant, wordsOf } from './words';
 const PLACES_A_FIELD = 3;
 /** With fewer of its figures on the paper, the photo is of another ticket, or too poor to learn from. */
 const LEAST_FIGURES = 3;
+const MOST_LISTED = 8;
 const FORM_WIDTH = 1000;
 
 /** A unit says nothing of the figure that it follows. */
@@ -103,15 +105,18 @@ function seemsPrinted(field: FieldName, seen: Ticket, saved: TicketFields): bool
   return !isBlankOnPurpose && (seen.findings[field]?.confidence ?? 0) >= HIGHLIGHT_BELOW;
 }
 
-/** `seen` is what the reader made of the same words by itself. Null if they do not show the saved ticket. */
+/** Takes the reader's own attempt at the photo. Null if that does not show the saved ticket. */
 export function teach(
-  { lines, width }: PlacedWords,
-  seen: Ticket,
+  { sheet, page, ticket: seen }: Attempt,
   saved: TicketFields,
   hints: FarmHints,
 ): Form | null {
+  const { lines, width } = sheet.words;
   const runs = placedRuns(lines);
   const crops = cropMatches(runs, hints);
+  const inList = listedCrops(page, hints);
+  const listed = crops.filter(({ span }) => inList.some((each) => isOn(each, span))).slice(0, MOST_LISTED);
+  const listsCrops = new Set(listed.map(({ crop }) => crop)).size > 1;
 
   const matchesOf = (field: FieldName, isMetric: boolean): Match[] => {
     const value = saved[field];
@@ -135,7 +140,18 @@ export function teach(
     fields.flatMap((field) => bestPlaces(field, matchesOf(field, isMetric), seen));
   const fieldsIn = (places: Place[]): number => new Set(places.map(({ field }) => field)).size;
   const isMetric = fieldsIn(placesIn(true, WEIGHTS)) > fieldsIn(placesIn(false, WEIGHTS));
-  const places = placesIn(isMetric, READ_FIELDS);
+  const places = [
+    ...placesIn(
+      isMetric,
+      READ_FIELDS.filter((field) => field !== 'crop' || !listsCrops),
+    ),
+    ...(listsCrops ? listed : []).map(({ span, label }): Place => ({
+      ...span,
+      label,
+      field: 'crop',
+      isAgreed: true,
+    })),
+  ];
   const isOwn = ({ field }: Place): boolean => !['buyer', 'crop', 'date', 'contractNo'].includes(field);
   if (fieldsIn(places.filter(isOwn)) < LEAST_FIGURES) return null;
 
@@ -157,6 +173,6 @@ export function teach(
       (field) => places.every((place) => place.field !== field) && seemsPrinted(field, seen, saved),
     ),
     isMetric,
-    listsCrops: new Set(crops.filter(({ isAlone }) => isAlone).map(({ crop }) => crop)).size > 2,
+    listsCrops,
   };
 }

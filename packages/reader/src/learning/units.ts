@@ -1,10 +1,10 @@
 import { DECIMALS } from '@grain/ledger';
 import { lbsPerBushel } from '../fields/crop-names';
+import { LBS_PER_KG } from '../fields/weight-figures';
 import type { FarmHints, FieldName } from '../reading';
 import type { Choice } from './choice';
 
 export const WEIGHTS = ['grossLbs', 'tareLbs', 'netLbs'] as const;
-export const LBS_PER_KG = 2.20462262;
 
 export type FigureField = Exclude<FieldName, 'ticketNo' | 'date' | 'buyer' | 'crop' | 'contractNo'>;
 
