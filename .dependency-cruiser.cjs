@@ -9,6 +9,7 @@ const LEDGER_LAYERS = [
   'kernel',
   'team',
   'lists',
+  'plantings',
   'bins',
   'deliveries',
   'contracts',

@@ -35,10 +35,16 @@ export * from './team/invite';
 export { type Member, ROLES } from './team/records';
 
 export * from './lists/crop-names';
+export { defaultCropYear } from './lists/crop-year';
 export * from './lists/crops';
 export * from './lists/match-buyer';
 export * from './lists/names';
-export type { Buyer, Field, OtherCrop } from './lists/records';
+export * from './lists/owners';
+export type { Buyer, Field, OtherCrop, Owner } from './lists/records';
+
+export { cropYearOfHarvest } from './plantings/harvest-year';
+export { type Planting, plantingId, type Share } from './plantings/records';
+export * from './plantings/shares';
 
 export { balanceOf, fillPct, latestCount, roomBu } from './bins/balance';
 export { cropYearsIn } from './bins/crop-years';
@@ -72,6 +78,8 @@ export * from './tickets/reading';
 export { type ReadingResult, type ReadValues, resultOf } from './tickets/reading-result';
 export type { AiField, Part, Ticket } from './tickets/records';
 export { showValue } from './tickets/show-value';
+export { chosenParts, sharePartsOf } from './tickets/share-parts';
+export { cropYearOfLoad, isUnplaced } from './tickets/source';
 export * from './tickets/suggest';
 
 export { type Form, FORM_LIMITS } from './lessons/records';

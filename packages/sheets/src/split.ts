@@ -1,28 +1,38 @@
-/** A load's parts in one cell: `373.81 bu contract "F-101"; 584.4 bu spot at 4.52 sold 2026-11-02`. */
+/** A load's parts in one cell: `373.81 bu contract "F-101"; 584.4 bu spot for "Hill LLC" at 4.52 sold 2026-11-02`. */
 import { type Part, sizedParts, type Ticket } from '@grain/ledger';
+import type { Names } from './export/names';
 
 export interface SplitPart extends Pick<Part, 'kind' | 'bushels' | 'unitPrice' | 'soldOn'> {
   contractNo: string | null;
+  owner: string | null;
 }
 
 const PART =
-  /\s*(?:([\d.]+) bu )?(?:contract "((?:[^"]|"")*)"|(spot|storage|landlord))(?: at ([\d.]+))?(?: sold ([\d-]+))?\s*(?:;|$)/giy;
+  /\s*(?:([\d.]+) bu )?(?:contract "((?:[^"]|"")*)"|(spot|storage|landlord))(?: for "((?:[^"]|"")*)")?(?: at ([\d.]+))?(?: sold ([\d-]+))?\s*(?:;|$)/giy;
+
+function quote(name: string = ''): string {
+  return `"${name.replaceAll('"', '""')}"`;
+}
+
+function unquote(name: string | undefined): string | null {
+  return name?.replaceAll('""', '"') ?? null;
+}
 
 /** Null for a load that the Contract and Price columns describe in full. */
-export function writeSplit(
-  ticket: Ticket,
-  contractNo: (id: string | null) => string | undefined,
-): string | null {
+export function writeSplit(ticket: Ticket, names: Names): string | null {
   const parts = sizedParts(ticket);
-  const isPlain = ({ kind, unitPrice, soldOn }: Part): boolean =>
-    !soldOn && kind !== 'landlord' && (kind !== 'spot' || unitPrice !== null);
+  const isPlain = ({ kind, unitPrice, soldOn, ownerId }: Part): boolean =>
+    !soldOn &&
+    (!ownerId || kind === 'contract') &&
+    kind !== 'landlord' &&
+    (kind !== 'spot' || unitPrice !== null);
   if (parts.length === 1 && parts.every(isPlain)) return null;
   return parts
-    .map(({ kind, bushels, contractId, unitPrice, soldOn }) =>
+    .map(({ kind, bushels, contractId, ownerId, unitPrice, soldOn }) =>
       [
         bushels >= 0 && `${bushels} bu`,
         kind,
-        contractId && `"${(contractNo(contractId) ?? '').replaceAll('"', '""')}"`,
+        contractId ? quote(names.contract(contractId)) : ownerId && `for ${quote(names.owner(ownerId))}`,
         unitPrice && `at ${unitPrice}`,
         soldOn && `sold ${soldOn}`,
       ]
@@ -36,11 +46,12 @@ export function writeSplit(
 export function readSplit(text: string): SplitPart[] | undefined {
   const matches = [...text.matchAll(PART)];
   if (matches.reduce((length, [whole]) => length + whole.length, 0) < text.length) return undefined;
-  return matches.map(([, bushels, contractNo, kind = 'contract', price, soldOn = null], at) => ({
+  return matches.map(([, bushels, contractNo, kind = 'contract', owner, price, soldOn = null], at) => ({
     kind: kind.toLowerCase() as Part['kind'],
     // The last part is whatever is left.
     bushels: bushels && at < matches.length - 1 ? Number(bushels) : null,
-    contractNo: contractNo?.replaceAll('""', '"') ?? null,
+    contractNo: unquote(contractNo),
+    owner: unquote(owner),
     unitPrice: price ? Number(price) : null,
     soldOn,
   }));

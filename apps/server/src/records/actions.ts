@@ -57,9 +57,13 @@ export const ACTIONS: Action[] = [
   ...saves('crops', 'crop', 'crop.save'),
   post('bases', 'crop.setBase', 'Set the moisture that a crop, named by `id`, is dried to'),
   ...saves('fields', 'field', 'field.save'),
+  ...saves('owners', 'grain owner', 'owner.save'),
+  ...saves('plantings', 'planting', 'planting.save'),
+  post('plantings/copy-forward', 'planting.copyForward', "Copy last year's plantings to a crop year"),
+  deletes('plantings', 'planting.delete', 'Delete a planting that has no loads'),
 
-  ...(['ticket', 'bin', 'contract', 'payment', 'buyer', 'crop', 'field'] as const).map((noun) =>
-    post(`${noun}s/:id/dismiss-flags`, `${noun}.dismissFlags`, `Clear a ${noun}'s flags`),
+  ...(['ticket', 'bin', 'contract', 'payment', 'buyer', 'crop', 'field', 'owner', 'planting'] as const).map(
+    (noun) => post(`${noun}s/:id/dismiss-flags`, `${noun}.dismissFlags`, `Clear a ${noun}'s flags`),
   ),
 
   { method: 'PATCH', path: 'members/:id', command: 'member.update', summary: 'Change a role or finance' },

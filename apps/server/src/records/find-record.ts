@@ -2,6 +2,7 @@ import {
   type Crop,
   itemById,
   findCrop,
+  findOwner,
   type OtherCrop,
   type FarmReader,
   type Row,
@@ -20,6 +21,7 @@ export function asCropRow(crop: Crop): OtherCrop {
 
 async function lookUp(farm: FarmReader, table: TableName, id: string): Promise<Row | undefined> {
   if (table === 'buyers' || table === 'fields') return itemById(farm, table, id);
+  if (table === 'owners') return findOwner(farm, id);
   if (table !== 'crops') return farm.get(table, id);
   const crop = await findCrop(farm, id);
   return crop && asCropRow(crop);

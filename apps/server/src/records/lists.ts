@@ -1,5 +1,6 @@
 import {
   allCrops,
+  allOwners,
   findTickets,
   indexesOf,
   indexOf,
@@ -137,9 +138,14 @@ export const LISTS: Partial<Record<TableName, List>> = {
   crops,
   buyers: indexedList('buyers', named),
   fields: indexedList('fields', named),
+  owners: { filters: {}, page: async (farm) => ({ items: await allOwners(farm), next: null }) },
+  plantings: indexedList('plantings', { index: 'byYear', fields: ['fieldId', 'crop'] }),
   bins: indexedList('bins', { index: 'all', fields: ['crop'] }),
   holdings: indexedList('holdings', { index: 'all', fields: ['buyerId', 'crop'] }),
-  contracts: indexedList('contracts', { index: 'byEndDate', fields: ['status', 'buyerId', 'crop', 'type'] }),
+  contracts: indexedList('contracts', {
+    index: 'byEndDate',
+    fields: ['status', 'buyerId', 'crop', 'type', 'ownerId'],
+  }),
   movements: indexedList('movements', {
     index: 'byDate',
     fields: ['binId', 'status', 'type', 'crop'],

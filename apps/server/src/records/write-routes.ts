@@ -37,7 +37,8 @@ interface Answer {
 
 function answerTo({ method, command }: Action): Answer {
   const { table } = COMMANDS[command];
-  if (method === 'DELETE' || command === 'stored.sell') return { schema: doneSchema, read: async () => DONE };
+  if (method === 'DELETE' || command === 'stored.sell' || command === 'planting.copyForward')
+    return { schema: doneSchema, read: async () => DONE };
   if (command === 'settlement.record') {
     return {
       schema: settlementSchema,

@@ -33,6 +33,11 @@ const RECORDS: Command[] = [
   addBuyer('spare'),
   save('crop.save', 'oats', { name: 'Oats', standardLbsPerBu: 32 }),
   save('field.save', 'home-place', { name: 'Home place' }),
+  save('owner.save', 'trust', { name: 'Creek Trust' }),
+  save('planting.save', 'planting', {
+    ...{ fieldId: 'home-place', cropYear: 2027, crop: 'corn', acres: 100, expectedYield: 200 },
+    shares: [{ ownerId: 'trust', pct: 40 }],
+  }),
   addBin('bin', 10_000),
   addBin('unused', 5000),
   move('harvest', { binId: 'bin', type: 'in', crop: 'corn', bushels: 8000 }),

@@ -35,6 +35,7 @@ const exported = (who: typeof employee, ...tables: string[]): Record<string, Sam
     tables.flatMap((table) => ['csv', 'xlsx'].map((format) => [`GET /exports/${table}.${format}`, who()])),
   );
 
+const PLANTING = 'home-place:2027:corn';
 const reason = { reason: 'Entered twice' };
 const day = { date: '2026-10-15' };
 const corn = { buyerId: 'coop', crop: 'corn' };
@@ -157,6 +158,18 @@ export const SAMPLES: Record<string, Sample> = {
   'GET /fields/:id': employee('home-place'),
   'POST /fields/:id/dismiss-flags': finance('home-place'),
   'PATCH /fields/:id': finance('home-place', { acres: 160 }),
+  'GET /owners': employee(),
+  'POST /owners': finance(undefined, { name: 'Hill Farms LLC', isOurs: true }),
+  'GET /owners/:id': employee('trust'),
+  'PATCH /owners/:id': finance('trust', { name: 'Creek Family Trust' }),
+  'POST /owners/:id/dismiss-flags': finance('trust'),
+  'GET /plantings': employee(),
+  'POST /plantings': linking(finance(undefined, { fieldId: 'home-place', cropYear: 2028, crop: 'corn' })),
+  'GET /plantings/:id': employee(PLANTING),
+  'PATCH /plantings/:id': finance(PLANTING, { harvested: true }),
+  'DELETE /plantings/:id': finance(PLANTING),
+  'POST /plantings/copy-forward': finance(undefined, { cropYear: 2028 }),
+  'POST /plantings/:id/dismiss-flags': finance(PLANTING),
 
   'POST /imports/tickets': csv(
     employee,
@@ -168,6 +181,7 @@ export const SAMPLES: Record<string, Sample> = {
   ),
   'POST /imports/bins': csv(owner, 'Bin,Capacity,Crop,Bushels\nBin 3,3000,Corn,2500'),
   ...exported(employee, 'tickets', 'contracts', 'bins', 'movements', 'buyers', 'crops', 'fields'),
+  ...exported(employee, 'owners', 'plantings'),
   ...exported(finance, 'sales', 'payments'),
   'GET /exports/everything.zip': owner(),
 };

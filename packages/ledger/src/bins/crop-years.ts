@@ -4,7 +4,7 @@
  */
 import type { FarmReader, Selection } from '../kernel/farm-reader';
 import { eachPage } from '../kernel/scan';
-import { defaultCropYear } from '../lists/crops';
+import { defaultCropYear } from '../lists/crop-year';
 import { add, subtract, sumOf } from '../values/exact';
 import { balanceBefore, balanceOf, levelOf, placeOf } from './balance';
 import type { Movement, YearsGrain } from './records';
@@ -70,7 +70,7 @@ function changed(held: YearsGrain[], by: YearsGrain[], sign: 1 | -1): YearsGrain
 /** Grain that names no year, as when a count finds more than the book, is of the newest that the bin has. */
 function arriving(held: YearsGrain[], movement: Movement): YearsGrain[] {
   const { cropYears, changeBu, crop, date } = movement;
-  const cropYear = movement.cropYear ?? held.at(-1)?.cropYear ?? defaultCropYear(crop, date);
+  const cropYear = movement.cropYear ?? held.at(-1)?.cropYear ?? defaultCropYear(crop ?? '', date);
   return [...cropYears, { cropYear, bushels: subtract(changeBu, totalOf(cropYears)) }];
 }
 

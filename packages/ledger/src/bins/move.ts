@@ -14,8 +14,9 @@ import {
 } from '../kernel/outcome';
 import { may } from '../kernel/permission';
 import { scan } from '../kernel/scan';
-import { defaultCropYear, findCrop } from '../lists/crops';
+import { findCrop } from '../lists/crops';
 import { itemById } from '../lists/names';
+import { cropYearOfHarvest, ensurePlanting } from '../plantings/harvest-year';
 import * as input from '../values/input';
 import { misfitOf, notEnoughGrain } from './fit';
 import { applyOrHold, BLANK_MOVEMENT, legsOf, releaseHeld, setStatus } from './post';
@@ -117,9 +118,12 @@ export const moveGrain = defineCommand({
     if (isRefused(answer)) return answer;
 
     const shared = { ...BLANK_MOVEMENT, ...stamp(work), sourceId: id, crop, bushels, date, note };
+    const fieldId = field?.id ?? null;
+    const cropYear = move.cropYear ?? (await cropYearOfHarvest(farm, { crop, fieldId, date }));
+    if (fieldId && crop) await ensurePlanting(work, { fieldId, cropYear, crop });
     const harvest = {
-      fieldId: field?.id ?? null,
-      cropYear: move.cropYear ?? defaultCropYear(crop, date),
+      fieldId,
+      cropYear,
       moisturePct: move.moisturePct,
       truck: move.truck,
       wetBinId: bin === named ? move.wetBinId : named.id,

@@ -81,6 +81,7 @@ export const movements = defineTable({
     byBin: { by: ['binId'], order },
     byStatus: { by: ['binId', 'status'], order },
     byCount: { by: ['binId', 'status', 'isCount'], order },
+    byPlanting: { by: ['fieldId', 'cropYear', 'crop'], order },
     bySource: { by: ['sourceId'], order: [] },
   },
   open: 'all',

@@ -6,11 +6,14 @@ import { deleteContract, saveContract } from '../contracts/save-contract';
 import type { CommandDefinition, Fields } from '../kernel/command';
 import type { TableName } from '../kernel/tables';
 import { saveLesson } from '../lessons/save-lesson';
-import { saveBuyer, saveCrop, saveField } from '../lists/save-item';
+import { saveBuyer, saveCrop } from '../lists/save-item';
 import { priceContract } from '../money/price-contract';
 import { correctPayment, recordPayment, voidPayment } from '../money/record-payment';
 import { sellStored } from '../money/sell-stored';
 import { attachSettlementPhoto, recordSettlement } from '../money/settlement';
+import { saveField } from '../plantings/save-field';
+import { saveOwner } from '../plantings/save-owner';
+import { copyPlantings, deletePlanting, savePlanting } from '../plantings/save-planting';
 import { confirmMember, removeMember, updateMember } from '../team/commands';
 import { changePhoto } from '../tickets/photos';
 import { readTicket } from '../tickets/read-ticket';
@@ -54,6 +57,12 @@ export const COMMANDS = {
   'crop.dismissFlags': dismissFlags('crops', 'finance'),
   'field.save': saveField,
   'field.dismissFlags': dismissFlags('fields', 'finance'),
+  'owner.save': saveOwner,
+  'owner.dismissFlags': dismissFlags('owners', 'finance'),
+  'planting.save': savePlanting,
+  'planting.copyForward': copyPlantings,
+  'planting.delete': deletePlanting,
+  'planting.dismissFlags': dismissFlags('plantings', 'finance'),
   'member.update': updateMember,
   'member.remove': removeMember,
   'member.confirm': confirmMember,

@@ -5,7 +5,8 @@ import type { Permission } from '../kernel/permission';
 
 /** Someone has looked at a flagged record and is content with it. A flag that came after they looked stays. */
 export function dismissFlags(
-  table: 'tickets' | 'payments' | 'contracts' | 'bins' | 'buyers' | 'crops' | 'fields',
+  table:
+    'tickets' | 'payments' | 'contracts' | 'bins' | 'buyers' | 'crops' | 'fields' | 'owners' | 'plantings',
   permission: Permission,
 ): CommandDefinition<typeof byId> {
   return defineCommand({

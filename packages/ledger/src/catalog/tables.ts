@@ -7,8 +7,9 @@ import { positionIn } from '../kernel/position';
 import type { Index } from '../kernel/table';
 import { indexIn, type IndexName, type Row, type TableName } from '../kernel/tables';
 import { lessons } from '../lessons/records';
-import { buyers, crops, fields } from '../lists/records';
+import { buyers, crops, fields, owners } from '../lists/records';
 import { payments, sales } from '../money/records';
+import { plantings } from '../plantings/records';
 import { members } from '../team/records';
 import { tickets } from '../tickets/records';
 import { type Column, describeColumn } from '../values/column';
@@ -18,6 +19,8 @@ export const TABLES = {
   buyers,
   crops,
   fields,
+  owners,
+  plantings,
   bins,
   movements,
   bases,

@@ -11,6 +11,8 @@ const openFields = {
   buyerId: column.text,
   crop: column.text,
   cropYear: column.whole,
+  /** The seller. Null is the farm's own. */
+  ownerId: column.text.nullable(),
   type: z.enum(CONTRACT_TYPES),
   bushels: column.bushels,
   startDate: column.day,

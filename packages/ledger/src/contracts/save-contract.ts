@@ -24,8 +24,10 @@ import {
 } from '../kernel/outcome';
 import { may } from '../kernel/permission';
 import { first } from '../kernel/scan';
-import { defaultCropYear, findCrop } from '../lists/crops';
+import { defaultCropYear } from '../lists/crop-year';
+import { findCrop } from '../lists/crops';
 import { itemById } from '../lists/names';
+import { findOwner, ownerIdOf } from '../lists/owners';
 import * as input from '../values/input';
 import { unusualBasis, unusualPrices } from './price-warnings';
 import { priceOf, withTotals } from './progress';
@@ -46,6 +48,8 @@ const contractFields = pricingFields.extend({
   buyerId: input.required(input.reference('buyer'), 'Choose a buyer'),
   crop: input.required(input.text('Crop'), 'Choose a crop'),
   cropYear: input.cropYear,
+  /** The seller. */
+  ownerId: input.reference('owner'),
   type: input.choice('Type', CONTRACT_TYPES),
   bushels: input.required(input.bushels('Bushels'), 'Enter the bushels'),
   startDate: input.required(input.day, 'Enter the first day of delivery'),
@@ -67,6 +71,7 @@ function blankContract(work: Work, id: string, { startDate = work.today }: Contr
     buyerId: '',
     crop: '',
     cropYear: 0,
+    ownerId: null,
     type: 'cash',
     bushels: 0,
     startDate,
@@ -113,9 +118,11 @@ export async function changeContract(
   const asked = { ...before, ...changes, closedOn, updatedAt: work.now };
   const buyer = await itemById(farm, 'buyers', asked.buyerId);
   const crop = await findCrop(farm, asked.crop);
+  const seller = await findOwner(farm, asked.ownerId);
   const price = priceOf(asked);
   if (!buyer) return missing(work, 'buyerId', 'buyer');
   if (!crop) return missing(work, 'crop', 'crop');
+  if (!seller) return missing(work, 'ownerId', 'seller');
   if (asked.endDate < asked.startDate) return invalidField('endDate', "Delivery can't end before it starts");
   if (price !== null && price <= 0)
     return invalidField('basis', 'Futures plus basis, less the fee, must be above $0');
@@ -125,7 +132,8 @@ export async function changeContract(
     ...asked,
     buyerId: buyer.id,
     crop: crop.id,
-    cropYear: asked.cropYear || defaultCropYear(crop.id, asked.startDate),
+    ownerId: ownerIdOf(seller),
+    cropYear: asked.cropYear || defaultCropYear(crop.name, asked.startDate),
     pricedOn: price === null ? null : (asked.pricedOn ?? (isNewlyPriced ? work.today : null)),
   });
   if (contract.crop !== before.crop && contract.deliveredBu > 0) {
@@ -135,6 +143,12 @@ export async function changeContract(
       'crop',
     );
   }
+  if (contract.ownerId !== before.ownerId && contract.deliveredBu > 0)
+    return blocked(
+      'has_deliveries',
+      "Loads were delivered on this contract, so its seller can't change",
+      'ownerId',
+    );
   if (changes.archived && !contract.archived) {
     return blocked(
       'still_open',
@@ -159,7 +173,11 @@ export const saveContract = defineCommand({
   defersTotals: true,
   input: saveOf(contractFields, ['contractNo', 'buyerId', 'crop', 'type', 'bushels', 'startDate', 'endDate']),
   writes: fieldsOf(contractFields, { closedOn: 'status' }),
-  refersTo: ({ changes }) => ({ buyers: [changes.buyerId], crops: [changes.crop] }),
+  refersTo: ({ changes }) => ({
+    buyers: [changes.buyerId],
+    crops: [changes.crop],
+    owners: [changes.ownerId],
+  }),
   async run(work, { id, isNew, changes }) {
     const stored = await work.farm.get('contracts', id);
     if (isNew) return stored ? done(id) : changeContract(work, blankContract(work, id, changes), changes);

@@ -14,6 +14,9 @@ const deliverySchema = z.object({
   destination: column.text.nullable(),
   buyerId: column.text,
   crop: column.text,
+  cropYear: column.whole.nullable(),
+  /** Null is the farm's own, or on a landlord's part one who was not named. */
+  ownerId: column.text.nullable(),
   bushels: column.bushels,
   date: column.day,
   soldOn: column.day.nullable(),
@@ -27,6 +30,7 @@ export const deliveries = defineTable({
   indexes: {
     byDate: { by: [], order: ['date', 'entry'] },
     byDestination: { by: ['destination'], order: ['date', 'entry'] },
+    byOwner: { by: ['ownerId'], order: ['date', 'entry'] },
     byPart: { by: ['partId'], order: [] },
   },
   open: 'all',

@@ -46,9 +46,3 @@ export async function allCrops(farm: FarmReader): Promise<Crop[]> {
 export async function cropWord(farm: FarmReader, crop: string): Promise<string> {
   return (await findCrop(farm, crop))?.name.toLowerCase() ?? 'another crop';
 }
-
-/** Grain moved before its crop's harvest can begin is last year's: June for wheat, August for the rest. */
-export function defaultCropYear(crop: string | null, day: string): number {
-  const harvestMonth = crop === 'wheat' ? 6 : 8;
-  return Number(day.slice(0, 4)) - (Number(day.slice(5, 7)) < harvestMonth ? 1 : 0);
-}

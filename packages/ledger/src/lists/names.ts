@@ -2,7 +2,7 @@ import type { FarmReader } from '../kernel/farm-reader';
 import { first } from '../kernel/scan';
 import type { Row } from '../kernel/tables';
 
-export type ListName = 'buyers' | 'crops' | 'fields';
+export type ListName = 'buyers' | 'crops' | 'fields' | 'owners';
 
 /** "Riverside Co-op" and "riverside coop" are one name. */
 export function nameKeyOf(name: string): string {

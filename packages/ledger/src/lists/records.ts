@@ -23,6 +23,7 @@ const buyerSchema = z.object({ ...named, location: column.text.nullable() });
 /** A crop other than corn, soybeans and wheat, which need no row. */
 const otherCropSchema = z.object({ ...named, standardLbsPerBu: column.hundredths });
 
+/** Its acres, landlord and share are what a new planting starts from. Each crop year keeps its own. */
 const fieldSchema = z.object({
   ...named,
   acres: column.hundredths.nullable(),
@@ -31,6 +32,10 @@ const fieldSchema = z.object({
   landlordSharePct: column.percent.nullable(),
 });
 
+/** Ours is the farmer or their LLC. A landlord or a son is not. */
+const ownerSchema = z.object({ ...named, isOurs: column.yesNo });
+
+export type Owner = z.output<typeof ownerSchema>;
 export type Buyer = z.output<typeof buyerSchema>;
 export type OtherCrop = z.output<typeof otherCropSchema>;
 export type Field = z.output<typeof fieldSchema>;
@@ -38,3 +43,4 @@ export type Field = z.output<typeof fieldSchema>;
 export const buyers = defineTable({ schema: buyerSchema, indexes, open: 'all' });
 export const crops = defineTable({ schema: otherCropSchema, indexes, open: 'all' });
 export const fields = defineTable({ schema: fieldSchema, indexes, open: 'all' });
+export const owners = defineTable({ schema: ownerSchema, indexes, open: 'all' });

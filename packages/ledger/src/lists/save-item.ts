@@ -7,6 +7,7 @@ import type { Row } from '../kernel/tables';
 import * as input from '../values/input';
 import { standardCrop } from './crops';
 import { itemById, itemByName, type ListName, nameKeyOf } from './names';
+import { OWN } from './owners';
 
 type Named = Pick<Row<ListName>, 'id' | 'name' | 'nameKey' | 'aliasOf' | 'archived' | 'flags' | 'flagged'>;
 type Details<L extends ListName> = Omit<Row<L>, keyof Named>;
@@ -22,6 +23,7 @@ async function holderOf(
   list: ListName,
   name: string,
 ): Promise<Pick<Named, 'id' | 'name'> | undefined> {
+  if (list === 'owners' && nameKeyOf(name) === OWN.nameKey) return OWN;
   return (list === 'crops' ? standardCrop(name) : undefined) ?? itemByName(work.farm, list, name);
 }
 
@@ -36,7 +38,7 @@ async function addItem<L extends ListName>(work: Work, list: L, item: Row<L>): P
   return done(holder?.id ?? item.id);
 }
 
-async function saveItem<L extends ListName>(
+export async function saveItem<L extends ListName>(
   work: Work,
   list: L,
   blank: Details<L>,
@@ -57,7 +59,10 @@ async function saveItem<L extends ListName>(
   return done(before.id);
 }
 
-const named = z.object({ name: input.required(input.text('Name'), 'Enter a name'), archived: z.boolean() });
+export const named = z.object({
+  name: input.required(input.text('Name'), 'Enter a name'),
+  archived: z.boolean(),
+});
 
 const buyerFields = named.extend({ location: input.text('Location') });
 
@@ -85,28 +90,4 @@ export const saveCrop = defineCommand({
   writes: fieldsOf(cropFields),
   refersTo: nothingElse,
   run: (work, save) => saveItem(work, 'crops', { standardLbsPerBu: 0 }, save),
-});
-
-const fieldFields = named.extend({
-  acres: input.figure('Acres', { decimals: 2, min: 0.01, max: 100_000, unit: '' }),
-  insuranceUnit: input.text('Insurance unit'),
-  landlord: input.text('Landlord'),
-  landlordSharePct: input.percent("Landlord's share", 100),
-});
-
-export const saveField = defineCommand({
-  kind: 'edit',
-  table: 'fields',
-  permission: 'member',
-  defersTotals: true,
-  input: saveOf(fieldFields, ['name']),
-  writes: fieldsOf(fieldFields),
-  refersTo: nothingElse,
-  run: (work, save) =>
-    saveItem(
-      work,
-      'fields',
-      { acres: null, insuranceUnit: null, landlord: null, landlordSharePct: null },
-      save,
-    ),
 });

@@ -1,6 +1,6 @@
 import type { FarmReader } from '../kernel/farm-reader';
 import { first } from '../kernel/scan';
-import { defaultCropYear } from '../lists/crops';
+import { defaultCropYear } from '../lists/crop-year';
 
 /** Where the farm's records lie, so that a report can open on the latest and offer the rest. */
 export interface RecordSpan {
@@ -11,7 +11,7 @@ export interface RecordSpan {
 }
 
 export async function recordSpan(farm: FarmReader, today: string): Promise<RecordSpan> {
-  const ends = (reverse: boolean): Promise<({ date: string; crop?: string | null } | undefined)[]> =>
+  const ends = (reverse: boolean): Promise<({ date: string; cropYear?: number | null } | undefined)[]> =>
     Promise.all(
       (['payments', 'deliveries', 'movements'] as const).map((table) =>
         first(farm, table, { index: 'byDate', reverse }),
@@ -20,11 +20,11 @@ export async function recordSpan(farm: FarmReader, today: string): Promise<Recor
   const [oldest, newest] = [await ends(false), await ends(true)];
   const days = [...oldest, ...newest].flatMap((row) => row?.date ?? []).sort();
   const [payment, ...grain] = newest;
-  const cropYears = grain.flatMap((row) => (row ? defaultCropYear(row.crop ?? null, row.date) : []));
+  const cropYears = grain.flatMap((row) => (row ? (row.cropYear ?? defaultCropYear('', row.date)) : []));
   return {
     firstDay: days[0] ?? today,
     lastDay: days.at(-1) ?? today,
     lastPaidOn: payment?.date ?? today,
-    lastCropYear: cropYears.length > 0 ? Math.max(...cropYears) : defaultCropYear(null, today),
+    lastCropYear: cropYears.length > 0 ? Math.max(...cropYears) : defaultCropYear('', today),
   };
 }

@@ -17,6 +17,8 @@ const partInput = z.object({
   kind: input.choice('Where it goes', PART_KINDS).optional(),
   bushels: input.bushels('Bushels').default(null),
   contractId: input.reference('contract').default(null),
+  /** The farm's own, if none is given. A part on a contract is in its seller's name. */
+  ownerId: input.reference('owner').default(null),
   /** Left out or null, the part keeps the price that it has. */
   unitPrice: input.price('Price').default(null),
   /** Left out or null, the part keeps the day that it has. Stored grain that goes to spot takes today. */

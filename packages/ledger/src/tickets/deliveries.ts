@@ -12,7 +12,7 @@ function destinationOf(ticketId: string, part: Part, holding: string): string | 
 /** Only a reviewed ticket counts toward anything. */
 export function deliveriesOf(ticket: Ticket | undefined): Delivery[] {
   if (ticket?.status !== 'reviewed') return [];
-  const { id: ticketId, buyerId, crop, date, entry } = ticket;
+  const { id: ticketId, buyerId, crop, cropYear, date, entry } = ticket;
   if (!buyerId || !crop || !date) return [];
   return sizedParts(ticket)
     .filter((part) => part.bushels > 0)
@@ -24,6 +24,8 @@ export function deliveriesOf(ticket: Ticket | undefined): Delivery[] {
       destination: destinationOf(ticketId, part, holdingId({ buyerId, crop })),
       buyerId,
       crop,
+      cropYear,
+      ownerId: part.ownerId,
       bushels: part.bushels,
       date,
       soldOn: part.soldOn,

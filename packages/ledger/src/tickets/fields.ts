@@ -127,6 +127,24 @@ export const TICKET_FIELDS = {
   },
   binId: { ...typed.link('bin', 'Bin'), seenBy: 'everyone', title: 'Bin' },
   fieldId: { ...typed.link('field', 'Field'), seenBy: 'everyone', title: 'Field' },
+  /** It follows from `binId` or `fieldId`. With neither it is `field` for an unnamed one, or null: not said. */
+  source: {
+    kind: 'choice',
+    label: 'Came from',
+    column: z.enum(['field', 'bin']).nullable(),
+    input: input.choiceOrBlank('Came from', ['field', 'bin']),
+    seenBy: 'everyone',
+    title: 'Came From',
+  },
+  /** A load from a shared field that was split by hand, or not at all. */
+  ignoresShares: {
+    kind: 'yesNo',
+    label: 'Not split by the field’s shares',
+    column: column.yesNo,
+    input: z.boolean(),
+    seenBy: 'everyone',
+    title: 'Not Split by Shares',
+  },
   truck: {
     ...typed.text('Truck', input.TEXT_LIMITS.name),
     seenBy: 'everyone',
@@ -179,6 +197,7 @@ export const TICKET_FIELDS = {
   ...internal('everyone', {
     /** Who put a printed figure in place of the scale bushels. */
     overriddenBy: z.enum(['reader', 'person']).nullable(),
+    isCropYearChosen: column.yesNo,
     aiFields: z.record(z.string(), aiFieldSchema),
     numberKey: column.text,
     /** The date, or for a Draft without one a day that lists it on top. */

@@ -1,6 +1,5 @@
 /** A ticket's arithmetic, as pure functions: the same ones give Review its live figures. */
 import type { Problem } from '../kernel/outcome';
-import { defaultCropYear } from '../lists/crops';
 import { DECIMALS, divide } from '../values/exact';
 import type { TicketChanges } from './changes';
 import { TICKET_FIELDS } from './fields';
@@ -21,6 +20,8 @@ export function blankTicket(id: string, entered: Pick<Ticket, 'createdBy' | 'ent
     status: 'draft',
     allocations: [AT_ELEVATOR],
     isOpeningBalance: false,
+    isCropYearChosen: false,
+    ignoresShares: false,
     photoChanges: [],
     aiFields: {},
     locked: false,
@@ -59,10 +60,9 @@ function overriddenByOf(
   return typed === undefined ? null : 'person';
 }
 
-function cropYearOf(before: Ticket, after: Ticket, changes: TicketChanges): number | null {
-  const usual = ({ crop, date }: Ticket): number | null => (date ? defaultCropYear(crop, date) : null);
-  const wasChosen = changes.cropYear === undefined && before.cropYear !== usual(before);
-  return changes.cropYear ?? (wasChosen ? before.cropYear : usual(after));
+function sourceOf({ binId, fieldId, source }: Ticket): Ticket['source'] {
+  if (binId) return 'bin';
+  return fieldId || source === 'field' ? 'field' : null;
 }
 
 /** The ticket with changes made, but for its allocations. `lbsPerBu` counts only if the crop is among the changes. */
@@ -73,7 +73,8 @@ export function figureTicket(before: Ticket, changes: TicketChanges, lbsPerBu: n
   if (before.status !== 'draft') after.status = before.status;
   if (hasPhoto) after.photoKey = `tickets/${before.id}.jpg`;
   if (after.crop !== before.crop) after.standardLbsPerBu = after.crop ? lbsPerBu : null;
-  after.cropYear = cropYearOf(before, after, changes);
+  if (changes.cropYear !== undefined) after.isCropYearChosen = changes.cropYear !== null;
+  after.source = sourceOf(after);
   after.netLbs = netLbsOf(before, after, changes);
   const { netLbs, standardLbsPerBu } = after;
   after.scaleBushels = netLbs && standardLbsPerBu ? divide(netLbs, standardLbsPerBu, DECIMALS.bushels) : null;

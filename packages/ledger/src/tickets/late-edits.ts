@@ -2,7 +2,6 @@
 import type { Fields, Work } from '../kernel/command';
 import { CONFLICT, type Flag } from '../kernel/flag';
 import { may } from '../kernel/permission';
-import { defaultCropYear } from '../lists/crops';
 import { formatNumber } from '../values/format';
 import { aiMarkOf, isUntyped, ticketFieldOf } from './ai-fields';
 import { TICKET_WRITES, type TicketChanges, ticketFields, WEIGHT_FIELDS } from './changes';
@@ -18,8 +17,7 @@ const PRICE_LEFT_OFF: Flag = {
 /** What the reader put in a Draft can be typed over without a flag. */
 export function isAsRead(ticket: Ticket, field: string): boolean {
   if (ticket.status !== 'draft') return false;
-  if (field === 'cropYear')
-    return ticket.date !== null && ticket.cropYear === defaultCropYear(ticket.crop, ticket.date);
+  if (field === 'cropYear') return !ticket.isCropYearChosen;
   if (field === 'allocations')
     return ticket.allocations.length === 1 && aiMarkOf(ticket, 'contractId', ticket.contractId) !== undefined;
   return READ_FIELDS.some((read) => ticketFieldOf(read) === field && isUntyped(ticket, read));

@@ -1,11 +1,14 @@
 /** The records that a ticket names. A person must put a bad link right; a pushed ticket saves without it, flagged. */
 import { cropMismatch } from '../contracts/delivery-warnings';
+import type { Contract } from '../contracts/records';
 import { missing, type Work } from '../kernel/command';
 import type { FarmReader } from '../kernel/farm-reader';
 import type { Flag } from '../kernel/flag';
 import { blocked, type Refused } from '../kernel/outcome';
 import { findCrop } from '../lists/crops';
 import { itemById } from '../lists/names';
+import { findOwner, OWN, ownerIdOf } from '../lists/owners';
+import type { Owner } from '../lists/records';
 import type { TicketChanges } from './changes';
 import { AT_ELEVATOR } from './parts';
 import type { Part, Ticket } from './records';
@@ -47,25 +50,53 @@ export async function resolveLinks(
   return { changes, flags };
 }
 
-/** The ticket's parts, each on a contract that exists and is for its crop. */
-export async function resolveContracts(
+/** Grain that is left at a buyer in another's name is theirs to sell, so it is in none of our holdings. */
+export function inNameOf(part: Part, owner: Owner): Part {
+  const ownerId = ownerIdOf(owner);
+  const isUnsold = part.kind === 'storage' || (part.kind === 'landlord' && ownerId !== null);
+  return { ...part, ownerId, ...(isUnsold && { kind: owner.isOurs ? 'storage' : 'landlord' }) };
+}
+
+async function contractMisfit(
+  { farm }: Work,
+  contract: Contract,
+  { crop }: Ticket,
+  owner: Owner | null,
+): Promise<Flag | undefined> {
+  const message = crop && (await cropMismatch(farm, contract, crop));
+  if (message) return { code: 'crop_mismatch', message };
+  if (!owner || ownerIdOf(owner) === contract.ownerId) return undefined;
+  const seller = (await findOwner(farm, contract.ownerId))?.name;
+  return {
+    code: 'owner_mismatch',
+    message: `Contract ${contract.contractNo} was sold by ${seller}, and this grain is in the name of ${owner.name}`,
+  };
+}
+
+/** The ticket's parts, each in the name of an owner on the list, and on a contract that exists and can take it. */
+export async function resolveParts(
   work: Work,
   ticket: Ticket,
 ): Promise<Refused | { parts: Part[]; flags: Flag[] }> {
   const parts: Part[] = [];
   const flags: Flag[] = [];
-  for (const part of ticket.allocations) {
+  for (const [at, part] of ticket.allocations.entries()) {
+    const owner = part.ownerId ? await findOwner(work.farm, part.ownerId) : null;
+    if (owner === undefined && work.arrival !== 'pushed')
+      return missing(work, `allocations.${at}.ownerId`, 'name');
     const contract = part.contractId ? await work.farm.get('contracts', part.contractId) : null;
-    const mismatch = contract && ticket.crop && (await cropMismatch(work.farm, contract, ticket.crop));
     if (contract === undefined && work.arrival !== 'pushed') return missing(work, 'contractId', 'contract');
-    if (mismatch && work.arrival === 'asked') return blocked('crop_mismatch', mismatch, 'contractId');
+    const misfit = contract && (await contractMisfit(work, contract, ticket, owner ?? null));
+    if (misfit && work.arrival === 'asked') return blocked(misfit.code, misfit.message, 'contractId');
 
+    if (owner === undefined) flags.push(unlinked('owner'));
     if (contract === undefined) flags.push(unlinked('contract'));
-    if (mismatch)
-      flags.push({ code: 'crop_mismatch', message: `${mismatch}, so the load was taken off it.` });
-    parts.push(
-      contract === undefined || mismatch ? { ...AT_ELEVATOR, id: part.id, bushels: part.bushels } : part,
-    );
+    if (misfit) flags.push({ ...misfit, message: `${misfit.message}, so the load was taken off it.` });
+    if (contract && !misfit) parts.push({ ...part, ownerId: contract.ownerId });
+    else {
+      const placed = part.contractId ? { ...AT_ELEVATOR, id: part.id, bushels: part.bushels } : part;
+      parts.push(inNameOf(placed, owner ?? OWN));
+    }
   }
   return { parts, flags };
 }

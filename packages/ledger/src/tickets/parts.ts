@@ -10,9 +10,15 @@ export const AT_ELEVATOR: Part = {
   kind: 'storage',
   bushels: null,
   contractId: null,
+  ownerId: null,
   unitPrice: null,
   soldOn: null,
 };
+
+/** A part that the field's shares made, and that no person typed. */
+export function isSharePart({ id }: { id?: string }): boolean {
+  return id?.startsWith('share-') ?? false;
+}
 
 export type SizedPart = Part & { bushels: number };
 type Allocated = Pick<Ticket, 'allocations' | 'netBushels'>;
@@ -63,6 +69,7 @@ function partFrom(given: PartChange, at: number, before: Ticket, today: string):
     kind,
     bushels: given.bushels,
     contractId: kind === 'contract' ? given.contractId : null,
+    ownerId: given.ownerId,
     // A driver's form never held the price, so a missing one must not blank it.
     unitPrice: kind === 'spot' ? (given.unitPrice ?? earlier?.unitPrice ?? null) : null,
     soldOn: isSold ? soldOn : null,
@@ -71,7 +78,8 @@ function partFrom(given: PartChange, at: number, before: Ticket, today: string):
 
 /** `contractId` and `unitPrice` each mean "the whole load, like this". Repeating what stands changes nothing. */
 function shorthand(before: Ticket, { contractId, unitPrice }: TicketChanges): PartChange[] | undefined {
-  const whole = { ...AT_ELEVATOR, id: before.allocations[0]?.id, kind: undefined };
+  const id = before.allocations.find((part) => !isSharePart(part))?.id;
+  const whole = { ...AT_ELEVATOR, id, kind: undefined };
   if (contractId && contractId !== before.contractId) return [{ ...whole, contractId }];
   const staysOnContract = contractId === undefined ? before.contractId : contractId;
   if (staysOnContract) return undefined;

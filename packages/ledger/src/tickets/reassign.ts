@@ -21,6 +21,8 @@ export async function reassignOldest(
   newPartId: string,
   home: Partial<Omit<Part, 'id' | 'bushels'>>,
 ): Promise<void> {
+  const contract = home.contractId ? await work.farm.get('contracts', home.contractId) : undefined;
+  const seller = contract && { ownerId: contract.ownerId };
   let left = bushels;
   for (const delivery of deliveries) {
     const ticket = await work.farm.get('tickets', delivery.ticketId);
@@ -28,7 +30,7 @@ export async function reassignOldest(
     const taken = Math.min(left, delivery.bushels);
     const allocations = ticket.allocations.flatMap((part): Part[] => {
       if (part.id !== delivery.partId) return [part];
-      const moved = { ...part, ...home, id: unusedId(ticket.allocations, newPartId) };
+      const moved = { ...part, ...home, ...seller, id: unusedId(ticket.allocations, newPartId) };
       if (taken === delivery.bushels) return [moved];
       const rest = { ...part, bushels: part.bushels === null ? null : subtract(part.bushels, taken) };
       return [{ ...moved, bushels: taken }, rest];

@@ -19,9 +19,11 @@ export const tickets = defineTable({
     byBuyer: { by: ['buyerId'], order: byDay },
     byCrop: { by: ['crop'], order: byDay },
     byBuyerAndCrop: { by: ['buyerId', 'crop'], order: byDay },
+    byPlanting: { by: ['fieldId', 'cropYear', 'crop'], order: byDay },
+    bySource: { by: ['source', 'status'], order: byDay },
     byNumber: { by: [], order: ['numberKey'] },
     byFlag: { by: ['flagged'], order: [] },
   },
   open: ticketSchema.keyof().options.filter((name) => TICKET_FIELDS[name].seenBy === 'everyone'),
-  openInLists: { allocations: ['id', 'kind', 'bushels', 'contractId', 'soldOn'] },
+  openInLists: { allocations: ['id', 'kind', 'bushels', 'contractId', 'ownerId', 'soldOn'] },
 });

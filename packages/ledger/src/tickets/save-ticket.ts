@@ -6,6 +6,7 @@ import {
   done,
   forbidden,
   invalid,
+  invalidField,
   isRefused,
   notFound,
   type Outcome,
@@ -24,10 +25,12 @@ import {
   withPermittedPrices,
   withSuggested,
 } from './late-edits';
-import { resolveContracts, resolveLinks } from './links';
+import { resolveLinks, resolveParts } from './links';
 import { mergeTicket } from './merge';
 import { dropsPrice, partsAfter, trimParts, unevenParts } from './parts';
 import type { Part, Ticket } from './records';
+import { withShares } from './share-parts';
+import { withSource } from './source';
 import { ticketWarnings } from './warnings';
 import { writeTicket } from './write-ticket';
 
@@ -93,11 +96,11 @@ async function allocate(
 ): Promise<Refused | { ticket: Ticket; flags: Flag[] }> {
   const permitted = permittedParts(work, before, changes);
   if (isRefused(permitted)) return permitted;
-  const ticket = { ...figured, allocations: permitted.parts };
+  const ticket = await withSource(work, before, { ...figured, allocations: permitted.parts }, changes);
   const isDormant = ticket.status !== 'reviewed' && permitted.parts === before.allocations;
   if (isDormant) return { ticket, flags: permitted.flags };
 
-  const linked = await resolveContracts(work, ticket);
+  const linked = await resolveParts(work, ticket);
   if (isRefused(linked)) return linked;
   ticket.allocations = linked.parts;
   const flags = [...permitted.flags, ...linked.flags];
@@ -106,8 +109,11 @@ async function allocate(
   const typed = work.arrival === 'asked' && changes.allocations;
   const uneven = typed && unevenParts(typed, ticket.netBushels ?? 0);
   if (uneven) return uneven;
-  ticket.allocations = trimParts(ticket);
-  return { ticket, flags: ticket.allocations === linked.parts ? flags : [...flags, TRIMMED] };
+  const shared = await withShares(work.farm, before, ticket, changes);
+  const allocations = trimParts(shared);
+  if (allocations === shared.allocations) return { ticket: shared, flags };
+  if (typed) return invalidField('allocations', 'The parts come to more than is left after the shares');
+  return { ticket: { ...shared, allocations }, flags: [...flags, TRIMMED] };
 }
 
 export async function changeTicket(work: Work, before: Ticket, given: TicketChanges): Promise<Outcome> {
@@ -148,6 +154,7 @@ function recordsNamed(changes: TicketChanges): References {
     crops: [changes.crop],
     bins: [changes.binId],
     fields: [changes.fieldId],
+    owners: changes.allocations?.map(({ ownerId }) => ownerId),
     contracts: [changes, ...(changes.allocations ?? [])].map(({ contractId }) => contractId),
   };
 }

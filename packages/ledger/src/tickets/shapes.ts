@@ -9,6 +9,8 @@ export const partSchema = z.object({
   /** Null on the last part, which is the remainder: so the parts always sum to the ticket. */
   bushels: column.bushels.nullable(),
   contractId: column.text.nullable(),
+  /** In whose name it is. Null is the farm's own, or on a landlord's part one who was not named. */
+  ownerId: column.text.nullable(),
   unitPrice: column.price.nullable(),
   /** Set when grain that sat at the elevator was sold later. */
   soldOn: column.day.nullable(),

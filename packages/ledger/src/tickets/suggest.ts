@@ -1,8 +1,12 @@
 /** What Review offers, so that a good read needs no typing. */
+import type { Movement } from '../bins/records';
 import { deliveredOn, isInWindow } from '../contracts/progress';
 import type { Contract } from '../contracts/records';
 import type { FarmReader } from '../kernel/farm-reader';
+import { oursTest } from '../lists/owners';
 import type { Field } from '../lists/records';
+import { isHarvestIn } from '../plantings/loads';
+import { daysAfter } from '../values/day';
 import { DECIMALS, percentOf, subtract } from '../values/exact';
 import { bushelsOnContract } from './parts';
 import type { Ticket } from './records';
@@ -21,30 +25,41 @@ export async function contractsFor(farm: FarmReader, load: Load): Promise<Contra
   return open.filter(({ crop }) => crop === (load.crop ?? crop)).sort((a, b) => rank(a) - rank(b));
 }
 
-/** The contract to preselect, or the next after `besides`. Only one that would raise no question about buyer or dates. */
+/** The contract to preselect, or the next after `besides`. Only one of ours that would raise no question about buyer or dates. */
 export async function suggestContract(
   farm: FarmReader,
   load: Load,
   besides: string[] = [],
 ): Promise<Contract | undefined> {
   const contracts = load.crop ? await contractsFor(farm, load) : [];
-  return contracts.find((contract) => suits(contract, load) && !besides.includes(contract.id));
+  const isOurs = await oursTest(farm);
+  return contracts.find(
+    (contract) => suits(contract, load) && isOurs(contract.ownerId) && !besides.includes(contract.id),
+  );
 }
 
-/** A wrong default drains a bin, so only this person's previous load of this crop today suggests one. */
+type Source = Pick<Ticket, 'source' | 'binId' | 'fieldId'>;
+
+const NOT_SAID: Source = { source: null, binId: null, fieldId: null };
+
+/** A wrong default drains a bin, so only this person's last load of this crop since yesterday suggests a source. */
 export async function suggestSource(
   farm: FarmReader,
   { userId, crop, today }: { userId: string; crop: string; today: string },
-): Promise<Pick<Ticket, 'binId' | 'fieldId'>> {
-  const todays = await farm.range('tickets', {
-    index: 'byStatus',
-    key: ['reviewed'],
-    from: today,
-    to: today,
-    reverse: true,
-  });
-  const previous = todays.find((ticket) => ticket.createdBy === userId && ticket.crop === crop);
-  return { binId: previous?.binId ?? null, fieldId: previous?.fieldId ?? null };
+): Promise<Source> {
+  const recent = { from: daysAfter(today, -1), to: today, reverse: true };
+  const isTheirs = (load: Ticket | Movement): boolean => load.createdBy === userId && load.crop === crop;
+  const hauled = (await farm.range('tickets', { index: 'byStatus', key: ['reviewed'], ...recent })).find(
+    isTheirs,
+  );
+  const binned = (await farm.range('movements', { index: 'byDate', ...recent })).find(
+    (movement) => isTheirs(movement) && isHarvestIn(movement) && movement.fieldId !== null,
+  );
+  const isBinnedLast = binned && binned.entry > (hauled?.entry ?? 0);
+  const { source, binId, fieldId } = isBinnedLast
+    ? ({ ...binned, source: 'field', binId: null } as const)
+    : (hauled ?? NOT_SAID);
+  return binId && (await farm.get('bins', binId))?.crop !== crop ? NOT_SAID : { source, binId, fieldId };
 }
 
 export interface Overfill {

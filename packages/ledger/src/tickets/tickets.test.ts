@@ -218,11 +218,12 @@ describe('parts', () => {
   });
 });
 
-test('a bin is suggested only from this person’s previous load of the crop today', async () => {
+test('a bin is suggested only from this person’s previous load of the crop, also overnight', async () => {
   await farm.must(addTicket('1', { binId: 'bin' }), { actor: DRIVER });
   const usual = { userId: DRIVER.id, crop: 'corn', today: '2026-10-12' };
   expect((await suggestSource(farm, usual)).binId).toBe('bin');
-  for (const other of [{ userId: 'owner' }, { crop: 'wheat' }, { today: '2026-10-13' }]) {
+  expect((await suggestSource(farm, { ...usual, today: '2026-10-13' })).binId).toBe('bin');
+  for (const other of [{ userId: 'owner' }, { crop: 'wheat' }, { today: '2026-10-14' }]) {
     expect((await suggestSource(farm, { ...usual, ...other })).binId).toBeNull();
   }
 });

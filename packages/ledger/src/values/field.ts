@@ -28,8 +28,8 @@ export const PLAIN_KINDS = {
 
 export type PlainKind = keyof typeof PLAIN_KINDS;
 /** The id of another record. */
-export type LinkKind = 'buyer' | 'crop' | 'bin' | 'field' | 'contract';
-export type FieldKind = PlainKind | LinkKind | 'parts';
+export type LinkKind = 'buyer' | 'crop' | 'bin' | 'field' | 'contract' | 'owner';
+export type FieldKind = PlainKind | LinkKind | 'parts' | 'shares';
 
 export function isPlain(kind: FieldKind): kind is PlainKind {
   return kind in PLAIN_KINDS;

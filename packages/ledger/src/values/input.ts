@@ -77,14 +77,22 @@ export const month = matching('Enter a month with its year, like 2026-12', (valu
   Boolean(parseMonth(value)),
 ).transform((value) => (value && parseMonth(value)) ?? null);
 
+function mustBeOneOf(label: string, options: readonly string[]): string {
+  return `${label} must be one of: ${options.join(', ')}`;
+}
+
 /** One of a few words, in any letter case. */
+export function choiceOrBlank<const T extends string>(label: string, options: readonly T[]): Optional<T> {
+  const problem = mustBeOneOf(label, options);
+  return typed<T>(problem, (given) => {
+    const word = String(given).trim().toLowerCase();
+    const value = options.find((option) => option.toLowerCase() === word) ?? null;
+    return value || !word ? { value } : { problem };
+  });
+}
+
 export function choice<const T extends string>(label: string, options: readonly T[]): z.ZodType<T, Typed> {
-  const problem = `${label} must be one of: ${options.join(', ')}`;
-  const read = (given: string | number): Reading<T> => {
-    const value = options.find((option) => option.toLowerCase() === String(given).trim().toLowerCase());
-    return value ? { value } : { problem };
-  };
-  return required(typed(problem, read), problem);
+  return required(choiceOrBlank(label, options), mustBeOneOf(label, options));
 }
 
 interface Bounds {
@@ -146,6 +154,8 @@ export function priceStep(label: string, min: number = -MAX_PRICE): Optional<num
 export function poundsPerBushel(label: string): Optional<number> {
   return figure(label, { decimals: 2, min: 1, max: 100, unit: ' lb/bu' });
 }
+
+export const acres = figure('Acres', { decimals: 2, min: 0.01, max: 100_000, unit: '' });
 
 export const cropYear = matching('Crop year must be a year, like 2026', (value) => {
   return /^(18|19|20)\d\d$/.test(value);

@@ -9,6 +9,7 @@ export interface Names {
   lbsPerBu: Lookup<number>;
   bin: Lookup<string>;
   field: Lookup<string>;
+  owner: Lookup<string>;
   contract: Lookup<Contract['contractNo']>;
 }
 
@@ -25,6 +26,7 @@ export async function namesIn(farm: FarmReader): Promise<Names> {
     lbsPerBu: lookup(crops, 'standardLbsPerBu'),
     bin: lookup(await farm.range('bins', { index: 'all' }), 'name'),
     field: lookup(await itemsOf(farm, 'fields'), 'name'),
+    owner: lookup(await itemsOf(farm, 'owners'), 'name'),
     contract: lookup(await farm.range('contracts', { index: 'byEndDate' }), 'contractNo'),
   };
 }

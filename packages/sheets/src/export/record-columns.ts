@@ -19,6 +19,7 @@ function contracts(names: ColumnContext): Columns<'contracts'> {
     { title: 'Buyer', value: (row) => names.buyer(row.buyerId) },
     { title: 'Crop', value: (row) => names.crop(row.crop) },
     { title: 'Crop Year', kind: 'number', value: (row) => row.cropYear },
+    { title: 'Seller', value: (row) => names.owner(row.ownerId) },
     { title: 'Type', value: (row) => asWords(row.type) },
     { title: 'Status', value: (row) => asWords(row.status) },
     { title: 'Bushels', kind: 'bushels', value: (row) => row.bushels },
@@ -163,6 +164,31 @@ function fields(): Columns<'fields'> {
   ];
 }
 
+function owners(): Columns<'owners'> {
+  return [
+    { title: 'Owner', value: (row) => row.name },
+    { title: 'Ours', value: (row) => yes(row.isOurs) },
+    archived,
+    recordId,
+  ];
+}
+
+function plantings(names: ColumnContext): Columns<'plantings'> {
+  return [
+    { title: 'Field', value: (row) => names.field(row.fieldId) },
+    { title: 'Crop Year', kind: 'number', value: (row) => row.cropYear },
+    { title: 'Crop', value: (row) => names.crop(row.crop) },
+    { title: 'Acres', kind: 'number', value: (row) => row.acres },
+    { title: 'Expected Yield', kind: 'number', value: (row) => row.expectedYield },
+    {
+      title: 'Shares',
+      value: (row) => row.shares.map(({ ownerId, pct }) => `${names.owner(ownerId)} ${pct}%`).join('; '),
+    },
+    { title: 'Harvested', value: (row) => yes(row.harvested) },
+    recordId,
+  ];
+}
+
 /** Every table is here, so that a new one is exported or does not compile. Null says that it has no list of its own. */
 const LISTS = {
   tickets: (names: ColumnContext): Columns<'tickets'> => [...ticketColumns(names), recordId],
@@ -174,6 +200,8 @@ const LISTS = {
   buyers,
   crops,
   fields,
+  owners,
+  plantings,
   // Only in the download of everything.
   members: null,
   lessons: null,

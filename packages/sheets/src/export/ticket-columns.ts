@@ -1,4 +1,4 @@
-import { type FieldKind, type Ticket, TICKET_FIELDS, ticketFieldsWith } from '@grain/ledger';
+import { type FieldKind, isUnplaced, type Ticket, TICKET_FIELDS, ticketFieldsWith } from '@grain/ledger';
 import type { ColumnKind, ExportColumn, Value } from '../files/export-list';
 import { writeSplit } from '../split';
 import { asWords, type Names, yes } from './names';
@@ -27,14 +27,17 @@ function writings(names: Names): Record<FieldKind, Writing> {
     bushels: 'bushels',
     price: 'price',
     dollars: 'dollars',
-    choice: asWords,
+    // The only choice that can be blank is where a load came from.
+    choice: (code: string | null, ticket) => (code ? asWords(code) : isUnplaced(ticket) ? 'Not said' : null),
     yesNo: yes,
     buyer: names.buyer,
     crop: names.crop,
     bin: names.bin,
     field: names.field,
     contract: names.contract,
-    parts: (_parts, ticket) => writeSplit(ticket, names.contract),
+    owner: names.owner,
+    shares: 'text',
+    parts: (_parts, ticket) => writeSplit(ticket, names),
   };
 }
 

@@ -26,6 +26,7 @@ export class Lists {
     buyers: new Map<string, Found>(),
     crops: new Map<string, Found>(),
     fields: new Map<string, Found>(),
+    owners: new Map<string, Found>(),
   };
 
   constructor(private readonly dryRun: DryRun) {}
@@ -72,6 +73,15 @@ export class Lists {
     return this.once('fields', name, (name) =>
       this.findOrAdd('fields', name, (id) => ({
         name: 'field.save',
+        input: { id, isNew: true, changes: { name } },
+      })),
+    );
+  }
+
+  owner(name: string | null): Promise<Found> {
+    return this.once('owners', name, (name) =>
+      this.findOrAdd('owners', name, (id) => ({
+        name: 'owner.save',
         input: { id, isNew: true, changes: { name } },
       })),
     );

@@ -1,5 +1,13 @@
 /** Where a row's load came from and went to: its bin, its field and its contracts. */
-import { type Contract, isInWindow, itemsOf, nameKeyOf, plainNumber, type TicketInput } from '@grain/ledger';
+import {
+  type Contract,
+  isInWindow,
+  itemsOf,
+  nameKeyOf,
+  plainNumber,
+  type Ticket,
+  type TicketInput,
+} from '@grain/ledger';
 import { quoted, type Values } from '../reading/field';
 import { readSplit, type SplitPart } from '../split';
 import type { ImportWork } from './import-kind';
@@ -19,7 +27,7 @@ export interface Allocated {
 
 export interface TicketLinks {
   binNamed(name: string | null): string | undefined;
-  sourceOf(values: TicketValues): { binId: string | null; fieldId: string | null };
+  sourceOf(values: TicketValues): Pick<Ticket, 'binId' | 'fieldId' | 'source'>;
   allocate(values: TicketValues, load: Load): Promise<Allocated>;
 }
 
@@ -28,9 +36,10 @@ function idsByName(items: { id: string; name: string }[]): (name: string | null)
   return (name) => (name === null ? undefined : ids.get(nameKeyOf(name)));
 }
 
-export async function ticketLinks({ farm, notes }: ImportWork): Promise<TicketLinks> {
+export async function ticketLinks({ farm, notes, lists }: ImportWork): Promise<TicketLinks> {
   const binNamed = idsByName(await farm.range('bins', { index: 'all' }));
   const fieldNamed = idsByName(await itemsOf(farm, 'fields'));
+  const ownerNamed = idsByName(await itemsOf(farm, 'owners'));
   const contracts = new Map<string, Contract[]>();
   for (const contract of await farm.range('contracts', { index: 'byEndDate' })) {
     const number = plainNumber(contract.contractNo);
@@ -58,25 +67,38 @@ export async function ticketLinks({ farm, notes }: ImportWork): Promise<TicketLi
     return contract;
   }
 
+  /** A book may put the farm's own name in that column, so only a landlord's part adds an owner. */
+  async function ownerFor(name: string | null, kind: SplitPart['kind']): Promise<string | null> {
+    const id = ownerNamed(name) ?? (kind === 'landlord' ? (await lists.owner(name)).id : null);
+    if (name && !id) notes.add(`The farm has no owner ${quoted(name)}, so those loads are not in that name.`);
+    return id;
+  }
+
   return {
     binNamed,
     sourceOf({ bin, source }) {
       const binId = binNamed(bin) ?? binNamed(bin && `Bin ${bin}`) ?? binNamed(source) ?? null;
       if (bin && !binId) notes.add(`The farm has no bin ${quoted(bin)}, so those loads come out of no bin.`);
-      return { binId, fieldId: fieldNamed(source) ?? null };
+      return {
+        binId,
+        fieldId: fieldNamed(source) ?? null,
+        source: /^(the )?field$/i.test(source ?? '') ? 'field' : null,
+      };
     },
-    async allocate({ id, split, contractNo, unitPrice }, load) {
-      if (!split && !contractNo && !unitPrice) return { unknown: [] };
+    async allocate({ id, split, contractNo, unitPrice, owner }, load) {
+      if (!split && !contractNo && !unitPrice && !owner) return { unknown: [] };
       const whole: SplitPart = {
         kind: unitPrice ? 'spot' : 'storage',
         bushels: null,
         contractNo,
+        owner,
         unitPrice: unitPrice || null,
         soldOn: null,
       };
       const allocations: Allocated['allocations'] = [];
       const unknown: string[] = [];
-      for (const { contractNo, ...part } of (split && id && readSplit(split)) || [whole]) {
+      for (const { contractNo, owner, ...given } of (split && id && readSplit(split)) || [whole]) {
+        const part = { ...given, ownerId: await ownerFor(owner, given.kind) };
         const contract = contractNo ? await contractFor(contractNo, load) : undefined;
         if (contractNo && !contract && !NO_CONTRACT.test(contractNo)) unknown.push(contractNo);
         if (contract)

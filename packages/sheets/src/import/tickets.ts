@@ -75,7 +75,12 @@ async function save(
 ): Promise<RowResult> {
   const { values } = row;
   const options = {
-    uses: [changes.buyerId, changes.crop, changes.fieldId] as (string | null)[],
+    uses: [
+      changes.buyerId,
+      changes.crop,
+      changes.fieldId,
+      ...(changes.allocations ?? []).map((part) => part.ownerId ?? null),
+    ] as (string | null)[],
     isExported: values.id !== null,
   };
   const saveAs = (status: string): Command => ({
@@ -181,9 +186,12 @@ async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => 
       crop: crop.id,
       binId: source.binId,
       fieldId: field.id ?? source.fieldId,
+      source: source.source,
+      ignoresShares: isYes(values.ignoresShares),
       cropYear: cropYearOf(values),
       isOpeningBalance: isYes(values.isOpeningBalance),
     });
+    if (/^not said$/i.test(values.source ?? '')) changes.source = null;
     return save(work, row, id, changes, remarks);
   };
 }

@@ -1,4 +1,4 @@
-import { allCrops, type Bin, itemsOf, formatBushels } from '@grain/ledger';
+import { allCrops, type Bin, itemsOf, formatBushels, OWN } from '@grain/ledger';
 import { useFormikContext } from 'formik';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
@@ -92,6 +92,23 @@ export function FieldField(props: PickerProps): ReactElement {
       entries={fields}
       detailOf={({ landlord }) => landlord && `Shared with ${landlord}`}
       onAdd={newName}
+    />
+  );
+}
+
+/** Blank is the farm's own. A farm with no other owner sees nothing here. */
+export function OwnerField(props: PickerProps): ReactElement | null {
+  const owners = useFarmQuery((farm) => itemsOf(farm, 'owners'), []);
+  if (!owners?.length) return null;
+  return (
+    <ListPicker
+      name="ownerId"
+      label="Whose grain"
+      none={OWN.name}
+      {...props}
+      entries={owners}
+      detailOf={({ isOurs }) => (isOurs ? 'Ours' : null)}
+      onAdd={undefined}
     />
   );
 }

@@ -1,10 +1,10 @@
-import { allCrops, itemsOf, type FarmReader } from '@grain/ledger';
+import { allCrops, allOwners, itemsOf, type FarmReader } from '@grain/ledger';
 import type { RecordStore } from '@grain/sync';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useFarm } from '@/features/session';
 
-type Kind = 'buyer' | 'crop' | 'bin' | 'field' | 'member';
+type Kind = 'buyer' | 'crop' | 'bin' | 'field' | 'owner' | 'member';
 type Directory = Record<Kind, [id: string, name: string][]>;
 
 /** Each answers '' for no id, and for one that is unknown. */
@@ -23,6 +23,7 @@ async function readDirectory(farm: FarmReader): Promise<Directory> {
     crop: pairs(await allCrops(farm)),
     bin: pairs(await farm.range('bins', { index: 'all' })),
     field: pairs(await itemsOf(farm, 'fields')),
+    owner: pairs(await allOwners(farm)),
     member: members.flat().map(({ id, displayName }) => [id, displayName]),
   };
 }
@@ -37,6 +38,7 @@ function namesIn(directory: Partial<Directory>): Names {
     crop: lookUp('crop'),
     bin: lookUp('bin'),
     field: lookUp('field'),
+    owner: lookUp('owner'),
     member: lookUp('member'),
   };
 }

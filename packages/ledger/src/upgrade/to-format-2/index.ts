@@ -1,5 +1,6 @@
 import type { UpgradeStep } from '../step';
 import { binCropYears } from './bin-crop-years';
+import { harvest } from './harvest';
 
 /** One file for each feature, in the order that they run. */
-export const TO_FORMAT_2: UpgradeStep[] = [binCropYears];
+export const TO_FORMAT_2: UpgradeStep[] = [harvest, binCropYears];

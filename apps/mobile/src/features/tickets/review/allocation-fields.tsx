@@ -1,11 +1,12 @@
-import { aiMarkOf, formatTwoDecimals } from '@grain/ledger';
+import { aiMarkOf, first, formatTwoDecimals } from '@grain/ledger';
 import Split from 'lucide-react-native/icons/split';
 import { Fragment, type ReactElement } from 'react';
 
-import { BinField, FieldField } from '@/features/lists';
-import { useMay } from '@/features/session';
+import { BinField, FieldField, OwnerField } from '@/features/lists';
+import { useFarmQuery, useMay } from '@/features/session';
 import {
   Button,
+  Checkbox,
   Columns,
   Figure,
   Inline,
@@ -18,7 +19,7 @@ import {
   TextField,
 } from '@/ui';
 
-import { LandlordOffer, LastLoadOffer } from './offers';
+import { LastLoadOffer, SharesNotice } from './offers';
 import { ELSEWHERE, sized, splitLast } from './part-values';
 import type { LookOf } from './use-looks';
 import { useOpenTicket } from './use-ticket-form';
@@ -29,10 +30,10 @@ interface AllocationProps {
 }
 
 function PartFields({ at, lookOf, choices }: AllocationProps & { at: number }): ReactElement {
-  const { form, figured, ticket } = useOpenTicket();
+  const { form, sharing, ticket } = useOpenTicket();
   const canFinance = useMay('finance');
   const { allocations } = form.values;
-  const part = sized(allocations, figured.netBushels)[at];
+  const part = sized(allocations, sharing.keptBu)[at];
   const isSplit = allocations.length > 1;
   const isLast = at === allocations.length - 1;
   const numbered = (label: string): string => (isSplit ? `${label} ${at + 1}` : label);
@@ -64,6 +65,9 @@ function PartFields({ at, lookOf, choices }: AllocationProps & { at: number }): 
           undefined
         }
       />
+      {part?.kind !== 'contract' && (
+        <OwnerField name={`allocations.${at}.ownerId`} label={numbered('Whose grain')} />
+      )}
       {isSplit && !isLast && (
         <NumberField name={`allocations.${at}.bushels`} label={numbered('Bushels')} unit="bu" />
       )}
@@ -91,8 +95,10 @@ function PartFields({ at, lookOf, choices }: AllocationProps & { at: number }): 
 
 /** The driver's choices: where the load's bushels go, and where it came from. */
 export function AllocationFields(props: AllocationProps): ReactElement {
-  const { form } = useOpenTicket();
-  const { allocations } = form.values;
+  const { form, ticket } = useOpenTicket();
+  const { allocations, binId, fieldId, source } = form.values;
+  const hasBins = useFarmQuery(async (farm) => Boolean(await first(farm, 'bins', { index: 'all' })), []);
+  const mayBeFromBin = hasBins && !ticket.isOpeningBalance;
   return (
     <>
       <Panel title="Goes to">
@@ -117,7 +123,14 @@ export function AllocationFields(props: AllocationProps): ReactElement {
           <BinField label="Source bin" none="No bin" />
           <FieldField />
         </Columns>
-        <LandlordOffer />
+        {!binId && !fieldId && mayBeFromBin && (
+          <Checkbox
+            label="From the field"
+            value={source === 'field'}
+            onChange={(isFromField) => form.setFieldValue('source', isFromField ? 'field' : '')}
+          />
+        )}
+        <SharesNotice />
       </Panel>
     </>
   );
@@ -125,11 +138,12 @@ export function AllocationFields(props: AllocationProps): ReactElement {
 
 /** What is seldom changed. */
 export function OtherFields(): ReactElement {
+  const { cropYear } = useOpenTicket().sharing;
   return (
     <Panel>
       <Columns min={140}>
         <TextField name="truck" label="Truck" />
-        <NumberField name="cropYear" label="Crop year" whole />
+        <NumberField name="cropYear" label="Crop year" whole placeholder={cropYear?.toString()} />
       </Columns>
       <TextField name="note" label="Note" hint="Everyone on the farm sees this, so leave prices out." />
     </Panel>

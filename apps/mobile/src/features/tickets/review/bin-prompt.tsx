@@ -7,7 +7,9 @@ import { ask, Button, type ButtonProps } from '@/ui';
 
 import { useOpenTicket } from './use-ticket-form';
 
-/** The bins that a load under review could have come out of. There are none for one hauled straight from a field. */
+const FROM_THE_FIELD = 'From the field';
+
+/** The bins that a load under review could have come out of. There are none once it names its field. */
 export function useLikelyBins(): Bin[] {
   const { form, isReview } = useOpenTicket();
   const { crop, binId, fieldId } = form.values;
@@ -16,35 +18,36 @@ export function useLikelyBins(): Bin[] {
   return bins.filter((bin) => bin.id === binId || (bin.crop === crop && bin.currentBu > 0 && !bin.archived));
 }
 
-function askWhich(bins: Bin[]): Promise<string | undefined> {
+/** Answers a bin's id, or '' for the field. */
+function askWhere(bins: Bin[]): Promise<string | undefined> {
   return ask({
-    title: 'Which bin?',
-    message: 'The load comes off the bin that you choose.',
+    title: 'Where is this load from?',
+    message: 'A load from the field counts as harvest. A load from a bin comes off that bin.',
     choices: [
+      { label: FROM_THE_FIELD, value: '' },
       ...bins.map(({ id, name, currentBu }) => ({
         label: `${name} · ${formatBushels(currentBu)} bu`,
         value: id,
       })),
-      { label: 'No bin', value: '', kind: 'quiet' },
     ],
   });
 }
 
-/** A wrong default would drain a bin, so the day's first load has none. This stands by Save, since its field is far down. */
+/** A wrong default would drain a bin or count grain twice, so with nothing to go by this asks, beside Save. */
 export function BinPrompt({ bins, size }: { bins: Bin[]; size: ButtonProps['size'] }): ReactElement {
-  const { form } = useOpenTicket();
-  const chosen = bins.find(({ id }) => id === form.values.binId);
-  const only = !chosen && bins.length === 1 ? bins[0] : undefined;
+  const { form, figured } = useOpenTicket();
+  const chosen = bins.find(({ id }) => id === form.values.binId)?.name ?? (figured.source && FROM_THE_FIELD);
   async function choose(): Promise<void> {
-    const binId = only?.id ?? (await askWhich(bins));
-    if (binId !== undefined) await form.setFieldValue('binId', binId);
+    const binId = await askWhere(bins);
+    if (binId !== undefined)
+      await form.setValues((values) => ({ ...values, binId, source: binId ? 'bin' : 'field' }));
   }
   return (
     <Button
       size={size}
-      icon={chosen && Check}
-      label={chosen?.name ?? `Out of ${only?.name ?? 'a bin'}?`}
-      spoken={chosen && `${chosen.name}: change the bin`}
+      icon={chosen ? Check : undefined}
+      label={chosen ?? 'Field or bin?'}
+      spoken={chosen ? `${chosen}: change where it is from` : undefined}
       disabled={form.isSubmitting}
       onPress={choose}
     />

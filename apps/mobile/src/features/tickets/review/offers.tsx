@@ -1,20 +1,20 @@
-import { formatBushels, formatNumber, landlordShareBu } from '@grain/ledger';
+import { formatBushels, OWN } from '@grain/ledger';
 import Split from 'lucide-react-native/icons/split';
 import type { ReactElement } from 'react';
 
+import { useNames } from '@/features/lists';
 import { useFarmQuery } from '@/features/session';
 import { Button, Notice } from '@/ui';
 
 import { overfillOffer } from './overfill';
-import { sized, withLandlordPart } from './part-values';
 import { useOpenTicket } from './use-ticket-form';
 
 export function LastLoadOffer(): ReactElement | null {
-  const { form, figured, ticket } = useOpenTicket();
+  const { form, figured, ticket, sharing } = useOpenTicket();
   const { allocations } = form.values;
   const offer = useFarmQuery(
     (farm) => overfillOffer(farm, allocations, figured, ticket),
-    [allocations, ticket, figured.netBushels, figured.buyerId, figured.crop, figured.date],
+    [allocations, ticket, sharing.keptBu, figured.buyerId, figured.crop, figured.date],
   );
   if (!offer) return null;
   return (
@@ -26,28 +26,29 @@ export function LastLoadOffer(): ReactElement | null {
   );
 }
 
-/** Stands until the landlord's part is their share of the load as it now is. */
-export function LandlordOffer(): ReactElement | null {
-  const { form, figured } = useOpenTicket();
-  const { fieldId, allocations } = form.values;
-  const field = useFarmQuery((farm) => farm.get('fields', fieldId), [fieldId]);
-  const shareBu = field && figured.netBushels ? landlordShareBu(field, figured.netBushels) : 0;
-  const parts = sized(allocations, figured.netBushels);
-  const isSettled = parts.some(
-    ({ kind, bushels }, at) => kind === 'landlord' && (bushels === shareBu || at === parts.length - 1),
+/** What the field's shares take off the load. Some landlords take whole loads in turn, so it can be turned off. */
+export function SharesNotice(): ReactElement | null {
+  const { form, sharing } = useOpenTicket();
+  const names = useNames();
+  const { fieldId, ignoresShares } = form.values;
+  if (sharing.shares.length === 0) return null;
+  const told = sharing.shares.map(
+    ({ ownerId, bushels }) => `${formatBushels(bushels ?? 0)} bu to ${names.owner(ownerId ?? OWN.id)}`,
   );
-  if (!field || shareBu === 0 || isSettled) return null;
-
-  const landlord = field.landlord ?? 'the landlord';
   return (
     <Notice
       icon={Split}
-      title={`${field.name} is shared`}
-      message={`${formatNumber(field.landlordSharePct ?? 0)}% of this load is ${formatBushels(shareBu)} bu. It would count toward none of the farm’s contracts or money.`}
+      title={`${names.field(fieldId)} is shared`}
+      message={
+        ignoresShares
+          ? 'This load is not split. Each owner’s share of it stays on their balance.'
+          : `This load is split: ${told.join(', ')}.`
+      }
     >
       <Button
-        label={`Give ${formatBushels(shareBu)} bu to ${landlord}`}
-        onPress={() => form.setFieldValue('allocations', withLandlordPart(allocations, shareBu))}
+        size="small"
+        label={ignoresShares ? 'Split it by the shares' : 'Do not split this load'}
+        onPress={() => form.setFieldValue('ignoresShares', !ignoresShares)}
       />
     </Notice>
   );

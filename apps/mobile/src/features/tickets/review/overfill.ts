@@ -2,6 +2,7 @@
 import { type FarmReader, formatBushels, overfillOf, suggestContract, type Ticket } from '@grain/ledger';
 
 import { ELSEWHERE, type PartValues, sized, splitLast } from './part-values';
+import { sharingOf } from './shares';
 
 export interface OverfillOffer {
   contractNo: string;
@@ -16,7 +17,8 @@ export async function overfillOffer(
   load: Ticket,
   saved: Ticket,
 ): Promise<OverfillOffer | undefined> {
-  const last = sized(parts, load.netBushels).at(-1);
+  const { keptBu } = await sharingOf(farm, parts, load, saved);
+  const last = sized(parts, keptBu).at(-1);
   const contract = last?.contractId ? await farm.get('contracts', last.contractId) : undefined;
   const overfill = last && contract && (await overfillOf(farm, contract, last.bushels, saved));
   if (!overfill) return undefined;

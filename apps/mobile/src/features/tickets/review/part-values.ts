@@ -17,6 +17,8 @@ export interface PartValues {
   id: string;
   /** A contract's id, or one of `ELSEWHERE`. */
   contractId: string;
+  /** Blank for the farm's own, and on a contract, which has its seller. */
+  ownerId: string;
   /** Blank on the last part, which takes the rest. */
   bushels: string;
   unitPrice: string;
@@ -26,10 +28,12 @@ export function kindOf({ contractId }: Pick<PartValues, 'contractId'>): Part['ki
   return contractId.startsWith('@') ? (contractId.slice(1) as Part['kind']) : 'contract';
 }
 
-export function partValuesOf({ id, kind, contractId, bushels, unitPrice }: Part): PartValues {
+export function partValuesOf({ id, kind, contractId, ownerId, bushels, unitPrice }: Part): PartValues {
+  const place = kind === 'landlord' && ownerId ? 'storage' : kind;
   return {
     id,
-    contractId: kind === 'contract' ? (contractId ?? '') : ELSEWHERE[kind],
+    contractId: place === 'contract' ? (contractId ?? '') : ELSEWHERE[place],
+    ownerId: contractId ? '' : (ownerId ?? ''),
     bushels: typed(bushels),
     unitPrice: typed(unitPrice),
   };
@@ -43,6 +47,7 @@ export function partsToSave(parts: PartValues[]): TicketInput['allocations'] {
       kind,
       bushels: at < parts.length - 1 ? part.bushels : null,
       contractId: kind === 'contract' ? part.contractId : null,
+      ownerId: kind === 'contract' ? null : part.ownerId,
       unitPrice: kind === 'spot' ? part.unitPrice : null,
     };
   });
@@ -54,13 +59,14 @@ export function sized(parts: PartValues[], netBushels: number | null): SizedPart
     const kind = kindOf(part);
     const bushels = at < parts.length - 1 ? parseNumber(part.bushels) || 0 : null;
     const contractId = kind === 'contract' ? part.contractId : null;
-    return { id: part.id, kind, bushels, contractId, unitPrice: null, soldOn: null };
+    const ownerId = (!contractId && part.ownerId) || null;
+    return { id: part.id, kind, bushels, contractId, ownerId, unitPrice: null, soldOn: null };
   });
   return sizedParts({ allocations, netBushels });
 }
 
 function newPart(contractId: string, bushels: number | null): PartValues {
-  return { id: newId(), contractId, bushels: typed(bushels), unitPrice: '' };
+  return { id: newId(), contractId, ownerId: '', bushels: typed(bushels), unitPrice: '' };
 }
 
 /** Holds the last part to `bushels` and sends the rest to `contractId`. With 0, the whole part goes there. */
@@ -70,11 +76,4 @@ export function splitLast(parts: PartValues[], bushels: number | null, contractI
   if (!last) return parts;
   if (bushels === 0) return [...others, { ...last, contractId }];
   return [...others, { ...last, bushels: typed(bushels) }, newPart(contractId, null)];
-}
-
-/** The landlord's part stands first, so that the farm's own part stays the remainder. */
-export function withLandlordPart(parts: PartValues[], bushels: number): PartValues[] {
-  const earlier = parts.slice(0, -1).find((part) => kindOf(part) === 'landlord');
-  if (!earlier) return [newPart(ELSEWHERE.landlord, bushels), ...parts];
-  return parts.map((part) => (part === earlier ? { ...part, bushels: typed(bushels) } : part));
 }

@@ -1,4 +1,4 @@
-import { formatTwoDecimals } from '@grain/ledger';
+import { formatTwoDecimals, OWN } from '@grain/ledger';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -32,18 +32,24 @@ interface SaveButtonsProps {
 
 /** Save says what it will do, since a contract or bin may have been chosen for the person, out of sight. */
 export function SaveButtons({ label, choices, parts, isHeld, second }: SaveButtonsProps): ReactElement {
-  const { form, figured } = useOpenTicket();
+  const { form, figured, sharing } = useOpenTicket();
   const names = useNames();
   const isWide = useIsWide();
   const bins = useLikelyBins();
-  const { allocations, binId, fieldId } = form.values;
-  const homes = allocations.map(({ contractId }) =>
-    contractId === ELSEWHERE.storage ? 'storage' : choices.find(({ value }) => value === contractId)?.label,
-  );
+  const { allocations, binId, fieldId, ignoresShares } = form.values;
+  const homes = allocations.map(({ contractId, ownerId }) => {
+    const home = choices.find(({ value }) => value === contractId)?.label;
+    if (contractId === ELSEWHERE.storage) return names.owner(ownerId) || 'storage';
+    return ownerId && contractId === ELSEWHERE.spot ? `${home} for ${names.owner(ownerId)}` : home;
+  });
   const effects = [
-    figured.netBushels !== null && `${formatTwoDecimals(figured.netBushels)} bu to ${homes.join(' + ')}`,
+    sharing.keptBu !== null && `${formatTwoDecimals(sharing.keptBu)} bu to ${homes.join(' + ')}`,
+    ...(ignoresShares ? [] : sharing.shares).map(
+      ({ ownerId, bushels }) => `${formatTwoDecimals(bushels ?? 0)} to ${names.owner(ownerId ?? OWN.id)}`,
+    ),
     binId && `out of ${names.bin(binId)}`,
     fieldId && `from ${newNameIn(fieldId) ?? names.field(fieldId)}`,
+    !binId && !fieldId && bins.length > 0 && (figured.source ? 'from the field' : 'field or bin not said'),
   ];
   const save = (
     <SubmitButton size="main" label={label} disabled={isHeld} detail={effects.filter(Boolean).join(', ')} />

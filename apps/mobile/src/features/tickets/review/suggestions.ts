@@ -37,9 +37,11 @@ export async function suggest(
   const [part, second] = draft.allocations;
   if (!load.crop) return { values };
 
-  const source = await suggestSource(farm, { userId, crop: load.crop, today });
-  values.binId = draft.binId ?? source.binId ?? '';
-  values.fieldId = draft.fieldId ?? source.fieldId ?? '';
+  const isSaid = draft.source ?? draft.binId ?? draft.fieldId;
+  const from = isSaid ? draft : await suggestSource(farm, { userId, crop: load.crop, today });
+  values.source = from.source ?? '';
+  values.binId = from.binId ?? '';
+  values.fieldId = from.fieldId ?? '';
 
   const printed = part?.contractId ? await farm.get('contracts', part.contractId) : undefined;
   const isOpen = printed ? printed.crop !== load.crop : part?.kind === 'storage';

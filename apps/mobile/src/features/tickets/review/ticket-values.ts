@@ -1,5 +1,6 @@
 /** Between a ticket and its form. The rules stay in the ledger; this only carries text to it and back. */
 import {
+  chosenParts,
   figureTicket,
   problemsWith,
   type Ticket,
@@ -14,7 +15,14 @@ import { typed } from '@/features/lists';
 import { partsToSave, type PartValues, partValuesOf } from './part-values';
 
 /** Inputs that the form keeps in another shape, or not at all. */
-const NOT_TEXT = ['status', 'netBushels', 'contractId', 'unitPrice', 'isOpeningBalance'] as const;
+const NOT_TEXT = [
+  'status',
+  'netBushels',
+  'contractId',
+  'unitPrice',
+  'isOpeningBalance',
+  'ignoresShares',
+] as const;
 
 export type TextField = Exclude<TicketFieldWith<'input'>, (typeof NOT_TEXT)[number]>;
 
@@ -25,6 +33,8 @@ const TEXT_FIELDS = ticketFieldsWith('input').filter(
 export interface TicketValues extends Record<TextField, string> {
   /** Null until the person types in it, so that the ledger decides what becomes of an override. */
   netBushels: string | null;
+  ignoresShares: boolean;
+  /** Without the parts that the field's shares make. */
   allocations: PartValues[];
 }
 
@@ -36,9 +46,10 @@ export function valuesOf(ticket: Ticket): TicketValues {
   return {
     ...(texts as Record<TextField, string>),
     netLbs: isWorkedOut ? '' : typed(ticket.netLbs),
-    cropYear: String(ticket.cropYear ?? ''),
+    cropYear: ticket.isCropYearChosen ? String(ticket.cropYear) : '',
+    ignoresShares: ticket.ignoresShares,
     netBushels: null,
-    allocations: ticket.allocations.map(partValuesOf),
+    allocations: chosenParts(ticket).map(partValuesOf),
   };
 }
 
@@ -68,7 +79,7 @@ export function figureValues(before: Ticket, values: TicketValues, lbsPerBu: num
   // A buyer or field that is new to the farm has no id to check yet.
   const changes: Record<string, unknown> = { buyerId: buyerId || null, fieldId: fieldId || null };
   const mistyped: Figured['problems'] = {};
-  for (const [name, text] of Object.entries(texts) as [keyof typeof texts, string | null][]) {
+  for (const [name, text] of Object.entries(texts) as [keyof typeof texts, string | boolean | null][]) {
     if (text === null) continue;
     const { data, error } = ticketFields.shape[name].safeParse(text);
     changes[name] = data ?? null;
@@ -100,10 +111,7 @@ export function reviewOf(
   typedNames: Name[],
   draft: Ticket,
 ): { changes: TicketInput; suggested: TicketInput } {
-  // The crop year follows the date by itself.
-  const suggestedNames = changedNames(values, valuesOf(draft)).filter(
-    (name) => !typedNames.includes(name) && name !== 'cropYear',
-  );
+  const suggestedNames = changedNames(values, valuesOf(draft)).filter((name) => !typedNames.includes(name));
   return {
     changes: { ...inputOf(pick(values, typedNames)), status: 'reviewed' },
     suggested: inputOf(pick(values, suggestedNames)),
@@ -114,6 +122,7 @@ export function newTicketOf(values: TicketValues, figured: Ticket): TicketInput 
   return {
     ...inputOf(values),
     status: 'reviewed',
+    source: values.source || undefined,
     netBushels: figured.overriddenBy ? figured.netBushels : null,
     ...(figured.photoKey !== null && { hasPhoto: true }),
   };

@@ -51,7 +51,7 @@ export function useContractChoices(): Option[] {
       .map((contract) => ({
         value: contract.id,
         label: contract.contractNo,
-        detail: `${names.buyer(contract.buyerId)} · ${names.crop(contract.crop)} · ${stateOf(contract)}`,
+        detail: `${names.buyer(contract.buyerId)} · ${names.crop(contract.crop)} · ${stateOf(contract)}${contract.ownerId ? ` · sold by ${names.owner(contract.ownerId)}` : ''}`,
       }));
   const elsewhere = (['storage', 'spot', 'landlord'] as const).map((kind) => ({
     value: ELSEWHERE[kind],

@@ -18,10 +18,10 @@ interface Settled {
 /** Someone who goes straight to Save still gets the offer for a contract's last load. Undefined if they back out. */
 async function settleOverfill(
   farm: FarmReader,
-  { form, figured, ticket }: TicketForm,
+  { form, figured, ticket, sharing }: TicketForm,
 ): Promise<Settled | undefined> {
   const { allocations } = form.values;
-  const last = sized(allocations, figured.netBushels).at(-1);
+  const last = sized(allocations, sharing.keptBu).at(-1);
   const isMore = last?.contractId && last.bushels > bushelsOnContract(ticket, last.contractId);
   const offer = isMore && (await overfillOffer(farm, allocations, figured, ticket));
   if (!offer) return { allocations, confirm: [] };

@@ -1,10 +1,11 @@
-import { allCrops, blankTicket, figureTicket, type Ticket } from '@grain/ledger';
+import { allCrops, blankTicket, type Ticket } from '@grain/ledger';
 import { type FormikContextType, type FormikHelpers, useFormik } from 'formik';
 import { createContext, use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import isEqual from 'react-fast-compare';
 
 import { useFarm, useFarmQuery, useToday } from '@/features/session';
 
+import { type Sharing, sharingOf } from './shares';
 import { suggest } from './suggestions';
 import { changedNames, figureValues, rebase, type TicketValues, valuesOf } from './ticket-values';
 import { useSeen } from './use-seen';
@@ -15,6 +16,7 @@ export interface TicketForm {
   ticket: Ticket;
   /** As it would be saved. */
   figured: Ticket;
+  sharing: Sharing;
   /** What the form would hold if nobody had typed: the ticket, and what is suggested for its blanks. */
   untyped: TicketValues;
   /** The ticket as the person has seen it, for a save to carry. */
@@ -63,10 +65,15 @@ export function useTicketForm(id: string, stored: Ticket | null, save: Save): Ti
     async (farm) => (isReview ? suggest(farm, { draft: ticket, load: figured, userId, today }) : undefined),
     [ticket, buyerId, crop, date, today],
   );
+  const { allocations, cropYear } = formik.values;
+  const { netBushels, binId, fieldId, ignoresShares } = figured;
+  const sharing = useFarmQuery(
+    (farm) => sharingOf(farm, allocations, figured, ticket),
+    [ticket, allocations, cropYear, crop, date, netBushels, binId, fieldId, ignoresShares],
+  );
   const untyped: TicketValues = {
     ...(stored ? valuesOf(stored) : first),
     ...suggested?.values,
-    cropYear: String(figureTicket(ticket, { crop, date }, null).cropYear ?? ''),
   };
 
   const followed = useRef<TicketValues>(first);
@@ -85,6 +92,9 @@ export function useTicketForm(id: string, stored: Ticket | null, save: Save): Ti
     form,
     ticket,
     figured,
+    sharing: sharing?.shares.length
+      ? sharing
+      : { cropYear: sharing?.cropYear ?? null, shares: [], keptBu: netBushels },
     untyped,
     seen,
     isReview,
