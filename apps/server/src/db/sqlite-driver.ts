@@ -6,24 +6,16 @@ const MAX_STATEMENTS = 500;
 
 const LONGEST_STRETCH_MS = 20;
 
-let busySince: number | undefined;
-
-/** SQLite answers at once, so a long job that only awaits it would never let the server hear another request. */
-function hasHeldThread(): boolean {
-  if (busySince !== undefined) return performance.now() - busySince > LONGEST_STRETCH_MS;
-  busySince = performance.now();
-  void nextTurn().then(() => (busySince = undefined));
-  return false;
-}
-
 class Connection implements DatabaseConnection {
   private readonly statements = new Map<string, BetterSqlite.Statement>();
+  /** When it was first used in this turn of the event loop. */
+  private busySince: number | undefined;
 
   constructor(readonly file: BetterSqlite.Database) {}
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
     // A database in memory is a simulation's, which must run the same way each time.
-    if (!this.file.memory && hasHeldThread()) await nextTurn();
+    if (!this.file.memory && this.hasHeldThread()) await nextTurn();
     const statement = this.prepare(sql);
     if (statement.reader) return { rows: statement.all(parameters) as Row[] };
     return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
@@ -31,6 +23,14 @@ class Connection implements DatabaseConnection {
 
   streamQuery(): never {
     throw new Error('Read in pages instead of streaming.');
+  }
+
+  /** SQLite answers at once, so a long job that only awaits it would never let the server hear another request. */
+  private hasHeldThread(): boolean {
+    if (this.busySince !== undefined) return performance.now() - this.busySince > LONGEST_STRETCH_MS;
+    this.busySince = performance.now();
+    void nextTurn().then(() => (this.busySince = undefined));
+    return false;
   }
 
   private prepare(sql: string): BetterSqlite.Statement {
