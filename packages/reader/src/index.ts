@@ -1,5 +1,10 @@
 export * from './fixed-reader';
 export * from './learning/hints-after';
+export * from './papers/is-pdf';
+export type * from './papers/paper';
+export * from './papers/paper-error';
+export type { ReadPage } from './papers/read-page';
+export * from './papers/read-paper';
 export * from './photo';
 export * from './platform';
 export * from './read-error';

@@ -11,7 +11,7 @@ import { closer, detectLines, USUAL_PIXELS, type Layout } from './text/detect';
 import { markedWord } from './text/marks';
 import { findPaper } from './text/paper-edges';
 import type { Picture } from './text/picture';
-import type { Line, PlacedWords } from './text/placed-words';
+import type { Line } from './text/placed-words';
 import { LOOKS } from './text/recognise';
 import { Sheet } from './text/sheet';
 import type { Strip } from './text/strips';
@@ -108,14 +108,6 @@ export async function layOut(
   const layout = await detectLines(picture, corners, pixels);
   if (!layout.runsOff || crop || corners === WHOLE_PHOTO) return { layout, corners };
   return { layout: await detectLines(picture, WHOLE_PHOTO, 1.5 * pixels), corners: WHOLE_PHOTO };
-}
-
-/** Every line of any paper, small print included, stood upright. */
-export async function readWords(picture: Picture): Promise<PlacedWords> {
-  const { layout } = await layOut(picture, undefined, CLOSER * USUAL_PIXELS);
-  const sheet = await standUpright(new Sheet(picture, layout));
-  await readEveryLine(sheet);
-  return sheet.words;
 }
 
 /** Reads a ticket at first sight, from lines that were already `laidOut` if there are any. */

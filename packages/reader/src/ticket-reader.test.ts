@@ -72,7 +72,7 @@ describe('reads', () => {
   });
 
   test('any page as placed words, which are plain data', async () => {
-    const words = await reader.readWords(await sharp(CORN).rotate(180).toBuffer());
+    const words = await reader.readPage(await sharp(CORN).rotate(180).toBuffer());
     const texts = words.lines.map(({ glyphs }) => glyphs.map(({ char }) => char).join(''));
     expect(texts.join('\n')).toMatch(/Cedar ?Bluff[^]*9428688[^]*530\.50/i);
     expect(JSON.parse(JSON.stringify(words))).toEqual(words);

@@ -2,16 +2,16 @@ import type { Form } from '@grain/ledger';
 import { isScaleTicket } from './fields/find-fields';
 import { learnForm } from './learning/learn-form';
 import { readWithMemory } from './learning/read-with-memory';
+import { readPage, type ReadPage } from './papers/read-page';
 import { WHOLE_PHOTO, type Corners, type PhotoCropper, type Pixels } from './photo';
 import type { ReaderPlatform } from './platform';
 import { ReadError } from './read-error';
-import { readPicture, readWords } from './read-picture';
+import { readPicture } from './read-picture';
 import type { FarmHints, TicketFields, TicketReader } from './reading';
 import { isConvex, turned } from './text/geometry';
 import { loadModels, type RunModel } from './text/models';
 import { findPaper } from './text/paper-edges';
 import { preparePicture, straighten } from './text/picture';
-import type { PlacedWords } from './text/placed-words';
 import { withTimeLimit } from './time-limit';
 import { toReading } from './to-reading';
 
@@ -20,8 +20,10 @@ export interface BundledReader<Photo> extends TicketReader<Photo>, PhotoCropper<
   warmUp(): Promise<void>;
   /** The form of a ticket that a person has saved, for `hints.saved`. Null if the photo has nothing new to teach. */
   learn(photo: Photo, saved: TicketFields, hints?: FarmHints): Promise<Form | null>;
-  /** All the print on a page of any kind. */
-  readWords(photo: Photo): Promise<PlacedWords>;
+  /** The print on a page of any kind, for `readPaper`. */
+  readPage(photo: Photo): Promise<ReadPage>;
+  /** The same for a scanned page that was drawn out of a PDF. */
+  readScan(pixels: Pixels): Promise<ReadPage>;
 }
 
 /** Corners dragged across each other enclose nothing, and the whole photo is safer than none. */
@@ -32,6 +34,11 @@ function usable(corners: Corners): Corners {
 /** Too small or thin to hold a line of print, or to make a thumbnail of. */
 function isSliver({ width, height }: Pixels): boolean {
   return Math.min(width, height) < Math.max(32, width / 20, height / 20);
+}
+
+async function readWholePage(run: RunModel, pixels: Pixels): Promise<ReadPage> {
+  if (isSliver(pixels)) throw new ReadError('bad_photo');
+  return readPage(await preparePicture(run, pixels));
 }
 
 export function createTicketReader<Photo>(platform: ReaderPlatform<Photo>): BundledReader<Photo> {
@@ -46,14 +53,14 @@ export function createTicketReader<Photo>(platform: ReaderPlatform<Photo>): Bund
   }
 
   /** Runs `work` on a decoded photo within the time limit, and turns every failure into a `ReadError`. */
-  function withPhoto<T>(
-    photo: Photo,
+  function withPixels<T>(
+    decode: () => Promise<Pixels>,
     work: (run: RunModel, pixels: Pixels) => Promise<T>,
     signal?: AbortSignal,
   ): Promise<T> {
     return withTimeLimit(async (checkpoint) => {
       const run = await models();
-      const pixels = await platform.decodeImage(photo).catch((cause: unknown) => {
+      const pixels = await decode().catch((cause: unknown) => {
         throw new ReadError('bad_photo', cause);
       });
       const runWhileWanted: RunModel = async (name, feeds) => {
@@ -64,6 +71,14 @@ export function createTicketReader<Photo>(platform: ReaderPlatform<Photo>): Bund
         throw cause instanceof ReadError ? cause : new ReadError('unavailable', cause);
       });
     }, signal);
+  }
+
+  function withPhoto<T>(
+    photo: Photo,
+    work: (run: RunModel, pixels: Pixels) => Promise<T>,
+    signal?: AbortSignal,
+  ): Promise<T> {
+    return withPixels(() => platform.decodeImage(photo), work, signal);
   }
 
   return {
@@ -94,11 +109,12 @@ export function createTicketReader<Photo>(platform: ReaderPlatform<Photo>): Bund
       );
     },
 
-    readWords(photo) {
-      return withPhoto(photo, async (run, pixels) => {
-        if (isSliver(pixels)) throw new ReadError('unreadable');
-        return readWords(await preparePicture(run, pixels));
-      });
+    readPage(photo) {
+      return withPhoto(photo, readWholePage);
+    },
+
+    readScan(pixels) {
+      return withPixels(async () => pixels, readWholePage);
     },
 
     findCorners(photo) {

@@ -52,6 +52,13 @@ program
   .action(async (photos: string[], options) => (await import('./read')).read(photos, options));
 
 program
+  .command('read-paper')
+  .description('read one settlement or contract, and print it as a line of JSON')
+  .argument('<file...>', "a PDF, or its pages' photos in order")
+  .option('--threads <n>', 'how many processor threads to use')
+  .action(async (files: string[], options) => (await import('./read-paper')).readOnePaper(files, options));
+
+program
   .command('demo')
   .description('serve a temporary farm with a season in it, and print its sign-in')
   .action(async () => (await import('./demo')).demo());

@@ -1,9 +1,8 @@
 import { existsSync } from 'node:fs';
 import { localDay } from '@grain/ledger';
-import { createTicketReader, hintsAfter, ReadError } from '@grain/reader';
-import { MODELS_DIR, nodePlatform } from '@grain/reader/node';
-import { OperatorError } from '../operator-error';
+import { hintsAfter, ReadError } from '@grain/reader';
 import { confirmedIn } from './confirmed';
+import { openReader } from './open-reader';
 
 export interface ReadOptions {
   threads?: string;
@@ -11,25 +10,14 @@ export interface ReadOptions {
   confirmed?: string;
 }
 
-function threadCount(typed: string | undefined): number | undefined {
-  if (typed === undefined) return undefined;
-  if (!/^[1-9]\d?$/.test(typed)) throw new OperatorError('--threads takes a whole number from 1 to 99.');
-  return Number(typed);
-}
-
 /** Prints one line of JSON a photo, in order: its reading, or why there is none. */
 export async function read(
   files: string[],
   { threads, text, confirmed }: ReadOptions,
-  modelsDir: string = MODELS_DIR,
+  modelsDir?: string,
 ): Promise<void> {
   const saved = confirmed === undefined ? [] : confirmedIn(confirmed);
-  const reader = createTicketReader(nodePlatform({ modelsDir, threads: threadCount(threads) }));
-  await reader.warmUp().catch((error: ReadError) => {
-    throw new OperatorError(
-      `${error.message}: ${String(error.cause)}\nIn a checkout, run "npm run build -w @grain/reader".`,
-    );
-  });
+  const reader = await openReader(threads, modelsDir);
   const learn: typeof reader.learn = (photo, ...rest) =>
     reader.learn(photo, ...rest).catch((error: ReadError) => {
       console.error(`Nothing was learned from ${String(photo)}: ${error.message}`);
