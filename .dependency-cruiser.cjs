@@ -8,6 +8,7 @@ const LEDGER_LAYERS = [
   'values',
   'kernel',
   'team',
+  'books',
   'lists',
   'plantings',
   'bins',

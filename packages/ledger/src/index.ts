@@ -34,6 +34,9 @@ export { newMember } from './team/commands';
 export * from './team/invite';
 export { type Member, ROLES } from './team/records';
 
+export { closedThroughOf } from './books/close-books';
+export { BOOKS_ID, type LateChange } from './books/records';
+
 export * from './lists/crop-names';
 export { defaultCropYear } from './lists/crop-year';
 export * from './lists/crops';

@@ -1,5 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { entryOf, may, newMember, Posting, ROLES, type Member, type Posted } from '@grain/ledger';
+import {
+  closedThroughOf,
+  entryOf,
+  may,
+  newMember,
+  Posting,
+  ROLES,
+  type Member,
+  type Posted,
+} from '@grain/ledger';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { userById, type User } from '../accounts/users';
 import { fromSql } from '../db/columns';
@@ -19,6 +29,7 @@ export const farmSchema = z
     name: z.string(),
     ownerId: z.string(),
     createdAt: z.string(),
+    closedThrough: z.string().nullable(),
     role: z.enum(ROLES),
     canFinance: z.boolean(),
     status: z.enum(['active', 'suspended', 'removed']),
@@ -38,22 +49,24 @@ export async function farmFor(tx: Sql, farmId: string, member: Member): Promise<
     .where('id', '=', farmId)
     .executeTakeFirst();
   if (!farm) throw notMember();
-  return { ...farm, ...placeOf(member) };
+  return { ...farm, closedThrough: await closedThroughOf(new SqlFarm(tx, farmId)), ...placeOf(member) };
 }
 
 export async function farmsOf(tx: Sql, userId: string): Promise<Farm[]> {
   const rows = await tx
     .selectFrom('members')
     .innerJoin('farms', 'farms.id', 'members.farmId')
+    .leftJoin('books', 'books.farmId', 'farms.id')
     .selectAll('members')
     .select(['farms.id as farm', 'farms.name', 'farms.ownerId', 'farms.createdAt'])
+    .select(sql<string | null>`${sql.ref('books.closedThrough')}`.as('closedThrough'))
     .where('members.id', '=', userId)
     .where('members.status', '!=', 'removed')
     .orderBy('members.joinedAt')
     .execute();
   return rows.map((row) => {
-    const { farm: id, name, ownerId, createdAt } = row;
-    return { id, name, ownerId, createdAt, ...placeOf(fromSql('members', row)) };
+    const { farm: id, name, ownerId, createdAt, closedThrough } = row;
+    return { id, name, ownerId, createdAt, closedThrough, ...placeOf(fromSql('members', row)) };
   });
 }
 

@@ -1,8 +1,9 @@
-import { input } from '@grain/ledger';
+import { BOOKS_ID, closedThroughOf, input } from '@grain/ledger';
 import { z } from 'zod';
 import { callerOf } from '../http/access';
 import { DONE, doneSchema, farmParams, pageSchema } from '../http/answers';
 import type { App } from '../http/app-type';
+import { accepted } from '../records/refusals';
 import type { Services } from '../services';
 import { createFarm, farmFor, farmSchema, farmsOf } from './farms';
 import { createInvite, inviteCodeSchema, inviteSchema, joinFarm, openInvites, revokeInvite } from './invites';
@@ -68,16 +69,23 @@ export function farmRoutes(app: App, services: Services): void {
       config: { access: 'owner' },
       schema: {
         tags,
-        summary: 'Rename the farm',
+        summary: 'Rename the farm, or close its books through a day',
         params: farmParams,
-        body: z.object({ name }),
+        body: z.object({ name, closedThrough: input.day }).partial(),
         response: { 200: farmSchema },
       },
     },
     (request) =>
-      writeFarm(services, callerOf(request), async ({ tx, farmId, member }) => {
-        await tx.updateTable('farms').set({ name: request.body.name }).where('id', '=', farmId).execute();
-        return farmFor(tx, farmId, member);
+      writeFarm(services, callerOf(request), async ({ tx, farmId, member, farm, run }) => {
+        const { name, closedThrough } = request.body;
+        if (name) await tx.updateTable('farms').set({ name }).where('id', '=', farmId).execute();
+        const closing = {
+          name: 'books.save',
+          input: { id: BOOKS_ID, isNew: false, changes: { closedThrough } },
+        };
+        // Closing loses nothing and is undone the same way, so a script's day is taken as it is.
+        accepted(await run({ ...closing, confirm: ['future_day'] }, { arrival: 'asked' }));
+        return { ...(await farmFor(tx, farmId, member)), closedThrough: await closedThroughOf(farm) };
       }),
   );
 }

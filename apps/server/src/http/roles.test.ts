@@ -28,6 +28,11 @@ const ALWAYS_REFUSED = ['PATCH /movements/:id'];
 /** REST runs it when a photo is PUT. */
 const ATTACH = { id: crypto.randomUUID(), name: 'settlement.attachPhoto', input: { id: 'check' } };
 /** Only a device sends it. */
+const CLOSE = {
+  id: randomUUID(),
+  name: 'books.save',
+  input: { id: 'books', isNew: false, changes: { closedThrough: '2025-12-31' } },
+};
 const LESSON = {
   id: crypto.randomUUID(),
   name: 'lesson.save',
@@ -59,7 +64,7 @@ test('no route or command escapes these tests', () => {
   expect(onFarm.map(({ method, url }) => `${method} ${url.slice(FARM.length)}`).sort()).toEqual(
     Object.keys(SAMPLES).sort(),
   );
-  expect(new Set([...ACTIONS.map(({ command }) => command), ATTACH.name, LESSON.name])).toEqual(
+  expect(new Set([...ACTIONS.map(({ command }) => command), ATTACH.name, LESSON.name, CLOSE.name])).toEqual(
     new Set(Object.keys(COMMANDS)),
   );
   expect(
@@ -106,8 +111,13 @@ test.each(Object.entries(SAMPLES))('%s', async (route, { needs, params, links })
 
 test('an employee who pushes every command is allowed just what REST allows, and sees no price', async () => {
   const farm = await plantFarm(server, crew);
-  const samples = [...ACTIONS.map(sampleOf), SAMPLES['PUT /settlements/:id/photo'], { needs: 'employee' }];
-  const commands = [...ACTIONS.map((action) => sampleCommand(action, farm)), ATTACH, LESSON];
+  const samples = [
+    ...ACTIONS.map(sampleOf),
+    SAMPLES['PUT /settlements/:id/photo'],
+    { needs: 'employee' },
+    SAMPLES['PATCH '],
+  ];
+  const commands = [...ACTIONS.map((action) => sampleCommand(action, farm)), ATTACH, LESSON, CLOSE];
   const { body, text } = await crew.employee.send('POST', `/farms/${farm.farmId}/push`, { commands });
   expect(body.receipts.map(({ refusal }, at) => [commands[at].name, refusal?.code])).toEqual(
     commands.map(({ name }, at) => [name, samples[at].needs === 'employee' ? undefined : 'forbidden']),

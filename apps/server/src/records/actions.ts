@@ -66,6 +66,8 @@ export const ACTIONS: Action[] = [
     (noun) => post(`${noun}s/:id/dismiss-flags`, `${noun}.dismissFlags`, `Clear a ${noun}'s flags`),
   ),
 
+  post('lateChanges/:id/dismiss-flags', 'lateChange.dismissFlags', 'Accept a change to a past year'),
+
   { method: 'PATCH', path: 'members/:id', command: 'member.update', summary: 'Change a role or finance' },
   post('members/:id/confirm', 'member.confirm', 'Let back in a member whom a restore suspended'),
   deletes('members', 'member.remove', 'Remove a member'),

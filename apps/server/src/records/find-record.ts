@@ -14,6 +14,16 @@ import { notFound } from '../http/api-error';
 
 export const recordParams = farmParams.extend({ id: z.string() });
 
+/** A DELETE has no body, so it says yes to warnings in its address. */
+export const confirmQuery = z.object({
+  confirm: z
+    .string()
+    .max(200)
+    .optional()
+    .transform((codes) => codes?.split(','))
+    .describe('The codes of the warnings that you accept, with commas between'),
+});
+
 /** Corn, soybeans and wheat have no row, and are shown as if they had. */
 export function asCropRow(crop: Crop): OtherCrop {
   return { nameKey: crop.id, aliasOf: null, flags: [], flagged: false, ...crop };

@@ -6,7 +6,7 @@ import { DONE, doneSchema } from '../http/answers';
 import { ApiError } from '../http/api-error';
 import type { App } from '../http/app-type';
 import type { Services } from '../services';
-import { findRecord, recordParams } from './find-record';
+import { confirmQuery, findRecord, recordParams } from './find-record';
 import { accepted } from './refusals';
 
 const VOIDS = [
@@ -24,13 +24,19 @@ export function keptRoutes(app: App, services: Services): void {
           tags: [table],
           summary: 'Void it, with the reason "Deleted"',
           params: recordParams,
+          querystring: confirmQuery,
           response: { 200: doneSchema },
         },
       },
       (request) =>
         writeFarm(services, callerOf(request), async (write) => {
           const { id } = await findRecord(write.farm, table, request.params.id);
-          accepted(await write.run({ name, input: { id, reason: 'Deleted' } }, { arrival: 'asked' }));
+          accepted(
+            await write.run(
+              { name, input: { id, reason: 'Deleted' }, ...request.query },
+              { arrival: 'asked' },
+            ),
+          );
           return DONE;
         }),
     );

@@ -141,6 +141,8 @@ export const LISTS: Partial<Record<TableName, List>> = {
   owners: { filters: {}, page: async (farm) => ({ items: await allOwners(farm), next: null }) },
   plantings: indexedList('plantings', { index: 'byYear', fields: ['fieldId', 'crop'] }),
   bins: indexedList('bins', { index: 'all', fields: ['crop'] }),
+  bases: indexedList('bases', { index: 'all' }),
+  lateChanges: indexedList('lateChanges', { index: 'byFlag', always: { flagged: true } }),
   holdings: indexedList('holdings', { index: 'all', fields: ['buyerId', 'crop'] }),
   contracts: indexedList('contracts', {
     index: 'byEndDate',

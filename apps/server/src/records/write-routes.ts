@@ -9,7 +9,7 @@ import type { App } from '../http/app-type';
 import type { Services } from '../services';
 import { ACTIONS, type Action } from './actions';
 import { describeBody } from './describe-body';
-import { findRecord, recordParams } from './find-record';
+import { confirmQuery, findRecord, recordParams } from './find-record';
 import { nestFor } from './flat-input';
 import { keptRoutes } from './kept-routes';
 import { present, RECORD_SCHEMAS, type Viewer } from './present';
@@ -59,6 +59,7 @@ function addAction(app: App, services: Services, action: Action): void {
   const params = isNew ? farmParams : recordParams;
   const answer = answerTo(action);
   const described = envelope.extend(describeBody(name, isNew));
+  const checked: Record<string, z.ZodType> = { body: envelope, querystring: confirmQuery };
 
   app.route({
     method,
@@ -68,14 +69,16 @@ function addAction(app: App, services: Services, action: Action): void {
       tags: [path.replace(/\/.*/, '')],
       summary,
       params,
-      ...(method !== 'DELETE' && { body: described }),
+      ...(method === 'DELETE' ? { querystring: confirmQuery } : { body: described }),
       response: { [status]: answer.schema.extend({ notices: noticesSchema }) },
     },
     // The fields are listed above for OpenAPI. The ledger checks them, so that a script and a form are told the same.
     validatorCompiler: (part) =>
-      validatorCompiler({ ...part, schema: part.httpPart === 'body' ? envelope : params }),
+      validatorCompiler({ ...part, schema: checked[part.httpPart ?? ''] ?? params }),
     async handler(request, reply) {
-      const { confirm, ...body } = (method === 'DELETE' ? {} : request.body) as z.infer<typeof envelope>;
+      const { confirm, ...body } = (method === 'DELETE' ? request.query : request.body) as z.infer<
+        typeof envelope
+      >;
       const { id = body.id ?? v7() } = request.params as { id?: string };
       const flat = { ...body, id, isNew, childId: body.childId ?? v7() };
 

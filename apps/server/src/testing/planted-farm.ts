@@ -42,6 +42,9 @@ const RECORDS: Command[] = [
   addBin('unused', 5000),
   move('harvest', { binId: 'bin', type: 'in', crop: 'corn', bushels: 8000 }),
   move('cleanings', { binId: 'bin', type: 'out', bushels: 10 }),
+  move('late', { binId: 'bin', type: 'out', bushels: 10, date: '2020-10-12' }),
+  { name: 'movement.void', input: { id: 'late', reason: 'Never happened' } },
+  save('crop.setBase', 'corn', { baseMoisturePct: 15.5 }),
   addContract('priced', { pricePerBu: 1, notes: 'SECRET' }),
   save('contract.save', 'priced', { pricePerBu: 7.77123 }, false),
   addContract('hta', {

@@ -53,7 +53,7 @@ const saleId = 'contract:priced';
 /** One for each route under `/farms/:farmId`. The role tests fail on a route that has none. */
 export const SAMPLES: Record<string, Sample> = {
   'GET ': employee(),
-  'PATCH ': owner(undefined, { name: 'Renamed' }),
+  'PATCH ': owner(undefined, { name: 'Renamed', closedThrough: '2025-12-31' }),
   'GET /home': employee(),
   'GET /unpaid': finance(),
   'GET /history': employee(),
@@ -61,6 +61,10 @@ export const SAMPLES: Record<string, Sample> = {
   'POST /push': employee(undefined, { commands: [] }),
   'GET /sync/:format/pull': { ...employee(), params: { format: `${FORMAT}` } },
   'POST /sync/:format/push': { ...employee(undefined, { commands: [] }), params: { format: `${FORMAT}` } },
+
+  'GET /lateChanges': finance(),
+  'GET /lateChanges/:id': finance('movements:late'),
+  'POST /lateChanges/:id/dismiss-flags': owner('movements:late'),
 
   'GET /backup': owner(),
   'GET /invites': owner(),
@@ -151,6 +155,8 @@ export const SAMPLES: Record<string, Sample> = {
   'POST /crops': employee(undefined, { name: 'Rye', standardLbsPerBu: 56 }),
   'GET /crops/:id': employee('oats'),
   'PATCH /crops/:id': finance('oats', { standardLbsPerBu: 34 }),
+  'GET /bases': employee(),
+  'GET /bases/:id': employee('corn'),
   'POST /bases': linking(finance(undefined, { id: 'oats', baseMoisturePct: 13 })),
   'POST /crops/:id/dismiss-flags': finance('oats'),
   'GET /fields': employee(),

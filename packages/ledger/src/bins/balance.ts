@@ -2,9 +2,9 @@
  * A bin's balance is the sum of its applied movements. A count takes part in that sum with whatever figure makes
  * the bin read as measured at its place in the history, so anything that changes before a count changes only the count.
  */
-import type { FarmReader, Position } from '../kernel/farm-reader';
+import type { FarmReader, Position, Selection } from '../kernel/farm-reader';
 import { compareRows, positionIn } from '../kernel/position';
-import { first } from '../kernel/scan';
+import { first, scan } from '../kernel/scan';
 import { add, fromUnits, ratio, subtract, toUnits } from '../values/exact';
 import { type Bin, type Movement, movements as movementTable } from './records';
 
@@ -59,6 +59,24 @@ export function balanceBefore(farm: FarmReader, movement: Movement): Promise<num
   return farm.sum('movements', { index: 'byStatus', ...earlier }, 'changeBu');
 }
 
+/** The bin as it stood just before a movement's place in its history. */
+export async function binBefore(farm: FarmReader, movement: Movement): Promise<Bin | undefined> {
+  const bin = await farm.get('bins', movement.binId);
+  const currentBu = levelOf(await balanceBefore(farm, movement));
+  const crop = currentBu > 0 ? await lastCropMoved(farm, movement.binId, { after: placeOf(movement) }) : null;
+  return bin && { ...bin, currentBu, crop };
+}
+
+/** The crop that last went in or out, by the end of a day or before a place in the history. */
+export async function lastCropMoved(
+  farm: FarmReader,
+  binId: string,
+  until: Pick<Selection, 'to' | 'after'>,
+): Promise<string | null> {
+  const latest = { index: 'byStatus', key: [binId, 'applied'], ...until, reverse: true, limit: 1 } as const;
+  return (await scan(farm, 'movements', latest, ({ crop }) => crop !== null))[0]?.crop ?? null;
+}
+
 /** The last of all, or by the end of a day. */
 export function latestCount(farm: FarmReader, binId: string, day?: string): Promise<Movement | undefined> {
   const key = [binId, 'applied', true];
@@ -71,6 +89,12 @@ export async function countAfter(farm: FarmReader, movement: Movement): Promise<
   if (!latest || compareRows(ORDER, latest, movement) <= 0) return undefined;
   const key = [movement.binId, 'applied', true];
   return first(farm, 'movements', { index: 'byCount', key, after: placeOf(movement) });
+}
+
+/** A count settles what was waiting when it was made, and not what is dated before it afterwards. */
+export async function isSettled(farm: FarmReader, movement: Movement): Promise<boolean> {
+  const latest = await latestCount(farm, movement.binId);
+  return latest !== undefined && latest.date >= movement.date && latest.entry > movement.entry;
 }
 
 /** A count with its Adjust worked out. Any other movement is returned as it is. */

@@ -1,6 +1,6 @@
 /** Bins hold dry bushels: what a load will come to once it is dried to its crop's base moisture. */
 import { z } from 'zod';
-import { defineCommand, missing } from '../kernel/command';
+import { defineCommand, fieldsOf, missing, saveOf } from '../kernel/command';
 import type { FarmReader } from '../kernel/farm-reader';
 import { done } from '../kernel/outcome';
 import { type Crop, findCrop } from '../lists/crops';
@@ -49,21 +49,23 @@ export function dryBushels({ netLbs, moisturePct, standardLbsPerBu, baseMoisture
   );
 }
 
+const baseFields = z.object({
+  baseMoisturePct: input.figure('Base moisture', { decimals: 2, min: 5, max: 25, unit: '%' }),
+});
+
 /** Its id is the crop's. Loads already weighed keep the base that they were figured at. */
 export const setBaseMoisture = defineCommand({
-  kind: 'action',
+  kind: 'edit',
   table: 'bases',
   permission: 'finance',
   defersTotals: true,
-  input: z.object({
-    id: input.anyId,
-    baseMoisturePct: input.figure('Base moisture', { decimals: 2, min: 5, max: 25, unit: '%' }),
-  }),
+  input: saveOf(baseFields),
+  writes: fieldsOf(baseFields),
   refersTo: ({ id }) => ({ crops: [id] }),
-  async run(work, { id, baseMoisturePct }) {
+  async run(work, { id, changes: { baseMoisturePct } }) {
     const crop = await findCrop(work.farm, id);
     if (!crop) return missing(work, 'id', 'crop');
-    await work.farm.put('bases', { id: crop.id, baseMoisturePct });
+    if (baseMoisturePct !== undefined) await work.farm.put('bases', { id: crop.id, baseMoisturePct });
     return done(crop.id);
   },
 });

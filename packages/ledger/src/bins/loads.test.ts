@@ -49,7 +49,10 @@ describe('a weighed load', () => {
 
   test('keeps its base when the farm changes it', async () => {
     await farm.must(load('a'));
-    await farm.must({ name: 'crop.setBase', input: { id: 'corn', baseMoisturePct: 15.5 } });
+    await farm.must({
+      name: 'crop.setBase',
+      input: { id: 'corn', isNew: false, changes: { baseMoisturePct: 15.5 } },
+    });
     await farm.must(load('b'));
     expect([farm.row('movements', 'a').bushels, farm.row('movements', 'b').bushels]).toEqual([
       929.41, 934.91,

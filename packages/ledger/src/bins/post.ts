@@ -1,21 +1,59 @@
 /** Writing movements, and keeping their bins and counts true. */
+import { closedThroughOf } from '../books/close-books';
 import { first } from '../kernel/scan';
 import type { StagedFarm } from '../kernel/staged-farm';
-import { balanceOf, countAfter, workedOut } from './balance';
+import { daysAfter } from '../values/day';
+import { add } from '../values/exact';
+import { countAfter, isSettled, workedOut } from './balance';
 import { withCropYears } from './crop-years';
 import { type Misfit, misfitOf } from './fit';
 import type { Movement } from './records';
 
-async function refreshBin(farm: StagedFarm, binId: string, movedCrop: string | null): Promise<void> {
+/** Keeps a running figure, so that freeing 2,000 held loads does not sum the bin 2,000 times. */
+async function addToBin(
+  farm: StagedFarm,
+  binId: string,
+  changeBu: number,
+  movedCrop: string | null,
+): Promise<void> {
   const bin = await farm.get('bins', binId);
-  if (!bin) return;
-  const currentBu = await balanceOf(farm, binId);
-  const lastHeld = await first(farm, 'movements', { index: 'byStatus', key: [binId, 'held'], reverse: true });
-  const needsCount = lastHeld !== undefined && !(await countAfter(farm, lastHeld));
-  const wasEmpty = bin.currentBu === 0;
-  const crop = wasEmpty === (currentBu === 0) ? bin.crop : wasEmpty ? movedCrop : null;
-  const archived = bin.archived && currentBu === 0 && !needsCount;
-  await farm.put('bins', { ...bin, currentBu, crop, needsCount, archived });
+  if (!bin || changeBu === 0) return;
+  const currentBu = add(bin.currentBu, changeBu);
+  const crop = currentBu === 0 ? null : bin.currentBu === 0 ? movedCrop : bin.crop;
+  await farm.put('bins', { ...bin, currentBu, crop });
+}
+
+async function refreshBins(farm: StagedFarm, binIds: Iterable<string>): Promise<void> {
+  for (const binId of new Set(binIds)) {
+    const bin = await farm.get('bins', binId);
+    if (!bin) continue;
+    const lastHeld = await first(farm, 'movements', {
+      index: 'byStatus',
+      key: [binId, 'held'],
+      reverse: true,
+    });
+    const needsCount = lastHeld !== undefined && !(await isSettled(farm, lastHeld));
+    await farm.put('bins', {
+      ...bin,
+      needsCount,
+      archived: bin.archived && bin.currentBu === 0 && !needsCount,
+    });
+  }
+}
+
+/** Legs that move grain are of one crop. */
+async function writeLegs(farm: StagedFarm, legs: Movement[], status: Movement['status']): Promise<void> {
+  const changes = new Map<string, number>();
+  for (const leg of legs) {
+    const figured = status === 'applied' ? await withCropYears(farm, await workedOut(farm, leg)) : leg;
+    await farm.put('movements', { ...figured, status });
+    if (status !== 'applied' && leg.status !== 'applied') continue;
+    const count = await countAfter(farm, leg);
+    const changeBu = status === 'applied' ? figured.changeBu : -leg.changeBu;
+    if (count) await farm.put('movements', await workedOut(farm, count));
+    else changes.set(leg.binId, add(changes.get(leg.binId) ?? 0, changeBu));
+  }
+  for (const [binId, changeBu] of changes) await addToBin(farm, binId, changeBu, legs[0]?.crop ?? null);
 }
 
 export async function setStatus(
@@ -23,14 +61,11 @@ export async function setStatus(
   legs: Movement[],
   status: Movement['status'],
 ): Promise<void> {
-  for (const leg of legs) {
-    const figured = status === 'applied' ? await withCropYears(farm, await workedOut(farm, leg)) : leg;
-    await farm.put('movements', { ...figured, status });
-    const count = await countAfter(farm, leg);
-    if (count) await farm.put('movements', await workedOut(farm, count));
-  }
-  for (const [binId, crop] of new Map(legs.map((leg) => [leg.binId, leg.crop])))
-    await refreshBin(farm, binId, crop);
+  await writeLegs(farm, legs, status);
+  await refreshBins(
+    farm,
+    legs.map((leg) => leg.binId),
+  );
 }
 
 /** What stands or falls with a movement: a transfer's other leg, or a ticket's other corrections to the same bin. */
@@ -43,19 +78,26 @@ export async function legsOf(farm: StagedFarm, movement: Movement): Promise<Move
   );
 }
 
-/** Held movements apply by themselves, oldest first, once they fit. */
+/** Held movements apply by themselves, oldest first, once they fit. In closed books they stay as they are. */
 export async function releaseHeld(farm: StagedFarm, binIds: string[]): Promise<void> {
+  const closedThrough = await closedThroughOf(farm);
+  const from = closedThrough ? daysAfter(closedThrough, 1) : undefined;
   const changed = new Set(binIds);
+  const freed = new Set<string>();
   // A set's loop also visits what is added during it, so a bin is looked at again after each change to it.
   for (const binId of changed) {
     changed.delete(binId);
-    for (const held of await farm.range('movements', { index: 'byStatus', key: [binId, 'held'] })) {
+    for (const held of await farm.range('movements', { index: 'byStatus', key: [binId, 'held'], from })) {
       const legs = await legsOf(farm, held);
       if (legs.length === 0 || (await misfitOf(farm, legs, 'applied'))) continue;
-      await setStatus(farm, legs, 'applied');
-      for (const leg of legs) changed.add(leg.binId);
+      await writeLegs(farm, legs, 'applied');
+      for (const leg of legs) {
+        changed.add(leg.binId);
+        freed.add(leg.binId);
+      }
     }
   }
+  await refreshBins(farm, freed);
 }
 
 /** Applies the movements if they fit. If not, holds them and says why. */

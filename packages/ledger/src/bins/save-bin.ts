@@ -1,9 +1,29 @@
 import { z } from 'zod';
-import { byId, defineCommand, fieldsOf, missing, nothingElse, saveOf, stamp } from '../kernel/command';
-import { UNFLAGGED } from '../kernel/flag';
-import { blocked, done, hasHistory, invalidField, notFound } from '../kernel/outcome';
+import {
+  byId,
+  defineCommand,
+  fieldsOf,
+  missing,
+  nothingElse,
+  question,
+  saveOf,
+  stamp,
+} from '../kernel/command';
+import type { FarmReader } from '../kernel/farm-reader';
+import { addFlags, UNFLAGGED } from '../kernel/flag';
+import {
+  blocked,
+  done,
+  hasHistory,
+  invalidField,
+  isRefused,
+  notFound,
+  type Warning,
+} from '../kernel/outcome';
 import { first, scan } from '../kernel/scan';
 import { findCrop } from '../lists/crops';
+import { nameKeyOf } from '../lists/names';
+import { formatBushels } from '../values/format';
 import * as input from '../values/input';
 import { releaseHeld } from './post';
 import type { Bin } from './records';
@@ -26,6 +46,22 @@ const BLANK_BIN = {
   needsCount: false,
   archived: false,
 };
+
+async function warningsAbout(farm: FarmReader, bin: Bin, before: Bin): Promise<Warning[]> {
+  const warnings: Warning[] = [];
+  const key = nameKeyOf(bin.name);
+  const bins = key === nameKeyOf(before.name) ? [] : await farm.range('bins', { index: 'all' });
+  const twin = bins.find(({ name, archived }) => !archived && nameKeyOf(name) === key);
+  if (twin) warnings.push({ code: 'same_name', message: `The farm already has a bin named ${twin.name}.` });
+  if (bin.capacityBu < Math.min(before.capacityBu, bin.currentBu)) {
+    const [held, capacity] = [formatBushels(bin.currentBu), formatBushels(bin.capacityBu)];
+    warnings.push({
+      code: 'below_contents',
+      message: `${bin.name} holds ${held} bu, which is more than a capacity of ${capacity} bu.`,
+    });
+  }
+  return warnings;
+}
 
 export const saveBin = defineCommand({
   kind: 'edit',
@@ -58,7 +94,9 @@ export const saveBin = defineCommand({
     if (bin.archived && (bin.currentBu > 0 || bin.needsCount)) {
       return blocked('holds_grain', `Empty ${bin.name}, or count it as empty, before archiving it`);
     }
-    await work.farm.put('bins', { ...bin, crop });
+    const flags = question(work, await warningsAbout(work.farm, bin, before));
+    if (isRefused(flags)) return flags;
+    await work.farm.put('bins', addFlags({ ...bin, crop }, flags));
     await releaseHeld(work.farm, [id]);
     return done(id);
   },

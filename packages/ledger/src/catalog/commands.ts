@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { setBaseMoisture } from '../bins/dry-bushels';
 import { moveGrain, voidMovement } from '../bins/move';
 import { deleteBin, saveBin } from '../bins/save-bin';
+import { saveBooks } from '../books/close-books';
 import { deleteContract, saveContract } from '../contracts/save-contract';
 import type { CommandDefinition, Fields } from '../kernel/command';
 import type { TableName } from '../kernel/tables';
@@ -63,6 +64,8 @@ export const COMMANDS = {
   'planting.copyForward': copyPlantings,
   'planting.delete': deletePlanting,
   'planting.dismissFlags': dismissFlags('plantings', 'finance'),
+  'books.save': saveBooks,
+  'lateChange.dismissFlags': dismissFlags('lateChanges', 'owner'),
   'member.update': updateMember,
   'member.remove': removeMember,
   'member.confirm': confirmMember,

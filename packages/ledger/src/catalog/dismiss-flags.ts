@@ -1,12 +1,12 @@
 import { byId, type CommandDefinition, defineCommand, nothingElse } from '../kernel/command';
-import { flagsUnseen, setFlags } from '../kernel/flag';
+import { type Flagged, flagsUnseen, setFlags } from '../kernel/flag';
 import { done, notFound } from '../kernel/outcome';
 import type { Permission } from '../kernel/permission';
+import type { Row, TableName } from '../kernel/tables';
 
 /** Someone has looked at a flagged record and is content with it. A flag that came after they looked stays. */
 export function dismissFlags(
-  table:
-    'tickets' | 'payments' | 'contracts' | 'bins' | 'buyers' | 'crops' | 'fields' | 'owners' | 'plantings',
+  table: { [T in TableName]: Row<T> extends Flagged ? T : never }[TableName],
   permission: Permission,
 ): CommandDefinition<typeof byId> {
   return defineCommand({

@@ -41,6 +41,7 @@ export const FIELD_WORDS: Record<string, FieldWords> = {
   signedOn: { label: 'Signed', kind: 'day' },
   pricedOn: { label: 'Priced', kind: 'day' },
   closedOn: { label: 'Closed', kind: 'day' },
+  closedThrough: { label: 'Closed through', kind: 'day' },
   checkTotal: { label: 'Check total', kind: 'dollars' },
   amount: { label: 'Amount', kind: 'dollars' },
   deductions: { label: 'Deductions', kind: 'dollars' },

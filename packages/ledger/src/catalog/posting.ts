@@ -1,12 +1,21 @@
 import type { z } from 'zod';
 import type { Context, Work } from '../kernel/command';
 import type { Change, FarmReader } from '../kernel/farm-reader';
-import { blocked, forbidden, invalid, invalidField, type Outcome, type Problem } from '../kernel/outcome';
+import {
+  blocked,
+  forbidden,
+  invalid,
+  invalidField,
+  isRefused,
+  type Outcome,
+  type Problem,
+} from '../kernel/outcome';
 import { may } from '../kernel/permission';
 import { remembering } from '../kernel/remembering';
 import { StagedFarm, TooManyChanges } from '../kernel/staged-farm';
 import { resum, totalsMovedBy } from '../money/totals';
 import type { Member } from '../team/records';
+import { guardPast } from './closed-books/guard-past';
 import { definitionOf, type UncheckedCommand } from './commands';
 import { changedSince, flagConflicts } from './conflicts';
 import { type HistoryEvent, historyOf } from './history';
@@ -67,9 +76,12 @@ export class Posting {
     farm.begin(this.room);
     try {
       outcome = await definition.run(work, parsed.data);
-      if (outcome.ok && before)
-        outcome.notices.push(...(await flagConflicts(work, definition, command, before)));
-      if (outcome.ok) this.keep(command.name, context);
+      if (!outcome.ok) return outcome;
+      const aboutPast = await guardPast(work, outcome.id);
+      if (isRefused(aboutPast)) return aboutPast;
+      outcome.notices.push(...aboutPast);
+      if (before) outcome.notices.push(...(await flagConflicts(work, definition, command, before)));
+      this.keep(command.name, context);
     } catch (error) {
       if (!(error instanceof TooManyChanges)) throw error;
       return blocked('too_many_changes', TOO_MANY_CHANGES);

@@ -1,4 +1,5 @@
 import { bases, bins, movements } from '../bins/records';
+import { books, lateChanges } from '../books/records';
 import { contracts } from '../contracts/records';
 import { deliveries, holdings } from '../deliveries/records';
 import type { Position } from '../kernel/farm-reader';
@@ -31,6 +32,8 @@ export const TABLES = {
   sales,
   payments,
   lessons,
+  books,
+  lateChanges,
 };
 
 type FarmTables = typeof TABLES;

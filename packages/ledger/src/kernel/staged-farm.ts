@@ -88,11 +88,16 @@ export class StagedFarm implements FarmReader {
     this.journal = new Map();
   }
 
+  /** The rows that the step has changed so far. */
+  stepChanges(): Change[] {
+    return [...(this.journal?.values() ?? [])].filter(({ before, after }) => !dequal(before, after));
+  }
+
   /** Ends the step, and answers the rows that it changed. */
   commit(): Change[] {
-    const changes = [...(this.journal?.values() ?? [])];
+    const changes = this.stepChanges();
     this.journal = undefined;
-    return changes.filter(({ before, after }) => !dequal(before, after));
+    return changes;
   }
 
   /** Takes back a step that was not committed. */

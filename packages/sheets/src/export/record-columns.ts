@@ -206,6 +206,8 @@ const LISTS = {
   members: null,
   lessons: null,
   bases: null,
+  books: null,
+  lateChanges: null,
   // These only index the tickets.
   deliveries: null,
   holdings: null,

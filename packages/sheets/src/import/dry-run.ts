@@ -21,6 +21,7 @@ const REPORTED: WarningCode[] = [
 ];
 const ALL_CONFIRMED: WarningCode[] = [
   ...REPORTED,
+  'same_name',
   'future_day',
   'unlikely_figure',
   'unusual_price',

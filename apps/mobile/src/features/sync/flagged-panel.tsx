@@ -6,6 +6,7 @@ import {
   formatDay,
   formatDollars,
   itemsOf,
+  type LateChange,
   may,
   type Member,
 } from '@grain/ledger';
@@ -28,7 +29,28 @@ const MOST_SHOWN = 50;
 
 const FLAGGED = { index: 'byFlag', key: [true], limit: MOST_SHOWN } as const;
 
-/** Contracts, bins and the lists, for those who may put them right. */
+const PAGES: Record<string, string> = { tickets: '/tickets', contracts: '/contracts', payments: '/payments' };
+
+async function pageOf(farm: FarmReader, { recordTable, recordId }: LateChange): Promise<string> {
+  if (PAGES[recordTable]) return `${PAGES[recordTable]}/${encodeURIComponent(recordId)}`;
+  const movement = recordTable === 'movements' && (await farm.get('movements', recordId));
+  return movement ? `/bins/${movement.binId}` : '/settings';
+}
+
+/** Only a device with finance holds these, and only an Owner accepts one. */
+async function lateChanges(farm: FarmReader, member: Member): Promise<Flagged[]> {
+  if (!may(member, 'finance')) return [];
+  const mayAccept = may(member, COMMANDS['lateChange.dismissFlags'].permission);
+  return Promise.all(
+    (await farm.range('lateChanges', FLAGGED)).map(async (late) => ({
+      ...late,
+      href: await pageOf(farm, late),
+      dismiss: mayAccept ? { name: 'lateChange.dismissFlags', input: { id: late.id } } : undefined,
+    })),
+  );
+}
+
+/** Changes to past years, contracts, bins and the lists, for those who may put them right. */
 export async function flaggedSetup(farm: FarmReader, member: Member): Promise<Flagged[]> {
   const contracts = await farm.range('contracts', FLAGGED);
   const records = {
@@ -38,7 +60,7 @@ export async function flaggedSetup(farm: FarmReader, member: Member): Promise<Fl
     crop: await itemsOf(farm, 'crops'),
     field: await itemsOf(farm, 'fields'),
   };
-  return (Object.keys(records) as (keyof typeof records)[]).flatMap((noun) => {
+  const setup: Flagged[] = (Object.keys(records) as (keyof typeof records)[]).flatMap((noun) => {
     const dismissal = `${noun}.dismissFlags` as const;
     if (!may(member, COMMANDS[dismissal].permission)) return [];
     return records[noun]
@@ -51,6 +73,7 @@ export async function flaggedSetup(farm: FarmReader, member: Member): Promise<Fl
         dismiss: { name: dismissal, input: { id } },
       }));
   });
+  return [...(await lateChanges(farm, member)), ...setup];
 }
 
 async function flaggedRecords(farm: FarmReader, member: Member): Promise<Flagged[]> {

@@ -48,6 +48,8 @@ const ACTIONS: Record<CommandName, string> = {
   'planting.copyForward': 'Copying last year’s plantings',
   'planting.delete': 'Deleting a planting',
   'planting.dismissFlags': 'Clearing a planting’s flag',
+  'books.save': 'Closing the books',
+  'lateChange.dismissFlags': 'Accepting a change to a past year',
   'member.update': 'Changing a member',
   'member.remove': 'Removing a member',
   'member.confirm': 'Confirming a member',
