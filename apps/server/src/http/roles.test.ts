@@ -27,12 +27,13 @@ const DENIAL = { suspended: 'suspended', removed: 'not_member', outsider: 'not_m
 const ALWAYS_REFUSED = ['PATCH /movements/:id'];
 /** REST runs it when a photo is PUT. */
 const ATTACH = { id: crypto.randomUUID(), name: 'settlement.attachPhoto', input: { id: 'check' } };
-/** Only a device sends it. */
+/** REST runs it when the farm is PATCHed. */
 const CLOSE = {
-  id: randomUUID(),
+  id: crypto.randomUUID(),
   name: 'books.save',
   input: { id: 'books', isNew: false, changes: { closedThrough: '2025-12-31' } },
 };
+/** Only a device sends it. */
 const LESSON = {
   id: crypto.randomUUID(),
   name: 'lesson.save',
