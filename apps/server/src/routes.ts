@@ -6,6 +6,7 @@ import type { App } from './http/app-type';
 import { monitoringRoutes } from './monitoring/routes';
 import { photoRoutes } from './photos/routes';
 import { historyRoutes } from './records/history';
+import { positionRoutes } from './records/position-routes';
 import { readRoutes } from './records/read-routes';
 import { summaryRoutes } from './records/summary-routes';
 import { writeRoutes } from './records/write-routes';
@@ -25,6 +26,7 @@ export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] 
   readRoutes,
   writeRoutes,
   summaryRoutes,
+  positionRoutes,
   historyRoutes,
   photoRoutes,
   importRoutes,

@@ -45,9 +45,11 @@ export * from './lists/names';
 export * from './lists/owners';
 export type { Buyer, Field, OtherCrop, Owner } from './lists/records';
 
-export { cropYearOfHarvest } from './plantings/harvest-year';
-export { type Planting, plantingId, type Share } from './plantings/records';
-export * from './plantings/shares';
+export { sharesOn } from './plantings/harvest-year';
+export { loadSizesOf } from './plantings/loads';
+export { type Planting, type Share } from './plantings/records';
+export { plantingsToCopy } from './plantings/save-planting';
+export { ownPct } from './plantings/shares';
 
 export { balanceOf, fillPct, latestCount, roomBu } from './bins/balance';
 export { cropYearsIn } from './bins/crop-years';

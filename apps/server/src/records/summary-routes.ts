@@ -1,4 +1,12 @@
-import { homeSummary, input, unpaidLoads, type Row, type TableName } from '@grain/ledger';
+import {
+  exact,
+  homeSummary,
+  input,
+  marketPosition,
+  unpaidLoads,
+  type Row,
+  type TableName,
+} from '@grain/ledger';
 import { z } from 'zod';
 import { readFarm } from '../farms/read-farm';
 import { callerOf } from '../http/access';
@@ -20,7 +28,7 @@ const homeSchema = z.object({
       inBinsBu: figure,
       atElevatorBu: figure,
       toDeliverBu: figure,
-      leftToSellBu: figure,
+      leftToSellBu: figure.describe('Ours, over all crop years. /position has each year'),
     }),
   ),
   openContracts: z.array(RECORD_SCHEMAS.contracts),
@@ -58,12 +66,19 @@ export function summaryRoutes(app: App, services: Services): void {
     (request) =>
       readFarm(services, callerOf(request), async (read) => {
         const home = await homeSummary(read.farm, read.member);
+        const market = await marketPosition(read.farm, read.member);
+        const leftToSell = (crop: string): number =>
+          exact.sumOf(market, (position) => (position.crop === crop ? position.leftToSellBu : 0));
         const all = <T extends TableName>(table: T, rows: Row<T>[]): Record<string, unknown>[] =>
           rows.map((row) => present(table, row, read));
         // Field by field, so that something new on Home cannot leave here unprojected.
         return {
           bins: all('bins', home.bins),
-          crops: home.crops.map((position) => ({ ...position, crop: position.crop.id })),
+          crops: home.crops.map(({ crop: { id }, ...held }) => ({
+            ...held,
+            crop: id,
+            leftToSellBu: leftToSell(id),
+          })),
           openContracts: all('contracts', home.openContracts),
           openRemainingBu: home.openRemainingBu,
           drafts: all('tickets', home.drafts),

@@ -164,6 +164,8 @@ export const SAMPLES: Record<string, Sample> = {
   'GET /fields/:id': employee('home-place'),
   'POST /fields/:id/dismiss-flags': finance('home-place'),
   'PATCH /fields/:id': finance('home-place', { acres: 160 }),
+  'GET /position': employee(),
+  'GET /balances': employee(),
   'GET /owners': employee(),
   'POST /owners': finance(undefined, { name: 'Hill Farms LLC', isOurs: true }),
   'GET /owners/:id': employee('trust'),

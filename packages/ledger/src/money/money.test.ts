@@ -156,7 +156,7 @@ test('selling grain at the elevator takes the oldest loads first, and Home says 
     { ticketIds: ['new'], amountDue: 800 },
   ]);
   expect((await homeSummary(farm, OWNER)).crops).toMatchObject([
-    { inBinsBu: 8000, atElevatorBu: 200, toDeliverBu: 4400, leftToSellBu: 3800 },
+    { inBinsBu: 8000, atElevatorBu: 200, toDeliverBu: 4400 },
   ]);
   expect((await homeSummary(farm, DRIVER)).money).toBeNull();
 });

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
 import { z } from 'zod';
 import { byId, defineCommand, fieldsOf, missing, nothingElse, saveOf, type Work } from '../kernel/command';
+import type { FarmReader } from '../kernel/farm-reader';
 import { addFlags, CONFLICT } from '../kernel/flag';
 import {
   blocked,
@@ -13,7 +14,7 @@ import {
 } from '../kernel/outcome';
 import { first } from '../kernel/scan';
 import { cropWord, findCrop } from '../lists/crops';
-import { itemById } from '../lists/names';
+import { itemById, itemsOf } from '../lists/names';
 import { findOwner, OWN } from '../lists/owners';
 import { sumOf } from '../values/exact';
 import { formatNumber } from '../values/format';
@@ -158,7 +159,16 @@ export const deletePlanting = defineCommand({
   },
 });
 
-/** Gives last year's plantings to each field that is in use and has none in this crop year. */
+/** Last year's plantings on the fields that are in use and have none in this crop year. */
+export async function plantingsToCopy(farm: FarmReader, cropYear: number): Promise<Planting[]> {
+  const both = await farm.range('plantings', { index: 'byYear', from: cropYear - 1, to: cropYear });
+  const planted = new Set(both.filter((each) => each.cropYear === cropYear).map(({ fieldId }) => fieldId));
+  const inUse = new Set(
+    (await itemsOf(farm, 'fields')).filter(({ archived }) => !archived).map(({ id }) => id),
+  );
+  return both.filter(({ fieldId }) => inUse.has(fieldId) && !planted.has(fieldId));
+}
+
 export const copyPlantings = defineCommand({
   kind: 'action',
   table: 'plantings',
@@ -166,13 +176,9 @@ export const copyPlantings = defineCommand({
   defersTotals: true,
   input: z.object({ id: input.id, cropYear }),
   refersTo: nothingElse,
-  async run(work, { id, cropYear }) {
-    const { farm } = work;
-    const both = await farm.range('plantings', { index: 'byYear', from: cropYear - 1, to: cropYear });
-    const planted = new Set(both.filter((each) => each.cropYear === cropYear).map(({ fieldId }) => fieldId));
-    for (const { fieldId, crop, acres, expectedYield } of both) {
-      if (planted.has(fieldId) || (await farm.get('fields', fieldId))?.archived) continue;
-      const planting = await newPlanting(work.farm, { fieldId, cropYear, crop });
+  async run({ farm }, { id, cropYear }) {
+    for (const { fieldId, crop, acres, expectedYield } of await plantingsToCopy(farm, cropYear)) {
+      const planting = await newPlanting(farm, { fieldId, cropYear, crop });
       await farm.put('plantings', { ...planting, acres, expectedYield });
     }
     return done(id);

@@ -1,14 +1,15 @@
 /** A bushel is counted once, where it left the field: into a bin, or straight across a buyer's scale. */
 import type { Movement } from '../bins/records';
 import type { FarmReader } from '../kernel/farm-reader';
+import { isHarvestHauled, isHarvestIn } from '../plantings/loads';
 import type { Ticket } from '../tickets/records';
+import { isUnplaced } from '../tickets/source';
 
-export interface HarvestLoad {
-  id: string;
+type Weights = Pick<Ticket, 'grossLbs' | 'tareLbs' | 'netLbs' | 'standardLbsPerBu' | 'moisturePct'>;
+
+export interface HarvestLoad extends Weights, Pick<Ticket, 'id' | 'entry' | 'fieldId' | 'truck'> {
   date: string;
-  entry: number;
   crop: string;
-  fieldId: string | null;
   bushels: number;
   /** Set for a load that went straight to a buyer. */
   ticket: Ticket | null;
@@ -16,17 +17,22 @@ export interface HarvestLoad {
   binId: string | null;
 }
 
-/** A held In was harvested all the same. A transfer's second leg and a ticket's return were not. */
-function harvestIn(movement: Movement): HarvestLoad[] {
-  const { id, type, status, ticketId, fromBinId, date, entry, crop, fieldId, bushels, binId } = movement;
-  if (type !== 'in' || status === 'void' || ticketId || fromBinId || !crop) return [];
-  return [{ id, date, entry, crop, fieldId, bushels, binId, ticket: null }];
+function loadOf(record: Movement | Ticket, bushels: number | null, ticket: Ticket | null): HarvestLoad[] {
+  const { id, date, entry, crop, fieldId, binId, truck } = record;
+  const { grossLbs, tareLbs, netLbs, standardLbsPerBu, moisturePct } = record;
+  const weights = { grossLbs, tareLbs, netLbs, standardLbsPerBu, moisturePct };
+  return date && crop && bushels
+    ? [{ id, date, entry, crop, fieldId, binId, truck, bushels, ticket, ...weights }]
+    : [];
 }
 
-function harvestHauled(ticket: Ticket): HarvestLoad[] {
-  const { id, date, entry, crop, fieldId, netBushels: bushels, binId, isOpeningBalance } = ticket;
-  if (binId || isOpeningBalance || !date || !crop || !bushels) return [];
-  return [{ id, date, entry, crop, fieldId, bushels, binId, ticket }];
+/** The loads among these that came from the field, oldest first. */
+function harvestAmong(movements: Movement[], tickets: Ticket[]): HarvestLoad[] {
+  const loads = [
+    ...movements.filter(isHarvestIn).flatMap((movement) => loadOf(movement, movement.bushels, null)),
+    ...tickets.filter(isHarvestHauled).flatMap((ticket) => loadOf(ticket, ticket.netBushels, ticket)),
+  ];
+  return loads.sort((a, b) => (a.date === b.date ? a.entry - b.entry : a.date < b.date ? -1 : 1));
 }
 
 export async function ticketsOfCropYear(farm: FarmReader, cropYear: number): Promise<Ticket[]> {
@@ -34,14 +40,24 @@ export async function ticketsOfCropYear(farm: FarmReader, cropYear: number): Pro
   return reviewed.filter((ticket) => ticket.cropYear === cropYear);
 }
 
-/** Oldest first. */
 export async function harvestOf(farm: FarmReader, cropYear: number): Promise<HarvestLoad[]> {
   const movements = await farm.range('movements', { index: 'byDate' });
-  const loads = [
-    ...movements.filter((movement) => movement.cropYear === cropYear).flatMap(harvestIn),
-    ...(await ticketsOfCropYear(farm, cropYear)).flatMap(harvestHauled),
-  ];
-  return loads.sort((a, b) => (a.date === b.date ? a.entry - b.entry : a.date < b.date ? -1 : 1));
+  return harvestAmong(
+    movements.filter((movement) => movement.cropYear === cropYear),
+    await ticketsOfCropYear(farm, cropYear),
+  );
+}
+
+export async function harvestOn(farm: FarmReader, day: string): Promise<HarvestLoad[]> {
+  const thatDay = { index: 'byDate', from: day, to: day } as const;
+  return harvestAmong(await farm.range('movements', thatDay), await farm.range('tickets', thatDay));
+}
+
+/** The loads of which nobody has said whether they came from a field or a bin, oldest first. */
+export async function unplacedLoads(farm: FarmReader, day?: string): Promise<Ticket[]> {
+  return (await farm.range('tickets', { index: 'bySource', key: [null, 'reviewed'], to: day })).filter(
+    isUnplaced,
+  );
 }
 
 export function ticketsOfHarvest(loads: HarvestLoad[]): string[] {

@@ -9,13 +9,12 @@ import type { Payment, Sale } from '../money/records';
 import type { Ticket } from '../tickets/records';
 import { add, subtract, sumOf } from '../values/exact';
 
+/** Whoever's it is, and of whatever year. What is ours to sell is in `marketPosition`. */
 export interface CropPosition {
   crop: Crop;
   inBinsBu: number;
   atElevatorBu: number;
   toDeliverBu: number;
-  /** In bins + at the elevator − left to deliver. Below zero when more is sold than is on hand. */
-  leftToSellBu: number;
 }
 
 export interface MoneySummary {
@@ -46,7 +45,7 @@ interface Stock {
   contracts: Contract[];
 }
 
-export function cropPositions(crops: Crop[], { bins, holdings, contracts }: Stock): CropPosition[] {
+function cropPositions(crops: Crop[], { bins, holdings, contracts }: Stock): CropPosition[] {
   const positions = crops.map((crop) => {
     const inBinsBu = sumOf(bins, (bin) => (bin.crop === crop.id ? bin.currentBu : 0));
     const atElevatorBu = sumOf(holdings, (holding) => (holding.crop === crop.id ? holding.bushels : 0));
@@ -58,7 +57,6 @@ export function cropPositions(crops: Crop[], { bins, holdings, contracts }: Stoc
       inBinsBu,
       atElevatorBu,
       toDeliverBu,
-      leftToSellBu: subtract(add(inBinsBu, atElevatorBu), toDeliverBu),
     };
   });
   return positions.filter(

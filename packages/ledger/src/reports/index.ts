@@ -1,9 +1,14 @@
 export * from './buyer-returns';
 export * from './cash';
 export { groupsOf, type Period, ticketIdsOf, ticketsBehind, type Traced } from './grouping';
+export { unplacedLoads } from './harvest';
 export * from './landlord';
+export * from './market';
 export * from './position';
 export * from './production';
 export * from './shortfalls';
 export * from './span';
+export type { GrainPosition, OwnerBalance } from './stakes';
 export * from './tie-out';
+export * from './today';
+export * from './value';

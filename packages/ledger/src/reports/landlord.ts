@@ -1,57 +1,63 @@
-/** What a landlord's fields made, the landlord's share of it, and how much of that has been handed over. */
+/** What an owner's shared fields made, their share of it, and how much of that has been handed over. */
 import type { FarmReader } from '../kernel/farm-reader';
-import { itemsOf, nameKeyOf } from '../lists/names';
-import type { Field } from '../lists/records';
+import { itemsOf } from '../lists/names';
+import type { Field, Owner } from '../lists/records';
+import { type Planting, plantingId } from '../plantings/records';
+import { shareOut } from '../plantings/shares';
 import { sizedParts } from '../tickets/parts';
 import type { Ticket } from '../tickets/records';
-import { landlordShareBu } from '../tickets/suggest';
 import { subtract, sumOf } from '../values/exact';
 import { cropGrouping, type Group, groupsOf, ticketIdsOf, type Traced } from './grouping';
 import { type HarvestLoad, harvestOf, ticketsOfCropYear } from './harvest';
 
-export interface SharedLoad extends Pick<HarvestLoad, 'date' | 'crop' | 'ticket' | 'binId'> {
+export interface SharedLoad extends Pick<HarvestLoad, 'date' | 'crop' | 'ticket' | 'binId' | 'moisturePct'> {
   ticketId: string | null;
-  field: Field;
+  /** Null for a load in the owner's name that names none of their fields. */
+  field: Field | null;
+  planting: Planting | null;
   /** Zero for a load out of a bin, which was counted on its way in. */
   harvestedBu: number;
   shareBu: number;
-  /** Put in the landlord's name on the ticket. */
+  /** Put in the owner's name on the ticket. */
   deliveredBu: number;
 }
 
 export interface LandlordShare extends Traced, Pick<SharedLoad, 'field' | 'crop'> {
+  acres: number | null;
+  pct: number | null;
   harvestedBu: number;
   shareBu: number;
   deliveredBu: number;
-  /** Below zero when the landlord has had more than the share. */
+  /** Below zero when the owner has had more than the share. */
   dueBu: number;
 }
 
 export interface LandlordStatement {
   shares: LandlordShare[];
+  buyers: (Traced & { crop: string; buyerId: string | null; deliveredBu: number })[];
   loads: SharedLoad[];
-  /** Tickets with a landlord's part but no landlord's field, which are on nobody's statement. */
-  unplacedTicketIds: string[];
+  /** Tickets with a landlord's part that names nobody, which are on nobody's statement. */
+  unnamedTicketIds: string[];
 }
 
-/** One spelling of each landlord's name, in order. */
-export async function landlordsOf(farm: FarmReader): Promise<string[]> {
-  const names = (await itemsOf(farm, 'fields')).flatMap(({ landlord }) => landlord ?? []);
-  return groupsOf(names, nameKeyOf)
-    .map(([name]) => name)
-    .sort();
+/** Everyone but the farm's own, with those who are not ours first. */
+export async function landlordsOf(farm: FarmReader): Promise<Owner[]> {
+  return [...(await itemsOf(farm, 'owners'))].sort((a, b) => Number(a.isOurs) - Number(b.isOurs));
 }
 
-function landlordsPart(ticket: Ticket | null): number {
-  return sumOf(ticket ? sizedParts(ticket) : [], (part) => (part.kind === 'landlord' ? part.bushels : 0));
+function bushelsFor(ownerId: string, parts: { ownerId: string | null; bushels: number }[]): number {
+  return sumOf(parts, (part) => (part.ownerId === ownerId ? part.bushels : 0));
 }
 
-function shareOf(loads: Group<SharedLoad>): LandlordShare {
+function shareOf(ownerId: string, loads: Group<SharedLoad>): LandlordShare {
+  const { field, crop, planting } = loads[0];
   const shareBu = sumOf(loads, (load) => load.shareBu);
   const deliveredBu = sumOf(loads, (load) => load.deliveredBu);
   return {
-    field: loads[0].field,
-    crop: loads[0].crop,
+    field,
+    crop,
+    acres: planting?.acres ?? null,
+    pct: planting?.shares.find((share) => share.ownerId === ownerId)?.pct ?? null,
     harvestedBu: sumOf(loads, (load) => load.harvestedBu),
     shareBu,
     deliveredBu,
@@ -62,31 +68,55 @@ function shareOf(loads: Group<SharedLoad>): LandlordShare {
 
 export async function landlordStatement(
   farm: FarmReader,
-  landlord: string,
+  ownerId: string,
   cropYear: number,
 ): Promise<LandlordStatement> {
-  const rented = (await itemsOf(farm, 'fields')).filter((field) => field.landlord !== null);
-  const byId = new Map(rented.map((field) => [field.id, field]));
-  const shared = (await ticketsOfCropYear(farm, cropYear)).filter((ticket) => landlordsPart(ticket) > 0);
+  const fields = new Map((await itemsOf(farm, 'fields')).map((field) => [field.id, field]));
+  const ofYear = await farm.range('plantings', { index: 'byYear', from: cropYear, to: cropYear });
+  const theirs = ofYear.filter(({ shares }) => shares.some((share) => share.ownerId === ownerId));
+  const plantings = new Map(theirs.map((planting) => [planting.id, planting]));
+  const tickets = await ticketsOfCropYear(farm, cropYear);
+  const deliveredOn = (ticket: Ticket | null): number =>
+    bushelsFor(ownerId, ticket ? sizedParts(ticket) : []);
+
   const harvest = await harvestOf(farm, cropYear);
   const harvested = new Set(harvest.map(({ ticket }) => ticket));
-  const hauledLater = shared
-    .filter((ticket) => !harvested.has(ticket))
+  const hauledLater = tickets
+    .filter((ticket) => !harvested.has(ticket) && deliveredOn(ticket) > 0)
     .map((ticket) => ({ ...ticket, date: ticket.sortDate, crop: ticket.crop ?? '', ticket, bushels: 0 }));
 
-  const loads = [...harvest, ...hauledLater].flatMap(({ date, crop, ticket, binId, fieldId, bushels }) => {
-    const field = byId.get(fieldId ?? '');
-    if (!field || nameKeyOf(field.landlord ?? '') !== nameKeyOf(landlord)) return [];
+  const loads = [...harvest, ...hauledLater].flatMap((load): SharedLoad[] => {
+    const { date, crop, ticket, binId, fieldId, moisturePct, bushels } = load;
+    const planting = plantings.get(plantingId({ fieldId: fieldId ?? '', cropYear, crop })) ?? null;
+    const deliveredBu = deliveredOn(ticket);
+    if (!planting && deliveredBu === 0) return [];
+    const field = fields.get(planting?.fieldId ?? '') ?? null;
     // Rounded load by load, as the ticket's own part is, so that a fully split harvest leaves nothing due.
-    const shareBu = landlordShareBu(field, bushels);
-    const figures = { harvestedBu: bushels, shareBu, deliveredBu: landlordsPart(ticket) };
-    return [{ date, crop, ticket, ticketId: ticket?.id ?? null, binId, field, ...figures }];
+    const shareBu = bushelsFor(ownerId, shareOut(bushels, planting?.shares ?? []));
+    const figures = { harvestedBu: planting ? bushels : 0, shareBu, deliveredBu };
+    return [
+      { date, crop, ticket, ticketId: ticket?.id ?? null, binId, moisturePct, field, planting, ...figures },
+    ];
   });
   loads.sort((a, b) => a.date.localeCompare(b.date));
-  const byCrop = await cropGrouping(farm);
+
+  const crops = (await cropGrouping(farm))(loads);
+  const delivered = crops.map((ofCrop) => ofCrop.filter(({ deliveredBu }) => deliveredBu > 0));
+  const isUnnamed = ({ allocations }: Ticket): boolean =>
+    allocations.some((part) => part.kind === 'landlord' && !part.ownerId);
   return {
-    shares: byCrop(loads).flatMap((ofCrop) => groupsOf(ofCrop, ({ field }) => field.id).map(shareOf)),
+    shares: crops
+      .flatMap((ofCrop) => groupsOf(ofCrop, ({ field }) => field))
+      .map((group) => shareOf(ownerId, group)),
+    buyers: delivered
+      .flatMap((ofCrop) => groupsOf(ofCrop, ({ ticket }) => ticket?.buyerId))
+      .map((group) => ({
+        crop: group[0].crop,
+        buyerId: group[0].ticket?.buyerId ?? null,
+        deliveredBu: sumOf(group, (load) => load.deliveredBu),
+        ticketIds: ticketIdsOf(group),
+      })),
     loads,
-    unplacedTicketIds: shared.filter(({ fieldId }) => !byId.has(fieldId ?? '')).map(({ id }) => id),
+    unnamedTicketIds: tickets.filter(isUnnamed).map(({ id }) => id),
   };
 }

@@ -73,7 +73,11 @@ describe('a position', () => {
   it('agrees with Home once every record is behind it', async () => {
     const farm = await seasonFarm();
     const [position, home] = [await positionOn(farm, '2026-03-01', OWNER), await homeSummary(farm, OWNER)];
-    expect(position).toMatchObject({ crops: home.crops, bins: home.bins, money: home.money });
+    expect(position).toMatchObject({
+      crops: home.crops.map((held) => ({ ...held, crop: held.crop.id })),
+      bins: home.bins,
+      money: home.money,
+    });
     expect(position.money!.sales.map((sale) => sale.id)).toEqual(
       ['B-202', 'H-303', 'F-404'].map(seasonSaleId),
     );

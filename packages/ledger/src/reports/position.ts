@@ -6,15 +6,26 @@ import { contractSaleId } from '../deliveries/sale-id';
 import type { FarmReader } from '../kernel/farm-reader';
 import { MemoryTables } from '../kernel/memory-tables';
 import { type Actor, may } from '../kernel/permission';
-import { allCrops } from '../lists/crops';
+import { oursTest } from '../lists/owners';
 import type { Sale } from '../money/records';
-import { binOn, contractOn, holdingsOn, saleOn, soldDay } from './as-of';
+import { binOn, contractOn, holdingsOn, saleOn, soldDay, wasStored } from './as-of';
 import { ticketsBehind, type Traced } from './grouping';
-import { type CropPosition, cropPositions, moneySummary, type MoneySummary } from './home';
+import { moneySummary, type MoneySummary } from './home';
+import {
+  balancesOf,
+  type GrainPosition,
+  type OwnerBalance,
+  ownerFilter,
+  positionsOf,
+  stakesIn,
+} from './stakes';
 
 export interface FarmPosition {
   day: string;
-  crops: (CropPosition & Traced)[];
+  /** By crop and crop year. Nothing that was still in the field is counted. */
+  crops: (GrainPosition & Traced)[];
+  /** The grain in the bins that is not ours. */
+  others: OwnerBalance[];
   bins: (Bin & Traced)[];
   holdings: (Holding & Traced)[];
   /** Those open on the day, and those that finished in its calendar year. */
@@ -51,11 +62,14 @@ function movedSince(day: string, deliveries: Delivery[], contracts: Contract[]):
   return moved;
 }
 
+/** Ours, or one owner's. The bins are listed whole. */
 export async function positionOn(
   farm: FarmReader,
   day: string,
   viewer: Omit<Actor, 'id'>,
+  ownerId?: string,
 ): Promise<FarmPosition> {
+  const [isOurs, isWanted] = [await oursTest(farm), await ownerFilter(farm, ownerId)];
   const newYear = newYearOf(day);
   // A load that was sold as it was hauled, in an earlier year, has no part in any figure.
   const deliveries = (await farm.range('deliveries', { index: 'byDate' })).filter(
@@ -73,24 +87,27 @@ export async function positionOn(
   }
 
   const contracts: FarmPosition['contracts'] = [];
-  for (const contract of everyContract) {
+  for (const contract of everyContract.filter((each) => isWanted(each.ownerId))) {
     const saleId = contractSaleId(contract.id);
     const then = (contract.status === 'open' || moved.has(saleId)) && (await contractOn(farm, contract, day));
     if (then && (then.status === 'open' || hauledOn.has(saleId) || (then.closedOn ?? '') >= newYear))
       contracts.push(then);
   }
 
-  const holdings = holdingsOn(deliveries, day);
+  const stored = deliveries.filter((load) => wasStored(load, day) && isWanted(load.ownerId));
+  const holdings = holdingsOn(stored, day);
+  const stakes = await stakesIn(farm, { day, bins, stored, contracts });
   const behind = [...bins, ...holdings, ...contracts.filter(({ status }) => status === 'open')];
-  const crops = cropPositions(await allCrops(farm), { bins, holdings, contracts }).map((position) => ({
+  const crops = (await positionsOf(farm, stakes, isWanted)).map((position) => ({
     ...position,
-    ticketIds: ticketsBehind(behind.filter(({ crop }) => crop === position.crop.id)),
+    ticketIds: ticketsBehind(behind.filter(({ crop }) => crop === position.crop)),
   }));
 
   const sales = may(viewer, 'finance') ? await salesOn(farm, moved, day) : null;
   return {
     day,
     crops,
+    others: balancesOf(stakes).filter((balance) => !isOurs(balance.ownerId) && !isWanted(balance.ownerId)),
     bins,
     holdings,
     contracts,

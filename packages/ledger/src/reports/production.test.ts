@@ -19,7 +19,8 @@ const harvest = (id: string, bushels: number, fieldId?: string) =>
 
 describe('production', () => {
   it("counts each of the season's bushels once", async () => {
-    const { crops } = await productionOf(await seasonFarm(), 2025);
+    const { crops, unplaced } = await productionOf(await seasonFarm(), 2025);
+    expect(unplaced).toMatchObject([{ crop: 'soybeans', netBushels: 885 }]);
     expect(crops).toMatchObject([
       {
         crop: 'corn',
@@ -28,7 +29,7 @@ describe('production', () => {
         bushels: 10_834.4,
         ticketIds: ['T03', 'T04', 'T05'],
       },
-      { crop: 'soybeans', toBinsBu: 1850, toBuyersBu: 885, bushels: 2735 },
+      { crop: 'soybeans', toBinsBu: 1850, toBuyersBu: 0, bushels: 1850 },
       { crop: 'wheat', bushels: 945.84, buPerAcre: null },
     ]);
   });
@@ -97,8 +98,9 @@ describe("a landlord's statement", () => {
     await farm.must(harvest('stored', 4000, 'south'));
     await farm.must(addTicket('3', { fieldId: 'south', binId: 'bin', allocations: [{ kind: 'landlord' }] }));
     await farm.must(addTicket('4', { fieldId: 'river', allocations: split(250) }));
-    expect(await landlordsOf(farm)).toEqual(['Ash Trust', 'Birch Farms']);
-    expect((await landlordStatement(farm, 'Ash Trust', 2026)).shares).toMatchObject([
+    const [ash, birch] = await landlordsOf(farm);
+    expect([ash.name, birch.name]).toEqual(['Ash Trust', 'Birch Farms']);
+    expect((await landlordStatement(farm, ash.id, 2026)).shares).toMatchObject([
       { harvestedBu: 1000.02, shareBu: 333.3, deliveredBu: 333.3, dueBu: 0, ticketIds: ['1', '2'] },
       { harvestedBu: 4000, shareBu: 2000, deliveredBu: 500, dueBu: 1500, ticketIds: ['3'] },
     ]);
@@ -107,10 +109,11 @@ describe("a landlord's statement", () => {
   it("points out a landlord's part that names no field", async () => {
     const farm = await farmWith(fields);
     await farm.must(addTicket('1', { allocations: split(100) }));
-    expect(await landlordStatement(farm, 'Ash Trust', 2026)).toEqual({
+    expect(await landlordStatement(farm, (await landlordsOf(farm))[0].id, 2026)).toEqual({
       shares: [],
+      buyers: [],
       loads: [],
-      unplacedTicketIds: ['1'],
+      unnamedTicketIds: ['1'],
     });
   });
 });

@@ -4,10 +4,9 @@ import { deliveredOn, isInWindow } from '../contracts/progress';
 import type { Contract } from '../contracts/records';
 import type { FarmReader } from '../kernel/farm-reader';
 import { oursTest } from '../lists/owners';
-import type { Field } from '../lists/records';
 import { isHarvestIn } from '../plantings/loads';
 import { daysAfter } from '../values/day';
-import { DECIMALS, percentOf, subtract } from '../values/exact';
+import { subtract } from '../values/exact';
 import { bushelsOnContract } from './parts';
 import type { Ticket } from './records';
 
@@ -81,8 +80,4 @@ export async function overfillOf(
   );
   const fillsBu = Math.max(0, subtract(contract.bushels, others));
   return bushels > fillsBu ? { fillsBu, restBu: subtract(bushels, fillsBu) } : undefined;
-}
-
-export function landlordShareBu({ landlordSharePct }: Field, netBushels: number): number {
-  return percentOf(netBushels, landlordSharePct ?? 0, DECIMALS.bushels);
 }

@@ -26,6 +26,7 @@ import { ContractsCard, DraftsCard, OutstandingCard } from './figure-cards';
 import { FirstSteps, SCAN } from './first-steps';
 import { LeftToSell } from './left-to-sell';
 import { NeedsALook } from './needs-a-look';
+import { TodayAtHarvest } from './today-at-harvest';
 
 const MOST_DUE = 3;
 const LARGE_TEXT = 1.3;
@@ -63,13 +64,18 @@ function Dashboard({ home }: { home: HomeSummary }): ReactElement {
       <NeedsALook home={home} today={today} />
     </>
   );
-  const leftToSell = home.crops.length > 0 && <LeftToSell crops={home.crops} />;
+  const grain = (
+    <>
+      <TodayAtHarvest today={today} />
+      <LeftToSell />
+    </>
+  );
   const dueNext = home.openContracts.length > 0 && <DueNext contracts={home.openContracts} />;
   return useIsWide() ? (
     <Columns min={280}>
       <Stack>
         {bins}
-        {leftToSell}
+        {grain}
       </Stack>
       <Stack>
         {figures}
@@ -81,7 +87,7 @@ function Dashboard({ home }: { home: HomeSummary }): ReactElement {
       {bins}
       {figures}
       <Later>
-        {leftToSell}
+        {grain}
         {dueNext}
         <Panel rows>
           <Row {...REPORTS} onPress={() => router.push('/reports')} />

@@ -1,9 +1,10 @@
-import { type CropPosition, formatBushels } from '@grain/ledger';
+import { exact, formatBushels, formatPrice, type MarketPosition, marketPosition } from '@grain/ledger';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useMay } from '@/features/session';
+import { useNames } from '@/features/lists';
+import { useFarm, useFarmQuery, useMay } from '@/features/session';
 import { Figure, Inline, makeStyles, Panel, size, space, Text, Touch } from '@/ui';
 
 function Key({ label, color }: { label: string; color: 'sold' | 'unsold' }): ReactElement {
@@ -16,24 +17,52 @@ function Key({ label, color }: { label: string; color: 'sold' | 'unsold' }): Rea
   );
 }
 
-function CropLine({ position }: { position: CropPosition }): ReactElement {
-  const { crop, inBinsBu, atElevatorBu, toDeliverBu, leftToSellBu } = position;
-  const styles = useStyles();
-  const seesMoney = useMay('finance');
-  const unsoldBu = Math.max(0, leftToSellBu);
-  const terms = [
-    { label: 'In bins', bushels: inBinsBu, href: `/bins?crop=${crop.id}` },
+interface Term {
+  label: string;
+  bushels: number;
+  href: string;
+}
+
+/** The sum that gives left to sell. A term that the farm does not use is left out. */
+function termsOf(position: MarketPosition, seesMoney: boolean): Term[] {
+  const { crop, inBinsBu, othersBu, unplacedBu, atElevatorBu, inFieldBu, toDeliverBu } = position;
+  const ifAny = (term: Term): Term[] => (term.bushels === 0 ? [] : [term]);
+  return [
+    { label: 'In bins', bushels: exact.add(inBinsBu, othersBu), href: `/bins?crop=${crop}` },
+    ...ifAny({ label: '− Other owners’', bushels: othersBu, href: '/settings/owners' }),
+    ...ifAny({ label: '− Bin not said', bushels: unplacedBu, href: '/tickets/place' }),
     {
       label: '+ At elevator',
       bushels: atElevatorBu,
-      href: seesMoney ? '/payments/elevator' : `/tickets?crop=${crop.id}`,
+      href: seesMoney ? '/payments/elevator' : `/tickets?crop=${crop}`,
     },
-    { label: '− To deliver', bushels: toDeliverBu, href: `/contracts?show=open&crop=${crop.id}` },
+    ...ifAny({
+      label: '+ In the field',
+      bushels: inFieldBu,
+      href: `/settings/plantings?year=${position.cropYear}`,
+    }),
+    { label: '− To deliver', bushels: toDeliverBu, href: `/contracts?show=open&crop=${crop}` },
   ];
+}
+
+function progressOf({ soldBu, soldPct, expectedBu, averagePrice }: MarketPosition): string {
+  const sold =
+    soldPct === null
+      ? `${formatBushels(soldBu)} bu sold`
+      : `${formatBushels(soldBu)} of ${formatBushels(expectedBu)} bu sold · ${soldPct}%`;
+  return averagePrice === null ? sold : `${sold} · average ${formatPrice(averagePrice)}`;
+}
+
+function CropLine({ position }: { position: MarketPosition }): ReactElement {
+  const { crop, cropYear, soldBu, leftToSellBu } = position;
+  const styles = useStyles();
+  const name = `${useNames().crop(crop)} ${cropYear}`;
+  const terms = termsOf(position, useMay('finance'));
+  const unsoldBu = Math.max(0, leftToSellBu);
   return (
-    <View style={styles.crop} testID={`left-to-sell-${crop.id}`}>
+    <View style={styles.crop} testID={`left-to-sell-${crop}-${cropYear}`}>
       <Inline spread align="baseline">
-        <Text variant="strong">{crop.name}</Text>
+        <Text variant="strong">{name}</Text>
         <Figure
           value={formatBushels(Math.abs(leftToSellBu))}
           unit={leftToSellBu < 0 ? 'bu sold ahead' : 'bu'}
@@ -44,17 +73,18 @@ function CropLine({ position }: { position: CropPosition }): ReactElement {
       <View
         accessible
         role="img"
-        aria-label={`${formatBushels(unsoldBu)} bu unsold, ${formatBushels(toDeliverBu)} bu sold and not yet delivered`}
+        aria-label={`${formatBushels(soldBu)} bu sold, ${formatBushels(unsoldBu)} bu unsold`}
         style={styles.bar}
       >
+        {soldBu > 0 && <View style={[styles.sold, { flexGrow: soldBu }]} />}
         {unsoldBu > 0 && <View style={[styles.unsold, { flexGrow: unsoldBu }]} />}
-        {toDeliverBu > 0 && <View style={[styles.sold, { flexGrow: toDeliverBu }]} />}
       </View>
+      <Text variant="secondary">{progressOf(position)}</Text>
       <View style={styles.terms}>
         {terms.map(({ label, bushels, href }) => (
           <Touch
             key={label}
-            aria-label={`${label} ${formatBushels(bushels)} bu of ${crop.name}`}
+            aria-label={`${label} ${formatBushels(bushels)} bu of ${name}`}
             onPress={() => router.navigate(href)}
             style={styles.term}
           >
@@ -69,18 +99,26 @@ function CropLine({ position }: { position: CropPosition }): ReactElement {
   );
 }
 
-/** For each crop: in bins + at the elevator − left to deliver. */
-export function LeftToSell({ crops }: { crops: CropPosition[] }): ReactElement {
+/** A harvest that is all gone stays off Home, though a landlord's balance of it was never cleared. */
+function isLive({ inBinsBu, othersBu, atElevatorBu, inFieldBu, toDeliverBu }: MarketPosition): boolean {
+  return Boolean(exact.add(inBinsBu, othersBu) || atElevatorBu || inFieldBu || toDeliverBu);
+}
+
+/** The marketing position of each crop and crop year. */
+export function LeftToSell(): ReactElement | null {
+  const { member } = useFarm();
+  const positions = useFarmQuery((farm) => marketPosition(farm, member), [member])?.filter(isLive);
+  if (!positions?.length) return null;
   const key = (
     <Inline gap="md">
-      <Key label="Unsold" color="unsold" />
       <Key label="Sold" color="sold" />
+      <Key label="Unsold" color="unsold" />
     </Inline>
   );
   return (
     <Panel title="Left to sell" aside={key} rows>
-      {crops.map((position) => (
-        <CropLine key={position.crop.id} position={position} />
+      {positions.map((position) => (
+        <CropLine key={`${position.crop} ${position.cropYear}`} position={position} />
       ))}
     </Panel>
   );

@@ -19,7 +19,7 @@ export interface EntrySheetProps<E> {
 
 interface EntriesScreenProps<E> {
   title: string;
-  table: 'buyers' | 'crops' | 'fields';
+  table: 'buyers' | 'crops' | 'fields' | 'owners';
   addLabel: string;
   actions: ReactNode;
   entries: E[] | undefined;
@@ -30,10 +30,11 @@ interface EntriesScreenProps<E> {
   children?: ReactNode;
 }
 
-/** One of the farm's lists. Anyone adds to it; changing an entry takes the finance permission. */
+/** One of the farm's lists. Anyone adds to it, but for owners; changing an entry takes the finance permission. */
 export function EntriesScreen<E extends Entry>(props: EntriesScreenProps<E>): ReactElement {
   const { title, table, addLabel, actions, entries, detailOf, sheet: Sheet, empty, children } = props;
   const mayEdit = useMay('finance');
+  const mayAdd = mayEdit || table !== 'owners';
   const [open, setOpen] = useState<{ entry?: E }>();
   const groups = [
     { title: 'In use', members: entries?.filter(({ archived }) => !archived) },
@@ -44,7 +45,7 @@ export function EntriesScreen<E extends Entry>(props: EntriesScreenProps<E>): Re
       title={title}
       width="form"
       actions={actions}
-      mainAction={{ label: addLabel, icon: Plus, onPress: () => setOpen({}) }}
+      mainAction={mayAdd ? { label: addLabel, icon: Plus, onPress: () => setOpen({}) } : undefined}
     >
       {children}
       {entries?.length === 0 && <EmptyState {...empty} />}

@@ -4,11 +4,13 @@ import type { ReactElement } from 'react';
 
 import { ExportButton } from '@/features/export';
 import { useFarmQuery } from '@/features/session';
-import { Columns, Form, FormSheet, NumberField, SubmitButton, TextField } from '@/ui';
+import { Columns, Form, FormSheet, NumberField, SelectField, SubmitButton, TextField } from '@/ui';
 
 import { EntriesScreen, type EntrySheetProps } from './entries-screen';
 import { ArchiveButton } from './record-actions';
 import { typed, useSaveForm } from './use-save-form';
+
+const TERMS = ['acres', 'landlord', 'landlordSharePct'] as const;
 
 function describeField({ acres, insuranceUnit, landlord, landlordSharePct }: Field): string {
   const share = landlordSharePct
@@ -29,9 +31,16 @@ function FieldSheet({ entry: field, onClose }: EntrySheetProps<Field>): ReactEle
       insuranceUnit: typed(field?.insuranceUnit),
       landlord: typed(field?.landlord),
       landlordSharePct: typed(field?.landlordSharePct),
+      fromCropYear: '',
     },
     onSaved: onClose,
   });
+  const hasNewTerms = TERMS.some((term) => form.values[term] !== typed(field?.[term]));
+  const plantings = useFarmQuery(
+    (farm) => farm.range('plantings', { index: 'byField', key: [field?.id ?? ''], reverse: true }),
+    [field?.id],
+  );
+  const cropYears = [...new Set(plantings?.map(({ cropYear }) => String(cropYear)))];
   return (
     <Form form={form}>
       <FormSheet
@@ -49,8 +58,17 @@ function FieldSheet({ entry: field, onClose }: EntrySheetProps<Field>): ReactEle
           name="landlordSharePct"
           label="Landlord’s share"
           unit="%"
-          hint="A load from this field will offer this part to the landlord. Leave it blank for cash rent."
+          hint="Each load from this field is split by it. Leave it blank for cash rent."
         />
+        {hasNewTerms && cropYears.length > 0 && (
+          <SelectField
+            name="fromCropYear"
+            label="These terms start with"
+            none="The next harvest"
+            options={cropYears.map((year) => ({ value: year, label: `The ${year} crop` }))}
+            hint="Earlier crop years keep their own acres and shares."
+          />
+        )}
         {field && <ArchiveButton kind="field" record={field} onDone={onClose} />}
       </FormSheet>
     </Form>

@@ -8,6 +8,7 @@ import { type Option, SelectField } from '@/ui';
 import { BinSheet } from './bin-sheet';
 import { CropSheet } from './crop-sheet';
 import { newName, newNameIn } from './new-names';
+import { OwnerSheet } from './owner-sheet';
 import { useNames } from './use-names';
 
 /** Each picker has its usual `name` and `label`, and takes the rest of a SelectField's props. */
@@ -90,7 +91,9 @@ export function FieldField(props: PickerProps): ReactElement {
       none="No field"
       {...props}
       entries={fields}
-      detailOf={({ landlord }) => landlord && `Shared with ${landlord}`}
+      detailOf={({ landlord, landlordSharePct }) =>
+        landlord && landlordSharePct ? `Shared with ${landlord}` : null
+      }
       onAdd={newName}
     />
   );
@@ -110,6 +113,18 @@ export function OwnerField(props: PickerProps): ReactElement | null {
       detailOf={({ isOurs }) => (isOurs ? 'Ours' : null)}
       onAdd={undefined}
     />
+  );
+}
+
+/** Any owner but the farm's own. A new one can be added. */
+export function ShareholderField(props: PickerProps): ReactElement {
+  const owners = useFarmQuery((farm) => itemsOf(farm, 'owners'), []);
+  const [adding, add] = useAdding();
+  return (
+    <>
+      <ListPicker name="ownerId" label="Owner" {...props} entries={owners} onAdd={add} />
+      {adding && <OwnerSheet {...adding} />}
+    </>
   );
 }
 

@@ -43,6 +43,11 @@ function namesIn(directory: Partial<Directory>): Names {
   };
 }
 
+/** "2026 corn". */
+export function harvestName({ crop, cropYear }: { crop: string; cropYear: number }, names: Names): string {
+  return `${cropYear} ${names.crop(crop).toLowerCase()}`;
+}
+
 /** The names as they stand, for a query that must not run ahead of them. */
 export async function readNames(farm: FarmReader): Promise<Names> {
   return namesIn(await readDirectory(farm));

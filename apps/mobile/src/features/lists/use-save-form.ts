@@ -6,12 +6,10 @@ import { newId, useCommand, useFarm } from '@/features/session';
 
 import { useAddNewNames } from './new-names';
 
-type Texts = Record<string, string>;
-
-export type SavedKind = 'bin' | 'buyer' | 'contract' | 'crop' | 'field';
+export type SavedKind = 'bin' | 'buyer' | 'contract' | 'crop' | 'field' | 'owner';
 
 interface SaveForm<Values> {
-  command: `${SavedKind}.save`;
+  command: `${SavedKind | 'planting'}.save`;
   /** The record being edited. Without it a new one is made. */
   id: string | undefined;
   initialValues: Values;
@@ -26,7 +24,7 @@ export function typed(value: string | number | null | undefined): string {
 }
 
 /** The form of a bin, a contract or a list's entry. An edit sends only what changed, so it undoes nobody else's. */
-export function useSaveForm<Values extends Texts>(options: SaveForm<Values>): FormikContextType<Values> {
+export function useSaveForm<Values extends object>(options: SaveForm<Values>): FormikContextType<Values> {
   const { command, toSave = (values: Values): Values => values, onSaved } = options;
   const run = useCommand();
   const addNewNames = useAddNewNames();
@@ -41,7 +39,7 @@ export function useSaveForm<Values extends Texts>(options: SaveForm<Values>): Fo
 
   function commandFor(values: Values): Command {
     const changed = Object.entries(values).filter(
-      ([name, value]) => value !== (isNew ? '' : initialValues[name]),
+      ([name, value]) => value !== (isNew ? '' : initialValues[name as keyof Values]),
     );
     return { name: command, input: { id, isNew, changes: Object.fromEntries(changed) } } as Command;
   }

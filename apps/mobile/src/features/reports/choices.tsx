@@ -1,8 +1,8 @@
-import { localDay, type Period, type RecordSpan, recordSpan } from '@grain/ledger';
+import { allOwners, localDay, type Period, type RecordSpan, recordSpan } from '@grain/ledger';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subYears } from 'date-fns/subYears';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useDay } from '@/features/report-page';
 import { useFarmQuery, useToday } from '@/features/session';
@@ -63,6 +63,26 @@ export function usePeriod({ lastDay }: RecordSpan): { period: Period; inputs: Re
         <DateInput label="From" {...first.field} />
         <DateInput label="To" looks="around" {...last.field} />
       </Columns>
+    ),
+  };
+}
+
+const ALL_OURS = '@ours';
+
+/** `ownerId` is undefined for all of ours. A farm with one owner is offered no choice. */
+export function useOwnerChoice(): { ownerId?: string; select: ReactElement | false } {
+  const owners = useFarmQuery(allOwners, []) ?? [];
+  const [chosen, setChosen] = useState(ALL_OURS);
+  const hasSeveralOurs = owners.filter(({ isOurs }) => isOurs).length > 1;
+  const offered = owners.filter(({ isOurs }) => hasSeveralOurs || !isOurs);
+  const options = [
+    { value: ALL_OURS, label: 'Ours' },
+    ...offered.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return {
+    ownerId: chosen === ALL_OURS ? undefined : chosen,
+    select: offered.length > 0 && (
+      <Select label="Whose grain" options={options} value={chosen} onChange={setChosen} />
     ),
   };
 }

@@ -1,44 +1,61 @@
-import { countOf, type FarmReader, groupsOf, landlordStatement } from '@grain/ledger';
+import { countOf, type FarmReader, groupsOf, landlordStatement, type Owner } from '@grain/ledger';
 
 import { readNames } from '@/features/lists';
 import { bushelsColumn, bushelsFigure, type Report, section } from '@/features/report-page';
 
 import { loadName } from './load-words';
 
-export async function landlordReport(farm: FarmReader, landlord: string, cropYear: number): Promise<Report> {
+export async function landlordReport(
+  farm: FarmReader,
+  landlord: Owner | undefined,
+  cropYear: number,
+): Promise<Report> {
   const names = await readNames(farm);
-  const { shares, loads, unplacedTicketIds } = await landlordStatement(farm, landlord, cropYear);
+  const { shares, buyers, loads, unnamedTicketIds } = await landlordStatement(
+    farm,
+    landlord?.id ?? '',
+    cropYear,
+  );
   const crops = groupsOf(shares, (share) => share.crop).map((ofCrop) => ({ crop: ofCrop[0].crop, ofCrop }));
   const traced = loads.map((load) => ({ ...load, ticketIds: load.ticketId ? [load.ticketId] : [] }));
   return {
-    title: landlord ? `Statement for ${landlord}` : 'Landlord’s statement',
+    title: landlord ? `Statement for ${landlord.name}` : 'Landlord’s statement',
     period: `${cropYear} crop`,
     figures: crops.flatMap(({ crop, ofCrop }) => [
       bushelsFigure(`${names.crop(crop)} share`, ofCrop, (share) => share.shareBu),
       bushelsFigure(`${names.crop(crop)} still due`, ofCrop, (share) => share.dueBu),
     ]),
     cautions:
-      unplacedTicketIds.length > 0
+      unnamedTicketIds.length > 0
         ? [
-            `Left out: ${countOf(unplacedTicketIds.length, 'ticket')} with a landlord’s part but no rented field named.`,
+            `Left out: ${countOf(unnamedTicketIds.length, 'ticket')} with a landlord’s part that does not say whose it is.`,
           ]
         : [],
     sections: crops.flatMap(({ crop, ofCrop }) => [
       section(`${names.crop(crop)}, by field`, ofCrop, [
-        { title: 'Field', value: ({ field }) => field.name },
-        { title: 'Acres', kind: 'number', value: ({ field }) => field.acres },
+        { title: 'Field', value: ({ field }) => field?.name ?? 'Out of the bins, or no field' },
+        { title: 'Acres', kind: 'number', value: ({ acres }) => acres },
         bushelsColumn('Harvested', (share) => share.harvestedBu),
-        { title: 'Share, %', kind: 'number', value: ({ field }) => field.landlordSharePct },
+        { title: 'Share, %', kind: 'number', value: ({ pct }) => pct },
         bushelsColumn('Your share', (share) => share.shareBu, { lead: true }),
         bushelsColumn('Delivered for you', (share) => share.deliveredBu),
         bushelsColumn('Still due', (share) => share.dueBu),
       ]),
       section(
+        `${names.crop(crop)}, by buyer`,
+        buyers.filter((buyer) => buyer.crop === crop),
+        [
+          { title: 'Buyer', value: ({ buyerId }) => names.buyer(buyerId) },
+          { title: 'Loads', kind: 'number', value: ({ ticketIds }) => ticketIds.length },
+          bushelsColumn('Delivered for you', (buyer) => buyer.deliveredBu, { lead: true }),
+        ],
+      ),
+      section(
         `${names.crop(crop)}, load by load`,
         traced.filter((load) => load.crop === crop),
         [
           { title: 'Load', value: (load) => loadName(load, names) },
-          { title: 'Field', under: true, value: ({ field }) => field.name },
+          { title: 'Field', under: true, value: ({ field }) => field?.name ?? null },
           {
             title: 'Source',
             under: true,
@@ -49,7 +66,7 @@ export async function landlordReport(farm: FarmReader, landlord: string, cropYea
             title: 'Moisture %',
             kind: 'number',
             decimals: 1,
-            value: ({ ticket }) => ticket?.moisturePct ?? null,
+            value: (load) => load.moisturePct,
           },
           bushelsColumn('Harvested', (load) => load.harvestedBu),
           bushelsColumn('Your share', (load) => load.shareBu, { lead: true }),

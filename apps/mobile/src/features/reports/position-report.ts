@@ -1,10 +1,13 @@
 import {
   creditOf,
+  exact,
   type FarmPosition,
   type FarmReader,
   fillPct,
+  formatBushels,
   formatDay,
   formatDollars,
+  type GrainPosition,
   leftToDeliverBu,
   type Member,
   positionOn,
@@ -12,10 +15,11 @@ import {
   type Sale,
   ticketsBehind,
   valueOf,
+  valueOnHand,
 } from '@grain/ledger';
 
 import { TYPE_NAMES } from '@/features/contracts';
-import { type Names, readNames } from '@/features/lists';
+import { harvestName, type Names, readNames } from '@/features/lists';
 import { titled, UNPRICED } from '@/features/payments';
 import {
   bushelsColumn,
@@ -32,15 +36,27 @@ type Money = NonNullable<FarmPosition['money']>;
 
 const STATUS_WORDS = { open: 'Open', filled: 'Filled', closed: 'Closed' };
 
-function grainSections({ crops, bins, holdings }: FarmPosition, names: Names): Section[] {
+function grainSections({ crops, others, bins, holdings }: FarmPosition, names: Names): Section[] {
   return [
     section('Grain by crop', crops, [
-      { title: 'Crop', value: ({ crop }) => crop.name },
+      { title: 'Crop', value: (crop) => harvestName(crop, names) },
       bushelsColumn('In bins', (crop) => crop.inBinsBu),
+      ...(crops.some(({ unplacedBu }) => unplacedBu > 0)
+        ? [bushelsColumn<GrainPosition>('Hauled, bin not said', (crop) => -crop.unplacedBu)]
+        : []),
       bushelsColumn('At the elevator', (crop) => crop.atElevatorBu),
       bushelsColumn('Committed', (crop) => crop.toDeliverBu),
       bushelsColumn('Left to sell', (crop) => crop.leftToSellBu, { lead: true }),
     ]),
+    section(
+      'Other owners’ grain, in the bins',
+      others.map((balance) => ({ ...balance, ticketIds: [] })),
+      [
+        { title: 'Owner', value: ({ ownerId }) => names.owner(ownerId) },
+        { title: 'Crop', value: (balance) => harvestName(balance, names) },
+        bushelsColumn('Bushels', (balance) => balance.bushels, { lead: true }),
+      ],
+    ),
     section('In bins', bins, [
       { title: 'Bin', value: (bin) => bin.name },
       { title: 'Crop', value: ({ crop }) => names.crop(crop) || 'Empty' },
@@ -119,15 +135,84 @@ function moneyFigures({ sales, outstanding, advancesOnUnpriced }: Money): Report
   ];
 }
 
-export async function positionReport(farm: FarmReader, day: string, viewer: Member): Promise<Report> {
-  const names = await readNames(farm);
-  const position = await positionOn(farm, day, viewer);
-  const { bins, holdings, contracts, money } = position;
+/** Dollars a bushel, by crop. */
+export type Prices = Record<string, number | undefined>;
+
+/** Nothing until a price is typed, and a total only once every crop on hand has one. */
+function valuation(
+  { crops, contracts }: FarmPosition,
+  prices: Prices,
+  names: Names,
+): Pick<Report, 'figures' | 'sections'> {
+  const onHand = crops.filter(({ onHandBu }) => onHandBu !== 0);
+  if (!onHand.some(({ crop }) => prices[crop])) return { figures: [], sections: [] };
+  const valued = onHand.map((position) => {
+    const price = prices[position.crop] ?? null;
+    return { ...position, price, ...valueOnHand(position, contracts, price) };
+  });
+  const isWhole = valued.every(({ value }) => value !== null);
+  const total = formatDollars(exact.sumOf(valued, ({ value }) => value));
   return {
-    title: 'Grain position',
+    figures: isWhole ? [{ label: 'Value of grain on hand', value: total, ticketIds: [] }] : [],
+    sections: [
+      section('Value of grain on hand', valued, [
+        { title: 'Crop', value: (crop) => harvestName(crop, names) },
+        bushelsColumn('On hand', (crop) => crop.onHandBu),
+        bushelsColumn('On priced contracts', (crop) => crop.pricedBu),
+        dollarsColumn('At their prices', (crop) => crop.pricedValue),
+        bushelsColumn('The rest', (crop) => crop.otherBu),
+        { title: 'Typed price', kind: 'price', value: (crop) => crop.price },
+        { ...dollarsColumn('Value', (crop) => crop.value, { lead: true }), summed: isWhole || undefined },
+      ]),
+    ],
+  };
+}
+
+function cautionsAbout({ bins, crops, others }: FarmPosition, names: Names): string[] {
+  const unplacedBu = exact.sumOf(crops, (crop) => crop.unplacedBu);
+  return [
+    ...bins.flatMap(({ name, needsCount }) =>
+      needsCount ? `${name} needed a count on this day: a movement did not fit its book figure.` : [],
+    ),
+    ...(unplacedBu > 0
+      ? [
+          `${formatBushels(unplacedBu)} bu were hauled with no field or bin said, and are taken to have left the bins.`,
+        ]
+      : []),
+    ...others
+      .filter(({ bushels }) => bushels < 0)
+      .map(
+        (balance) =>
+          `${names.owner(balance.ownerId)} had ${formatBushels(-balance.bushels)} bu more than their share of ${harvestName(balance, names)}. It is counted as owed to the farm.`,
+      ),
+  ];
+}
+
+interface Choices {
+  day: string;
+  /** Without one, all of ours. */
+  ownerId?: string;
+  prices: Prices;
+}
+
+export async function positionReport(
+  farm: FarmReader,
+  viewer: Member,
+  { day, ownerId, prices }: Choices,
+): Promise<Report & { cropsToPrice: string[] }> {
+  const names = await readNames(farm);
+  const position = await positionOn(farm, day, viewer, ownerId);
+  const { crops, bins, holdings, contracts, money } = position;
+  const valued = valuation(position, prices, names);
+  return {
+    title: ownerId ? `Grain position of ${names.owner(ownerId)}` : 'Grain position',
     period: `As of ${formatDay(day)}`,
     figures: [
-      bushelsFigure('In bins', bins, (bin) => bin.currentBu),
+      ...valued.figures,
+      {
+        ...bushelsFigure('In bins', crops, (crop) => exact.subtract(crop.inBinsBu, crop.unplacedBu)),
+        ticketIds: ticketsBehind(bins),
+      },
       bushelsFigure('At the elevator', holdings, (holding) => holding.bushels),
       bushelsFigure(
         'Committed',
@@ -136,23 +221,25 @@ export async function positionReport(farm: FarmReader, day: string, viewer: Memb
       ),
       ...(money ? moneyFigures(money) : []),
     ],
-    cautions: bins.flatMap(({ name, needsCount }) =>
-      needsCount ? `${name} needed a count on this day: a movement did not fit its book figure.` : [],
-    ),
+    cautions: cautionsAbout(position, names),
     sections: [
+      ...valued.sections,
       ...grainSections(position, names),
       contractSection(position, names),
       ...(money ? await saleSections(farm, money, names, day.slice(0, 4)) : []),
     ],
     empty: 'The farm had no bins, contracts or loads on record on this day.',
     notes: [
-      'Bins are book figures at the end of the day. Committed is what was left to deliver on open contracts. Left to sell is in bins, plus at the elevator, less committed: below zero, more is promised than is on hand.',
+      'Bins are book figures at the end of the day. Other owners’ grain is left out of every figure but the list of bins, and so is any crop still in the field. Committed is what was left to deliver on open contracts. Left to sell is in bins, plus at the elevator, less committed: below zero, more is promised than is on hand.',
       ...(money
         ? [
-            'Unpriced grain is given no value. Advances are cash and deductions taken against it, and are not netted against what is owed.',
+            'Unpriced grain that was delivered is given no value. Advances are cash and deductions taken against it, and are not netted against what is owed.',
           ]
         : []),
     ],
     signed: true,
+    cropsToPrice: money
+      ? [...new Set(crops.filter(({ onHandBu }) => onHandBu !== 0).map(({ crop }) => crop))]
+      : [],
   };
 }

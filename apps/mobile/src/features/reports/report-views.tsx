@@ -1,5 +1,6 @@
 /** Each report's choices, joined to its description. */
 import { type FarmReader, landlordsOf, type Period } from '@grain/ledger';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { type Report, ReportScreen, useDay } from '@/features/report-page';
@@ -8,11 +9,14 @@ import { Button, ButtonRow, Columns, DateInput, Select, Stack } from '@/ui';
 
 import { buyersReport } from './buyers-report';
 import { cashReport } from './cash-report';
-import { type Opening, usePeriod, yearOf, YearSelect } from './choices';
+import { type Opening, useOwnerChoice, usePeriod, yearOf, YearSelect } from './choices';
 import { landlordReport } from './landlord-report';
+import { marketReport } from './market-report';
 import { positionReport } from './position-report';
 import { productionReport } from './production-report';
 import { tieOutReport } from './tie-out-report';
+import { todayReport } from './today-report';
+import { usePrices } from './use-prices';
 
 type Describe<Choice> = (farm: FarmReader, choice: Choice) => Promise<Report>;
 
@@ -21,7 +25,12 @@ export function PositionView({ title }: Opening): ReactElement {
   const today = useToday();
   const { day, field } = useDay(today);
   const lastYear = yearOf(today) - 1;
-  const report = useFarmQuery((farm) => positionReport(farm, day, member), [day]);
+  const { ownerId, select } = useOwnerChoice();
+  const { prices, fieldsFor } = usePrices();
+  const report = useFarmQuery(
+    (farm) => positionReport(farm, member, { day, ownerId, prices }),
+    [day, ownerId, JSON.stringify(prices)],
+  );
   return (
     <ReportScreen title={title} report={report}>
       <Stack gap="sm">
@@ -34,6 +43,8 @@ export function PositionView({ title }: Opening): ReactElement {
             onPress={() => field.onChange(`${lastYear}-12-31`)}
           />
         </ButtonRow>
+        {select}
+        {fieldsFor(report?.cropsToPrice ?? [])}
       </Stack>
     </ReportScreen>
   );
@@ -49,19 +60,6 @@ function PeriodView({ title, span, describe }: Opening & { describe: Describe<Pe
   );
 }
 
-function YearView(
-  props: Opening & { describe: Describe<number>; label: string; latest: number },
-): ReactElement {
-  const { title, span, describe, label, latest } = props;
-  const [year, setYear] = useState(latest);
-  const report = useFarmQuery((farm) => describe(farm, year), [year]);
-  return (
-    <ReportScreen title={title} report={report}>
-      <YearSelect label={label} span={span} year={year} onChange={setYear} />
-    </ReportScreen>
-  );
-}
-
 export function TieOutView(opening: Opening): ReactElement {
   return <PeriodView {...opening} describe={tieOutReport} />;
 }
@@ -70,31 +68,74 @@ export function BuyersView(opening: Opening): ReactElement {
   return <PeriodView {...opening} describe={buyersReport} />;
 }
 
-export function ProductionView(opening: Opening): ReactElement {
+export function MarketView({ title }: Opening): ReactElement {
+  const { member } = useFarm();
+  const today = useToday();
+  const { ownerId, select } = useOwnerChoice();
+  const report = useFarmQuery((farm) => marketReport(farm, member, { today, ownerId }), [today, ownerId]);
   return (
-    <YearView {...opening} describe={productionReport} label="Crop year" latest={opening.span.lastCropYear} />
+    <ReportScreen title={title} report={report}>
+      {select}
+    </ReportScreen>
   );
 }
 
-export function CashView(opening: Opening): ReactElement {
+export function TodayView({ title }: Opening): ReactElement {
+  const { day, field } = useDay(useToday());
+  const report = useFarmQuery((farm) => todayReport(farm, day), [day]);
   return (
-    <YearView {...opening} describe={cashReport} label="Year" latest={yearOf(opening.span.lastPaidOn)} />
+    <ReportScreen title={title} report={report}>
+      <DateInput label="Day" {...field} />
+    </ReportScreen>
+  );
+}
+
+export function ProductionView({ title, span }: Opening): ReactElement {
+  const [year, setYear] = useState(span.lastCropYear);
+  const { ownerId, select } = useOwnerChoice();
+  const report = useFarmQuery((farm) => productionReport(farm, year, ownerId), [year, ownerId]);
+  return (
+    <ReportScreen title={title} report={report}>
+      <Stack gap="sm">
+        <Columns min={170} gap="sm">
+          <YearSelect label="Crop year" span={span} year={year} onChange={setYear} />
+          {select}
+        </Columns>
+        {report?.hasUnplaced && (
+          <Button
+            size="small"
+            label="Place the loads with no source"
+            onPress={() => router.push('/tickets/place')}
+          />
+        )}
+      </Stack>
+    </ReportScreen>
+  );
+}
+
+export function CashView({ title, span }: Opening): ReactElement {
+  const [year, setYear] = useState(yearOf(span.lastPaidOn));
+  const report = useFarmQuery((farm) => cashReport(farm, year), [year]);
+  return (
+    <ReportScreen title={title} report={report}>
+      <YearSelect label="Year" span={span} year={year} onChange={setYear} />
+    </ReportScreen>
   );
 }
 
 export function LandlordView({ title, span }: Opening): ReactElement {
   const landlords = useFarmQuery(landlordsOf, []);
-  const [chosen, setChosen] = useState<string>();
+  const [chosen, setChosen] = useState(useLocalSearchParams<{ owner?: string }>().owner);
   const [year, setYear] = useState(span.lastCropYear);
-  const landlord = chosen ?? landlords?.[0] ?? '';
+  const landlord = landlords?.find(({ id }) => id === chosen) ?? landlords?.[0];
   const report = useFarmQuery((farm) => landlordReport(farm, landlord, year), [landlord, year]);
   return (
     <ReportScreen title={title} report={landlords && report}>
       <Columns min={170} gap="sm">
         <Select
           label="Landlord"
-          options={(landlords ?? []).map((name) => ({ value: name, label: name }))}
-          value={landlord}
+          options={(landlords ?? []).map(({ id, name }) => ({ value: id, label: name }))}
+          value={landlord?.id ?? ''}
           onChange={setChosen}
         />
         <YearSelect label="Crop year" span={span} year={year} onChange={setYear} />

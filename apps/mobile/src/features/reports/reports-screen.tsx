@@ -1,10 +1,12 @@
 import { may, type Permission } from '@grain/ledger';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
 import Equal from 'lucide-react-native/icons/equal';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Scale from 'lucide-react-native/icons/scale';
+import Tractor from 'lucide-react-native/icons/tractor';
 import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactElement } from 'react';
 
@@ -13,7 +15,16 @@ import { useFarm } from '@/features/session';
 import { type Glyph, Panel, Row, Screen, useIsWide } from '@/ui';
 
 import { OnLatest, type Opening } from './choices';
-import { BuyersView, CashView, LandlordView, PositionView, ProductionView, TieOutView } from './report-views';
+import {
+  BuyersView,
+  CashView,
+  LandlordView,
+  MarketView,
+  PositionView,
+  ProductionView,
+  TieOutView,
+  TodayView,
+} from './report-views';
 
 interface Entry {
   name: string;
@@ -32,6 +43,22 @@ const REPORTS: Entry[] = [
     icon: Landmark,
     needs: 'member',
     view: PositionView,
+  },
+  {
+    name: 'market',
+    title: 'Marketing position',
+    purpose: 'Expected, sold and left to sell, for each crop year',
+    icon: ChartBar,
+    needs: 'member',
+    view: MarketView,
+  },
+  {
+    name: 'harvest',
+    title: 'A day of harvest',
+    purpose: 'Loads, bushels and moisture, by field and by truck',
+    icon: Tractor,
+    needs: 'member',
+    view: TodayView,
   },
   {
     name: 'cash',

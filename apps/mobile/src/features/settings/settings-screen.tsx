@@ -3,10 +3,12 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Handshake from 'lucide-react-native/icons/handshake';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import Sprout from 'lucide-react-native/icons/sprout';
 import Store from 'lucide-react-native/icons/store';
 import Upload from 'lucide-react-native/icons/upload';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -56,6 +58,18 @@ const LISTS: Link[] = [
   },
   { title: 'Crops', detail: 'Other crops and their lbs/bu', icon: Wheat, href: '/settings/crops' },
   { title: 'Fields', detail: 'Acres, landlords and shares', icon: LandPlot, href: '/settings/fields' },
+  {
+    title: 'Plantings',
+    detail: 'Each year’s crop, expected yield and shares',
+    icon: Sprout,
+    href: '/settings/plantings',
+  },
+  {
+    title: 'Owners',
+    detail: 'Landlords and others, and what is theirs',
+    icon: Handshake,
+    href: '/settings/owners',
+  },
 ];
 
 const RECORDS: Link[] = [

@@ -53,12 +53,18 @@ async function lateChanges(farm: FarmReader, member: Member): Promise<Flagged[]>
 /** Changes to past years, contracts, bins and the lists, for those who may put them right. */
 export async function flaggedSetup(farm: FarmReader, member: Member): Promise<Flagged[]> {
   const contracts = await farm.range('contracts', FLAGGED);
+  const fields = await itemsOf(farm, 'fields');
   const records = {
     contract: contracts.map((contract) => ({ ...contract, name: `Contract ${contract.contractNo}` })),
     bin: await farm.range('bins', { index: 'all' }),
     buyer: await itemsOf(farm, 'buyers'),
     crop: await itemsOf(farm, 'crops'),
-    field: await itemsOf(farm, 'fields'),
+    field: fields,
+    owner: await itemsOf(farm, 'owners'),
+    planting: (await farm.range('plantings', { index: 'byYear' })).map((planting) => ({
+      ...planting,
+      name: `${fields.find(({ id }) => id === planting.fieldId)?.name}, ${planting.cropYear}`,
+    })),
   };
   const setup: Flagged[] = (Object.keys(records) as (keyof typeof records)[]).flatMap((noun) => {
     const dismissal = `${noun}.dismissFlags` as const;

@@ -54,9 +54,9 @@ export async function figuresOf(
       note(`${year} ${crop} from ${field?.name ?? 'no field'}`, { bushels, buPerAcre });
     }
     for (const landlord of await landlordsOf(farm)) {
-      for (const { field, crop, shareBu, deliveredBu } of (await landlordStatement(farm, landlord, year))
+      for (const { field, crop, shareBu, deliveredBu } of (await landlordStatement(farm, landlord.id, year))
         .shares) {
-        note(`${year} ${crop} from ${field.name}, landlord`, { shareBu, deliveredBu });
+        note(`${year} ${crop} from ${field?.name}, landlord`, { shareBu, deliveredBu });
       }
     }
   }

@@ -40,15 +40,17 @@ function progressOf(contract: Contract): string {
 function PartRow({ ticket, part }: { ticket: Ticket; part: SizedPart }): ReactElement {
   const { kind, contractId, unitPrice } = part;
   const contract = useFarmQuery((farm) => farm.get('contracts', contractId ?? ''), [contractId]);
+  const owner = useNames().owner(part.ownerId);
   const isSale = useMay('finance') && kind === 'spot';
   const price = unitPrice === null ? 'No price yet' : `${formatPrice(unitPrice)} a bushel`;
+  const place = kind === 'contract' ? `Contract ${contract?.contractNo ?? ''}` : KIND_NAMES[kind];
   const href = contract
     ? `/contracts/${contract.id}`
     : isSale && `/payments/sales/${spotSaleId(ticket.id, part.id)}`;
   return (
     <Row
       icon={ICONS[kind]}
-      title={kind === 'contract' ? `Contract ${contract?.contractNo ?? ''}` : KIND_NAMES[kind]}
+      title={owner ? (kind === 'landlord' ? owner : `${place}, for ${owner}`) : place}
       detail={contract ? progressOf(contract) : isSale ? price : undefined}
       value={<Bushels value={part.bushels} />}
       onPress={href ? () => router.push(href) : undefined}

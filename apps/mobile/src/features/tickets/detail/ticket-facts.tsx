@@ -2,6 +2,7 @@ import {
   formatDay,
   formatTwoDecimals,
   isPlain,
+  isUnplaced,
   showPlain,
   type Ticket,
   TICKET_FIELDS,
@@ -56,6 +57,7 @@ export function TicketFacts({ ticket }: { ticket: Ticket }): ReactElement {
     ...FACTS.map(told),
     ...(ticket.scaleBushels === null ? [] : [told('standardLbsPerBu')]),
     ['Field', names.field(ticket.fieldId)],
+    ['Came from', isUnplaced(ticket) ? 'Not said' : ''],
     told('cropYear'),
     ['Entered by', names.member(ticket.createdBy)],
   ];

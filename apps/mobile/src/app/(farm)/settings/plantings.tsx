@@ -1,0 +1,1 @@
+export { PlantingsScreen as default } from '@/features/plantings/plantings-screen';
