@@ -17,6 +17,7 @@ const LEDGER_LAYERS = [
   'tickets',
   'lessons',
   'money',
+  'terms',
   'reports',
   'catalog',
   'upgrade',

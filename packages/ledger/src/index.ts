@@ -8,6 +8,7 @@ export * as input from './values/input';
 export * from './values/parse-day';
 export * from './values/parse-month';
 export { parseNumber } from './values/parse-number';
+export type { Tier } from './values/tiers';
 
 export { type Context, entryOf, MAX_COMMANDS_PER_VERSION } from './kernel/command';
 export type * from './kernel/farm-reader';
@@ -107,6 +108,8 @@ export {
 } from './money/settlement';
 export * from './money/unpaid';
 export { creditOf, ROUNDING_DOLLARS } from './money/coverage';
+
+export * from './terms';
 
 export * from './reports/home';
 export * from './reports';

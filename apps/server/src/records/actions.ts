@@ -61,6 +61,9 @@ export const ACTIONS: Action[] = [
   ...saves('plantings', 'planting', 'planting.save'),
   post('plantings/copy-forward', 'planting.copyForward', "Copy last year's plantings to a crop year"),
   deletes('plantings', 'planting.delete', 'Delete a planting that has no loads'),
+  ...saves('terms', 'set of a buyer’s terms', 'terms.save'),
+  deletes('terms', 'terms.delete', 'Delete a set of terms'),
+  post('terms/:id/dismiss-flags', 'terms.dismissFlags', 'Clear the flags on a set of terms'),
 
   ...(['ticket', 'bin', 'contract', 'payment', 'buyer', 'crop', 'field', 'owner', 'planting'] as const).map(
     (noun) => post(`${noun}s/:id/dismiss-flags`, `${noun}.dismissFlags`, `Clear a ${noun}'s flags`),

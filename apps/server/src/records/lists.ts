@@ -143,6 +143,7 @@ export const LISTS: Partial<Record<TableName, List>> = {
   bins: indexedList('bins', { index: 'all', fields: ['crop'] }),
   bases: indexedList('bases', { index: 'all' }),
   lateChanges: indexedList('lateChanges', { index: 'byFlag', always: { flagged: true } }),
+  terms: indexedList('terms', { index: 'byDate', fields: ['buyerId', 'crop'] }),
   holdings: indexedList('holdings', { index: 'all', fields: ['buyerId', 'crop'] }),
   contracts: indexedList('contracts', {
     index: 'byEndDate',

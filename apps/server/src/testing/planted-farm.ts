@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { newMember, Posting, TABLE_NAMES, type Command } from '@grain/ledger';
-import { addBin, addBuyer, addContract, addTicket, move } from '@grain/ledger/testing';
+import { addBin, addBuyer, addContract, addTerms, addTicket, move } from '@grain/ledger/testing';
 import { commitToFarm } from '../farms/commit';
 import { writeFarm } from '../farms/write-farm';
 import { SqlFarm } from '../db/sql-farm';
@@ -18,6 +18,7 @@ export const PLANTED = [
   '0.43219',
   '0.03217',
   '6.66123',
+  '0.01987',
   '2031-07',
   '1234.56',
   '3330.62',
@@ -25,6 +26,7 @@ export const PLANTED = [
 ];
 
 const payment = { saleId: 'contract:priced', amount: 1234.56, reference: 'SECRET', date: '2026-10-13' };
+const TIERS = [{ from: 20, rate: 0.01987, per: 'whole' }];
 const save = (name: string, id: string, changes: object, isNew = true) =>
   ({ name, input: { id, isNew, changes } }) as Command;
 
@@ -38,6 +40,8 @@ const RECORDS: Command[] = [
     ...{ fieldId: 'home-place', cropYear: 2027, crop: 'corn', acres: 100, expectedYield: 200 },
     shares: [{ ownerId: 'trust', pct: 40 }],
   }),
+  addTerms('terms', { dryingPerPoint: 0.01987, dryingTiers: TIERS, storagePerBuPerDay: 0.01987 }),
+  save('terms.save', 'terms', { shrinkPctPerPoint: 1.5, checkoffPerBu: 0.01987, damageTiers: TIERS }, false),
   addBin('bin', 10_000),
   addBin('unused', 5000),
   move('harvest', { binId: 'bin', type: 'in', crop: 'corn', bushels: 8000 }),

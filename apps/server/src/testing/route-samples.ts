@@ -178,6 +178,14 @@ export const SAMPLES: Record<string, Sample> = {
   'DELETE /plantings/:id': finance(PLANTING),
   'POST /plantings/copy-forward': finance(undefined, { cropYear: 2028 }),
   'POST /plantings/:id/dismiss-flags': finance(PLANTING),
+  'GET /terms': employee(),
+  'POST /terms': linking(
+    finance(undefined, { ...corn, from: '2026-11-01', baseMoisturePct: 15, shrinkPctPerPoint: 1.4 }),
+  ),
+  'GET /terms/:id': employee('terms'),
+  'PATCH /terms/:id': finance('terms', { dryingOn: 'dry' }),
+  'DELETE /terms/:id': finance('terms'),
+  'POST /terms/:id/dismiss-flags': finance('terms'),
 
   'POST /imports/tickets': csv(
     employee,
@@ -189,7 +197,7 @@ export const SAMPLES: Record<string, Sample> = {
   ),
   'POST /imports/bins': csv(owner, 'Bin,Capacity,Crop,Bushels\nBin 3,3000,Corn,2500'),
   ...exported(employee, 'tickets', 'contracts', 'bins', 'movements', 'buyers', 'crops', 'fields'),
-  ...exported(employee, 'owners', 'plantings'),
+  ...exported(employee, 'owners', 'plantings', 'terms'),
   ...exported(finance, 'sales', 'payments'),
   'GET /exports/everything.zip': owner(),
 };

@@ -17,6 +17,7 @@ const ON_MERGE = {
   sales: 'moved',
   deliveries: 'follows',
   holdings: 'follows',
+  terms: 'moved',
 } as const satisfies { [T in NamingBuyer]: 'follows' | ('byBuyer' extends IndexName<T> ? 'moved' : never) };
 
 type Moved = { [T in NamingBuyer]: (typeof ON_MERGE)[T] extends 'moved' ? T : never }[NamingBuyer];

@@ -16,6 +16,7 @@ import { saveField } from '../plantings/save-field';
 import { saveOwner } from '../plantings/save-owner';
 import { copyPlantings, deletePlanting, savePlanting } from '../plantings/save-planting';
 import { confirmMember, removeMember, updateMember } from '../team/commands';
+import { deleteTerms, saveTerms } from '../terms/save-terms';
 import { changePhoto } from '../tickets/photos';
 import { readTicket } from '../tickets/read-ticket';
 import { saveTicket } from '../tickets/save-ticket';
@@ -66,6 +67,9 @@ export const COMMANDS = {
   'planting.dismissFlags': dismissFlags('plantings', 'finance'),
   'books.save': saveBooks,
   'lateChange.dismissFlags': dismissFlags('lateChanges', 'owner'),
+  'terms.save': saveTerms,
+  'terms.delete': deleteTerms,
+  'terms.dismissFlags': dismissFlags('terms', 'finance'),
   'member.update': updateMember,
   'member.remove': removeMember,
   'member.confirm': confirmMember,

@@ -1,6 +1,7 @@
 import type { Fields } from '../kernel/command';
 import type { FarmReader } from '../kernel/farm-reader';
 import type { Deduction } from '../money/records';
+import { TERMS_WORDS } from '../terms/words';
 import { TICKET_FIELDS, ticketFieldsWith } from '../tickets/fields';
 import { showValue } from '../tickets/show-value';
 import { sumOf } from '../values/exact';
@@ -22,7 +23,7 @@ export const FIELD_WORDS: Record<string, FieldWords> = {
   insuranceUnit: { label: 'Insurance unit', kind: 'text' },
   landlord: { label: 'Landlord', kind: 'text' },
   landlordSharePct: { label: 'Landlord’s share', kind: 'percent' },
-  baseMoisturePct: { label: 'Base moisture', kind: 'percent' },
+  ...TERMS_WORDS,
   driesIntoId: { label: 'Dries into', kind: 'bin' },
   wetBinId: { label: 'Through', kind: 'bin' },
   ownerId: { label: 'Owner', kind: 'owner' },

@@ -12,6 +12,7 @@ import { buyers, crops, fields, owners } from '../lists/records';
 import { payments, sales } from '../money/records';
 import { plantings } from '../plantings/records';
 import { members } from '../team/records';
+import { terms } from '../terms/records';
 import { tickets } from '../tickets/records';
 import { type Column, describeColumn } from '../values/column';
 
@@ -32,6 +33,7 @@ export const TABLES = {
   sales,
   payments,
   lessons,
+  terms,
   books,
   lateChanges,
 };

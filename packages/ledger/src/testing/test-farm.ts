@@ -92,6 +92,13 @@ export function addContract(id: string, changes: CommandInput<'contract.save'>['
   return { name: 'contract.save', input: { id, isNew: true, changes: { ...terms, ...window, ...changes } } };
 }
 
+/** For corn to `coop` from September 2026: base 15, shrink 1.4%, drying 4¢ on wet bushels and checkoff 1¢. */
+export function addTerms(id: string, changes: CommandInput<'terms.save'>['changes'] = {}): Command {
+  const whose = { buyerId: 'coop', crop: 'corn', from: '2026-09-01' };
+  const usual = { baseMoisturePct: 15, shrinkPctPerPoint: 1.4, dryingPerPoint: 0.04, checkoffPerBu: 0.01 };
+  return { name: 'terms.save', input: { id, isNew: true, changes: { ...whose, ...usual, ...changes } } };
+}
+
 /** A reviewed 500 bu load of corn to `coop`, numbered as its id. */
 export function addTicket(id: string, changes: TicketInput = {}): Command {
   const load = { status: 'reviewed', ticketNo: id, date: '2026-10-12', buyerId: 'coop', crop: 'corn' };

@@ -19,6 +19,8 @@ export const column = {
   dollars: decimal(DECIMALS.dollars),
   percent: decimal(DECIMALS.percent),
   price: decimal(DECIMALS.price),
+  /** A percent finer than a scale reads, such as a shrink of 1.183. */
+  rate: decimal(5),
   hundredths: decimal(2),
 };
 

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { column } from './column';
 import { formatBushels, formatDay, formatDollars, formatMonth, formatNumber, formatPrice } from './format';
 import * as input from './input';
+import { describeTiers, type Tier } from './tiers';
 
 /** How each kind of value that needs no looking up is told to a farmer. */
 export const PLAIN_KINDS = {
@@ -24,6 +25,8 @@ export const PLAIN_KINDS = {
   percent: (value: number) => `${formatNumber(value)}%`,
   price: formatPrice,
   dollars: formatDollars,
+  percentTiers: (tiers: Tier[]) => describeTiers(tiers, (rate) => `${formatNumber(rate)}%`),
+  priceTiers: (tiers: Tier[]) => describeTiers(tiers, formatPrice),
 } satisfies Record<string, (value: never) => string>;
 
 export type PlainKind = keyof typeof PLAIN_KINDS;

@@ -1,6 +1,7 @@
 /** The columns of each exported list. Those of tickets, contracts and bins are ones that import knows by name. */
 import { DEDUCTION_KINDS, exact, remainingBu, type Row, sourceOfSale, type TableName } from '@grain/ledger';
 import { asWords, type Names, yes } from './names';
+import { termsColumns } from './terms-columns';
 import { type RecordColumn, ticketColumns } from './ticket-columns';
 
 export interface ColumnContext extends Names {
@@ -202,6 +203,7 @@ const LISTS = {
   fields,
   owners,
   plantings,
+  terms: (names: ColumnContext): Columns<'terms'> => [...termsColumns(names), recordId],
   // Only in the download of everything.
   members: null,
   lessons: null,

@@ -37,6 +37,8 @@ function writings(names: Names): Record<FieldKind, Writing> {
     contract: names.contract,
     owner: names.owner,
     shares: 'text',
+    percentTiers: 'text',
+    priceTiers: 'text',
     parts: (_parts, ticket) => writeSplit(ticket, names),
   };
 }

@@ -117,6 +117,8 @@ export const ROWS_AS_OF: { [T in TableName]: Declaration<Row<T>> } = {
   buyers: 'undated',
   members: 'undated',
   lessons: 'undated',
+  // They suggest and question, and no booked figure follows from them.
+  terms: 'undated',
   books: 'undated',
   lateChanges: 'undated',
 };
