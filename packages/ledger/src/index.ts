@@ -57,6 +57,7 @@ export { cropYearsIn } from './bins/crop-years';
 export { baseMoistureOf, standardBaseOf } from './bins/dry-bushels';
 export * from './bins/history';
 export * from './bins/measure';
+export { cropOn, cropPlanted } from './bins/moved-crop';
 export { type Bin, type Movement, MOVEMENT_TYPES } from './bins/records';
 
 export { type Delivery, type Holding, holdingId, PART_KINDS } from './deliveries/records';

@@ -42,6 +42,7 @@ const RECORDS: Command[] = [
   }),
   addTerms('terms', { dryingPerPoint: 0.01987, dryingTiers: TIERS, storagePerBuPerDay: 0.01987 }),
   save('terms.save', 'terms', { shrinkPctPerPoint: 1.5, checkoffPerBu: 0.01987, damageTiers: TIERS }, false),
+  save('field.save', 'home-plase', { name: 'Home plase' }),
   addBin('bin', 10_000),
   addBin('unused', 5000),
   move('harvest', { binId: 'bin', type: 'in', crop: 'corn', bushels: 8000 }),

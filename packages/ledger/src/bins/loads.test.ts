@@ -133,3 +133,44 @@ describe('the crop years in a bin', () => {
     expect(await years('dry')).toEqual(['2025: 2800', '2026: 4100']);
   });
 });
+
+describe('a ticket from the farm’s own scale', () => {
+  const intoBin = (id: string, loadId: string) =>
+    ({
+      name: 'ticket.intoBin',
+      input: { id, loadId, binId: 'dry', crop: 'corn', netLbs: 56_000, moisturePct: 21 },
+    }) as const;
+  const bringBack = { name: 'ticket.unvoid', input: { id: '1' } } as const;
+  beforeEach(async () => void (await farm.must(addTicket('1', { status: 'draft', buyerId: null }))));
+
+  test('becomes one load however many people log it, and no delivery', async () => {
+    await farm.must(intoBin('1', 'a'), { actor: DRIVER });
+    await farm.must(intoBin('1', 'b'), { arrival: 'pushed' });
+    expect([farm.row('bins', 'dry').currentBu, farm.rows('deliveries').size]).toEqual([929.41, 0]);
+    expect(farm.row('movements', 'a').scaleTicketId).toBe('1');
+  });
+
+  test('is a Draft again only once its load is void', async () => {
+    await farm.must(intoBin('1', 'a'));
+    expect(await farm.run(bringBack)).toMatchObject({ refusal: { code: 'in_a_bin' } });
+    await farm.must({ name: 'movement.void', input: { id: 'a', reason: 'It went to town' } });
+    await farm.must(bringBack);
+    expect(farm.row('tickets', '1')).toMatchObject({ status: 'draft', loadId: null });
+  });
+
+  test('is asked about when scanned twice, and flagged when someone else saved it as sold', async () => {
+    await farm.must(intoBin('1', 'a'));
+    await farm.must(addTicket('2', { status: 'draft', ticketNo: '1' }));
+    expect(await farm.run(intoBin('2', 'b'))).toMatchObject({ refusal: { code: 'duplicate' } });
+    await farm.must(addTicket('3'));
+    expect((await farm.run(intoBin('3', 'c'))).ok).toBe(false);
+    await farm.must(intoBin('3', 'c'), { arrival: 'pushed' });
+    expect(farm.row('tickets', '3')).toMatchObject({ status: 'reviewed', flagged: true });
+  });
+});
+
+test('a load heavier than any truck is asked about', async () => {
+  expect(await farm.run(load('a', { netLbs: 560_000 }), { asksAboutSlips: true })).toMatchObject({
+    refusal: { code: 'unlikely_figure' },
+  });
+});

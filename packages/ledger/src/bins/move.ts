@@ -1,6 +1,4 @@
-import { z } from 'zod';
-import { defineCommand, missing, nothingElse, question, stamp, withReason } from '../kernel/command';
-import type { FarmReader } from '../kernel/farm-reader';
+import { defineCommand, missing, question, stamp, type Work } from '../kernel/command';
 import { futureDay } from '../kernel/future-day';
 import {
   blocked,
@@ -9,69 +7,130 @@ import {
   invalid,
   invalidField,
   isRefused,
-  notFound,
-  type Problem,
+  type Outcome,
+  type Refused,
 } from '../kernel/outcome';
 import { may } from '../kernel/permission';
-import { scan } from '../kernel/scan';
-import { findCrop } from '../lists/crops';
+import { type Crop, findCrop } from '../lists/crops';
 import { itemById } from '../lists/names';
 import { cropYearOfHarvest, ensurePlanting } from '../plantings/harvest-year';
-import * as input from '../values/input';
-import { misfitOf, notEnoughGrain } from './fit';
-import { applyOrHold, BLANK_MOVEMENT, legsOf, releaseHeld, setStatus } from './post';
-import { type Bin, type Movement, MOVEMENT_TYPES } from './records';
-import { figureLoad, isWeighed, problemsWithWeights, weightsInput } from './weighed-load';
+import { lastCropMoved } from './balance';
+import { notEnoughGrain } from './fit';
+import { emptyingAfter } from './late-count';
+import { type Move, moveInput, problemsWith, referencesOfMove } from './move-input';
+import { cropOn, cropPlanted } from './moved-crop';
+import { applyOrHold, BLANK_MOVEMENT, setStatus } from './post';
+import type { Bin, Movement } from './records';
+import { doubtsAboutWeights, figureLoad, isWeighed } from './weighed-load';
 import { endOfPath } from './wet-bins';
 
-const moveInput = z.object({
-  id: input.id,
-  binId: input.required(input.reference('bin'), 'Choose a bin'),
-  type: input.choice('Type', MOVEMENT_TYPES),
-  /** Signed for an Adjust. */
-  bushels: input.bushels('Bushels', -input.MAX_BUSHELS).default(null),
-  /** Makes an Adjust a count. Zero is "Bin is empty". */
-  measuredBu: input.bushels('Measured bushels', 0).default(null),
-  /** The bin's own crop, if none is given. */
-  crop: input.text('Crop').default(null),
-  toBinId: input.reference('bin').default(null),
-  fieldId: input.reference('field').default(null),
-  cropYear: input.cropYear.default(null),
-  ...weightsInput.shape,
-  truck: input.text('Truck').default(null),
-  /** Says that the load has already passed through this wet bin, so `binId` is where it stays. */
-  wetBinId: input.reference('bin').default(null),
-  date: input.required(input.day, 'Enter the date').optional(),
-  note: input.note('Note').default(null),
-});
-
-function problemsWith(move: z.output<typeof moveInput>): Problem[] {
-  const { type, bushels, measuredBu, binId, toBinId } = move;
-  const problems: Problem[] = [];
-  if (isWeighed(move)) {
-    if (type !== 'in') return [{ field: 'netLbs', message: 'Only a load into a bin is given in pounds' }];
-    if (bushels !== null) return [{ field: 'bushels', message: 'Give the pounds or the bushels, not both' }];
-    problems.push(...problemsWithWeights(move));
-  }
-  if (measuredBu !== null) {
-    if (type !== 'adjust')
-      problems.push({ field: 'measuredBu', message: 'Only an Adjust takes a measurement' });
-  } else if (bushels === null) {
-    if (!isWeighed(move)) problems.push({ field: 'bushels', message: 'Enter the bushels' });
-  } else if (bushels === 0 || (bushels < 0 && type !== 'adjust')) {
-    problems.push({ field: 'bushels', message: 'Bushels must be more than 0' });
-  }
-  if (type === 'transfer' && (!toBinId || toBinId === binId)) {
-    problems.push({ field: 'toBinId', message: 'Choose another bin to move the grain to' });
-  }
-  return problems;
+/** What a movement names, as the farm has it. */
+interface Resolved {
+  /** Where the grain stays, which for a load into a wet bin is another. */
+  bin: Bin;
+  wetBinId: string | null;
+  fieldId: string | null;
+  /** Null only for a count of nothing. */
+  crop: Crop | null;
+  date: string;
 }
 
-/** Grain taken from a bin that the book calls empty is what the bin last held. */
-async function unnamedCrop(farm: FarmReader, bin: Bin, isTaking: boolean): Promise<string | null> {
-  if (bin.crop || !isTaking) return bin.crop;
-  const latest = { index: 'byStatus', key: [bin.id, 'applied'], reverse: true, limit: 1 } as const;
-  return (await scan(farm, 'movements', latest, ({ crop }) => crop !== null))[0]?.crop ?? null;
+async function resolve(work: Work, move: Move): Promise<Resolved | Refused> {
+  const { farm } = work;
+  const { type, measuredBu, date = work.today } = move;
+  const named = await farm.get('bins', move.binId);
+  const field = type === 'in' && move.fieldId ? await itemById(farm, 'fields', move.fieldId) : null;
+  if (!named) return missing(work, 'binId', 'bin');
+  if (move.wetBinId && !(await farm.get('bins', move.wetBinId))) return missing(work, 'wetBinId', 'bin');
+  if (type === 'transfer' && !(await farm.get('bins', move.toBinId ?? '')))
+    return missing(work, 'toBinId', 'bin');
+  if (field === undefined) return missing(work, 'fieldId', 'field');
+
+  const bin = type === 'in' && !move.wetBinId ? await endOfPath(farm, named) : named;
+  const isTaking = type === 'out' || type === 'transfer' || (measuredBu === null && (move.bushels ?? 0) < 0);
+  const cropName =
+    move.crop ??
+    (await cropOn(farm, bin, date)) ??
+    // Grain taken from a bin that the book calls empty is what the bin last held.
+    (isTaking ? await lastCropMoved(farm, bin.id, {}) : named.crop) ??
+    (field && (await cropPlanted(farm, field.id, date)));
+  const crop = cropName === null ? null : await findCrop(farm, cropName);
+  if (crop === undefined) return missing(work, 'crop', 'crop');
+  if (crop === null && isTaking) return blocked('not_enough_grain', notEnoughGrain(bin).message, 'bushels');
+  if (crop === null && measuredBu !== 0) return invalidField('crop', 'Choose the crop');
+  return { bin, wetBinId: bin === named ? move.wetBinId : named.id, fieldId: field?.id ?? null, crop, date };
+}
+
+/** What an In has beyond any other movement: where it grew, how it came, and what it weighed. */
+async function harvestOf(work: Work, move: Move, resolved: Resolved): Promise<Partial<Movement>> {
+  const { crop, fieldId, wetBinId, date } = resolved;
+  if (move.type !== 'in' || !crop) return {};
+  const cropYear = move.cropYear ?? (await cropYearOfHarvest(work.farm, { crop: crop.id, fieldId, date }));
+  if (fieldId) await ensurePlanting(work, { fieldId, cropYear, crop: crop.id });
+  const load = isWeighed(move) && (await figureLoad(work.farm, crop, move));
+  return { fieldId, cropYear, wetBinId, truck: move.truck, moisturePct: move.moisturePct, ...load };
+}
+
+async function legsFor(work: Work, move: Move, resolved: Resolved): Promise<[Movement, ...Movement[]]> {
+  const { id, type, measuredBu, toBinId, note } = move;
+  const { bin, crop, date } = resolved;
+  const harvest = await harvestOf(work, move, resolved);
+  const bushels = harvest.bushels ?? (measuredBu === null ? (move.bushels ?? 0) : 0);
+  const changeBu = type === 'out' || type === 'transfer' ? -bushels : bushels;
+  const shared = {
+    ...BLANK_MOVEMENT,
+    ...stamp(work),
+    sourceId: id,
+    crop: crop?.id ?? null,
+    bushels,
+    date,
+    note,
+  };
+  const own = {
+    ...shared,
+    ...harvest,
+    id,
+    binId: bin.id,
+    type,
+    changeBu,
+    measuredBu,
+    isCount: measuredBu !== null,
+  };
+  if (type !== 'transfer' || !toBinId) return [own];
+  return [
+    { ...own, toBinId },
+    { ...shared, id: `${id}:in`, binId: toBinId, type: 'in', changeBu: bushels, fromBinId: bin.id },
+  ];
+}
+
+/** `scaleTicketId` names the scanned ticket that a load's weights came from. */
+export async function logMovement(
+  work: Work,
+  move: Move,
+  scaleTicketId: string | null = null,
+): Promise<Outcome> {
+  const { farm } = work;
+  if (move.type === 'adjust' && !may(work.actor, 'owner')) return forbidden('only an Owner adjusts a bin');
+  if (await farm.get('movements', move.id)) return done(move.id);
+  const problems = problemsWith(move);
+  if (problems.length > 0) return invalid(problems);
+  const resolved = await resolve(work, move);
+  if (isRefused(resolved)) return resolved;
+  const answer = question(work, [...futureDay(work, resolved.date), ...doubtsAboutWeights(move)]);
+  if (isRefused(answer)) return answer;
+
+  const [own, ...others] = await legsFor(work, move, resolved);
+  const emptying = own.isCount && (await emptyingAfter(farm, own));
+  if (emptying) await setStatus(farm, [emptying], 'applied');
+  const misfit = await applyOrHold(farm, [{ ...own, scaleTicketId }, ...others]);
+  if (!misfit) return done(move.id);
+  // A weighed load is a fact, like a ticket.
+  if (isWeighed(move))
+    return done(move.id, [
+      { ...misfit, message: `${misfit.message}. The load is saved; the bin needs a count.` },
+    ]);
+  if (work.arrival !== 'asked') return done(move.id, [misfit]);
+  return blocked(misfit.code, misfit.message, own.isCount ? 'measuredBu' : 'bushels');
 }
 
 export const moveGrain = defineCommand({
@@ -80,103 +139,6 @@ export const moveGrain = defineCommand({
   permission: 'member',
   defersTotals: true,
   input: moveInput,
-  refersTo: (move) => ({
-    bins: [move.binId, move.toBinId, move.wetBinId],
-    fields: [move.fieldId],
-    crops: [move.crop],
-  }),
-  async run(work, move) {
-    const { farm } = work;
-    const { id, type, measuredBu, note, date = work.today } = move;
-    if (type === 'adjust' && !may(work.actor, 'owner')) return forbidden('only an Owner adjusts a bin');
-    if (await farm.get('movements', id)) return done(id);
-    const problems = problemsWith(move);
-    if (problems.length > 0) return invalid(problems);
-
-    const named = await farm.get('bins', move.binId);
-    const toBinId = type === 'transfer' ? move.toBinId : null;
-    const field = type === 'in' && move.fieldId ? await itemById(farm, 'fields', move.fieldId) : null;
-    if (!named) return missing(work, 'binId', 'bin');
-    if (move.wetBinId && !(await farm.get('bins', move.wetBinId))) return missing(work, 'wetBinId', 'bin');
-    if (toBinId && !(await farm.get('bins', toBinId))) return missing(work, 'toBinId', 'bin');
-    if (field === undefined) return missing(work, 'fieldId', 'field');
-    const bin = type === 'in' && !move.wetBinId ? await endOfPath(farm, named) : named;
-    const binId = bin.id;
-    const isTaking =
-      type === 'out' || type === 'transfer' || (measuredBu === null && (move.bushels ?? 0) < 0);
-    const cropName = move.crop ?? (await unnamedCrop(farm, bin, isTaking)) ?? named.crop;
-    const found = cropName === null ? null : await findCrop(farm, cropName);
-    if (found === undefined) return missing(work, 'crop', 'crop');
-    const crop = found?.id ?? null;
-    if (crop === null && isTaking) return blocked('not_enough_grain', notEnoughGrain(bin).message, 'bushels');
-    if (crop === null && measuredBu !== 0) return invalidField('crop', 'Choose the crop');
-
-    const load = found && isWeighed(move) ? await figureLoad(farm, found, move) : undefined;
-    const bushels = load?.bushels ?? (measuredBu === null ? (move.bushels ?? 0) : 0);
-    const changeBu = type === 'out' || type === 'transfer' ? -bushels : bushels;
-    const answer = question(work, futureDay(work, date));
-    if (isRefused(answer)) return answer;
-
-    const shared = { ...BLANK_MOVEMENT, ...stamp(work), sourceId: id, crop, bushels, date, note };
-    const fieldId = field?.id ?? null;
-    const cropYear = move.cropYear ?? (await cropYearOfHarvest(farm, { crop, fieldId, date }));
-    if (fieldId && crop) await ensurePlanting(work, { fieldId, cropYear, crop });
-    const harvest = {
-      fieldId,
-      cropYear,
-      moisturePct: move.moisturePct,
-      truck: move.truck,
-      wetBinId: bin === named ? move.wetBinId : named.id,
-      ...load,
-    };
-    const counted = { measuredBu, isCount: measuredBu !== null };
-    const legs: Movement[] = [
-      { ...shared, ...counted, ...(type === 'in' && harvest), id, binId, type, changeBu, toBinId },
-    ];
-    if (toBinId)
-      legs.push({
-        ...shared,
-        id: `${id}:in`,
-        binId: toBinId,
-        type: 'in',
-        changeBu: bushels,
-        fromBinId: binId,
-      });
-
-    const misfit = await applyOrHold(farm, legs);
-    // A weighed load is a fact, like a ticket.
-    if (misfit && load)
-      return done(id, [
-        { ...misfit, message: `${misfit.message}. The load is saved; the bin needs a count.` },
-      ]);
-    if (!misfit || work.arrival !== 'asked') return done(id, misfit && [misfit]);
-    return blocked(misfit.code, misfit.message, counted.isCount ? 'measuredBu' : 'bushels');
-  },
-});
-
-export const voidMovement = defineCommand({
-  kind: 'action',
-  table: 'movements',
-  permission: 'member',
-  defersTotals: true,
-  input: withReason,
-  refersTo: nothingElse,
-  async run({ farm, actor }, { id, reason }) {
-    const movement = await farm.get('movements', id);
-    if (!movement) return notFound('movement');
-    if (movement.type === 'adjust' && !may(actor, 'owner')) return forbidden('only an Owner voids an Adjust');
-    if (movement.ticketId)
-      return blocked('from_ticket', 'This movement comes from a ticket. Edit or void the ticket');
-    if (movement.status === 'void') return done(id);
-
-    const legs = (await legsOf(farm, movement)).map((leg) => ({ ...leg, voidReason: reason }));
-    const misfit = movement.status === 'applied' && (await misfitOf(farm, legs, 'void'));
-    if (misfit) return blocked(misfit.code, `${misfit.message}, so this movement can't be voided`);
-    await setStatus(farm, legs, 'void');
-    await releaseHeld(
-      farm,
-      legs.map((leg) => leg.binId),
-    );
-    return done(id);
-  },
+  refersTo: referencesOfMove,
+  run: (work, move) => logMovement(work, move),
 });

@@ -128,6 +128,7 @@ export const BLANK_MOVEMENT = {
   baseMoisturePct: null,
   truck: null,
   wetBinId: null,
+  scaleTicketId: null,
   note: null,
   voidReason: null,
 } as const satisfies Partial<Movement>;

@@ -56,6 +56,8 @@ const movementSchema = z.object({
   truck: column.text.nullable(),
   /** The wet bin that the load passed through on its way here. */
   wetBinId: column.text.nullable(),
+  /** The scanned ticket, from the farm's own scale, that its weights came from. */
+  scaleTicketId: column.text.nullable(),
   date: column.day,
   note: column.text.nullable(),
   voidReason: column.text.nullable(),

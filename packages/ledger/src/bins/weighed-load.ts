@@ -1,9 +1,10 @@
 /** A load that crossed the farm's own scale, or a grain cart's, on its way into a bin. */
 import { z } from 'zod';
 import type { FarmReader } from '../kernel/farm-reader';
-import type { Problem } from '../kernel/outcome';
+import type { Problem, Warning } from '../kernel/outcome';
 import type { Crop } from '../lists/crops';
 import * as input from '../values/input';
+import { unlikelyWeight } from '../values/plausible-weight';
 import { baseMoistureOf, dryBushels } from './dry-bushels';
 import type { Movement } from './records';
 
@@ -14,13 +15,13 @@ export const weightsInput = z.object({
   moisturePct: input.percent('Moisture', 40).default(null),
 });
 
-export type Weights = z.output<typeof weightsInput>;
+type Weights = z.output<typeof weightsInput>;
 
 export function isWeighed({ grossLbs, netLbs }: Pick<Weights, 'grossLbs' | 'netLbs'>): boolean {
   return grossLbs !== null || netLbs !== null;
 }
 
-export function netLbsOf({ grossLbs, tareLbs, netLbs }: Weights): number | null {
+function netLbsOf({ grossLbs, tareLbs, netLbs }: Weights): number | null {
   return grossLbs !== null && tareLbs !== null ? grossLbs - tareLbs : netLbs;
 }
 
@@ -30,6 +31,11 @@ export function problemsWithWeights(weights: Weights): Problem[] {
   if (netLbs <= 0) return [{ field: 'tareLbs', message: 'Gross must be more than tare' }];
   const agrees = netLbs === (weights.netLbs ?? netLbs);
   return agrees ? [] : [{ field: 'netLbs', message: 'Net weight must be gross less tare' }];
+}
+
+export function doubtsAboutWeights(weights: Weights): Warning[] {
+  const unlikely = unlikelyWeight({ ...weights, netLbs: netLbsOf(weights) });
+  return unlikely ? [{ code: 'unlikely_figure', message: unlikely.message }] : [];
 }
 
 type Figured = Pick<Movement, keyof Weights | 'standardLbsPerBu' | 'baseMoisturePct' | 'bushels'>;

@@ -1,11 +1,14 @@
-import { byId, defineCommand, missing, nothingElse } from '../kernel/command';
-import { done, hasHistory, invalidField, notFound } from '../kernel/outcome';
+import type { Contract } from '../contracts/records';
+import { sameNumber } from '../contracts/same-number';
+import { byId, defineCommand, nothingElse, type Work } from '../kernel/command';
+import { addFlags } from '../kernel/flag';
+import { done, hasHistory, notFound } from '../kernel/outcome';
 import { eachPage, first } from '../kernel/scan';
 import type { IndexName, Row, TableName } from '../kernel/tables';
-import { itemById } from '../lists/names';
+import { defineMerge } from '../lists/merge-item';
+import { duplicateWarning, flagTwins } from '../tickets/duplicates';
 import type { Ticket } from '../tickets/records';
 import { writeTicket } from '../tickets/write-ticket';
-import * as input from '../values/input';
 
 type NamingBuyer = { [T in TableName]: 'buyerId' extends keyof Row<T> ? T : never }[TableName];
 
@@ -26,33 +29,25 @@ const BUYERS_TABLES = (Object.keys(ON_MERGE) as NamingBuyer[]).filter(
   (table): table is Moved => ON_MERGE[table] === 'moved',
 );
 
-export const mergeBuyer = defineCommand({
-  kind: 'action',
-  table: 'buyers',
-  permission: 'owner',
-  input: byId.extend({ intoId: input.required(input.reference('buyer'), 'Choose the buyer to keep') }),
-  refersTo: ({ intoId }) => ({ buyers: [intoId] }),
-  async run(work, { id, intoId }) {
-    const { farm } = work;
-    const merged = await itemById(farm, 'buyers', id);
-    const kept = await itemById(farm, 'buyers', intoId);
-    if (!merged) return notFound('buyer');
-    if (!kept) return missing(work, 'intoId', 'buyer');
-    if (id === intoId) return invalidField('intoId', 'Choose a different buyer to merge into');
-    if (merged.id === kept.id) return done(kept.id);
+/** A number that both buyers used may be one load, or one contract, entered under each name. */
+async function moveToBuyer(work: Work, table: Moved, row: Row<Moved>): Promise<void> {
+  const { farm } = work;
+  if (table === 'tickets') {
+    const ticket = row as Ticket;
+    const flags = ticket.status === 'reviewed' ? await duplicateWarning(farm, ticket) : [];
+    await writeTicket(work, addFlags(ticket, flags));
+    if (flags.length > 0) await flagTwins(work, ticket);
+  } else if (table === 'contracts') {
+    await farm.put(table, addFlags(row as Contract, await sameNumber(farm, row as Contract)));
+  } else await farm.put(table, row);
+}
 
-    for (const table of BUYERS_TABLES) {
-      await eachPage(farm, table, { index: 'byBuyer', key: [merged.id] }, async (rows) => {
-        for (const row of rows) {
-          if (table === 'tickets') await writeTicket(work, { ...(row as Ticket), buyerId: kept.id });
-          else await farm.put<Moved>(table, { ...row, buyerId: kept.id });
-        }
-      });
-    }
-    const aliases = await farm.range('buyers', { index: 'byAlias', key: [merged.id] });
-    for (const alias of [merged, ...aliases]) await farm.put('buyers', { ...alias, aliasOf: kept.id });
-    return done(kept.id);
-  },
+export const mergeBuyer = defineMerge('buyers', async (work, merged, kept) => {
+  for (const table of BUYERS_TABLES) {
+    await eachPage(work.farm, table, { index: 'byBuyer', key: [merged.id] }, async (rows) => {
+      for (const row of rows) await moveToBuyer(work, table, { ...row, buyerId: kept.id });
+    });
+  }
 });
 
 export const deleteBuyer = defineCommand({

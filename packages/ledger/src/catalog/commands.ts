@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 import { setBaseMoisture } from '../bins/dry-bushels';
-import { moveGrain, voidMovement } from '../bins/move';
+import { moveGrain } from '../bins/move';
 import { deleteBin, saveBin } from '../bins/save-bin';
+import { voidMovement } from '../bins/void-movement';
 import { saveBooks } from '../books/close-books';
 import { deleteContract, saveContract } from '../contracts/save-contract';
 import type { CommandDefinition, Fields } from '../kernel/command';
@@ -17,18 +18,21 @@ import { saveOwner } from '../plantings/save-owner';
 import { copyPlantings, deletePlanting, savePlanting } from '../plantings/save-planting';
 import { confirmMember, removeMember, updateMember } from '../team/commands';
 import { deleteTerms, saveTerms } from '../terms/save-terms';
+import { ticketIntoBin } from '../tickets/into-bin';
 import { changePhoto } from '../tickets/photos';
 import { readTicket } from '../tickets/read-ticket';
 import { saveTicket } from '../tickets/save-ticket';
 import { deleteTicket, unvoidTicket, voidTicket } from '../tickets/void-ticket';
 import { deleteBuyer, mergeBuyer } from './buyers';
 import { dismissFlags } from './dismiss-flags';
+import { mergeCrop, mergeField } from './fields-and-crops';
 
 /** Every way that a farm's records change. */
 export const COMMANDS = {
   'ticket.save': saveTicket,
   'ticket.read': readTicket,
   'ticket.changePhoto': changePhoto,
+  'ticket.intoBin': ticketIntoBin,
   'ticket.void': voidTicket,
   'ticket.unvoid': unvoidTicket,
   'ticket.delete': deleteTicket,
@@ -55,9 +59,11 @@ export const COMMANDS = {
   'buyer.delete': deleteBuyer,
   'buyer.dismissFlags': dismissFlags('buyers', 'finance'),
   'crop.save': saveCrop,
+  'crop.merge': mergeCrop,
   'crop.setBase': setBaseMoisture,
   'crop.dismissFlags': dismissFlags('crops', 'finance'),
   'field.save': saveField,
+  'field.merge': mergeField,
   'field.dismissFlags': dismissFlags('fields', 'finance'),
   'owner.save': saveOwner,
   'owner.dismissFlags': dismissFlags('owners', 'finance'),

@@ -32,6 +32,7 @@ import * as input from '../values/input';
 import { unusualBasis, unusualPrices } from './price-warnings';
 import { priceOf, withTotals } from './progress';
 import { type Contract, CONTRACT_TYPES } from './records';
+import { sameNumber } from './same-number';
 
 export const pricingFields = z.object({
   pricePerBu: input.price('Price'),
@@ -157,6 +158,7 @@ export async function changeContract(
   }
 
   const answer = question(work, [
+    ...(await sameNumber(farm, contract, before)),
     ...unusualPrices(changes.pricePerBu, changes.futuresPrice),
     ...unusualBasis(changes.basis),
     ...unusualBasis(changes.feePerBu, 'A fee'),

@@ -5,6 +5,7 @@ export type WarningCode =
   | 'outside_window'
   | 'contract_closed'
   | 'same_name'
+  | 'unlike_items'
   | 'below_contents'
   | 'closed_books'
   | 'future_day'

@@ -1,5 +1,6 @@
 import type { FarmReader } from '../kernel/farm-reader';
-import { itemByName, itemsOf, nameKeyOf } from './names';
+import { first } from '../kernel/scan';
+import { itemsOf, nameKeyOf } from './names';
 import type { OtherCrop } from './records';
 
 export const STANDARD_LBS_PER_BU = { corn: 56, soybeans: 60, wheat: 60 } as const;
@@ -34,7 +35,9 @@ export function standardCrop(name: string): Crop | undefined {
 export async function findCrop(farm: FarmReader, idOrName: string): Promise<Crop | undefined> {
   const standard = STANDARD_CROPS.find(({ id }) => id === idOrName) ?? standardCrop(idOrName);
   if (standard) return standard;
-  const other = (await farm.get('crops', idOrName)) ?? (await itemByName(farm, 'crops', idOrName));
+  const other =
+    (await farm.get('crops', idOrName)) ??
+    (await first(farm, 'crops', { index: 'byName', key: [nameKeyOf(idOrName)] }));
   return other?.aliasOf ? findCrop(farm, other.aliasOf) : other;
 }
 

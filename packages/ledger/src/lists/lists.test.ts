@@ -39,6 +39,7 @@ test('a rename cannot take another’s name, and an “other” crop named Corn 
   await farm.must({
     name: 'crop.save',
     input: { id: 'x', isNew: true, changes: { name: 'CORN', standardLbsPerBu: 70 } },
+    confirm: ['same_name'],
   });
   await farm.must(addTicket('1', { crop: 'x' }));
   expect(farm.row('tickets', '1')).toMatchObject({ crop: 'corn', netBushels: 500 });

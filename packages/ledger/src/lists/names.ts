@@ -4,10 +4,14 @@ import type { Row } from '../kernel/tables';
 
 export type ListName = 'buyers' | 'crops' | 'fields' | 'owners';
 
-/** "Riverside Co-op" and "riverside coop" are one name. */
+/** "Riverside Co-op" and "riverside coop" are one name. "Smith 1-2" and "Smith 12" are two. */
 export function nameKeyOf(name: string): string {
   const lower = name.normalize('NFKD').toLowerCase();
-  return lower.replace(/[^\p{L}\p{N}]/gu, '') || lower;
+  return (
+    lower.replace(/(\d)[^\p{L}\p{N}]+(?=\d)|[^\p{L}\p{N}]/gu, (_, digit?: string) =>
+      digit ? `${digit}-` : '',
+    ) || lower
+  );
 }
 
 async function throughAlias<L extends ListName>(

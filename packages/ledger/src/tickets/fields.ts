@@ -199,6 +199,8 @@ export const TICKET_FIELDS = {
     overriddenBy: z.enum(['reader', 'person']).nullable(),
     isCropYearChosen: column.yesNo,
     aiFields: z.record(z.string(), aiFieldSchema),
+    /** The load into a bin that a ticket from the farm's own scale became. The ticket itself is then void. */
+    loadId: column.text.nullable(),
     numberKey: column.text,
     /** The date, or for a Draft without one a day that lists it on top. */
     sortDate: column.day,

@@ -14,7 +14,7 @@ export interface TicketFilter {
   from?: string;
   to?: string;
   flagged?: boolean;
-  /** Words that must all match: the start of a ticket's number, or part of its buyer's or crop's name. */
+  /** Words that must all match: part of a ticket's number or of its buyer's or crop's name, or its contract's number. */
   search?: string;
 }
 
@@ -22,30 +22,49 @@ interface SearchWord {
   typed: string;
   buyerIds: string[];
   crops: string[];
+  contractIds: string[];
+}
+
+/** So many digits that match a ticket exactly are its whole number, and not the end of a longer one. */
+const WHOLE_NUMBER = 5;
+
+function bare(number: string): string {
+  return number.replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 async function searchWords(farm: FarmReader, search: string): Promise<SearchWord[]> {
-  const words = search.split(/[\s#]+/).filter(Boolean);
+  const words = search.split(/[\s#]+/).filter((word) => bare(word) !== '' && word.toLowerCase() !== 'and');
   if (words.length === 0) return [];
   const [buyers, crops] = [await itemsOf(farm, 'buyers'), await allCrops(farm)];
-  return words.map((typed) => {
+  const isLikeContract = (word: string): boolean => /\d/.test(word) && /\p{L}/u.test(word);
+  const contracts = words.some(isLikeContract) ? await farm.range('contracts', { index: 'byEndDate' }) : [];
+  return words.map((word) => {
+    const typed = plainNumber(bare(word));
+    const contractIds = contracts
+      .filter(({ contractNo }) => plainNumber(bare(contractNo)) === typed)
+      .map(({ id }) => id);
     const named = (items: { id: string; name: string }[]): string[] =>
-      items.filter(({ name }) => nameKeyOf(name).includes(nameKeyOf(typed))).map(({ id }) => id);
-    return { typed: plainNumber(typed), buyerIds: named(buyers), crops: named(crops) };
+      items.filter(({ name }) => nameKeyOf(name).includes(nameKeyOf(word))).map(({ id }) => id);
+    return { typed, contractIds, buyerIds: named(buyers), crops: named(crops) };
   });
+}
+
+/** The word that can only be a ticket's number. */
+function numberAmong(words: SearchWord[]): string | undefined {
+  const numbers = words.filter(
+    ({ buyerIds, crops, contractIds }) => !buyerIds[0] && !crops[0] && !contractIds[0],
+  );
+  return (numbers.find(({ typed }) => /\d/.test(typed)) ?? numbers[0])?.typed;
 }
 
 /** The index that leaves the fewest tickets to look through. */
 function narrowest(filter: TicketFilter, words: SearchWord[]): Selection<'tickets'> {
   if (filter.flagged) return { index: 'byFlag', key: [true] };
-  const numbers = words.filter(({ buyerIds, crops }) => buyerIds.length + crops.length === 0);
-  const number = numbers.find(({ typed }) => /\d/.test(typed)) ?? numbers[0];
-  if (number) return { index: 'byNumber', ...numberKeysStarting(number.typed) };
-
+  const named = words.filter((word) => !word.contractIds[0]);
   const newestFirst = { from: filter.from, to: filter.to, reverse: true };
   const buyerId =
-    filter.buyerId ?? words.find((word) => word.buyerIds.length === 1 && !word.crops[0])?.buyerIds[0];
-  const crop = filter.crop ?? words.find((word) => word.crops.length === 1 && !word.buyerIds[0])?.crops[0];
+    filter.buyerId ?? named.find((word) => word.buyerIds.length === 1 && !word.crops[0])?.buyerIds[0];
+  const crop = filter.crop ?? named.find((word) => word.crops.length === 1 && !word.buyerIds[0])?.crops[0];
   if (filter.status && filter.status !== 'reviewed')
     return { index: 'byStatus', key: [filter.status], ...newestFirst };
   if (buyerId && crop) return { index: 'byBuyerAndCrop', key: [buyerId, crop], ...newestFirst };
@@ -63,27 +82,53 @@ function matches(
   if ((from || to) && (!ticket.date || ticket.date < (from ?? '') || ticket.date > (to ?? ticket.date)))
     return false;
   return words.every(
-    ({ typed, buyerIds, crops }) =>
+    ({ typed, buyerIds, crops, contractIds }) =>
       buyerIds.includes(ticket.buyerId ?? '') ||
       crops.includes(ticket.crop ?? '') ||
-      ticket.numberKey.includes(typed),
+      ticket.numberKey.split('!').some((part) => bare(part).includes(typed)) ||
+      ticket.allocations.some(({ contractId }) => contractIds.includes(contractId ?? '')),
   );
 }
 
-/** Newest first, or in order of number when searching for one. `after` is the last ticket of the page before. */
+/**
+ * Newest first. In a search for a number, those that begin with it come ahead of the rest, in order of number.
+ * `after` is the last ticket of the page before.
+ */
 export async function findTickets(
   farm: FarmReader,
   filter: TicketFilter,
-  { limit, after, oldestFirst }: { limit?: number; after?: Ticket; oldestFirst?: boolean } = {},
+  { limit = Infinity, after, oldestFirst }: { limit?: number; after?: Ticket; oldestFirst?: boolean } = {},
 ): Promise<Ticket[]> {
   const words = await searchWords(farm, filter.search ?? '');
-  const selection = { ...narrowest(filter, words), ...(oldestFirst && { reverse: false }) };
-  const query = {
-    ...selection,
-    limit,
-    after: after && positionIn(ticketTable.indexes[selection.index], after),
+  const walk = (
+    selection: Selection<'tickets'>,
+    most: number,
+    from: Ticket | undefined,
+    passes: (ticket: Ticket) => boolean,
+  ): Promise<Ticket[]> => {
+    const position = from && positionIn(ticketTable.indexes[selection.index], from);
+    const query = { ...selection, limit: most, after: position };
+    return scan(farm, 'tickets', query, (ticket) => passes(ticket) && matches(ticket, filter, words));
   };
-  return scan(farm, 'tickets', query, (ticket) => matches(ticket, filter, words));
+  const selection = { ...narrowest(filter, words), ...(oldestFirst && { reverse: false }) };
+  const number = filter.flagged ? undefined : numberAmong(words);
+  if (!number) return walk(selection, limit, after, () => true);
+
+  const span = numberKeysStarting(number);
+  const begins = ({ numberKey }: Ticket): boolean => span.from <= numberKey && numberKey <= span.to;
+  const isPastThose = after !== undefined && !begins(after);
+  const found = isPastThose ? [] : await walk({ index: 'byNumber', ...span }, limit, after, () => true);
+  const isWhole = span.from.length >= WHOLE_NUMBER && found[0]?.numberKey.startsWith(`${span.from}!`);
+  if (isWhole || found.length === limit) return found;
+  return [
+    ...found,
+    ...(await walk(
+      selection,
+      limit - found.length,
+      isPastThose ? after : undefined,
+      (ticket) => !begins(ticket),
+    )),
+  ];
 }
 
 export interface TicketTotals {

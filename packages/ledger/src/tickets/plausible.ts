@@ -1,12 +1,9 @@
 /** Figures that a ticket may hold, but that are far more often a slip than a load. */
-import { formatBushels, formatNumber } from '../values/format';
+import { formatBushels } from '../values/format';
+import { unlikelyWeight } from '../values/plausible-weight';
 import type { Ticket } from './records';
 
-/** The heaviest trucks on any North American road gross 164,000 lb. */
-const MOST_LBS = 170_000;
-/** A wagon carries up to about eight times its own weight. */
-const MOST_NET_PER_TARE = 12;
-/** That weight of the lightest grain. */
+/** The heaviest truck, full of the lightest grain. */
 const MOST_BUSHELS = 6000;
 /** Shares of the scale bushels. Wet, dirty grain shrinks by less than this, and very dry grain is paid up by less. */
 const LEAST_OF_SCALE = 0.55;
@@ -17,16 +14,6 @@ type Figures = Pick<Ticket, 'grossLbs' | 'tareLbs' | 'netLbs' | 'scaleBushels' |
 export interface Unlikely {
   field: 'grossLbs' | 'tareLbs' | 'netLbs' | 'netBushels';
   message: string;
-}
-
-function unlikelyWeight({ grossLbs, tareLbs, netLbs }: Figures): Unlikely | undefined {
-  const tooHeavy = (name: string, lbs: number): string =>
-    `A ${name} of ${formatNumber(lbs)} lbs is more than any truck weighs.`;
-  if (grossLbs && grossLbs > MOST_LBS) return { field: 'grossLbs', message: tooHeavy('gross', grossLbs) };
-  if (netLbs && netLbs > MOST_LBS) return { field: 'netLbs', message: tooHeavy('net', netLbs) };
-  if (!netLbs || !tareLbs || netLbs <= MOST_NET_PER_TARE * tareLbs) return undefined;
-  const message = `A tare of ${formatNumber(tareLbs)} lbs is too light to carry ${formatNumber(netLbs)} lbs.`;
-  return { field: 'tareLbs', message };
 }
 
 function unlikelyBushels({ scaleBushels, netBushels }: Figures): Unlikely | undefined {

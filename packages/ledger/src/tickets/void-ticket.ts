@@ -54,6 +54,7 @@ export const unvoidTicket = defineCommand({
     // After a restore, the void that this undoes may still be on its way.
     if (!ticket || (ticket.status !== 'void' && work.arrival === 'resent')) return notFound('ticket');
     if (ticket.status !== 'void') return done(id);
+    if (ticket.loadId) return blocked('in_a_bin', 'This ticket is a load in a bin. Void that load first');
     const flags = ticket.flags.filter(
       ({ code }) => code !== VOIDED_UNSEEN.code && code !== EDITED_WHEN_VOID.code,
     );

@@ -14,6 +14,7 @@ import {
 /** A load that was hauled is a fact, so these are reported and not asked. An odd figure or day is a doubt about the file. */
 const REPORTED: WarningCode[] = [
   'duplicate',
+  'same_name',
   'over_delivery',
   'other_buyer',
   'outside_window',
@@ -21,7 +22,6 @@ const REPORTED: WarningCode[] = [
 ];
 const ALL_CONFIRMED: WarningCode[] = [
   ...REPORTED,
-  'same_name',
   'future_day',
   'unlikely_figure',
   'unusual_price',

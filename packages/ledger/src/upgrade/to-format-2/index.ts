@@ -1,6 +1,7 @@
 import type { UpgradeStep } from '../step';
 import { binCropYears } from './bin-crop-years';
 import { harvest } from './harvest';
+import { nameKeys } from './name-keys';
 
 /** One file for each feature, in the order that they run. */
-export const TO_FORMAT_2: UpgradeStep[] = [harvest, binCropYears];
+export const TO_FORMAT_2: UpgradeStep[] = [nameKeys, harvest, binCropYears];
