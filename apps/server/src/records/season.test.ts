@@ -7,6 +7,7 @@ import {
   seasonCommands,
   seasonStateOf,
   type SeasonStep,
+  YEAR_STEPS,
 } from '@grain/ledger/testing';
 import { expect, test } from 'vitest';
 import type { Client } from '../testing/client';
@@ -64,4 +65,22 @@ test('every step of the season gives its figures through REST, and the short che
 
 test.each(SEASON_BRANCHES)('$note', async (branch) => {
   await take(await farmAfter(seasonCommands()), branch);
+});
+
+test('every step of a shared farm’s year gives its position through REST', async () => {
+  const owner = await farmAfter([]);
+  for (const { commands, position, note } of YEAR_STEPS) {
+    for (const command of commands) expect((await send(owner, command)).body.error, note).toBeUndefined();
+    expect((await owner.list('/position'))[0], note).toMatchObject({
+      crop: 'corn',
+      cropYear: 2026,
+      ...position,
+    });
+  }
+  expect(await owner.list('/owners')).toMatchObject([{ id: 'own', isOurs: true }, { name: 'Creek Trust' }]);
+  expect((await owner.list('/balances')).map(({ ownerId, bushels }) => [ownerId, bushels])).toEqual([
+    ['own', 34_667.2],
+    ['trust', 8344.48],
+  ]);
+  expect((await owner.list('/position?ownerId=trust'))[0]).toMatchObject({ onHandBu: 8344.48, soldBu: 9500 });
 });

@@ -1,2 +1,3 @@
 export * from './season';
 export * from './test-farm';
+export * from './year';
