@@ -125,7 +125,7 @@ export function referencesOf({ name, input }: UncheckedCommand): { table: TableN
   const parsed = definition?.input.safeParse(input).data;
   if (!definition || !parsed) return [];
   const others = Object.entries(definition.refersTo(parsed)).flatMap(([table, ids]) =>
-    ids.flatMap((id) => (id ? [{ table: table as TableName, id }] : [])),
+    (ids ?? []).flatMap((id) => (id ? [{ table: table as TableName, id }] : [])),
   );
   return [{ table: definition.table, id: parsed.id }, ...others];
 }

@@ -127,6 +127,12 @@ export const TICKET_FIELDS = {
   },
   binId: { ...typed.link('bin', 'Bin'), seenBy: 'everyone', title: 'Bin' },
   fieldId: { ...typed.link('field', 'Field'), seenBy: 'everyone', title: 'Field' },
+  truck: {
+    ...typed.text('Truck', input.TEXT_LIMITS.name),
+    seenBy: 'everyone',
+    title: 'Truck',
+    headings: 'truck, truck no, truck id, truck name, vehicle, vehicle no, vehicle id',
+  },
   /** It follows from `binId` or `fieldId`. With neither it is `field` for an unnamed one, or null: not said. */
   source: {
     kind: 'choice',
@@ -144,12 +150,6 @@ export const TICKET_FIELDS = {
     input: z.boolean(),
     seenBy: 'everyone',
     title: 'Not Split by Shares',
-  },
-  truck: {
-    ...typed.text('Truck', input.TEXT_LIMITS.name),
-    seenBy: 'everyone',
-    title: 'Truck',
-    headings: 'truck, truck no, truck id, truck name, vehicle, vehicle no, vehicle id',
   },
   /** Stands for loads delivered before the farm began keeping tickets here. */
   isOpeningBalance: {
