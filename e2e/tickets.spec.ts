@@ -63,7 +63,8 @@ test('checks 6 and 7: a ticket draws down its contract and bin, and voiding it r
 }) => {
   const { contractId, binId } = await stockFarm(farm.owner);
   await startTicket(page);
-  await button(page, 'Out of Bin 1?').click();
+  await button(page, 'Field or bin?').click();
+  await button(page, /^Bin 1/).click();
   await button(page, 'Save 500.00 bu to F-101, out of Bin 1').click();
   await expect(seen(page, '7,500 bu left in Bin 1')).toBeVisible();
   await expect(ticketRows(page)).toContainText('Reviewed');
@@ -146,7 +147,7 @@ test('a driver splits a contract’s last load and gives the landlord a share, w
   await button(page, 'Remove part 2').click();
 
   await choose(page, 'Field', 'Home 80');
-  await button(page, 'Give 239.55 bu to Mrs. Olsen').click();
+  await expect(saveButton(page)).toContainText('239.55 to Mrs. Olsen');
   await saveButton(page).click();
   await expect(page.getByRole('dialog')).toContainText('373.81 fills F-101; put the other 344.85 on…');
   await button(page.getByRole('dialog'), 'Contract F-102').click();

@@ -48,7 +48,7 @@ export type { Buyer, Field, OtherCrop, Owner } from './lists/records';
 
 export { sharesOn } from './plantings/harvest-year';
 export { loadSizesOf } from './plantings/loads';
-export { type Planting, type Share } from './plantings/records';
+export { type Planting, plantingId, type Share } from './plantings/records';
 export { plantingsToCopy } from './plantings/save-planting';
 export { ownPct } from './plantings/shares';
 

@@ -33,6 +33,9 @@ export async function chooseWork(
   // Half the time one of the first few, which every device has, so that people's work meets.
   const ticket = pick(chance(50) ? tickets.sort((a, b) => a.entry - b.entry).slice(0, 3) : tickets);
   const fields = await itemsOf(farm, 'fields');
+  const holder = pick(await itemsOf(farm, 'owners'));
+  const planting = pick(await farm.range('plantings', { index: 'byYear' }));
+  const shares = holder ? [{ ownerId: holder.id, pct: int(1, 5) * 10 }] : [];
   const sale = pick(await farm.range('sales', { index: 'byDate' }));
   const payment = pick(await farm.range('payments', { index: 'byDate' }));
   const movement = pick(await farm.range('movements', { index: 'byDate' }));
@@ -42,6 +45,7 @@ export async function chooseWork(
   const where = (): TicketInput =>
     dice.oneOf<TicketInput>([
       [2, () => ({})],
+      [1, () => ({ allocations: [{ ownerId: holder?.id }] })],
       [4, () => ({ contractId: contract?.id ?? null })],
       [2 * finance, () => ({ contractId: null, unitPrice: price() })],
       [
@@ -125,7 +129,47 @@ export async function chooseWork(
     ],
     [owner, 'buyer.merge', () => buyer && { id: buyer.id, intoId: ticket?.buyerId }],
     [owner, 'buyer.delete', () => buyer && { id: buyer.id }],
-    [1, 'field.save', () => ({ id, isNew: true, changes: { name: pick(['Home', 'East']) } })],
+    [
+      1,
+      'field.save',
+      () => ({
+        id,
+        isNew: true,
+        changes: {
+          name: pick(['Home', 'East']),
+          ...(chance(50) && { landlord: 'Trust', landlordSharePct: 40 }),
+        },
+      }),
+    ],
+    [
+      2 * finance,
+      'owner.save',
+      () => ({ id, isNew: true, changes: { name: pick(['Trust', 'Son', 'LLC']), isOurs: chance(30) } }),
+    ],
+    [
+      3 * finance,
+      'planting.save',
+      () => ({
+        id,
+        isNew: true,
+        changes: {
+          fieldId: pick(fields)?.id,
+          cropYear: 2026,
+          crop,
+          acres: 80,
+          expectedYield: int(150, 220),
+          shares,
+        },
+      }),
+    ],
+    [
+      3 * finance,
+      'planting.save',
+      () =>
+        planting && { id: planting.id, isNew: false, changes: chance(70) ? { shares } : { harvested: true } },
+    ],
+    [finance, 'planting.copyForward', () => ({ id, cropYear: 2027 })],
+    [finance, 'planting.delete', () => planting && { id: planting.id }],
     [1, 'crop.save', () => ({ id, isNew: true, changes: { name: 'Oats', standardLbsPerBu: 32 } })],
     [
       5 * finance,
