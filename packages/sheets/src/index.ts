@@ -9,12 +9,14 @@ export { readText } from './files/read-csv';
 export { readFile } from './files/read-file';
 export { checkByteCount, type Sheet, SHEET_LIMITS, SheetError } from './files/sheet';
 export { DATE_ORDERS } from './reading/days';
-export type { Field, Matches } from './reading/field';
+export { DOUBTS, type Field, type Matches } from './reading/field';
 export { DECIMAL_MARKS } from './reading/figures';
 export { findTable, rematch, type Table, withColumn } from './reading/find-table';
 export type { Spelling } from './reading/read-rows';
+export { WEIGHT_UNITS } from './reading/units';
 
 export {
+  findImportTable,
   type ImportName,
   type ImportOptions,
   type ImportPlan,

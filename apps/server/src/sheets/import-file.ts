@@ -1,11 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 import { type Command, type FarmReader, localDay, newKeysOf } from '@grain/ledger';
 import {
-  findTable,
+  findImportTable,
   type ImportName,
   type ImportOptions,
   type ImportPlan,
-  IMPORTS,
   pauses,
   planImport,
   readFile,
@@ -70,7 +69,7 @@ export async function importFile(
 ): Promise<ImportAnswer> {
   const { kind, bytes, preview, tab, columns, ...options } = request;
   try {
-    const table = rematch(findTable(await readFile(bytes), IMPORTS[kind].fields, tab), columns);
+    const table = rematch(findImportTable(await readFile(bytes), kind, tab), columns);
     const today = localDay(new Date(services.now()));
     async function planOn(tx: Sql, how: Pick<ImportOptions, 'save' | 'countsOnly'>): Promise<ImportPlan> {
       const { expect, ...farm } = expecting(tx, caller.farmId);

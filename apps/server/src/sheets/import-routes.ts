@@ -1,4 +1,12 @@
-import { DATE_ORDERS, DECIMAL_MARKS, type ImportName, IMPORTS, SHEET_LIMITS } from '@grain/sheets';
+import {
+  DATE_ORDERS,
+  DECIMAL_MARKS,
+  DOUBTS,
+  WEIGHT_UNITS,
+  type ImportName,
+  IMPORTS,
+  SHEET_LIMITS,
+} from '@grain/sheets';
 import { TaskQueue } from '@grain/sync';
 import { z } from 'zod';
 import { callerOf } from '../http/access';
@@ -24,6 +32,7 @@ const querystring = z.object({
   crop: name.optional().describe('For rows that name no crop'),
   dates: z.enum(DATE_ORDERS).optional(),
   decimals: z.enum(DECIMAL_MARKS).optional(),
+  weights: z.enum(WEIGHT_UNITS).optional().describe('The unit of weights for which the file names none'),
   column: z
     .union([column, z.array(column)])
     .default([])
@@ -44,7 +53,7 @@ const answerSchema = z.object({
       message: z.string(),
       column: z.string().optional(),
       value: z.string().optional(),
-      settledBy: z.enum(['dates', 'decimals']).optional(),
+      settledBy: z.enum(DOUBTS).optional(),
     }),
   ),
   notes: z.array(z.string()),

@@ -18,6 +18,8 @@ export const CROP_SPELLINGS: Readonly<Record<string, readonly string[]>> = {
     'sbeans',
     'sbean',
     'sbns',
+    'soybns',
+    'soybn',
     'ysb',
     'ysoy',
     'sb',
@@ -36,6 +38,9 @@ export const CROP_SPELLINGS: Readonly<Record<string, readonly string[]>> = {
     'hrsw',
     'dns',
     'cwrs',
+    'cpsr',
+    'cwad',
+    'cwrw',
     'durum',
   ],
   milo: ['sorghum', 'ygs'],
@@ -64,8 +69,16 @@ const CROP_OF = new Map([
   ...Object.entries(CROP_SPELLINGS).flatMap(([crop, others]) =>
     [crop, ...others].map((name) => [nameKeyOf(name), crop] as const),
   ),
-  // A column of crops may hold only initials. On paper one letter says nothing, so these are not spellings.
-  ...Object.entries({ c: 'corn', s: 'soybeans', w: 'wheat' }),
+  // A column of crops may hold only initials. On paper a letter or two say nothing, so these are not spellings.
+  ...Object.entries({
+    c: 'corn',
+    cn: 'corn',
+    s: 'soybeans',
+    bn: 'soybeans',
+    bns: 'soybeans',
+    w: 'wheat',
+    wh: 'wheat',
+  }),
 ]);
 
 /** The plain name of the crop that is written "#2 YC", "Yellow Soybeans" or "HRW 2026", as it would head a list. */

@@ -29,7 +29,7 @@ export const TICKET_FIELDS = {
     seenBy: 'everyone',
     title: 'Date',
     headings: `ticket date, delivery date, date, date delivered, load date, date time, timestamp, date in,
-      delivered on, day`,
+      delivered on, ship date, weigh date, weigh in at, day`,
   },
   buyerId: { ...typed.link('buyer', 'Buyer'), seenBy: 'everyone', title: 'Buyer' },
   crop: { ...typed.crop('Crop'), seenBy: 'everyone', title: 'Crop' },
@@ -53,14 +53,16 @@ export const TICKET_FIELDS = {
     ...typed.pounds('Tare', 0),
     seenBy: 'everyone',
     title: 'Tare Lbs',
-    headings: 'tare lbs, tare weight, tare, to tare, weigh out, weight out, empty weight, empty, from tare',
+    headings:
+      'tare lbs, tare weight, tare, to tare, weigh out, weight out, empty weight, empty, vehicle weight, from tare',
   },
   /** What is typed counts only when gross or tare is missing. */
   netLbs: {
     ...typed.pounds('Net weight', 1),
     seenBy: 'everyone',
     title: 'Net Lbs',
-    headings: 'net lbs, net weight, scale weight, weight, pounds, net kg, net tonnes, net mt, kg, tonnes',
+    headings: `net lbs, net weight, scale weight, wet weight, wet lbs, weight unloaded, unload weight, weight,
+      pounds, net kg, net tonnes, net mt, kg, tonnes`,
     vague: { headings: `scale, ${NET}, to net, from net`, range: [BUSHELS_OR_POUNDS, Infinity] },
   },
   moisturePct: {
@@ -74,7 +76,8 @@ export const TICKET_FIELDS = {
     ...typed.lbsPerBu('Test weight'),
     seenBy: 'everyone',
     title: 'Test Weight',
-    headings: 'test weight, tw, test weight lbs, test weight lbs bu, test, to test weight, from test weight',
+    headings:
+      'test weight, tw, test weight lbs, test weight lbs bu, test, to test weight, from test weight, bushel weight, lbs bu',
   },
   dockagePct: {
     ...typed.percent('Dockage', 20),
@@ -95,8 +98,8 @@ export const TICKET_FIELDS = {
     ...typed.bushels('Net bushels'),
     seenBy: 'everyone',
     title: 'Net Bushels',
-    headings: `net bushels, bushels, bushels net, dry bushels, paid bushels, bushels paid, bushels delivered,
-      total bushels, scale bushels, gross bushels`,
+    headings: `net bushels, bushels net, pay bushels, paid bushels, bushels paid, settled bushels, dry bushels,
+      adjusted bushels, bushels, bushels delivered, total bushels, scale bushels, gross bushels, wet bushels`,
     vague: { headings: NET, range: [0, BUSHELS_OR_POUNDS] },
   },
   scaleBushels: {

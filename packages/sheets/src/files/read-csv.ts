@@ -3,7 +3,7 @@ import { analyse } from 'chardet';
 import { detectDelimiter } from 'hucre/csv';
 import Papa from 'papaparse';
 import { unguarded } from './formula-guard';
-import { checkByteCount, rowGatherer, type Sheet, SheetError } from './sheet';
+import { checkByteCount, INVISIBLE, rowGatherer, type Sheet, SheetError } from './sheet';
 
 const SAMPLE_BYTES = 4096;
 const SAMPLE_LINES = 50;
@@ -25,12 +25,23 @@ function belowTitles(text: string): string {
   return lines.slice(lines.findIndex(({ length }) => length >= long / 2)).join('\n');
 }
 
+function isText(text: string): boolean {
+  const start = text.slice(0, SAMPLE_BYTES);
+  return !/^\s*(%PDF|<)/.test(start) && (start.match(INVISIBLE)?.length ?? 0) <= 2 + start.length / 20;
+}
+
+/** The parser takes a quote for text unless it comes straight after the separator, and some programs put a space between. */
+function withoutPadding(text: string, separator: string, [headings = '']: string[]): string {
+  const [, ...cells] = headings.split(separator);
+  const isPadded = cells.length > 0 && cells.every((cell) => cell.startsWith(' '));
+  return isPadded ? text.replaceAll(`${separator} "`, `${separator}"`) : text;
+}
+
 /** Reads CSV, or rows pasted from a spreadsheet. */
 export async function readText(given: string): Promise<Sheet> {
   checkByteCount(given.length);
-  // eslint-disable-next-line no-control-regex -- old programs end a file with Ctrl-Z
-  const text = given.replace(/\r\n?/g, '\n').replace(/\x1a\n?$/, '');
-  if (text.includes('\0') || /^\s*(%PDF|<)/.test(text)) {
+  const text = given.replace(/\r\n?/g, '\n');
+  if (!isText(text)) {
     throw new SheetError(
       'This is not a CSV or Excel file. Open it in your spreadsheet and save it as .xlsx or .csv.',
     );
@@ -40,8 +51,11 @@ export async function readText(given: string): Promise<Sheet> {
   let [number, chunksSinceRow] = [0, 0];
 
   function take({ data, errors }: Papa.ParseResult<string[]>): void {
-    // The parser would carry on, with every later row swallowed into one cell.
-    const unclosed = errors.find(({ type, row = 0 }) => type === 'Quotes' && row < data.length);
+    // The parser would carry on, with later rows swallowed into one cell. A stray quote within a line does no such harm.
+    const unclosed = errors.find(
+      ({ type, code, row = 0 }) =>
+        type === 'Quotes' && data[row]?.some((cell) => code === 'MissingQuotes' || cell.includes('\n')),
+    );
     if (unclosed) {
       const row = number + (unclosed.row ?? 0) + 1;
       throw new SheetError(
@@ -62,10 +76,12 @@ export async function readText(given: string): Promise<Sheet> {
       );
   }
 
+  const body = belowTitles(text);
+  // Excel's own way to declare it is a first line of `sep=;`.
+  const delimiter = /^"?sep=([,;|\t])/i.exec(text)?.[1] ?? detectDelimiter(body);
   await new Promise<void>((resolve, reject) => {
-    Papa.parse<string[]>(text, {
-      // Excel's own way to declare it is a first line of `sep=;`.
-      delimiter: /^"?sep=([,;|\t])/i.exec(text)?.[1] ?? detectDelimiter(belowTitles(text)),
+    Papa.parse<string[]>(withoutPadding(text, delimiter, body.split('\n', 1)), {
+      delimiter,
       newline: '\n',
       chunkSize: CHUNK_CHARACTERS,
       chunk(results: Papa.ParseResult<string[]>, parser: Papa.Parser) {

@@ -3,6 +3,8 @@
  * to. The workbook libraries build a tree of the shared text, which can take a hundred times its size.
  */
 import { pauses } from '../pause';
+import { type MergedDown, noteMerged } from './merged-cells';
+import { readOpenDocument } from './read-ods';
 import { readXml, unescaped, type XmlListener } from './read-xml';
 import { checkByteCount, rowGatherer, type Sheet, SHEET_LIMITS, SheetError, tooLarge } from './sheet';
 import { type Book, sharedTextListener, stylesListener, tabListener } from './xlsx-cells';
@@ -10,6 +12,10 @@ import { zipParts } from './zip-parts';
 
 const DAMAGED =
   'This workbook is damaged, or is not an Excel file. Open it and save it again as .xlsx or .csv.';
+
+const NO_WORKBOOK =
+  'This is a ZIP, or a file of another program such as Numbers. Unpack it, or save it as .xlsx or .csv.';
+const WHOLE_FARM = 'This ZIP holds a whole farm. An Owner can bring it into a new farm, as “Everything”.';
 
 type ReadPart = (path: string, listener: XmlListener) => Promise<void>;
 
@@ -27,7 +33,7 @@ async function relationsOf(path: string, read: ReadPart): Promise<Relation[]> {
     open(_, attributes) {
       const { Id: id, Type: type, Target: target } = attributes();
       if (!target) return;
-      const written = unescaped(target).replace(/^\.\//, '');
+      const written = unescaped(target).replaceAll('\\', '/').replace(/^\.\//, '');
       const path = written.startsWith('/') ? written.slice(1) : folder + written;
       relations.push({ id, type: type?.split('/').at(-1), path });
     },
@@ -63,7 +69,9 @@ async function readBook(read: ReadPart): Promise<Book & { tabs: { name: string; 
 }
 
 async function readTabs(bytes: Uint8Array): Promise<Sheet[]> {
-  const [partAt, addRow, pause] = [await zipParts(bytes), rowGatherer(), pauses()];
+  const [{ at: partAt, has }, addRow, pause] = [await zipParts(bytes), rowGatherer(), pauses()];
+  if (has('content.xml')) return readOpenDocument(partAt('content.xml'));
+  if (!has('_rels/.rels')) throw new SheetError(has('records/tickets.jsonl') ? WHOLE_FARM : NO_WORKBOOK);
   let textBytes = 0;
   const countText = (more: number): void =>
     checkByteCount((textBytes += more), SHEET_LIMITS.unpackedTextBytes, ' of text when unpacked');
@@ -78,8 +86,10 @@ async function readTabs(bytes: Uint8Array): Promise<Sheet[]> {
   const sheets: Sheet[] = [];
   for (const { name, path } of book.tabs) {
     const sheet: Sheet = { name, rows: [] };
-    const listener = tabListener(book, (number, cells) => addRow(sheet, number, cells), countText);
+    const merged: MergedDown[] = [];
+    const listener = tabListener(book, (number, cells) => addRow(sheet, number, cells), countText, merged);
     await readXml(partAt(path), listener, pause);
+    noteMerged(sheet, merged);
     sheets.push(sheet);
   }
   return sheets;

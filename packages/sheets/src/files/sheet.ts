@@ -10,6 +10,8 @@ export interface SheetRow {
   cells: Cell[];
   /** How many cells the file gave it, blank ones too. */
   width: number;
+  /** By column: the value of a cell above that is merged down into this row. */
+  fromAbove?: Record<number, Cell>;
 }
 
 /** A CSV file, or one tab of a workbook, without its blank rows. */
@@ -28,6 +30,8 @@ export const SHEET_LIMITS = {
   cells: 5_000_000,
   tabs: 30,
   fileBytes: 64 * MEGABYTE,
+  /** A web page is read in one stretch. */
+  webPageBytes: 2 * MEGABYTE,
   unpackedBytes: 200 * MEGABYTE,
   /** What is kept of a workbook beside its numbers: text, styles and its list of parts. */
   unpackedTextBytes: 32 * MEGABYTE,
@@ -36,6 +40,9 @@ export const SHEET_LIMITS = {
 /** Titles, headings and totals do not count against the limit on rows. */
 const SPARE_ROWS = 1000;
 const MOST_SHARED = 20_000;
+/** Scanners and old programs leave them in text, where nobody can see them. */
+// eslint-disable-next-line no-control-regex -- finding them is its job
+export const INVISIBLE = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f\u200b\u200e\u200f\ufeff]/g;
 
 /** The whole file is refused. The message is fit to show. */
 export class SheetError extends Error {
@@ -83,16 +90,17 @@ export function rowGatherer(): AddRow {
     const same = known.get(cell);
     if (same !== undefined) return same;
     if (known.size === MOST_SHARED) known.clear();
-    known.set(cell, cell);
-    return cell;
+    const visible = cell.search(INVISIBLE) < 0 ? cell : cell.replace(INVISIBLE, '').trim();
+    known.set(cell, visible);
+    return visible;
   }
   return (sheet, number, cells) => {
     const width = cells.length;
     cellCount += width;
     if (cellCount > SHEET_LIMITS.cells) throw tooLarge(`${formatNumber(SHEET_LIMITS.cells)} cells`);
-    while (cells.at(-1) === '') cells.pop();
-    checkColumnCount(cells.length);
-    if (cells.length > 0)
-      checkRowCount(sheet.rows.push({ number, cells: cells.map(shared), width }), SPARE_ROWS);
+    const kept = cells.map(shared);
+    while (kept.at(-1) === '') kept.pop();
+    checkColumnCount(kept.length);
+    if (kept.length > 0) checkRowCount(sheet.rows.push({ number, cells: kept, width }), SPARE_ROWS);
   };
 }

@@ -1,6 +1,7 @@
 /** Listeners for the parts of a workbook that hold its cells: styles, shared text and tabs. */
 import { DECIMALS, exact } from '@grain/ledger';
 import { dayOfSerial } from './excel-days';
+import type { MergedDown } from './merged-cells';
 import { type Attributes, unescaped, type XmlListener } from './read-xml';
 import { type Cell, checkColumnCount } from './sheet';
 
@@ -70,6 +71,10 @@ export function sharedTextListener({ sharedText }: Book): XmlListener {
   return textListener('si', (text) => sharedText.push(plainText(text)));
 }
 
+export function percentCell(fraction: number): string {
+  return `${exact.fromUnits(exact.toUnits(fraction * 100, DECIMALS.percent), DECIMALS.percent)}%`;
+}
+
 function cellOf(stored: string, { t: type = 'n', s: style = '0' }: Attributes, book: Book): Cell {
   if (type === 's') {
     const text = book.sharedText[Number(stored)];
@@ -83,9 +88,7 @@ function cellOf(stored: string, { t: type = 'n', s: style = '0' }: Attributes, b
   const shows = book.shows[Number(style)];
   if (shows === 'day')
     return dayOfSerial(figure + (book.countsFrom1904 ? DAYS_FROM_1900_TO_1904 : 0)) ?? '#NUM!';
-  return shows === 'percent'
-    ? `${exact.fromUnits(exact.toUnits(figure * 100, DECIMALS.percent), DECIMALS.percent)}%`
-    : figure;
+  return shows === 'percent' ? percentCell(figure) : figure;
 }
 
 /** "C7" is in column 3. */
@@ -100,6 +103,7 @@ export function tabListener(
   book: Book,
   addRow: (number: number, cells: Cell[]) => void,
   countText: (length: number) => void,
+  merged: MergedDown[],
 ): XmlListener {
   let [row, column] = [0, 0];
   let cells: Cell[] = [];
@@ -120,6 +124,11 @@ export function tabListener(
         column = columnOf(cell.r ?? '') || column + 1;
       } else if (name === 'row') {
         [row, column, cells] = [Number(attributes().r) || row + 1, 0, []];
+      } else if (name === 'mergeCell') {
+        const { ref = '' } = attributes();
+        const [firstRow = 0, lastRow = 0] = ref.match(/\d+/g)?.map(Number) ?? [];
+        countText(ref.length);
+        if (lastRow > firstRow) merged.push({ column: columnOf(ref) - 1, firstRow, lastRow });
       } else text.open(name, attributes);
     },
     text: text.text,

@@ -18,17 +18,30 @@ export interface ZipPart {
   unpack(take: (piece: Uint8Array) => Promise<void>): Promise<unknown>;
 }
 
-/** Finds a ZIP's file by its name, in any case. Rejects if the ZIP is cut short. */
-export async function zipParts(zip: Uint8Array): Promise<(name: string) => ZipPart> {
+export interface ZipParts {
+  has(name: string): boolean;
+  at(name: string): ZipPart;
+}
+
+/** Some Windows programs write backslashes. */
+function plainName(name: string): string {
+  return name.toLowerCase().replaceAll('\\', '/');
+}
+
+/** Finds a ZIP's files by their names, in any case. Rejects if the ZIP is cut short. */
+export async function zipParts(zip: Uint8Array): Promise<ZipParts> {
   const files = new Map<string, FileEntry>();
   let count = 0;
   for await (const entry of new ZipReader(new Uint8ArrayReader(zip), OPTIONS).getEntriesGenerator()) {
     if (++count > MOST_PARTS) throw new Error('The ZIP has too many files');
-    if (!entry.directory) files.set(entry.filename.toLowerCase(), entry);
+    if (!entry.directory) files.set(plainName(entry.filename), entry);
   }
-  return (name) => {
-    const file = files.get(name.toLowerCase());
-    if (!file) throw new Error(`The ZIP has no ${name}`);
-    return { size: file.uncompressedSize, unpack: (write) => file.getData(new WritableStream({ write })) };
+  return {
+    has: (name) => files.has(plainName(name)),
+    at(name) {
+      const file = files.get(plainName(name));
+      if (!file) throw new Error(`The ZIP has no ${name}`);
+      return { size: file.uncompressedSize, unpack: (write) => file.getData(new WritableStream({ write })) };
+    },
   };
 }

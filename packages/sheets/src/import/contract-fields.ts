@@ -71,6 +71,21 @@ export const CONTRACT_FIELDS = {
       'until',
     ],
   },
+  period: {
+    label: 'Delivery period',
+    kind: 'period',
+    names: [
+      'delivery period',
+      'delivery window',
+      'delivery month',
+      'delivery dates',
+      'shipment period',
+      'ship period',
+      'period',
+      'window',
+      'delivery',
+    ],
+  },
   pricePerBu: {
     label: 'Price',
     kind: 'price',

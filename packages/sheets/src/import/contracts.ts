@@ -168,7 +168,12 @@ export const contractImport: ImportKind<typeof CONTRACT_FIELDS> = {
   table: 'contracts',
   permission: 'finance',
   fields: CONTRACT_FIELDS,
-  needs: [['contractNo'], ['bushels'], ['startDate'], ['endDate']],
+  needs: [['contractNo'], ['bushels'], ['startDate', 'period'], ['endDate', 'period']],
+  complete(values) {
+    const [first = null, last = null] = values.period?.split('/') ?? [];
+    values.startDate ??= first;
+    values.endDate ??= last;
+  },
   facts: ({ buyer, contractNo, startDate, bushels }) => [
     nameKeyOf(buyer ?? ''),
     plainNumber(contractNo ?? ''),

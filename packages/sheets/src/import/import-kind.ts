@@ -1,5 +1,6 @@
 import type { FarmReader, Permission, Refusal } from '@grain/ledger';
-import type { Fields, Values } from '../reading/field';
+import type { Fields, Matches, Values } from '../reading/field';
+import type { Table } from '../reading/find-table';
 import type { CellProblem, ReadRow } from '../reading/read-rows';
 import type { DryRun } from './dry-run';
 import type { Found, Lists } from './lists';
@@ -38,6 +39,10 @@ export interface ImportKind<F extends Fields = Fields> {
   fields: F;
   /** The file needs a column from each of these groups. */
   needs: readonly (readonly (keyof F & string)[])[];
+  /** Puts right, by the figures, the matches that the headings gave. */
+  judge?(table: Table): Matches;
+  /** Fills in the values that follow from a row's others. */
+  complete?(values: Values<F>): void;
   /** What makes two rows the same record. */
   facts(values: Values<F>): (string | number | null)[];
   begin(work: ImportWork): Promise<(row: ReadRow<F>, id: string) => Promise<RowResult>>;

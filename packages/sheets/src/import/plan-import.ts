@@ -10,10 +10,11 @@ import {
   plainNumber,
   type UncheckedCommand,
 } from '@grain/ledger';
+import type { Sheet } from '../files/sheet';
 import { pauses } from '../pause';
 import { listed, requireColumns, tableNotes } from '../reading/check-columns';
 import { type Fields, quoted } from '../reading/field';
-import type { Table } from '../reading/find-table';
+import { findTable, type Table } from '../reading/find-table';
 import { type CellProblem, type ReadRow, rowReader, type Spelling } from '../reading/read-rows';
 import { binImport } from './bins';
 import { contractImport } from './contracts';
@@ -29,6 +30,10 @@ export const IMPORTS = {
   bins: binImport,
 } as unknown as Record<ImportKind['table'], ImportKind>;
 export type ImportName = keyof typeof IMPORTS;
+
+export function findImportTable(sheets: Sheet[], name: ImportName, tab?: string): Table {
+  return findTable(sheets, IMPORTS[name].fields, tab, IMPORTS[name].judge);
+}
 
 const SAMPLE_ROWS = 8;
 const MOST_NOTES = 30;
@@ -116,10 +121,18 @@ export async function planImport(
   requireColumns(table, kind.needs);
   const { records, summaries } = reader;
 
-  function read(at: number): ReadRow<Fields> {
-    const row = reader.read(records[at] as (typeof records)[number]);
+  function read(at: number, lbsPerBu?: number): ReadRow<Fields> {
+    const row = reader.read(records[at] as (typeof records)[number], lbsPerBu);
     for (const field of ['buyer', 'crop'] as const) row.values[field] ??= options[field] || null;
+    kind.complete?.(row.values);
     return row;
+  }
+
+  async function readWithCrop(at: number): Promise<ReadRow<Fields>> {
+    const row = read(at);
+    if (!row.needsCrop) return row;
+    const { id } = await work.lists.crop(row.values.crop as string | null, null, false);
+    return read(at, (await findCrop(dryRun.farm, id ?? ''))?.standardLbsPerBu);
   }
 
   const { ids, repeatedNumbers } = await survey(kind, records.length, (at) => read(at).values, pause);
@@ -155,9 +168,9 @@ export async function planImport(
   }
 
   for (let first = 0; first < ids.length; first += MAX_COMMANDS_PER_VERSION) {
-    const batch = ids
-      .slice(first, first + MAX_COMMANDS_PER_VERSION)
-      .map((id, at) => ({ id, row: read(first + at) }));
+    const batch: { id: string; row: ReadRow<Fields> }[] = [];
+    for (const [at, id] of ids.slice(first, first + MAX_COMMANDS_PER_VERSION).entries())
+      batch.push({ id, row: await readWithCrop(first + at) });
     if (name === 'tickets')
       await options.expect?.(
         batch.map(({ id, row }) => ({ name: 'ticket.save', input: { id, changes: row.values } })),
@@ -177,6 +190,7 @@ export async function planImport(
 
   const leftOut = `${countOf(summaries.length, 'row')} of totals or remarks left out: row ${listed(summaries.map((row) => String(row.number)))}.`;
   plan.notes = [
+    ...reader.conversions,
     ...tableNotes(table),
     ...(summaries.length > 0 ? [leftOut] : []),
     ...listNotes(dryRun.newItems, work.lists),

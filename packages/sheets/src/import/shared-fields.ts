@@ -1,5 +1,5 @@
 import { type ShownField, TICKET_FIELDS } from '@grain/ledger';
-import type { Field } from '../reading/field';
+import type { Field, Fields } from '../reading/field';
 
 /** How a cell is read for each kind of field that may have headings. */
 const READ_AS = {
@@ -41,28 +41,77 @@ export const BUYER = {
     'sold to',
     'purchaser',
     'company',
+    'company name',
   ],
+  groupNames: ['buyer', 'elevator', 'sold to'],
+  isName: true,
 } as const satisfies Field;
 
 export const CROP = {
   label: 'Crop',
   kind: 'text',
-  names: ['crop', 'commodity', 'grain', 'crop type', 'crop name', 'grain type', 'product', 'comm'],
+  names: [
+    'crop',
+    'commodity',
+    'grain',
+    'crop type',
+    'crop name',
+    'grain type',
+    'product',
+    'comm',
+    'commodity description',
+    'commodity name',
+    'commodity code',
+    'product description',
+    'product name',
+    'kind of grain',
+  ],
+  groupNames: ['crop', 'commodity', 'grain', 'product'],
 } as const satisfies Field;
 
 export const CONTRACT_NO = {
   label: 'Contract number',
   kind: 'code',
   names: ['contract number', 'contract no', 'contract', 'contract id'],
+  groupNames: ['contract', 'contract no'],
 } as const satisfies Field;
 
 export const CROP_YEAR = {
   label: 'Crop year',
   kind: 'text',
   names: ['crop year', 'harvest year', 'crop yr'],
+  groupNames: ['crop year'],
 } as const satisfies Field;
 export const STATUS = { label: 'Status', kind: 'text', names: ['status'] } as const satisfies Field;
 export const NOTE = columnFor(TICKET_FIELDS.note);
+
+export const FIELD = {
+  label: 'Field',
+  kind: 'text',
+  names: ['field', 'field name', 'from field'],
+  groupNames: ['field'],
+} as const satisfies Field;
+
+/** These two give the bushels that are paid on, in a file that has no column of them. */
+export const SHRINK_COLUMNS = {
+  paidLbs: {
+    label: 'Weight after shrink',
+    kind: 'pounds',
+    names: [
+      'dry weight',
+      'net dry weight',
+      'pay weight',
+      'paid weight',
+      'adjusted weight',
+      'adj weight',
+      'clean weight',
+      'shrunk weight',
+      'dry lbs',
+      'dry kg',
+    ],
+  },
+  shrinkBu: { label: 'Bushels of shrink', kind: 'bushels', names: ['shrink bushels', 'bushels shrink'] },
+} as const satisfies Fields;
 
 export const LBS_PER_BU = {
   label: 'Pounds a bushel',

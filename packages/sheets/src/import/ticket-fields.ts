@@ -7,7 +7,9 @@ import {
   CONTRACT_NO,
   CROP,
   CROP_YEAR,
+  FIELD,
   LBS_PER_BU,
+  SHRINK_COLUMNS,
   RECORD_ID,
   STATUS,
 } from './shared-fields';
@@ -26,6 +28,7 @@ export const TICKET_COLUMNS = {
   buyer: { ...BUYER, names: [...BUYER.names, 'delivered to', 'destination', 'to', 'location', 'through'] },
   crop: CROP,
   ...figures,
+  ...SHRINK_COLUMNS,
   contractNo: CONTRACT_NO,
   unitPrice: {
     label: 'Spot price',
@@ -33,7 +36,7 @@ export const TICKET_COLUMNS = {
     names: ['spot price', 'unit price', 'price', 'cash price', 'net price'],
   },
   bin: { label: 'From bin', kind: 'text', names: ['bin', 'source bin', 'from bin', 'bin no', 'bin name'] },
-  field: { label: 'Field', kind: 'text', names: ['field', 'field name', 'from field'] },
+  field: FIELD,
   source: { label: 'From (a bin or field)', kind: 'text', names: ['from', 'source', 'origin', 'came from'] },
   owner: { label: 'In whose name', kind: 'text', names: ['owner', 'grain owner', 'landlord'] },
   cropYear: CROP_YEAR,

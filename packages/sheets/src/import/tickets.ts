@@ -1,5 +1,6 @@
 import {
   type Command,
+  DECIMALS,
   exact,
   findCrop,
   formatNumber,
@@ -21,6 +22,7 @@ import {
   unfound,
 } from './import-kind';
 import { ticketClaimer } from './known-tickets';
+import { judgeLoadColumns } from './load-columns';
 import { isYes } from './shared-fields';
 import { BY_HEADING, TICKET_COLUMNS } from './ticket-fields';
 import { ticketLinks } from './ticket-links';
@@ -43,6 +45,11 @@ function weightsOf({
     tareLbs: grossLbs ? tareLbs : tareLbs || null,
     netLbs: isWeighed && grossLbs > tareLbs ? exact.subtract(grossLbs, tareLbs) : netLbs || null,
   };
+}
+
+function paidBushelsOf({ netBushels, shrinkBu, paidLbs }: TicketValues, lbsPerBu?: number): number | null {
+  if (netBushels) return exact.subtract(netBushels, Math.abs(shrinkBu ?? 0));
+  return paidLbs && lbsPerBu ? exact.divide(paidLbs, lbsPerBu, DECIMALS.bushels) : null;
 }
 
 function statusOf({ status }: TicketValues): 'void' | 'draft' | 'reviewed' {
@@ -140,23 +147,20 @@ async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => 
     if (unknown.length > 0) return skipped(...unknown);
 
     const weights = weightsOf(values);
-    const netBushels = weights.netLbs ? values.netBushels || null : values.netBushels;
+    const lbsPerBu = crop.id ? (await findCrop(dryRun.farm, crop.id))?.standardLbsPerBu : undefined;
+    const netBushels = paidBushelsOf(values, lbsPerBu) || (weights.netLbs ? null : values.netBushels);
     const buyerIds = [buyer.id ?? [], buyer.like?.id ?? []].flat();
     if (await claim({ ticketNo, date, netBushels, netLbs: weights.netLbs, buyerIds }))
       return { outcome: 'there' };
 
     const remarks: CellProblem[] = [];
     if (!isExported && weights.netLbs) {
-      const lbsPerBu = crop.id ? (await findCrop(dryRun.farm, crop.id))?.standardLbsPerBu : undefined;
       if (lbsPerBu && netBushels && netBushels * lbsPerBu > weights.netLbs * SUSPECT_RATIO) {
-        return skipped(
-          row.about(
-            'netBushels',
-            `That is too many for ${formatNumber(weights.netLbs)} lb. Are the weights in kilograms?`,
-          ),
-        );
+        const doubt = `That is too many for ${formatNumber(weights.netLbs)} lb. Are the weights in kilograms?`;
+        return skipped({ ...row.about('netBushels', doubt), settledBy: 'weights' });
       }
-      if (values.netLbs && values.netLbs !== weights.netLbs) {
+      // Weights that were each converted and rounded may differ by a pound.
+      if (values.netLbs && Math.abs(values.netLbs - weights.netLbs) > 1) {
         remarks.push(
           row.about(
             'netLbs',
@@ -202,8 +206,9 @@ export const ticketImport: ImportKind<typeof TICKET_COLUMNS> = {
   fields: TICKET_COLUMNS,
   needs: [
     ['ticketNo', 'date'],
-    ['netBushels', 'netLbs', 'grossLbs'],
+    ['netBushels', 'netLbs', 'grossLbs', 'paidLbs'],
   ],
+  judge: judgeLoadColumns,
   facts: (values) => [
     nameKeyOf(values.buyer ?? ''),
     plainNumber(values.ticketNo ?? ''),

@@ -6,11 +6,8 @@ import type { FigureKind, Reading } from './field';
 export const DECIMAL_MARKS = ['point', 'comma'] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
 
-export const NOT_POUNDS = 'is not in pounds or bushels. Convert the weights, then try again';
-
 const LONGEST_FIGURE = 40;
 const LARGEST_FIGURE = 1e12;
-const OTHER_UNIT = /\d(kgs?|kilos?|kilograms?|m?t|tonnes?|tons?|cwt)\.?$/i;
 const OWN_UNIT: Record<FigureKind, RegExp> = {
   pounds: /(lbs?|pounds?|#)\.?$/i,
   bushels: /(bu|bushels?)\.?$/i,
@@ -69,7 +66,6 @@ function readWritten(cell: string, kind: FigureKind, clues: MarkClues): Reading<
   if (cell.length > LONGEST_FIGURE) return NaN;
   if (PLAIN.test(cell)) return Number(cell);
   const text = bare(cell, kind);
-  if (OTHER_UNIT.test(text)) return { cause: NOT_POUNDS };
   if (SCIENTIFIC.test(text)) return Number(text.replace(',', '.'));
   // Any letters left are another kind's unit, such as pounds in the bushels column.
   if (/[a-z%]/i.test(text))

@@ -1,11 +1,16 @@
 import { type Cell, type Sheet, SheetError, type SheetRow } from '../files/sheet';
 import type { Fields, Matches } from './field';
-import { isOtherUnit, wordsOf } from './headings';
 import { matchColumns } from './match-columns';
+import { columnNamer } from './name-columns';
+import { samplesOf } from './samples';
+import { unitInCell } from './units';
 
 /** How far down a header may stand, under titles and addresses. */
 const HEADER_WITHIN = 40;
-const SAMPLE_ROWS = 200;
+/** Titles are short, so the header also stands within this many cells that hold something. */
+const HEADER_WITHIN_CELLS = 600;
+/** A row that names this many fields is the header, and no later one need be tried. */
+const SURELY_HEADER = 6;
 
 /** The rows of a sheet under their headings. `matches` is a guess, which a person may correct. */
 export interface Table<F extends Fields = Fields> {
@@ -25,10 +30,13 @@ function countOf(matches: Matches): number {
   return Object.keys(matches).length;
 }
 
-function isUnit(cell: Cell): boolean {
+/** Headings may be numbered, as in "Grade" over "1" and "2". A record has longer figures, or more. */
+function mayBeHeadings(cells: Cell[]): boolean {
+  const numbered = cells.map(String).filter((cell) => /\d/.test(cell));
   return (
-    typeof cell === 'string' &&
-    wordsOf(cell).every((word) => /^(lbs|bushels)$/.test(word) || isOtherUnit(word, [word, '']))
+    cells.length > 1 &&
+    numbered.length <= cells.length / 4 &&
+    numbered.every((cell) => /^\D{0,12}\d$/.test(cell))
   );
 }
 
@@ -38,19 +46,28 @@ function joined(upper: Cell[], lower: Cell[]): string[] {
   return Array.from({ length: width }, (_, at) => `${upper[at] ?? ''} ${lower[at] ?? ''}`.trim());
 }
 
-function tableIn<F extends Fields>({ name, rows }: Sheet, fields: F): Table<F> | undefined {
+/** By its headings alone. */
+function tableIn<F extends Fields>(
+  { name, rows }: Sheet,
+  fields: F,
+  namer: ReturnType<typeof columnNamer>,
+): Table<F> | undefined {
   let best: { at: number; depth: number; headings: string[]; matches: Matches<F>; score: number } | undefined;
+  let cellsAbove = 0;
   for (const [at, { cells }] of rows.slice(0, HEADER_WITHIN).entries()) {
+    if (best && best.score >= SURELY_HEADER && at > best.at + best.depth) break;
+    if (cellsAbove > HEADER_WITHIN_CELLS) break;
+    cellsAbove += cells.filter((cell) => cell !== '').length;
     const below = rows[at + 1]?.cells ?? [];
     const readings = [cells.map(String)];
-    const mayGoOn = cells.length > 1 && below.length > 1 && !below.some((cell) => /\d/.test(String(cell)));
-    if (mayGoOn) readings.push(joined(cells, below));
+    const mayBeHeader = [cells, below].some((row) => row.some((cell) => namer(cell).length > 0));
+    if (mayBeHeader && cells.length > 1 && mayBeHeadings(below)) readings.push(joined(cells, below));
     for (const [more, headings] of readings.entries()) {
       const depth = more + 1;
-      const matches = matchColumns(fields, headings, rows.slice(at + depth, at + depth + SAMPLE_ROWS));
+      const matches = matchColumns(fields, headings, namer);
       // With no heading known, the first row that is wider than a title is the best guess to offer.
       const tieBreak = more
-        ? below.every(isUnit)
+        ? below.every((cell) => cell === '' || unitInCell(cell))
           ? 0.5
           : -0.5
         : countOf(matches) === 0
@@ -80,9 +97,18 @@ function tableIn<F extends Fields>({ name, rows }: Sheet, fields: F): Table<F> |
   };
 }
 
-/** Finds the header, on the named tab or else on the one whose headings fit the fields best. */
-export function findTable<F extends Fields>(sheets: Sheet[], fields: F, tab?: string): Table<F> {
-  const tables = sheets.flatMap((sheet) => tableIn(sheet, fields) ?? []);
+/**
+ * Finds the header, on the named tab or else on the one whose headings fit the fields best. The cells under the
+ * headings then have their say, and so has `judge`, which knows how a kind of record's figures hang together.
+ */
+export function findTable<F extends Fields>(
+  sheets: Sheet[],
+  fields: F,
+  tab?: string,
+  judge: (table: Table<F>) => Matches<F> = ({ matches }) => matches,
+): Table<F> {
+  const namer = columnNamer(fields);
+  const tables = sheets.flatMap((sheet) => tableIn(sheet, fields, namer) ?? []);
   if (tables.length === 0) throw new SheetError('This file is empty.');
   const fit = (table: Table<F>): number => (table.rows.length > 0 ? countOf(table.matches) : 0);
   const chosen =
@@ -94,7 +120,12 @@ export function findTable<F extends Fields>(sheets: Sheet[], fields: F, tab?: st
       `There is no tab “${tab}”. The tabs are: ${tables.map((table) => table.tab).join(', ')}.`,
     );
   const similar = tables.filter((table) => table !== chosen && fit(table) >= Math.max(2, fit(chosen) - 1));
-  return { ...chosen, similarTabs: similar.map((table) => table.tab) };
+  const matches = matchColumns(fields, chosen.headings, namer, samplesOf(chosen.rows));
+  return {
+    ...chosen,
+    matches: judge({ ...chosen, matches }),
+    similarTabs: similar.map((table) => table.tab),
+  };
 }
 
 /** The table with a field given to another column, or to none. A column holds one field, so its old one lets go. */

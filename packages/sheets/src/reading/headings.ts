@@ -12,13 +12,15 @@ const SPELLINGS: Record<string, string> = {
   gross: 'grs',
   ticket: 'tkt tckt tickets',
   contract: 'cont contr ctr',
+  material: 'matrl matl mat mate',
+  description: 'desc descr',
   note: 'notes',
   comment: 'comments',
   deduction: 'deductions',
   discount: 'discounts disc',
   fee: 'fees',
   // These never tell one column from another.
-  '': 'pct percent percentage per of the usd',
+  '': 'pct percent percentage per of the usd cad',
 };
 
 const WORD_FOR = new Map(
@@ -27,13 +29,13 @@ const WORD_FOR = new Map(
   ),
 );
 
-const METRIC = /^(kgs?|kilos?|kilograms?|tonnes?|tons?|metric|cwt)$/;
 const LONGEST_HEADING = 80;
 
 function plainWords(heading: Cell): string[] {
   const spaced = String(heading)
     .slice(0, LONGEST_HEADING)
     .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replace(/(\bper |\/ ?)net /i, '$1')
     .replaceAll('#', ' no ');
   return spaced.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
 }
@@ -45,12 +47,12 @@ export function wordsOf(heading: Cell): string[] {
     .filter(Boolean);
 }
 
-/** A unit of weight other than the pound. By itself, "MT" heads one buyer's moisture column. */
-export function isOtherUnit(word: string, words: string[]): boolean {
-  return METRIC.test(word) || ((word === 'mt' || word === 't') && words.length > 1);
+export function namesMoney(heading: Cell): boolean {
+  return /[$¢]|(\b|_)(usd|cad|dollars?|cents)\b/i.test(String(heading).slice(0, LONGEST_HEADING));
 }
 
-export function namesOtherUnit(heading: Cell): boolean {
-  const words = wordsOf(heading);
-  return words.some((word) => isOtherUnit(word, words));
+/** "$/Bu" and "Lbs per bushel" are about a bushel, and are no count of them. */
+export function namesRate(heading: Cell): boolean {
+  const rate = /(\/|(\b|_)per[ _]?) ?(net )?(bu|bushels?|m?t|tonnes?|tons?|cwt|acres?|ac)\b/i;
+  return rate.test(String(heading).slice(0, LONGEST_HEADING));
 }

@@ -112,7 +112,12 @@ test.each([
     'headings that only look right',
     tickets.fields,
     'Elevator Ticket No.,Payment Date,Shrink Bu,Customer,Net Wt. (lb),Avg Moisture %',
-    { ticketNo: 'Elevator Ticket No.', netLbs: 'Net Wt. (lb)', moisturePct: 'Avg Moisture %' },
+    {
+      ticketNo: 'Elevator Ticket No.',
+      shrinkBu: 'Shrink Bu',
+      netLbs: 'Net Wt. (lb)',
+      moisturePct: 'Avg Moisture %',
+    },
   ],
   [
     "a farm's contracts",
@@ -247,23 +252,5 @@ describe('what can be read two ways', () => {
     expect((await resultOf('tickets', file)).tickets).toMatchObject([
       { netBushels: 555.89, moisturePct: 16.2, dockagePct: 0.5 },
     ]);
-  });
-
-  test.each([
-    ['a heading', loads('Date;Gross (kg);Tare (kg)', '5/8/26;36000;12000')],
-    ['a heading in tonnes', loads('Date;Net MT', '5/8/26;24')],
-    ['a row of units', 'Ticket,Date,Gross,Tare\n,,kg,kg\n1,5/8/26,36000,12000'],
-    ['the title', `All weights in kg\n${loads('Date;Gross;Tare', '5/8/26;36000;12000')}`],
-  ])('kilograms in %s refuse the file', async (_, file) => {
-    await expect(resultOf('tickets', file)).rejects.toThrow('not in pounds or bushels');
-  });
-
-  test.each([
-    ['a cell', loads('Date;Gross;Tare', '5/8/26;36000 kg;12000 kg')],
-    ['a unit column', loads('Date;Gross;Tare;UOM', '5/8/26;36000;12000;KG')],
-    ['bushels that do not fit the weights', loads('Date;Gross;Tare;Bushels', '5/8/26;36000;12000;944.84')],
-  ])('kilograms in %s leave the row out', async (_, file) => {
-    const { tickets, problems } = await resultOf('tickets', file);
-    expect([tickets, problems[0]]).toEqual([[], expect.stringMatching(/not in pounds|in kilograms/)]);
   });
 });

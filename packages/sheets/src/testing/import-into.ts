@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { findCrop, findTickets, type Member } from '@grain/ledger';
 import { OWNER, TestFarm } from '@grain/ledger/testing';
-import { findTable, type ImportName, type ImportOptions, IMPORTS, planImport, readFile } from '..';
+import { findImportTable, type ImportName, type ImportOptions, planImport, readFile } from '..';
 
 export type Upload = string | Uint8Array;
 
@@ -15,7 +15,7 @@ export async function preview(
   file: Upload,
   options: Partial<ImportOptions> = {},
 ) {
-  const table = findTable(await readFile(bytesOf(file)), IMPORTS[kind].fields);
+  const table = findImportTable(await readFile(bytesOf(file)), kind);
   return planImport(farm, kind, table, { actor: OWNER, today: '2026-12-01', ...options });
 }
 

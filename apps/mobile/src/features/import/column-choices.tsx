@@ -61,6 +61,15 @@ const SPELLINGS = {
       { value: 'comma', label: '1,250' },
     ],
   },
+  weights: {
+    label: 'The weights are in',
+    options: [
+      { value: 'lb', label: 'Pounds' },
+      { value: 'kg', label: 'Kilograms' },
+      { value: 'tonnes', label: 'Tonnes' },
+      { value: 'tons', label: 'US tons' },
+    ],
+  },
 };
 
 /** Asked only once a file has proved readable in two ways. */
@@ -70,7 +79,7 @@ export function SpellingChoices({
   doubts,
 }: SheetProps & { doubts: { settledBy?: string }[] }): ReactElement {
   const { spelling } = sheet;
-  const asked = (['dates', 'decimals'] as const).filter(
+  const asked = sheet.library.DOUBTS.filter(
     (what) => spelling[what] || doubts.some(({ settledBy }) => settledBy === what),
   );
   return (

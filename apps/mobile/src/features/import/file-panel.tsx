@@ -48,7 +48,7 @@ function Matched({ sheet: { table } }: Pick<SheetProps, 'sheet'>): ReactElement 
 
 /** The chosen file and how its columns were understood, with the means to put that right. */
 export function FilePanel({ onClose, needsMatching, children, ...props }: FilePanelProps): ReactElement {
-  const { name, tabs, table, library } = props.sheet;
+  const { name, tabs, table, tableOn } = props.sheet;
   const [isOpen, setOpen] = useState(false);
   if (needsMatching && !isOpen) setOpen(true);
   const filled = tabs.filter(({ rows }) => rows.length > 0);
@@ -66,7 +66,7 @@ export function FilePanel({ onClose, needsMatching, children, ...props }: FilePa
           label="Tab"
           options={filled.map((tab) => ({ value: tab.name, label: tab.name }))}
           value={table.tab}
-          onChange={(tab) => props.onChange({ table: library.findTable(tabs, table.fields, tab) })}
+          onChange={(tab) => props.onChange({ table: tableOn(tab) })}
         />
       )}
       {children}

@@ -19,7 +19,10 @@ export function ImportScreen(): ReactElement {
   const allowed = (Object.keys(KINDS) as ImportName[]).filter((name) => may(member, KINDS[name].permission));
   const [chosen, setChosen] = useState(useLocalSearchParams<{ kind?: string }>().kind);
   const kind = allowed.find((name) => name === chosen) ?? 'tickets';
-  const file = useSheet(({ IMPORTS }) => IMPORTS[kind].fields);
+  const file = useSheet(
+    ({ IMPORTS }) => IMPORTS[kind].fields,
+    ({ IMPORTS }) => IMPORTS[kind].judge,
+  );
   const { saving, start, stop, reset } = useSaving();
   const isDownloading = useStoreValue(useFarm(), () => records.status.downloading);
 

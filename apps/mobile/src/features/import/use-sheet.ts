@@ -10,6 +10,7 @@ export interface OpenSheet {
   name: string;
   tabs: Sheet[];
   table: Table;
+  tableOn(tab?: string): Table;
   spelling: Spelling;
 }
 
@@ -24,7 +25,10 @@ export interface SheetState {
 }
 
 /** The file that an import or an audit works from. */
-export function useSheet(fieldsOf: (library: Sheets) => Table['fields']): SheetState {
+export function useSheet(
+  fieldsOf: (library: Sheets) => Table['fields'],
+  judgeOf?: (library: Sheets) => Parameters<Sheets['findTable']>[3],
+): SheetState {
   const [state, setState] = useState<Pick<SheetState, 'sheet' | 'reading' | 'problem'>>({ reading: false });
 
   async function open(name: string, read: (library: Sheets) => Promise<Sheet[]>): Promise<void> {
@@ -32,8 +36,9 @@ export function useSheet(fieldsOf: (library: Sheets) => Table['fields']): SheetS
     try {
       const library = await loadSheets();
       const tabs = await read(library);
-      const table = library.findTable(tabs, fieldsOf(library));
-      setState({ reading: false, sheet: { library, name, tabs, table, spelling: {} } });
+      const tableOn = (tab?: string): Table =>
+        library.findTable(tabs, fieldsOf(library), tab, judgeOf?.(library));
+      setState({ reading: false, sheet: { library, name, tabs, table: tableOn(), tableOn, spelling: {} } });
     } catch (error) {
       setState({ reading: false, problem: (error as Error).message });
     }
