@@ -75,7 +75,15 @@ export function isPlainlyDayFirst(text: string): boolean {
   return !dayIn(text) && dayIn(text, null, true) !== undefined;
 }
 
-export function kindOf({ text }: Pick<Word, 'text'>): ValueKind {
+const kinds = new WeakMap<object, ValueKind>();
+
+/** Rows are compared with each other many times, so a word's kind is worked out once. */
+export function kindOf(word: Pick<Word, 'text'>): ValueKind {
+  if (!kinds.has(word)) kinds.set(word, kindOfText(word.text));
+  return kinds.get(word)!;
+}
+
+function kindOfText(text: string): ValueKind {
   const isDay = !/^\d+$/.test(text) && (dayIn(text, '2096-12-31') || isPlainlyDayFirst(text));
   if (isDay) return 'day';
   if (serialIn(text) && !/[.,]\d|[-%]$/.test(text)) return 'serial';

@@ -6,7 +6,7 @@ export const CHARGE =
 export const CREDIT = /premium|prem$|bonus|credit|allowance|plus|refund|incentive|rebate/;
 export const TOTAL = /total|subttl|forward|fwd|average|avg|balance|summary|^\d+(tickets|loads)/;
 
-const NUMBERED = '(?:#|no|nbr|num|number|id)?';
+export const NUMBER = '(?:number|nbr|num|no|id|#)';
 const UNITS = '(?:bushels?|bush|bus?|units?|qty|quantity|tonnes?|mt)';
 const DOLLARS = '(?:amount|amt|value|dollars|pay|due|proceeds)';
 
@@ -15,8 +15,8 @@ export const HEADINGS = {
   ticketNo: [
     new RegExp(`(scale|weigh|your|customer)(ticket|tkt|tckt|slip)|(weigh|scale)(#|no|nbr|num)`),
     new RegExp(`ticket|tkt|tckt|tick|slip`),
-    new RegExp(`^(bol|billoflading|scale|cert(ificate)?)${NUMBERED}$`),
-    new RegExp(`^(load|receipt|rcpt|delivery|ref(erence)?|inbound|doc(ument)?)${NUMBERED}$`),
+    new RegExp(`^(bol|billoflading|scale|cert(ificate)?)${NUMBER}?$`),
+    new RegExp(`^(load|receipt|rcpt|delivery|ref(erence)?|inbound|doc(ument)?)${NUMBER}?$`),
   ],
   contractNo: [/^(?!.*price).*(contract|cont|cntr|ctr|ctrt|agreement|appliedto|^po$|^po#)/],
   date: [/deliv|dlv|ship|unload|recei|recd|ticket|load|datein/, /^(?!.*(paid|pay|check|settle|pric)).*date/],

@@ -3,12 +3,12 @@ import { findBuyer } from '../letterhead';
 import type { ContractPaper, QuantityUnit } from '../paper';
 import type { Row } from '../rows';
 import { figureIn, serialIn } from '../values';
+import { NUMBER } from '../vocabulary';
 import { findCrop } from './crop';
 import { findFuturesMonth, findWindow, firstDayIn } from './periods';
 import { findPrices, typeOf } from './prices';
 import { Terms } from './terms';
 
-const NUMBER = '(?:number|nbr|num|no|id|#)';
 const FIGURE = '\\d[\\d,.]*';
 
 function contractNoIn(text: string): string | undefined {

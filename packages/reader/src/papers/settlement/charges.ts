@@ -6,7 +6,7 @@ import type { Column } from './columns';
 import { isSameFigure, type Roles, usualOf } from './roles';
 
 const MOST_COLUMNS = 7;
-const NOT_DOLLARS = /%|pct|bu(shels?)?$|units?$|lbs|points|pts|days/;
+const NOT_DOLLARS = /%|pct|bu(shels?)?$|units?$|lbs|points|pts|days|^shrink$/;
 const SUM_OF_OTHERS = /total|^deductions?$/;
 const A_UNIT = /rate|per|(disc|dry|drying|chg|charge)(amount)?bu$/;
 
@@ -70,8 +70,10 @@ export function findCharges(columns: Column[], roles: Roles, loads: LoadMoney[])
   const unused = columns.filter(
     (column) => column.kind === 'figure' && !taken.includes(column) && usualOf(column) > 0,
   );
-  const isNamed = ({ heading }: Column): boolean =>
-    (CHARGE.test(heading) || CREDIT.test(heading)) && (A_UNIT.test(heading) || !NOT_DOLLARS.test(heading));
+  const isTakenOff = ({ figures }: Column): boolean => figures.every((figure) => (figure ?? 0) <= 0);
+  const isNamed = (column: Column): boolean =>
+    (CHARGE.test(column.heading) || CREDIT.test(column.heading) || isTakenOff(column)) &&
+    (A_UNIT.test(column.heading) || !NOT_DOLLARS.test(column.heading));
   const named = unused.filter(isNamed);
   const parts = named.filter(({ heading }) => !SUM_OF_OTHERS.test(heading));
   const byHeading = (parts.length > 0 ? parts : named).map((column) =>

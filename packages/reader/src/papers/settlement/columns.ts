@@ -4,7 +4,7 @@ import type { Row } from '../rows';
 import { figureIn, kindOf, type ValueKind } from '../values';
 import { CHARGE, CREDIT, HEADING_WORD } from '../vocabulary';
 import { commonest, compact, joined, middleOf, overlap, phrasesOf, textOf, type Word } from '../words';
-import { isHeadingRow, type LoadRecord, valuesIn } from './records';
+import { isCharge, isHeadingRow, type LoadRecord, valuesIn } from './records';
 
 export interface Column {
   /** As it is printed. */
@@ -47,14 +47,16 @@ function labelledValues(line: Row): [string, Word][] {
   return parts.flatMap(({ label, values }): [string, Word][] => {
     const text = textOf(label);
     const dollars = values.filter((word) => figureIn(word.text)?.decimals === 2).at(-1);
-    const value = CHARGE.test(compact(text)) || CREDIT.test(compact(text)) ? dollars : values[0];
+    const isDollars =
+      CHARGE.test(compact(text)) || CREDIT.test(compact(text)) || (parts.length === 1 && isCharge(line));
+    const value = isDollars ? dollars : values[0];
     return value ? [[text, value]] : [];
   });
 }
 
 function isLabelled(line: Row): boolean {
   const first = line.findIndex((word) => kindOf(word) !== 'text');
-  return line.slice(0, first).some(isLabel) || line.some(({ text }) => CHARGE.test(compact(text)));
+  return line.slice(0, first).some(isLabel) || isCharge(line);
 }
 
 function stackedByLabel(lines: Row[][]): Stack[] {
@@ -195,13 +197,29 @@ function columnOf({ label, cells: sparse }: Stack, count: number): Column {
   };
 }
 
+/** A location's letters stand one space before a number, as in "BI 110366", with no heading of their own. */
+function withPrefixes(line: Row, headings: Word[]): Row {
+  const isPrefix = (word: Word | undefined, next: Word | undefined): boolean =>
+    !!word &&
+    !!next &&
+    /^(?!TKT|NO|BOL|REF|CTR)[A-Z]{2,3}$/.test(word.text) &&
+    kindOf(next) === 'serial' &&
+    next.left - word.right < 0.7 * word.height &&
+    !headings.some((heading) => overlap(heading, word) > 0 && overlap(heading, next) <= 0);
+  return line.flatMap((word, at) => {
+    if (isPrefix(word, line[at + 1])) return [];
+    return isPrefix(line[at - 1], word) ? joined([line[at - 1]!, word]) : word;
+  });
+}
+
 export function findColumns(rows: readonly Row[], records: LoadRecord[]): Column[] {
   const labelled = records.map(({ lines }) => lines.slice(1).filter(isLabelled));
   const plain = records.map(({ lines }, load) => lines.filter((line) => !labelled[load]!.includes(line)));
   const depth = commonest(plain.map(({ length }) => length))!;
   const headingRows = headingRowsAbove(rows, records[0]!.first);
   const stacks = Array.from({ length: depth }, (_, line) => {
-    const lines = plain.map((own) => own[line]);
+    const headings = headingRows.flatMap(phrasesOf).map((phrase) => joined(phrase));
+    const lines = plain.map((own) => own[line] && withPrefixes(own[line], headings));
     const found = stackedByOrder(lines) ?? stackedByPlace(lines);
     // Loads of several lines have a row of headings for each.
     const own = depth > 1 && headingRows.length >= depth ? [headingRows.at(line - depth)!] : headingRows;

@@ -98,6 +98,44 @@ Contract 4410 @ 4.5000
 Contract 4415 @ 4.6225
 7015       2026-12-13    14.2     901.25
 Total                           2,734.05`,
+  'loads listed as delivered, and again as priced': `
+Ticket   Date        Net Lbs   Moist   Gross Bu   Net Bu
+7001     12/12/2026  56,000    18.0    1,000.00   958.00
+7002     12/13/2026  50,400    17.0    900.00     874.80
+7015     12/13/2026  51,000    14.0    910.71     901.25
+Total                157,400           2,810.71   2,734.05
+Ticket   Contract   Bushels    Price     Amount
+7001     4410       958.00     4.5000    4,311.00
+7002     4410       874.80     4.5000    3,936.60
+7015     4415       901.25     4.6225    4,166.03
+Total               2,734.05            12,413.63
+Drying                                     267.34
+Net check                               12,146.29`,
+  'a check with two stubs': `
+Ticket   Date    Contract   Bushels    Price     Amount
+7001     12/12   4410       958.00     4.5000    4,311.00
+7002     12/13   4410       874.80     4.5000    3,936.60
+7015     12/13   4415       901.25     4.6225    4,166.03
+Drying                                             267.34
+Check total                                     12,146.29`.repeat(2),
+  'the contract under its loads': `
+Ticket   Date        Net Lbs   Moist   Bushels
+7001     12/12/2026  56,000    18.0    958.00
+7002     12/13/2026  50,400    17.0    874.80
+   Contract 4410   1,832.80 bu @ 4.5000   8,247.60
+7015     12/13/2026  51,000    14.0    901.25
+   Contract 4415     901.25 bu @ 4.6225   4,166.03
+Drying        267.34
+Net due    12,146.29`,
+  'loads grouped by day, and totals under their headings': `
+Ticket   Contract   Net Lbs   Moist   Bushels   Price    Amount
+Delivered 12/12/2026
+7001     4410       56,000    18.0    958.00    4.5000   4,311.00
+Delivered 12/13/2026
+7002     4410       50,400    17.0    874.80    4.5000   3,936.60
+7015     4415       51,000    14.0    901.25    4.6225   4,166.03
+Gross      Drying     Checkoff    Net pay
+12,413.63  240.00     27.34       12,146.29`,
   'text copied from a PDF': `
 Ticket Date Contract Net Lbs Net Bu Price Gross Amt Drying Checkoff Net Amt
 7001 12/12/26 4410 56,000 958.00 4.5000 4,311.00 150.00 9.58 4,151.42
@@ -174,6 +212,31 @@ Drying                                       240.00
 Check amount                                 7824.32`);
   expect(paper.rows.map(({ price }) => price)).toEqual([4.4, 4.4]);
   expect(paper).toMatchObject({ amount: 7824.32, deductions: 240 });
+});
+
+it('keeps the letters of a location before a ticket number', () => {
+  const { rows } = read(`
+Ticket#     Date        Net Units   Price    Amount
+BI 110366   12/12/2026  958.00      4.5000   4,311.00
+BI 110370   12/13/2026  874.80      4.5000   3,936.60`);
+  expect(rows.map(({ ticketNo }) => ticketNo)).toEqual(['BI 110366', 'BI 110370']);
+});
+
+it("does not give the check's own charge to the last load", () => {
+  const block = (number, bushels, amount) => `
+TICKET ${number}
+  Delivered        12/12/2026
+  Net bushels      ${bushels}
+  Price            4.5000
+  Amount           ${amount}`;
+  const paper = read(`${block(7001, '958.00', '4,311.00')}${block(7002, '874.80', '3,936.60')}
+Checkoff           18.33
+Check amount       8,229.27`);
+  expect(paper.rows.map(({ quantity, charges }) => [quantity, charges])).toEqual([
+    [958, []],
+    [874.8, []],
+  ]);
+  expect(paper.charges).toEqual([{ label: 'Checkoff', amount: 18.33 }]);
 });
 
 it('reads a sheet of one load', () => {

@@ -2,7 +2,8 @@
 import { DECIMALS, exact } from '@grain/ledger';
 import { distance } from 'fastest-levenshtein';
 import { asRead, doubted, type Found, MISSING, NOTHING, proved } from '../found';
-import { dayIn, isPlainlyDayFirst, serialIn } from '../values';
+import type { Row } from '../rows';
+import { dayIn, isPlainlyDayFirst, kindOf, serialIn } from '../values';
 import { commonest, type Word } from '../words';
 import type { Column } from './columns';
 import type { Group } from './groups';
@@ -63,8 +64,7 @@ function withNeighbours(column: Found<string>[]): Found<string>[] {
   });
 }
 
-function daysIn(column: Column | undefined, count: number, latest: string | null): Found<string>[] {
-  const cells = Array.from({ length: count }, (_, load) => column?.cells[load]);
+function daysIn(cells: (Word | undefined)[], latest: string | null): Found<string>[] {
   const texts = cells.flatMap((cell) => cell?.text ?? []);
   const lateCount = (isDayFirst: boolean): number =>
     texts.filter((text) => (dayIn(text, latest, isDayFirst) ?? '9') > (latest ?? '3')).length;
@@ -72,7 +72,7 @@ function daysIn(column: Column | undefined, count: number, latest: string | null
     ? lateCount(true) < lateCount(false)
     : lateCount(true) === 0 && lateCount(false) > texts.length / 2;
   const days = cells.map((cell): Found<string> => {
-    if (!cell) return column ? MISSING : NOTHING;
+    if (!cell) return texts.length > 0 ? MISSING : NOTHING;
     const day = dayIn(cell.text, latest, isDayFirst);
     if (!day) return { ...MISSING, word: cell };
     const isLate = latest !== null && day > latest && cell.sure < 1;
@@ -131,10 +131,23 @@ export function worthOf({ quantity, price, value }: Load): number | null {
   return exact.multiply(quantity.value, price.value, DECIMALS.dollars);
 }
 
-export function readLoads(roles: Roles, groups: Group[], settledOn: string | null): Load[] {
+/** A load's day may be printed only in another list of the same loads. */
+function dayBeside(ticketNo: string | null, others: readonly Row[]): Word | undefined {
+  const row = others.find((words) => words.slice(0, 3).some(({ text }) => text === ticketNo));
+  return row?.find((word) => kindOf(word) === 'day');
+}
+
+export function readLoads(
+  roles: Roles,
+  groups: Group[],
+  others: readonly Row[],
+  settledOn: string | null,
+): Load[] {
   const tickets = serialsIn(roles.ticketNo, groups.length);
   const contracts = withNeighbours(serialsIn(roles.contractNo, groups.length));
-  const days = daysIn(roles.date, groups.length, settledOn);
+  const dayCells =
+    roles.date?.cells ?? groups.map(({ day }, at) => day ?? dayBeside(tickets[at]!.value, others));
+  const days = daysIn(dayCells, settledOn);
   const loads: Load[] = [];
   for (const [at, group] of groups.entries()) {
     const price = roles.price ? figureAt(roles.price, at) : group.price;

@@ -1,66 +1,24 @@
 import { exact } from '@grain/ledger';
-import { asRead, doubted, doubtsOf, type Found, MISSING, NOTHING, placeOf, proved, valuesOf } from '../found';
+import { doubted, doubtsOf, type Found, MISSING, NOTHING, placeOf, proved, valuesOf } from '../found';
 import { Labels } from '../labels';
 import { findBuyer } from '../letterhead';
 import type { PaperDoubt, QuantityUnit, SettlementPaper } from '../paper';
 import type { Row } from '../rows';
-import { dayIn, figureIn, kindOf, serialIn } from '../values';
-import { compact, joined, phrasesOf, textOf } from '../words';
+import { figureIn } from '../values';
+import { compact, joined, textOf } from '../words';
 import { findCharges, totalOf } from './charges';
 import { findColumns } from './columns';
 import { footLines, pricedLots, printedGross, readFoot } from './foot';
+import { findPaidOn, findReference } from './check';
 import { findGroups } from './groups';
 import { type Load, readLoads, worthOf } from './loads';
-import { findRecords, isTotal, withoutCopy } from './records';
+import { findRecords, isTotal, type LoadRecord } from './records';
+import { paidList } from './tables';
 import { unfolded } from './unfold';
 import { findRoles, isSameFigure, type Roles, usualOf } from './roles';
 
-const NUMBER = '(?:number|nbr|num|no|id|#)';
-const REFERENCE = [
-  new RegExp(`(?:paidby)?(?:check|cheque|chk|ck)${NUMBER}?`),
-  new RegExp(`(?:grain|purchase)?(?:settlement|settle|stlmt|sett)${NUMBER}?`),
-  new RegExp(
-    `(?:statement|document|doc|voucher|advice|remittance|payment|cashticket|cpt|ach|eft|reference|ref)(?:ref(?:erence)?)?${NUMBER}?`,
-  ),
-  new RegExp(`(?:assembly(?:sheet)?|sheet|invoice)${NUMBER}?|${NUMBER}`),
-];
-const PAID_ON = [
-  /(check|cheque|payment|pay|deposit|settlement|settle|stlmt)date|date(paid|settled|ofpayment|ofcheck)|(paid|settled)(on)?/,
-  /(document|doc|statement|issue|advice|voucher|remittance|effective|value)date|issued|dated|date(issued)?(ymd|mdy)?/,
-  /(run|print(ed)?|sent)(date|on)?/,
-];
 /** No truck carries this many tonnes, and few loads are this few bushels. */
 const MOST_TONNES = 70;
-
-function findPaidOn(labels: Labels, others: Row[]): Found<string> {
-  const firstDayIn = (text: string): string | undefined =>
-    [5, 4, 3, 2, 1].map((count) => dayIn(text.split(' ').slice(0, count).join(' '))).find(Boolean);
-  const labelled = labels.first(PAID_ON, firstDayIn);
-  if (labelled.value) return labelled;
-  const days = others
-    .flat()
-    .flatMap((word) => (kindOf(word) === 'day' && dayIn(word.text) ? asRead(dayIn(word.text)!, word) : []));
-  const latest = days.sort((a, b) => b.value!.localeCompare(a.value!))[0];
-  if (!latest) return MISSING;
-  return days.every(({ value }) => value === latest.value)
-    ? latest
-    : doubted(latest, 'The paper gives more than one');
-}
-
-/** A check's own number has no label. It stands alone at the right, and again on the stub. */
-function findReference(labels: Labels, others: Row[]): Found<string> {
-  const labelled = labels.first(REFERENCE, (text) => {
-    const [first = ''] = text.split(' ');
-    return kindOf({ text: first }) === 'serial' ? serialIn(first) : undefined;
-  });
-  if (labelled.value) return labelled;
-  const words = others.flat().filter(({ page }) => page === 0);
-  const alone = others.flatMap((row) => phrasesOf(row).slice(-1)).filter((phrase) => phrase.length === 1);
-  const number = alone
-    .flat()
-    .find(({ text }) => /^\d{4,8}$/.test(text) && words.filter((word) => word.text === text).length > 1);
-  return number ? { value: number.text, word: number } : MISSING;
-}
 
 function unitOf({ quantity }: Roles, others: Row[]): QuantityUnit {
   const saysTonnes = /tonne|metric|\bmt\b|\/t\b/i.test(textOf(others.flat()));
@@ -93,9 +51,12 @@ export function readSettlement(printedRows: readonly Row[]): SettlementPaper | u
   const rows = unfolded(printedRows);
   const listed = findRecords(rows);
   if (listed.length === 0) return undefined;
-  const records = withoutCopy(rows, listed);
-  const inLoads = new Set(listed.flatMap(({ lines }) => lines));
-  const others = rows.filter((row) => !inLoads.has(row));
+  const records = paidList(rows, listed);
+  const besides = (some: LoadRecord[]): Row[] => {
+    const inLoads = new Set(some.flatMap(({ lines }) => lines));
+    return rows.filter((row) => !inLoads.has(row));
+  };
+  const others = besides(listed);
   const columns = findColumns(rows, records);
   const groups = findGroups(rows, records);
   const roles = findRoles(columns, groups);
@@ -106,7 +67,7 @@ export function readSettlement(printedRows: readonly Row[]): SettlementPaper | u
   const printed = others.flat().flatMap(({ text }) => figureIn(text)?.digits ?? []);
   const isPrinted = (total: number | null): boolean =>
     total !== null && [2, 3].some((decimals) => printed.includes(total.toFixed(decimals).replace(/\D/g, '')));
-  const loads = withTotalsProved(readLoads(roles, groups, date.value), isPrinted);
+  const loads = withTotalsProved(readLoads(roles, groups, besides(records), date.value), isPrinted);
   const money = loads.map((load) => ({
     quantity: load.quantity.value,
     worth: worthOf(load),

@@ -1,5 +1,4 @@
 /** Which rows of a settlement are loads. They are known by their likeness to each other, not by a layout. */
-import { distance } from 'fastest-levenshtein';
 import { median } from '../../text/geometry';
 import type { Row } from '../rows';
 import { figureIn, kindOf } from '../values';
@@ -37,15 +36,16 @@ export function isHeadingRow(row: Row): boolean {
   return known.length >= Math.max(2, row.length / 4) && valuesIn(row).length <= row.length / 8;
 }
 
-function hasAmount(row: Row | undefined): boolean {
-  return !!row && valuesIn(row).some((word) => kindOf(word) === 'figure');
+function hasAmount(row: Row): boolean {
+  return valuesIn(row).some((word) => kindOf(word) === 'figure');
 }
 
 /** Serial numbers that stand one under another, each with figures beside it or just below. */
 function stacksOfSerials(rows: readonly Row[]): Serial[][] {
   const stacks: Serial[][] = [];
   for (const [at, row] of rows.entries()) {
-    const hasFigures = valuesIn(row).length > 2 || [at, at + 1, at + 2].some((near) => hasAmount(rows[near]));
+    const reach = fitOf(compact(row[0]!.text), 'ticketNo') > 0 ? MOST_LINES : 3;
+    const hasFigures = valuesIn(row).length > 2 || rows.slice(at, at + reach).some(hasAmount);
     if (isTotal(row) || !hasFigures) continue;
     for (const word of row.filter((each) => kindOf(each) === 'serial')) {
       const stack = stacks.find((each) => {
@@ -111,6 +111,14 @@ function usualOf(rows: Row[]): Row | undefined {
   return sample.map((row) => ({ row, support: support(row) })).sort((a, b) => b.support - a.support)[0]?.row;
 }
 
+/** It is worded as a charge, or its last figure is taken off. */
+export function isCharge(row: Row): boolean {
+  return (
+    CHARGE.test(compact(textOf(row))) ||
+    (kindOf(row[0]!) === 'text' && (figureIn(row.at(-1)!.text)?.value ?? 0) < 0)
+  );
+}
+
 /** A charge may have a row of its own, under its load's number and day. */
 function isChargeRow(row: Row, usual: Row): boolean {
   return (
@@ -124,19 +132,6 @@ function isChargeRow(row: Row, usual: Row): boolean {
 function endsRecord(row: Row, first: Row): boolean {
   const startsGroup = /^(contract|spot|cash)/.test(compact(textOf(row))) && row[0]!.left <= first[0]!.left;
   return row[0]!.page !== first[0]!.page || isTotal(row) || valuesIn(row).length === 0 || startsGroup;
-}
-
-/** A check may have two stubs, each with every load. One load that is listed twice is no copy, and is kept. */
-export function withoutCopy(rows: readonly Row[], records: LoadRecord[]): LoadRecord[] {
-  const half = records.length / 2;
-  if (!Number.isInteger(half)) return records;
-  const [original, copy] = [records.slice(0, half), records.slice(half)];
-  const isHeadedAgain = rows.slice(original.at(-1)!.first, copy[0]!.first).some(isHeadingRow);
-  const digitsOf = (some: LoadRecord[]): string =>
-    textOf(some.flatMap(({ lines }) => lines.flat())).replace(/\D/g, '');
-  const isSame =
-    isHeadedAgain && distance(digitsOf(original), digitsOf(copy)) < digitsOf(original).length / 20;
-  return isSame ? original : records;
 }
 
 export function findRecords(rows: readonly Row[]): LoadRecord[] {
@@ -162,6 +157,10 @@ export function findRecords(rows: readonly Row[]): LoadRecord[] {
     return like >= VERY_ALIKE && usualLater.every((later) => likeness(row, later) < like);
   });
 
+  // Under the last load, a charge is the whole check's unless other loads have their own.
+  const hasCharges = rows
+    .slice(starts[0], starts.at(-1))
+    .some((row, at) => !numbered.has(starts[0]! + at) && isCharge(row) && !isHeadingRow(row));
   return starts.map((first, at) => {
     const next = starts[at + 1];
     const lines = [rows[first]!];
@@ -169,8 +168,7 @@ export function findRecords(rows: readonly Row[]): LoadRecord[] {
       const isUsual = usualLater.some((later) => likeness(row, later) >= ALIKE) && lines.length < length;
       const isSameGroup = row[0]!.page === lines[0]![0]!.page && !isTotal(row);
       const isCloseBelow = row[0]!.y - lines.at(-1)![0]!.y < 2 * row[0]!.height;
-      const isAdjustment =
-        CHARGE.test(compact(textOf(row))) && isCloseBelow && (next !== undefined || length > 1);
+      const isAdjustment = isCharge(row) && isCloseBelow && (next !== undefined || hasCharges);
       if (next === undefined && !isCloseBelow && lines.length > 1) break;
       if (!(isUsual && isSameGroup) && (!isAdjustment || endsRecord(row, lines[0]!))) break;
       lines.push(row);
