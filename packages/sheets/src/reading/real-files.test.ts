@@ -123,7 +123,7 @@ describe('metric', () => {
   test('a Canadian receipt is paid after dockage, by the tonne', async () => {
     const headings = 'Gross Weight,Vehicle Weight,Weight Unloaded,Dockage %,Net Weight,Price per Net Tonne';
     const { tickets } = await resultOf('tickets', wheat(headings, '41.500,14.200,27.300,1.5,26.891,285.00'));
-    expect(tickets).toMatchObject([{ netLbs: 60_186, netBushels: 988.08, unitPrice: 7.7564 }]);
+    expect(tickets).toMatchObject([{ netLbs: 60_186, netBushels: 988.08, unitPrice: 7.75643 }]);
   });
 
   test.each([
