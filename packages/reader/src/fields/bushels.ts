@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import { band, facts, type Choose } from './chooser';
 import type { Evidence } from './clues';
 import { asBushels, asWeight, digitsOf } from './figures';
-import { decide, type Candidate, type Decision } from './finding';
+import { decide, doubted, type Candidate, type Decision } from './finding';
 import type { Weighed } from './grades';
 import type { Page } from './page';
 import { agree, isWet, ruleThatLeaves, SHRINK_RULES, shrunk, type Graded } from './shrink';
@@ -139,7 +139,13 @@ export function findNetBushels(
     ];
   });
   const decision = decide(choose, 'netBushels', candidates, context);
-  if (decision.finding || !context['should shrink']) return decision;
+  const { finding } = decision;
+  if (!context['should shrink']) return decision;
+  if (finding) {
+    // Unshrunk bushels of wet grain are the net only if the paper says so. Otherwise the net may have been missed.
+    const isNamed = page.chance(finding.places[0] as Figure, 'netBushels', 'net') > 0.5;
+    return isScale(finding.value) && !isNamed ? { ...decision, finding: doubted(finding) } : decision;
+  }
   // Wet grain with no bushels in sight: a figure that nothing else claims may be them, with its point and label lost.
   const isUnclaimed = (place: Place): boolean =>
     !page.pairs.some(({ value, chance }) => value === place && chance > 0.5);

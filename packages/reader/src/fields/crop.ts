@@ -28,16 +28,12 @@ function mentions(
       return named?.alone ? [{ ...named, words, place: { ...words, left, right } }] : [];
     });
     // A box, or the cross in it, may be read as a letter.
-    const boxed = /^[XKVODR][A-Z]{4}/.test(words.text) ? cropNamed(words.text.slice(1), hints) : undefined;
+    const box = /^[XKVODR]\W*(?=[A-Z]{3})/.exec(words.text)?.[0];
+    const boxed = box ? cropNamed(words.text.slice(box.length), hints) : undefined;
     const whole = cropNamed(words.text, hints);
     if (boxed?.alone && boxed.likeness === 1 && !(whole?.alone && whole.likeness === 1)) {
-      return [
-        {
-          ...boxed,
-          words,
-          place: { ...words, left: words.line.glyphs[words.start + 1]!.x - 0.3 * words.height },
-        },
-      ];
+      const left = words.line.glyphs[words.start + box!.length]!.x - 0.3 * words.height;
+      return [{ ...boxed, words, place: { ...words, left } }];
     }
     const isList = new Set(parts.map(({ crop }) => crop)).size > 1 && words.text.length < 12 * parts.length;
     if (isList && !whole?.alone) return parts;
@@ -102,6 +98,7 @@ export function findCrop(
   const figuredAt = (crop: string): boolean =>
     !!netLbs && echoes.inBushels(netLbs, [lbsPerBushel(crop, hints) ?? NaN]);
   const isFigured = !!netLbs && echoes.inBushels(netLbs);
+  const isListed = listedCrops(page, hints).length > 0;
   const anyTicked = all.some(({ place }) => tickOf(page, place) > 0);
   const candidates = all.map(({ crop, likeness, alone, words, place }) => {
     const rivals = new Set(
@@ -119,7 +116,7 @@ export function findCrop(
       page.tokensIn(words.line).some((token) => page.chance(token, 'crop') > 0.5) && 'line labelled crop',
     );
     // Of a printed list with no tick in sight, any could be meant.
-    const isGuess = rivals.size > 1 && !own.ticked && !own['fits bushels'];
+    const isGuess = isListed && !own.ticked && !(figuredAt(crop) && ![...rivals].some(figuredAt));
     return {
       value: crop,
       clues: { ...evidence.about(words), ...own },

@@ -1,7 +1,7 @@
 import { facts, type Choose } from './chooser';
 import type { Evidence } from './clues';
 import { readDay, type DateOrder } from './dates';
-import { decide, type Decision } from './finding';
+import { decide, doubted, type Decision, type Finding } from './finding';
 import { textOf } from './line';
 import { settleLookAlikes } from './look-alikes';
 import type { Page } from './page';
@@ -23,6 +23,19 @@ function garbledDay(figure: Figure): string | undefined {
     /^(20\d\d)\D?([01]\d)\D?([0-3]\d)$/.exec(mended) ??
     /^(0\d|1[0-2]|\d)[17/.-]??([0-3]\d|\d)[17/.-]??((?:20)?[23]\d)$/.exec(mended);
   return parts ? readDay(parts.slice(1).join('/'))?.day : undefined;
+}
+
+/** A date written into a form's blanks, with the century printed among them: Date ___10-14___ 20_26_. */
+function inBlanks({ page, neighbours }: Evidence): Finding<string> | null {
+  for (const label of page.labels.filter(({ kind }) => kind === 'date')) {
+    const places = neighbours.along(label, 'right', 5);
+    const parts = /^([A-Z]{3,9}|\d\d?)\W+(\d\d?)\W+(?:20\W*)?([23]\d)(?!\d)/.exec(
+      places.map(({ text }) => text).join(' '),
+    );
+    const value = parts && readDay(parts.slice(1).join('/'))?.day;
+    if (value) return doubted({ value, confidence: 1, places: places.slice(0, 1) });
+  }
+  return null;
 }
 
 function orderAsked(page: Page): DateOrder | undefined {
@@ -81,5 +94,8 @@ export function findDate(
       places: [figure],
     };
   });
-  return decide(choose, 'date', candidates, present);
+  const decision = decide(choose, 'date', candidates, present);
+  const anyDay = candidates.find(({ clues }) => !clues.garbled);
+  const guess = anyDay && doubted({ value: anyDay.value, confidence: anyDay.sure, places: anyDay.places });
+  return { ...decision, finding: decision.finding ?? inBlanks(evidence) ?? guess ?? null };
 }

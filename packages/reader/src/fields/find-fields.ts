@@ -15,6 +15,7 @@ import { allDoubted, cleanKilos, couldBeTonnes, inPounds, metricUnit } from './m
 import type { Page } from './page';
 import { findContractNo, findTicketNo } from './serials';
 import type { Place } from './tokens';
+import { CAUTION, TICKET_SIGNS } from './tuning';
 import { Echoes, LBS_PER_KG } from './weight-figures';
 import { findWeights, type Weights } from './weights';
 
@@ -150,8 +151,13 @@ function unreadAt(
 
 /** A power for every confidence. Where many digits are unclear, the clear-looking ones are wrong more often too. */
 function cautionFor(page: Page): number {
-  const unclear = page.figures.filter((figure) => figure.sure < 0.75 && figure.text.length > 2).length;
-  return 1.25 + Math.min(1.5, (4 * unclear) / Math.max(1, page.figures.length));
+  const unclear = page.figures.filter(
+    (figure) => figure.sure < CAUTION.unclear && figure.text.length > 2,
+  ).length;
+  return Math.min(
+    CAUTION.most,
+    CAUTION.least + (CAUTION.perShare * unclear) / Math.max(1, page.figures.length),
+  );
 }
 
 export function findFields(page: Page, hints: FarmHints, choose: Choose = chooseAsFitted): Ticket {
@@ -193,6 +199,10 @@ export function isScaleTicket({ findings, printedBushels }: Ticket): boolean {
     belief([grossLbs, tareLbs, netLbs]),
     belief([crop, moisturePct, testWeight, printedBushels === null ? null : netBushels]),
   ];
-  if (weights >= 0.7 || (weights >= 0.2 && grain >= 0.5)) return true;
-  return grain >= 1.4 && (contractNo === null || belief([ticketNo]) >= 0.5);
+  if (
+    weights >= TICKET_SIGNS.weights ||
+    (weights >= TICKET_SIGNS.faintWeights && grain >= TICKET_SIGNS.faintGrain)
+  )
+    return true;
+  return grain >= TICKET_SIGNS.grain && (contractNo === null || belief([ticketNo]) >= 0.5);
 }

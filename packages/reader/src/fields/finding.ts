@@ -1,4 +1,5 @@
 import { facts, type Choose, type Clues, type Question } from './chooser';
+import type { LabelKind } from './labels';
 import type { Place } from './tokens';
 import { DOUBT_LEFT, DOUBTED, LEAST_CHANCE } from './tuning';
 
@@ -40,6 +41,15 @@ export function total<Item>(items: readonly Item[], amount: (item: Item) => numb
 
 const USUAL: Question[] = ['ticketNo', 'date', 'buyer', 'crop', 'moisturePct'];
 
+/** Fields that a ticket often lacks, and that any small figure or long number could pass for, with the label that they need. */
+const LABEL_OF: Partial<Record<Question, LabelKind>> = {
+  dockagePct: 'dockage',
+  foreignMaterialPct: 'foreignMaterial',
+  contractNo: 'contractNo',
+};
+/** What it counts for that a figure is only in the label's row or column. */
+const HEADED = 0.3;
+
 /** The likeliest value. One that is printed twice has both chances, and two readings of its characters. */
 export function decide<Value>(
   choose: Choose,
@@ -58,7 +68,19 @@ export function decide<Value>(
     total(weighed, (other) => (other.value === value ? other.chance : 0));
   const best = bestOf(weighed, ({ value, chance }) => chanceOf(value) + chance / 100);
   const suspects = weighed.filter(({ chance }) => chance > 0.08).flatMap(({ places }) => places);
-  const least = LEAST_CHANCE[USUAL.includes(question) ? 'usual' : 'optional'];
+  const label = best && LABEL_OF[question];
+  const named = label
+    ? Math.max(
+        best.clues[`label ${label}`] ?? 0,
+        HEADED * (best.clues[`row ${label}`] ?? best.clues[`column ${label}`] ?? 0),
+      )
+    : HEADED;
+  const least =
+    USUAL.includes(question) || named > 0.5
+      ? LEAST_CHANCE.usual
+      : named > 0.05
+        ? LEAST_CHANCE.optional
+        : LEAST_CHANCE.unnamed;
   if (!best || chanceOf(best.value) < least)
     return { finding: null, suspects, isUnread: 1 - none! > LEAST_CHANCE.unread };
   const readings = candidates.filter(

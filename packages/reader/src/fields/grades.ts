@@ -1,7 +1,7 @@
 import { band, facts, type Choose, type Clues } from './chooser';
 import type { Evidence } from './clues';
 import { asBushels, asGrade, asWeight, type Grade } from './figures';
-import { decide, type Decision } from './finding';
+import { decide, doubted, type Decision } from './finding';
 import type { Page } from './page';
 import { agree, ruleThatLeaves } from './shrink';
 import type { Figure } from './tokens';
@@ -101,5 +101,15 @@ export function findGrade(
       { value, clues, sure: figure.sure * sure * Math.max(amount.fit, CLARITY.mended), places: [figure] },
     ];
   });
-  return decide(choose, QUESTION[grade], candidates, present);
+  const decision = decide(choose, QUESTION[grade], candidates, present);
+  // These two are seldom left blank, so a figure by their label is worth showing however odd its place.
+  const labelled =
+    grade === 'moisture' || grade === 'testWeight'
+      ? candidates.find(({ clues }) => clues[`label ${grade}`]! > 0.5 && !clues['column limit'])
+      : undefined;
+  if (decision.finding || !labelled) return decision;
+  return {
+    ...decision,
+    finding: doubted({ value: labelled.value, confidence: labelled.sure, places: labelled.places }),
+  };
 }

@@ -138,7 +138,50 @@ describe('where a value stands', () => {
   });
 });
 
+describe('figures that look like the load’s own', () => {
+  const LOADED =
+    'Big Sioux Grain Co\nTicket 20933   Date 10/12/2026\nCommodity: Corn\nGross 81,240   Tare 27,660   Net 53,580';
+
+  test('limits beside what was found, and each owner’s share', () => {
+    const { fields } = readTyped(`${LOADED}
+Factor        Max     Result    Disc/bu    Shrink bu
+Moisture      15.5    17.2      0.0850     22.77
+Test Weight   54.0    55.1      0.0000
+Owner            Pct     Gross bu    Net bu
+Voss Farms       60      574.07      560.41
+Edna Voss        40      382.72      373.61
+Total           100      956.79      934.02`);
+    expect(fields).toMatchObject({ moisturePct: 17.2, testWeight: 55.1, netBushels: 934.02 });
+  });
+
+  test('earlier loads', () => {
+    const { fields } = readTyped(`${LOADED}
+Moisture 17.2   Net Bu 927.32
+Previous loads today
+Ticket     Time     Net lbs     Moist    Net bu
+20790      07:02    54,100      17.5     932.26
+20801      07:48    52,980      16.9     920.91`);
+    expect(fields).toMatchObject({ ticketNo: '20933', netLbs: 53580, moisturePct: 17.2, netBushels: 927.32 });
+  });
+
+  test('a list of crops gives the ticked one, and is highlighted if none is', () => {
+    const ticked = readTyped('Gross 41240   Tare 15660   Net 25580\n[ ] Corn  [X] Beans  [ ] Wheat');
+    expect([ticked.fields.crop, ticked.highlighted]).toEqual(['soybeans', []]);
+    const unticked = readTyped('Gross 41240   Tare 15660   Net 25580\nGrain:  Corn    Beans    Wheat');
+    expect(unticked.fields.crop === null || unticked.highlighted.includes('crop')).toBe(true);
+  });
+});
+
 describe('the buyer', () => {
+  test('may be stated, or stand at the foot', () => {
+    expect(readTyped('Ticket: 44120    Sold To: Riverside Poultry Inc').fields.buyer).toBe(
+      'Riverside Poultry Inc',
+    );
+    const atFoot =
+      'Ticket 110366\nGross 81240\nTare 27660\nLoup Valley Bean Company, PO Box 12, Ord NE 68862';
+    expect(readTyped(atFoot).fields.buyer).toBe('Loup Valley Bean Company');
+  });
+
   const TICKET =
     'SCALE TICKET\nKETTLECREEKFARMERSCOOPERATIVE\n410 Mill St, Lyle, KS 67001\nCustomer:  Long Lane Grain LLC';
 

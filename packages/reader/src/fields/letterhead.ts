@@ -9,7 +9,8 @@ import { lettersOf } from './spelling';
 import type { Place } from './tokens';
 import { CLARITY } from './tuning';
 
-const ADDRESS = /\d{3}|\d.*\b(HWY|HIGHWAY|ROAD|RD|STREET|ST|AVE)\b|\bBOX\b|WWW|\.COM|@/i;
+const ADDRESS =
+  /\d{3}|\d.*\b(HWY|HIGHWAY|ROAD|RD|STREET|ST|AVE)\b|\bBOX\b|WWW|\.COM|@|[ ,](IA|IL|KS|KY|MI|MN|MO|MT|ND|NE|OH|OK|SD|TX|WI|AB|MB|SK)$/i;
 const NOT_A_NAME =
   /^(ORIGINAL|DUPLICATE|REPRINT|.*COPY|.*NEGOTIABLE.*|THANKYOU.*|.*TICKET|.*CERTIFICATE.*|.*RECEIPT|.*RECORD|.*REPORT|.*SLIP|INBOUND|OUTBOUND)$/;
 const SLOGAN = /[-*.,].*[-*.,].*[-*.,]| - .* - |, ?[A-Z]{2}$|SINCE|DIVISION|DEALERS|SERVING|HOUSES/i;

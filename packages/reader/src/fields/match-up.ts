@@ -1,5 +1,6 @@
 import type { Side } from './placement';
 import type { Figure, Label, Token, Words } from './tokens';
+import { FASHION } from './tuning';
 
 interface Link {
   label: Label;
@@ -56,8 +57,8 @@ export function matchUp(candidates: Link[]): Pair[] {
     const near = first.filter((pair) => areNeighbours(label, pair.label));
     const total = (pairs: Pair[]): number => pairs.reduce((sum, pair) => sum + pair.chance, 0);
     const [same, all] = [total(near.filter((pair) => pair.side === side)), total(near)];
-    const isUsual = side === 'right' || side === 'under';
-    return isUsual ? (1 + 3 * same) / (1 + all) : (0.15 + 6 * same) / (1 + all);
+    const { prior, perNeighbour } = FASHION[side === 'right' || side === 'under' ? 'usual' : 'unusual'];
+    return (prior + perNeighbour * same) / (1 + all);
   };
   return weigh(
     candidates.map((candidate) => ({ ...candidate, odds: candidate.odds * fashion(candidate) })),

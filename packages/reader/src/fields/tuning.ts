@@ -66,8 +66,17 @@ export const DOUBT_LEFT = {
   likely: 0.2,
 };
 
-/** The least chance at which a field is given at all. Nearly every ticket has the usual fields. */
-export const LEAST_CHANCE = { usual: 0.12, optional: 0.4, unread: 0.2 };
+/** The least chance at which a field is given at all. Nearly every ticket has the usual fields, and those that it has filled in by their labels. */
+export const LEAST_CHANCE = { usual: 0.12, optional: 0.45, unnamed: 0.85, unread: 0.2 };
 
 /** The confidence of whatever must be highlighted, however clear it was. */
 export const DOUBTED = 0.7;
+
+/** The power to which every confidence is raised. It grows with the share of a page's figures that are less sure than `unclear`. */
+export const CAUTION = { least: 1.25, most: 2.75, perShare: 4, unclear: 0.75 };
+
+/** The summed confidence that makes a paper a scale ticket: in its weights, in its crop, grades and bushels, or faintly in both. */
+export const TICKET_SIGNS = { weights: 0.7, grain: 1.4, faintWeights: 0.2, faintGrain: 0.5 };
+
+/** A side's odds are scaled by its `prior`, and by `perNeighbour` for each label near by that has its value on that side. */
+export const FASHION = { usual: { prior: 1, perNeighbour: 3 }, unusual: { prior: 0.15, perNeighbour: 6 } };

@@ -23,6 +23,10 @@ describe('dates', () => {
     expect([fields.date, highlighted]).toEqual(['2026-05-08', []]);
   });
 
+  test('one written round a printed century is read', () => {
+    expect(readTyped('Date  10-14  20  26').fields.date).toBe('2026-10-14');
+  });
+
   test.each(['Date: ##/~~', 'Date: 02/30/2026', 'Date:', 'Scale last tested 04/11/2022'])(
     '%s is left blank, never today',
     (typed) => {

@@ -1,15 +1,13 @@
-import { distance } from 'fastest-levenshtein';
 import { band, facts, type Choose, type Clues } from './chooser';
 import type { Evidence } from './clues';
-import { digitsOf } from './figures';
 import { bestOf, doubted, total, type Finding } from './finding';
-import { digitsRead, mendDigits } from './mend-digits';
-import type { Page } from './page';
+import { mendDigits } from './mend-digits';
+import { atOdds, overprinted } from './odd-weights';
 import type { Place } from './tokens';
 import { DOUBT_LEFT, LEAST_CHANCE } from './tuning';
+import { overruled, slipsBetween, valuesOf, weightDigits } from './weight-digits';
 import {
   each,
-  ENDS_IN_LB,
   ROLES,
   stepOf,
   weightFigures,
@@ -30,35 +28,9 @@ export interface Weights extends Each<Finding<number> | null> {
 /** A whole reading of the weights. Either they add up, or all but one are null. */
 export type Trio = Each<number | null>;
 
-/** A weight read this surely is not overruled by the other two. */
-const CLEAR = 0.97;
 const RIVALS = 3;
 /** With more digits wrong than this, a figure is no sighting of a value. */
 const MOST_SLIPS = 2;
-
-function weightDigits({ figure, value }: Weight): string {
-  return value !== null && value < 110_000 ? String(value) : digitsOf(figure).replace(ENDS_IN_LB, '$1');
-}
-
-/** How many digits would have to be wrong. A slashed zero is read as 6, 8 or 9 so often that it counts for half. */
-function slipsBetween(digits: string, value: number): number {
-  const wanted = String(value);
-  const slips = distance(digits, wanted);
-  if (digits.length !== wanted.length || slips === 0) return slips;
-  const cost = (digit: string, at: number): number =>
-    digit === wanted[at] ? 0 : wanted[at] === '0' && '689'.includes(digit) ? 0.5 : 1;
-  return Math.min(
-    slips,
-    [...digits].reduce((sum, digit, at) => sum + cost(digit, at), 0),
-  );
-}
-
-/** A figure as read, and as it would be if its last digit were the 0 that it nearly always is. */
-function valuesOf(weight: Weight): number[] {
-  const digits = weightDigits(weight);
-  const values = [weight.value ?? 0, Number(digits), Number(digits.replace(/.$/, '0'))];
-  return [...new Set(values)].filter((value) => value >= 300 && value <= 200_000);
-}
 
 function likeliest(weights: Weight[], role: Role): Weight[] {
   return weights
@@ -113,17 +85,6 @@ function sightingOf(weights: Weight[], role: Role, value: number): Sighting | nu
   );
 }
 
-/** How much would have to be disbelieved: about 1 for each clear digit that differs from the value's, and little for an unclear one. */
-function overruled(weight: Weight, value: number): number {
-  const [wanted, length] = [String(value), weightDigits(weight).length];
-  const read = digitsRead(weight.figure).slice(0, length);
-  if (read.length !== wanted.length) return 0;
-  return read.reduce(
-    (sum, { digit, sure }, at) => sum + (digit === Number(wanted[at]) ? 0 : -Math.log(1.005 - sure) / 5),
-    0,
-  );
-}
-
 function roleClues(
   weights: Weight[],
   role: Role,
@@ -162,46 +123,6 @@ function roleClues(
       role === 'net' && echoes.isNearBushels(value) && 'net near bushels',
     ),
   };
-}
-
-/** Three clear, well-named weights that do not add up are the scale house's mistake, and are left as printed. */
-function atOdds(page: Page, weights: Weight[]): Each<Finding<number>> | null {
-  const top = each((role) =>
-    weights.find(({ figure }) => figure.stamp === role || page.chance(figure, role) > 0.8),
-  );
-  const isClear = (role: Role): boolean => {
-    const weight = top[role];
-    return !!weight?.value && weight.figure.sure >= CLEAR && stepOf(weight.value) > 1 && weight.value > 2500;
-  };
-  if (!ROLES.every(isClear) || top.gross!.value === top.tare!.value! + top.net!.value!) return null;
-  if (weights.some(({ value }) => value === top.gross!.value! - top.tare!.value!)) return null;
-  return each((role) => doubted({ value: top[role]!.value!, confidence: 1, places: [top[role]!.figure] }));
-}
-
-/**
- * A scale's printer may strike its rows so close that the labels and one row are lost. A weight that is left
- * under the gross is then the net if it is the larger part, and otherwise the tare.
- */
-function overprinted(page: Page, weights: Weight[], gross: Finding<number>): Partial<Weights> {
-  const [place] = gross.places;
-  const part = weights.find((weight) => {
-    const { figure } = weight;
-    const share = Number(weightDigits(weight)) / gross.value;
-    const isInPounds = figure.unit === 'lb' || ENDS_IN_LB.test(digitsOf(figure));
-    const isUnder = !!place && figure.y > place.y && Math.abs(figure.left - place.left) < 2 * place.height;
-    return (
-      isInPounds &&
-      isUnder &&
-      share > 0.2 &&
-      share < 0.8 &&
-      page.chance(figure, 'axle', 'otherNumber', 'running', 'earlier', 'gross') < 0.5
-    );
-  });
-  if (!part) return {};
-  const value = valuesOf(part).at(-1)!;
-  const seen = doubted({ value, confidence: 1, places: [part.figure] });
-  const rest = doubted({ value: gross.value - value, confidence: 1, places: [] });
-  return value > rest.value ? { net: seen, tare: rest } : { net: rest, tare: seen };
 }
 
 /** Weighs whole readings against each other, so that the sum, the labels and the bushels all have their say at once. */
