@@ -16,6 +16,7 @@ const SAMPLES: Record<string, string[]> = {
   '/payments/[id]': ['advance'],
   '/payments/sales/[id]': ['contract:F-1042'],
   '/reports/[name]': ['position', 'cash', 'production', 'landlord', 'buyers', 'tie-out'],
+  '/settings/terms/[id]': ['terminal-corn'],
   '/tickets/[id]': ['load-42'],
 };
 

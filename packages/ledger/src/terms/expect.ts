@@ -3,6 +3,7 @@ import type { FarmReader } from '../kernel/farm-reader';
 import type { Ticket } from '../tickets/records';
 import { daysBetween } from '../values/day';
 import { DECIMALS, ratio, subtract } from '../values/exact';
+import { formatBushels } from '../values/format';
 import {
   dirtPctOf,
   type FiguredLoad,
@@ -64,6 +65,10 @@ export async function expectedBushels(
   const least = Math.min(...shrink.rules.map((rule) => leastUnder(rule, load)));
   const isShort = netBushels < least - WORTH_ASKING_BU;
   return { bushels, shortBu: isShort ? subtract(bushels, netBushels) : 0, source: shrink.source };
+}
+
+export function describeShort({ shortBu }: ExpectedBushels): string {
+  return `${formatBushels(shortBu)} bu less than this buyer's usual shrink`;
 }
 
 export interface SoldShare {

@@ -18,7 +18,8 @@ import { formatDay } from '../values/format';
 import * as input from '../values/input';
 import { type Tier, TIER_STEPS } from '../values/tiers';
 import { hasShrink } from './figure-load';
-import { DRYING_ON, NO_RATES, NO_SHRINK, type Terms } from './records';
+import { DRYING_ON, NO_RATES, NO_SHRINK, type Rates, type Shrink, type Terms } from './records';
+import { TERMS_WORDS } from './words';
 
 const MOST_TIERS = 200;
 
@@ -50,7 +51,7 @@ function tiersOf(rate: Figure, direction: 1 | -1 = 1): z.ZodType<Tier[], TypedTi
 
 const tierRate = dollars('The rate', 0.99);
 
-export const termsFields = z.object({
+const termsFields = z.object({
   buyerId: input.required(input.reference('buyer'), 'Choose a buyer'),
   crop: input.required(input.text('Crop'), 'Choose a crop'),
   from: input.required(input.day, 'Enter the day that the terms begin'),
@@ -83,14 +84,14 @@ export const TIER_FIELDS = [
 function problemWithTiers(tiers: Tier[], perPoint: number | null, base: number | null): string | undefined {
   const rows = tiers.filter(({ per }) => per === 'table').length;
   if (new Set(tiers.map(({ from }) => from)).size < tiers.length)
-    return 'Two tiers begin at the same reading';
-  if (rows > 0 && (rows < tiers.length || perPoint)) return 'A table stands alone. Take out the other rates';
-  if (base !== null && tiers.some(({ from }) => from < base)) return 'A tier begins below the base moisture';
-  if (rows > 0 && tiers[0]?.from === base) return 'A table begins above the base moisture';
+    return 'two tiers begin at the same reading';
+  if (rows > 0 && (rows < tiers.length || perPoint)) return 'a table stands alone. Take out the other rates';
+  if (base !== null && tiers.some(({ from }) => from < base)) return 'a tier begins below the base moisture';
+  if (rows > 0 && tiers[0]?.from === base) return 'a table begins above the base moisture';
   return undefined;
 }
 
-function problemsWithTerms(terms: Terms): Problem[] {
+function problemsWithTerms(terms: Shrink & Rates): Problem[] {
   const problems: Problem[] = [];
   const add = (field: keyof Terms, message: string | undefined): void => {
     if (message) problems.push({ field, message });
@@ -98,9 +99,11 @@ function problemsWithTerms(terms: Terms): Problem[] {
   const perPoint = { shrinkTiers: terms.shrinkPctPerPoint, dryingTiers: terms.dryingPerPoint };
   for (const field of TIER_FIELDS) {
     const tiers = terms[field] ?? [];
-    if (field === 'shrinkTiers' || field === 'dryingTiers')
-      add(field, problemWithTiers(tiers, perPoint[field], terms.baseMoisturePct));
-    else add(field, problemWithTiers(tiers, null, null));
+    const problem =
+      field === 'shrinkTiers' || field === 'dryingTiers'
+        ? problemWithTiers(tiers, perPoint[field], terms.baseMoisturePct)
+        : problemWithTiers(tiers, null, null);
+    add(field, problem && `${TERMS_WORDS[field].label}: ${problem}`);
   }
   if (
     terms.baseMoisturePct === null &&
@@ -114,6 +117,14 @@ function problemsWithTerms(terms: Terms): Problem[] {
   if (terms.checkoffPerBu && terms.checkoffPct)
     add('checkoffPct', 'Give the checkoff a bushel or as a percent, not both');
   return problems;
+}
+
+const figuresOfTerms = termsFields.omit({ buyerId: true, crop: true, from: true });
+
+/** The figures on a form, to try out before they are saved. Nothing while they have a mistake. */
+export function readTerms(typed: z.input<typeof figuresOfTerms>): (Shrink & Rates) | undefined {
+  const { data } = figuresOfTerms.safeParse(typed);
+  return data && problemsWithTerms(data).length === 0 ? data : undefined;
 }
 
 async function store(work: Work, terms: Terms, before?: Terms): Promise<Outcome> {

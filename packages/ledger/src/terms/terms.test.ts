@@ -192,7 +192,7 @@ describe('saving terms', () => {
     [{ baseMoisturePct: null }, 'Enter the base moisture'],
     [{ shrinksWaterOnly: true }, 'one or the other'],
     [{ checkoffPct: 0.5 }, 'not both'],
-    [{ shrinkTiers: tiers('table', [16, 1.5]) }, 'A table stands alone'],
+    [{ shrinkTiers: tiers('table', [16, 1.5]) }, 'Shrink tiers: a table stands alone'],
     [{ dryingTiers: tiers('half', [14, 0.02]) }, 'below the base'],
     [{ damageTiers: tiers('whole', [5, 0.02], [5, 0.03]) }, 'the same reading'],
     [{ from: '2026-09-01' }, 'already has terms for corn from Sep 1, 2026'],

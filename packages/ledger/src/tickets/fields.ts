@@ -93,6 +93,12 @@ export const TICKET_FIELDS = {
     title: 'Foreign Material %',
     headings: 'foreign material, foreign material pct, fm, bcfm, foreign matter',
   },
+  damagePct: {
+    ...typed.percent('Damage', 100),
+    seenBy: 'everyone',
+    title: 'Damage %',
+    headings: 'damage, damage pct, total damage, damaged kernels, dmg, dkt',
+  },
   /** Giving it overrides the scale bushels. Null goes back to them. */
   netBushels: {
     ...typed.bushels('Net bushels'),

@@ -1,31 +1,19 @@
+import { USUAL_BASES, USUAL_SHRINK_RATES } from '@grain/ledger';
+
 /** Elevators round in their own ways. */
 const ROUNDING_BU = 0.016;
-
-/** Percent of moisture that buyers allow before they shrink a load. */
-export const BASE_MOISTURE: Record<string, number[]> = {
-  corn: [15, 15.5, 14],
-  soybeans: [13],
-  wheat: [13.5, 13],
-  milo: [14],
-  oats: [13.5, 14],
-  barley: [13.5, 14.5],
-  canola: [10],
-};
 
 /** The share of a load that is taken for so many points of moisture over a base. */
 export type ShrinkRule = (points: number, base: number) => number;
 
-/** Percent of weight for each point. The first is by far the most common. */
-const RATES = [1.4, 1.183, 1.2, 1.25, 1.3, 1.35, 1.5, 2, 3];
-
 export const SHRINK_RULES: ShrinkRule[] = [
-  ...RATES.map(
+  ...USUAL_SHRINK_RATES.map(
     (rate): ShrinkRule =>
       (points) =>
         (points * rate) / 100,
   ),
   // By each half point or part of one.
-  ...RATES.map(
+  ...USUAL_SHRINK_RATES.map(
     (rate): ShrinkRule =>
       (points) =>
         (Math.ceil(2 * points - 1e-6) * rate) / 200,
@@ -39,7 +27,7 @@ export function agree(a: number, b: number): boolean {
 }
 
 export function isWet(crop: string, moisturePct: number): boolean {
-  return moisturePct > Math.max(...(BASE_MOISTURE[crop] ?? [Infinity]));
+  return moisturePct > Math.max(...(USUAL_BASES[crop] ?? [Infinity]));
 }
 
 /** A load as weighed and graded. */
@@ -56,7 +44,7 @@ export function shrunk(
   rules = SHRINK_RULES,
 ): number[] {
   const dirt = dockagePct / 100;
-  return (BASE_MOISTURE[crop] ?? [moisturePct]).flatMap((base) =>
+  return (USUAL_BASES[crop] ?? [moisturePct]).flatMap((base) =>
     rules.flatMap((rule) => {
       const water = rule(Math.max(0, moisturePct - base), base);
       return [scaleBushels * (1 - water - dirt), scaleBushels * (1 - water) * (1 - dirt)];

@@ -1,5 +1,6 @@
 /** How one buyer turns scale bushels into net bushels, narrowed from the trade's rules by its saved tickets. */
-import { BASE_MOISTURE, SHRINK_RULES, type ShrinkRule } from '../fields/shrink';
+import { USUAL_BASES } from '@grain/ledger';
+import { SHRINK_RULES, type ShrinkRule } from '../fields/shrink';
 
 interface Grades {
   crop: string;
@@ -37,8 +38,8 @@ const KEPT: Rule['kept'][] = [
 ];
 const RULES = WATER.flatMap((water) => KEPT.map((kept) => ({ water, kept })));
 
-function basesOf(crop: string): number[] {
-  return BASE_MOISTURE[crop] ?? ANY_BASE;
+function basesOf(crop: string): readonly number[] {
+  return USUAL_BASES[crop] ?? ANY_BASE;
 }
 
 function keptBy({ water, kept }: Rule, base: number, grades: Grades): number {

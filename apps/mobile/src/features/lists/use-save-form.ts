@@ -1,6 +1,7 @@
 import { type Command, COMMANDS, formatNumber } from '@grain/ledger';
 import { type FormikContextType, useFormik } from 'formik';
 import { useState } from 'react';
+import isEqual from 'react-fast-compare';
 
 import { newId, useCommand, useFarm } from '@/features/session';
 
@@ -9,7 +10,7 @@ import { useAddNewNames } from './new-names';
 export type SavedKind = 'bin' | 'buyer' | 'contract' | 'crop' | 'field' | 'owner';
 
 interface SaveForm<Values> {
-  command: `${SavedKind | 'planting'}.save`;
+  command: `${SavedKind | 'planting' | 'terms'}.save`;
   /** The record being edited. Without it a new one is made. */
   id: string | undefined;
   initialValues: Values;
@@ -39,7 +40,7 @@ export function useSaveForm<Values extends object>(options: SaveForm<Values>): F
 
   function commandFor(values: Values): Command {
     const changed = Object.entries(values).filter(
-      ([name, value]) => value !== (isNew ? '' : initialValues[name as keyof Values]),
+      ([name, value]) => !isEqual(value, isNew ? '' : initialValues[name as keyof Values]),
     );
     return { name: command, input: { id, isNew, changes: Object.fromEntries(changed) } } as Command;
   }

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useFarm, useFarmQuery, useStoreValue } from '@/features/session';
 import { EmptyState, LoadingScreen, Screen } from '@/ui';
 
-const NOUNS = { bins: 'Bin', contracts: 'Contract' };
+const NOUNS = { bins: 'Bin', contracts: 'Contract', terms: 'Terms' };
 
 interface WithRecordProps<Table extends keyof typeof NOUNS> {
   table: Table;

@@ -3,6 +3,8 @@ import type { Farm, User } from '@grain/sync';
 import { device } from '@/platform/device';
 import { homeServer } from '@/platform/home-server';
 
+export type KeptTexts = Partial<Record<string, string>>;
+
 /** What this device remembers outside any farm. */
 interface Preferences {
   server: string;
@@ -12,6 +14,7 @@ interface Preferences {
   [emailAt: `email/${string}`]: string | null;
   /** The farms that a person has opened here, the latest first. */
   [farmsOf: `farms/${string}`]: Farm[];
+  [keptFor: `kept/${string}`]: KeptTexts;
 }
 
 const PREFIX = 'app/';

@@ -7,6 +7,7 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Scale from 'lucide-react-native/icons/scale';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Store from 'lucide-react-native/icons/store';
@@ -55,6 +56,12 @@ const LISTS: Link[] = [
     detail: 'Elevators and others who buy your grain',
     icon: Store,
     href: '/settings/buyers',
+  },
+  {
+    title: 'Buyers’ terms',
+    detail: 'Shrink, drying, discounts and storage',
+    icon: Scale,
+    href: '/settings/terms',
   },
   { title: 'Crops', detail: 'Other crops and their lbs/bu', icon: Wheat, href: '/settings/crops' },
   { title: 'Fields', detail: 'Acres, landlords and shares', icon: LandPlot, href: '/settings/fields' },

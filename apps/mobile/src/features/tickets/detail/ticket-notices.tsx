@@ -5,6 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
 import { useCommand, useFarmQuery, useMay } from '@/features/session';
+import { ShrinkCheck } from '@/features/terms';
 import { Button, ButtonRow, confirm, Notice } from '@/ui';
 
 import { openTicket } from '../open-ticket';
@@ -68,6 +69,7 @@ export function TicketNotices({ ticket }: { ticket: Ticket }): ReactElement {
         </Notice>
       )}
       <FlagNotice ticket={ticket} />
+      <ShrinkCheck ticket={ticket} />
     </>
   );
 }

@@ -143,6 +143,7 @@ export function OtherFields(): ReactElement {
     <Panel>
       <Columns min={140}>
         <TextField name="truck" label="Truck" />
+        <NumberField name="damagePct" label="Damage" unit="%" />
         <NumberField name="cropYear" label="Crop year" whole placeholder={cropYear?.toString()} />
       </Columns>
       <TextField name="note" label="Note" hint="Everyone on the farm sees this, so leave prices out." />

@@ -42,18 +42,14 @@ export function BushelsField({ look }: { look: Look }): ReactElement {
   const doubt = useOpenDoubts().doubts.netBushels;
   const [isFocused, setIsFocused] = useState(false);
   /** The scale bushels that the person last saw beside their own figure. */
-  const [checkedAgainst, setCheckedAgainst] = useState(ticket.scaleBushels);
+  const [checked, setChecked] = useState({ typed: field.value, against: ticket.scaleBushels });
+  if (checked.typed !== field.value) setChecked({ typed: field.value, against: scaleBushels });
 
   const worked = netBushels === null ? '' : formatTwoDecimals(netBushels);
   const isTyped = field.value !== null && (field.value !== '' || isFocused);
   const override = describeOverride(figured);
   const printed = unusedPrinted(ticket, figured);
-  const isStale = overriddenBy === 'person' && scaleBushels !== checkedAgainst;
-
-  function type(text: string): void {
-    setCheckedAgainst(scaleBushels);
-    field.onChange(text);
-  }
+  const isStale = overriddenBy === 'person' && scaleBushels !== checked.against;
 
   return (
     <Stack gap="sm">
@@ -65,7 +61,6 @@ export function BushelsField({ look }: { look: Look }): ReactElement {
         value={isTyped ? (field.value ?? '') : worked}
         placeholder={worked}
         suffix="bu"
-        onChange={type}
         onBlur={() => {
           setIsFocused(false);
           field.onBlur?.();
@@ -94,7 +89,7 @@ export function BushelsField({ look }: { look: Look }): ReactElement {
         <Button
           label={`Use the printed ${formatTwoDecimals(printed)} bu`}
           size="small"
-          onPress={() => type(formatTwoDecimals(printed))}
+          onPress={() => field.onChange(formatTwoDecimals(printed))}
         />
       )}
     </Stack>

@@ -1,7 +1,9 @@
 /** Which Drafts can be saved as they were read, found by saving each in turn on a copy of the farm. */
 import {
   type Command,
+  describeShort,
   doubtsOf,
+  expectedBushels,
   type FarmReader,
   type Member,
   Posting,
@@ -36,13 +38,15 @@ interface Choices {
   leftOutIds: string[];
 }
 
-function doubtAbout(draft: Ticket, today: string): string | undefined {
+async function doubtAbout(farm: FarmReader, draft: Ticket, today: string): Promise<string | undefined> {
   if (!wasRead(draft)) return 'It was not read from a photo';
   const doubts = doubtsOf(readingOn(draft), today);
   const fields = READ_FIELDS.filter((field) => doubts[field]);
   if (fields.length > 0) return whatToCheck(fields);
   if (draft.flagged) return draft.flags[0]?.message;
-  return draft.buyerId ? undefined : 'Its buyer is new to the farm';
+  if (!draft.buyerId) return 'Its buyer is new to the farm';
+  const expected = await expectedBushels(farm, draft);
+  return expected?.shortBu ? describeShort(expected) : undefined;
 }
 
 export async function sortDrafts(
@@ -54,7 +58,7 @@ export async function sortDrafts(
   const posting = new Posting(farm);
   for (const [at, stored] of drafts.entries()) {
     const named = await withFarmNames(posting.farm, stored);
-    const why = doubtAbout(named, today);
+    const why = await doubtAbout(posting.farm, named, today);
     if (why) stack.doubtful.push({ draft: named, why });
     else if (leftOutIds.includes(stored.id)) stack.leftOut.push(named);
     if (why || leftOutIds.includes(stored.id)) continue;

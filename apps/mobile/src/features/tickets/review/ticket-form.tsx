@@ -2,6 +2,7 @@ import { countOf, type Ticket, wasRead } from '@grain/ledger';
 import { type ReactElement, useRef } from 'react';
 
 import { useFarm, useFarmQuery } from '@/features/session';
+import { ShrinkCheck } from '@/features/terms';
 import { Form, Later, Screen, Stack, useIsWide } from '@/ui';
 
 import { BesidePhoto, useTicketPhoto } from '../ticket-photo';
@@ -31,7 +32,7 @@ interface PageProps {
 }
 
 function TicketPage({ isStored, isInTurn, queue, saveThen }: PageProps): ReactElement {
-  const { ticket, isReview } = useOpenTicket();
+  const { form, ticket, figured, isReview } = useOpenTicket();
   const photo = useTicketPhoto(ticket);
   const lookOf = useLooks(photo.photo);
   const choices = useContractChoices();
@@ -58,7 +59,13 @@ function TicketPage({ isStored, isInTurn, queue, saveThen }: PageProps): ReactEl
 
   // After a scan, what is left to do comes first. A ticket that is typed follows the order of its paper.
   const isScanned = isReview && wasRead(ticket);
-  const allocation = <AllocationFields lookOf={lookOf} choices={choices} />;
+  const takeBushels = (bushels: string): void => void form.setFieldValue('netBushels', bushels);
+  const allocation = (
+    <>
+      <ShrinkCheck ticket={figured} onUse={ticket.aiFields.netBushels?.value ? undefined : takeBushels} />
+      <AllocationFields lookOf={lookOf} choices={choices} />
+    </>
+  );
 
   return (
     <Screen

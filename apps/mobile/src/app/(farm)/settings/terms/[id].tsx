@@ -1,0 +1,1 @@
+export { EditTermsScreen as default } from '@/features/terms/terms-form';

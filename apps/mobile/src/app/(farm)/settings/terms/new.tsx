@@ -1,0 +1,1 @@
+export { NewTermsScreen as default } from '@/features/terms/terms-form';

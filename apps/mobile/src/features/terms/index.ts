@@ -1,0 +1,1 @@
+export { ShrinkCheck } from './shrink-check';
