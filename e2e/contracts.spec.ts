@@ -84,7 +84,7 @@ test('the form names each mistake at its field, adds a new buyer, and saves only
   expect(await owner.list('/buyers')).toHaveLength(1);
 });
 
-test('pricing part of an HTA splits off its oldest loads, and pricing the rest reaches Home', async ({
+test('an HTA is priced in parts and rolled, stays one contract, and a pricing is undone', async ({
   ownerPage: page,
   farm: { owner },
 }) => {
@@ -100,8 +100,20 @@ test('pricing part of an HTA splits off its oldest loads, and pricing the rest r
   );
   await fill(page, { 'Bushels to price': '1,500' });
   await button(page, 'Save price').click();
-  await expect(shown(page, 'contract-progress')).toContainText('500 of 3,500 bu delivered');
-  await expect(shown(page, 'contract-row')).toContainText(/H-1-1.*Filled/s);
+  await expect(shown(page, 'contract-progress')).toContainText('2,000 of 5,000 bu delivered');
+  await expect(shown(page, 'contract-pricings')).toContainText(/1,500 of 5,000 bu.*\$6,750\.00/s);
+
+  await button(page, 'Roll to another month').click();
+  await choose(page, 'Roll to', /^Dec/);
+  await fill(page, { Spread: '0.14', 'Fee for the roll': '0.02' });
+  await button(page, 'Save roll').click();
+  await button(page, 'Set the price').click();
+  await fill(page, { Basis: '-0.30' });
+  await expect(page.getByTestId('resulting-price')).toContainText('$4.67');
+  await button(page, 'Save price').click();
+  await expect(shown(page, 'contract-pricings')).toContainText(/Average\$4\.619Value\$23,095\.00/);
+  await button(page, /^Undo: 3,500 bu priced/).click();
+  await button(page, 'Undo it').click();
 
   await button(page, 'Set the price').click();
   await pick(page, 'A cash price');
@@ -111,9 +123,7 @@ test('pricing part of an HTA splits off its oldest loads, and pricing the rest r
   await button(page, 'Back').click();
   await tab(page, 'Home').click();
   await expect(shown(page, 'card-outstanding')).toHaveText('Outstanding$9,050.00');
-  await expect
-    .poll(() => owner.list('/contracts'))
-    .toContainEqual(expect.objectContaining({ contractNo: 'H-1-1', pricedOn: '2025-10-20' }));
+  await expect.poll(() => owner.list('/contracts')).toMatchObject([{ pricedBu: 5000, averagePrice: 4.57 }]);
 });
 
 test('an edit keeps what someone else changed; closing drops the remainder and keeps the money', async ({

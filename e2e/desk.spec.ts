@@ -147,7 +147,8 @@ test('the audit names the missing load, and one tap records the check', async ({
   await haul(farm.owner, [...paid, ['20533', '2026-01-12', 952.86]]);
   const page = await openDevice(farm.owner);
   await tab(page, 'Payments').click();
-  await button(page, /^Audit the check/).click();
+  await button(page, 'Enter a check').click();
+  await pick(page, 'Read its sheet');
   await button(page, 'Paste rows').click();
   const rows = paid.map(([ticketNo, , bushels]) => `${ticketNo}\t1/12/26\t${bushels}\t4.68\t9.00`);
   await fill(page, {

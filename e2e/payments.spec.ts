@@ -52,7 +52,7 @@ test('check 8: $2,000 and $50 of deductions leave $200 of a $2,250 sale', async 
   await tab(page, 'Payments').click();
   await expect(shown(page, 'outstanding')).toHaveText('$2,250.00');
 
-  await button(page, 'Record payment').click();
+  await button(page, 'Enter a check').click();
   await fill(page, { Amount: '2,000', Deductions: 'fifty', Reference: '5512' });
   await button(page, 'Save payment').click();
   await expect(seen(page, 'A deduction must be a number')).toBeVisible();
@@ -94,17 +94,17 @@ test('an overpayment is asked about, and can be corrected or voided with a reaso
 
   await shown(page, 'payment-row').click();
   await button(page, 'Correct').click();
-  await fill(page, { Amount: '2250' });
-  await button(page, 'Save payment').click();
+  await fill(page, { 'Check total': '2250' });
+  await button(page, 'Save check').click();
   await expect(seen(page, 'Say why, in a few words')).toBeVisible();
   await fill(page, { Reason: 'Digits swapped' });
-  await button(page, 'Save payment').click();
+  await button(page, 'Save check').click();
   await expect(seen(page, 'Digits swapped')).toBeVisible();
   await expect.poll(() => farm.owner.list('/sales')).toMatchObject([{ balance: 0 }]);
 
   await button(page, 'Void').click();
   await fill(page, { Reason: 'Bounced' });
-  await button(page, 'Void payment').click();
+  await button(page, 'Void check').click();
   await expect(button(page, 'Correct')).toBeHidden();
   await expect.poll(() => farm.owner.list('/sales')).toMatchObject([{ balance: 2250 }]);
 });
@@ -123,7 +123,7 @@ test('a contract with no load yet takes an advance', async ({ page, farm }) => {
   });
   await signIn(page, farm.owner);
   await tab(page, 'Payments').click();
-  await button(page, 'Record payment').click();
+  await button(page, 'Enter a check').click();
   await choose(page, 'Sale', /Contract B-7/);
   await fill(page, { Amount: '3000' });
   await button(page, 'Save payment').click();
@@ -138,7 +138,8 @@ test("the season's short-paid check names the light ticket and the missing one",
   await farm.owner.ok('PUT', '/tickets/T13/photo', await readFile(PHOTO), { 'content-type': 'image/jpeg' });
   await signIn(page, farm.owner);
   await tab(page, 'Payments').click();
-  await row(page, 'Record settlement').click();
+  await button(page, 'Enter a check').click();
+  await pick(page, 'Tick its loads');
   await choose(page, 'Buyer', 'Bluestem Hollow Ethanol');
   await pick(page, 'ACH');
   await fill(page, { 'Check total': '8,883.00', Date: '01/23/2026', Reference: 'A-30977' });
@@ -155,12 +156,12 @@ test("the season's short-paid check names the light ticket and the missing one",
   await (await chooser).setFiles(PHOTO);
   await expect(shown(page, 'photo')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Save settlement').click();
+  await button(page, 'Save check').click();
 
   await expect(title(page, 'Delivered, not paid')).toBeVisible();
-  await expect(page.getByTestId('unpaid-row')).toHaveText([
-    /Ticket 20502\$93\.60.*Paid short20\.00 bu/,
-    /Ticket 20533\$4,459\.38.*Not paid952\.86 bu/,
+  await expect(page.getByTestId('owed-row')).toHaveText([
+    /Ticket 20502\$93\.60.*Short in bushels: 20\.00 bu/,
+    /Ticket 20533\$4,459\.38.*Not on any check: 952\.86 bu/,
   ]);
   await expect(shown(page, 'unpaid-total')).toHaveText('$4,552.98');
 
@@ -173,16 +174,16 @@ test("the season's short-paid check names the light ticket and the missing one",
   );
 
   const check = async () =>
-    (await farm.owner.list('/payments')).find(({ reference }) => reference === 'A-30977');
+    (await farm.owner.list('/checks')).find(({ reference }) => reference === 'A-30977');
   await expect
     .poll(check)
     .toMatchObject({ amount: 8883, deductionLines: [{ kind: 'checkoff', amount: 19.02 }] });
-  const sheet = `/settlements/${(await check()).settlementId}/photo`;
+  const sheet = `/settlements/${(await check()).id}/photo`;
   await expect.poll(async () => (await farm.owner.send('GET', sheet)).status).toBe(200);
   expect((await (await farm.hire()).send('GET', sheet)).status).toBe(403);
 });
 
-test('selling stored grain takes the oldest loads first', async ({ page, farm }) => {
+test('selling stored grain is one sale, which is repriced and undone as one', async ({ page, farm }) => {
   const { haul } = await hauler(farm.owner);
   await haul('newer', { date: '2025-10-14' });
   await haul('older');
@@ -199,8 +200,77 @@ test('selling stored grain takes the oldest loads first', async ({ page, farm })
 
   await button(page, 'Back').click();
   await expect(shown(page, 'outstanding')).toHaveText('$2,640.00');
-  await expect(shown(page, 'sale-row')).toHaveText([
-    /older.*500\.00 bu at \$4\.40/s,
-    /newer.*100\.00 bu at \$4\.40/s,
+  await shown(page, 'sale-row').click();
+  await button(page, 'Change or undo').click();
+  await fill(page, { Price: '4.45' });
+  await button(page, 'Save').click();
+  await expect(shown(page, 'balance')).toHaveText('$2,670.00');
+  await button(page, 'Change or undo').click();
+  await button(page, 'Undo this sale').click();
+  await button(page, 'Undo the sale').click();
+  await expect(shown(page, 'outstanding')).toHaveText('$0.00');
+  await expect.poll(() => farm.owner.list('/holdings')).toMatchObject([{ bushels: 1000 }]);
+});
+
+test('a low price, a high charge and a stray ticket are each named, corrected and written off', async ({
+  page,
+  farm,
+}) => {
+  const { buyerId, haul } = await hauler(farm.owner);
+  const terms = {
+    contractNo: 'F-1',
+    buyerId,
+    crop: 'corn',
+    type: 'forward',
+    bushels: 5000,
+    pricePerBu: 4.68,
+  };
+  const { id: contractId } = await farm.owner.post('/contracts', {
+    ...terms,
+    startDate: '2025-10-01',
+    endDate: '2025-12-31',
+  });
+  for (const ticketNo of ['101', '102', '103']) await haul(ticketNo, { contractId });
+  await signIn(page, farm.owner);
+  await page.goto(`/payments/check?buyerId=${buyerId}`);
+  for (const name of [/Ticket 101/, /Ticket 102/]) await page.getByRole('checkbox', { name }).click();
+  await button(page, 'Price or deductions on ticket 101').click();
+  await button(page, 'Price or deductions on ticket 102').click();
+  await button(page, 'Add a deduction on ticket 102').click();
+  await button(page, 'Add a line').click();
+  // $2,090 + $2,340 − $150 + $2,340
+  await fill(page, {
+    ...{ 'Check total': '6,620', Reference: '5501', 'Price paid on ticket 101': '4.18' },
+    ...{ 'Deductions on ticket 102': '150', 'Charged too much on ticket 102': '50' },
+    ...{ Dollars: '2,340', 'The sheet calls it': 'Ticket 999' },
+  });
+  await expect(shown(page, 'difference')).toContainText('Check agrees');
+  await expectAccessible(page);
+  await button(page, 'Save check').click();
+
+  await expect(shown(page, 'owed-row')).toHaveText([
+    /Ticket 101\$250\.00.*paid \$4\.18, not \$4\.68/,
+    /Ticket 102\$50\.00.*Charged too much/,
+    /Ticket 103\$2,340\.00.*Not on any check/,
   ]);
+  await expect(shown(page, 'unpaid-total')).toHaveText('$2,640.00');
+  await button(page, 'Page for the buyer').click();
+  await expect(await print(page)).toContainText(/\$2,640\.00.*Short in price.*Charged too much.*Ticket 999/s);
+
+  await expectSynced(page);
+  const [check] = await farm.owner.list('/checks');
+  await page.goto(`/payments/${check.id}/correct`);
+  await button(page, 'Remove').click();
+  await page.getByRole('checkbox', { name: /Ticket 103/ }).click();
+  await fill(page, { Reason: '999 was our 103' });
+  await expect(shown(page, 'difference')).toContainText('Check agrees');
+  await button(page, 'Save check').click();
+  await expect.poll(() => farm.owner.get('/owed')).toMatchObject({ outstanding: 300, unmatched: [] });
+
+  await page.goto(`/payments/sales/contract:${contractId}`);
+  await button(page, 'Write off').click();
+  await choose(page, 'What', 'Ticket 102');
+  await fill(page, { Reason: 'Their drying was right' });
+  await button(page, 'Write off $50.00').click();
+  await expect(shown(page, 'balance')).toHaveText('$250.00');
 });

@@ -63,9 +63,21 @@ export { type Bin, type Movement, MOVEMENT_TYPES } from './bins/records';
 export { type Delivery, type Holding, holdingId, PART_KINDS } from './deliveries/records';
 export * from './deliveries/sale-id';
 
-export { type Contract, CONTRACT_TYPES } from './contracts/records';
+export { type Contract, CONTRACT_TYPES, type Pricing } from './contracts/records';
 export * from './contracts/find';
 export * from './contracts/pace';
+export * from './contracts/describe-pricing';
+export {
+  contractPricedBy,
+  type Leg,
+  priceByDay,
+  priceFrom,
+  priceOf,
+  priceOfLeg,
+  pricingOf,
+  standingPricings,
+  valueOf,
+} from './contracts/pricing';
 export * from './contracts/progress';
 
 export { type TicketChanges, ticketFields, type TicketInput } from './tickets/changes';
@@ -79,6 +91,7 @@ export { numberKeyOf, plainNumber } from './tickets/number';
 export { AT_ELEVATOR, bushelsOnContract, type SizedPart, sizedParts } from './tickets/parts';
 export { aiMarkOf, isSameBushels, readingOn, wasRead } from './tickets/ai-fields';
 export * from './tickets/doubts';
+export { paidBushelsRemoved } from './tickets/paid-ticket';
 export { FIRST_ORIGINAL, originalKey, originalsOf, shownOriginal } from './tickets/photos';
 export { withFarmNames } from './tickets/read-ticket';
 export * from './tickets/reading';
@@ -99,16 +112,35 @@ export {
   worthKeeping,
 } from './lessons/saved-tickets';
 
-export { type Deduction, DEDUCTION_KINDS, type Payment, PAYMENT_METHODS, type Sale } from './money/records';
-export * from './money/sale';
 export {
-  type FiguredLine,
-  type FiguredSettlement,
-  figureSettlement,
-  type SettlementLine,
-} from './money/settlement';
-export * from './money/unpaid';
-export { creditOf, ROUNDING_DOLLARS } from './money/coverage';
+  type Check,
+  type CheckLine,
+  type Deduction,
+  DEDUCTION_KINDS,
+  type Lot,
+  type Payment,
+  PAYMENT_METHODS,
+  type Sale,
+} from './money/records';
+export { BLANK_LINE, type EnteredLine } from './money/check-fields';
+export { checkName } from './money/check-warnings';
+export * from './money/deductions';
+export { asEntered, figureCheck, type FiguredCheck, accountsOf } from './money/figure-check';
+export {
+  isOwedOn,
+  type Load,
+  loadsOf,
+  loadsOfSale,
+  type SaleFilter,
+  type SaleLoad,
+  salesThatAre,
+  unpaidLoads,
+} from './money/loads';
+export * from './money/owed';
+export { creditOf, linesOf, saleFacts } from './money/sale';
+export type { SettlementLine } from './money/settlement';
+export { paymentsOf } from './money/write-check';
+export { ticketsPaidBy } from './money/shares';
 
 export * from './terms';
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { unpaidLoads } from './money/unpaid';
+import { unpaidLoads } from './money/loads';
 import {
   season,
   SEASON_BRANCHES,

@@ -32,10 +32,7 @@ export interface OpenFarmOptions {
 async function whereIs(local: LocalFarm, { kind, id }: PhotoSubject): Promise<'server' | 'device' | 'gone'> {
   await local.load();
   const { farm, place } = local.copy;
-  const isOnServer =
-    kind === 'ticket'
-      ? farm.rows('tickets').has(id)
-      : farm.index('payments', 'bySettlement').count({ key: [id] }) > 0;
+  const isOnServer = kind === 'ticket' ? farm.rows('tickets').has(id) : farm.rows('checks').has(id);
   if (isOnServer) return 'server';
   return !place?.whole || local.outbox.some(({ command }) => targetOf(command) === id) ? 'device' : 'gone';
 }

@@ -2,6 +2,7 @@ import { FORMAT } from '@grain/ledger';
 import { sql } from 'kysely';
 import { OperatorError } from '../operator-error';
 import type { Database, Sql } from './database';
+import { moveHistoryToChecks } from './migrations/check-history';
 import { createServerTables } from './migrations/format-1';
 import { createRecordTables } from './migrations/record-tables';
 import { upgradeRecords } from './migrations/upgrade-records';
@@ -14,6 +15,7 @@ export type Migration = (tx: Sql, dialect: Database['dialect']) => Promise<void>
  */
 const MIGRATIONS: Record<number, Migration[]> = {
   1: [createServerTables],
+  2: [moveHistoryToChecks],
 };
 
 const POSTGRES_LOCK = 0x677261696e;

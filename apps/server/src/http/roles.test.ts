@@ -26,7 +26,7 @@ const ALLOWED: Record<Sample['needs'], Role[]> = {
 const DENIAL = { suspended: 'suspended', removed: 'not_member', outsider: 'not_member' };
 const ALWAYS_REFUSED = ['PATCH /movements/:id'];
 /** REST runs it when a photo is PUT. */
-const ATTACH = { id: crypto.randomUUID(), name: 'settlement.attachPhoto', input: { id: 'check' } };
+const ATTACH = { id: crypto.randomUUID(), name: 'check.attachPhoto', input: { id: 'check' } };
 /** REST runs it when the farm is PATCHed. */
 const CLOSE = {
   id: crypto.randomUUID(),

@@ -8,7 +8,6 @@ import { LIMITS } from '../limits';
 import { findRecord, recordParams } from '../records/find-record';
 import { photoKeyIn } from '../records/present';
 import { accepted } from '../records/refusals';
-import { paymentsOfSettlement } from '../records/settlements';
 import type { Services } from '../services';
 import { etagOf, jpegIn, sendJpeg } from './jpeg';
 import { keepEarliestPicture, originalRoutes } from './originals';
@@ -34,8 +33,8 @@ const SUBJECTS: Subject[] = [
   {
     folder: 'settlements',
     access: 'finance',
-    mayHavePhoto: async (farm, id) => (await paymentsOfSettlement(farm, id)).some(({ photoKey }) => photoKey),
-    attach: (id) => ({ name: 'settlement.attachPhoto', input: { id } }),
+    mayHavePhoto: async (farm, id) => (await findRecord(farm, 'checks', id)).photoKey !== null,
+    attach: (id) => ({ name: 'check.attachPhoto', input: { id } }),
   },
 ];
 

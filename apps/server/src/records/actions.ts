@@ -43,10 +43,19 @@ export const ACTIONS: Action[] = [
   post('movements/:id/void', 'movement.void', 'Void a manual movement'),
 
   ...saves('contracts', 'contract', 'contract.save'),
-  post('contracts/:id/price', 'contract.price', 'Price all of a contract, or split off a priced part'),
+  post('contracts/:id/price', 'contract.price', 'Price all of a contract, or some of its bushels'),
+  post('contracts/:id/roll', 'contract.roll', 'Move unpriced bushels to another futures month'),
+  post('contracts/:id/undo-pricing', 'contract.undoPricing', 'Undo a pricing or a roll'),
   deletes('contracts', 'contract.delete', 'Delete a contract that has no loads or payments'),
   post('holdings/sell', 'stored.sell', 'Sell grain that is at an elevator, oldest loads first'),
+  { method: 'PATCH', path: 'lots/:id', command: 'lot.correct', summary: 'Change a sale of stored grain' },
+  post('lots/:id/undo', 'lot.undo', 'Undo a sale of stored grain'),
+  { method: 'PATCH', path: 'sales/:id', command: 'sale.correct', summary: "Change a spot load's sale" },
 
+  post('checks', 'check.record', 'Record a check, load by load'),
+  { method: 'PATCH', path: 'checks/:id', command: 'check.correct', summary: 'Correct a check' },
+  post('checks/:id/void', 'check.void', 'Void a check'),
+  post('write-offs', 'sale.writeOff', "Let go of a sale's balance, or of one load's"),
   post('payments', 'payment.record', 'Record a payment on one sale'),
   { method: 'PATCH', path: 'payments/:id', command: 'payment.correct', summary: 'Correct a payment' },
   post('payments/:id/void', 'payment.void', 'Void a payment'),
@@ -68,9 +77,21 @@ export const ACTIONS: Action[] = [
   deletes('terms', 'terms.delete', 'Delete a set of terms'),
   post('terms/:id/dismiss-flags', 'terms.dismissFlags', 'Clear the flags on a set of terms'),
 
-  ...(['ticket', 'bin', 'contract', 'payment', 'buyer', 'crop', 'field', 'owner', 'planting'] as const).map(
-    (noun) => post(`${noun}s/:id/dismiss-flags`, `${noun}.dismissFlags`, `Clear a ${noun}'s flags`),
-  ),
+  ...(
+    [
+      'ticket',
+      'bin',
+      'contract',
+      'lot',
+      'check',
+      'payment',
+      'buyer',
+      'crop',
+      'field',
+      'owner',
+      'planting',
+    ] as const
+  ).map((noun) => post(`${noun}s/:id/dismiss-flags`, `${noun}.dismissFlags`, `Clear a ${noun}'s flags`)),
 
   post('lateChanges/:id/dismiss-flags', 'lateChange.dismissFlags', 'Accept a change to a past year'),
 

@@ -11,7 +11,7 @@ function clearest(asTaken: z.ZodType, asStored: z.ZodType | undefined): z.ZodTyp
 /** A command's REST body, for OpenAPI. What is required is what the command itself misses in an empty one. */
 export function describeBody(command: CommandName, isNew: boolean): z.ZodRawShape {
   const { input, table } = COMMANDS[command];
-  const empty = input.safeParse(nestFor(input, { id: 'any', childId: 'any', isNew }));
+  const empty = input.safeParse(nestFor(input, { id: 'any', pricingId: 'any', isNew }));
   const needed = empty.error ? problemsOf(empty.error).map(({ field }) => field) : [];
   const stored: Record<string, z.ZodType> = TABLES[table].schema.shape;
   return Object.fromEntries(

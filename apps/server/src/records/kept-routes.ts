@@ -1,4 +1,4 @@
-/** Movements and payments are reversed, never erased. */
+/** Movements, checks and payments are reversed, never erased. */
 import { readFarm } from '../farms/read-farm';
 import { writeFarm } from '../farms/write-farm';
 import { callerOf } from '../http/access';
@@ -11,6 +11,7 @@ import { accepted } from './refusals';
 
 const VOIDS = [
   ['movements', 'movement.void'],
+  ['checks', 'check.void'],
   ['payments', 'payment.void'],
 ] as const;
 

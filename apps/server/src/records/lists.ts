@@ -159,6 +159,8 @@ export const LISTS: Partial<Record<TableName, List>> = {
     fields: ['status', 'buyerId', 'crop', 'contractId'],
     dated: true,
   }),
+  lots: indexedList('lots', { index: 'byDate', fields: ['buyerId', 'crop', 'status'], dated: true }),
+  checks: indexedList('checks', { index: 'byDate', fields: ['buyerId', 'status'], dated: true }),
   payments: indexedList('payments', {
     index: 'byDate',
     fields: ['saleId', 'buyerId', 'status'],

@@ -1,10 +1,14 @@
 import {
   fillPct,
+  may,
   overageBu,
+  priceByDay,
+  pricingOf,
   project,
   remainingBu,
   TABLE_NAMES,
   TABLES,
+  ticketsPaidBy,
   type Member,
   type Row,
   type TableName,
@@ -16,7 +20,9 @@ export interface Viewer {
   member: Member;
 }
 
-type Extras = { [T in TableName]?: { shape: z.ZodRawShape; of(row: Row<T>, farmId: string): object } };
+type Extras = {
+  [T in TableName]?: { shape: z.ZodRawShape; of(row: Row<T>, farmId: string, member: Member): object };
+};
 
 /** A record's own key is relative to its farm. */
 export function photoKeyIn(farmId: string, key: string): string {
@@ -36,11 +42,39 @@ const EXTRAS: Extras = {
   crops: { shape: { key: z.string() }, of: ({ id }) => ({ key: id }) },
   bins: { shape: { fillPct: z.number() }, of: (bin) => ({ fillPct: fillPct(bin) }) },
   contracts: {
-    shape: { remainingBu: z.number(), overageBu: z.number() },
-    of: (contract) => ({ remainingBu: remainingBu(contract), overageBu: overageBu(contract) }),
+    shape: {
+      remainingBu: z.number(),
+      overageBu: z.number(),
+      pricedBu: z.number().nullable(),
+      averagePrice: z.number().nullable(),
+      pricedValue: z.number().nullable(),
+      nextPriceBy: z.string().nullable(),
+    },
+    of(contract, _farmId, member) {
+      const pricing = may(member, 'finance') ? pricingOf(contract) : undefined;
+      return {
+        remainingBu: remainingBu(contract),
+        overageBu: overageBu(contract),
+        pricedBu: pricing?.pricedBu ?? null,
+        averagePrice: pricing?.averagePrice ?? null,
+        pricedValue: pricing?.value ?? null,
+        nextPriceBy: pricing ? priceByDay(contract) : null,
+      };
+    },
   },
   tickets: photo,
-  payments: photo,
+  checks: photo,
+  payments: {
+    shape: {
+      settlementId: z.string().nullable(),
+      tickets: z.array(z.object({ ticketId: z.string(), bushels: z.number() })),
+    },
+    of: (payment, farmId) => ({
+      ...photo.of(payment, farmId),
+      settlementId: payment.checkId === payment.id ? null : payment.checkId,
+      tickets: ticketsPaidBy(payment),
+    }),
+  },
 };
 
 export const RECORD_SCHEMAS = Object.fromEntries(
@@ -60,5 +94,5 @@ export function present<T extends TableName>(
 ): Record<string, unknown> {
   const shown = project(table, row, member);
   if (!shown) throw new Error(`A route let a member without finance reach ${table}.`);
-  return { ...shown, farmId, ...EXTRAS[table]?.of(shown, farmId) };
+  return { ...shown, farmId, ...EXTRAS[table]?.of(shown, farmId, member) };
 }

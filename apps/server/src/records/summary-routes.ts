@@ -3,6 +3,11 @@ import {
   homeSummary,
   input,
   marketPosition,
+  OWED_WORDS,
+  owedLines,
+  type OwedLine,
+  paymentsOf,
+  unmatchedMoney,
   unpaidLoads,
   type Row,
   type TableName,
@@ -35,6 +40,7 @@ const homeSchema = z.object({
   openRemainingBu: figure,
   drafts: z.array(RECORD_SCHEMAS.tickets),
   flaggedTickets: z.array(RECORD_SCHEMAS.tickets),
+  flaggedChecks: z.array(RECORD_SCHEMAS.checks),
   flaggedPayments: z.array(RECORD_SCHEMAS.payments),
   money: z
     .object({
@@ -54,7 +60,27 @@ const unpaidSchema = z.object({
   paidBu: figure,
   unpaidBu: figure,
   unpaidDollars: figure.nullable(),
+  owed: figure,
 });
+
+const owedLineSchema = z.object({
+  kind: z.enum(Object.keys(OWED_WORDS)),
+  saleId: z.string(),
+  ticketId: z.string().nullable(),
+  bushels: figure.nullable(),
+  dollars: figure,
+});
+
+const owedSchema = z.object({
+  outstanding: figure,
+  lines: z.array(owedLineSchema).describe('They sum to `outstanding`'),
+  overpaid: z.array(owedLineSchema),
+  unmatched: z.array(z.object({ checkId: z.string(), dollars: figure, note: z.string().nullable() })),
+});
+
+function presentLine({ kind, sale, load, bushels, dollars }: OwedLine): z.infer<typeof owedLineSchema> {
+  return { kind, saleId: sale.id, ticketId: load?.ticketId ?? null, bushels, dollars };
+}
 
 export function summaryRoutes(app: App, services: Services): void {
   app.get(
@@ -83,8 +109,38 @@ export function summaryRoutes(app: App, services: Services): void {
           openRemainingBu: home.openRemainingBu,
           drafts: all('tickets', home.drafts),
           flaggedTickets: all('tickets', home.flaggedTickets),
-          flaggedPayments: all('payments', home.flaggedPayments),
+          flaggedChecks: all('checks', home.flaggedChecks),
+          flaggedPayments: all('payments', home.flaggedChecks.flatMap(paymentsOf)),
           money: home.money,
+        };
+      }),
+  );
+
+  app.get(
+    '/farms/:farmId/owed',
+    {
+      config: { access: 'finance', turns: 'summaries' },
+      schema: {
+        tags,
+        summary: 'The amount owed, line by line',
+        params: farmParams,
+        querystring: z.object({ buyerId: input.anyId.optional(), ownerId: input.anyId.optional() }),
+        response: { 200: owedSchema },
+      },
+    },
+    (request) =>
+      readFarm(services, callerOf(request), async ({ farm }) => {
+        const lines = await owedLines(farm, request.query);
+        const unmatched = await unmatchedMoney(farm, request.query);
+        return {
+          outstanding: exact.sumOf(lines, (line) => line.dollars),
+          lines: lines.map(presentLine),
+          overpaid: (await owedLines(farm, request.query, 'overpaid')).map(presentLine),
+          unmatched: unmatched.map(({ payment, dollars, note }) => ({
+            checkId: payment.checkId,
+            dollars,
+            note,
+          })),
         };
       }),
   );

@@ -37,8 +37,13 @@ interface Answer {
 
 function answerTo({ method, command }: Action): Answer {
   const { table } = COMMANDS[command];
-  if (method === 'DELETE' || command === 'stored.sell' || command === 'planting.copyForward')
+  if (method === 'DELETE' || command === 'planting.copyForward')
     return { schema: doneSchema, read: async () => DONE };
+  if (command === 'stored.sell')
+    return {
+      schema: doneSchema.extend({ id: z.string() }),
+      read: async (_, { written }) => ({ ...DONE, id: written }),
+    };
   if (command === 'settlement.record') {
     return {
       schema: settlementSchema,
@@ -80,7 +85,12 @@ function addAction(app: App, services: Services, action: Action): void {
         typeof envelope
       >;
       const { id = body.id ?? v7() } = request.params as { id?: string };
-      const flat = { ...body, id, isNew, childId: body.childId ?? v7() };
+      const flat = {
+        ...body,
+        id,
+        isNew,
+        pricingId: body.pricingId ?? body.childId ?? (name === 'contract.undoPricing' ? undefined : v7()),
+      };
 
       const record = await writeFarm(services, callerOf(request), async (write) => {
         const stored = isNew ? undefined : await findRecord(write.farm, table, String(id));

@@ -143,7 +143,7 @@ test('everything is every list, every record, the history and every photo that h
       .trim()
       .split('\n')
       .map((line) => JSON.parse(line));
-  expect([records('tickets').length, records('members').length]).toEqual([4, 5]);
+  expect([records('tickets').length, records('members').length]).toEqual([5, 5]);
   expect(records('history')).toEqual(await office.list('/history'));
 });
 

@@ -55,6 +55,7 @@ export const SAMPLES: Record<string, Sample> = {
   'GET ': employee(),
   'PATCH ': owner(undefined, { name: 'Renamed', closedThrough: '2025-12-31' }),
   'GET /home': employee(),
+  'GET /owed': finance(),
   'GET /unpaid': finance(),
   'GET /history': employee(),
   'GET /pull': employee(),
@@ -124,6 +125,8 @@ export const SAMPLES: Record<string, Sample> = {
   'PATCH /contracts/:id': finance('priced', { bushels: 6000 }),
   'DELETE /contracts/:id': owner('basis'),
   'POST /contracts/:id/price': finance('hta', { bushels: 1000, basis: -0.2 }),
+  'POST /contracts/:id/roll': finance('hta', { toMonth: '2031-12', spread: 0.1 }),
+  'POST /contracts/:id/undo-pricing': finance('hta', { pricingId: 'pricing' }),
   'POST /contracts/:id/dismiss-flags': finance('priced'),
   'GET /holdings': employee(),
   'GET /holdings/:id': employee('stored:coop:corn'),
@@ -131,6 +134,20 @@ export const SAMPLES: Record<string, Sample> = {
 
   'GET /sales': finance(),
   'GET /sales/:id': finance(saleId),
+  'PATCH /sales/:id': finance('spot:spot:1', { unitPrice: 4.1 }),
+  'GET /lots': finance(),
+  'GET /lots/:id': finance('lot'),
+  'PATCH /lots/:id': finance('lot', { unitPrice: 4.1 }),
+  'POST /lots/:id/undo': finance('lot'),
+  'POST /lots/:id/dismiss-flags': finance('lot'),
+  'GET /checks': finance(),
+  'POST /checks': linking(finance(undefined, { buyerId: 'coop', ...day, amount: 10, lines: [{ saleId }] })),
+  'GET /checks/:id': finance('check'),
+  'PATCH /checks/:id': finance('check', { ...reason, reference: '5501' }),
+  'DELETE /checks/:id': owner('check'),
+  'POST /checks/:id/void': finance('check', reason),
+  'POST /checks/:id/dismiss-flags': finance('check'),
+  'POST /write-offs': linking(finance(undefined, { saleId: 'spot:spot:1', dollars: 3330.62, ...reason })),
   'GET /payments': finance(),
   'POST /payments': linking(finance(undefined, { saleId, ...day, amount: 10, deductions: 1, method: 'ACH' })),
   'GET /payments/:id': finance('payment'),
@@ -201,7 +218,7 @@ export const SAMPLES: Record<string, Sample> = {
   'POST /imports/bins': csv(owner, 'Bin,Capacity,Crop,Bushels\nBin 3,3000,Corn,2500'),
   ...exported(employee, 'tickets', 'contracts', 'bins', 'movements', 'buyers', 'crops', 'fields'),
   ...exported(employee, 'owners', 'plantings', 'terms'),
-  ...exported(finance, 'sales', 'payments'),
+  ...exported(finance, 'lots', 'sales', 'checks', 'payments'),
   'GET /exports/everything.zip': owner(),
 };
 
@@ -233,7 +250,7 @@ export function sampleOf({ method, path }: Action): Sample {
 
 /** The same request as a device would push it. */
 export function sampleCommand(action: Action, farm: PlantedFarm, { body } = sampleOf(action)) {
-  const ids = { id: randomUUID(), childId: randomUUID(), isNew: !action.path.includes(':id') };
+  const ids = { id: randomUUID(), pricingId: randomUUID(), isNew: !action.path.includes(':id') };
   const flat = { ...ids, ...paramsOf(sampleOf(action), farm), ...(body as object) };
   return {
     id: randomUUID(),

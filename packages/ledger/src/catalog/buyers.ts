@@ -16,6 +16,8 @@ type NamingBuyer = { [T in TableName]: 'buyerId' extends keyof Row<T> ? T : neve
 const ON_MERGE = {
   tickets: 'moved',
   contracts: 'moved',
+  lots: 'moved',
+  checks: 'moved',
   payments: 'moved',
   sales: 'moved',
   deliveries: 'follows',

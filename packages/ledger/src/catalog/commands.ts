@@ -4,15 +4,18 @@ import { moveGrain } from '../bins/move';
 import { deleteBin, saveBin } from '../bins/save-bin';
 import { voidMovement } from '../bins/void-movement';
 import { saveBooks } from '../books/close-books';
+import { priceContract, rollContract, undoPricing } from '../contracts/price-contract';
 import { deleteContract, saveContract } from '../contracts/save-contract';
 import type { CommandDefinition, Fields } from '../kernel/command';
 import type { TableName } from '../kernel/tables';
 import { saveLesson } from '../lessons/save-lesson';
 import { saveBuyer, saveCrop } from '../lists/save-item';
-import { priceContract } from '../money/price-contract';
-import { correctPayment, recordPayment, voidPayment } from '../money/record-payment';
+import { correctLot, correctSpotSale, undoLot } from '../money/change-sale';
+import { correctPayment, dismissPaymentFlags, recordPayment, voidPayment } from '../money/record-payment';
+import { attachCheckPhoto, correctCheck, recordCheck, voidCheck } from '../money/save-check';
 import { sellStored } from '../money/sell-stored';
-import { attachSettlementPhoto, recordSettlement } from '../money/settlement';
+import { recordSettlement } from '../money/settlement';
+import { writeOff } from '../money/write-off';
 import { saveField } from '../plantings/save-field';
 import { saveOwner } from '../plantings/save-owner';
 import { copyPlantings, deletePlanting, savePlanting } from '../plantings/save-planting';
@@ -45,15 +48,26 @@ export const COMMANDS = {
   'movement.void': voidMovement,
   'contract.save': saveContract,
   'contract.price': priceContract,
+  'contract.roll': rollContract,
+  'contract.undoPricing': undoPricing,
   'contract.delete': deleteContract,
   'contract.dismissFlags': dismissFlags('contracts', 'finance'),
   'stored.sell': sellStored,
+  'lot.correct': correctLot,
+  'lot.undo': undoLot,
+  'lot.dismissFlags': dismissFlags('lots', 'finance'),
+  'sale.correct': correctSpotSale,
+  'sale.writeOff': writeOff,
+  'check.record': recordCheck,
+  'check.correct': correctCheck,
+  'check.void': voidCheck,
+  'check.attachPhoto': attachCheckPhoto,
+  'check.dismissFlags': dismissFlags('checks', 'finance'),
   'payment.record': recordPayment,
   'payment.correct': correctPayment,
   'payment.void': voidPayment,
-  'payment.dismissFlags': dismissFlags('payments', 'finance'),
+  'payment.dismissFlags': dismissPaymentFlags,
   'settlement.record': recordSettlement,
-  'settlement.attachPhoto': attachSettlementPhoto,
   'buyer.save': saveBuyer,
   'buyer.merge': mergeBuyer,
   'buyer.delete': deleteBuyer,

@@ -222,9 +222,9 @@ describe('other records', () => {
     await farm.must(sell('a', 300));
     expect(await farm.run(sell('b', 400))).toMatchObject({ refusal: { code: 'not_enough_grain' } });
     await farm.must(sell('b', 400), { arrival: 'pushed' });
-    expect(farm.row('sales', 'spot:1:sale-b').bushels).toBe(200);
+    expect(farm.row('sales', 'lot:b').bushels).toBe(200);
     await farm.must(sell('c', 50), { arrival: 'pushed' });
-    expect(told()).toEqual([
+    expect(['b', 'c'].flatMap((id) => told(farm.row('lots', id)))).toEqual([
       expect.stringContaining('so 200 bu of a 400 bu sale are not recorded'),
       expect.stringContaining('so 50 bu of a 50 bu sale are not recorded'),
     ]);

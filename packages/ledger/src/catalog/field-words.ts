@@ -1,10 +1,14 @@
+import { describePricing } from '../contracts/describe-pricing';
+import { standingPricings } from '../contracts/pricing';
+import type { Pricing } from '../contracts/records';
 import type { Fields } from '../kernel/command';
 import type { FarmReader } from '../kernel/farm-reader';
-import type { Deduction } from '../money/records';
+import type { CheckLine, Deduction } from '../money/records';
 import { TERMS_WORDS } from '../terms/words';
 import { TICKET_FIELDS, ticketFieldsWith } from '../tickets/fields';
 import { showValue } from '../tickets/show-value';
 import { sumOf } from '../values/exact';
+import { formatBushels, formatDollars } from '../values/format';
 import type { FieldWords } from '../values/field';
 
 /** The fields of records and commands that are worth telling of, in the order told. A name means the same on every record. */
@@ -41,6 +45,10 @@ export const FIELD_WORDS: Record<string, FieldWords> = {
   endDate: { label: 'Delivery by', kind: 'day' },
   signedOn: { label: 'Signed', kind: 'day' },
   pricedOn: { label: 'Priced', kind: 'day' },
+  priceBy: { label: 'Price by', kind: 'day' },
+  payOn: { label: 'Pay on', kind: 'day' },
+  toMonth: { label: 'Rolled to', kind: 'month' },
+  spread: { label: 'Spread', kind: 'price' },
   closedOn: { label: 'Closed', kind: 'day' },
   closedThrough: { label: 'Closed through', kind: 'day' },
   checkTotal: { label: 'Check total', kind: 'dollars' },
@@ -71,6 +79,38 @@ function valueIn(fields: Fields, name: string): unknown {
     : value;
 }
 
+async function describeLine(
+  farm: FarmReader,
+  { saleId, ticketId, bushels, dollars }: CheckLine,
+): Promise<string> {
+  if (!ticketId) return `${formatDollars(dollars)} ${saleId ? 'on account' : 'that matches no load'}`;
+  return `${formatDollars(dollars)} on ticket ${(await farm.get('tickets', ticketId))?.ticketNo ?? ''}, ${formatBushels(bushels)} bu`;
+}
+
+/** A contract's pricings and a check's lines, each told as the items that went and those that came. */
+async function listChanges(farm: FarmReader, before: Fields, after: Fields): Promise<ChangeLine[]> {
+  const pricings = (fields: Fields): string[] =>
+    standingPricings({ pricings: (fields.pricings ?? null) as Pricing[] | null }).map(describePricing);
+  // A command's lines are as they were typed, and have no `origin` yet.
+  const paid = ({ lines }: Fields): Promise<string[]> =>
+    Promise.all(
+      ((lines ?? []) as CheckLine[])
+        .filter(({ origin, dollars }) => origin && dollars)
+        .map((line) => describeLine(farm, line)),
+    );
+  const without = (items: string[], others: string[]): string => {
+    const same = new Set(others);
+    return items.filter((item) => !same.has(item)).join('; ');
+  };
+  const lists = [
+    ['Pricing', pricings(before), pricings(after)],
+    ['Paid', await paid(before), await paid(after)],
+  ] as const;
+  return lists
+    .map(([label, was, is]) => ({ label, from: without(was, is), to: without(is, was) }))
+    .filter(({ from, to }) => from !== to);
+}
+
 /** What changed, in the farmer's words, with names in place of ids. */
 export async function describeChanges(
   farm: FarmReader,
@@ -84,5 +124,5 @@ export async function describeChanges(
     const to = await showValue(farm, kind, valueIn(after, name));
     if (from !== to) lines.push({ label, from, to });
   }
-  return lines;
+  return [...lines, ...(await listChanges(farm, before, after))];
 }

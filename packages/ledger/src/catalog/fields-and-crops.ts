@@ -24,6 +24,7 @@ const WALKS: { [L in Link]: Walks<L> } = {
     bins: 'all',
     movements: 'byDate',
     contracts: 'byEndDate',
+    lots: 'byDate',
     sales: 'byDate',
     terms: 'byDate',
     deliveries: null,

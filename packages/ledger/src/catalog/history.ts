@@ -29,6 +29,7 @@ const UNTOLD = new Set([
   'updatedAt',
   'nameKey',
   'numberKey',
+  'referenceKey',
   'sortDate',
   'flagged',
   'aiFields',

@@ -9,7 +9,7 @@ import type { Index } from '../kernel/table';
 import { indexIn, type IndexName, type Row, type TableName } from '../kernel/tables';
 import { lessons } from '../lessons/records';
 import { buyers, crops, fields, owners } from '../lists/records';
-import { payments, sales } from '../money/records';
+import { checks, lots, payments, sales } from '../money/records';
 import { plantings } from '../plantings/records';
 import { members } from '../team/records';
 import { terms } from '../terms/records';
@@ -30,7 +30,9 @@ export const TABLES = {
   tickets,
   deliveries,
   holdings,
+  lots,
   sales,
+  checks,
   payments,
   lessons,
   terms,

@@ -2,6 +2,14 @@ import type { FarmReader } from '../kernel/farm-reader';
 import { scan } from '../kernel/scan';
 import type { Contract } from './records';
 
+/** A pricing's id names its contract too: it was a contract of its own, to work that was done in format 1. */
+export async function findContract(farm: FarmReader, id: string): Promise<Contract | undefined> {
+  const hasPricing = ({ pricings }: Contract): boolean =>
+    pricings?.some((pricing) => pricing.id === id) ?? false;
+  const newestFirst = { index: 'byEndDate', reverse: true, limit: 1 } as const;
+  return (await farm.get('contracts', id)) ?? (await scan(farm, 'contracts', newestFirst, hasPricing))[0];
+}
+
 export interface ContractFilter {
   /** With none, every contract that is not archived. */
   show?: Contract['status'] | 'archived';

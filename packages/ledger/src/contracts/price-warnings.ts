@@ -25,7 +25,7 @@ export function withoutPrice(flag: Flag): Flag {
   return flag.code === 'unusual_price' ? { ...flag, message: 'Its price is unusual. Check it.' } : flag;
 }
 
-export function unusualBasis(basis: Typed, what: 'A basis' | 'A fee' = 'A basis'): Warning[] {
+export function unusualBasis(basis: Typed, what: 'A basis' | 'A spread' | 'A fee' = 'A basis'): Warning[] {
   const limit = what === 'A fee' ? 1 : WIDEST_USUAL_BASIS;
   return basis && Math.abs(basis) >= limit ? [askAboutCents('unusual_basis', what, basis)] : [];
 }

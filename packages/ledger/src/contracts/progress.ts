@@ -1,16 +1,10 @@
 import { contractSaleId } from '../deliveries/sale-id';
 import type { FarmReader } from '../kernel/farm-reader';
-import { add, subtract } from '../values/exact';
+import { subtract, sumOf } from '../values/exact';
+import { type PricedBushels, pricedRuns, priceOf, pricesOf, valueOf } from './pricing';
 import type { Contract } from './records';
 
-type Pricing = Pick<Contract, 'pricePerBu' | 'futuresPrice' | 'basis' | 'feePerBu'>;
 type Progress = Pick<Contract, 'bushels' | 'deliveredBu' | 'closedOn'>;
-
-/** Null while the contract is unpriced, which is never the same as $0. */
-export function priceOf({ pricePerBu, futuresPrice, basis, feePerBu }: Pricing): number | null {
-  if (pricePerBu !== null) return pricePerBu;
-  return futuresPrice === null || basis === null ? null : add(futuresPrice, basis, -(feePerBu ?? 0));
-}
 
 /** Below zero when over-delivered. */
 export function remainingBu({ bushels, deliveredBu }: Progress): number {
@@ -24,6 +18,18 @@ export function overageBu({ bushels, deliveredBu }: Progress): number {
 /** What the farm still has to haul: nothing on a Filled or Closed contract. */
 export function leftToDeliverBu(contract: Progress): number {
   return statusOf(contract) === 'open' ? remainingBu(contract) : 0;
+}
+
+/** Of those, or of the first `mostBu` of them, the ones that have a price. */
+export function pricedToDeliver(contract: Contract, mostBu: number = Infinity): PricedBushels[] {
+  return pricedRuns(pricesOf(contract), contract.deliveredBu, Math.min(mostBu, leftToDeliverBu(contract)));
+}
+
+/** Null when none of what is left has a price. */
+export function valueToDeliver(contract: Contract): number | null {
+  const runs = pricedToDeliver(contract);
+  if (runs.length === 0 && priceOf(contract) === null) return null;
+  return sumOf(runs, (run) => valueOf(run.bushels, run.pricePerBu));
 }
 
 export function statusOf(contract: Progress): Contract['status'] {

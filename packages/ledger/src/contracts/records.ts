@@ -22,10 +22,42 @@ const openFields = {
   deliveredBu: column.bushels,
   status: z.enum(['open', 'filled', 'closed']),
   closedOn: column.day.nullable(),
-  /** The contract that this one was split from, when part of it was priced. */
-  parentId: column.text.nullable(),
   archived: column.yesNo,
   ...entered,
+};
+
+/** Some of a contract's bushels get their price, or move to another futures month. A blank half is the contract's. */
+const pricingSchema = z.object({
+  id: column.text,
+  kind: z.enum(['price', 'roll']),
+  date: column.day,
+  bushels: column.bushels,
+  /** The month that the bushels were on. */
+  futuresMonth: column.text.nullable(),
+  pricePerBu: column.price.nullable(),
+  futuresPrice: column.price.nullable(),
+  basis: column.price.nullable(),
+  /** A pricing's takes the place of the contract's. A roll's adds to it. */
+  feePerBu: column.price.nullable(),
+  toMonth: column.text.nullable(),
+  spread: column.price.nullable(),
+  priceBy: column.day.nullable(),
+  undone: column.yesNo,
+});
+
+export type Pricing = z.output<typeof pricingSchema>;
+
+export const BLANK_PRICING: Omit<Pricing, 'id' | 'date' | 'bushels'> = {
+  kind: 'price',
+  futuresMonth: null,
+  pricePerBu: null,
+  futuresPrice: null,
+  basis: null,
+  feePerBu: null,
+  toMonth: null,
+  spread: null,
+  priceBy: null,
+  undone: false,
 };
 
 const contractSchema = z.object({
@@ -37,6 +69,11 @@ const contractSchema = z.object({
   futuresMonth: column.text.nullable(),
   /** When a contract that began unpriced got its price. */
   pricedOn: column.day.nullable(),
+  /** As they were entered. Its own terms, above, hold for whatever bushels these leave. */
+  pricings: z.array(pricingSchema).nullable(),
+  /** The buyer's last day for pricing it. */
+  priceBy: column.day.nullable(),
+  payOn: column.day.nullable(),
   notes: column.text.nullable(),
   ...privatelyFlaggable,
 });
@@ -52,7 +89,6 @@ export const contracts = defineTable({
     byStatus: { by: ['status'], order },
     byBuyer: { by: ['buyerId'], order },
     byFlag: { by: ['flagged'], order: [] },
-    byParent: { by: ['parentId'], order: [] },
   },
   open: z.object(openFields).keyof().options,
 });

@@ -9,9 +9,10 @@ import {
   question,
   saveOf,
   stamp,
+  withoutUndefined,
   type Work,
 } from '../kernel/command';
-import { addFlags, UNFLAGGED } from '../kernel/flag';
+import { addFlags, CONFLICT, UNFLAGGED } from '../kernel/flag';
 import {
   blocked,
   done,
@@ -21,6 +22,7 @@ import {
   isRefused,
   notFound,
   type Outcome,
+  type Refused,
 } from '../kernel/outcome';
 import { may } from '../kernel/permission';
 import { first } from '../kernel/scan';
@@ -28,10 +30,15 @@ import { defaultCropYear } from '../lists/crop-year';
 import { findCrop } from '../lists/crops';
 import { itemById } from '../lists/names';
 import { findOwner, ownerIdOf } from '../lists/owners';
+import { sumOf } from '../values/exact';
+import { formatBushels } from '../values/format';
 import * as input from '../values/input';
+import { changeWarnings } from './change-warnings';
+import { findContract } from './find';
 import { unusualBasis, unusualPrices } from './price-warnings';
-import { priceOf, withTotals } from './progress';
-import { type Contract, CONTRACT_TYPES } from './records';
+import { priceFrom, pricingOf, standingPricings, withUndone } from './pricing';
+import { withTotals } from './progress';
+import { type Contract, CONTRACT_TYPES, type Pricing } from './records';
 import { sameNumber } from './same-number';
 
 export const pricingFields = z.object({
@@ -56,6 +63,8 @@ const contractFields = pricingFields.extend({
   startDate: input.required(input.day, 'Enter the first day of delivery'),
   endDate: input.required(input.day, 'Enter the last day of delivery'),
   signedOn: input.day,
+  priceBy: input.day,
+  payOn: input.day,
   notes: input.note('Notes'),
   /** `closed` closes it, on `closedOn` or today, and anything else reopens it. Filled is never set by hand. */
   status: input.choice('Status', ['open', 'filled', 'closed']),
@@ -86,7 +95,9 @@ function blankContract(work: Work, id: string, { startDate = work.today }: Contr
     deliveredBu: 0,
     status: 'open',
     closedOn: null,
-    parentId: null,
+    pricings: null,
+    priceBy: null,
+    payOn: null,
     notes: null,
     archived: false,
     signedOn: startDate >= work.today ? work.today : null,
@@ -102,6 +113,20 @@ function closedOnAfter(
 ): string | null {
   if (status === undefined) return closedOn === undefined ? before.closedOn : closedOn;
   return status === 'closed' ? (closedOn ?? before.closedOn ?? today) : null;
+}
+
+function pricingsMisfit(before: Contract, after: Contract): Refused | undefined {
+  const setBu = sumOf(standingPricings(after), ({ kind, bushels }) => (kind === 'price' ? bushels : 0));
+  if (after.bushels < setBu)
+    return invalidField(
+      'bushels',
+      `${formatBushels(setBu)} bu are priced. Undo a pricing before making it smaller`,
+    );
+  if (setBu === after.bushels && priceFrom(before) === null && priceFrom(after) !== null)
+    return blocked('already_priced', 'Every bushel has a pricing. Undo one before setting another price');
+  if (pricingOf(after).priced.some(({ pricePerBu }) => pricePerBu <= 0))
+    return invalidField('basis', 'Futures plus basis, less the fee, must be above $0');
+  return undefined;
 }
 
 /** Checks the changes and stores the result. `before` is not yet stored when the contract is new. */
@@ -120,15 +145,15 @@ export async function changeContract(
   const buyer = await itemById(farm, 'buyers', asked.buyerId);
   const crop = await findCrop(farm, asked.crop);
   const seller = await findOwner(farm, asked.ownerId);
-  const price = priceOf(asked);
+  const price = priceFrom(asked);
   if (!buyer) return missing(work, 'buyerId', 'buyer');
   if (!crop) return missing(work, 'crop', 'crop');
   if (!seller) return missing(work, 'ownerId', 'seller');
   if (asked.endDate < asked.startDate) return invalidField('endDate', "Delivery can't end before it starts");
-  if (price !== null && price <= 0)
-    return invalidField('basis', 'Futures plus basis, less the fee, must be above $0');
+  const misfit = pricingsMisfit(before, { ...asked, cropYear: before.cropYear });
+  if (misfit) return misfit;
 
-  const isNewlyPriced = !isNew && priceOf(before) === null;
+  const isNewlyPriced = !isNew && priceFrom(before) === null;
   const contract = await withTotals(farm, {
     ...asked,
     buyerId: buyer.id,
@@ -159,6 +184,7 @@ export async function changeContract(
 
   const answer = question(work, [
     ...(await sameNumber(farm, contract, before)),
+    ...(await changeWarnings(farm, before, contract)),
     ...unusualPrices(changes.pricePerBu, changes.futuresPrice),
     ...unusualBasis(changes.basis),
     ...unusualBasis(changes.feePerBu, 'A fee'),
@@ -166,6 +192,26 @@ export async function changeContract(
   if (isRefused(answer)) return answer;
   await farm.put('contracts', addFlags(contract, answer));
   return done(contract.id, answer);
+}
+
+/** An edit that names a pricing changes its figures. Whatever else it says is flagged on the contract, for a person. */
+async function changePricing(work: Work, pricingId: string, changes: ContractChanges): Promise<Outcome> {
+  const contract = await findContract(work.farm, pricingId);
+  if (!contract) return notFound('contract');
+  const { pricePerBu, futuresPrice, basis, feePerBu, pricedOn, ...others } = changes;
+  const figures = {
+    ...withoutUndefined({ pricePerBu, futuresPrice, basis, feePerBu }),
+    ...(pricedOn && { date: pricedOn }),
+  } as Partial<Pricing>;
+  const pricings =
+    contract.pricings?.map((each) => (each.id === pricingId ? { ...each, ...figures } : each)) ?? null;
+  const left = Object.entries(others).map(([name, value]) => `${name} ${String(value)}`);
+  const flags =
+    left.length > 0
+      ? [{ code: CONFLICT, message: `An edit of one of its priced parts was not made: ${left.join(', ')}.` }]
+      : [];
+  await work.farm.put('contracts', addFlags({ ...contract, pricings, updatedAt: work.now }, flags));
+  return done(contract.id, flags);
 }
 
 export const saveContract = defineCommand({
@@ -183,7 +229,7 @@ export const saveContract = defineCommand({
   async run(work, { id, isNew, changes }) {
     const stored = await work.farm.get('contracts', id);
     if (isNew) return stored ? done(id) : changeContract(work, blankContract(work, id, changes), changes);
-    return stored ? changeContract(work, stored, changes) : notFound('contract');
+    return stored ? changeContract(work, stored, changes) : changePricing(work, id, changes);
   },
 });
 
@@ -194,12 +240,15 @@ export const deleteContract = defineCommand({
   input: byId,
   refersTo: nothingElse,
   async run({ farm }, { id }) {
-    const contract = await farm.get('contracts', id);
+    const contract = await findContract(farm, id);
     if (!contract) return notFound('contract');
+    if (contract.id !== id) {
+      await farm.put('contracts', withUndone(contract, id));
+      return done(id);
+    }
     const used =
       contract.deliveredBu > 0 ||
-      (await first(farm, 'payments', { index: 'bySale', key: [contractSaleId(id)] })) ||
-      (await first(farm, 'contracts', { index: 'byParent', key: [id] }));
+      (await first(farm, 'payments', { index: 'bySale', key: [contractSaleId(id)] }));
     if (used) return hasHistory(`Contract ${contract.contractNo}`);
     await farm.delete('contracts', id);
     return done(id);

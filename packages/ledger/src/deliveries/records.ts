@@ -25,13 +25,17 @@ const deliverySchema = z.object({
 
 export type Delivery = z.output<typeof deliverySchema>;
 
+/** The day a load began to count toward its sale: later than its delivery if it sat at the elevator first. */
+export function soldDay({ date, soldOn }: Pick<Delivery, 'date' | 'soldOn'>): string {
+  return soldOn && soldOn > date ? soldOn : date;
+}
+
 export const deliveries = defineTable({
   schema: deliverySchema,
   indexes: {
     byDate: { by: [], order: ['date', 'entry'] },
     byDestination: { by: ['destination'], order: ['date', 'entry'] },
     byOwner: { by: ['ownerId'], order: ['date', 'entry'] },
-    byPart: { by: ['partId'], order: [] },
   },
   open: 'all',
   derived: true,

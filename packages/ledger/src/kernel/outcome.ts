@@ -12,6 +12,9 @@ export type WarningCode =
   | 'unlikely_figure'
   | 'unusual_price'
   | 'unusual_basis'
+  | 'moves_money'
+  | 'changes_price'
+  | 'duplicate_check'
   | 'over_balance'
   | 'advance_on_unpriced'
   | 'settlement_difference';

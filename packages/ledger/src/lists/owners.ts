@@ -28,10 +28,15 @@ export async function allOwners(farm: FarmReader): Promise<Owner[]> {
   return [OWN, ...(await itemsOf(farm, 'owners'))];
 }
 
+/** The stored `ownerId`s that a filter means: the one owner that it names, or else all of ours. */
+export async function ownersMeant(farm: FarmReader, id?: string): Promise<(string | null)[]> {
+  return id ? [ownerIdOf({ id })] : (await allOwners(farm)).filter(({ isOurs }) => isOurs).map(ownerIdOf);
+}
+
 export type OwnerTest = (ownerId: string | null) => boolean;
 
 /** Answers the test of whether a stored `ownerId` is one of ours. */
 export async function oursTest(farm: FarmReader): Promise<OwnerTest> {
-  const ours = new Set((await allOwners(farm)).filter(({ isOurs }) => isOurs).map(ownerIdOf));
+  const ours = new Set(await ownersMeant(farm));
   return (ownerId) => ours.has(ownerId);
 }

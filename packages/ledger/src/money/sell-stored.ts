@@ -1,23 +1,25 @@
 import { z } from 'zod';
 import { contractWarnings, cropMismatch, overDelivery } from '../contracts/delivery-warnings';
-import { unusualPrices, withoutPrice } from '../contracts/price-warnings';
+import { findContract } from '../contracts/find';
+import { unusualPrices } from '../contracts/price-warnings';
 import { holdingId } from '../deliveries/records';
-import { defineCommand, missing, question } from '../kernel/command';
-import { addFlags, CONFLICT } from '../kernel/flag';
+import { defineCommand, missing, question, stamp } from '../kernel/command';
+import { addFlags, CONFLICT, UNFLAGGED } from '../kernel/flag';
 import { futureDay } from '../kernel/future-day';
 import { blocked, done, invalidField, isRefused } from '../kernel/outcome';
-import { first } from '../kernel/scan';
 import { findCrop } from '../lists/crops';
 import { itemById } from '../lists/names';
+import { ownerIdOf } from '../lists/owners';
 import { reassignOldest } from '../tickets/reassign';
 import { subtract, sumOf } from '../values/exact';
 import { formatBushels, formatDay } from '../values/format';
 import * as input from '../values/input';
+import type { Lot } from './records';
 
 /** Sells grain that sits at an elevator, at a spot price or on a contract, taking the oldest loads first. */
 export const sellStored = defineCommand({
   kind: 'action',
-  table: 'holdings',
+  table: 'lots',
   permission: 'finance',
   input: z.object({
     id: input.id,
@@ -27,13 +29,16 @@ export const sellStored = defineCommand({
     date: input.required(input.day, 'Enter the date of the sale'),
     unitPrice: input.price('Price').default(null),
     contractId: input.reference('contract').default(null),
+    payOn: input.day.default(null),
+    ownerId: input.reference('seller').default(null),
   }),
   refersTo: (sale) => ({ buyers: [sale.buyerId], crops: [sale.crop], contracts: [sale.contractId] }),
-  async run(work, { id, bushels, date, unitPrice, contractId, ...given }) {
+  async run(work, { id, bushels, date, unitPrice, contractId, payOn, ...given }) {
     const { farm } = work;
+    if (await farm.get('lots', id)) return done(id);
     const buyer = await itemById(farm, 'buyers', given.buyerId);
     const crop = await findCrop(farm, given.crop);
-    const contract = contractId ? await farm.get('contracts', contractId) : null;
+    const contract = contractId ? await findContract(farm, contractId) : null;
     if (!buyer) return missing(work, 'buyerId', 'buyer');
     if (!crop) return missing(work, 'crop', 'crop');
     if (contract === undefined) return missing(work, 'contractId', 'contract');
@@ -42,18 +47,15 @@ export const sellStored = defineCommand({
     if (mismatch) return blocked('crop_mismatch', mismatch, 'contractId');
 
     const holding = holdingId({ buyerId: buyer.id, crop: crop.id });
-    // The sale has no record of its own. The parts that it sold bear its id, and that tells a repeat.
-    const partId = `sale-${id}`;
-    if (await first(farm, 'deliveries', { index: 'byPart', key: [partId] })) return done(holding);
-
-    const stored = await farm.range('deliveries', { index: 'byDestination', key: [holding], to: date });
+    const held = await farm.range('deliveries', { index: 'byDestination', key: [holding], to: date });
+    // One sale has one seller: the one who is named, or else the owner of the oldest load.
+    const ownerId = given.ownerId ? ownerIdOf({ id: given.ownerId }) : (held[0]?.ownerId ?? null);
+    const stored =
+      contract && !given.ownerId ? held : held.filter((delivery) => delivery.ownerId === ownerId);
     const storedBu = sumOf(stored, (delivery) => delivery.bushels);
     const soldBu = Math.min(bushels, storedBu);
     const tooLittle = `${buyer.name} had only ${formatBushels(storedBu)} bu of yours unsold on ${formatDay(date)}`;
-    // A sale's flags go on its first load. With nothing left to sell, they go on the buyer's latest.
-    const latest = { index: 'byBuyerAndCrop', key: [buyer.id, crop.id], reverse: true } as const;
-    const flagged = stored[0]?.ticketId ?? (await first(farm, 'tickets', latest))?.id;
-    if (soldBu < bushels && (work.arrival !== 'pushed' || !flagged))
+    if (soldBu < bushels && work.arrival !== 'pushed')
       return blocked('not_enough_grain', tooLittle, 'bushels');
 
     const warnings = contract
@@ -64,19 +66,31 @@ export const sellStored = defineCommand({
       : unusualPrices(unitPrice);
     const answer = question(work, [...futureDay(work, date), ...warnings]);
     if (isRefused(answer)) return answer;
-    const sold = contract
-      ? ({ kind: 'contract', contractId } as const)
-      : ({ kind: 'spot', unitPrice } as const);
-    await reassignOldest(work, stored, soldBu, partId, { ...sold, soldOn: date });
+    const price = { unitPrice: contract ? null : unitPrice, contractId: contract?.id ?? null };
+    const sold = { kind: contract ? 'contract' : 'spot', ...price, soldOn: date, lotId: id } as const;
+    const ticketIds = await reassignOldest(work, stored, soldBu, `sale-${id}`, sold);
 
-    const flags = answer.map(withoutPrice);
+    const flags = [...answer];
     if (soldBu < bushels) {
       const lacking = formatBushels(subtract(bushels, soldBu));
       const message = `${tooLittle}, so ${lacking} bu of a ${formatBushels(bushels)} bu sale are not recorded.`;
       flags.push({ code: CONFLICT, message });
     }
-    const ticket = flagged && flags.length > 0 && (await farm.get('tickets', flagged));
-    if (ticket) await farm.put('tickets', addFlags(ticket, flags));
-    return done(holding, flags);
+    const lot: Lot = {
+      id,
+      buyerId: buyer.id,
+      ownerId: contract ? contract.ownerId : ownerId,
+      crop: crop.id,
+      date,
+      bushels: soldBu,
+      ...price,
+      payOn: contract ? null : payOn,
+      ticketIds,
+      status: soldBu > 0 ? 'sold' : 'undone',
+      ...UNFLAGGED,
+      ...stamp(work),
+    };
+    await farm.put('lots', addFlags(lot, flags));
+    return done(id, flags);
   },
 });

@@ -1,6 +1,6 @@
 /** Contract, sale and elevator totals. They are summed afresh from rows, never incremented. */
 import { withTotals } from '../contracts/progress';
-import { contractSaleId, sourceOfSale } from '../deliveries/sale-id';
+import { contractSaleId, lotSaleId, sourceOfSale } from '../deliveries/sale-id';
 import type { Change } from '../kernel/farm-reader';
 import { first } from '../kernel/scan';
 import type { StagedFarm } from '../kernel/staged-farm';
@@ -11,6 +11,7 @@ import { figureSale, saleFacts } from './sale';
 /** The ids of the sales and holdings that a change may have moved. */
 export function totalsMovedBy(change: Change): string[] {
   if (change.table === 'contracts') return [contractSaleId(change.id)];
+  if (change.table === 'lots') return [lotSaleId(change.id)];
   if (change.table === 'payments') return [change.before, change.after].flatMap((row) => row?.saleId ?? []);
   if (change.table !== 'tickets') return [];
   return [...deliveriesOf(change.before), ...deliveriesOf(change.after)].flatMap(
@@ -36,9 +37,5 @@ export async function resum(farm: StagedFarm, id: string): Promise<void> {
   const facts = await saleFacts(farm, id);
   const sale = facts && figureSale(facts);
   await (sale ? farm.put('sales', sale) : farm.delete('sales', id));
-  await relock(farm, id, before, sale, facts);
-  if (sale && before && sale.buyerId !== before.buyerId) {
-    for (const payment of await farm.range('payments', { index: 'bySale', key: [id] }))
-      await farm.put('payments', { ...payment, buyerId: sale.buyerId });
-  }
+  await relock(farm, id, before, sale);
 }

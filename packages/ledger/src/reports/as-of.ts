@@ -1,20 +1,16 @@
 /** Records as they stood at the end of a day. Everything goes by its own date, not by when it was entered. */
 import { contentsAfter, sinceCount } from '../bins/balance';
 import type { Bin } from '../bins/records';
+import { contractPricedBy } from '../contracts/pricing';
 import { statusOf } from '../contracts/progress';
 import type { Contract } from '../contracts/records';
-import { type Delivery, type Holding, holdingId } from '../deliveries/records';
+import { type Delivery, type Holding, holdingId, soldDay } from '../deliveries/records';
 import { contractSaleId } from '../deliveries/sale-id';
 import type { FarmReader } from '../kernel/farm-reader';
 import type { Sale } from '../money/records';
 import { figureSale, saleFacts } from '../money/sale';
 import { sumOf, toUnits } from '../values/exact';
 import { groupsOf, ticketIdsOf, type Traced } from './grouping';
-
-/** The day a load began to count toward its sale: later than its delivery if it sat at the elevator first. */
-export function soldDay({ date, soldOn }: Delivery): string {
-  return soldOn && soldOn > date ? soldOn : date;
-}
 
 export function wasStored(delivery: Delivery, day: string): boolean {
   return delivery.date <= day && (delivery.kind === 'storage' || soldDay(delivery) > day);
@@ -54,10 +50,6 @@ function signedDay({ signedOn, startDate, cropYear }: Contract): string {
   return signedOn ?? (startDate < newYear ? startDate : newYear);
 }
 
-function pricedLater(contract: Contract | undefined, day: string): boolean {
-  return (contract?.pricedOn ?? day) > day;
-}
-
 /** Undefined if it was not yet signed. A load already delivered proves that it was. */
 export async function contractOn(
   farm: FarmReader,
@@ -69,10 +61,8 @@ export async function contractOn(
   const loads = delivered.filter((delivery) => soldDay(delivery) <= day);
   if (loads.length === 0 && signedDay(contract) > day) return undefined;
 
-  const laterHalf = contract.type === 'hta' ? { basis: null } : { futuresPrice: null };
   const then = {
-    ...contract,
-    ...(pricedLater(contract, day) && { ...laterHalf, pricePerBu: null, pricedOn: null }),
+    ...contractPricedBy(contract, day),
     deliveredBu: sumOf(loads, (load) => load.bushels),
     closedOn: contract.closedOn && contract.closedOn <= day ? contract.closedOn : null,
   };
@@ -85,14 +75,14 @@ export async function saleOn(
   saleId: string,
   day: string,
 ): Promise<(Sale & { lastActive: string }) | undefined> {
-  const facts = await saleFacts(farm, saleId);
+  const facts = await saleFacts(farm, saleId, day);
   if (!facts) return undefined;
-  const { contractId } = facts.terms;
-  const contract = contractId ? await farm.get('contracts', contractId) : undefined;
-  const terms = pricedLater(contract, day) ? { ...facts.terms, pricePerBu: null } : facts.terms;
-  const deliveries = facts.deliveries.filter((delivery) => soldDay(delivery) <= day);
-  const payments = facts.payments.filter((payment) => payment.date <= day);
-  const sale = figureSale({ terms, deliveries, payments });
-  const days = [...deliveries.map(soldDay), ...payments.map(({ date }) => date), contract?.pricedOn ?? ''];
+  const { terms, deliveries, payments } = facts;
+  const sale = figureSale(facts);
+  const days = [
+    ...deliveries.map(soldDay),
+    ...payments.map(({ date }) => date),
+    ...terms.prices.map(({ pricedOn }) => pricedOn ?? ''),
+  ];
   return sale && { ...sale, lastActive: days.reduce((a, b) => (b > a && b <= day ? b : a), '') };
 }

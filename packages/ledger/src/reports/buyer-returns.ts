@@ -2,12 +2,15 @@
  * What each buyer really paid. A bid is for bushels after shrink and before deductions; the cash for each bushel
  * that crossed the scale is the figure that can be compared between buyers.
  */
+import { valueOf } from '../contracts/pricing';
+import { soldDay } from '../deliveries/records';
 import type { FarmReader } from '../kernel/farm-reader';
+import { loadsOf } from '../money/loads';
 import type { Sale } from '../money/records';
-import { saleFacts, valueOf } from '../money/sale';
+import { saleFacts } from '../money/sale';
+import { ticketsPaidBy } from '../money/shares';
 import { daysBetween } from '../values/day';
 import { add, DECIMALS, divide, ratio, subtract, sumOf } from '../values/exact';
-import { soldDay } from './as-of';
 import {
   cropGrouping,
   type Group,
@@ -17,7 +20,6 @@ import {
   ticketsBehind,
   type Traced,
 } from './grouping';
-import { paidLoads } from './paid-loads';
 
 const PRICE_DECIMALS = 4;
 
@@ -48,15 +50,25 @@ type SettledSale = Settled & { bushelDays: number };
 async function settledPart(farm: FarmReader, sale: Sale): Promise<SettledSale | undefined> {
   const facts = await saleFacts(farm, sale.id);
   if (!facts) return undefined;
-  const pricedOn = (sale.contractId && (await farm.get('contracts', sale.contractId))?.pricedOn) || '';
+  const pricedOn = new Map(
+    loadsOf(facts).map(({ ticketId, prices }) => [ticketId, prices.at(-1)?.pricedOn ?? '']),
+  );
   const soldOn = new Map(facts.deliveries.map((delivery) => [delivery.ticketId, soldDay(delivery)]));
+  const named = facts.payments.flatMap((payment) =>
+    ticketsPaidBy(payment).map((load) => ({ ...load, date: payment.date })),
+  );
+  // An advance that paid no load by name is for them all.
+  const advanced = facts.payments
+    .slice(0, 1)
+    .flatMap(({ date }) => facts.deliveries.map((load) => ({ ...load, date })));
   const loads = [];
-  for (const { payment, ticketId, bushels } of paidLoads(facts)) {
+  for (const { date, ticketId, bushels } of named.length > 0 ? named : advanced) {
     const [ticket, sold] = [await farm.get('tickets', ticketId), soldOn.get(ticketId)];
     if (!ticket?.netBushels || !sold) continue;
     const { netBushels, scaleBushels } = ticket;
     const scaleBu = ratio([bushels, scaleBushels ?? netBushels], [netBushels], DECIMALS.bushels);
-    const days = Math.max(0, daysBetween(pricedOn > sold ? pricedOn : sold, payment.date));
+    const priced = pricedOn.get(ticketId) ?? '';
+    const days = Math.max(0, daysBetween(priced > sold ? priced : sold, date));
     loads.push({ ticketId, bushels, scaleBu, bushelDays: bushels * days });
   }
 

@@ -1,15 +1,22 @@
 /** Cash counts in the year of the check, whenever the grain was hauled. */
 import type { FarmReader } from '../kernel/farm-reader';
-import { type Deduction, DEDUCTION_KINDS, type Payment } from '../money/records';
-import { saleFacts } from '../money/sale';
+import { ownersMeant } from '../lists/owners';
+import { type Check, type Deduction, DEDUCTION_KINDS, type Payment } from '../money/records';
+import { paymentsOf } from '../money/write-check';
 import { add, sumOf } from '../values/exact';
 import { cropGrouping, groupsOf, ticketIdsOf, ticketsBehind, type Traced } from './grouping';
-import { paidLoads } from './paid-loads';
 
+/** A check's share on one sale. */
 export interface Receipt extends Traced {
   payment: Payment;
-  /** Null for a payment that has lost its sale. It was still deposited, so it still counts. */
+  /** Null for money that matches no load. It was still deposited, so it still counts. */
   crop: string | null;
+}
+
+/** One line at the bank. */
+export interface Deposit extends Traced {
+  check: Check;
+  receipts: Receipt[];
 }
 
 export interface Cash extends Traced {
@@ -24,27 +31,22 @@ export interface CashYear extends Cash {
   byKind: (Deduction & Traced)[];
   byCrop: (Cash & Pick<Receipt, 'crop'>)[];
   /** Oldest first. */
-  receipts: Receipt[];
+  deposits: Deposit[];
 }
 
-/** Each payment with the tickets that it names or covers. One that has neither, an advance, has its sale's. */
-async function receiptsOf(farm: FarmReader, payments: Payment[]): Promise<Receipt[]> {
-  const receipts = new Map(
-    payments.map((payment): [string, Receipt] => [payment.id, { payment, crop: null, ticketIds: [] }]),
-  );
-  for (const ofSale of groupsOf(payments, (payment) => payment.saleId)) {
-    const { saleId } = ofSale[0];
-    const facts = saleId ? await saleFacts(farm, saleId) : undefined;
-    if (!facts) continue;
-    const loads = groupsOf(paidLoads(facts), (load) => load.payment.id);
-    const paidFor = new Map(loads.map((group) => [group[0].payment.id, ticketIdsOf(group)]));
-    const everyTicket = ticketIdsOf(facts.deliveries);
-    for (const payment of ofSale) {
-      const ticketIds = paidFor.get(payment.id) ?? everyTicket;
-      receipts.set(payment.id, { payment, crop: facts.terms.crop, ticketIds });
-    }
+/** Each payment has the tickets that it paid. One that paid none, an advance, has its sale's. */
+async function depositOf(farm: FarmReader, check: Check): Promise<Deposit> {
+  const receipts: Receipt[] = [];
+  for (const payment of paymentsOf(check)) {
+    const sale = payment.saleId ? await farm.get('sales', payment.saleId) : undefined;
+    const paid = ticketIdsOf(payment.lines);
+    receipts.push({
+      payment,
+      crop: sale?.crop ?? null,
+      ticketIds: paid.length > 0 ? paid : (sale?.ticketIds ?? []),
+    });
   }
-  return [...receipts.values()];
+  return { check, receipts, ticketIds: ticketsBehind(receipts) };
 }
 
 function cashOf(receipts: Receipt[]): Cash {
@@ -64,24 +66,31 @@ function deductionsByKind(receipts: Receipt[]): CashYear['byKind'] {
   });
 }
 
-/** The calendar years from `first` to `last` in which money came in, oldest first. */
-export async function cashByYear(farm: FarmReader, first: number, last: number): Promise<CashYear[]> {
-  const payments = await farm.range('payments', {
+/** The calendar years from `first` to `last` in which money came in, oldest first: to us, unless an owner is named. */
+export async function cashByYear(
+  farm: FarmReader,
+  first: number,
+  last: number,
+  ownerId?: string,
+): Promise<CashYear[]> {
+  const payees = await ownersMeant(farm, ownerId);
+  const all: Deposit[] = [];
+  for (const check of await farm.range('checks', {
     index: 'byDate',
     from: `${first}-01-01`,
     to: `${last}-12-31`,
-  });
-  const recorded = payments.filter(({ status }) => status === 'recorded');
+  }))
+    if (check.status === 'recorded' && payees.includes(check.ownerId)) all.push(await depositOf(farm, check));
   const byCrop = await cropGrouping(farm);
-  const yearOf = ({ payment }: Receipt): number => Number(payment.date.slice(0, 4));
-  return groupsOf(await receiptsOf(farm, recorded), yearOf).map((receipts) => ({
-    year: yearOf(receipts[0]),
-    ...cashOf(receipts),
-    byKind: deductionsByKind(receipts),
-    byCrop: byCrop(receipts).map((group) => ({
-      crop: group[0].crop,
-      ...cashOf(group),
-    })),
-    receipts,
-  }));
+  const yearOf = ({ check }: Deposit): number => Number(check.date.slice(0, 4));
+  return groupsOf(all, yearOf).map((deposits) => {
+    const receipts = deposits.flatMap((deposit) => deposit.receipts);
+    return {
+      year: yearOf(deposits[0]),
+      ...cashOf(receipts),
+      byKind: deductionsByKind(receipts),
+      byCrop: byCrop(receipts).map((group) => ({ crop: group[0].crop, ...cashOf(group) })),
+      deposits,
+    };
+  });
 }

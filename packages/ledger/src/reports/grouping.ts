@@ -1,5 +1,8 @@
 import type { FarmReader } from '../kernel/farm-reader';
 import { allCrops } from '../lists/crops';
+import { type Group, groupsOf } from '../values/groups';
+
+export { type Group, groupsOf };
 
 /** Both days are included. */
 export interface Period {
@@ -20,20 +23,6 @@ export function ticketsBehind(totals: readonly Traced[]): string[] {
   const ids = new Set<string>();
   for (const { ticketIds } of totals) for (const id of ticketIds) ids.add(id);
   return [...ids];
-}
-
-export type Group<T> = [T, ...T[]];
-
-/** In the order that each group is first met. */
-export function groupsOf<T>(items: Iterable<T>, keyOf: (item: T) => unknown): Group<T>[] {
-  const groups = new Map<unknown, Group<T>>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return [...groups.values()];
 }
 
 /** Answers the function that groups by crop, in the order of the farm's list, as every report does. */

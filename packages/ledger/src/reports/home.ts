@@ -5,7 +5,8 @@ import type { Holding } from '../deliveries/records';
 import type { FarmReader, FigureField } from '../kernel/farm-reader';
 import { type Actor, may } from '../kernel/permission';
 import { allCrops, type Crop } from '../lists/crops';
-import type { Payment, Sale } from '../money/records';
+import { ownersMeant } from '../lists/owners';
+import type { Check, Sale } from '../money/records';
 import type { Ticket } from '../tickets/records';
 import { add, subtract, sumOf } from '../values/exact';
 
@@ -22,7 +23,7 @@ export interface MoneySummary {
   outstanding: number;
   overpaid: number;
   unpricedDeliveredBu: number;
-  /** Cash and deductions on unpriced sales. */
+  /** Cash and deductions on bushels that wait for their price. */
   advancesOnUnpriced: number;
 }
 
@@ -34,7 +35,7 @@ export interface HomeSummary {
   openRemainingBu: number;
   drafts: Ticket[];
   flaggedTickets: Ticket[];
-  flaggedPayments: Payment[];
+  flaggedChecks: Check[];
   /** Null without the finance permission. */
   money: MoneySummary | null;
 }
@@ -64,14 +65,20 @@ function cropPositions(crops: Crop[], { bins, holdings, contracts }: Stock): Cro
   );
 }
 
-export async function moneySummary(farm: FarmReader): Promise<MoneySummary> {
-  const total = (status: Sale['status'], field: FigureField<'sales'>): Promise<number> =>
-    farm.sum('sales', { index: 'byStatus', key: [status] }, field);
+/** Of our own grain, unless an owner is named. */
+export async function moneySummary(farm: FarmReader, ownerId?: string): Promise<MoneySummary> {
+  const owners = await ownersMeant(farm, ownerId);
+  const total = async (status: Sale['status'], field: FigureField<'sales'>): Promise<number> =>
+    add(
+      ...(await Promise.all(
+        owners.map((owner) => farm.sum('sales', { index: 'byOwnerAndStatus', key: [owner, status] }, field)),
+      )),
+    );
   return {
     outstanding: await total('owed', 'balance'),
     overpaid: subtract(0, await total('overpaid', 'balance')),
-    unpricedDeliveredBu: await total('unpriced', 'bushels'),
-    advancesOnUnpriced: add(await total('unpriced', 'paid'), await total('unpriced', 'deductions')),
+    unpricedDeliveredBu: add(await total('unpriced', 'unpricedBu'), await total('owed', 'unpricedBu')),
+    advancesOnUnpriced: await total('unpriced', 'advance'),
   };
 }
 
@@ -89,7 +96,7 @@ export async function homeSummary(farm: FarmReader, viewer: Omit<Actor, 'id'>): 
     openRemainingBu: sumOf(contracts, leftToDeliverBu),
     drafts: await farm.range('tickets', { index: 'byStatus', key: ['draft'], reverse: true }),
     flaggedTickets: await farm.range('tickets', flagged),
-    flaggedPayments: seesMoney ? await farm.range('payments', flagged) : [],
+    flaggedChecks: seesMoney ? await farm.range('checks', flagged) : [],
     money: seesMoney ? await moneySummary(farm) : null,
   };
 }

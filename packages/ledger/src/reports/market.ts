@@ -1,5 +1,5 @@
 /** The marketing position: for each crop and crop year, how much there will be, and how much of it is sold. */
-import { leftToDeliverBu, priceOf } from '../contracts/progress';
+import { leftToDeliverBu, pricedToDeliver } from '../contracts/progress';
 import type { Contract } from '../contracts/records';
 import type { Delivery } from '../deliveries/records';
 import type { FarmReader } from '../kernel/farm-reader';
@@ -71,13 +71,21 @@ async function soldOn(farm: FarmReader, loads: Delivery[]): Promise<Sold[]> {
   const sold: Sold[] = [];
   for (const ofSale of groupsOf(loads, ({ destination }) => destination)) {
     const sale = await farm.get('sales', ofSale[0].destination ?? '');
-    sold.push({ bushels: sumOf(ofSale, ({ bushels }) => bushels), price: sale?.pricePerBu ?? null });
+    const pricedBu = subtract(
+      sumOf(ofSale, ({ bushels }) => bushels),
+      sale?.unpricedBu ?? 0,
+    );
+    sold.push({ bushels: Math.max(0, pricedBu), price: sale?.pricePerBu ?? null });
   }
   return sold;
 }
 
-function promisedOn(contract: Contract): Sold {
-  return { bushels: leftToDeliverBu(contract), price: priceOf(contract) };
+function promisedOn(contract: Contract): Sold[] {
+  const priced = pricedToDeliver(contract).map(({ bushels, pricePerBu }) => ({ bushels, price: pricePerBu }));
+  return [
+    ...priced,
+    { bushels: subtract(leftToDeliverBu(contract), ...priced.map(({ bushels }) => bushels)), price: null },
+  ];
 }
 
 function averagePriceOf(sold: Sold[]): number | null {
@@ -120,7 +128,9 @@ export async function marketPosition(
       position.toDeliverBu,
     );
     const expectedBu = add(soldBu, position.leftToSellBu);
-    const priced = may(viewer, 'finance') ? [...(await soldOn(farm, loads)), ...open.map(promisedOn)] : [];
+    const priced = may(viewer, 'finance')
+      ? [...(await soldOn(farm, loads)), ...open.flatMap(promisedOn)]
+      : [];
     market.push({
       ...position,
       expectedBu,

@@ -1,14 +1,15 @@
 /** The banker's page: what the farm held, had promised and was owed at the end of any day. */
 import type { Bin } from '../bins/records';
 import type { Contract } from '../contracts/records';
-import type { Delivery, Holding } from '../deliveries/records';
+import { type Delivery, type Holding, soldDay } from '../deliveries/records';
 import { contractSaleId } from '../deliveries/sale-id';
 import type { FarmReader } from '../kernel/farm-reader';
 import { MemoryTables } from '../kernel/memory-tables';
 import { type Actor, may } from '../kernel/permission';
+import { itemsOf } from '../lists/names';
 import { oursTest } from '../lists/owners';
 import type { Sale } from '../money/records';
-import { binOn, contractOn, holdingsOn, saleOn, soldDay, wasStored } from './as-of';
+import { binOn, contractOn, holdingsOn, saleOn, wasStored } from './as-of';
 import { ticketsBehind, type Traced } from './grouping';
 import { moneySummary, type MoneySummary } from './home';
 import {
@@ -56,8 +57,9 @@ function newYearOf(day: string): string {
 function movedSince(day: string, deliveries: Delivery[], contracts: Contract[]): Set<string | null> {
   const moved = new Set<string | null>();
   for (const delivery of deliveries) if (soldDay(delivery) >= day) moved.add(delivery.destination);
-  for (const { id, pricedOn, closedOn } of contracts) {
-    if ((pricedOn ?? '') >= day || (closedOn ?? '') >= day) moved.add(contractSaleId(id));
+  for (const { id, pricedOn, closedOn, pricings } of contracts) {
+    const days = [pricedOn, closedOn, ...(pricings ?? []).map(({ date }) => date)];
+    if (days.some((each) => each !== null && each >= day)) moved.add(contractSaleId(id));
   }
   return moved;
 }
@@ -103,7 +105,9 @@ export async function positionOn(
     ticketIds: ticketsBehind(behind.filter(({ crop }) => crop === position.crop)),
   }));
 
-  const sales = may(viewer, 'finance') ? await salesOn(farm, moved, day) : null;
+  const sales = may(viewer, 'finance')
+    ? (await salesOn(farm, moved, day)).filter((sale) => isWanted(sale.ownerId))
+    : null;
   return {
     day,
     crops,
@@ -111,13 +115,14 @@ export async function positionOn(
     bins,
     holdings,
     contracts,
-    money: sales && { ...(await summarise(farm, sales)), sales },
+    money: sales && { ...(await summarise(farm, sales, ownerId)), sales },
   };
 }
 
 /** Home's own sums, over the sales as they stood. */
-function summarise({ tables }: FarmReader, sales: Sale[]): Promise<MoneySummary> {
-  const then = new MemoryTables(tables);
+async function summarise(farm: FarmReader, sales: Sale[], ownerId?: string): Promise<MoneySummary> {
+  const then = new MemoryTables(farm.tables);
+  for (const owner of await itemsOf(farm, 'owners')) then.put('owners', owner);
   for (const sale of sales) then.put('sales', sale);
-  return moneySummary(then);
+  return moneySummary(then, ownerId);
 }

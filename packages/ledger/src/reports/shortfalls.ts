@@ -1,7 +1,7 @@
+import { valueOf } from '../contracts/pricing';
 import type { FarmReader } from '../kernel/farm-reader';
+import { loadsOfSale } from '../money/loads';
 import type { Sale } from '../money/records';
-import { valueOf } from '../money/sale';
-import { loadsOfSale } from '../money/unpaid';
 import { subtract, sumOf } from '../values/exact';
 
 /** Money that names no ticket is counted in hundredths of a bushel, so that much is rounding. */

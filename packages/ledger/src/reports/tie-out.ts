@@ -2,11 +2,12 @@
 import { contentsAfter, sinceCount } from '../bins/balance';
 import type { Bin, Movement } from '../bins/records';
 import { type Delivery, type Holding, holdingId } from '../deliveries/records';
+import { soldDay } from '../deliveries/records';
 import type { FarmReader } from '../kernel/farm-reader';
 import { allCrops } from '../lists/crops';
 import { daysAfter } from '../values/day';
 import { add, subtract, sumOf } from '../values/exact';
-import { soldDay, wasStored } from './as-of';
+import { wasStored } from './as-of';
 import { groupsOf, type Period, ticketIdsOf, type Traced } from './grouping';
 
 export interface Flow extends Traced {

@@ -1,4 +1,4 @@
-import { leftToDeliverBu, priceOf } from '../contracts/progress';
+import { pricedToDeliver } from '../contracts/progress';
 import type { Contract } from '../contracts/records';
 import { add, DECIMALS, multiply, subtract } from '../values/exact';
 import { type GrainPosition, harvestKey } from './stakes';
@@ -17,11 +17,11 @@ export function valueOnHand(position: GrainPosition, contracts: Contract[], pric
   let otherBu = position.onHandBu;
   let pricedValue = 0;
   for (const contract of contracts) {
-    const contractPrice = priceOf(contract);
-    if (contractPrice === null || harvestKey(contract) !== harvestKey(position)) continue;
-    const bushels = Math.max(0, Math.min(otherBu, leftToDeliverBu(contract)));
-    pricedValue = add(pricedValue, multiply(bushels, contractPrice, DECIMALS.dollars));
-    otherBu = subtract(otherBu, bushels);
+    if (harvestKey(contract) !== harvestKey(position)) continue;
+    for (const { bushels, pricePerBu } of pricedToDeliver(contract, Math.max(0, otherBu))) {
+      pricedValue = add(pricedValue, multiply(bushels, pricePerBu, DECIMALS.dollars));
+      otherBu = subtract(otherBu, bushels);
+    }
   }
   const isKnown = price !== null || otherBu === 0;
   return {

@@ -1,7 +1,8 @@
 /** One invented season, as commands, with the exact state to expect after each. */
 import { fillPct } from '../bins/balance';
 import type { Command } from '../catalog/commands';
-import { overageBu, priceOf, remainingBu } from '../contracts/progress';
+import { priceOf } from '../contracts/pricing';
+import { overageBu, remainingBu } from '../contracts/progress';
 import type { Contract } from '../contracts/records';
 import { contractSaleId, sourceOfSale, spotSaleId } from '../deliveries/sale-id';
 import type { FarmReader } from '../kernel/farm-reader';
@@ -135,7 +136,7 @@ export async function seasonStateOf(farm: FarmReader): Promise<SeasonStep['state
   const inBins = (crop: string) => fixed(crops.find((position) => position.crop.id === crop)?.inBinsBu ?? 0);
   const saleName = (id: string) => {
     const source = sourceOfSale(id)!;
-    return 'contractId' in source ? source.contractId : `spot:${source.ticketId}`;
+    return 'contractId' in source ? source.contractId : 'ticketId' in source ? `spot:${source.ticketId}` : id;
   };
   return {
     bins: Object.fromEntries(

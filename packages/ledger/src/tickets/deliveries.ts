@@ -1,11 +1,11 @@
 import { type Delivery, holdingId } from '../deliveries/records';
-import { contractSaleId, spotSaleId } from '../deliveries/sale-id';
+import { contractSaleId, lotSaleId, spotSaleId } from '../deliveries/sale-id';
 import { sizedParts } from './parts';
 import type { Part, Ticket } from './records';
 
 function destinationOf(ticketId: string, part: Part, holding: string): string | null {
   if (part.contractId) return contractSaleId(part.contractId);
-  if (part.kind === 'spot') return spotSaleId(ticketId, part.id);
+  if (part.kind === 'spot') return part.lotId ? lotSaleId(part.lotId) : spotSaleId(ticketId, part.id);
   return part.kind === 'storage' ? holding : null;
 }
 

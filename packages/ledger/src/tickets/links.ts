@@ -1,6 +1,7 @@
 /** The records that a ticket names. A person must put a bad link right; a pushed ticket saves without it, flagged. */
 import { cropMismatch } from '../contracts/delivery-warnings';
 import type { Contract } from '../contracts/records';
+import { findContract } from '../contracts/find';
 import { missing, type Work } from '../kernel/command';
 import type { FarmReader } from '../kernel/farm-reader';
 import type { Flag } from '../kernel/flag';
@@ -84,7 +85,7 @@ export async function resolveParts(
     const owner = part.ownerId ? await findOwner(work.farm, part.ownerId) : null;
     if (owner === undefined && work.arrival !== 'pushed')
       return missing(work, `allocations.${at}.ownerId`, 'name');
-    const contract = part.contractId ? await work.farm.get('contracts', part.contractId) : null;
+    const contract = part.contractId ? await findContract(work.farm, part.contractId) : null;
     if (contract === undefined && work.arrival !== 'pushed') return missing(work, 'contractId', 'contract');
     const misfit = contract && (await contractMisfit(work, contract, ticket, owner ?? null));
     if (misfit && work.arrival === 'asked') return blocked(misfit.code, misfit.message, 'contractId');
@@ -92,7 +93,7 @@ export async function resolveParts(
     if (owner === undefined) flags.push(unlinked('owner'));
     if (contract === undefined) flags.push(unlinked('contract'));
     if (misfit) flags.push({ ...misfit, message: `${misfit.message}, so the load was taken off it.` });
-    if (contract && !misfit) parts.push({ ...part, ownerId: contract.ownerId });
+    if (contract && !misfit) parts.push({ ...part, contractId: contract.id, ownerId: contract.ownerId });
     else {
       const placed = part.contractId ? { ...AT_ELEVATOR, id: part.id, bushels: part.bushels } : part;
       parts.push(inNameOf(placed, owner ?? OWN));

@@ -13,6 +13,8 @@ export const AT_ELEVATOR: Part = {
   ownerId: null,
   unitPrice: null,
   soldOn: null,
+  lotId: null,
+  payOn: null,
 };
 
 /** A part that the field's shares made, and that no person typed. */
@@ -73,6 +75,8 @@ function partFrom(given: PartChange, at: number, before: Ticket, today: string):
     // A driver's form never held the price, so a missing one must not blank it.
     unitPrice: kind === 'spot' ? (given.unitPrice ?? earlier?.unitPrice ?? null) : null,
     soldOn: isSold ? soldOn : null,
+    lotId: earlier?.lotId ?? null,
+    payOn: kind === 'spot' ? (earlier?.payOn ?? null) : null,
   };
 }
 

@@ -12,7 +12,7 @@ function unusedId(parts: Part[], wanted: string): string {
 
 /**
  * Gives up to `bushels` of these deliveries a new home, oldest first, as parts named `newPartId`.
- * The last load may be cut in two.
+ * The last load may be cut in two. Answers the tickets that it changed.
  */
 export async function reassignOldest(
   work: Work,
@@ -20,13 +20,15 @@ export async function reassignOldest(
   bushels: number,
   newPartId: string,
   home: Partial<Omit<Part, 'id' | 'bushels'>>,
-): Promise<void> {
+): Promise<string[]> {
+  const ticketIds = new Set<string>();
   const contract = home.contractId ? await work.farm.get('contracts', home.contractId) : undefined;
   const seller = contract && { ownerId: contract.ownerId };
   let left = bushels;
   for (const delivery of deliveries) {
     const ticket = await work.farm.get('tickets', delivery.ticketId);
-    if (left === 0 || !ticket) return;
+    if (left === 0 || !ticket) break;
+    ticketIds.add(ticket.id);
     const taken = Math.min(left, delivery.bushels);
     const allocations = ticket.allocations.flatMap((part): Part[] => {
       if (part.id !== delivery.partId) return [part];
@@ -38,4 +40,5 @@ export async function reassignOldest(
     await writeTicket(work, { ...ticket, allocations });
     left = subtract(left, taken);
   }
+  return [...ticketIds];
 }

@@ -25,5 +25,5 @@ export const tickets = defineTable({
     byFlag: { by: ['flagged'], order: [] },
   },
   open: ticketSchema.keyof().options.filter((name) => TICKET_FIELDS[name].seenBy === 'everyone'),
-  openInLists: { allocations: ['id', 'kind', 'bushels', 'contractId', 'ownerId', 'soldOn'] },
+  openInLists: { allocations: ['id', 'kind', 'bushels', 'contractId', 'ownerId', 'soldOn', 'lotId'] },
 });

@@ -27,6 +27,7 @@ import {
 } from './late-edits';
 import { resolveLinks, resolveParts } from './links';
 import { mergeTicket } from './merge';
+import { paidBushelsRemoved, withLotsKept } from './paid-ticket';
 import { dropsPrice, partsAfter, trimParts, unevenParts } from './parts';
 import type { Part, Ticket } from './records';
 import { withShares } from './share-parts';
@@ -143,9 +144,13 @@ export async function changeTicket(work: Work, before: Ticket, given: TicketChan
     ...open,
   ];
   const flags = before.status === 'void' && !isOnlyPhoto(changes) ? [EDITED_WHEN_VOID, ...doubts] : doubts;
-  const ticket = addFlags(allocated.ticket, flags);
+  const ticket = addFlags(
+    { ...allocated.ticket, allocations: withLotsKept(before, allocated.ticket) },
+    flags,
+  );
   if (open.some((flag) => flag.code === 'duplicate')) await flagTwins(work, ticket);
-  return done(ticket.id, [...flags, ...(await writeTicket(work, ticket))]);
+  const removed = await paidBushelsRemoved(work.farm, before, ticket);
+  return done(ticket.id, [...flags, ...removed, ...(await writeTicket(work, ticket))]);
 }
 
 function recordsNamed(changes: TicketChanges): References {

@@ -14,6 +14,10 @@ export const partSchema = z.object({
   unitPrice: column.price.nullable(),
   /** Set when grain that sat at the elevator was sold later. */
   soldOn: column.day.nullable(),
+  /** The sale of stored grain that took it. */
+  lotId: column.text.nullable(),
+  /** The day on which the buyer was asked to pay for a spot load. */
+  payOn: column.day.nullable(),
 });
 
 /** Where some of a ticket's bushels went. */

@@ -5,6 +5,7 @@ import { ticketFields } from './changes';
 import { unflagLastTwin } from './duplicates';
 import { problemsWith } from './figure';
 import { isAsRead } from './late-edits';
+import { paidBushelsRemoved } from './paid-ticket';
 import type { Ticket } from './records';
 import { changeTicket, EDITED_WHEN_VOID, lockedOut } from './save-ticket';
 import { writeTicket } from './write-ticket';
@@ -24,7 +25,8 @@ async function reverse(work: Work, ticket: Ticket, voidReason: string | null): P
   if (ticket.status === 'void') return [];
   await unflagLastTwin(work, ticket);
   const voided = answerFlags<Ticket>({ ...ticket, status: 'void', voidReason }, work.seen);
-  return writeTicket(work, addFlags(voided, wasSavedSince(work, ticket) ? [VOIDED_UNSEEN] : []));
+  const flagged = addFlags(voided, wasSavedSince(work, ticket) ? [VOIDED_UNSEEN] : []);
+  return [...(await paidBushelsRemoved(work.farm, ticket, voided)), ...(await writeTicket(work, flagged))];
 }
 
 export const voidTicket = defineCommand({

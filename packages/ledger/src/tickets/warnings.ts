@@ -6,6 +6,7 @@ import type { Warning } from '../kernel/outcome';
 import { subtract } from '../values/exact';
 import { duplicateWarning } from './duplicates';
 import { numberKeyOf } from './number';
+import { moneyWarnings } from './paid-ticket';
 import { bushelsOnContract } from './parts';
 import { unlikelyFigures } from './plausible';
 import type { Ticket } from './records';
@@ -50,5 +51,10 @@ export async function ticketWarnings(work: Work, before: Ticket, after: Ticket):
 
   const known = before.allocations.map((part) => part.unitPrice);
   const typed = after.allocations.map((part) => part.unitPrice).filter((price) => !known.includes(price));
-  return [...slips(work, before, after), ...warnings, ...unusualPrices(...typed)];
+  return [
+    ...slips(work, before, after),
+    ...warnings,
+    ...(await moneyWarnings(farm, before, after)),
+    ...unusualPrices(...typed),
+  ];
 }

@@ -1,4 +1,5 @@
 import {
+  byKind,
   DECIMALS,
   type Deduction,
   exact,
@@ -18,7 +19,7 @@ import {
 } from './paid-before';
 import type { SettlementSheet, SheetLine } from './read-settlement';
 import { isSameMoney } from './same-money';
-import { byKind, settlementLines } from './settlement-lines';
+import { settlementLines } from './settlement-lines';
 import { type Share, sharesOf, worthOf } from './shares';
 
 export interface Figures {
@@ -85,13 +86,13 @@ function compare(open: OpenTicket, shares: Share[]): Comparison {
     exact.sumOf(due, (load) => load.unpaidDollars),
   ];
   const paidBu = exact.sumOf(shares, (share) => share.bushels);
-  const priced = shares.filter(({ load }) => load.sale.pricePerBu !== null);
-  const atOurPrice = ({ bushels, load }: Share): number | null => valueOf(bushels, load.sale.pricePerBu);
+  const priced = shares.filter(({ load }) => load.pricePerBu !== null);
+  const atOurPrice = ({ bushels, load }: Share): number | null => valueOf(bushels, load.pricePerBu);
   const paidDollars = exact.sumOf(priced, worthOf);
   const priceDiffers = !isSameMoney(paidDollars, exact.sumOf(priced, atOurPrice));
   const bushelsDiffer = paidBu !== dueBu;
 
-  const ourPrice = due.length === 1 ? (due[0]?.sale.pricePerBu ?? null) : priceOf(dueDollars, dueBu);
+  const ourPrice = due.length === 1 ? (due[0]?.pricePerBu ?? null) : priceOf(dueDollars, dueBu);
   const theirPrice = priceDiffers
     ? priceOf(
         paidDollars,
@@ -130,7 +131,10 @@ async function layOut(
   Awaited<ReturnType<typeof matchLines>> & { listed: Map<OpenTicket, Share[]>; allShares: Share[] }
 > {
   const loads = new Map<string, Load>();
-  for (const load of [...(await unpaidLoads(farm, buyerId)), ...partlyPaid.flatMap((sale) => sale.loads)])
+  for (const load of [
+    ...(await unpaidLoads(farm, buyerId)).filter(({ unpaidBu }) => unpaidBu > 0),
+    ...partlyPaid.flatMap((sale) => sale.loads),
+  ])
     loads.set(`${load.sale.id} ${load.ticket.id}`, load);
   const { open, strays } = await matchLines(farm, buyerId, [...loads.values()], sheet.lines);
   const listed = new Map<OpenTicket, Share[]>();

@@ -3,6 +3,7 @@
  * if it were unpaid, with the earlier money added to the sheet's, and that is taken off again before it is recorded.
  */
 import {
+  apportion,
   creditOf,
   exact,
   type FarmReader,
@@ -11,12 +12,13 @@ import {
   type Sale,
   saleFacts,
   shortfalls,
+  ticketsPaidBy,
   valueOf,
 } from '@grain/ledger';
 import type { Load } from './match-lines';
 import type { SettlementSheet } from './read-settlement';
 import { isSameMoney } from './same-money';
-import { apportion, type Share, worthOf } from './shares';
+import { type Share, worthOf } from './shares';
 
 /** A sheet that shows loads at their whole value and no advance is an old one, unless it adds more than this share. */
 const LEAST_ADDED = 0.05;
@@ -33,11 +35,12 @@ async function reopened(farm: FarmReader, sale: Sale, shortfall: number): Promis
   const { payments = [] } = (await saleFacts(farm, sale.id)) ?? {};
   const named = new Map<string, number>();
   for (const payment of payments) {
+    const tickets = ticketsPaidBy({ lines: payment.lines.filter(({ origin }) => origin === 'given') });
     const parts = apportion(
       creditOf(payment),
-      payment.tickets.map(({ bushels }) => bushels),
+      tickets.map(({ bushels }) => bushels),
     );
-    payment.tickets.forEach(({ ticketId }, at) =>
+    tickets.forEach(({ ticketId }, at) =>
       named.set(ticketId, exact.add(named.get(ticketId) ?? 0, parts[at] ?? 0)),
     );
   }
@@ -123,8 +126,7 @@ export function addEarlierMoney(sale: PartlyPaidSale, shown: Shown, shares: Shar
     const [share] = rows;
     if (!before) continue;
     if (!share) {
-      if (shown === 'the whole shortfall')
-        before.dollars = valueOf(before.bushels, load.sale.pricePerBu) ?? 0;
+      if (shown === 'the whole shortfall') before.dollars = valueOf(before.bushels, load.pricePerBu) ?? 0;
       continue;
     }
     // When the sum is right, the buyer's account of which load had what is better than one made in proportion.

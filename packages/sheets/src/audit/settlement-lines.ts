@@ -1,14 +1,6 @@
-import { type Deduction, DEDUCTION_KINDS, exact, type SettlementLine } from '@grain/ledger';
+import { apportionDeductions, byKind, type Deduction, exact, type SettlementLine } from '@grain/ledger';
 import { totalOf } from './read-foot';
-import { apportionDeductions, type Share, worthOf } from './shares';
-
-/** One line for each kind. */
-export function byKind(deductions: Deduction[]): Deduction[] {
-  return DEDUCTION_KINDS.map((kind) => ({
-    kind,
-    amount: totalOf(deductions.filter((taken) => taken.kind === kind)),
-  })).filter(({ amount }) => amount !== 0);
-}
+import { type Share, worthOf } from './shares';
 
 function grouped(shares: Share[], keyOf: (share: Share) => string): [string, Share[]][] {
   const groups = new Map<string, Share[]>();

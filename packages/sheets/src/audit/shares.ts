@@ -1,5 +1,13 @@
 /** Lays a sheet's rows onto sales, since one load can be split over several. */
-import { DECIMALS, type Deduction, exact, type FarmReader, plainNumber, valueOf } from '@grain/ledger';
+import {
+  apportion,
+  apportionDeductions,
+  DECIMALS,
+  exact,
+  type FarmReader,
+  plainNumber,
+  valueOf,
+} from '@grain/ledger';
 import type { Load, OpenTicket } from './match-lines';
 import type { SheetLine } from './read-settlement';
 import { isSameMoney } from './same-money';
@@ -12,30 +20,14 @@ export interface Share extends Pick<SheetLine, 'value' | 'deductions'> {
 
 /** On a sheet that shows no money, it is worth the farm's price. */
 export function worthOf({ value, bushels, load }: Share): number | null {
-  return value ?? valueOf(bushels, load.sale.pricePerBu);
-}
-
-/** In proportion to the weights, and summing to the amount exactly. */
-export function apportion(amount: number, weights: number[]): number[] {
-  const whole = exact.add(...weights);
-  const parts = weights
-    .slice(0, -1)
-    .map((weight) => (whole ? exact.ratio([amount, weight], [whole], DECIMALS.dollars) : 0));
-  return [...parts, exact.subtract(amount, ...parts)];
-}
-
-export function apportionDeductions(deductions: Deduction[], weights: number[]): Deduction[][] {
-  const parts = deductions.map(({ amount }) => apportion(amount, weights));
-  return weights.map((_, at) =>
-    deductions.map(({ kind }, which) => ({ kind, amount: parts[which]?.[at] ?? 0 })),
-  );
+  return value ?? valueOf(bushels, load.pricePerBu);
 }
 
 /** Many sheets show pounds and dollars but no bushels. */
 function bushelsOf({ bushels, netLbs, price, value }: SheetLine, loads: Load[]): number {
   if (bushels !== null) return bushels;
   const unpaidBu = exact.sumOf(loads, (load) => load.unpaidBu);
-  const { ticket, sale } = loads[0] as Load;
+  const { ticket, pricePerBu } = loads[0] as Load;
   if (
     value !== null &&
     isSameMoney(
@@ -49,11 +41,7 @@ function bushelsOf({ bushels, netLbs, price, value }: SheetLine, loads: Load[]):
     netLbs && ticket.standardLbsPerBu
       ? exact.divide(netLbs, ticket.standardLbsPerBu, DECIMALS.bushels)
       : null;
-  if (
-    weighed !== null &&
-    value !== null &&
-    isSameMoney(value, valueOf(weighed, price ?? sale.pricePerBu) ?? 0)
-  )
+  if (weighed !== null && value !== null && isSameMoney(value, valueOf(weighed, price ?? pricePerBu) ?? 0))
     return weighed;
   if (value !== null && price) return exact.divide(value, price, DECIMALS.bushels);
   return weighed === null || netLbs === ticket.netLbs ? unpaidBu : weighed;
@@ -68,7 +56,7 @@ async function loadsPaidBy(farm: FarmReader, line: SheetLine, loads: Load[]): Pr
   }
   const sameSize = loads.find((load) => load.unpaidBu === line.bushels);
   const samePrice = loads.filter(
-    (load) => load.sale.pricePerBu === line.price && (line.bushels ?? Infinity) <= load.unpaidBu,
+    (load) => load.pricePerBu === line.price && (line.bushels ?? Infinity) <= load.unpaidBu,
   );
   return sameSize ? [sameSize] : samePrice.length === 1 ? samePrice : loads;
 }
@@ -86,7 +74,7 @@ export async function sharesOf(farm: FarmReader, { loads, lines }: OpenTicket): 
       return size;
     });
     const weights = paid.map(
-      ({ sale }, at) => valueOf(sizes[at] ?? 0, sale.pricePerBu ?? line.price ?? 1) ?? 0,
+      ({ pricePerBu }, at) => valueOf(sizes[at] ?? 0, pricePerBu ?? line.price ?? 1) ?? 0,
     );
     const value = line.value ?? valueOf(exact.add(...sizes), line.price);
     const values = value === null ? [] : apportion(value, weights);

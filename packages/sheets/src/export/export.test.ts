@@ -124,7 +124,7 @@ test('without finance, no price is written, even from rows that hold one', async
 
 test('payments and movements name their sales, tickets and bins', async () => {
   expect(await text(farm, 'payments')).toContain(
-    'Spot ticket 1001,Recorded,Check,88107,8686.88,43.65,,,43.65,,,,,,1001 (885 bu)',
+    'Spot ticket 1001,Recorded,Check,88107,8686.88,43.65,,,43.65,,,,,,,1001 (885 bu)',
   );
   expect(await text(farm, 'movements')).toContain(
     '2026-01-14,Bin 2,Out,Applied,Corn,2025,952.86,-952.86,,,,20533',

@@ -1,5 +1,15 @@
 /** The columns of each exported list. Those of tickets, contracts and bins are ones that import knows by name. */
-import { DEDUCTION_KINDS, exact, remainingBu, type Row, sourceOfSale, type TableName } from '@grain/ledger';
+import {
+  type Deduction,
+  DEDUCTION_KINDS,
+  ticketsPaidBy,
+  exact,
+  remainingBu,
+  type Row,
+  sourceOfSale,
+  type TableName,
+} from '@grain/ledger';
+import { writePricings } from '../pricings-cell';
 import { asWords, type Names, yes } from './names';
 import { termsColumns } from './terms-columns';
 import { type RecordColumn, ticketColumns } from './ticket-columns';
@@ -34,6 +44,13 @@ function contracts(names: ColumnContext): Columns<'contracts'> {
     { title: 'Fee', kind: 'price', isMoney: true, value: (row) => row.feePerBu },
     { title: 'Futures Month', isMoney: true, value: (row) => row.futuresMonth },
     { title: 'Priced On', kind: 'day', isMoney: true, value: (row) => row.pricedOn },
+    {
+      title: 'Pricings and Rolls',
+      isMoney: true,
+      value: writePricings,
+    },
+    { title: 'Price By', kind: 'day', isMoney: true, value: (row) => row.priceBy },
+    { title: 'Pay On', kind: 'day', isMoney: true, value: (row) => row.payOn },
     { title: 'Signed On', kind: 'day', value: (row) => row.signedOn },
     { title: 'Closed On', kind: 'day', value: (row) => row.closedOn },
     { title: 'Lbs per Bushel', kind: 'number', value: (row) => names.lbsPerBu(row.crop) },
@@ -87,21 +104,26 @@ function movements(names: ColumnContext): Columns<'movements'> {
 function saleName(saleId: string | null, names: ColumnContext): string | undefined {
   const source = sourceOfSale(saleId ?? '');
   if (!source) return undefined;
+  if ('lotId' in source) return 'Stored grain';
   return 'contractId' in source
     ? `Contract ${names.contract(source.contractId) ?? ''}`
     : `Spot ticket ${names.ticketNo(source.ticketId) ?? ''}`;
 }
 
-function payments(names: ColumnContext): Columns<'payments'> {
-  const deductions: Columns<'payments'> = DEDUCTION_KINDS.map((kind) => ({
+function depositColumns<T extends 'checks' | 'payments'>(names: ColumnContext, sale: Columns<T>): Columns<T> {
+  const taken = (row: Row<T>): Deduction[] =>
+    'checkId' in row
+      ? row.deductionLines
+      : [...row.deductionLines, ...row.lines.flatMap((line) => line.deductions)];
+  const deductions: Columns<T> = DEDUCTION_KINDS.map((kind) => ({
     title: asWords(kind),
     kind: 'dollars',
-    value: (row) => exact.sumOf(row.deductionLines, (line) => (line.kind === kind ? line.amount : 0)) || null,
+    value: (row) => exact.sumOf(taken(row), (line) => (line.kind === kind ? line.amount : 0)) || null,
   }));
   return [
     { title: 'Date', kind: 'day', value: (row) => row.date },
     { title: 'Buyer', value: (row) => names.buyer(row.buyerId) },
-    { title: 'Sale', value: (row) => saleName(row.saleId, names) },
+    ...sale,
     { title: 'Status', value: (row) => asWords(row.status) },
     { title: 'Method', value: (row) => row.method },
     { title: 'Reference', value: (row) => row.reference },
@@ -111,9 +133,33 @@ function payments(names: ColumnContext): Columns<'payments'> {
     {
       title: 'Tickets Paid',
       value: (row) =>
-        row.tickets.map((paid) => `${names.ticketNo(paid.ticketId) ?? ''} (${paid.bushels} bu)`).join('; '),
+        ticketsPaidBy(row)
+          .map((paid) => `${names.ticketNo(paid.ticketId) ?? ''} (${paid.bushels} bu)`)
+          .join('; '),
     },
     { title: 'Reason', value: (row) => row.reason },
+    recordId,
+  ];
+}
+
+function payments(names: ColumnContext): Columns<'payments'> {
+  return depositColumns<'payments'>(names, [{ title: 'Sale', value: (row) => saleName(row.saleId, names) }]);
+}
+
+function checks(names: ColumnContext): Columns<'checks'> {
+  return depositColumns<'checks'>(names, [{ title: 'Payee', value: (row) => names.owner(row.ownerId) }]);
+}
+
+function lots(names: ColumnContext): Columns<'lots'> {
+  return [
+    { title: 'Date', kind: 'day', value: (row) => row.date },
+    { title: 'Buyer', value: (row) => names.buyer(row.buyerId) },
+    { title: 'Crop', value: (row) => names.crop(row.crop) },
+    { title: 'Status', value: (row) => asWords(row.status) },
+    { title: 'Bushels', kind: 'bushels', value: (row) => row.bushels },
+    { title: 'Price', kind: 'price', value: (row) => row.unitPrice },
+    { title: 'Contract', value: (row) => names.contract(row.contractId) },
+    { title: 'Pay On', kind: 'day', value: (row) => row.payOn },
     recordId,
   ];
 }
@@ -131,6 +177,8 @@ function sales(names: ColumnContext): Columns<'sales'> {
     { title: 'Paid', kind: 'dollars', value: (row) => row.paid },
     { title: 'Deductions', kind: 'dollars', value: (row) => row.deductions },
     { title: 'Balance', kind: 'dollars', value: (row) => row.balance },
+    { title: 'Unpriced Bushels', kind: 'bushels', value: (row) => row.unpricedBu || null },
+    { title: 'Pay On', kind: 'day', value: (row) => row.payOn },
     recordId,
   ];
 }
@@ -196,7 +244,9 @@ const LISTS = {
   contracts,
   bins,
   movements,
+  lots,
   sales,
+  checks,
   payments,
   buyers,
   crops,

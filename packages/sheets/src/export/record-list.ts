@@ -9,7 +9,7 @@ export type TicketNumbers = Map<string | null, string | null | undefined>;
 function ticketIdsOf(row: Row): string[] {
   const source = sourceOfSale('saleId' in row ? (row.saleId ?? '') : row.id);
   return [
-    ...('tickets' in row ? row.tickets.map(({ ticketId }) => ticketId) : []),
+    ...('lines' in row ? row.lines.flatMap(({ ticketId }) => ticketId ?? []) : []),
     ...('ticketId' in row && row.ticketId ? [row.ticketId] : []),
     ...(source && 'ticketId' in source ? [source.ticketId] : []),
   ];

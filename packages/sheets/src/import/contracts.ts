@@ -1,4 +1,5 @@
 import { type Command, type Contract, exact, nameKeyOf, plainNumber } from '@grain/ledger';
+import { readPricings } from '../pricings-cell';
 import type { Values } from '../reading/field';
 import type { CellProblem, ReadRow } from '../reading/read-rows';
 import { CONTRACT_FIELDS } from './contract-fields';
@@ -26,6 +27,8 @@ const AS_WRITTEN = [
   'feePerBu',
   'futuresMonth',
   'pricedOn',
+  'priceBy',
+  'payOn',
   'signedOn',
   'notes',
 ] as const;
@@ -156,6 +159,10 @@ async function begin(work: ImportWork): Promise<(row: ContractRow, id: string) =
     const { contractNo: name, endDate: date, bushels, type: status } = contract;
     const added = { id, name, date, buyer: values.buyer, crop: contract.crop, bushels, status };
     const problems = await openBalance(work, row, contract);
+    for (const command of readPricings(id, values.pricings)) {
+      const priced = await dryRun.add(command);
+      if (!priced.ok) problems.push(row.about('pricings', priced.refusal.message));
+    }
     const key = `${contract.buyerId} ${plainNumber(name)} ${contract.startDate}`;
     if (!isExported && inFile.has(key))
       problems.push(row.about('contractNo', `Row ${inFile.get(key)} has this contract too`));

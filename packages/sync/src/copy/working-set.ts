@@ -27,7 +27,9 @@ const OPEN_ROWS: Partial<Record<TableName, Record<string, KeyValue[]>>> = {
   deliveries: {},
   contracts: { status: ['open'], flagged: [true] },
   sales: { status: ['owed', 'overpaid', 'unpriced'] },
-  payments: { flagged: [true] },
+  lots: { flagged: [true] },
+  checks: { flagged: [true] },
+  payments: { saleId: [null] },
 };
 
 function byAge(table: TableName): string {

@@ -3,6 +3,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { type ReactElement, useState } from 'react';
 
 import { ExampleSheet, useSheet } from '@/features/import';
+import { CheckWays } from '@/features/payments';
 import { Button, Heading, Notice, Panel, Screen, Text } from '@/ui';
 
 import { PasteSheet } from './paste-sheet';
@@ -37,7 +38,8 @@ export function AuditScreen(): ReactElement {
     </>
   );
   return (
-    <Screen title="Audit the check" width="form" footer={footer}>
+    <Screen title="Enter a check" width="form" footer={footer}>
+      <CheckWays way="audit" />
       {file.problem ? (
         <Notice tone="danger" title="That sheet could not be read" message={file.problem} />
       ) : null}

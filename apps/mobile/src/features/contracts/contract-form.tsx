@@ -3,7 +3,15 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Guarded } from '@/features/frame/guarded';
-import { BuyerField, CropField, CropYearField, typed, useSaveForm, WithRecord } from '@/features/lists';
+import {
+  BuyerField,
+  CropField,
+  CropYearField,
+  OwnerField,
+  typed,
+  useSaveForm,
+  WithRecord,
+} from '@/features/lists';
 import {
   Columns,
   DateField,
@@ -29,6 +37,9 @@ const TEXT_FIELDS = [
     'endDate',
     'signedOn',
     'pricedOn',
+    'priceBy',
+    'payOn',
+    'ownerId',
     'notes',
   ] as const),
   ...PRICE_FIELDS,
@@ -91,6 +102,7 @@ function ContractForm({ contract }: { contract?: Contract }): ReactElement {
             <CropField />
             <NumberField name="bushels" label="Bushels" unit="bu" />
           </Columns>
+          <OwnerField label="Seller" />
         </Panel>
         <Panel title="Price">
           <SegmentedField name="type" label="Type" options={TYPES} hint={TYPE_HINTS[type]} />
@@ -106,6 +118,14 @@ function ContractForm({ contract }: { contract?: Contract }): ReactElement {
             ))}
           </Columns>
           {shown.length > 1 && <ResultingPrice values={withoutHiddenPrices(form.values, contract)} />}
+          {shown.length > 1 && (
+            <DateField
+              name="priceBy"
+              label="Price by"
+              looks="ahead"
+              hint="If blank, the last day before its futures month."
+            />
+          )}
           {contract?.pricedOn && <DateField name="pricedOn" label="Priced on" />}
         </Panel>
         <Panel title="Delivery">
@@ -118,6 +138,7 @@ function ContractForm({ contract }: { contract?: Contract }): ReactElement {
           <Columns min={240}>
             <CropYearField crop={crop} day={startDate} />
             <DateField name="signedOn" label="Signed on" />
+            <DateField name="payOn" label="Pay on" looks="ahead" hint="If you asked to be paid later." />
           </Columns>
           <TextField
             name="notes"

@@ -7,11 +7,11 @@ import { type ReactElement, useState } from 'react';
 import { History } from '@/features/history';
 import { useNames, WithRecord } from '@/features/lists';
 import { SalePayments } from '@/features/payments';
-import { useFarmQuery, useMay } from '@/features/session';
+import { useMay } from '@/features/session';
 import { Button, Columns, Figure, Later, Panel, Screen, Stack, Text, useIsWide } from '@/ui';
 
 import { ContractBar, type Hauling, paceOf, useHauling } from './contract-bar';
-import { ContractRow } from './contract-row';
+import { ContractPricings } from './contract-pricings';
 import { ContractStatus } from './contract-status';
 import { ContractTerms } from './contract-terms';
 import { ContractTickets } from './contract-tickets';
@@ -37,31 +37,6 @@ function Progress({ contract, hauling }: PartProps): ReactElement {
         <ContractStatus contract={contract} today={hauling.today} />
       </Stack>
     </Panel>
-  );
-}
-
-/** The contract that this one was priced from, and the parts that were priced from it. */
-function Relatives({ contract: { id, parentId }, hauling }: PartProps): ReactElement {
-  const groups = useFarmQuery(
-    async (farm) => {
-      const parent = parentId ? await farm.get('contracts', parentId) : undefined;
-      const parts = await farm.range('contracts', { index: 'byParent', key: [id] });
-      return Object.entries({ 'Part of': parent ? [parent] : [], 'Priced parts': parts }).filter(
-        ([, some]) => some.length > 0,
-      );
-    },
-    [id, parentId],
-  );
-  return (
-    <>
-      {groups?.map(([title, contracts]) => (
-        <Panel key={title} title={title} rows>
-          {contracts.map((relative) => (
-            <ContractRow key={relative.id} contract={relative} hauling={hauling} />
-          ))}
-        </Panel>
-      ))}
-    </>
   );
 }
 
@@ -102,7 +77,7 @@ function ContractDetail({ contract }: { contract: Contract }): ReactElement {
         <Stack>
           <Progress contract={contract} hauling={hauling} />
           <ContractTerms contract={contract} />
-          <Relatives contract={contract} hauling={hauling} />
+          {seesMoney && <ContractPricings contract={contract} />}
           {isWide && upkeep}
         </Stack>
         <Stack>

@@ -1,4 +1,13 @@
-import { type Contract, formatMonth, formatPrice, localDay, parseNumber, priceOf } from '@grain/ledger';
+import {
+  type Contract,
+  formatMonth,
+  formatPrice,
+  type Leg,
+  localDay,
+  parseNumber,
+  priceFrom,
+  priceOfLeg,
+} from '@grain/ledger';
 import { addMonths } from 'date-fns/addMonths';
 import { parseISO } from 'date-fns/parseISO';
 import { useFormikContext } from 'formik';
@@ -28,9 +37,9 @@ export const PRICE_LABELS: Record<PriceName, string> = {
 
 const [MONTHS_AHEAD, MONTHS_BACK] = [36, 12];
 
-function FuturesMonthField(): ReactElement {
+export function MonthField({ name, label }: { name: string; label: string }): ReactElement {
   const today = parseISO(useToday());
-  const { value } = useFormikContext().getFieldMeta<string>('futuresMonth');
+  const { value } = useFormikContext().getFieldMeta<string>(name);
   const monthAt = (offset: number): string => localDay(addMonths(today, offset)).slice(0, 7);
   const months = new Set([
     ...Array.from({ length: MONTHS_AHEAD }, (_, at) => monthAt(at)),
@@ -38,9 +47,7 @@ function FuturesMonthField(): ReactElement {
     ...(value ? [value] : []),
   ]);
   const options = [...months].map((month) => ({ value: month, label: formatMonth(month) }));
-  return (
-    <SelectField name="futuresMonth" label={PRICE_LABELS.futuresMonth} none="Not set" options={options} />
-  );
+  return <SelectField name={name} label={label} none="Not set" options={options} />;
 }
 
 export function PriceField({
@@ -51,7 +58,7 @@ export function PriceField({
   placeholder?: string;
   autoFocus?: boolean;
 }): ReactElement {
-  if (name === 'futuresMonth') return <FuturesMonthField />;
+  if (name === 'futuresMonth') return <MonthField name={name} label={PRICE_LABELS.futuresMonth} />;
   const hint = name === 'basis' ? '35 cents under is -0.35' : undefined;
   return (
     <NumberField
@@ -65,15 +72,22 @@ export function PriceField({
   );
 }
 
-/** The price that the typed halves come to. */
-export function ResultingPrice({ values }: { values: Partial<Record<PriceName, string>> }): ReactElement {
+/** The price that the typed halves come to, with those of the `leg` that is being priced. */
+export function ResultingPrice({
+  values,
+  leg,
+}: {
+  values: Partial<Record<PriceName, string>>;
+  leg?: Leg;
+}): ReactElement {
   const figure = (name: PriceName): number | null => parseNumber(values[name] ?? '');
-  const price = priceOf({
+  const halves = {
     pricePerBu: figure('pricePerBu'),
     futuresPrice: figure('futuresPrice'),
     basis: figure('basis'),
     feePerBu: figure('feePerBu'),
-  });
+  };
+  const price = leg ? priceOfLeg(leg, halves) : priceFrom(halves);
   const isPriced = price !== null && Number.isFinite(price);
   return (
     <Figure

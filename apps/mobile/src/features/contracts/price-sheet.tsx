@@ -1,12 +1,13 @@
-import { type Contract, formatBushels } from '@grain/ledger';
+import type { Contract } from '@grain/ledger';
 import { useFormik } from 'formik';
 import { type ReactElement, useState } from 'react';
 
 import { typed } from '@/features/lists';
 import { newId, useCommand, useToday } from '@/features/session';
-import { DateField, Form, FormSheet, NumberField, SegmentedField, SubmitButton, toast } from '@/ui';
+import { DateField, Form, FormSheet, SegmentedField, SubmitButton, toast } from '@/ui';
 
 import { PriceField, type PriceName, ResultingPrice } from './price-fields';
+import { startingOn, UnpricedFields, unpricedMonths } from './unpriced-fields';
 
 /** Prices all of an unpriced contract or a part of it: by its missing half, or at one cash price. */
 export function PriceSheet({ contract, onClose }: { contract: Contract; onClose: () => void }): ReactElement {
@@ -14,13 +15,14 @@ export function PriceSheet({ contract, onClose }: { contract: Contract; onClose:
   const today = useToday();
   const hasHalves = contract.type === 'basis' || contract.type === 'hta';
   const missing = (['futuresPrice', 'basis'] as const).filter((name) => contract[name] === null);
-  const [childId] = useState(newId);
+  const months = unpricedMonths(contract);
+  const [pricingId] = useState(newId);
   const [initialValues] = useState({
     by: hasHalves ? 'halves' : 'cash',
-    bushels: typed(contract.bushels),
+    ...startingOn(months),
     pricePerBu: '',
-    futuresPrice: typed(contract.futuresPrice),
-    basis: typed(contract.basis),
+    futuresPrice: '',
+    basis: '',
     feePerBu: typed(contract.feePerBu),
     pricedOn: today,
   });
@@ -28,23 +30,25 @@ export function PriceSheet({ contract, onClose }: { contract: Contract; onClose:
     initialValues,
     validate: ({ by, pricePerBu }) =>
       by === 'cash' && !pricePerBu.trim() ? { pricePerBu: 'Enter the price' } : {},
-    async onSubmit({ by, bushels, pricedOn, pricePerBu, ...halves }, helpers) {
-      const changes = { pricedOn, ...(by === 'cash' ? { pricePerBu } : halves) };
-      const outcome = await run(
-        { name: 'contract.price', input: { id: contract.id, childId, bushels, changes } },
-        helpers,
-      );
-      if (!outcome.ok) return;
-      toast.success(
-        outcome.id === childId
-          ? 'The priced bushels are now a contract of their own'
-          : `${contract.contractNo} is priced`,
-      );
+    async onSubmit({ bushels, pricedOn, futuresMonth, ...figures }, helpers) {
+      const set = Object.fromEntries(asked.map((name) => [name, figures[name]]));
+      const changes = { pricedOn, ...set, ...(months.length > 1 && { futuresMonth }) };
+      if (
+        !(
+          await run(
+            { name: 'contract.price', input: { id: contract.id, pricingId, bushels, changes } },
+            helpers,
+          )
+        ).ok
+      )
+        return;
+      toast.success(`${bushels} bu of ${contract.contractNo} are priced`);
       onClose();
     },
   });
   const isCash = form.values.by === 'cash';
-  const asked: PriceName[] = isCash ? ['pricePerBu'] : [...missing, 'feePerBu'];
+  const leg = months.find(({ futuresMonth }) => (futuresMonth ?? '') === form.values.futuresMonth);
+  const asked: Exclude<PriceName, 'futuresMonth'>[] = isCash ? ['pricePerBu'] : [...missing, 'feePerBu'];
   const ways = [
     { value: 'halves', label: missing[0] === 'basis' ? 'Setting basis' : 'Setting futures' },
     { value: 'cash', label: 'A cash price' },
@@ -60,13 +64,8 @@ export function PriceSheet({ contract, onClose }: { contract: Contract; onClose:
         {asked.map((name) => (
           <PriceField key={name} name={name} placeholder={name === 'feePerBu' ? 'None' : undefined} />
         ))}
-        {!isCash && <ResultingPrice values={{ ...form.values, pricePerBu: '' }} />}
-        <NumberField
-          name="bushels"
-          label="Bushels to price"
-          unit="bu"
-          hint={`Fewer than ${formatBushels(contract.bushels)} become a contract of their own, with the oldest loads.`}
-        />
+        {!isCash && <ResultingPrice values={{ ...form.values, pricePerBu: '' }} leg={leg} />}
+        <UnpricedFields months={months} label="Bushels to price" />
         <DateField name="pricedOn" label="Priced on" />
       </FormSheet>
     </Form>

@@ -29,7 +29,7 @@ interface Concern {
 const MOST_NAMED = 3;
 
 function concernsOf(
-  { bins, openContracts, flaggedTickets, flaggedPayments }: HomeSummary,
+  { bins, openContracts, flaggedTickets, flaggedChecks }: HomeSummary,
   today: string,
 ): Concern[] {
   const namedOr = (concerns: Concern[], title: string, href: string): Concern[] =>
@@ -52,7 +52,7 @@ function concernsOf(
       icon: ClockAlert,
       href: `/contracts/${contract.id}`,
     }));
-  const flagged = Object.entries({ ticket: flaggedTickets, payment: flaggedPayments })
+  const flagged = Object.entries({ ticket: flaggedTickets, check: flaggedChecks })
     .filter(([, records]) => records.length > 0)
     .map(([noun, records]) => ({
       title: countOf(records.length, `flagged ${noun}`),

@@ -20,7 +20,10 @@ import { BLANK_DEDUCTION, type TypedDeduction } from './deduction-lines';
 import { DEDUCTION_WORDS } from './words';
 
 const METHODS = PAYMENT_METHODS.map((method) => ({ value: method, label: method }));
-const KINDS = DEDUCTION_KINDS.map((kind) => ({ value: kind, label: DEDUCTION_WORDS[kind] }));
+const KINDS = DEDUCTION_KINDS.filter((kind) => kind !== 'written_off').map((kind) => ({
+  value: kind,
+  label: DEDUCTION_WORDS[kind],
+}));
 
 /** What is printed on the check itself. */
 export function CheckFields(): ReactElement {
@@ -35,8 +38,8 @@ export function CheckFields(): ReactElement {
   );
 }
 
-/** Lines of kind and amount. One that is left blank is not saved. */
-export function DeductionFields({ name }: { name: string }): ReactElement {
+/** Lines of kind and amount. One that is left blank is not saved. `of` tells their labels from another load's. */
+export function DeductionFields({ name, of = '' }: { name: string; of?: string }): ReactElement {
   const form = useFormikContext();
   const lines = form.getFieldMeta<TypedDeduction[]>(name).value;
   return (
@@ -45,13 +48,13 @@ export function DeductionFields({ name }: { name: string }): ReactElement {
         <Columns key={at} min={140} gap="md">
           <NumberField
             name={`${name}.${at}.amount`}
-            label={at === 0 ? 'Deductions' : `Deduction ${at + 1}`}
+            label={(at === 0 ? 'Deductions' : `Deduction ${at + 1}`) + of}
             prefix="$"
             signed
           />
           <SelectField
             name={`${name}.${at}.kind`}
-            label={at === 0 ? 'Kind' : `Kind ${at + 1}`}
+            label={(at === 0 ? 'Kind' : `Kind ${at + 1}`) + of}
             options={KINDS}
           />
         </Columns>
@@ -59,6 +62,7 @@ export function DeductionFields({ name }: { name: string }): ReactElement {
       <Inline gap="md">
         <Button
           label="Add a deduction"
+          spoken={`Add a deduction${of}`}
           icon={Plus}
           size="small"
           onPress={() => form.setFieldValue(name, [...lines, BLANK_DEDUCTION])}

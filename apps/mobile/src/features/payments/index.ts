@@ -1,4 +1,5 @@
 export { CheckFields } from './check-fields';
 export { SalePayments } from './sale/sale-payments';
 export { saleHref, titled } from './sale-names';
-export { checkName, DEDUCTION_WORDS, UNPRICED } from './words';
+export { CheckWays } from './check-ways';
+export { DEDUCTION_WORDS, UNPRICED } from './words';

@@ -1,30 +1,44 @@
-import { countOf, exact, formatDay, formatTwoDecimals, type SaleLoad } from '@grain/ledger';
+import {
+  countOf,
+  differencesOn,
+  exact,
+  formatDay,
+  formatDollars,
+  OWED_WORDS,
+  formatTwoDecimals,
+  type SaleLoad,
+} from '@grain/ledger';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
-import type { Names } from '@/features/lists';
 import { openTicket, ticketTitle } from '@/features/tickets';
 import { Chip, type Column, Figure, Inline, Row } from '@/ui';
 
 import { figureColumn } from './figure-column';
+import { UNPRICED } from './words';
 
 export function loadKey({ sale, ticket }: SaleLoad): string {
   return `${sale.id}:${ticket.id}`;
 }
 
-export function LoadStatus({ load: { paidBu, unpaidBu } }: { load: SaleLoad }): ReactElement {
-  if (unpaidBu === 0) return <Chip label="Paid" tone="good" />;
-  return paidBu > 0 ? (
-    <Chip label="Paid short" tone="danger" />
-  ) : (
+function LoadStatus({ load }: { load: SaleLoad }): ReactElement {
+  const [first] = differencesOn(load);
+  if (!first)
+    return load.unpaidBu > 0 ? <Chip label={UNPRICED} tone="warning" /> : <Chip label="Paid" tone="good" />;
+  if (first.kind !== 'left_off')
+    return <Chip label={OWED_WORDS[first.kind]} tone={first.dollars > 0 ? 'danger' : 'warning'} />;
+  return load.sale.status === 'owed' ? (
     <Chip label="Not paid" tone="warning" icon={Clock} />
+  ) : (
+    <Chip label="Covered by other money" />
   );
 }
 
 /** One of a sale's tickets, and whether it has been paid for. */
 export function LoadRow({ load }: { load: SaleLoad }): ReactElement {
-  const { ticket, bushels, paidBu, unpaidBu } = load;
-  const short = paidBu > 0 && unpaidBu > 0 ? ` · ${formatTwoDecimals(unpaidBu)} bu unpaid` : '';
+  const { ticket, bushels, paidDollars, owed } = load;
+  const short =
+    paidDollars !== 0 && differencesOn(load).length > 0 && owed > 0 ? ` · ${formatDollars(owed)} short` : '';
   return (
     <Row
       title={ticketTitle(ticket)}
@@ -39,13 +53,12 @@ export function LoadRow({ load }: { load: SaleLoad }): ReactElement {
   );
 }
 
-export function loadColumns(names: Names, loads: SaleLoad[]): Column<SaleLoad>[] {
+export function loadColumns(loads: SaleLoad[]): Column<SaleLoad>[] {
   const totals = {
     bushels: exact.sumOf(loads, (load) => load.bushels),
-    unpaidBu: exact.sumOf(loads, (load) => load.unpaidBu),
-    unpaidDollars: exact.sumOf(loads, (load) => load.unpaidDollars),
+    due: exact.sumOf(loads, (load) => load.due),
+    paidDollars: exact.sumOf(loads, (load) => load.paidDollars),
   };
-  const buyerOf = ({ sale }: SaleLoad): string => names.buyer(sale.buyerId);
   return [
     {
       title: 'Ticket',
@@ -59,10 +72,9 @@ export function loadColumns(names: Names, loads: SaleLoad[]): Column<SaleLoad>[]
       cell: ({ ticket }) => formatDay(ticket.sortDate),
       sortBy: ({ ticket }) => ticket.sortDate,
     },
-    { title: 'Buyer', flex: 2.2, cell: buyerOf, sortBy: buyerOf },
-    { title: 'Status', flex: 1.25, cell: (load) => <LoadStatus load={load} /> },
+    { title: 'Status', flex: 2.2, cell: (load) => <LoadStatus load={load} /> },
     figureColumn('Delivered', 'bushels', 'bushels', totals),
-    figureColumn('Unpaid bu', 'bushels', 'unpaidBu', totals),
-    figureColumn('Unpaid', 'dollars', 'unpaidDollars', totals),
+    figureColumn('Due', 'dollars', 'due', totals),
+    figureColumn('Paid on it', 'dollars', 'paidDollars', totals),
   ];
 }

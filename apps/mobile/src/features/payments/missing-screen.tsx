@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 
 import { Button, EmptyState, LoadingScreen, Screen } from '@/ui';
 
-/** For a sale or payment that is still being read, or is not there. */
+/** For a sale or check that is still being read, or is not there. */
 export function MissingScreen({
   title,
   loading,
 }: {
-  title: 'Sale' | 'Payment';
+  title: 'Sale' | 'Check';
   loading: boolean;
 }): ReactElement {
   if (loading) return <LoadingScreen title={title} />;

@@ -31,12 +31,13 @@ function Amount({ label, value, isLast }: { label: string; value: string; isLast
 
 /** From what is due down to the balance, as a column that can be followed. */
 export function SaleFigures({ sale }: { sale: Sale }): ReactElement {
-  const { amountDue, paid, deductions, balance } = sale;
+  const { amountDue, paid, deductions, overcharged, balance } = sale;
   return (
     <Stack gap="none">
       <Amount label="Due" value={dollarsOrUnpriced(amountDue)} />
       <Amount label={balance === null ? 'Advanced' : 'Paid'} value={formatDollars(paid)} />
       {deductions !== 0 && <Amount label="Deductions" value={formatDollars(deductions)} />}
+      {overcharged !== 0 && <Amount label="Of that, charged too much" value={formatDollars(overcharged)} />}
       {balance !== null && <Amount label="Balance" value={formatDollars(balance)} isLast />}
     </Stack>
   );

@@ -1,10 +1,14 @@
-import { type FarmReader, sourceOfSale } from '@grain/ledger';
+import { type FarmReader, formatDay, sourceOfSale } from '@grain/ledger';
 import { router } from 'expo-router';
 
 export type Titled<Item> = Item & { title: string };
 
 export function saleHref(saleId: string): string {
   return `/payments/sales/${encodeURIComponent(saleId)}`;
+}
+
+export function openCheck(checkId: string): void {
+  router.push(`/payments/${encodeURIComponent(checkId)}`);
 }
 
 export function recordPaymentOn(saleId: string): void {
@@ -14,7 +18,11 @@ export function recordPaymentOn(saleId: string): void {
 /** "Contract F-101", or "Spot ticket 1001". */
 export async function saleTitle(farm: FarmReader, saleId: string | null): Promise<string> {
   const source = sourceOfSale(saleId ?? '');
-  if (!source) return 'No sale';
+  if (!source) return 'No load';
+  if ('lotId' in source) {
+    const lot = await farm.get('lots', source.lotId);
+    return lot ? `Stored grain sold ${formatDay(lot.date)}` : 'Stored grain';
+  }
   const title =
     'contractId' in source
       ? ['Contract', (await farm.get('contracts', source.contractId))?.contractNo]

@@ -1,9 +1,9 @@
 import {
   type Deduction,
+  exact,
   formatDollars,
   formatPrice,
   formatTwoDecimals,
-  type Payment,
   type Sale,
 } from '@grain/ledger';
 
@@ -17,6 +17,7 @@ export const DEDUCTION_WORDS: Record<Deduction['kind'], string> = {
   freight: 'Freight',
   fee: 'Fee',
   applied_to_account: 'Applied to account',
+  written_off: 'Written off',
   other: 'Other',
 };
 
@@ -36,7 +37,8 @@ export function bushelsAtPrice(bushels: number, pricePerBu: number | null): stri
   return `${formatTwoDecimals(bushels)} bu${pricePerBu === null ? '' : ` at ${formatPrice(pricePerBu)}`}`;
 }
 
-/** "Check 88107". */
-export function checkName({ method, reference }: Pick<Payment, 'method' | 'reference'>): string {
-  return [method, reference].filter(Boolean).join(' ');
+/** The same for a sale, with any bushels that still wait for their price. */
+export function describeBushels({ bushels, unpricedBu, pricePerBu }: Sale): string {
+  if (pricePerBu === null || unpricedBu === 0) return bushelsAtPrice(bushels, pricePerBu);
+  return `${bushelsAtPrice(exact.subtract(bushels, unpricedBu), pricePerBu)}, and ${formatTwoDecimals(unpricedBu)} bu unpriced`;
 }

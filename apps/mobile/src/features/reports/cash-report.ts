@@ -1,7 +1,7 @@
-import { type Cash, cashByYear, type FarmReader, formatDollars } from '@grain/ledger';
+import { type Cash, cashByYear, checkName, type FarmReader, formatDollars } from '@grain/ledger';
 
 import { readNames } from '@/features/lists';
-import { checkName, DEDUCTION_WORDS } from '@/features/payments';
+import { DEDUCTION_WORDS } from '@/features/payments';
 import { type ColumnOf, dollarsColumn, type Report, section } from '@/features/report-page';
 
 /** A lender asks for three to five years. */
@@ -24,7 +24,7 @@ export async function cashReport(farm: FarmReader, year: number): Promise<Report
     ticketIds = [],
     byKind = [],
     byCrop = [],
-    receipts = [],
+    deposits = [],
   } = chosen ?? {};
   return {
     title: 'Cash received',
@@ -36,7 +36,7 @@ export async function cashReport(farm: FarmReader, year: number): Promise<Report
     ],
     sections: [
       section('By crop', byCrop, [
-        { title: 'Crop', value: ({ crop }) => names.crop(crop) || 'No sale' },
+        { title: 'Crop', value: ({ crop }) => names.crop(crop) || 'Matches no load' },
         ...CASH_COLUMNS,
       ]),
       section('Deductions by kind', byKind, [
@@ -47,18 +47,23 @@ export async function cashReport(farm: FarmReader, year: number): Promise<Report
         { title: 'Year', value: (each) => String(each.year) },
         ...CASH_COLUMNS,
       ]),
-      section('Each payment', receipts, [
-        { title: 'Payment', value: ({ payment }) => checkName(payment) },
-        { title: 'Buyer', under: true, value: ({ payment }) => names.buyer(payment.buyerId) },
-        { title: 'Crop', under: true, value: ({ crop }) => names.crop(crop) },
-        { title: 'Date', kind: 'day', value: ({ payment }) => payment.date },
-        dollarsColumn('Deductions', ({ payment }) => payment.deductions),
-        dollarsColumn('Cash received', ({ payment }) => payment.amount, { lead: true }),
+      section('Each deposit', deposits, [
+        { title: 'Check', value: ({ check }) => checkName(check) },
+        { title: 'Buyer', under: true, value: ({ check }) => names.buyer(check.buyerId) },
+        {
+          title: 'Crop',
+          under: true,
+          value: ({ receipts }) =>
+            [...new Set(receipts.flatMap(({ crop }) => crop ?? []))].map(names.crop).join(', '),
+        },
+        { title: 'Date', kind: 'day', value: ({ check }) => check.date },
+        dollarsColumn('Deductions', ({ check }) => check.deductions),
+        dollarsColumn('Cash received', ({ check }) => check.amount, { lead: true }),
       ]),
     ],
-    empty: 'No payment is dated in this year.',
+    empty: 'No check is dated in this year.',
     notes: [
-      'Money counts in the year of its check, whenever the grain was hauled. Advances are included and void payments are not. A premium is a deduction below zero.',
+      'Money counts in the year of its check, whenever the grain was hauled. Advances are included and void checks are not. A premium is a deduction below zero.',
     ],
   };
 }

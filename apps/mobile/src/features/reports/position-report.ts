@@ -14,8 +14,8 @@ import {
   priceOf,
   type Sale,
   ticketsBehind,
-  valueOf,
   valueOnHand,
+  valueToDeliver,
 } from '@grain/ledger';
 
 import { TYPE_NAMES } from '@/features/contracts';
@@ -75,7 +75,7 @@ function grainSections({ crops, others, bins, holdings }: FarmPosition, names: N
 function contractSection({ contracts, money }: FarmPosition, names: Names): Section {
   const prices: ColumnOf<ContractThen>[] = [
     { title: 'Price', kind: 'price', decimals: 4, blank: UNPRICED, value: priceOf },
-    dollarsColumn('Value to deliver', (contract) => valueOf(leftToDeliverBu(contract), priceOf(contract))),
+    dollarsColumn('Value to deliver', (contract) => valueToDeliver(contract)),
   ];
   const openFirst = [...contracts].sort((a, b) => Number(b.status === 'open') - Number(a.status === 'open'));
   return section('Contracts', openFirst, [

@@ -26,9 +26,17 @@ const WARNING_TITLES: Partial<Record<WarningCode, string>> = {
   unlikely_figure: 'Check the figures',
   unusual_price: 'Check the price',
   unusual_basis: 'Check the basis',
+  moves_money: 'This moves money',
+  changes_price: 'This changes the price',
+  duplicate_check: 'Duplicate check',
   over_balance: 'More than the balance',
   advance_on_unpriced: 'Record as an advance?',
   settlement_difference: 'The check does not add up',
+};
+
+const TWINS_AT: Partial<Record<WarningCode, string>> = {
+  duplicate: '/tickets',
+  duplicate_check: '/payments',
 };
 
 const STORAGE_FAILED: Refusal = {
@@ -38,7 +46,7 @@ const STORAGE_FAILED: Refusal = {
 };
 
 async function isConfirmed({ code, message, recordId }: Warning): Promise<boolean> {
-  const canOpen = code === 'duplicate' && recordId !== undefined;
+  const canOpen = code in TWINS_AT && recordId !== undefined;
   const answer = await ask({
     title: WARNING_TITLES[code] ?? 'Check this first',
     message,
@@ -52,7 +60,7 @@ async function isConfirmed({ code, message, recordId }: Warning): Promise<boolea
           { label: 'Go back', value: 'no' },
         ],
   });
-  if (answer === 'open') router.push(`/tickets/${recordId}`);
+  if (answer === 'open') router.push(`${TWINS_AT[code]}/${recordId}`);
   return answer === 'yes';
 }
 

@@ -84,8 +84,9 @@ export async function flaggedSetup(farm: FarmReader, member: Member): Promise<Fl
 
 async function flaggedRecords(farm: FarmReader, member: Member): Promise<Flagged[]> {
   const tickets = await farm.range('tickets', FLAGGED);
-  // A device without finance holds no payments.
-  const payments = await farm.range('payments', FLAGGED);
+  // A device without finance holds no checks or lots.
+  const checks = await farm.range('checks', FLAGGED);
+  const lots = await farm.range('lots', FLAGGED);
   const bins = (await farm.range('bins', { index: 'all' })).filter(({ needsCount }) => needsCount);
   return [
     ...tickets.map(({ id, ticketNo, status, flags }): Flagged => ({
@@ -96,13 +97,19 @@ async function flaggedRecords(farm: FarmReader, member: Member): Promise<Flagged
       // A void ticket is judged on its own page, where it can be brought back.
       dismiss: status === 'void' ? undefined : { name: 'ticket.dismissFlags', input: { id } },
     })),
-    ...payments.map(({ id, saleId, amount, date, flags }): Flagged => ({
+    ...checks.map(({ id, amount, date, flags }): Flagged => ({
       id,
       flags,
-      title: `Payment of ${formatDollars(amount)} on ${formatDay(date)}`,
+      title: `Check for ${formatDollars(amount)} on ${formatDay(date)}`,
       href: `/payments/${encodeURIComponent(id)}`,
-      // Money with no sale is never right: dismissed, it would count toward nothing and be forgotten.
-      dismiss: saleId ? { name: 'payment.dismissFlags', input: { id } } : undefined,
+      dismiss: { name: 'check.dismissFlags', input: { id } },
+    })),
+    ...lots.map(({ id, date, flags }): Flagged => ({
+      id,
+      flags,
+      title: `Stored grain sold on ${formatDay(date)}`,
+      href: '/payments/elevator',
+      dismiss: { name: 'lot.dismissFlags', input: { id } },
     })),
     ...(await flaggedSetup(farm, member)),
     ...bins.map(({ id, name }) => ({

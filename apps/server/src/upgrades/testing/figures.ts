@@ -41,13 +41,8 @@ export async function figuresOf(
     if (status === 'held') addTo('held movements: bushels', changeBu);
   }
 
-  // A contract counts together with the parts that pricing split off it.
-  const contracts = await farm.range('contracts', { index: 'byEndDate' });
-  const wholeOf = (id: string) => contracts.find((contract) => contract.id === id)?.parentId ?? id;
-  for (const { id, bushels, deliveredBu } of contracts) {
-    addTo(`contract ${wholeOf(id)}: bushels`, bushels);
-    addTo(`contract ${wholeOf(id)}: delivered`, deliveredBu);
-  }
+  for (const { id, bushels, deliveredBu } of await farm.range('contracts', { index: 'byEndDate' }))
+    note(`contract ${id}`, { bushels, delivered: deliveredBu });
 
   for (const year of YEARS) {
     for (const { field, crop, bushels, buPerAcre } of (await productionOf(farm, year)).fields) {
@@ -65,7 +60,7 @@ export async function figuresOf(
   const { outstanding, overpaid, unpricedDeliveredBu, advancesOnUnpriced } = home.money;
   note('money', { outstanding, overpaid, unpricedDeliveredBu, advancesOnUnpriced });
   for (const sale of await farm.range('sales', { index: 'byDate' })) {
-    const name = sale.contractId ? `contract ${wholeOf(sale.contractId)}` : `spot ${sale.crop}`;
+    const name = sale.contractId ? `contract ${sale.contractId}` : `spot ${sale.crop}`;
     addTo(`${name}: amount due`, sale.amountDue ?? 0);
     addTo(`${name}: paid`, sale.paid);
     addTo(`${name}: deductions`, sale.deductions);

@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { EARLIER_FORMATS, FORMAT } from '@grain/ledger';
+import { EARLIER_FORMATS, FORMAT, exact } from '@grain/ledger';
 import { PACKAGE } from '../../package-info';
 import { Phone } from '../../sync/testing/phone';
 import type { Figures } from './figures';
@@ -51,8 +51,26 @@ export const RELEASED_FORMATS = [
 
 export const unzipped = (file: string) => gunzipSync(readFileSync(file));
 
+/** What format 1 had wrong in the story, worked out by hand: each is added to the figure that it reported. */
+const ADVANCE_FOLLOWS_ITS_LOADS = { 'money: outstanding': -3500, 'money: advancesOnUnpriced': -3500 };
+// 600 bu hauled after the HTA's second pricing were left unpriced, though it had room for them at $4.57.
+const PRICING_FILLS_FIRST = {
+  'contract hta: amount due': 2742,
+  'money: outstanding': 2742,
+  'money: unpricedDeliveredBu': -600,
+};
+
 export function storedFigures(format: number): StoredFigures {
-  return JSON.parse(readFileSync(storedFormat(format).figures, 'utf8'));
+  const stored = JSON.parse(readFileSync(storedFormat(format).figures, 'utf8'));
+  const mend = (figures: Record<string, number>, wrongBy: Record<string, number>) => {
+    for (const [name, by] of Object.entries(wrongBy)) figures[name] = exact.add(figures[name]!, by);
+  };
+  if (format === 1) {
+    for (const holder of ['backup', 'database', 'office', 'synced'])
+      mend(stored[holder], ADVANCE_FOLLOWS_ITS_LOADS);
+    mend(stored.synced, PRICING_FILLS_FIRST);
+  }
+  return stored;
 }
 
 /** A phone with no signal, as that release left it. */

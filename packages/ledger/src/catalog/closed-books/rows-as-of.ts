@@ -46,7 +46,7 @@ function partsOn(ticket: Ticket, day: string): Record<string, number> {
     const place = wasStored
       ? `stored ${part.ownerId}`
       : JSON.stringify(
-          Object.entries(part)
+          Object.entries({ ...part, payOn: null })
             .filter(([, value]) => value)
             .sort(),
         );
@@ -82,13 +82,13 @@ export const ROWS_AS_OF: { [T in TableName]: Declaration<Row<T>> } = {
   contracts: {
     async asOf(contract, day, farm) {
       const then = await contractOn(farm, contract, day);
-      return then && without(then);
+      return then && without(then, 'priceBy', 'payOn');
     },
     titleOf: ({ contractNo }) => `Contract ${contractNo}`,
   },
-  payments: {
-    asOf: (payment, day) => (payment.status !== 'void' && payment.date <= day ? without(payment) : undefined),
-    titleOf: ({ date }) => `A payment of ${formatDay(date)}`,
+  checks: {
+    asOf: (check, day) => (check.status !== 'void' && check.date <= day ? without(check) : undefined),
+    titleOf: ({ date }) => `A check of ${formatDay(date)}`,
   },
   plantings: {
     async asOf(planting, day, farm) {
@@ -109,6 +109,9 @@ export const ROWS_AS_OF: { [T in TableName]: Declaration<Row<T>> } = {
   deliveries: 'follows',
   holdings: 'follows',
   sales: 'follows',
+  payments: 'follows',
+  // Its tickets' parts have its day and its price.
+  lots: 'follows',
 
   // A load keeps the pounds a bushel and the base that it was figured at.
   crops: 'undated',

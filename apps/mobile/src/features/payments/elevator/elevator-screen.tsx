@@ -9,6 +9,7 @@ import { useFarmQuery } from '@/features/session';
 import { Button, ButtonRow, EmptyState, Figure, Panel, Screen, Text } from '@/ui';
 
 import { SellSheet } from './sell-sheet';
+import { SoldLots } from './sold-lots';
 
 type Stored = Holding & { ticketIds: string[]; since: string };
 
@@ -75,6 +76,7 @@ export function ElevatorScreen(): ReactElement {
           message="A load saved with no contract and no spot price waits here until you sell it."
         />
       )}
+      <SoldLots />
       {selling && <SellSheet holding={selling} onClose={() => setSelling(undefined)} />}
       {behind && <TicketsSheet {...behind} onClose={() => setBehind(undefined)} />}
     </Screen>

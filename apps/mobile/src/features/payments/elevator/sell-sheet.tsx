@@ -11,7 +11,7 @@ import {
 import { useFormik } from 'formik';
 import { type ReactElement, useState } from 'react';
 
-import { typed, useNames } from '@/features/lists';
+import { OwnerField, typed, useNames } from '@/features/lists';
 import { newId, useCommand, useFarmQuery, useToday } from '@/features/session';
 import { Columns, DateField, Form, FormSheet, NumberField, SelectField, SubmitButton, toast } from '@/ui';
 
@@ -28,6 +28,8 @@ export function SellSheet({ holding, onClose }: { holding: Holding; onClose: () 
     date: today,
     contractId: '',
     unitPrice: '',
+    payOn: '',
+    ownerId: '',
   });
   const names = useNames();
   const run = useCommand();
@@ -95,6 +97,15 @@ export function SellSheet({ holding, onClose }: { holding: Holding; onClose: () 
           {!chosen && <NumberField name="unitPrice" label="Price" prefix="$" />}
           <DateField name="date" label="Date sold" />
         </Columns>
+        {!chosen && (
+          <DateField
+            name="payOn"
+            label="Pay on"
+            looks="ahead"
+            hint="If you asked to be paid later, such as in January."
+          />
+        )}
+        {!chosen && <OwnerField label="Seller" none="Owner of the oldest load" />}
       </FormSheet>
     </Form>
   );

@@ -1,7 +1,13 @@
-import { exact, type FarmReader, formatBushels, formatDollars, moneySummary } from '@grain/ledger';
+import {
+  exact,
+  type FarmReader,
+  formatBushels,
+  formatDollars,
+  moneySummary,
+  unmatchedMoney,
+} from '@grain/ledger';
 import { router } from 'expo-router';
-import FileSearch from 'lucide-react-native/icons/file-search';
-import ListChecks from 'lucide-react-native/icons/list-checks';
+import FileText from 'lucide-react-native/icons/file-text';
 import Truck from 'lucide-react-native/icons/truck';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactElement } from 'react';
@@ -10,7 +16,7 @@ import { StyleSheet } from 'react-native';
 import { useFarmQuery } from '@/features/session';
 import { Columns, Fact, Figure, Panel, Row, space, Stack } from '@/ui';
 
-import { PaymentRow } from './payment-listing';
+import { CheckRow } from './check-listing';
 
 const MOST_FLAGGED = 10;
 
@@ -18,18 +24,22 @@ async function storedBushels(farm: FarmReader): Promise<number> {
   return exact.sumOf(await farm.range('holdings', { index: 'all' }), (holding) => holding.bushels);
 }
 
-/** What the farm is owed, the ways to look into it, and any payment that needs a look. */
-export function MoneyOverview(): ReactElement | null {
+/** What the farm is owed, the ways to look into it, and any check that needs a look. */
+export function MoneyOverview({ ownerId }: { ownerId: string }): ReactElement | null {
   const overview = useFarmQuery(
     async (farm) => ({
-      ...(await moneySummary(farm)),
+      ...(await moneySummary(farm, ownerId)),
+      unmatched: exact.sumOf(await unmatchedMoney(farm, { ownerId }), ({ dollars }) => dollars),
       storedBu: await storedBushels(farm),
-      flagged: await farm.range('payments', { index: 'byFlag', key: [true], limit: MOST_FLAGGED }),
+      flagged: await farm.range('checks', { index: 'byFlag', key: [true], limit: MOST_FLAGGED }),
     }),
-    [],
+    [ownerId],
   );
   if (!overview) return null;
-  const { outstanding, overpaid, unpricedDeliveredBu, advancesOnUnpriced, storedBu, flagged } = overview;
+  const { outstanding, overpaid, unpricedDeliveredBu, advancesOnUnpriced, unmatched, storedBu, flagged } =
+    overview;
+  const open = (page: string) => (): void =>
+    router.push({ pathname: `/payments/${page}`, params: { ownerId } });
 
   return (
     <>
@@ -43,15 +53,11 @@ export function MoneyOverview(): ReactElement | null {
             <Fact label="Delivered, unpriced">{`${formatBushels(unpricedDeliveredBu)} bu`}</Fact>
           )}
           {advancesOnUnpriced > 0 && <Fact label="Advances">{formatDollars(advancesOnUnpriced)}</Fact>}
+          {unmatched !== 0 && <Fact label="Matches no load">{formatDollars(unmatched)}</Fact>}
         </Panel>
         <Panel rows style={styles.level}>
-          <Row icon={Truck} title="Delivered, not paid" onPress={() => router.push('/payments/unpaid')} />
-          <Row
-            icon={ListChecks}
-            title="Record settlement"
-            onPress={() => router.push('/payments/settlement')}
-          />
-          <Row icon={FileSearch} title="Audit the check" onPress={() => router.push('/payments/audit')} />
+          <Row icon={Truck} title="Delivered, not paid" onPress={open('unpaid')} />
+          <Row icon={FileText} title="Page for the buyer" onPress={open('claim')} />
           <Row
             icon={Warehouse}
             title="At the elevator"
@@ -62,11 +68,11 @@ export function MoneyOverview(): ReactElement | null {
       </Columns>
       {flagged.length > 0 && (
         <Panel title="Needs a look" rows>
-          {flagged.map((payment) => (
-            <PaymentRow
-              key={payment.id}
-              payment={payment}
-              about={payment.flags.map(({ message }) => message).join(' ')}
+          {flagged.map((check) => (
+            <CheckRow
+              key={check.id}
+              check={check}
+              about={check.flags.map(({ message }) => message).join(' ')}
             />
           ))}
         </Panel>

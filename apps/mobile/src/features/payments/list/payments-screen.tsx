@@ -1,4 +1,4 @@
-import { type FarmReader, first, type Payment, type Sale } from '@grain/ledger';
+import { type FarmReader, first, type Check, type Sale } from '@grain/ledger';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Plus from 'lucide-react-native/icons/plus';
@@ -20,17 +20,17 @@ import {
   useHasTables,
 } from '@/ui';
 
-import { BuyerFilter } from '../buyer-filter';
-import { titled, type Titled } from '../sale-names';
+import { BuyerFilter, OwnerFilter } from '../filters';
+import { openCheck, titled, type Titled } from '../sale-names';
+import { checkColumns, CheckRow } from './check-listing';
 import { MoneyOverview } from './money-overview';
-import { openPayment, paymentColumns, PaymentRow } from './payment-listing';
 import {
   openSales,
   paidSales,
-  paymentsReceived,
-  type PaymentTotals,
+  checksReceived,
+  type CheckTotals,
   type SaleTotals,
-  totalPayments,
+  totalChecks,
   totalSales,
 } from './queries';
 import { openSale, saleColumns, SaleRow } from './sale-listing';
@@ -38,12 +38,12 @@ import { openSale, saleColumns, SaleRow } from './sale-listing';
 const VIEWS = [
   { value: 'open', label: 'Open sales' },
   { value: 'paid', label: 'Paid sales' },
-  { value: 'payments', label: 'Payments' },
+  { value: 'checks', label: 'Checks' },
 ] as const;
 
 type View = (typeof VIEWS)[number]['value'];
-type Item = Titled<Sale | Payment>;
-type Totals = { sales?: SaleTotals; payments?: PaymentTotals };
+type Item = Titled<Sale> | Check;
+type Totals = { sales?: SaleTotals; checks?: CheckTotals };
 
 const EMPTY: Record<View, { title: string; message: string }> = {
   open: {
@@ -54,9 +54,9 @@ const EMPTY: Record<View, { title: string; message: string }> = {
     title: 'No sale is paid in full yet',
     message: 'A sale moves here when its balance reaches $0.00.',
   },
-  payments: {
-    title: 'No payments yet',
-    message: 'When a check comes, record it as a payment or a settlement.',
+  checks: {
+    title: 'No checks yet',
+    message: 'When a check comes, enter it here.',
   },
 };
 
@@ -69,49 +69,51 @@ const BLANK = {
 async function hasNoMoney(farm: FarmReader): Promise<boolean> {
   const found = await Promise.all([
     first(farm, 'sales', { index: 'byDate' }),
-    first(farm, 'payments', { index: 'byDate' }),
+    first(farm, 'checks', { index: 'byDate' }),
     first(farm, 'holdings', { index: 'all' }),
   ]);
   return !found.some(Boolean);
 }
 
-const isPayment = (item: Item): item is Titled<Payment> => 'method' in item;
+const isCheck = (item: Item): item is Check => 'method' in item;
 
 export const PaymentsScreen = steady(function PaymentsScreen(): ReactElement {
   const [view, setView] = useState<View>('open');
   const [buyerId, setBuyerId] = useState('');
+  const [ownerId, setOwnerId] = useState('');
+  const filter = { buyerId, ownerId };
   const names = useNames();
   const isTable = useHasTables();
   const [sort, setSort] = useState<Sort>();
 
   // The columns follow the items, which are the last view's until the new ones are read.
   const columnsFor = (shown: Item[] = [], totals: Totals = {}): Column<Item>[] =>
-    (shown.some(isPayment)
-      ? paymentColumns(names, totals.payments)
+    (shown.some(isCheck)
+      ? checkColumns(names, totals.checks)
       : saleColumns(names, totals.sales)) as Column<Item>[];
 
   const sales = async (farm: FarmReader, limit?: number): Promise<Sale[]> =>
-    view === 'paid' ? paidSales(farm, buyerId, limit) : (await openSales(farm, buyerId)).slice(0, limit);
-  const payments = (farm: FarmReader, limit?: number): Promise<Payment[]> =>
-    paymentsReceived(farm, buyerId, limit);
+    view === 'paid' ? paidSales(farm, filter, limit) : (await openSales(farm, filter)).slice(0, limit);
+  const checks = (farm: FarmReader, limit?: number): Promise<Check[]> => checksReceived(farm, filter, limit);
   const { items, more } = useFarmPages<Item>(
     async (farm, limit) => {
-      const read = view === 'payments' ? payments : sales;
-      if (!sort) return titled<Sale | Payment>(farm, await read(farm, limit));
+      const read = async (most?: number): Promise<Item[]> =>
+        view === 'checks' ? checks(farm, most) : titled(farm, await sales(farm, most));
+      if (!sort) return read(limit);
       // No index runs in a column's order, so a sorted page is cut from all of the rows.
-      const all = await titled<Sale | Payment>(farm, await read(farm));
+      const all = await read();
       return sorted(all, columnsFor(all), sort).slice(0, limit);
     },
-    [view, buyerId, sort],
+    [view, buyerId, ownerId, sort],
   );
   const totals = useFarmQuery<Totals>(
     async (farm) => {
       if (!isTable) return {};
-      return view === 'payments'
-        ? { payments: totalPayments(await payments(farm)) }
+      return view === 'checks'
+        ? { checks: totalChecks(await checks(farm)) }
         : { sales: totalSales(await sales(farm)) };
     },
-    [view, buyerId, isTable],
+    [view, buyerId, ownerId, isTable],
   );
 
   const isBlank = useFarmQuery(hasNoMoney, []);
@@ -121,23 +123,20 @@ export const PaymentsScreen = steady(function PaymentsScreen(): ReactElement {
       title="Payments"
       scroll={false}
       actions={
-        view === 'payments' ? (
-          <ExportButton name="Payments" table="payments" rows={(farm) => payments(farm)} />
+        view === 'checks' ? (
+          <ExportButton name="Checks" table="checks" rows={(farm) => checks(farm)} />
         ) : (
           <ExportButton name="Sales" table="sales" rows={(farm) => sales(farm)} />
         )
       }
-      mainAction={{ label: 'Record payment', icon: Plus, onPress: () => router.push('/payments/record') }}
+      mainAction={{ label: 'Enter a check', icon: Plus, onPress: () => router.push('/payments/record') }}
     >
       <List
         items={items}
         keyOf={({ id }) => id}
         row={(item) =>
-          isPayment(item) ? (
-            <PaymentRow
-              payment={item}
-              about={[names.buyer(item.buyerId), item.title].filter(Boolean).join(' · ')}
-            />
+          isCheck(item) ? (
+            <CheckRow check={item} about={names.buyer(item.buyerId)} />
           ) : (
             <SaleRow sale={item} />
           )
@@ -145,15 +144,16 @@ export const PaymentsScreen = steady(function PaymentsScreen(): ReactElement {
         columns={columnsFor(items, totals)}
         sort={sort}
         onSort={setSort}
-        onOpen={(item) => (isPayment(item) ? openPayment(item) : openSale(item))}
+        onOpen={(item) => (isCheck(item) ? openCheck(item.id) : openSale(item))}
         onMore={more}
         header={
           !isBlank && (
             <>
-              <MoneyOverview />
-              <Columns min={320}>
+              <MoneyOverview ownerId={ownerId} />
+              <Columns min={300}>
                 <Segmented label="Show" hideLabel options={VIEWS} value={view} onChange={setView} />
                 <BuyerFilter value={buyerId} onChange={setBuyerId} />
+                <OwnerFilter value={ownerId} onChange={setOwnerId} />
               </Columns>
             </>
           )

@@ -1,25 +1,48 @@
-import { exact, type FarmReader, type Payment, type Sale, scan } from '@grain/ledger';
+import {
+  exact,
+  type FarmReader,
+  type Check,
+  ownersMeant,
+  type Sale,
+  type SaleFilter,
+  salesThatAre,
+  scan,
+} from '@grain/ledger';
 
 const UNSETTLED = ['owed', 'overpaid', 'unpriced'] as const;
 
 /** Owed first, and the oldest of each kind on top. */
-export async function openSales(farm: FarmReader, buyerId?: string): Promise<Sale[]> {
-  const byStatus = UNSETTLED.map((status) => farm.range('sales', { index: 'byStatus', key: [status] }));
-  return (await Promise.all(byStatus)).flat().filter((sale) => !buyerId || sale.buyerId === buyerId);
+export function openSales(farm: FarmReader, filter: SaleFilter): Promise<Sale[]> {
+  return salesThatAre(farm, [...UNSETTLED], filter);
 }
 
 /** Newest first. */
-export function paidSales(farm: FarmReader, buyerId: string, limit?: number): Promise<Sale[]> {
+export async function paidSales(
+  farm: FarmReader,
+  { buyerId, ownerId }: SaleFilter,
+  limit?: number,
+): Promise<Sale[]> {
+  const owners = await ownersMeant(farm, ownerId);
   const among = buyerId
     ? ({ index: 'byBuyer', key: [buyerId] } as const)
     : ({ index: 'byStatus', key: ['paid'] } as const);
-  return scan(farm, 'sales', { ...among, reverse: true, limit }, (sale) => sale.status === 'paid');
+  return scan(
+    farm,
+    'sales',
+    { ...among, reverse: true, limit },
+    (sale) => sale.status === 'paid' && owners.includes(sale.ownerId),
+  );
 }
 
 /** Newest first, with the void ones. */
-export function paymentsReceived(farm: FarmReader, buyerId: string, limit?: number): Promise<Payment[]> {
+export async function checksReceived(
+  farm: FarmReader,
+  { buyerId, ownerId }: SaleFilter,
+  limit?: number,
+): Promise<Check[]> {
+  const payees = await ownersMeant(farm, ownerId);
   const among = buyerId ? ({ index: 'byBuyer', key: [buyerId] } as const) : ({ index: 'byDate' } as const);
-  return farm.range('payments', { ...among, reverse: true, limit });
+  return scan(farm, 'checks', { ...among, reverse: true, limit }, (check) => payees.includes(check.ownerId));
 }
 
 export type SaleTotals = Record<'count' | 'bushels' | 'amountDue' | 'paid' | 'deductions' | 'owed', number>;
@@ -35,13 +58,13 @@ export function totalSales(sales: Sale[]): SaleTotals {
   };
 }
 
-export type PaymentTotals = Record<'count' | 'amount' | 'deductions', number>;
+export type CheckTotals = Record<'count' | 'amount' | 'deductions', number>;
 
-export function totalPayments(payments: Payment[]): PaymentTotals {
-  const recorded = payments.filter(({ status }) => status === 'recorded');
+export function totalChecks(checks: Check[]): CheckTotals {
+  const recorded = checks.filter(({ status }) => status === 'recorded');
   return {
     count: recorded.length,
-    amount: exact.sumOf(recorded, (payment) => payment.amount),
-    deductions: exact.sumOf(recorded, (payment) => payment.deductions),
+    amount: exact.sumOf(recorded, (check) => check.amount),
+    deductions: exact.sumOf(recorded, (check) => check.deductions),
   };
 }

@@ -8,7 +8,7 @@ import { type Column, Row, Stack, Text } from '@/ui';
 import { figureColumn } from '../figure-column';
 import { SaleFigures, SaleStatus } from '../sale-figures';
 import { saleHref, type Titled } from '../sale-names';
-import { bushelsAtPrice } from '../words';
+import { describeBushels } from '../words';
 import type { SaleTotals } from './queries';
 
 type Item = Titled<Sale>;
@@ -29,7 +29,8 @@ export function SaleRow({ sale }: { sale: Item }): ReactElement {
       <Text variant="secondary">
         {names.buyer(sale.buyerId)}
         {'\n'}
-        {names.crop(sale.crop)} · {bushelsAtPrice(sale.bushels, sale.pricePerBu)}
+        {names.crop(sale.crop)} · {describeBushels(sale)}
+        {sale.payOn ? `\nPay on ${formatDay(sale.payOn)}` : ''}
       </Text>
       <SaleFigures sale={sale} />
     </Row>

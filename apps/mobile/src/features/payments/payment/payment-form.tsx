@@ -1,53 +1,39 @@
-import { creditOf, exact, formatDollars, formatTwoDecimals, type Payment } from '@grain/ledger';
+import { exact, formatDollars, formatTwoDecimals } from '@grain/ledger';
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 
 import { useFarmQuery } from '@/features/session';
-import { ticketTitle } from '@/features/tickets';
-import { Button, Figure, Inline, NumberField, Panel, Screen, SubmitButton, Text, TextField } from '@/ui';
+import { Button, Figure, Inline, NumberField, Panel, Screen, SubmitButton, Text } from '@/ui';
 
 import { CheckFields, DeductionFields } from '../check-fields';
-import { figureTyped } from '../deduction-lines';
+import { CheckWays } from '../check-ways';
+import { figureTyped, type TypedDeduction } from '../deduction-lines';
 import { SaleFigures } from '../sale-figures';
-import type { PaymentValues } from './payment-values';
 import { SaleField } from './sale-field';
 
-function PaidTicketFields({ tickets }: Pick<Payment, 'tickets'>): ReactElement {
-  const rows = useFarmQuery(
-    (farm) => Promise.all(tickets.map(({ ticketId }) => farm.get('tickets', ticketId))),
-    [],
-  );
-  return (
-    <Panel title="Bushels paid">
-      {rows?.map((ticket, at) => (
-        <NumberField
-          key={at}
-          name={`tickets.${at}.bushels`}
-          label={ticket ? ticketTitle(ticket) : 'Ticket'}
-          unit="bu"
-        />
-      ))}
-      <Text variant="secondary">Clear a ticket’s bushels if this check did not pay it.</Text>
-    </Panel>
-  );
+export interface PaymentValues {
+  saleId: string;
+  amount: string;
+  date: string;
+  method: string;
+  reference: string;
+  deductionLines: TypedDeduction[];
 }
 
-/** The screen of a new payment, or of one being corrected. It stands inside a `<Form>`. */
-export function PaymentForm({ correcting }: { correcting?: Payment }): ReactElement {
+/** A check for one sale. It stands inside a `<Form>`. */
+export function PaymentForm(): ReactElement {
   const form = useFormikContext<PaymentValues>();
   const { saleId, amount, deductionLines } = form.values;
   const found = useFarmQuery(async (farm) => ({ saleId, sale: await farm.get('sales', saleId) }), [saleId]);
   const sale = found?.sale;
 
-  const staysOnSale = correcting?.saleId === saleId;
   const deductions = exact.sumOf(deductionLines, (line) => figureTyped(line.amount));
   const balance = sale?.balance ?? null;
-  const toSettle =
-    balance === null ? null : exact.add(balance, staysOnSale ? creditOf(correcting) : 0, -deductions);
+  const toSettle = balance === null ? null : exact.subtract(balance, deductions);
 
   return (
     <Screen
-      title={correcting ? 'Correct payment' : 'Record payment'}
+      title="Enter a check"
       width="form"
       footer={
         <>
@@ -65,6 +51,7 @@ export function PaymentForm({ correcting }: { correcting?: Payment }): ReactElem
         </>
       }
     >
+      <CheckWays way="record" />
       <Panel>
         <SaleField initialId={form.initialValues.saleId} />
         {sale && <SaleFigures sale={sale} />}
@@ -86,16 +73,6 @@ export function PaymentForm({ correcting }: { correcting?: Payment }): ReactElem
       <Panel>
         <CheckFields />
       </Panel>
-      {staysOnSale && correcting.tickets.length > 0 && <PaidTicketFields tickets={correcting.tickets} />}
-      {correcting && (
-        <Panel>
-          <TextField
-            name="reason"
-            label="Reason"
-            hint="Why it is being corrected. It is kept in the history."
-          />
-        </Panel>
-      )}
     </Screen>
   );
 }

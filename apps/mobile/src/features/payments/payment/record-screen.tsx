@@ -5,21 +5,29 @@ import { type ReactElement, useState } from 'react';
 import { newId, useCommand, useFarmQuery, useToday, useTrack } from '@/features/session';
 import { Form, goBack, toast } from '@/ui';
 
+import { BLANK_DEDUCTION, linesToSave } from '../deduction-lines';
 import { type FieldPaths, throughPaths } from '../field-paths';
 import { MissingScreen } from '../missing-screen';
-import { PaymentForm } from './payment-form';
-import { fieldsToSave, newPaymentValues } from './payment-values';
+import { PaymentForm, type PaymentValues } from './payment-form';
 
 function NewPayment({ saleId }: { saleId: string }): ReactElement {
   const [id] = useState(newId);
-  const [initialValues] = useState(newPaymentValues(saleId, useToday()));
+  const [initialValues] = useState<PaymentValues>({
+    saleId,
+    amount: '',
+    date: useToday(),
+    method: 'Check',
+    reference: '',
+    deductionLines: [BLANK_DEDUCTION],
+  });
   const run = useCommand();
   const track = useTrack();
   const form = useFormik({
     initialValues,
     async onSubmit(values, helpers) {
       const paths: FieldPaths = new Map();
-      const input = { id, ...fieldsToSave(values, paths) };
+      const where = { paths, inCommand: 'deductionLines', inForm: 'deductionLines' };
+      const input = { id, ...values, deductionLines: linesToSave(values.deductionLines, where) };
       if (!(await run({ name: 'payment.record', input }, throughPaths(helpers, paths))).ok) return;
       track('payment_recorded');
       toast.success('Payment recorded');
@@ -40,6 +48,6 @@ export function RecordPaymentScreen(): ReactElement {
     (farm) => farm.range('sales', { index: 'byStatus', key: ['owed'], limit: 2 }),
     [],
   );
-  if (!owed) return <MissingScreen title="Payment" loading />;
+  if (!owed) return <MissingScreen title="Check" loading />;
   return <NewPayment saleId={saleId ?? (owed.length === 1 ? owed[0]?.id : '') ?? ''} />;
 }

@@ -1,4 +1,4 @@
-import { contractSaleId, type FarmReader, formatDollars, saleFacts } from '@grain/ledger';
+import { allOwners, contractSaleId, type FarmReader, formatDollars, saleFacts } from '@grain/ledger';
 import type { ReactElement } from 'react';
 
 import { useNames } from '@/features/lists';
@@ -23,7 +23,9 @@ async function payables(farm: FarmReader, chosenId: string): Promise<Titled<Paya
   const offer = ({ id, buyerId }: Omit<Payable, 'standing'>, standing: string): void => {
     if (!offered.has(id)) offered.set(id, { id, buyerId, standing });
   };
-  for (const sale of await openSales(farm)) {
+  for (const sale of (
+    await Promise.all((await allOwners(farm)).map(({ id }) => openSales(farm, { ownerId: id })))
+  ).flat()) {
     offer(sale, sale.balance === null ? UNPRICED : `Balance ${formatDollars(sale.balance)}`);
   }
   // A contract can take an advance before its first load.

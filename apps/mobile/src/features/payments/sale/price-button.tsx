@@ -3,37 +3,28 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { useFarmQuery } from '@/features/session';
-import { Button } from '@/ui';
+import { Button, goBack } from '@/ui';
 
-import { PriceSpotSheet } from './price-spot-sheet';
+import { ChangeSaleSheet } from './change-sale-sheet';
 
-/** A spot load is priced here, and a contract on its own screen. */
+/** A spot load or a lot is priced here, and a contract on its own screen. */
 export function PriceButton({ sale }: { sale: Sale }): ReactElement | null {
   const [pricing, setPricing] = useState(false);
   const source = sourceOfSale(sale.id);
-  const spot = source && 'ticketId' in source ? source : undefined;
-  const ticket = useFarmQuery(async (farm) => spot && farm.get('tickets', spot.ticketId), [sale.id]);
+  const lotId = source && 'lotId' in source ? source.lotId : undefined;
+  const lot = useFarmQuery(async (farm) => (lotId ? farm.get('lots', lotId) : undefined), [lotId]);
 
-  if (!spot) {
-    const label = sale.pricePerBu === null ? 'Price the contract' : 'Open the contract';
+  if (sale.contractId) {
+    const label =
+      sale.pricePerBu === null || sale.unpricedBu > 0 ? 'Price the contract' : 'Open the contract';
     return <Button label={label} size="small" onPress={() => router.push(`/contracts/${sale.contractId}`)} />;
   }
-  if (!ticket || sale.bushels === 0) return null;
+  if (sale.bushels === 0) return null;
+  const label = lotId ? 'Change or undo' : sale.pricePerBu === null ? 'Set price' : 'Change price';
   return (
     <>
-      <Button
-        label={sale.pricePerBu === null ? 'Set price' : 'Change price'}
-        size="small"
-        onPress={() => setPricing(true)}
-      />
-      {pricing && (
-        <PriceSpotSheet
-          ticket={ticket}
-          partId={spot.partId}
-          bushels={sale.bushels}
-          onClose={() => setPricing(false)}
-        />
-      )}
+      <Button label={label} size="small" onPress={() => setPricing(true)} />
+      {pricing && <ChangeSaleSheet sold={lot ?? sale} onClose={() => setPricing(false)} onUndone={goBack} />}
     </>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useFarmQuery, useMay } from '@/features/session';
 import { Button, Panel, Row, space, Stack } from '@/ui';
 
-import { PaymentRow } from '../list/payment-listing';
+import { CheckRow } from '../list/check-listing';
 import { SaleFigures, SaleStatus } from '../sale-figures';
 import { recordPaymentOn } from '../sale-names';
 
@@ -35,7 +35,7 @@ export function SalePayments({ saleId, bare }: SalePaymentsProps): ReactElement 
         </Stack>
       )}
       {money.payments.map((payment) => (
-        <PaymentRow key={payment.id} payment={payment} />
+        <CheckRow key={payment.id} check={payment} />
       ))}
       {money.payments.length === 0 && (
         <Row title="No payments yet" detail="Record one when the check comes." />

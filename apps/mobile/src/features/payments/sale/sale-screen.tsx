@@ -1,4 +1,4 @@
-import { countOf, formatDollars, loadsOfSale } from '@grain/ledger';
+import { countOf, formatDay, formatDollars, loadsOfSale } from '@grain/ledger';
 import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -25,7 +25,8 @@ import { loadColumns, loadKey, LoadRow } from '../load-listing';
 import { MissingScreen } from '../missing-screen';
 import { SaleStatus } from '../sale-figures';
 import { recordPaymentOn, saleTitle } from '../sale-names';
-import { bushelsAtPrice, dollarsOrUnpriced } from '../words';
+import { describeBushels, dollarsOrUnpriced } from '../words';
+import { BalanceLines } from './balance-lines';
 import { PriceButton } from './price-button';
 import { SalePayments } from './sale-payments';
 
@@ -47,7 +48,7 @@ export function SaleScreen(): ReactElement {
       {sale.status === 'overpaid' && (
         <Notice
           tone="warning"
-          message="More was paid than is due, as when a ticket is voided after its check. Correct the payment or move it to another sale. It is not taken off what others owe."
+          message="More was paid than is due, as when a ticket is voided after its check. Correct the check, or tick it on the buyer’s next one. It is not taken off what others owe."
         />
       )}
       <Columns min={340}>
@@ -56,16 +57,25 @@ export function SaleScreen(): ReactElement {
             <Figure label="Balance" value={dollarsOrUnpriced(sale.balance)} testID="balance" />
             <SaleStatus sale={sale} />
           </Inline>
-          <Fact label={names.crop(sale.crop)}>{bushelsAtPrice(sale.bushels, sale.pricePerBu)}</Fact>
+          <Fact label={names.crop(sale.crop)}>{describeBushels(sale)}</Fact>
+          {sale.payOn && <Fact label="Pay on">{formatDay(sale.payOn)}</Fact>}
           <Fact label="Amount due">{dollarsOrUnpriced(sale.amountDue)}</Fact>
           <Fact label={sale.status === 'unpriced' ? 'Advanced' : 'Paid'}>{formatDollars(sale.paid)}</Fact>
           <Fact label="Deductions">{formatDollars(sale.deductions)}</Fact>
+          {sale.overcharged !== 0 && (
+            <Fact label="Of that, charged too much">{formatDollars(sale.overcharged)}</Fact>
+          )}
+          {sale.rounding !== 0 && <Fact label="Rounding">{formatDollars(sale.rounding)}</Fact>}
+          {sale.balance !== null && sale.advance > 0 && (
+            <Fact label="Advanced on the rest">{formatDollars(sale.advance)}</Fact>
+          )}
           <Stack style={{ padding: space.md }}>
             <PriceButton sale={sale} />
           </Stack>
         </Panel>
         <SalePayments saleId={id} bare />
       </Columns>
+      <BalanceLines sale={sale} />
       <Heading variant="label">{countOf(loads.length, 'ticket')}</Heading>
     </>
   );
@@ -81,7 +91,7 @@ export function SaleScreen(): ReactElement {
         items={loads}
         keyOf={loadKey}
         row={(load) => <LoadRow load={load} />}
-        columns={loadColumns(names, loads).filter(({ title }) => title !== 'Buyer')}
+        columns={loadColumns(loads)}
         onOpen={({ ticket }) => openTicket(ticket)}
         header={header}
         empty={<Text color="muted">No reviewed ticket counts toward this sale.</Text>}

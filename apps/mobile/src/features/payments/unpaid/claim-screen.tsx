@@ -1,4 +1,4 @@
-import { unpaidLoads } from '@grain/ledger';
+import { salesThatAre } from '@grain/ledger';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -11,15 +11,21 @@ import { claimReport } from './claim';
 
 /** Opens on the buyer that was asked for, or else the one with the oldest unpaid load. */
 export function ClaimScreen(): ReactElement {
-  const asked = useLocalSearchParams<{ buyerId?: string }>();
+  const asked = useLocalSearchParams<{ buyerId?: string; ownerId?: string }>();
   const names = useNames();
   const through = useDay(useToday());
-  const owing = useFarmQuery(async (farm) => {
-    const priced = (await unpaidLoads(farm)).filter((load) => load.unpaidDollars !== null);
-    return [...new Set(priced.map(({ sale }) => sale.buyerId))];
-  }, []);
+  const { ownerId } = asked;
+  const owing = useFarmQuery(
+    async (farm) => [
+      ...new Set((await salesThatAre(farm, ['owed'], { ownerId })).map((sale) => sale.buyerId)),
+    ],
+    [ownerId],
+  );
   const buyerId = asked.buyerId || (owing?.[0] ?? '');
-  const report = useFarmQuery((farm) => claimReport(farm, buyerId, through.day), [buyerId, through.day]);
+  const report = useFarmQuery(
+    (farm) => claimReport(farm, { buyerId, ownerId }, through.day),
+    [buyerId, ownerId, through.day],
+  );
 
   return (
     <ReportScreen title="Page for the buyer" report={owing && report}>

@@ -6,6 +6,7 @@ import {
   formatPrice,
   formatTwoDecimals,
   leftToDeliverBu,
+  lotSaleId,
   type Movement,
   type SizedPart,
   sizedParts,
@@ -46,7 +47,7 @@ function PartRow({ ticket, part }: { ticket: Ticket; part: SizedPart }): ReactEl
   const place = kind === 'contract' ? `Contract ${contract?.contractNo ?? ''}` : KIND_NAMES[kind];
   const href = contract
     ? `/contracts/${contract.id}`
-    : isSale && `/payments/sales/${spotSaleId(ticket.id, part.id)}`;
+    : isSale && `/payments/sales/${part.lotId ? lotSaleId(part.lotId) : spotSaleId(ticket.id, part.id)}`;
   return (
     <Row
       icon={ICONS[kind]}

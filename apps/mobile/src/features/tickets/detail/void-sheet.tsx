@@ -1,14 +1,18 @@
-import type { Ticket } from '@grain/ledger';
+import { paidBushelsRemoved, type Ticket } from '@grain/ledger';
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 
-import { useCommand } from '@/features/session';
-import { Button, Form, FormSheet, Inline, SubmitButton, Text, TextField } from '@/ui';
+import { useCommand, useFarmQuery } from '@/features/session';
+import { Button, Form, FormSheet, Inline, Notice, SubmitButton, Text, TextField } from '@/ui';
 
 const USUAL_REASONS = ['Entered twice', 'Load was turned away', 'Not our ticket'];
 
 export function VoidSheet({ ticket, onClose }: { ticket: Ticket; onClose: () => void }): ReactElement {
   const run = useCommand();
+  const paid = useFarmQuery(
+    (farm) => paidBushelsRemoved(farm, ticket, { ...ticket, status: 'void' }),
+    [ticket],
+  );
   const form = useFormik({
     initialValues: { reason: '' },
     async onSubmit({ reason }, helpers) {
@@ -26,6 +30,9 @@ export function VoidSheet({ ticket, onClose }: { ticket: Ticket; onClose: () => 
           Its bushels come off the contract and go back to the bin. The ticket and its photo are kept. This
           can’t be undone.
         </Text>
+        {paid?.map(({ message }, at) => (
+          <Notice key={at} tone="warning" message={message} />
+        ))}
         <TextField name="reason" label="Reason" />
         <Inline>
           {USUAL_REASONS.map((reason) => (

@@ -60,7 +60,17 @@ export function sized(parts: PartValues[], netBushels: number | null): SizedPart
     const bushels = at < parts.length - 1 ? parseNumber(part.bushels) || 0 : null;
     const contractId = kind === 'contract' ? part.contractId : null;
     const ownerId = (!contractId && part.ownerId) || null;
-    return { id: part.id, kind, bushels, contractId, ownerId, unitPrice: null, soldOn: null };
+    return {
+      id: part.id,
+      kind,
+      bushels,
+      contractId,
+      ownerId,
+      unitPrice: null,
+      soldOn: null,
+      lotId: null,
+      payOn: null,
+    };
   });
   return sizedParts({ allocations, netBushels });
 }

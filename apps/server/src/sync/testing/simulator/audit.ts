@@ -10,6 +10,7 @@ import {
   type Row,
   type TableName,
 } from '@grain/ledger';
+import { expectedSales } from '@grain/ledger/testing';
 import { fromSql } from '../../../db/columns';
 import type { Sql } from '../../../db/database';
 
@@ -27,7 +28,7 @@ export async function readRecords(tx: Sql, farmId: string): Promise<Records> {
 const hundredths = (value: number | null) => Math.round((value ?? 0) * 100);
 const total = <T>(rows: T[], of: (row: T) => number) => rows.reduce((sum, row) => sum + of(row), 0);
 
-export function checkTotals({ tickets, bins, movements, contracts, sales, payments, holdings }: Records) {
+export function checkTotals({ tickets, bins, movements, contracts, sales, checks, holdings }: Records) {
   const parts = tickets
     .filter(({ status }) => status === 'reviewed')
     .flatMap((ticket) => {
@@ -81,28 +82,9 @@ export function checkTotals({ tickets, bins, movements, contracts, sales, paymen
     'bushels sold',
   );
 
-  for (const sale of sales) {
-    const own = parts.filter((part) =>
-      sale.contractId
-        ? part.contractId === sale.contractId
-        : sale.id === `spot:${part.ticket.id}:${part.id}` && part.kind === 'spot',
-    );
-    const size = total(own, (part) => part.size);
-    const contract = contracts.find(({ id }) => id === sale.contractId);
-    const hedged =
-      contract?.futuresPrice && contract.basis !== null
-        ? contract.futuresPrice + contract.basis - (contract.feePerBu ?? 0)
-        : null;
-    const price = contract ? (contract.pricePerBu ?? hedged) : size > 0 ? own[0]!.unitPrice : 0;
-    const due = price === null ? null : Math.floor((size * Math.round(price * 1e5) + 50_000) / 1e5);
-    const recorded = payments.filter(({ saleId, status }) => saleId === sale.id && status === 'recorded');
-    const credit = total(recorded, ({ amount, deductions }) => hundredths(amount) + hundredths(deductions));
-    assert.equal(
-      sale.balance && hundredths(sale.balance),
-      due === null ? null : due - credit,
-      `sale ${sale.id}'s balance`,
-    );
-  }
+  const expected = expectedSales({ tickets, contracts, checks });
+  for (const { id, balance } of sales)
+    assert.equal(balance && hundredths(balance), expected.get(id)?.balance, `sale ${id}'s balance`);
 }
 
 /** The device shows exactly what its member may see of the server's records. */

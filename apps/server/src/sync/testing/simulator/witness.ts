@@ -92,11 +92,11 @@ export class Witness {
   /** A record that someone saw saved is on the server under their name, or waits whole in Needs attention. */
   private checkKept(records: Records, refused: RefusedWrite[], person: Person, { name, input }: Command) {
     const isNewTicket = name === 'ticket.save' && input.isNew && !this.deleted.has(input.id);
-    const isCheck = name === 'payment.record' || name === 'settlement.record';
+    const isCheck = ['payment.record', 'settlement.record', 'check.record'].includes(name);
     const rows = isNewTicket
       ? records.tickets
       : isCheck
-        ? records.payments
+        ? records.checks
         : name === 'bin.move'
           ? records.movements
           : null;

@@ -11,7 +11,7 @@ import {
 import type { Dice } from './dice';
 
 /** Every price that the simulator types ends in these digits, so that a leak can be searched for. */
-export const PLANTED_PRICE = /\d\.\d731[,}\]]|"name":"(contract|payment|settlement|stored)\./;
+export const PLANTED_PRICE = /\d\.\d731[,}\]]|"name":"(contract|check|lot|payment|sale|settlement|stored)\./;
 
 export async function chooseWork(
   dice: Dice,
@@ -38,6 +38,8 @@ export async function chooseWork(
   const shares = holder ? [{ ownerId: holder.id, pct: int(1, 5) * 10 }] : [];
   const sale = pick(await farm.range('sales', { index: 'byDate' }));
   const payment = pick(await farm.range('payments', { index: 'byDate' }));
+  const check = pick(await farm.range('checks', { index: 'byDate' }));
+  const lot = pick(await farm.range('lots', { index: 'byDate' }));
   const movement = pick(await farm.range('movements', { index: 'byDate' }));
   const holding = pick(await farm.range('holdings', { index: 'all' }));
   const [bin, otherBin] = [pick(bins), pick(bins)];
@@ -203,11 +205,43 @@ export async function chooseWork(
       () =>
         contract && {
           id: contract.id,
-          childId: id,
+          pricingId: id,
           bushels: chance(60) ? 300 : null,
           changes: { basis: -0.3 },
         },
     ],
+    [
+      finance,
+      'contract.roll',
+      () => contract && { id: contract.id, pricingId: id, bushels: 200, toMonth: '2027-03', spread: 0.1731 },
+    ],
+    [
+      finance,
+      'contract.undoPricing',
+      () => contract?.pricings?.[0] && { id: contract.id, pricingId: contract.pricings[0].id },
+    ],
+    [finance, 'lot.correct', () => lot && { id: lot.id, changes: { unitPrice: price() } }],
+    [finance, 'lot.undo', () => lot && { id: lot.id }],
+    [finance, 'sale.correct', () => sale && { id: sale.id, changes: { unitPrice: price() } }],
+    [finance, 'sale.writeOff', () => sale && { id, saleId: sale.id, dollars: sale.balance, reason }],
+    [
+      3 * finance,
+      'check.record',
+      () =>
+        sale && {
+          id,
+          date,
+          buyerId: sale.buyerId,
+          amount: int(500, 2000),
+          lines: sale.ticketIds.map((ticketId) => ({ saleId: sale.id, ticketId, price: price() })),
+        },
+    ],
+    [
+      2 * finance,
+      'check.correct',
+      () => check && { id: check.id, reason, changes: { amount: int(1, 2000) } },
+    ],
+    [finance, 'check.void', () => check && { id: check.id, reason }],
     [owner, 'contract.delete', () => contract && { id: contract.id }],
     [
       4 * finance,

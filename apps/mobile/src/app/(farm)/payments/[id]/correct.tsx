@@ -1,1 +1,1 @@
-export { CorrectPaymentScreen as default } from '@/features/payments/payment/correct-screen';
+export { CorrectCheckScreen as default } from '@/features/payments/check/correct-check-screen';

@@ -1,1 +1,1 @@
-export { PaymentScreen as default } from '@/features/payments/payment/payment-screen';
+export { CheckScreen as default } from '@/features/payments/check/check-screen';

@@ -1,0 +1,1 @@
+export { EnterCheckScreen as default } from '@/features/payments/check/enter-check-screen';

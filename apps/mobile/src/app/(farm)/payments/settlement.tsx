@@ -1,1 +1,0 @@
-export { SettlementScreen as default } from '@/features/payments/settlement/settlement-screen';
