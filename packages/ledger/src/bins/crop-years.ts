@@ -74,6 +74,14 @@ function arriving(held: YearsGrain[], movement: Movement): YearsGrain[] {
   return [...cropYears, { cropYear, bushels: subtract(changeBu, totalOf(cropYears)) }];
 }
 
+/** Most bins hold one harvest, and each load out of one asks which. */
+function onlyYearOf(movements: Movement[]): number | undefined {
+  const year = movements[0]?.cropYear ?? undefined;
+  const isOfIt = ({ cropYear, cropYears }: Movement): boolean =>
+    (cropYear ?? year) === year && cropYears.every((each) => each.cropYear === year);
+  return movements.every(isOfIt) ? year : undefined;
+}
+
 function yearsAfter(movements: Movement[]): YearsGrain[] {
   let held: YearsGrain[] = [];
   let bookBu = 0;
@@ -89,7 +97,11 @@ function yearsAfter(movements: Movement[]): YearsGrain[] {
 
 /** Oldest first, now or at the end of a day. They add up to what the bin held. */
 export async function cropYearsIn(farm: FarmReader, binId: string, day?: string): Promise<YearsGrain[]> {
-  return yearsAfter(await sinceEmpty(farm, binId, await balanceOf(farm, binId, day), { to: day }));
+  const bushels = await balanceOf(farm, binId, day);
+  if (bushels <= 0) return [];
+  const movements = await sinceEmpty(farm, binId, bushels, { to: day });
+  const cropYear = onlyYearOf(movements);
+  return cropYear ? [{ cropYear, bushels }] : yearsAfter(movements);
 }
 
 /** A transfer's second leg brings the oldest grain that its source had. Any other movement is returned as it is. */

@@ -1,6 +1,6 @@
 /** The marketing position: for each crop and crop year, how much there will be, and how much of it is sold. */
-import { leftToDeliverBu, pricedToDeliver } from '../contracts/progress';
-import type { Contract } from '../contracts/records';
+import { averageOf, type PricedBushels } from '../contracts/pricing';
+import { pricedToDeliver } from '../contracts/progress';
 import type { Delivery } from '../deliveries/records';
 import type { FarmReader } from '../kernel/farm-reader';
 import { type Actor, may } from '../kernel/permission';
@@ -20,6 +20,9 @@ import {
   stakesIn,
   type Stock,
 } from './stakes';
+
+/** A hundredth of a cent is as fine as an average is read. */
+const PRICE_DECIMALS = 4;
 
 export interface MarketPosition extends GrainPosition {
   /** Sold + left to sell: the whole crop, as well as it is known. */
@@ -61,38 +64,20 @@ async function growing(farm: FarmReader): Promise<Stake[]> {
   return stakes;
 }
 
-interface Sold {
-  bushels: number;
-  price: number | null;
-}
+type Priced = Pick<PricedBushels, 'bushels' | 'pricePerBu'>;
 
-/** The loads by sale, each with its price. */
-async function soldOn(farm: FarmReader, loads: Delivery[]): Promise<Sold[]> {
-  const sold: Sold[] = [];
+/** The loads that have a price, by sale. */
+async function pricedAmong(farm: FarmReader, loads: Delivery[]): Promise<Priced[]> {
+  const priced: Priced[] = [];
   for (const ofSale of groupsOf(loads, ({ destination }) => destination)) {
     const sale = await farm.get('sales', ofSale[0].destination ?? '');
-    const pricedBu = subtract(
-      sumOf(ofSale, ({ bushels }) => bushels),
+    const bushels = subtract(
+      sumOf(ofSale, (load) => load.bushels),
       sale?.unpricedBu ?? 0,
     );
-    sold.push({ bushels: Math.max(0, pricedBu), price: sale?.pricePerBu ?? null });
+    if (sale?.pricePerBu && bushels > 0) priced.push({ bushels, pricePerBu: sale.pricePerBu });
   }
-  return sold;
-}
-
-function promisedOn(contract: Contract): Sold[] {
-  const priced = pricedToDeliver(contract).map(({ bushels, pricePerBu }) => ({ bushels, price: pricePerBu }));
-  return [
-    ...priced,
-    { bushels: subtract(leftToDeliverBu(contract), ...priced.map(({ bushels }) => bushels)), price: null },
-  ];
-}
-
-function averagePriceOf(sold: Sold[]): number | null {
-  const priced = sold.filter(({ price }) => price !== null);
-  const bushels = sumOf(priced, (each) => each.bushels);
-  const dollars = sumOf(priced, (each) => multiply(each.bushels, each.price ?? 0, DECIMALS.price));
-  return bushels > 0 ? divide(dollars, bushels, 4) : null;
+  return priced;
 }
 
 /** Ours, or one owner's. */
@@ -129,14 +114,15 @@ export async function marketPosition(
     );
     const expectedBu = add(soldBu, position.leftToSellBu);
     const priced = may(viewer, 'finance')
-      ? [...(await soldOn(farm, loads)), ...open.flatMap(promisedOn)]
+      ? [...(await pricedAmong(farm, loads)), ...open.flatMap((contract) => pricedToDeliver(contract))]
       : [];
+    const average = averageOf(priced);
     market.push({
       ...position,
       expectedBu,
       soldBu,
       soldPct: expectedBu > 0 ? ratio([soldBu, 100], [expectedBu], 0) : null,
-      averagePrice: averagePriceOf(priced),
+      averagePrice: average && divide(average, 1, PRICE_DECIMALS),
     });
   }
   return market;

@@ -35,9 +35,11 @@ export function usePrices(): { prices: Prices; fieldsFor: (crops: string[]) => R
     fieldsFor: (crops) => (
       <Form form={form} guard={false}>
         <Columns min={140} gap="sm">
-          {crops.map((crop) => (
-            <NumberField key={crop} name={`['${crop}']`} label={`${names.crop(crop)} price`} prefix="$" />
-          ))}
+          {crops
+            .filter((crop) => crop in form.values)
+            .map((crop) => (
+              <NumberField key={crop} name={`['${crop}']`} label={`${names.crop(crop)} price`} prefix="$" />
+            ))}
         </Columns>
       </Form>
     ),
