@@ -4,7 +4,7 @@ import type { Spot } from './locate';
 import { overlap, type Place, type Span } from './memory';
 import type { Paper, Seen } from './paper';
 import { Print } from './print';
-import { runsOf, withoutUnit } from './words';
+import { runsOf, significant, withoutUnit } from './words';
 
 /** The odds that one look is no guide at all. */
 const BAD_LOOK = 1e-5;
@@ -56,7 +56,8 @@ export class Clue {
 
   /** Whether some look read these digits. */
   wasRead(digits: string): boolean {
-    const pattern = new RegExp(this.hasSlashedZeros ? digits.replace(/0/g, '[08]') : digits);
+    const wanted = significant(digits);
+    const pattern = new RegExp(this.hasSlashedZeros ? wanted.replace(/0/g, '[08]') : wanted);
     return this.readings.some((reading) => pattern.test(reading));
   }
 

@@ -60,7 +60,7 @@ export async function readCrop(
   return best;
 }
 
-/** Which of the crops that a form lists is plainly ticked. */
+/** Which of the crops that a form lists is ticked. */
 export async function readTick(
   { picture, sheet }: Paper,
   spots: readonly Spot[],
@@ -78,7 +78,9 @@ export async function readTick(
     return { ...span, crop, span, clearFrom: Math.max(0, ...before.map(({ right }) => right)) };
   });
   const ticked = listed.length > 1 ? await markedWord(picture, sheet.view, listed) : undefined;
-  return ticked?.sure === 1 && ticked.word.crop
-    ? { value: ticked.word.crop, confidence: 0.95, span: ticked.word.span }
-    : undefined;
+  const { crop, span } = ticked?.word ?? {};
+  if (!ticked || !crop || !span) return undefined;
+  // A faint mark is believed beside the crop that was hauled last.
+  const isAsLast = isCrop(crop, spots[0]!.lessons[0]!.overlay.taught.crop);
+  return { value: crop, confidence: ticked.sure === 1 ? 0.95 : isAsLast ? 0.85 : 0.45, span };
 }

@@ -12,7 +12,7 @@ const WORTHLESS = 0.02;
 /** Above this, a field is merely highlighted: reading the whole page would take longer than checking it. */
 const WORTH_ASKING = 0.5;
 /** At first sight, a value less sure than this is a guess. */
-const GUESS = 0.35;
+const GUESS = 0.55;
 /** What a value keeps of its confidence against first sight's. A person's word, though given once, counts for more. */
 const STANDING = { unproven: 1.1, disputed: 0.8, changed: 0 };
 
@@ -53,13 +53,15 @@ export function weigh(
     const isAbsent = OFTEN_BLANK.includes(name) && (doubt === 'changed' || confidence < 0.1);
     return isAbsent ? undefined : { by: 'form', confidence: Math.min(IN_DOUBT, confidence) };
   }
+  // A doubt that comes from what the farm knows is not lifted by a reader that does not know it.
+  const knowsMore = known.isOverruled || (name === 'ticketNo' && confidence < HIGHLIGHT_BELOW);
   // The form knows a number's letters better, so its digits are enough.
   const isSameNumber =
     name.endsWith('No') && significant(String(known.value)) === significant(String(seen.value));
   if (isSameNumber || areSame(known.value, seen.value))
     return {
       by: 'form',
-      confidence: Math.max(confidence, Math.min(seen.confidence, known.isOverruled ? IN_DOUBT : 1)),
+      confidence: Math.max(confidence, Math.min(seen.confidence, knowsMore ? IN_DOUBT : 1)),
     };
   const standing = confidence * (doubt ? STANDING[doubt] : 1);
   if (seen.confidence <= Math.max(standing, GUESS))
