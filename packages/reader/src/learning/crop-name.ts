@@ -80,7 +80,7 @@ export async function readTick(
   const ticked = listed.length > 1 ? await markedWord(picture, sheet.view, listed) : undefined;
   const { crop, span } = ticked?.word ?? {};
   if (!ticked || !crop || !span) return undefined;
-  // A faint mark is believed beside the crop that was hauled last.
+  // A fold or a stain may pass for a tick, so a change of crop is left for first sight to bear out.
   const isAsLast = isCrop(crop, spots[0]!.lessons[0]!.overlay.taught.crop);
-  return { value: crop, confidence: ticked.sure === 1 ? 0.95 : isAsLast ? 0.85 : 0.45, span };
+  return { value: crop, confidence: ticked.sure === 1 && isAsLast ? 0.95 : 0.45, span };
 }

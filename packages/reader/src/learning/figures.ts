@@ -77,12 +77,14 @@ function optionsOf(field: FigureField, clue: Clue | undefined, experience: Exper
   return clue.options(prior).map((option) => ({ ...option, value: valueOf(option.value) }));
 }
 
+export function isUsualValue(field: FigureField, value: number): boolean {
+  const [least, most] = RANGES[field][0];
+  return value >= least && value <= most;
+}
+
 /** Whether a figure was read that is a usual one for its field. */
 export function isUsual(field: FigureField, clue: Clue): boolean {
-  const [least, most] = RANGES[field][0];
-  return clue.readings.some(
-    (digits) => Number(digits) >= least * 10 ** clue.decimals && Number(digits) <= most * 10 ** clue.decimals,
-  );
+  return clue.readings.some((digits) => isUsualValue(field, Number(digits) / 10 ** clue.decimals));
 }
 
 type Trio = Record<(typeof WEIGHTS)[number], number>;
@@ -119,7 +121,7 @@ function triosOf(clues: Clues, experience: Experience): Option<Trio>[] {
   return likeliest(trios, 4);
 }
 
-const GRADES = ['moisturePct', 'dockagePct', 'foreignMaterialPct'] as const;
+const SHRINKING = ['moisturePct', 'dockagePct', 'foreignMaterialPct'] as const;
 type Whole = Option<Partial<Record<FigureField, number>>>;
 
 function combined(wholes: Whole[], field: FigureField, options: Option<number>[]): Whole[] {
@@ -175,7 +177,7 @@ export function readFigures(clues: Clues, measure: Measure | undefined, experien
     trios.length > 0
       ? trios
       : combined([{ value: {}, seen: 1, prior: 1 }], 'netLbs', options('netLbs').slice(0, 3));
-  const gradeOptions = GRADES.map((field) => [field, options(field).slice(0, 5)] as const);
+  const gradeOptions = SHRINKING.map((field) => [field, options(field).slice(0, 5)] as const);
   for (const [field, some] of gradeOptions) wholes = likeliest(combined(wholes, field, some), 16);
   const isChecked = clues.netBushels && measure && wholes[0]?.value.netLbs;
   if (isChecked) wholes = withBushels(wholes, clues.netBushels!, measure, experience);

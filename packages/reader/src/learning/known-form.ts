@@ -6,16 +6,16 @@ import type { Clue } from './clue';
 import { isCrop, readCrop, readTick } from './crop-name';
 import { readDay } from './days';
 import { borneOut, type Experience, experienceOf } from './experience';
-import { readFigures } from './figures';
+import { isUsual, isUsualValue, readFigures } from './figures';
 import { gather, type PlaceDoubt } from './gather';
 import type { Known } from './letterhead';
 import { isSameSpot, locate } from './locate';
-import { OFTEN_BLANK, type Span, type Taught } from './memory';
+import { GRADES, OFTEN_BLANK, type Span, type Taught } from './memory';
 import { newFiguresOn } from './new-print';
 import type { Paper } from './paper';
 import { readContractNo, readTicketNo } from './serials';
 import { isShrunk } from './shrink-rule';
-import { inFarmUnits, measureOf } from './units';
+import { inFarmUnits, isFigureField, measureOf } from './units';
 
 /** Below this, a field is worth another look. */
 const SETTLED = 0.95;
@@ -113,6 +113,18 @@ export async function readKnownForm(
   const figure = (field: FieldName): number | null => (choices[field] ? Number(choices[field].value) : null);
   Object.assign(doubts, borneOut(figure, crop?.value ?? null, own, hints));
   for (const field of onOnePlace(clues)) doubts[field] = 'changed';
+  // A grade that is not as it was may have changed places with another.
+  const isOdd = (field: FieldName): boolean => {
+    const clue = clues[field];
+    if (!clue || !isFigureField(field)) return false;
+    const isSure = (choices[field]?.confidence ?? 0) >= HIGHLIGHT_BELOW;
+    const isRead = clue.readings.length > 0;
+    const value = figure(field);
+    const isUnusual = isSure ? !isUsualValue(field, value!) : isRead && !isUsual(field, clue);
+    return doubts[field] === 'changed' || isUnusual || (!isRead && !OFTEN_BLANK.includes(field));
+  };
+  const hasOddGrade = GRADES.some(isOdd);
+  for (const field of hasOddGrade ? GRADES : []) doubts[field] ??= 'disputed';
   const read = READ_FIELDS.filter((field) => (choices[field]?.confidence ?? 0) >= HIGHLIGHT_BELOW);
   const checksOut = read.length >= Object.keys(clues).length / 3;
   const fields: KnownReading['fields'] = { buyer, crop };
@@ -128,7 +140,7 @@ export async function readKnownForm(
 
   const isMissed = (field: FieldName): boolean => {
     const clue = clues[field];
-    if (!checksOut) return true;
+    if (!checksOut || (hasOddGrade && GRADES.includes(field) && clue)) return true;
     return clue
       ? clue.hasInk || !OFTEN_BLANK.includes(field)
       : mayBePrinted(field, crop?.value, taught, experience);

@@ -12,6 +12,8 @@ export type Taught = SavedTicket & { form: Form };
 /** A form may have a place for these that many tickets leave empty. */
 export const OFTEN_BLANK: readonly ReadField[] = ['contractNo', 'dockagePct', 'foreignMaterialPct'];
 
+export const GRADES: readonly ReadField[] = ['moisturePct', 'testWeight', 'dockagePct', 'foreignMaterialPct'];
+
 export function middleOf({ left, right }: Span): number {
   return (left + right) / 2;
 }

@@ -3,7 +3,7 @@ import { HIGHLIGHT_BELOW, plainNumber, READ_FIELDS } from '@grain/ledger';
 import type { FieldName } from '../reading';
 import type { Choice } from './choice';
 import type { KnownReading } from './known-form';
-import { OFTEN_BLANK } from './memory';
+import { GRADES, OFTEN_BLANK } from './memory';
 import { likeness, significant } from './words';
 
 const IN_DOUBT = 0.6;
@@ -35,20 +35,28 @@ export function areSame(a: string | number, b: string | number): boolean {
 /** Which of the two to believe, and how far. Where they differ and the form is not sure, the person decides. */
 export function weigh(
   name: FieldName,
-  { fields, missed, newFigures }: KnownReading,
+  { fields, placed, missed, newFigures }: KnownReading,
   seen: Choice<string | number> | null,
 ): { by: 'form' | 'sight'; confidence: number } | undefined {
   const known = fields[name];
+  // Where the number is not in its learned place, first sight has most often found another.
+  const most = name === 'ticketNo' && placed.length > 0 ? IN_DOUBT : 1;
   if (!known) {
     const digits = significant(String(seen?.value));
     const isNew =
       name === 'contractNo' && newFigures.some((figure) => likeness(significant(figure), digits) > 0.5);
     return seen && (isNew || missed.includes(name))
-      ? { by: 'sight', confidence: seen.confidence }
+      ? { by: 'sight', confidence: Math.min(most, seen.confidence) }
       : undefined;
   }
   const { confidence, doubt } = known;
-  if (confidence >= HIGHLIGHT_BELOW && !doubt) return { by: 'form', confidence };
+  // Little checks a grade or a tick, so once the page has been read, a different one at first sight counts against it.
+  const isGainsaid =
+    (GRADES.includes(name) || name === 'crop') &&
+    !!seen &&
+    seen.confidence > GUESS &&
+    !areSame(known.value, seen.value);
+  if (confidence >= HIGHLIGHT_BELOW && !doubt && !isGainsaid) return { by: 'form', confidence };
   if (!seen) {
     const isAbsent = OFTEN_BLANK.includes(name) && (doubt === 'changed' || confidence < 0.1);
     return isAbsent ? undefined : { by: 'form', confidence: Math.min(IN_DOUBT, confidence) };
@@ -66,5 +74,5 @@ export function weigh(
   const standing = confidence * (doubt ? STANDING[doubt] : 1);
   if (seen.confidence <= Math.max(standing, GUESS))
     return { by: 'form', confidence: Math.min(IN_DOUBT, confidence) };
-  return { by: 'sight', confidence: Math.min(seen.confidence, standing < WORTHLESS ? 1 : IN_DOUBT) };
+  return { by: 'sight', confidence: Math.min(seen.confidence, standing < WORTHLESS ? most : IN_DOUBT) };
 }

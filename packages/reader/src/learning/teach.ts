@@ -23,6 +23,8 @@ import { runsOf, significant, wordsOf } from './words';
 const PLACES_A_FIELD = 3;
 /** With fewer of its figures on the paper, the photo is of another ticket, or too poor to learn from. */
 const LEAST_FIGURES = 3;
+/** The one crop whose name is inside a common label. */
+const IN_PRICE = 'rice';
 const MOST_LISTED = 8;
 const FORM_WIDTH = 1000;
 
@@ -116,7 +118,9 @@ export function teach(
   const crops = cropMatches(runs, hints);
   const inList = listedCrops(page, hints);
   const listed = crops.filter(({ span }) => inList.some((each) => isOn(each, span))).slice(0, MOST_LISTED);
-  const listsCrops = new Set(listed.map(({ crop }) => crop)).size > 1;
+  // Where two crops are named, finding one of them again says nothing, even if they do not look like a list.
+  const named = crops.filter(({ slips, crop }) => slips < 0 && crop !== IN_PRICE);
+  const listsCrops = new Set([...listed, ...named].map(({ crop }) => crop)).size > 1;
 
   const matchesOf = (field: FieldName, isMetric: boolean): Match[] => {
     const value = saved[field];
