@@ -31,7 +31,7 @@ const total = <T>(rows: Iterable<T>, of: (row: T) => number) =>
 function choose(farm: TestFarm, id: string, dice: number[]): Command | undefined {
   let rolls = 0;
   const roll = (sides: number) => dice[rolls++ % dice.length]! % sides;
-  const pick = <T>(from: Iterable<T>): T => [...from][roll([...from].length || 1)]!;
+  const pick = <T>([...from]: Iterable<T>): T => from[roll(from.length || 1)]!;
   const kind = roll(27);
   const [ticket, contract] = [pick(farm.rows('tickets').values()), pick(farm.rows('contracts').values())];
   const [sale, check] = [pick(farm.rows('sales').values()), pick(farm.rows('checks').values())];
@@ -284,7 +284,7 @@ test('every screen’s amount owed is an independent sum’s, and cash is the ch
     }),
     {
       seed: Number(process.env.MONEY_SEED ?? 15),
-      numRuns: Number(process.env.MONEY_RUNS ?? 60),
+      numRuns: Number(process.env.MONEY_RUNS ?? 100),
       endOnFailure: true,
     },
   );
