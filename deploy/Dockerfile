@@ -1,13 +1,13 @@
 # This image has never been built: the project's machines have no Docker engine.
 # From the repository's root: docker build -f deploy/Dockerfile -t grain-tickets .
-FROM node:20-bookworm AS build
+FROM node:24-bookworm AS build
 WORKDIR /source
 COPY . .
 RUN npm ci && npm pack --pack-destination /tmp
 WORKDIR /opt/grain-tickets
 RUN npm install /tmp/grain-tickets-*.tgz
 
-FROM node:20-bookworm-slim
+FROM node:24-bookworm-slim
 COPY --from=build /opt/grain-tickets /opt/grain-tickets
 ENV PATH=/opt/grain-tickets/node_modules/.bin:$PATH HOST=0.0.0.0 DATA_DIR=/data
 RUN install -d -o node -g node -m 700 /data

@@ -102,11 +102,14 @@ export function postgresCopier(tx: Sql): CopyDatabase {
   };
 }
 
-export async function refuseIfEmpty(storage: Storage): Promise<void> {
-  const holdsData = storage.databaseUrl
-    ? await closing(openAsItIs(storage), ({ read }) => postgresHoldsData(read))
+export async function holdsData(storage: Storage): Promise<boolean> {
+  return storage.databaseUrl
+    ? closing(openAsItIs(storage), ({ read }) => postgresHoldsData(read))
     : sqliteHoldsData(sqlitePath(storage.dataDir));
-  if (holdsData) return;
+}
+
+export async function refuseIfEmpty(storage: Storage): Promise<void> {
+  if (await holdsData(storage)) return;
   throw new OperatorError(
     `There is nothing to back up in ${databaseName(storage)}. Give this command the same settings as the server.`,
   );

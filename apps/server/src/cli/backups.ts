@@ -2,7 +2,7 @@ import { statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { backUp } from '../backups/back-up';
 import { dailyBackupsIn, markOf, takeDailyBackup } from '../backups/daily-backup';
-import { closing, refuseIfEmpty } from '../backups/database-copy';
+import { closing, holdsData, refuseIfEmpty } from '../backups/database-copy';
 import { restore, restorePhotos } from '../backups/restore';
 import { makeDataDir, openAsItIs, reasonOf } from '../db/open-database';
 import { openStore } from '../files/open-store';
@@ -34,8 +34,9 @@ export function backupTo(file: string, options: { force?: boolean }): Promise<vo
   });
 }
 
-export function backupNow(): Promise<void> {
+export function backupNow({ skipEmpty }: { skipEmpty?: boolean }): Promise<void> {
   return attempt('back up', async (settings) => {
+    if (skipEmpty && !(await holdsData(settings))) return console.log('There is nothing to back up yet.');
     const backupStore = await openStore(settings.backupStore);
     await refuseIfEmpty(settings);
     makeDataDir(settings.dataDir);

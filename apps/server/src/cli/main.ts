@@ -68,9 +68,10 @@ program
   .description('write the database and photos to one file; the server may be running')
   .argument('[file]', 'without one, it adds to the daily backups')
   .option('--force', 'write it though it has no photos, or holds less than the file that it replaces')
+  .option('--skip-empty', 'for a daily backup: a server with no account yet is not an error')
   .action(async (file: string | undefined, options) => {
     const { backupNow, backupTo } = await import('./backups');
-    await (file ? backupTo(file, options) : backupNow());
+    await (file ? backupTo(file, options) : backupNow(options));
   });
 
 program
