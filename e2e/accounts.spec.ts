@@ -73,7 +73,7 @@ test('with no mail set up, a reset says whom to ask', async ({ page, farm }) => 
   await expect(title(page, 'Reset your password')).toBeVisible();
   await fill(page, { 'E-mail': farm.owner.email });
   await button(page, 'Send reset link').click();
-  await expect(seen(page, /Ask whoever runs the server/)).toBeVisible();
+  await expect(seen(page, /Owner can give an employee a link/)).toBeVisible();
 });
 
 test('a mailed link resets the password, once', async ({ page }) => {

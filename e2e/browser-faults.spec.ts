@@ -96,7 +96,7 @@ test('a reader that is refused its threads starts on one, and the device says th
   await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
   await page.context().setOffline(true);
   await page.goto('/settings/reader');
-  await expect(page.getByText('Ready', { exact: true })).toHaveCount(3, { timeout: 60_000 });
+  await expect(seen(page, 'Ready with no signal')).toBeVisible({ timeout: 60_000 });
 });
 
 test('with nothing stored the device is not ready, and over plain HTTP the camera names HTTPS', async ({

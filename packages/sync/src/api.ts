@@ -67,6 +67,13 @@ export class Api {
     return this.send({ method: 'DELETE', path, read: nothing });
   }
 
+  /** The token of a link with which an employee chooses a new password. */
+  async createResetLink(farmId: string, memberId: string): Promise<string> {
+    const path = farmPath(farmId, `members/${encodeURIComponent(memberId)}/reset-link`);
+    const read = jsonOf(z.object({ token: z.string() }));
+    return (await this.send({ method: 'POST', path, json: {}, read })).token;
+  }
+
   backupStatus(farmId: string): Promise<BackupStatus> {
     return this.send({ method: 'GET', path: farmPath(farmId, 'backup'), read: jsonOf(backupStatusSchema) });
   }

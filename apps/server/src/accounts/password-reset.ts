@@ -1,12 +1,40 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { noteLostAccess } from '../backups/lost-access';
 import type { Sql } from '../db/database';
-import { ApiError } from '../http/api-error';
+import { SqlFarm } from '../db/sql-farm';
+import type { Caller } from '../farms/membership';
+import { ApiError, notFound } from '../http/api-error';
 import type { Services } from '../services';
+import { checkOwnerMayReset } from './owner-reset';
 import { hashPassword } from './passwords';
 import { forgiveSignIns } from './throttle';
 import { hashToken, newToken } from './tokens';
 import { userByEmail } from './users';
+
+async function storeReset(tx: Sql, token: string, userId: string, now: number): Promise<void> {
+  const reset = { tokenHash: hashToken(token), userId, expiresAt: now + millisecondsInHour };
+  await tx.insertInto('resets').values(reset).execute();
+}
+
+/**
+ * The token of a link that an Owner hands to an employee, in place of any earlier one. It starts with the
+ * Owner's id, which the stored hash covers, so that their right to it can be checked again when it is used.
+ */
+export function createOwnerReset(
+  { database, now }: Services,
+  owner: Caller,
+  userId: string,
+): Promise<string> {
+  return database.write(async (tx) => {
+    const member = await new SqlFarm(tx, owner.farmId).get('members', userId);
+    if (!member || member.status === 'removed') throw notFound('member');
+    await checkOwnerMayReset(tx, owner.userId, userId);
+    const token = `${owner.userId}.${newToken()}`;
+    await tx.deleteFrom('resets').where('userId', '=', userId).execute();
+    await storeReset(tx, token, userId, now());
+    return token;
+  });
+}
 
 /** Mails a link that works once, for an hour. An unknown address gets nothing. */
 export async function mailResetLink(
@@ -17,8 +45,7 @@ export async function mailResetLink(
   const user = await userByEmail(database.read, email);
   if (!user || !mailer) return;
   const token = newToken();
-  const reset = { tokenHash: hashToken(token), userId: user.id, expiresAt: now() + millisecondsInHour };
-  await database.write((tx) => tx.insertInto('resets').values(reset).execute());
+  await database.write((tx) => storeReset(tx, token, user.id, now()));
   await mailer.send({
     to: user.email,
     subject: 'Reset your Grain Tickets password',
@@ -83,6 +110,11 @@ export async function resetPassword(services: Services, token: string, password:
         .where('tokenHash', '=', tokenHash)
         .executeTakeFirst();
       if (!numDeletedRows) throw spent;
+      const ownerId = /^(.+)\./.exec(token)?.[1];
+      if (!ownerId) return;
+      await checkOwnerMayReset(tx, ownerId, reset.userId).catch((error: unknown) => {
+        throw error instanceof ApiError ? spent : error;
+      });
     },
   });
 }

@@ -1,13 +1,14 @@
 import type { AddressInfo } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
+import { input } from '@grain/ledger';
 import { z } from 'zod';
-import { bearerToken } from '../http/access';
-import { DONE, doneSchema } from '../http/answers';
+import { bearerToken, callerOf } from '../http/access';
+import { DONE, doneSchema, farmParams } from '../http/answers';
 import type { App } from '../http/app-type';
 import { invalidInput } from '../http/errors';
 import { localUrl } from '../http/local-url';
 import type { Services } from '../services';
-import { mailResetLink, resetPassword, setPassword } from './password-reset';
+import { createOwnerReset, mailResetLink, resetPassword, setPassword } from './password-reset';
 import { throttleTries } from './throttle';
 import { checkPassword, emailSchema, newPasswordSchema, passwordSchema, userById } from './users';
 
@@ -82,6 +83,23 @@ export function passwordRoutes(app: App, services: Services): void {
       await setTimeout(SHORTEST_REFUSAL_WAIT_MS + 2 * (performance.now() - startedAt));
       return { mailed };
     },
+  );
+
+  app.post(
+    '/farms/:farmId/members/:id/reset-link',
+    {
+      config: { access: 'owner' },
+      schema: {
+        tags,
+        summary: 'Make a token for /auth/reset, for an employee of this farm alone who was never an Owner',
+        params: farmParams.extend({ id: input.id }),
+        response: { 201: z.object({ token: z.string() }) },
+      },
+    },
+    async (request, reply) =>
+      reply
+        .status(201)
+        .send({ token: await createOwnerReset(services, callerOf(request), request.params.id) }),
   );
 
   app.post(

@@ -75,6 +75,7 @@ export const SAMPLES: Record<string, Sample> = {
   'GET /members/:id': employee(':finance'),
   'PATCH /members/:id': owner(':employee', { role: 'owner', canFinance: true }),
   'POST /members/:id/confirm': owner(':suspended'),
+  'POST /members/:id/reset-link': owner(':employee'),
   'DELETE /members/:id': owner(':finance'),
 
   'GET /tickets': employee(),

@@ -11,6 +11,24 @@ export function hostOf(serverUrl: string): string {
   return serverUrl.replace(/^https:\/\//, '');
 }
 
+export type AddressLimit = 'thisDevice' | 'noHttps' | 'ownNetwork';
+
+const THIS_DEVICE = /^((.+\.)?localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])$/;
+const PRIVATE_NUMBER = /^(10\.\d+|192\.168|169\.254|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+$/;
+const PRIVATE_NAME = /^[\w-]+$|\.(local|lan|internal|home\.arpa)$/;
+
+/** What keeps a server's address from serving a phone on the road, if anything does. */
+export function limitOf(serverUrl: string): AddressLimit | undefined {
+  const { protocol, hostname } = new URL(serverUrl);
+  if (THIS_DEVICE.test(hostname)) return 'thisDevice';
+  if (protocol !== 'https:') return 'noHttps';
+  return PRIVATE_NUMBER.test(hostname) || PRIVATE_NAME.test(hostname) ? 'ownNetwork' : undefined;
+}
+
+export function resetLink(serverUrl: string, token: string): string {
+  return `${serverUrl}/reset?token=${token}`;
+}
+
 /** Opens the web app. Its origin is the server's address, which the phone app takes from it. */
 export function inviteLink(serverUrl: string, code: string): string {
   return `${serverUrl}/join?code=${code}`;

@@ -1,14 +1,16 @@
+import { INVITE_LENGTH } from '@grain/ledger';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
-import { Linking, Platform } from 'react-native';
 
 import { request, useSession } from '@/features/session';
+import { writePreference } from '@/features/session/preferences';
 import { homeServer } from '@/platform/home-server';
-import { Button, Form, Notice, SubmitButton, TextField, useIsWide } from '@/ui';
+import { Button, Form, Notice, SubmitButton, TextField } from '@/ui';
 
-import { appInviteLink, hostOf, readInvite, readServerAddress } from './addresses';
+import { hostOf, readInvite, readServerAddress } from './addresses';
 import { Door } from './door';
+import { Invitation } from './invitation';
 import { useEnterFarm } from './use-enter-farm';
 
 export function CodeField(): ReactElement {
@@ -39,8 +41,12 @@ function EnterCode({ code }: { code: string }): ReactElement {
     initialValues: { code },
     async onSubmit(values, helpers) {
       const invite = readInvite(values.code);
-      if (otherServer(invite.server)) router.setParams(invite);
-      else await request(async () => enter(await client.api.joinFarm(invite.code)), helpers);
+      if (otherServer(invite.server)) return router.setParams(invite);
+      await request(async () => {
+        const farm = await client.api.joinFarm(invite.code);
+        await writePreference('hasJustJoined', true);
+        await enter(farm);
+      }, helpers);
     },
   });
   return (
@@ -56,30 +62,23 @@ function EnterCode({ code }: { code: string }): ReactElement {
   );
 }
 
-/** Signing in or up happens on top of this screen, which then takes over with the code filled in. */
-function Invitation({ code }: { code: string }): ReactElement {
-  const { serverUrl } = useSession().client;
-  const mayHaveApp = !useIsWide() && Platform.OS === 'web';
+/** For someone with no account and no link, as in an app just added to the home screen. */
+function AskForCode(): ReactElement {
+  const form = useFormik({
+    initialValues: { code: '' },
+    validate: ({ code }) =>
+      readInvite(code).code.length === INVITE_LENGTH
+        ? {}
+        : { code: `An invite code has ${INVITE_LENGTH} letters and digits` },
+    onSubmit: async ({ code }) => router.setParams(readInvite(code)),
+  });
   return (
-    <Door title="You are invited" lead="You need an account of your own to join the farm.">
-      <Button
-        kind="primary"
-        label="Create an account"
-        onPress={() => router.push({ pathname: '/sign-up', params: { code } })}
-      />
-      <Button
-        label="I have an account"
-        onPress={() => router.push({ pathname: '/sign-in', params: { code } })}
-      />
-      {mayHaveApp && (
-        <Button
-          kind="quiet"
-          size="small"
-          label="Open in the phone app"
-          onPress={() => Linking.openURL(appInviteLink(serverUrl, code))}
-        />
-      )}
-    </Door>
+    <Form form={form} guard={false}>
+      <Door title="Join a farm" lead="The farm’s Owner makes the code, under Settings, Team." back>
+        <CodeField />
+        <SubmitButton label="Next" />
+      </Door>
+    </Form>
   );
 }
 
@@ -107,5 +106,6 @@ export function JoinScreen(): ReactElement {
   const { account } = useSession();
   const other = useOtherServer()(server);
   if (other) return <OtherServer server={other} />;
-  return account ? <EnterCode code={code} /> : <Invitation code={code} />;
+  if (account) return <EnterCode code={code} />;
+  return code ? <Invitation code={code} /> : <AskForCode />;
 }

@@ -51,7 +51,7 @@ function AskForLink({ offeredServer }: { offeredServer?: string }): ReactElement
           <Notice
             tone="warning"
             title="This server cannot send e-mail"
-            message="No link was sent. Ask whoever runs the server to reset your password. They can do it with the reset-password command."
+            message="No link was sent. The farm’s Owner can give an employee a link, under Settings, Team. An Owner asks whoever runs the server, who has the reset-password command."
           />
         )}
         <BackToSignIn />

@@ -41,6 +41,7 @@ export function SignInScreen(): ReactElement {
           onPress={() => router.push({ pathname: '/reset', params: { server: params.server } })}
         />
         <Seam />
+        {!invite.code && <Button label="Join with an invite" onPress={() => router.push('/join')} />}
         <Button label="Create an account" onPress={() => router.replace({ pathname: '/sign-up', params })} />
       </Door>
     </Form>

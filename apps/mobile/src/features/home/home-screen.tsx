@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { NewcomerSign } from '@/features/account/readiness';
 import { ContractRow, useHauling } from '@/features/contracts';
 import { REPORTS } from '@/features/reports/link';
 import { useFarm, useFarmQuery, useStoreValue, useToday } from '@/features/session';
@@ -115,6 +116,7 @@ export const HomeScreen = steady(function HomeScreen(): ReactElement {
   return (
     <Screen title={title} mainAction={home === null && !isDownloading ? undefined : SCAN}>
       <BackupWarning />
+      <NewcomerSign />
       {isDownloading ? (
         <Loading label="Getting the farm’s records…" />
       ) : home ? (

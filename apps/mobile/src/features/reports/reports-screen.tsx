@@ -106,7 +106,7 @@ export function ReportsScreen(): ReactElement {
   const { member } = useFarm();
   return (
     <Screen title="Reports" width="form" back={useIsWide() ? false : undefined}>
-      <Panel rows>
+      <Panel rows testID="reports">
         {REPORTS.filter(({ needs }) => may(member, needs)).map(({ name, title, purpose, icon }) => (
           <Row
             key={name}

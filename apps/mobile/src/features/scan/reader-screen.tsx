@@ -2,12 +2,12 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
+import { ReadinessSign } from '@/features/account/readiness';
 import { useFlags } from '@/features/session';
 import { addressOf, forgetAddress } from '@/platform/photos';
 import { Button, Chip, Columns, Fact, Figure, Notice, Panel, Screen, Text } from '@/ui';
 
 import { type ReaderTest, testReader } from './reader-test';
-import { ReadinessPanel } from './readiness-panel';
 
 type Result = ReaderTest & { uri: string };
 
@@ -99,7 +99,7 @@ export function ReaderScreen(): ReactElement {
           </Text>
         </Panel>
       )}
-      <ReadinessPanel />
+      <ReadinessSign />
     </Screen>
   );
 }

@@ -10,6 +10,8 @@ interface Preferences {
   server: string;
   /** Who is signed in. Other tabs watch it. */
   user: string | null;
+  /** Home says whether the device is ready with no signal, until that is put away. */
+  hasJustJoined: boolean;
   /** Who signed in at a server and has not signed out. With no session there, the server has ended it. */
   [emailAt: `email/${string}`]: string | null;
   /** The farms that a person has opened here, the latest first. */

@@ -2,17 +2,16 @@ import { INVITE_DAYS } from '@grain/ledger';
 import type { Invite } from '@grain/sync';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import Copy from 'lucide-react-native/icons/copy';
-import Share2 from 'lucide-react-native/icons/share-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
 
 import { inviteLink } from '@/features/account/addresses';
 import { request, useFarm, useFetched, useMinute, useSession } from '@/features/session';
-import { copyText, shareText } from '@/platform/share-text';
-import { Button, ButtonRow, confirm, Loading, Notice, Panel, Seam, Stack, Text, toast } from '@/ui';
+import { Button, confirm, Loading, Notice, Panel, Seam, Stack, Text } from '@/ui';
 
+import { AddressWarning, SendButtons } from './handed-link';
 import { useMembers } from './members-panel';
+import { QrCode } from './qr-code';
 
 function OpenInvite({
   invite: { code, expiresAt },
@@ -24,11 +23,6 @@ function OpenInvite({
   const { api, farm } = useFarm();
   const link = inviteLink(useSession().client.serverUrl, code);
   const timeLeft = formatDistanceStrict(expiresAt, useMinute());
-
-  async function copy(): Promise<void> {
-    if (await copyText(link)) toast.success('Link copied');
-    else toast.error('Could not copy. Select the link and copy it yourself.');
-  }
 
   async function revoke(): Promise<void> {
     const isSure = await confirm({
@@ -43,6 +37,7 @@ function OpenInvite({
   return (
     <Stack gap="md">
       <Seam />
+      <QrCode text={link} label={`Invite ${code}`} />
       <Stack gap="xs">
         <Text variant="figure" selectable testID="invite-code" style={{ letterSpacing: 1 }}>
           {code}
@@ -54,18 +49,9 @@ function OpenInvite({
           {link}
         </Text>
       </Stack>
-      <ButtonRow>
-        {shareText && (
-          <Button
-            icon={Share2}
-            label="Share"
-            spoken={`Share ${code}`}
-            onPress={() => shareText?.(`Join ${farm.name} on Grain Tickets: ${link}`)}
-          />
-        )}
-        <Button icon={Copy} label="Copy link" spoken={`Copy link for ${code}`} onPress={copy} />
+      <SendButtons link={link} name={code} message={`Join ${farm.name} on Grain Tickets`}>
         <Button kind="danger" label="Revoke" spoken={`Revoke ${code}`} onPress={revoke} />
-      </ButtonRow>
+      </SendButtons>
     </Stack>
   );
 }
@@ -87,8 +73,9 @@ export function InvitesPanel(): ReactElement {
     <Panel title="Invites">
       <Text color="muted">
         A code lets one person join as an employee, who sees no prices or payments. It lasts {INVITE_DAYS}{' '}
-        days.
+        days. Have them point their phone’s camera at it, or send them the link.
       </Text>
+      <AddressWarning />
       <Button kind="primary" icon={UserPlus} label="Create invite code" busy={isCreating} onPress={create} />
       {error && (
         <Notice tone="warning" message={error.message}>

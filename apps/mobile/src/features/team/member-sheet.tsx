@@ -17,6 +17,8 @@ import {
   SubmitButton,
 } from '@/ui';
 
+import { ResetPassword } from './reset-password';
+
 const ROLE_OPTIONS = [
   { value: 'employee', label: 'Employee' },
   { value: 'owner', label: 'Owner' },
@@ -78,6 +80,7 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
         ) : (
           <CheckboxField name="canFinance" {...FINANCE} />
         )}
+        {role === 'employee' && <ResetPassword member={member} />}
         <Inline>
           <Button kind="danger" size="small" icon={UserX} label="Remove from the farm" onPress={remove} />
         </Inline>
