@@ -24,7 +24,12 @@ const ALLOWED: Record<Sample['needs'], Role[]> = {
   owner: ['owner'],
 };
 const DENIAL = { suspended: 'suspended', removed: 'not_member', outsider: 'not_member' };
-const ALWAYS_REFUSED = ['PATCH /movements/:id'];
+/** Past the roles' guard, these meet a rule of their own. */
+const ALWAYS_REFUSED: Record<string, number[]> = {
+  'PATCH /movements/:id': [409],
+  // This crew is on many farms.
+  'POST /members/:id/reset-link': [403],
+};
 /** REST runs it when a photo is PUT. */
 const ATTACH = { id: crypto.randomUUID(), name: 'check.attachPhoto', input: { id: 'check' } };
 /** REST runs it when the farm is PATCHed. */
@@ -105,7 +110,7 @@ test.each(Object.entries(SAMPLES))('%s', async (route, { needs, params, links })
       route,
       isRead ? untouched : await plantFarm(server, crew),
     );
-    expect(ALWAYS_REFUSED.includes(route) ? [409] : [200, 201], `${role}: ${text}`).toContain(status);
+    expect(ALWAYS_REFUSED[route] ?? [200, 201], `${role}: ${text}`).toContain(status);
     if (role === 'employee') expect(plantedIn(text)).toEqual([]);
   }
 });

@@ -70,7 +70,7 @@ export function ReadinessSign({ dismiss }: { dismiss?: (label: string) => ReactN
   }
   return (
     <Stack gap="md">
-      <Panel title="Not ready to lose the signal" rows>
+      <Panel title="Not ready to work offline" rows>
         {(Object.keys(LABELS) as (keyof Parts)[]).map((part) => (
           <Fact key={part} label={LABELS[part]}>
             <Chip tone={parts[part] ? 'good' : 'warning'} label={parts[part] ? 'Ready' : 'Not yet'} />

@@ -32,12 +32,12 @@ export function ResetPassword({ member: { id, displayName } }: { member: Member 
   return (
     <Stack gap="md">
       <Seam />
+      <AddressWarning />
       <Text>
         Have {displayName} point their phone’s camera at this, and choose a new password. It works once, for
         one hour. Work that their phone has not sent is kept.
       </Text>
       <QrCode text={link} label={`Password link for ${displayName}`} />
-      <AddressWarning />
       <Text variant="secondary" selectable>
         {link}
       </Text>
