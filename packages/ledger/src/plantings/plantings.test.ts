@@ -102,6 +102,12 @@ describe('a load from a shared field', () => {
   });
 });
 
+it('keeps a load in its owner’s name when it is priced', async () => {
+  const farm = await sharedFarm(addTicket('1', { binId: 'bin', allocations: [{ ownerId: 'llc' }] }));
+  await farm.must(editTicket('1', { unitPrice: 4.4 }));
+  expect(partsOf(farm, '1')).toEqual(['500 spot llc']);
+});
+
 describe('a planting', () => {
   it.each([
     [{ shares: [60, 50].map((pct, at) => ({ ownerId: at ? 'llc' : 'trust', pct })) }, 'shares'],

@@ -83,8 +83,10 @@ function partFrom(given: PartChange, at: number, before: Ticket, today: string):
 /** `contractId` and `unitPrice` each mean "the whole load, like this". Repeating what stands changes nothing. */
 function shorthand(before: Ticket, { contractId, unitPrice }: TicketChanges): PartChange[] | undefined {
   const id = before.allocations.find((part) => !isSharePart(part))?.id;
-  const whole = { ...AT_ELEVATOR, id, kind: undefined };
-  if (contractId && contractId !== before.contractId) return [{ ...whole, contractId }];
+  // A price does not change whose load it is. A contract does, since it has its seller.
+  const ownerId = before.allocations.length === 1 ? (before.allocations[0]?.ownerId ?? null) : null;
+  const whole = { ...AT_ELEVATOR, id, ownerId, kind: undefined };
+  if (contractId && contractId !== before.contractId) return [{ ...whole, contractId, ownerId: null }];
   const staysOnContract = contractId === undefined ? before.contractId : contractId;
   if (staysOnContract) return undefined;
   if (unitPrice && unitPrice !== before.unitPrice) return [{ ...whole, unitPrice }];

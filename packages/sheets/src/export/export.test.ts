@@ -3,6 +3,8 @@ import { type Member, type Row } from '@grain/ledger';
 import {
   addBuyer,
   addContract,
+  addField,
+  addOwner,
   addTicket,
   DRIVER,
   OWNER,
@@ -76,6 +78,39 @@ async function awkwardFarm() {
 }
 
 const farm = await awkwardFarm();
+
+test('owners go with their parts and contracts, and a seller is never made up', async () => {
+  const shared = new TestFarm();
+  for (const command of [
+    addBuyer('coop'),
+    addOwner('son', 'Sam "Jr"'),
+    addField('creek', { landlord: 'Creek Trust', landlordSharePct: 40 }),
+    addContract('his', { ownerId: 'son' }),
+    addTicket('split', { fieldId: 'creek' }),
+    addTicket('whole', { fieldId: 'creek', ignoresShares: true }),
+    addTicket('sold', {
+      allocations: [
+        { contractId: 'his', bushels: 100 },
+        { ownerId: 'son', unitPrice: 4 },
+      ],
+    }),
+  ])
+    await shared.must(command);
+  const copy = new TestFarm();
+  const bring = async (kind: 'contracts' | 'tickets') =>
+    importInto(copy, kind, await exported(shared, kind, 'csv'));
+  expect((await bring('contracts')).problems).toMatchObject([
+    { message: expect.stringContaining('Add this owner') },
+  ]);
+  await copy.must(addOwner('sam', 'Sam "Jr"'));
+  for (const kind of ['contracts', 'tickets'] as const) expect((await bring(kind)).problems).toEqual([]);
+  const parts = (of: TestFarm) =>
+    [...of.rows('deliveries').values()].map(
+      ({ ticketId, kind, ownerId, bushels }) =>
+        `${ticketId} ${kind} ${ownerId && of.row('owners', ownerId).name} ${bushels}`,
+    );
+  expect(parts(copy).sort()).toEqual(parts(shared).sort());
+});
 
 describe.each(['csv', 'xlsx'] as const)('an export to %s', (format) => {
   const kinds = ['bins', 'contracts', 'tickets'] as const;

@@ -146,6 +146,7 @@ export const CONTRACT_FIELDS = {
   notes: { ...NOTE, label: 'Notes' },
   pricedOn: { label: 'Priced on', kind: 'day', names: ['priced on'], isOurs: true },
   pricings: { label: 'Pricings and rolls', kind: 'text', names: ['pricings and rolls'], isOurs: true },
+  seller: { label: 'Seller', kind: 'text', names: ['seller'], isOurs: true },
   priceBy: { label: 'Price by', kind: 'day', names: ['price by'], isOurs: true },
   payOn: { label: 'Pay on', kind: 'day', names: ['pay on'], isOurs: true },
   closedOn: { label: 'Closed on', kind: 'day', names: ['closed on'], isOurs: true },

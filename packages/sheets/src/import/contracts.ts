@@ -1,4 +1,4 @@
-import { type Command, type Contract, exact, nameKeyOf, plainNumber } from '@grain/ledger';
+import { type Command, type Contract, exact, itemByName, nameKeyOf, plainNumber } from '@grain/ledger';
 import { readPricings } from '../pricings-cell';
 import type { Values } from '../reading/field';
 import type { CellProblem, ReadRow } from '../reading/read-rows';
@@ -47,13 +47,16 @@ function typeOf({ type, pricePerBu, futuresPrice, basis }: ContractValues): stri
   return futuresPrice ? 'hta' : 'basis';
 }
 
-function saveOf(id: string, values: ContractValues, buyerId: string | null, crop: string | null): Command {
+function saveOf(
+  id: string,
+  values: ContractValues,
+  links: Record<'buyerId' | 'crop' | 'ownerId', string | null>,
+): Command {
   const terms = Object.fromEntries(AS_WRITTEN.map((field) => [field, values[field]]));
   const isClosed = /^(closed|cancel)/i.test(values.status ?? '');
   const changes = {
     ...terms,
-    buyerId,
-    crop,
+    ...links,
     // Books show an unpriced contract as $0.
     ...{ pricePerBu: values.pricePerBu || null, futuresPrice: values.futuresPrice || null },
     ...(isClosed && { status: 'closed', closedOn: values.closedOn, archived: isYes(values.archived) }),
@@ -129,6 +132,11 @@ async function begin(work: ImportWork): Promise<(row: ContractRow, id: string) =
     const unknown = unfound(row, { buyer, crop });
     if (unknown.length > 0) return skipped(...unknown);
 
+    // Whether a seller is ours decides whose money this is, so one is never made up.
+    const seller = isExported && values.seller ? await itemByName(farm, 'owners', values.seller) : null;
+    if (seller === undefined)
+      return skipped(row.about('seller', 'Add this owner under Settings, Owners, then import again'));
+
     const namesakes = (byNumber.get(plainNumber(values.contractNo ?? '')) ?? []).filter(
       (other) => !claimed.has(other.id) && [buyer.id, buyer.like?.id].includes(other.buyerId),
     );
@@ -150,7 +158,8 @@ async function begin(work: ImportWork): Promise<(row: ContractRow, id: string) =
       );
     }
 
-    const attempt = await dryRun.add(saveOf(id, values, buyer.id, crop.id), {
+    const links = { buyerId: buyer.id, crop: crop.id, ownerId: seller?.id ?? null };
+    const attempt = await dryRun.add(saveOf(id, values, links), {
       uses: [buyer.id, crop.id],
       isExported,
     });

@@ -133,13 +133,13 @@ const useStyles = makeStyles((colors) => ({
   terms: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    rowGap: space.xs,
     marginHorizontal: -space.sm,
   },
   term: {
     justifyContent: 'center',
     minHeight: size.small + space.xs,
-    minWidth: 96,
+    minWidth: '33%',
     paddingHorizontal: space.sm,
     borderRadius: size.radius,
   },

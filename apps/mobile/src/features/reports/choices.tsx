@@ -70,7 +70,7 @@ export function usePeriod({ lastDay }: RecordSpan): { period: Period; inputs: Re
 const ALL_OURS = '@ours';
 
 /** `ownerId` is undefined for all of ours. A farm with one owner is offered no choice. */
-export function useOwnerChoice(): { ownerId?: string; select: ReactElement | false } {
+export function useOwnerChoice(label = 'Whose grain'): { ownerId?: string; select: ReactElement | false } {
   const owners = useFarmQuery(allOwners, []) ?? [];
   const [chosen, setChosen] = useState(ALL_OURS);
   const hasSeveralOurs = owners.filter(({ isOurs }) => isOurs).length > 1;
@@ -82,7 +82,7 @@ export function useOwnerChoice(): { ownerId?: string; select: ReactElement | fal
   return {
     ownerId: chosen === ALL_OURS ? undefined : chosen,
     select: offered.length > 0 && (
-      <Select label="Whose grain" options={options} value={chosen} onChange={setChosen} />
+      <Select label={label} options={options} value={chosen} onChange={setChosen} />
     ),
   };
 }

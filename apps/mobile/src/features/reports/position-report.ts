@@ -46,7 +46,8 @@ function grainSections({ crops, others, bins, holdings }: FarmPosition, names: N
         : []),
       bushelsColumn('At the elevator', (crop) => crop.atElevatorBu),
       bushelsColumn('Committed', (crop) => crop.toDeliverBu),
-      bushelsColumn('Left to sell', (crop) => crop.leftToSellBu, { lead: true }),
+      // It has no total: next year's sales are not set against this year's grain.
+      { title: 'Left to sell', kind: 'bushels', lead: true, value: (crop) => crop.leftToSellBu },
     ]),
     section(
       'Other owners’ grain, in the bins',

@@ -92,7 +92,7 @@ export function TodayView({ title }: Opening): ReactElement {
 
 export function ProductionView({ title, span }: Opening): ReactElement {
   const [year, setYear] = useState(span.lastCropYear);
-  const { ownerId, select } = useOwnerChoice();
+  const { ownerId, select } = useOwnerChoice('Whose share');
   const report = useFarmQuery((farm) => productionReport(farm, year, ownerId), [year, ownerId]);
   return (
     <ReportScreen title={title} report={report}>

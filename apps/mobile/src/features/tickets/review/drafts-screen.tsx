@@ -3,6 +3,7 @@ import {
   countOf,
   formatDay,
   formatTwoDecimals,
+  isUnplaced,
   showValue,
   type Ticket,
   totalTickets,
@@ -47,6 +48,7 @@ function DraftChoice({ load, isTicked, onChange }: DraftChoiceProps): ReactEleme
     `to ${home ?? '…'}`,
     load.binId && `out of ${names.bin(load.binId)}`,
     load.fieldId && `from ${names.field(load.fieldId)}`,
+    isUnplaced(load) && 'field or bin not said',
   ];
   const facts = [
     names.buyer(load.buyerId),
