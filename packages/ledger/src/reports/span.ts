@@ -1,6 +1,7 @@
 import type { FarmReader } from '../kernel/farm-reader';
 import { first } from '../kernel/scan';
 import { defaultCropYear } from '../lists/crop-year';
+import { lastHarvestDay } from './today';
 
 /** Where the farm's records lie, so that a report can open on the latest and offer the rest. */
 export interface RecordSpan {
@@ -8,6 +9,7 @@ export interface RecordSpan {
   lastDay: string;
   lastPaidOn: string;
   lastCropYear: number;
+  lastHarvestDay: string;
 }
 
 export async function recordSpan(farm: FarmReader, today: string): Promise<RecordSpan> {
@@ -25,6 +27,7 @@ export async function recordSpan(farm: FarmReader, today: string): Promise<Recor
     firstDay: days[0] ?? today,
     lastDay: days.at(-1) ?? today,
     lastPaidOn: payment?.date ?? today,
+    lastHarvestDay: (await lastHarvestDay(farm, today)) ?? today,
     lastCropYear: cropYears.length > 0 ? Math.max(...cropYears) : defaultCropYear('', today),
   };
 }

@@ -80,8 +80,8 @@ export function MarketView({ title }: Opening): ReactElement {
   );
 }
 
-export function TodayView({ title }: Opening): ReactElement {
-  const { day, field } = useDay(useToday());
+export function TodayView({ title, span }: Opening): ReactElement {
+  const { day, field } = useDay(span.lastHarvestDay);
   const report = useFarmQuery((farm) => todayReport(farm, day), [day]);
   return (
     <ReportScreen title={title} report={report}>
