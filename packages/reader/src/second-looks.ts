@@ -11,7 +11,7 @@ import type { Strip } from './text/strips';
 /** Below this, a field is worth another look. */
 const SETTLED = 0.86;
 /** Below this, a field is as good as missing. */
-const A_GUESS = 0.15;
+const A_GUESS = 0.3;
 /** Another look will not change a line that was read this clearly. */
 const CLEAR = 0.97;
 /** Nearly every ticket has these. */

@@ -64,7 +64,7 @@ export function nextToFields(waiting: readonly Strip[], ticket: Ticket): Strip[]
     strip.right - strip.left > 14 * strip.height && ticket.printedBushels !== null;
   const above = waiting.filter((strip) => rowOf(strip) < top).slice(-4);
   const below = waiting.filter((strip) => rowOf(strip) > bottom).slice(0, 3);
-  return [...above, ...below].filter((strip) => !isProse(strip));
+  return [...above, ...below.filter((strip) => !isProse(strip))];
 }
 
 /** Those that lie among the fields found so far, or could be part of the letterhead. */

@@ -61,6 +61,13 @@ describe('weights', () => {
     expect(highlighted).toContain('tareLbs');
   });
 
+  test('a round figure that nothing names is no weight', () => {
+    const receipt = readTyped(
+      'Corner Hardware\nLot 12, Jalan Besar\n40000 Shah Alam\nReceipt 10442\nTotal  12.50',
+    );
+    expect([receipt.fields.grossLbs, receipt.isTicket]).toEqual([null, false]);
+  });
+
   test('a ticket may have only a net weight, or only bushels', () => {
     const net = readTyped('Corn\nNet Weight 31,130 lb');
     expect(net.fields).toMatchObject({ grossLbs: null, tareLbs: null, netLbs: 31130, netBushels: 555.89 });

@@ -155,6 +155,13 @@ export function findWeights(evidence: Evidence, echoes: Echoes, choose: Choose):
         evidence.page.chance(figure, role, 'weighing') > 0.3)
     );
   };
+  const isSpeltOut = (role: Role): boolean => {
+    const figure = best.seen[role]?.weight.figure;
+    const hasWord = evidence.page.pairs.some(
+      ({ value, label, chance }) => value === figure && label.text.length > 2 && chance > 0.3,
+    );
+    return !!figure?.unit || (isNamed(role) && hasWord);
+  };
   const { tare, net } = best.value;
   const couldSwap =
     !!tare && !!net && net < 1.5 * tare && !isNamed('tare') && !isNamed('net') && !echoes.inBushels(net);
@@ -166,9 +173,12 @@ export function findWeights(evidence: Evidence, echoes: Echoes, choose: Choose):
       0,
     );
     if (value === null || chance < LEAST_CHANCE.usual) return null;
-    const isEchoed = echoes.inTons(value) || (role === 'net' && echoes.inBushels(value));
+    const isInBushels = role === 'net' && echoes.inBushels(value);
+    const isEchoed = isInBushels || echoes.inTons(value);
     // One misread digit breaks the sum. Where there is no sum to break, the digits must be clear in themselves.
     const isSummed = ROLES.every((other) => (best.seen[other]?.slips ?? Infinity) <= 1);
+    // A postal code is a round figure of five digits too, and some price may be a hundredth of it.
+    if (!isInBushels && !isSummed && !ROLES.some(isSpeltOut)) return null;
     const sure =
       isEchoed || isSummed ? 1 - DOUBT_LEFT.proved : seen?.slips === 0 ? seen.weight.figure.sure : 0;
     const found = { value, confidence: chance * sure, places: seen ? [seen.weight.figure] : [] };
