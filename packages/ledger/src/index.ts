@@ -58,6 +58,8 @@ export { baseMoistureOf, standardBaseOf } from './bins/dry-bushels';
 export * from './bins/history';
 export * from './bins/measure';
 export { cropOn, cropPlanted } from './bins/moved-crop';
+export { haulsToBins, type NextLoad, nextLoad } from './bins/next-load';
+export { endOfPath } from './bins/wet-bins';
 export { type Bin, type Movement, MOVEMENT_TYPES } from './bins/records';
 
 export { type Delivery, type Holding, holdingId, PART_KINDS } from './deliveries/records';

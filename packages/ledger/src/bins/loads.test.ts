@@ -61,7 +61,7 @@ describe('a weighed load', () => {
 
   test('is held when it does not fit, and applies once it does', async () => {
     const { notices } = await farm.must(load('a', { binId: 'bin', netLbs: 140_000, moisturePct: 15 }));
-    expect(notices[0]?.message).toMatch(/room for 2,000 bu.*The load is saved/);
+    expect(notices[0]?.message).toMatch(/room for 2,000 bu.*is held until it fits/);
     expect(farm.row('bins', 'bin')).toMatchObject({ currentBu: 8000, needsCount: true });
     await farm.must(addTicket('1', { binId: 'bin' }));
     expect(farm.row('bins', 'bin')).toMatchObject({ currentBu: 10_000, needsCount: false });

@@ -127,7 +127,7 @@ export async function logMovement(
   // A weighed load is a fact, like a ticket.
   if (isWeighed(move))
     return done(move.id, [
-      { ...misfit, message: `${misfit.message}. The load is saved; the bin needs a count.` },
+      { ...misfit, message: `${misfit.message}. The load counts as harvested, but is held until it fits.` },
     ]);
   if (work.arrival !== 'asked') return done(move.id, [misfit]);
   return blocked(misfit.code, misfit.message, own.isCount ? 'measuredBu' : 'bushels');

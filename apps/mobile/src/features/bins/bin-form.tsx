@@ -3,16 +3,24 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Guarded } from '@/features/frame/guarded';
-import { CropField, typed, useSaveForm, WithRecord } from '@/features/lists';
+import { BinField, CropField, typed, useSaveForm, WithRecord } from '@/features/lists';
+import { useFarmQuery } from '@/features/session';
 import { Form, NumberField, Panel, Screen, SubmitButton, TextField } from '@/ui';
 
 function BinForm({ bin }: { bin?: Bin }): ReactElement {
   const form = useSaveForm({
     command: 'bin.save',
     id: bin?.id,
-    initialValues: { name: typed(bin?.name), capacityBu: typed(bin?.capacityBu), crop: typed(bin?.crop) },
+    initialValues: {
+      name: typed(bin?.name),
+      capacityBu: typed(bin?.capacityBu),
+      crop: typed(bin?.crop),
+      driesIntoId: typed(bin?.driesIntoId),
+    },
     onSaved: () => router.dismissTo(bin ? `/bins/${bin.id}` : '/bins'),
   });
+  const bins = useFarmQuery((farm) => farm.range('bins', { index: 'all' }), []);
+  const hasOthers = bins?.some(({ id }) => id !== bin?.id);
   const holdsGrain = Boolean(bin?.currentBu);
   return (
     <Form form={form}>
@@ -39,6 +47,16 @@ function BinForm({ bin }: { bin?: Bin }): ReactElement {
                 : 'An empty bin takes the crop of the first grain in.'
             }
           />
+          {hasOthers && (
+            <BinField
+              name="driesIntoId"
+              label="Dries into"
+              none="It is not a wet bin"
+              except={bin?.id}
+              canAdd={false}
+              hint="Loads put in a wet bin are booked to the bin that it dries into."
+            />
+          )}
         </Panel>
       </Screen>
     </Form>

@@ -27,6 +27,7 @@ import {
 import { BinPicture } from './bin-picture';
 import { BinStatus } from './bin-status';
 import { cropOf, formatFill } from './bin-words';
+import { CropYearsRow } from './crop-years-row';
 import { LevelChart } from './level-chart';
 import { MovementsPanel } from './movements-panel';
 
@@ -42,6 +43,10 @@ function Contents({ bin }: { bin: Bin }): ReactElement {
           <Text variant="secondary">
             {formatBushels(roomBu(bin))} bu free of {formatBushels(bin.capacityBu)}
           </Text>
+          <CropYearsRow bin={bin} />
+          {bin.driesIntoId && (
+            <Text variant="secondary">Its loads pass through to {names.bin(bin.driesIntoId)}.</Text>
+          )}
           <BinStatus bin={bin} />
         </Stack>
       </Inline>

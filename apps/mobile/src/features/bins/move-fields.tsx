@@ -1,4 +1,5 @@
 import { type Bin, formatBushels } from '@grain/ledger';
+import { router } from 'expo-router';
 import { useFormikContext } from 'formik';
 import Calculator from 'lucide-react-native/icons/calculator';
 import { type ReactElement, useState } from 'react';
@@ -43,6 +44,13 @@ export function MoveFields({ bin }: { bin: Bin }): ReactElement {
             )
           }
           hint={action === 'out' ? 'For feed or seed. A saved ticket takes its own load out.' : undefined}
+        />
+      )}
+      {action === 'in' && (
+        <Button
+          kind="quiet"
+          label="Enter pounds and moisture instead"
+          onPress={() => router.replace(`/bins/load?bin=${bin.id}`)}
         />
       )}
       {action === 'measured' && (

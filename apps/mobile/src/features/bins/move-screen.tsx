@@ -1,10 +1,10 @@
-import type { Bin, Command, Refusal } from '@grain/ledger';
+import { type Bin, type Command, cropOn, input, type Refusal } from '@grain/ledger';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useFormik } from 'formik';
 import { type ReactElement, useState } from 'react';
 
 import { useAddNewNames, WithRecord } from '@/features/lists';
-import { newId, useCommand, useMay, useToday } from '@/features/session';
+import { newId, useCommand, useFarmQuery, useMay, useToday } from '@/features/session';
 import { Form, type Option, Panel, Screen, SegmentedField, setFormStatus, SubmitButton } from '@/ui';
 
 import { MoveFields } from './move-fields';
@@ -49,7 +49,9 @@ function MoveForm({ bin }: { bin: Bin }): ReactElement {
     crop: bin.crop ?? '',
     date: today,
   });
-  const commandFor = (values: MoveValues): Command<'bin.move'> => moveCommand(id, bin, values);
+  // A count or an Out that is dated in the past is of the crop that the bin held then.
+  const commandFor = (values: MoveValues): Command<'bin.move'> =>
+    moveCommand(id, { ...bin, crop: cropThen ?? bin.crop }, values);
   const form = useFormik({
     initialValues,
     async onSubmit(given, helpers) {
@@ -61,6 +63,8 @@ function MoveForm({ bin }: { bin: Bin }): ReactElement {
       if (field) setFormStatus(helpers, { fields: { [field]: outcome.refusal.message } });
     },
   });
+  const day = input.day.safeParse(form.values.date).data ?? today;
+  const cropThen: string | null | undefined = useFarmQuery((farm) => cropOn(farm, bin, day), [bin, day]);
   const forgetRefusal = (): void => setFormStatus(form, {});
   return (
     <Form form={form}>

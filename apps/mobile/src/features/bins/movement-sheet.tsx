@@ -1,10 +1,23 @@
-import { formatBushels, formatDay, type Movement } from '@grain/ledger';
+import { formatBushels, formatDay, type Movement, showPlain } from '@grain/ledger';
+import { router } from 'expo-router';
 import { useFormik } from 'formik';
 import { type ReactElement, useState } from 'react';
 
 import { useNames } from '@/features/lists';
 import { useCommand, useMay } from '@/features/session';
-import { Button, factRows, Form, FormSheet, space, Stack, SubmitButton, Text, TextField, toast } from '@/ui';
+import {
+  Button,
+  factRows,
+  Form,
+  FormSheet,
+  Row,
+  space,
+  Stack,
+  SubmitButton,
+  Text,
+  TextField,
+  toast,
+} from '@/ui';
 
 import { movementTitle } from './bin-words';
 
@@ -16,7 +29,7 @@ export function MovementSheet({
   movement: Movement;
   onClose: () => void;
 }): ReactElement {
-  const { id, type, status, measuredBu } = movement;
+  const { id, type, status, measuredBu, grossLbs, tareLbs, netLbs, moisturePct, scaleTicketId } = movement;
   const names = useNames();
   const run = useCommand();
   const mayVoid = useMay(type === 'adjust' ? 'owner' : 'member') && status !== 'void';
@@ -33,6 +46,13 @@ export function MovementSheet({
     Date: formatDay(movement.date),
     Measured: measuredBu === null ? '' : `${formatBushels(measuredBu)} bu`,
     [measuredBu === null ? 'Bushels' : 'Difference']: `${formatBushels(movement.bushels)} bu`,
+    Gross: showPlain('pounds', grossLbs),
+    Tare: showPlain('pounds', tareLbs),
+    'Net weight': showPlain('pounds', netLbs),
+    Moisture: showPlain('percent', moisturePct),
+    'Dried to': moisturePct === null ? '' : showPlain('percent', movement.baseMoisturePct),
+    Truck: movement.truck,
+    'Wet bin': names.bin(movement.wetBinId),
     Crop: [names.crop(movement.crop), movement.cropYear].filter(Boolean).join(', '),
     'Logged by': names.member(movement.createdBy),
     Note: movement.note,
@@ -47,6 +67,15 @@ export function MovementSheet({
     <Form form={form}>
       <FormSheet title={movementTitle(movement, names)} onClose={onClose} footer={footer} flush>
         {factRows(Object.entries(facts))}
+        {scaleTicketId && (
+          <Row
+            title="Its scale ticket"
+            onPress={() => {
+              onClose();
+              router.push(`/tickets/${scaleTicketId}`);
+            }}
+          />
+        )}
         {isVoiding && (
           <Stack gap="md" style={{ padding: space.lg }}>
             <TextField name="reason" label="Reason" placeholder="Logged twice" autoFocus />

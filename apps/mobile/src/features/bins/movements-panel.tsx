@@ -6,6 +6,7 @@ import {
   formatDay,
   type HistoryLine,
   type Movement,
+  showPlain,
   type Ticket,
 } from '@grain/ledger';
 import { router } from 'expo-router';
@@ -40,6 +41,9 @@ function MovementRow({ line, onOpen }: { line: Line; onOpen: () => void }): Reac
   const facts = [
     formatDay(movement.date),
     ticket?.ticketNo && `#${ticket.ticketNo}`,
+    movement.netLbs && showPlain('pounds', movement.netLbs),
+    showPlain('percent', movement.moisturePct),
+    movement.truck,
     overdrawnBu > 0 && `${formatBushels(overdrawnBu)} bu more than the book had`,
     movement.note,
   ];

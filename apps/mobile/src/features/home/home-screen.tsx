@@ -5,10 +5,12 @@ import { View } from 'react-native';
 
 import { NewcomerSign } from '@/features/account/readiness';
 import { ContractRow, useHauling } from '@/features/contracts';
+import { LOAD_TO_BIN, useHaulsToBins } from '@/features/loads/load-link';
 import { REPORTS } from '@/features/reports/link';
 import { useFarm, useFarmQuery, useStoreValue, useToday } from '@/features/session';
 import { BackupWarning } from '@/features/settings/backup-panel';
 import {
+  Button,
   Columns,
   Inline,
   Later,
@@ -102,8 +104,10 @@ export const HomeScreen = steady(function HomeScreen(): ReactElement {
   const open = useFarm();
   const { farm, member } = open;
   const isLargeText = useTextScale() > LARGE_TEXT;
+  const isWide = useIsWide();
+  const haulsToBins = useHaulsToBins();
   // The sidebar already names the farm, and large text has no room to.
-  const title = useIsWide() || isLargeText ? 'Home' : farm.name;
+  const title = isWide || isLargeText ? 'Home' : farm.name;
   const isDownloading = useStoreValue(open, () => open.records.status.downloading);
   const home = useFarmQuery(async (reader) => {
     const summary = await homeSummary(reader, member);
@@ -114,7 +118,12 @@ export const HomeScreen = steady(function HomeScreen(): ReactElement {
     return hasRecords ? summary : null;
   }, []);
   return (
-    <Screen title={title} mainAction={home === null && !isDownloading ? undefined : SCAN}>
+    <Screen
+      title={title}
+      mainAction={home === null && !isDownloading ? undefined : SCAN}
+      actions={haulsToBins && isWide && <Button kind="steel" size="small" {...LOAD_TO_BIN} />}
+      footer={haulsToBins && !isWide && <Button {...LOAD_TO_BIN} />}
+    >
       <BackupWarning />
       <NewcomerSign />
       {isDownloading ? (

@@ -1,58 +1,18 @@
 import { type Buyer, itemsOf } from '@grain/ledger';
-import { useFormik } from 'formik';
-import Merge from 'lucide-react-native/icons/merge';
 import Store from 'lucide-react-native/icons/store';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { ExportButton } from '@/features/export';
-import { useCommand, useFarmQuery, useMay } from '@/features/session';
-import { Button, ButtonRow, Form, FormSheet, SubmitButton, Text, TextField, toast } from '@/ui';
+import { useFarmQuery, useMay } from '@/features/session';
+import { ButtonRow, Form, FormSheet, SubmitButton, TextField } from '@/ui';
 
 import { EntriesScreen, type EntrySheetProps } from './entries-screen';
-import { BuyerField } from './pickers';
+import { MergeButton } from './merge-button';
 import { ArchiveButton, DeleteButton } from './record-actions';
-import { useNames } from './use-names';
 import { typed, useSaveForm } from './use-save-form';
-
-function MergeSheet({
-  buyer,
-  onClose,
-  onMerged,
-}: {
-  buyer: Buyer;
-  onClose: () => void;
-  onMerged: () => void;
-}): ReactElement {
-  const run = useCommand();
-  const names = useNames();
-  const form = useFormik({
-    initialValues: { intoId: '' },
-    async onSubmit({ intoId }, helpers) {
-      if (!(await run({ name: 'buyer.merge', input: { id: buyer.id, intoId } }, helpers)).ok) return;
-      toast.success(`${buyer.name} is merged into ${names.buyer(intoId)}`);
-      onMerged();
-    },
-  });
-  return (
-    <Form form={form}>
-      <FormSheet
-        title={`Merge ${buyer.name}`}
-        onClose={onClose}
-        footer={<SubmitButton label="Merge buyers" />}
-      >
-        <BuyerField name="intoId" label="Buyer to keep" except={buyer.id} canAdd={false} />
-        <Text color="muted">
-          Its tickets, contracts and payments move to the buyer that you keep, and so will any new ticket
-          printed “{buyer.name}”. This cannot be undone.
-        </Text>
-      </FormSheet>
-    </Form>
-  );
-}
 
 function BuyerSheet({ entry: buyer, onClose }: EntrySheetProps<Buyer>): ReactElement {
   const isOwner = useMay('owner');
-  const [isMerging, setMerging] = useState(false);
   const form = useSaveForm({
     command: 'buyer.save',
     id: buyer?.id,
@@ -75,13 +35,10 @@ function BuyerSheet({ entry: buyer, onClose }: EntrySheetProps<Buyer>): ReactEle
         />
         {buyer && (
           <ButtonRow>
-            {isOwner && <Button label="Merge" icon={Merge} onPress={() => setMerging(true)} />}
+            {isOwner && <MergeButton kind="buyer" record={buyer} onDone={onClose} />}
             <ArchiveButton kind="buyer" record={buyer} onDone={onClose} />
             {isOwner && <DeleteButton kind="buyer" record={buyer} onDone={onClose} />}
           </ButtonRow>
-        )}
-        {buyer && isMerging && (
-          <MergeSheet buyer={buyer} onClose={() => setMerging(false)} onMerged={onClose} />
         )}
       </FormSheet>
     </Form>

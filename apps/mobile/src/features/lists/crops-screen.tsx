@@ -6,8 +6,10 @@ import { ExportButton } from '@/features/export';
 import { useFarmQuery } from '@/features/session';
 import { Panel, Row } from '@/ui';
 
+import { BaseMoistures } from './base-moistures';
 import { CropSheet } from './crop-sheet';
 import { EntriesScreen, type EntrySheetProps } from './entries-screen';
+import { MergeButton } from './merge-button';
 import { ArchiveButton } from './record-actions';
 
 const isStandard = (crop: Crop): boolean => standardCrop(crop.name) !== undefined;
@@ -16,6 +18,7 @@ const weightOf = (crop: Crop): string => `${formatNumber(crop.standardLbsPerBu)}
 function OtherCropSheet({ entry, onClose }: EntrySheetProps<Crop>): ReactElement {
   return (
     <CropSheet crop={entry} onClose={onClose}>
+      {entry && <MergeButton kind="crop" record={entry} onDone={onClose} />}
       {entry && <ArchiveButton kind="crop" record={entry} onDone={onClose} />}
     </CropSheet>
   );
@@ -43,6 +46,7 @@ export function CropsScreen(): ReactElement {
           <Row key={crop.id} title={crop.name} value={weightOf(crop)} />
         ))}
       </Panel>
+      <BaseMoistures />
     </EntriesScreen>
   );
 }

@@ -7,6 +7,7 @@ import { useFarmQuery } from '@/features/session';
 import { Columns, Form, FormSheet, NumberField, SelectField, SubmitButton, TextField } from '@/ui';
 
 import { EntriesScreen, type EntrySheetProps } from './entries-screen';
+import { MergeButton } from './merge-button';
 import { ArchiveButton } from './record-actions';
 import { typed, useSaveForm } from './use-save-form';
 
@@ -69,6 +70,7 @@ function FieldSheet({ entry: field, onClose }: EntrySheetProps<Field>): ReactEle
             hint="Earlier crop years keep their own acres and shares."
           />
         )}
+        {field && <MergeButton kind="field" record={field} onDone={onClose} />}
         {field && <ArchiveButton kind="field" record={field} onDone={onClose} />}
       </FormSheet>
     </Form>

@@ -18,14 +18,16 @@ import { NoCamera } from './no-camera';
 import { useCapture } from './use-capture';
 import { StillPhoto, Viewfinder } from './viewfinder';
 
-/** `/scan` makes a new ticket. `/scan?for=ID` gives a photo to one that is open behind it. */
+/** `/scan` makes a new ticket. `/scan?for=ID` gives a photo to one that is open behind it. `/scan?into=bin` makes a load. */
 export function ScanScreen(): ReactElement {
-  const { for: forTicket } = useLocalSearchParams<{ for?: string }>();
+  const { for: forTicket, into } = useLocalSearchParams<{ for?: string; into?: string }>();
   const isReaderOn = useFlags().ai_extraction_enabled;
   const [glovebox, setGlovebox] = useState<PickedPhoto[]>();
   const [torch, setTorch] = useState(false);
   const { working, isTaking, problem, setProblem, start, finish } = useCapture(forTicket, (id) =>
-    forTicket ? goBack() : router.replace(`/tickets/${id}/review`),
+    forTicket
+      ? goBack()
+      : router.replace(into === 'bin' ? `/bins/load?ticket=${id}` : `/tickets/${id}/review`),
   );
   const camera = useCamera({ isOn: useIsFocused() && !working && !glovebox, torch });
 
@@ -57,7 +59,11 @@ export function ScanScreen(): ReactElement {
 
   const refusal = problem && <Notice tone="danger" message={problem} />;
   const byHand = !forTicket && (
-    <Button label="Type it in" icon={Keyboard} onPress={() => router.replace('/tickets/new')} />
+    <Button
+      label="Type it in"
+      icon={Keyboard}
+      onPress={() => router.replace(into === 'bin' ? '/bins/load' : '/tickets/new')}
+    />
   );
   if (camera.state !== 'starting' && camera.state !== 'ready') {
     return (

@@ -39,6 +39,7 @@ import {
 } from '@/ui';
 
 import { BackupPanel } from './backup-panel';
+import { BooksPanel } from './books-panel';
 import { ChangePasswordSheet } from './change-password-sheet';
 import { RenameFarmSheet } from './rename-farm-sheet';
 
@@ -163,6 +164,7 @@ export const SettingsScreen = steady(function SettingsScreen(): ReactElement {
           {isOwner && <BackupPanel />}
           <Later>
             <Links title="Records" links={RECORDS} />
+            <BooksPanel />
             <Links title="This device" links={DEVICE} />
             <OtherFarms />
             <Button label="Change password" icon={KeyRound} onPress={() => setSheet('password')} />

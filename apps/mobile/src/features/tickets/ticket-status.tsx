@@ -17,7 +17,7 @@ export const STATUS_CHIPS = {
 export function TicketStatus({ ticket, compact }: { ticket: Ticket; compact?: boolean }): ReactElement {
   return (
     <Inline>
-      <Chip {...STATUS_CHIPS[ticket.status]} />
+      {ticket.loadId ? <Chip label="In a bin" tone="good" /> : <Chip {...STATUS_CHIPS[ticket.status]} />}
       {ticket.flagged && <Chip label="Flagged" tone="warning" icon={Flag} />}
       <PendingMark table="tickets" id={ticket.id} compact={compact} />
     </Inline>

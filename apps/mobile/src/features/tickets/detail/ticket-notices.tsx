@@ -1,9 +1,12 @@
 import { type Ticket, twinsOf } from '@grain/ledger';
+import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
+import { useNames } from '@/features/lists';
+import { describeLoad } from '@/features/loads/load-words';
 import { useCommand, useFarmQuery, useMay } from '@/features/session';
 import { ShrinkCheck } from '@/features/terms';
 import { Button, ButtonRow, confirm, Notice } from '@/ui';
@@ -37,8 +40,21 @@ export function FlagNotice({ ticket }: { ticket: Ticket }): ReactElement | null 
   );
 }
 
+function InBinNotice({ loadId }: { loadId: string }): ReactElement | null {
+  const names = useNames();
+  const load = useFarmQuery((farm) => farm.get('movements', loadId), [loadId]);
+  if (!load) return null;
+  return (
+    <Notice title="A load into our own bin" message={`${describeLoad(load, names)}. It is no delivery.`}>
+      <ButtonRow>
+        <Button size="small" label="Open the bin" onPress={() => router.push(`/bins/${load.binId}`)} />
+      </ButtonRow>
+    </Notice>
+  );
+}
+
 export function TicketNotices({ ticket }: { ticket: Ticket }): ReactElement {
-  const { id, status, voidReason, locked } = ticket;
+  const { id, status, voidReason, locked, loadId } = ticket;
   const run = useCommand();
   const mayBringBack = useMay(locked ? 'finance' : 'member');
 
@@ -54,7 +70,8 @@ export function TicketNotices({ ticket }: { ticket: Ticket }): ReactElement {
 
   return (
     <>
-      {status === 'void' && (
+      {loadId && <InBinNotice loadId={loadId} />}
+      {status === 'void' && !loadId && (
         <Notice
           tone="danger"
           icon={Ban}

@@ -1,6 +1,6 @@
 import { input, type TicketFilter } from '@grain/ledger';
-import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { router, useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 const NO_FILTERS = { search: '', status: '', crop: '', buyerId: '', from: '', to: '', flagged: '' };
 const STATUSES = ['draft', 'reviewed', 'void'] as const;
@@ -39,6 +39,12 @@ export function useTicketFilter(params: Record<string, unknown>): TicketFilterin
   // The search is held here as well, since a text box cannot wait for the router between keys.
   const [search, setSearch] = useState({ linked: linked.search, typed: linked.search });
   if (search.linked !== linked.search) setSearch({ linked: linked.search, typed: linked.search });
+  // It joins the address when the list is left, so that a link to another part of the list ends it.
+  const navigation = useNavigation();
+  const keepSearch = useEffectEvent(() => {
+    if (search.typed !== linked.search) navigation.setParams({ search: search.typed || undefined } as never);
+  });
+  useEffect(() => navigation.addListener('blur', () => keepSearch()), [navigation]);
   const texts = { ...linked, search: search.typed };
   const key = JSON.stringify(filterOf(texts));
   const filter = useMemo(() => JSON.parse(key) as TicketFilter, [key]);

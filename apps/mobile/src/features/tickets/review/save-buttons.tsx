@@ -38,7 +38,7 @@ export function SaveButtons({ label, choices, parts, isHeld, second }: SaveButto
   const bins = useLikelyBins();
   const { allocations, binId, fieldId, ignoresShares } = form.values;
   const homes = allocations.map(({ contractId, ownerId }) => {
-    const home = choices.find(({ value }) => value === contractId)?.label;
+    const home = choices.find(({ value }) => value === contractId)?.label ?? 'a contract not on the list';
     if (contractId === ELSEWHERE.storage) return names.owner(ownerId) || 'storage';
     return ownerId && contractId === ELSEWHERE.spot ? `${home} for ${names.owner(ownerId)}` : home;
   });
@@ -47,7 +47,7 @@ export function SaveButtons({ label, choices, parts, isHeld, second }: SaveButto
     ...(ignoresShares ? [] : sharing.shares).map(
       ({ ownerId, bushels }) => `${formatTwoDecimals(bushels ?? 0)} to ${names.owner(ownerId ?? OWN.id)}`,
     ),
-    binId && `out of ${names.bin(binId)}`,
+    binId && `out of ${names.bin(binId) || 'a bin not on the list'}`,
     fieldId && `from ${newNameIn(fieldId) ?? names.field(fieldId)}`,
     !binId && !fieldId && bins.length > 0 && (figured.source ? 'from the field' : 'field or bin not said'),
   ];

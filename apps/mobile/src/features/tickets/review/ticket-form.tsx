@@ -1,9 +1,11 @@
 import { countOf, type Ticket, wasRead } from '@grain/ledger';
+import { router } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
 
+import { LOAD_TO_BIN, useHaulsToBins } from '@/features/loads/load-link';
 import { useFarm, useFarmQuery } from '@/features/session';
 import { ShrinkCheck } from '@/features/terms';
-import { Form, Later, Screen, Stack, useIsWide } from '@/ui';
+import { Button, Form, Later, Screen, Stack, useIsWide } from '@/ui';
 
 import { BesidePhoto, useTicketPhoto } from '../ticket-photo';
 import { AFTER_SAVE, draftsAfter, reviewNext } from './after-save';
@@ -45,6 +47,7 @@ function TicketPage({ isStored, isInTurn, queue, saveThen }: PageProps): ReactEl
 
   const isHeld = useJustOpened(isInTurn);
   const isWide = useIsWide();
+  const haulsToBins = useHaulsToBins();
   const pinned = usePinned();
   const afterFields = { save: !pinned.save, doubts: !pinned.doubts, others: !pinned.others };
   const buttons = (parts: Pinned): ReactElement => (
@@ -83,6 +86,13 @@ function TicketPage({ isStored, isInTurn, queue, saveThen }: PageProps): ReactEl
       >
         <DoubtfulFields lookOf={lookOf} />
         {isScanned && allocation}
+        {isReview && isStored && haulsToBins && (
+          <Button
+            {...LOAD_TO_BIN}
+            label="It went into our own bin"
+            onPress={() => router.replace(`/bins/load?ticket=${ticket.id}`)}
+          />
+        )}
         <Later atOnce={isWide || !isScanned}>
           <PrintedFields lookOf={lookOf} />
         </Later>

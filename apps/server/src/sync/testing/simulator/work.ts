@@ -1,5 +1,6 @@
 /** What people do on their devices. Each command is made from what that device shows. */
 import {
+  BOOKS_ID,
   itemsOf,
   may,
   type Command,
@@ -42,6 +43,8 @@ export async function chooseWork(
   const lot = pick(await farm.range('lots', { index: 'byDate' }));
   const movement = pick(await farm.range('movements', { index: 'byDate' }));
   const holding = pick(await farm.range('holdings', { index: 'all' }));
+  const otherCrop = pick(await itemsOf(farm, 'crops'));
+  const lateChange = pick(await farm.range('lateChanges', { index: 'byFlag', key: [true] }));
   const [bin, otherBin] = [pick(bins), pick(bins)];
 
   const where = (): TicketInput =>
@@ -87,6 +90,15 @@ export async function chooseWork(
     if (status !== 'draft' || chance(30)) return { changes: { ...edit(), ...typed } };
     return { changes: { ...load(), ...typed }, suggested: fieldId ? {} : { fieldId: pick(fields)?.id } };
   };
+  const weighed = () => ({
+    binId: bin?.id,
+    fieldId: pick(fields)?.id,
+    netLbs: int(20_000, 60_000),
+    moisturePct: int(12, 25),
+    truck: note,
+    crop,
+    date,
+  });
   const terms = () =>
     chance(60) ? { type: 'forward', pricePerBu: price() } : { type: 'hta', futuresPrice: price() };
   const window = { startDate: '2026-10-01', endDate: '2026-10-31' };
@@ -116,6 +128,26 @@ export async function chooseWork(
       'bin.move',
       () => ({ id, binId: bin?.id, type: 'adjust', measuredBu: int(0, 3) * 1000, crop, date, note }),
     ],
+    [5, 'bin.move', () => ({ id, type: 'in', ...weighed() })],
+    [
+      6,
+      'ticket.intoBin',
+      () => (ticket?.status === 'draft' ? { id: ticket.id, loadId: id, ...weighed() } : undefined),
+    ],
+    [
+      owner,
+      'bin.save',
+      () => bin && { id: bin.id, isNew: false, changes: { driesIntoId: chance(70) ? otherBin?.id : null } },
+    ],
+    [finance, 'crop.setBase', () => ({ id: crop, isNew: false, changes: { baseMoisturePct: int(13, 16) } })],
+    [owner, 'field.merge', () => fields[1] && { id: pick(fields)?.id, intoId: pick(fields)?.id }],
+    [owner, 'crop.merge', () => otherCrop && { id: otherCrop.id, intoId: crop }],
+    [
+      2 * owner,
+      'books.save',
+      () => ({ id: BOOKS_ID, isNew: false, changes: { closedThrough: chance(60) ? '2026-10-10' : null } }),
+    ],
+    [owner, 'lateChange.dismissFlags', () => lateChange && { id: lateChange.id }],
     [2, 'movement.void', () => movement && { id: movement.id, reason }],
     [
       2 * owner,

@@ -1,0 +1,1 @@
+export { LoadScreen as default } from '@/features/loads/load-screen';
