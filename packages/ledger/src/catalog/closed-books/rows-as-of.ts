@@ -50,7 +50,7 @@ function partsOn(ticket: Ticket, day: string): Record<string, number> {
             .filter(([, value]) => value)
             .sort(),
         );
-    if (bushels > 0) places[place] = add(places[place] ?? 0, bushels);
+    if (bushels > 0 || !wasStored) places[place] = add(places[place] ?? 0, bushels);
   }
   return places;
 }
