@@ -52,16 +52,21 @@ async function termsOf(farm: FarmReader, id: string, day?: string): Promise<Sale
     { ownerId, payOn }: Pick<Sale, 'ownerId' | 'payOn'>,
     price: number | null,
   ): SaleTerms => ({ id, contractId: null, buyerId, ownerId, crop, payOn, prices: atOnePrice(price) });
+  const isLater = (soldOn: string | null): boolean => day !== undefined && (soldOn ?? day) > day;
   if ('lotId' in source) {
     const lot = await farm.get('lots', source.lotId);
-    return lot && !lot.contractId ? spot(lot, lot, lot.unitPrice) : undefined;
+    return lot && !lot.contractId ? spot(lot, lot, isLater(lot.date) ? null : lot.unitPrice) : undefined;
   }
   const ticket = await farm.get('tickets', source.ticketId);
   const part = ticket?.allocations.find(
     ({ id, kind, lotId }) => id === source.partId && kind === 'spot' && !lotId,
   );
   if (part && ticket?.buyerId && ticket.crop && ticket.status !== 'draft')
-    return spot({ buyerId: ticket.buyerId, crop: ticket.crop }, part, part.unitPrice);
+    return spot(
+      { buyerId: ticket.buyerId, crop: ticket.crop },
+      part,
+      isLater(part.soldOn) ? null : part.unitPrice,
+    );
   // A payment outlives the part that it paid for, and the stored sale remembers the terms.
   const stored = await farm.get('sales', id);
   return stored && spot(stored, stored, stored.pricePerBu);

@@ -7,12 +7,19 @@ import { blocked, done, isRefused, notFound, type Warning } from '../kernel/outc
 import * as input from '../values/input';
 import { numberKeyOf } from './number';
 import type { Ticket } from './records';
+import { wasSavedSince } from './void-ticket';
 import { writeTicket } from './write-ticket';
 
 const SOLD_AND_BINNED = {
   code: CONFLICT,
   message:
     'Someone else logged this ticket as a load into a bin, so it counts twice. Void the one that is wrong.',
+};
+
+const BINNED_UNSEEN = {
+  code: 'voided_unseen',
+  message:
+    'This ticket was logged into a bin by someone who had not seen its latest changes. Check that load.',
 };
 
 async function scannedBefore({ farm }: Work, { id, ticketNo }: Ticket): Promise<Warning[]> {
@@ -47,7 +54,10 @@ export const ticketIntoBin = defineCommand({
     if (isSold) await writeTicket(work, addFlags(ticket, [SOLD_AND_BINNED]));
     else if (ticket) {
       const binned: Ticket = { ...ticket, status: 'void', voidReason: 'Logged as a load into a bin', loadId };
-      await writeTicket(work, addFlags(binned, flags));
+      await writeTicket(
+        work,
+        addFlags(binned, wasSavedSince(work, ticket) ? [...flags, BINNED_UNSEEN] : flags),
+      );
     }
     return done(id, outcome.notices);
   },

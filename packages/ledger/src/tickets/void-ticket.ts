@@ -17,7 +17,7 @@ const VOIDED_UNSEEN: Flag = {
 };
 
 /** Somebody has reviewed or corrected the load since this person saw it. A reading that came late is nobody. */
-function wasSavedSince({ changedSince }: Work, ticket: Ticket): boolean {
+export function wasSavedSince({ changedSince }: Work, ticket: Ticket): boolean {
   return changedSince.some((field) => field in ticketFields.shape && !isAsRead(ticket, field));
 }
 

@@ -39,7 +39,7 @@ export class Witness {
     const note = noteOf(command);
     const { id: ticketId, changes } = command.input as { id: string; changes: TicketInput };
     if (note) this.edits.set(note, { ticketId, changes, saw, turn: null, submitted: this.edits.size });
-    if (saw && /void|delete/.test(command.name)) this.thrownOut.push(saw);
+    if (saw && /void|delete|intoBin/.test(command.name)) this.thrownOut.push(saw);
     if (command.name === 'ticket.delete') this.deleted.add(command.input.id);
   }
 
