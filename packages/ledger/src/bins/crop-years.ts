@@ -3,11 +3,13 @@
  * A bin with 3,000 bu of 2025 and 4,000 of 2026 that gives up 5,000 is left with 2,000 of 2026.
  */
 import type { FarmReader, Selection } from '../kernel/farm-reader';
+import { compareRows } from '../kernel/position';
 import { eachPage } from '../kernel/scan';
+import type { StagedFarm } from '../kernel/staged-farm';
 import { defaultCropYear } from '../lists/crop-year';
 import { add, subtract, sumOf } from '../values/exact';
 import { balanceBefore, balanceOf, levelOf, placeOf } from './balance';
-import type { Movement, YearsGrain } from './records';
+import { type Movement, movements as movementTable, type YearsGrain } from './records';
 
 function totalOf(years: YearsGrain[]): number {
   return sumOf(years, ({ bushels }) => bushels);
@@ -82,7 +84,10 @@ function onlyYearOf(movements: Movement[]): number | undefined {
   return movements.every(isOfIt) ? year : undefined;
 }
 
-function yearsAfter(movements: Movement[]): YearsGrain[] {
+function yearsAfter(
+  movements: Movement[],
+  onTaken?: (movement: Movement, taken: YearsGrain[]) => unknown,
+): YearsGrain[] {
   let held: YearsGrain[] = [];
   let bookBu = 0;
   for (const movement of netted(movements)) {
@@ -90,7 +95,10 @@ function yearsAfter(movements: Movement[]): YearsGrain[] {
     bookBu = add(bookBu, movement.changeBu);
     // By the level and not by the movement, since a book that was overdrawn takes its due from what comes next.
     const goneBu = subtract(totalOf(held), levelOf(bookBu));
-    if (goneBu > 0) held = changed(held, takenFrom(held, goneBu, movement.cropYear), -1);
+    if (goneBu <= 0) continue;
+    const taken = takenFrom(held, goneBu, movement.cropYear);
+    onTaken?.(movement, taken);
+    held = changed(held, taken, -1);
   }
   return held;
 }
@@ -104,10 +112,23 @@ export async function cropYearsIn(farm: FarmReader, binId: string, day?: string)
   return cropYear ? [{ cropYear, bushels }] : yearsAfter(movements);
 }
 
-/** A transfer's second leg brings the oldest grain that its source had. Any other movement is returned as it is. */
-export async function withCropYears(farm: FarmReader, leg: Movement): Promise<Movement> {
-  if (!leg.fromBinId) return leg;
-  const out = { ...leg, id: leg.sourceId, binId: leg.fromBinId };
-  const before = await sinceEmpty(farm, out.binId, await balanceBefore(farm, out), { after: placeOf(out) });
-  return { ...leg, cropYears: takenFrom(yearsAfter(before), leg.bushels) };
+/** Gives each transfer among these applied legs the oldest grain that its source had, in one pass for each source. */
+export async function carryCropYears(farm: StagedFarm, legs: Movement[]): Promise<void> {
+  const outs = legs.filter(({ type }) => type === 'transfer');
+  for (const binId of new Set(outs.map((out) => out.binId))) {
+    const own = outs
+      .filter((out) => out.binId === binId)
+      .sort((a, b) => compareRows(movementTable.indexes.byBin, a, b));
+    const [earliest, ids] = [own[0] as Movement, new Set(own.map(({ id }) => id))];
+    const after = placeOf(earliest);
+    const before = await sinceEmpty(farm, binId, await balanceBefore(farm, earliest), { after });
+    const since = { index: 'byStatus', key: [binId, 'applied'], after, to: own.at(-1)?.date } as const;
+    const later = own.length > 1 ? await farm.range('movements', since) : [];
+    const carried = new Map<string, YearsGrain[]>();
+    yearsAfter([...before, earliest, ...later], ({ id }, taken) => ids.has(id) && carried.set(id, taken));
+    for (const [id, cropYears] of carried) {
+      const arrival = await farm.get('movements', `${id}:in`);
+      if (arrival) await farm.put('movements', { ...arrival, cropYears });
+    }
+  }
 }

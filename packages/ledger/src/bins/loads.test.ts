@@ -118,6 +118,19 @@ describe('the crop years in a bin', () => {
     expect([await years('dry'), await years('bin')]).toEqual([['2026: 3500'], ['2025: 2000', '2026: 8500']]);
   });
 
+  test('go with held transfers that are freed together, the oldest with the first', async () => {
+    await farm.must(addBin('small', 100));
+    for (const id of 'ab')
+      await farm.must(move(id, { binId: 'dry', type: 'transfer', toBinId: 'small', bushels: 2000 }), {
+        arrival: 'pushed',
+      });
+    await farm.must(editBin('small', { capacityBu: 4000 }));
+    expect([await years('dry'), await years('small')]).toEqual([
+      ['2026: 3000'],
+      ['2025: 3000', '2026: 1000'],
+    ]);
+  });
+
   test('follow the year on a ticket, and come back whole when it is voided', async () => {
     await farm.must(addTicket('1', { binId: 'dry', netBushels: 3500, cropYear: 2026 }));
     expect(await years('dry')).toEqual(['2025: 3000', '2026: 500']);

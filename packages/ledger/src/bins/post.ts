@@ -5,7 +5,7 @@ import type { StagedFarm } from '../kernel/staged-farm';
 import { daysAfter } from '../values/day';
 import { add } from '../values/exact';
 import { countAfter, isSettled, workedOut } from './balance';
-import { withCropYears } from './crop-years';
+import { carryCropYears } from './crop-years';
 import { type Misfit, misfitOf } from './fit';
 import type { Movement } from './records';
 
@@ -23,8 +23,8 @@ async function addToBin(
   await farm.put('bins', { ...bin, currentBu, crop });
 }
 
-async function refreshBins(farm: StagedFarm, binIds: Iterable<string>): Promise<void> {
-  for (const binId of new Set(binIds)) {
+async function refreshBins(farm: StagedFarm, legs: Movement[]): Promise<void> {
+  for (const binId of new Set(legs.map((leg) => leg.binId))) {
     const bin = await farm.get('bins', binId);
     if (!bin) continue;
     const lastHeld = await first(farm, 'movements', {
@@ -45,7 +45,7 @@ async function refreshBins(farm: StagedFarm, binIds: Iterable<string>): Promise<
 async function writeLegs(farm: StagedFarm, legs: Movement[], status: Movement['status']): Promise<void> {
   const changes = new Map<string, number>();
   for (const leg of legs) {
-    const figured = status === 'applied' ? await withCropYears(farm, await workedOut(farm, leg)) : leg;
+    const figured = status === 'applied' ? await workedOut(farm, leg) : leg;
     await farm.put('movements', { ...figured, status });
     if (status !== 'applied' && leg.status !== 'applied') continue;
     const count = await countAfter(farm, leg);
@@ -62,10 +62,8 @@ export async function setStatus(
   status: Movement['status'],
 ): Promise<void> {
   await writeLegs(farm, legs, status);
-  await refreshBins(
-    farm,
-    legs.map((leg) => leg.binId),
-  );
+  if (status === 'applied') await carryCropYears(farm, legs);
+  await refreshBins(farm, legs);
 }
 
 /** What stands or falls with a movement: a transfer's other leg, or a ticket's other corrections to the same bin. */
@@ -83,7 +81,7 @@ export async function releaseHeld(farm: StagedFarm, binIds: string[]): Promise<v
   const closedThrough = await closedThroughOf(farm);
   const from = closedThrough ? daysAfter(closedThrough, 1) : undefined;
   const changed = new Set(binIds);
-  const freed = new Set<string>();
+  const freed: Movement[] = [];
   // A set's loop also visits what is added during it, so a bin is looked at again after each change to it.
   for (const binId of changed) {
     changed.delete(binId);
@@ -91,12 +89,11 @@ export async function releaseHeld(farm: StagedFarm, binIds: string[]): Promise<v
       const legs = await legsOf(farm, held);
       if (legs.length === 0 || (await misfitOf(farm, legs, 'applied'))) continue;
       await writeLegs(farm, legs, 'applied');
-      for (const leg of legs) {
-        changed.add(leg.binId);
-        freed.add(leg.binId);
-      }
+      for (const leg of legs) changed.add(leg.binId);
+      freed.push(...legs);
     }
   }
+  await carryCropYears(farm, freed);
   await refreshBins(farm, freed);
 }
 

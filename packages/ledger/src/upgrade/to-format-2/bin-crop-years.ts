@@ -1,4 +1,4 @@
-import { withCropYears } from '../../bins/crop-years';
+import { carryCropYears } from '../../bins/crop-years';
 import { eachPage } from '../../kernel/scan';
 import type { UpgradeStep } from '../step';
 
@@ -7,8 +7,7 @@ export const binCropYears: UpgradeStep = {
   async refigure(farm) {
     await eachPage(farm, 'movements', { index: 'byDate' }, async (legs) => {
       for (const leg of legs) {
-        if (leg.fromBinId && leg.status === 'applied')
-          await farm.put('movements', await withCropYears(farm, leg));
+        if (leg.status === 'applied') await carryCropYears(farm, [leg]);
       }
     });
   },
