@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import type { z } from 'zod';
 import { byId, defineCommand, nothingElse, question, withoutUndefined, type Work } from '../kernel/command';
 import { addFlags, CONFLICT, type Flag } from '../kernel/flag';
@@ -12,7 +13,7 @@ import {
   type Warning,
 } from '../kernel/outcome';
 import { subtract, sumOf } from '../values/exact';
-import { formatBushels, formatMonth } from '../values/format';
+import { formatBushels, formatDay, formatMonth } from '../values/format';
 import * as input from '../values/input';
 import { describePricing } from './describe-pricing';
 import { unusualBasis, unusualPrices } from './price-warnings';
@@ -21,6 +22,7 @@ import { BLANK_PRICING, type Contract, type Pricing } from './records';
 import { changeContract, pricingFields } from './save-contract';
 
 const MOST_PRICINGS = 500;
+const LAST_DAY = '9999-12-31';
 
 const someBushels = byId.extend({
   /** The id for the pricing or the roll, so that a repeat adds nothing. */
@@ -33,6 +35,18 @@ function unpricedOn(contract: Contract, month: string | null): number {
   const { unpriced } = pricingOf(contract);
   const onMonth = unpriced.filter(({ futuresMonth }) => futuresMonth === month);
   return sumOf(month && onMonth.length > 0 ? onMonth : unpriced, (leg) => leg.bushels);
+}
+
+/** Whether its day puts it ahead of a roll that made the bushels that it means. */
+function takesOtherBushels(contract: Contract, pricing: Pricing): boolean {
+  const resultOn = (date: string): unknown => {
+    const { value, unpriced } = pricingOf({
+      ...contract,
+      pricings: [...(contract.pricings ?? []), { ...pricing, date }],
+    });
+    return [value, unpriced.map((leg) => JSON.stringify(leg)).sort()];
+  };
+  return !dequal(resultOn(pricing.date), resultOn(LAST_DAY));
 }
 
 /** Adds a pricing or a roll. One that was made offline for more bushels than are left takes those, and is flagged. */
@@ -63,6 +77,14 @@ async function addPricing(
   const after = { ...contract, pricings: [...(pricings ?? []), pricing], updatedAt: work.now };
   if (pricingOf(after).priced.some(({ pricePerBu }) => pricePerBu <= 0))
     return invalidField('basis', 'Futures plus basis, less the fee, must be above $0');
+
+  const laterRoll = standingPricings(contract).find(
+    ({ kind, date }) => kind === 'roll' && date > pricing.date,
+  );
+  if (laterRoll && work.arrival === 'asked' && takesOtherBushels(contract, pricing)) {
+    const field = pricing.kind === 'roll' ? 'date' : 'pricedOn';
+    return invalidField(field, `Those bushels were only rolled on ${formatDay(laterRoll.date)}`);
+  }
 
   const answer = question(work, [...futureDay(work, pricing.date), ...warnings]);
   if (isRefused(answer)) return answer;

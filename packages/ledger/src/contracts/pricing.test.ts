@@ -55,6 +55,11 @@ test('30,000 bu of an HTA are rolled and priced at $4.64, and the rest stays on 
     feePerBu: 0.02,
   };
   await farm.must({ name: 'contract.roll', input: roll });
+  expect(
+    await farm.run(price('a', 1000, { basis: -0.3, futuresMonth: '2027-03', pricedOn: '2026-10-01' })),
+  ).toMatchObject({
+    refusal: { message: 'Those bushels were only rolled on Oct 12, 2026' },
+  });
   await farm.must(price('a', null, { basis: -0.3, futuresMonth: '2027-03' }));
   expect(pricingOf(contract())).toMatchObject({
     priced: [{ bushels: 30_000, pricePerBu: 4.64 }],

@@ -89,7 +89,8 @@ function choose(farm: TestFarm, id: string, dice: number[]): Command | undefined
         command('contract.price', {
           ...{ id: contract.id, pricingId: id, bushels: pick([bushels, bushels, null]) },
           changes: {
-            pricedOn: date,
+            pricedOn: pick([date, '2026-10-12']),
+            futuresMonth: contract.pricings?.findLast(({ toMonth }) => toMonth)?.toMonth,
             ...(contract.type === 'hta' ? { basis: -roll(60) / 100 } : { futuresPrice: price }),
           },
         }),

@@ -13,9 +13,9 @@ const CASH_COLUMNS: ColumnOf<Cash>[] = [
   dollarsColumn('Cash received', (row) => row.cash, { lead: true }),
 ];
 
-export async function cashReport(farm: FarmReader, year: number): Promise<Report> {
+export async function cashReport(farm: FarmReader, year: number, ownerId?: string): Promise<Report> {
   const names = await readNames(farm);
-  const years = await cashByYear(farm, year - YEARS_COMPARED + 1, year);
+  const years = await cashByYear(farm, year - YEARS_COMPARED + 1, year, ownerId);
   const chosen = years.find((each) => each.year === year);
   const {
     gross = 0,
@@ -27,7 +27,7 @@ export async function cashReport(farm: FarmReader, year: number): Promise<Report
     deposits = [],
   } = chosen ?? {};
   return {
-    title: 'Cash received',
+    title: ownerId ? `Cash received by ${names.owner(ownerId)}` : 'Cash received',
     period: `Calendar year ${year}`,
     figures: [
       { label: 'Cash received', value: formatDollars(cash), ticketIds },

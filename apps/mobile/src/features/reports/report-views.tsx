@@ -115,10 +115,14 @@ export function ProductionView({ title, span }: Opening): ReactElement {
 
 export function CashView({ title, span }: Opening): ReactElement {
   const [year, setYear] = useState(yearOf(span.lastPaidOn));
-  const report = useFarmQuery((farm) => cashReport(farm, year), [year]);
+  const { ownerId, select } = useOwnerChoice();
+  const report = useFarmQuery((farm) => cashReport(farm, year, ownerId), [year, ownerId]);
   return (
     <ReportScreen title={title} report={report}>
-      <YearSelect label="Year" span={span} year={year} onChange={setYear} />
+      <Columns min={170} gap="sm">
+        <YearSelect label="Year" span={span} year={year} onChange={setYear} />
+        {select}
+      </Columns>
     </ReportScreen>
   );
 }
