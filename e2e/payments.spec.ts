@@ -257,7 +257,7 @@ test('a low price, a high charge and a stray ticket are each named, corrected an
   await button(page, 'Page for the buyer').click();
   await expect(await print(page)).toContainText(/\$2,640\.00.*Short in price.*Charged too much.*Ticket 999/s);
 
-  await expectSynced(page);
+  await expect.poll(() => farm.owner.list('/checks')).toHaveLength(1);
   const [check] = await farm.owner.list('/checks');
   await page.goto(`/payments/${check.id}/correct`);
   await button(page, 'Remove').click();

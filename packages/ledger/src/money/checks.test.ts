@@ -134,6 +134,14 @@ describe('a check', () => {
     expect([await outstanding(), farm.row('tickets', '9').locked]).toEqual([45_000, false]);
   });
 
+  test('is expected to come to its sale’s balance, to the cent', async () => {
+    await haul(TEN, { contractId: 'c', netBushels: 937.41 });
+    expect([sale().balance, await farm.run(check(40_000, on(TEN)))]).toMatchObject([
+      42_183.45,
+      { refusal: { message: expect.stringContaining('$2,183.45 less than the $42,183.45') } },
+    ]);
+  });
+
   test('keeps the loads that it paid when an older one turns up, also through a correction of its day', async () => {
     await haul('2');
     await farm.must(check(4500, [{ saleId }]));

@@ -2,7 +2,7 @@
 import { valueOf } from '../contracts/pricing';
 import type { FarmReader } from '../kernel/farm-reader';
 import { groupsOf } from '../values/groups';
-import { add, subtract, sumOf } from '../values/exact';
+import { add, DECIMALS, multiply, subtract, sumOf } from '../values/exact';
 import { BLANK_LINE, type EnteredLine } from './check-fields';
 import { coverLoads } from './cover';
 import { totalOf } from './deductions';
@@ -21,7 +21,7 @@ export interface FiguredCheck {
   lines: CheckLine[];
   /** The cash that the lines come to. */
   expected: number;
-  /** The check less that: below zero when it is short. */
+  /** The check less that: below zero when it is short, and zero when it is only rounding. */
   difference: number;
 }
 
@@ -49,7 +49,8 @@ export function worthPaid(load: Load | undefined, skippedBu: number, bushels: nu
   return fits ? worthOf(load, skippedBu, bushels) : valueOf(bushels, load.pricePerBu);
 }
 
-type Sized = EnteredLine & { bushels: number };
+/** `unrounded` is there when its dollars were worked out at the farm's price. */
+type Sized = EnteredLine & { bushels: number; unrounded?: number };
 
 function sized(accounts: Accounts, lines: EnteredLine[]): Sized[] {
   const loads = new Map<string, Load>();
@@ -63,8 +64,33 @@ function sized(accounts: Accounts, lines: EnteredLine[]): Sized[] {
     if (load) paidBu.set(load, add(earlierBu, bushels));
     const worth =
       bushels !== 0 && line.price ? valueOf(bushels, line.price) : worthPaid(load, earlierBu, bushels);
-    return { ...line, bushels, dollars: line.dollars ?? worth };
+    const ownPrice =
+      line.dollars === null &&
+      !line.price &&
+      load?.prices.length === 1 &&
+      load.pricedBu === load.bushels &&
+      load.pricePerBu;
+    const unrounded = ownPrice ? multiply(bushels, ownPrice, DECIMALS.price) : undefined;
+    return { ...line, bushels, dollars: line.dollars ?? worth, unrounded };
   });
+}
+
+/** The cents by which the lines' worth, rounded once for each sale as its balance is, differs from their sum. */
+function roundingOf(lines: Sized[]): number {
+  const sales = groupsOf(
+    lines.filter(({ unrounded }) => unrounded !== undefined),
+    (line) => line.saleId,
+  );
+  return sumOf(sales, (ofSale) =>
+    subtract(
+      multiply(
+        sumOf(ofSale, (line) => line.unrounded ?? 0),
+        1,
+        DECIMALS.dollars,
+      ),
+      sumOf(ofSale, (line) => line.dollars),
+    ),
+  );
 }
 
 /** Each sale's lines share one payment. New ones are numbered on from those that the check has. */
@@ -107,9 +133,9 @@ export function placeLines(accounts: Accounts, check: EnteredCheck): FiguredChec
     );
   const takesRest = entered.find(({ dollars }) => dollars === null);
   if (takesRest) takesRest.dollars = Math.max(0, subtract(check.amount, cashOf()));
-  const expected = cashOf();
+  const expected = add(cashOf(), takesRest ? 0 : roundingOf(entered));
 
-  let difference = subtract(check.amount, expected);
+  let difference = subtract(check.amount, cashOf());
   const loads = entered.filter(({ ticketId }) => ticketId);
   if (Math.abs(difference) <= add(ROUNDING_PER_LOAD * loads.length)) {
     for (const load of loads) {
@@ -149,7 +175,7 @@ export function placeLines(accounts: Accounts, check: EnteredCheck): FiguredChec
   }
   for (const line of differenceLines(lines, difference))
     lines.push(stored({ ...BLANK_LINE, bushels: 0, ...line }, 'difference'));
-  return { lines, expected, difference };
+  return { lines, expected, difference: difference === 0 ? 0 : subtract(check.amount, expected) };
 }
 
 export async function figureCheck(farm: FarmReader, check: EnteredCheck): Promise<FiguredCheck> {

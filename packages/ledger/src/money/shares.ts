@@ -55,7 +55,11 @@ export function linesOfShare(facts: SaleFacts | undefined, share: Share): Entere
           sumOf(paid, (each) => each),
         );
   return [
-    ...tickets.map((ticket, at) => ({ ...line, ...ticket, dollars: paid[at] ?? null })),
+    ...tickets.map((ticket, at) => ({
+      ...line,
+      ...ticket,
+      dollars: credit === null ? null : (paid[at] ?? 0),
+    })),
     ...(rest !== 0 || deductions.length > 0 ? [{ ...line, dollars: rest, deductions, isAdvance: true }] : []),
   ];
 }
