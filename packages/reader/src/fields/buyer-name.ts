@@ -59,19 +59,23 @@ function titleCase(word: string): string {
 
 /** A letterhead as a farmer would write it: spaces put back, common words mended, capitals calmed. */
 export function tidyName(printed: string): string {
-  return printed
-    .replace(/(?<=[A-Za-z-])0|0(?=[A-Za-z])/g, 'O')
-    .replace(/(?<=[A-Za-z]{2})5(?!\d)/g, 's')
-    .replace(/[l1](?=nc\W*$)/, ' I')
-    .replace(/(?<=[a-z])[1I](?=[a-z])/g, 'l')
-    .replace(/(?<=[A-Z])1|(?<=[A-Z]{2})l|(?<=[A-Z])l(?=[A-Z]{2})/g, 'I')
-    .replace(/(?<=[a-z]{3})(?=[A-Z][a-z])/g, ' ')
-    .replace(LONG_TRADE, ' $1 ')
-    .replace(/CO-OP(?!E)/gi, ' $& ')
-    .replace(/ (?=[.,'])/g, '')
-    .replace(/^[^A-Za-z0-9]+|[^A-Za-z0-9.)]+$/g, '')
-    .replace(/[A-Za-z]{4,40}/g, (word) => knownWords(word.toUpperCase())?.join(' ') ?? word)
-    .split(/ +/)
-    .map(titleCase)
-    .join(' ');
+  return (
+    printed
+      .replace(/(?<=[A-Za-z-])0|0(?=[A-Za-z])/g, 'O')
+      .replace(/(?<=[A-Za-z]{2})5(?!\d)/g, 's')
+      .replace(/[l1](?=nc\W*$)/, ' I')
+      .replace(/(?<=[a-z])[1I](?=[a-z])/g, 'l')
+      .replace(/(?<=[A-Z])1|(?<=[A-Z]{2})l|(?<=[A-Z])l(?=[A-Z]{2})/g, 'I')
+      .replace(/(?<=[a-z]{3})(?=[A-Z][a-z])/g, ' ')
+      .replace(LONG_TRADE, ' $1 ')
+      .replace(/CO-OP(?!E)/gi, ' $& ')
+      .replace(/ (?=[.,'])/g, '')
+      .replace(/^[^A-Za-z0-9]+|[^A-Za-z0-9.)]+$/g, '')
+      // Words too short for loose matching still have their l read as an i.
+      .replace(/\b[A-Z]i[a-z]\b/g, (word) => KNOWN.get(word.replace('i', 'l').toUpperCase()) ?? word)
+      .replace(/[A-Za-z]{4,40}/g, (word) => knownWords(word.toUpperCase())?.join(' ') ?? word)
+      .split(/ +/)
+      .map(titleCase)
+      .join(' ')
+  );
 }
