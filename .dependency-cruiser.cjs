@@ -9,6 +9,7 @@ const LEDGER_LAYERS = [
   'kernel',
   'team',
   'books',
+  'imports',
   'lists',
   'plantings',
   'bins',

@@ -5,6 +5,10 @@ const MINUTE = 60_000;
 export const LIMITS = {
   jsonBytes: MEGABYTE,
   photoBytes: 15 * MEGABYTE,
+  /** A ZIP from "Download everything", and its photos once unpacked. */
+  farmZipBytes: 16 * 1024 * MEGABYTE,
+  /** Its records and history, unpacked. */
+  farmRecordBytes: 1024 * MEGABYTE,
   pageRows: 1000,
   usualPageRows: 200,
   unpaidRows: 10_000,

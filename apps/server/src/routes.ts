@@ -12,6 +12,7 @@ import { summaryRoutes } from './records/summary-routes';
 import { writeRoutes } from './records/write-routes';
 import type { Services } from './services';
 import { exportRoutes } from './sheets/export-routes';
+import { importFarmRoutes } from './sheets/import-farm';
 import { importRoutes } from './sheets/import-routes';
 import { syncRoutes } from './sync/routes';
 import { webRoutes } from './web/routes';
@@ -30,6 +31,7 @@ export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] 
   historyRoutes,
   photoRoutes,
   importRoutes,
+  importFarmRoutes,
   exportRoutes,
   syncRoutes,
   webRoutes,

@@ -35,6 +35,9 @@ export { newMember } from './team/commands';
 export * from './team/invite';
 export { type Member, ROLES } from './team/records';
 
+export { type PastImport, pastImports } from './imports/record-import';
+export type { ImportStep } from './imports/records';
+
 export { closedThroughOf } from './books/close-books';
 export { BOOKS_ID, type LateChange } from './books/records';
 

@@ -8,6 +8,7 @@ export { pauses } from './pause';
 export { readText } from './files/read-csv';
 export { readFile } from './files/read-file';
 export { checkByteCount, type Sheet, SHEET_LIMITS, SheetError } from './files/sheet';
+export { type ZipPart, type ZipParts, zipParts } from './files/zip-parts';
 export { DATE_ORDERS } from './reading/days';
 export { DOUBTS, type Field, type Matches } from './reading/field';
 export { DECIMAL_MARKS } from './reading/figures';
@@ -24,6 +25,8 @@ export {
   planImport,
   type RowProblem,
 } from './import/plan-import';
+export { planUndo, type UndoPlan } from './import/plan-undo';
+export type { Total } from './import/totals';
 
 export { type Audit, auditCheck, type Comparison, type Stray, type Unpaid } from './audit/audit-check';
 export { likelyBuyer } from './audit/match-lines';

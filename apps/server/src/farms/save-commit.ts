@@ -54,16 +54,25 @@ const HISTORY_COLUMNS = ['farmId', 'version', 'position', 'before', 'after', ...
 /** The size of a commit's history, and of the part that tells of changes to records that were already there. */
 type StoredBytes = Record<'history' | 'edits', number>;
 
-async function saveHistory(
+/** `firstPosition` lets one version's history be saved in parts. */
+export async function saveHistory(
   { tx, farmId, version }: Commit,
   history: Posted['history'],
+  firstPosition: number = 0,
 ): Promise<StoredBytes> {
   const stored = { history: 0, edits: 0 };
   const events = history.map((event, position) => {
     const [before, after] = [JSON.stringify(event.before), JSON.stringify(event.after)];
     stored.history += before.length + after.length;
     if (event.action === 'changed') stored.edits += before.length + after.length;
-    return [farmId, version, position, before, after, ...HISTORY_FIELDS.map((name) => event[name])];
+    return [
+      farmId,
+      version,
+      firstPosition + position,
+      before,
+      after,
+      ...HISTORY_FIELDS.map((name) => event[name]),
+    ];
   });
   await insertRows(tx, { table: 'history', columns: HISTORY_COLUMNS }, events);
   return stored;

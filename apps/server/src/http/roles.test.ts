@@ -27,6 +27,7 @@ const DENIAL = { suspended: 'suspended', removed: 'not_member', outsider: 'not_m
 /** Past the roles' guard, these meet a rule of their own. */
 const ALWAYS_REFUSED: Record<string, number[]> = {
   'PATCH /movements/:id': [409],
+  'POST /imports/everything': [409],
   // This crew is on many farms.
   'POST /members/:id/reset-link': [403],
 };
@@ -49,6 +50,17 @@ const LESSON = {
   },
 };
 
+/** An import and its undo send them. */
+const RECORD = {
+  id: crypto.randomUUID(),
+  name: 'import.record',
+  input: {
+    id: 'part',
+    changes: { importId: 'another', fileName: null, kind: 'tickets', added: 0, updated: 0 },
+  },
+};
+const FORGET = { id: crypto.randomUUID(), name: 'import.forget', input: { id: 'import', keep: [] } };
+
 const plantedIn = (text: string) => PLANTED.filter((secret) => text.includes(secret));
 
 /** Read and refused, never changed. */
@@ -70,9 +82,16 @@ test('no route or command escapes these tests', () => {
   expect(onFarm.map(({ method, url }) => `${method} ${url.slice(FARM.length)}`).sort()).toEqual(
     Object.keys(SAMPLES).sort(),
   );
-  expect(new Set([...ACTIONS.map(({ command }) => command), ATTACH.name, LESSON.name, CLOSE.name])).toEqual(
-    new Set(Object.keys(COMMANDS)),
-  );
+  expect(
+    new Set([
+      ...ACTIONS.map(({ command }) => command),
+      ATTACH.name,
+      LESSON.name,
+      CLOSE.name,
+      RECORD.name,
+      FORGET.name,
+    ]),
+  ).toEqual(new Set(Object.keys(COMMANDS)));
   expect(
     routes
       .filter(({ access }) => access === 'public')
@@ -122,8 +141,17 @@ test('an employee who pushes every command is allowed just what REST allows, and
     SAMPLES['PUT /settlements/:id/photo'],
     { needs: 'employee' },
     SAMPLES['PATCH '],
+    SAMPLES['POST /imports/tickets'],
+    SAMPLES['POST /imports/:id/undo'],
   ];
-  const commands = [...ACTIONS.map((action) => sampleCommand(action, farm)), ATTACH, LESSON, CLOSE];
+  const commands = [
+    ...ACTIONS.map((action) => sampleCommand(action, farm)),
+    ATTACH,
+    LESSON,
+    CLOSE,
+    RECORD,
+    FORGET,
+  ];
   const { body, text } = await crew.employee.send('POST', `/farms/${farm.farmId}/push`, { commands });
   expect(body.receipts.map(({ refusal }, at) => [commands[at].name, refusal?.code])).toEqual(
     commands.map(({ name }, at) => [name, samples[at].needs === 'employee' ? undefined : 'forbidden']),

@@ -9,7 +9,7 @@ import type { Services } from '../services';
 
 const fields = z.record(z.string(), z.unknown());
 
-const eventSchema = z
+export const eventSchema = z
   .object({
     table: z.enum(TABLE_NAMES),
     recordId: z.string(),

@@ -7,14 +7,16 @@ import {
   IMPORTS,
   SHEET_LIMITS,
 } from '@grain/sheets';
+import { input, pastImports } from '@grain/ledger';
 import { TaskQueue } from '@grain/sync';
 import { z } from 'zod';
+import { readFarm } from '../farms/read-farm';
 import { callerOf } from '../http/access';
 import { farmParams } from '../http/answers';
 import { ApiError } from '../http/api-error';
 import type { App } from '../http/app-type';
 import type { Services } from '../services';
-import { importFile } from './import-file';
+import { importFile, undoImport } from './import-file';
 
 /** Larger files wait their turn, so that several at once cannot exhaust the memory. */
 const SMALL_FILE_BYTES = 256 * 1024;
@@ -25,8 +27,14 @@ const name = z
   .regex(/^[^\0]*$/);
 const column = z.string().max(300).regex(/^\w+:/, 'Give a column as field:heading');
 
-const querystring = z.object({
-  preview: z.stringbool().default(false).describe('Save nothing'),
+const previewQuery = z.object({ preview: z.stringbool().default(false).describe('Save nothing') });
+
+const querystring = previewQuery.extend({
+  overwrite: z
+    .stringbool()
+    .default(false)
+    .describe('Replace even what a person typed, scanned or was paid for'),
+  fileName: name.optional().describe('To know the import by later'),
   tab: name.optional().describe("The workbook's tab. Otherwise the one whose headings fit best"),
   buyer: name.optional().describe('For rows that name no buyer'),
   crop: name.optional().describe('For rows that name no crop'),
@@ -39,23 +47,54 @@ const querystring = z.object({
     .describe('field:heading, once for each column to correct'),
 });
 
+const totals = z
+  .array(
+    z.object({
+      label: z.string(),
+      unit: z.enum(['bushels', 'dollars']),
+      before: z.number(),
+      after: z.number(),
+    }),
+  )
+  .describe("The farm's figures that it moves");
+
+const pastSchema = z.object({
+  id: z.string(),
+  fileName: z.string().nullable(),
+  kind: z.string(),
+  added: z.int(),
+  updated: z.int(),
+  createdBy: z.string(),
+  updatedAt: z.string(),
+});
+
 const answerSchema = z.object({
+  id: z.string().nullable().describe('For undoing it. Null when nothing was saved'),
   rows: z.int(),
   added: z.int(),
   drafts: z.int(),
+  updated: z.int(),
   alreadyThere: z.int(),
   skipped: z.int(),
   bushels: z.number(),
   problems: z.array(
     z.object({
       row: z.int(),
-      outcome: z.enum(['skipped', 'draft', 'saved']),
+      outcome: z.enum(['skipped', 'draft', 'saved', 'kept']),
       message: z.string(),
       column: z.string().optional(),
       value: z.string().optional(),
-      settledBy: z.enum(DOUBTS).optional(),
+      settledBy: z.enum([...DOUBTS, 'overwrite']).optional(),
     }),
   ),
+  updates: z.array(
+    z.object({
+      row: z.int(),
+      name: z.string().nullable(),
+      lines: z.array(z.object({ label: z.string(), from: z.string(), to: z.string() })),
+    }),
+  ),
+  totals,
   notes: z.array(z.string()),
   columns: z.record(z.string(), z.string()),
 });
@@ -71,6 +110,36 @@ export function importRoutes(app: App, services: Services): void {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
   const queue = new TaskQueue();
+
+  app.get(
+    '/farms/:farmId/imports',
+    {
+      config: { access: 'member' },
+      schema: {
+        tags: ['imports'],
+        summary: 'The imports that can be undone, newest first',
+        params: farmParams,
+        response: { 200: z.object({ items: z.array(pastSchema) }) },
+      },
+    },
+    (request) =>
+      readFarm(services, callerOf(request), async ({ farm }) => ({ items: await pastImports(farm) })),
+  );
+
+  app.post(
+    '/farms/:farmId/imports/:id/undo',
+    {
+      config: { access: 'owner', turns: 'imports' },
+      schema: {
+        tags: ['imports'],
+        summary: 'Take back what an import added and changed',
+        params: farmParams.extend({ id: input.anyId }),
+        querystring: previewQuery,
+        response: { 200: z.object({ undone: z.int(), kept: z.array(z.string()), totals }) },
+      },
+    },
+    (request) => undoImport(services, callerOf(request), request.params.id, request.query.preview),
+  );
 
   for (const kind of Object.keys(IMPORTS) as ImportName[]) {
     app.post(

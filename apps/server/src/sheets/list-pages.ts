@@ -7,12 +7,12 @@ export const PAGE_ROWS = 250;
 
 export type Filter = Parameters<List['page']>[1];
 
-export function listOf(table: ExportTable | 'members'): List {
+export function listOf(table: ExportTable): List {
   return LISTS[table] as List;
 }
 
 /** Every row that REST would list for the filter, oldest first: the order in which an import should meet them. */
-export async function* pagesOf<T extends ExportTable | 'members'>(
+export async function* pagesOf<T extends ExportTable>(
   farm: FarmReader,
   table: T,
   filter: Filter = {},

@@ -29,7 +29,7 @@ test('a preview saves nothing, an import saves, and a second adds nothing', asyn
   });
   expect([await owner.list('/tickets'), await owner.list('/buyers')]).toEqual([[], []]);
 
-  expect((await upload(owner, 'tickets', file)).body).toEqual(body);
+  expect((await upload(owner, 'tickets', file)).body).toEqual({ ...body, id: expect.any(String) });
   for (const type of [
     'application/octet-stream',
     'application/vnd.ms-excel',
@@ -42,6 +42,27 @@ test('a preview saves nothing, an import saves, and a second adds nothing', asyn
     { status: 'draft' },
     { status: 'reviewed', date: '2026-05-08' },
   ]);
+});
+
+test('a corrected file updates its rows, and each import is undone in turn', async () => {
+  const { owner } = await server.createFarm();
+  const rows = Array.from({ length: 600 }, (_, at) => `${at + 2},5/8/26,ADM,Corn,10`);
+  await upload(owner, 'tickets?fileName=May.csv', [HEAD, '1,5/8/26,ADM,Corn,500', ...rows].join('\n'));
+  const { body } = await upload(owner, 'tickets', `${HEAD}\n1,5/8/26,ADM,Corn,510`);
+  expect(body).toMatchObject({ added: 0, updated: 1, totals: [{ before: 6500, after: 6510 }] });
+  const { items } = await owner.get('/imports');
+  expect(items).toMatchObject([
+    { id: body.id, updated: 1 },
+    { fileName: 'May.csv', added: 601 },
+  ]);
+
+  expect(await owner.post(`/imports/${body.id}/undo?preview=true`)).toMatchObject({
+    undone: 1,
+    totals: [{ after: 6500 }],
+  });
+  for (const { id } of items) expect((await owner.post(`/imports/${id}/undo`)).kept).toEqual([]);
+  for (const list of ['/tickets', '/holdings', '/buyers']) expect(await owner.list(list)).toEqual([]);
+  expect((await owner.send('POST', `/imports/${body.id}/undo`)).status).toBe(404);
 });
 
 test('the address corrects columns and settles doubts', async () => {

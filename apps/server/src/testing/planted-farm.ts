@@ -90,6 +90,20 @@ const RECORDS: Command[] = [
   },
   { name: 'sale.correct', input: { id: 'spot:spot:1', changes: { payOn: '2031-07-04' } } },
   save('ticket.save', 'draft', { status: 'draft', unitPrice: 6.66123 }),
+  {
+    name: 'import.record',
+    input: {
+      id: 'import',
+      changes: {
+        importId: 'import',
+        fileName: null,
+        kind: 'tickets',
+        added: 0,
+        updated: 1,
+        steps: [{ table: 'tickets', id: 'spot', was: { unitPrice: 6.66123 }, mark: '' }],
+      },
+    },
+  },
   { name: 'payment.record', input: { id: 'payment', ...payment } },
   {
     name: 'settlement.record',

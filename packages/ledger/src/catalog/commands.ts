@@ -6,6 +6,7 @@ import { voidMovement } from '../bins/void-movement';
 import { saveBooks } from '../books/close-books';
 import { priceContract, rollContract, undoPricing } from '../contracts/price-contract';
 import { deleteContract, saveContract } from '../contracts/save-contract';
+import { forgetImport, recordImport } from '../imports/record-import';
 import type { CommandDefinition, Fields } from '../kernel/command';
 import type { TableName } from '../kernel/tables';
 import { saveLesson } from '../lessons/save-lesson';
@@ -90,6 +91,8 @@ export const COMMANDS = {
   'terms.save': saveTerms,
   'terms.delete': deleteTerms,
   'terms.dismissFlags': dismissFlags('terms', 'finance'),
+  'import.record': recordImport,
+  'import.forget': forgetImport,
   'member.update': updateMember,
   'member.remove': removeMember,
   'member.confirm': confirmMember,

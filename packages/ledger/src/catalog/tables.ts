@@ -7,6 +7,7 @@ import { MemoryTables } from '../kernel/memory-tables';
 import { positionIn } from '../kernel/position';
 import type { Index } from '../kernel/table';
 import { indexIn, type IndexName, type Row, type TableName } from '../kernel/tables';
+import { imports } from '../imports/records';
 import { lessons } from '../lessons/records';
 import { buyers, crops, fields, owners } from '../lists/records';
 import { checks, lots, payments, sales } from '../money/records';
@@ -38,6 +39,7 @@ export const TABLES = {
   terms,
   books,
   lateChanges,
+  imports,
 };
 
 type FarmTables = typeof TABLES;

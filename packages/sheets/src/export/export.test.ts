@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { type Member, type Row } from '@grain/ledger';
+import { exact, type Member, type Row, totalTickets } from '@grain/ledger';
 import {
   addBuyer,
   addContract,
@@ -71,6 +71,10 @@ async function awkwardFarm() {
   ];
   await farm.must(addTicket('split', { allocations }));
   await farm.must(addTicket('opening', { ticketNo: null, isOpeningBalance: true, contractId: 'odd' }));
+  for (const id of ['cash-1', 'cash-2']) {
+    await farm.must(addContract(id, { contractNo: 'Cash' }), { confirm: ['same_name'] });
+    await farm.must(addTicket(`on-${id}`, { contractId: id }));
+  }
   await save('ticket.save', 'blank', { status: 'draft' });
   await save('ticket.save', 'junk', { status: 'draft', buyerId: 'totals' });
   await farm.must(voidTicket('junk'));
@@ -119,7 +123,7 @@ describe.each(['csv', 'xlsx'] as const)('an export to %s', (format) => {
     for (const kind of kinds) {
       expect(await importInto(farm, kind, await exported(farm, kind, format))).toMatchObject({
         rows: farm.rows(kind).size,
-        commands: [],
+        batches: [],
         problems: [],
       });
     }
@@ -134,6 +138,19 @@ describe.each(['csv', 'xlsx'] as const)('an export to %s', (format) => {
     expect(copy.row('tickets', 'T03')).toMatchObject({ overriddenBy: 'person', scaleBushels: 983.57 });
     expect(copy.row('buyers', copy.row('tickets', 'zeros').buyerId!).name).toBe('=SUM(A1)');
   });
+});
+
+test('the pounds and bushels of a file add up to the screen’s totals', async () => {
+  await farm.must(addTicket('void-load'));
+  await farm.must(voidTicket('void-load'));
+  const [headings, ...rows] = (await readFile(await exported(farm, 'tickets', 'xlsx')))[0]!.rows;
+  const sum = (title: string) =>
+    exact.sumOf(rows, ({ cells }) => Number(cells[headings!.cells.indexOf(title)]));
+  expect(totalTickets([...farm.rows('tickets').values()])).toMatchObject({
+    netLbs: sum('Net Lbs'),
+    netBushels: sum('Net Bushels'),
+  });
+  expect(sum('Uncounted Bushels')).toBeGreaterThanOrEqual(500);
 });
 
 test('text stays text: guarded in CSV, and a string cell in XLSX', async () => {

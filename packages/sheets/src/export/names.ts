@@ -1,4 +1,4 @@
-import { allCrops, type Contract, type FarmReader, itemsOf } from '@grain/ledger';
+import { allCrops, type Contract, type FarmReader, itemsOf, plainNumber } from '@grain/ledger';
 
 type Lookup<T> = (id: string | null) => T | undefined;
 
@@ -11,6 +11,8 @@ export interface Names {
   field: Lookup<string>;
   owner: Lookup<string>;
   contract: Lookup<Contract['contractNo']>;
+  /** Whether another contract has this one's number. */
+  sharesNumber(contractId: string | null): boolean;
 }
 
 function lookup<Item extends { id: string }, F extends keyof Item>(items: Item[], field: F): Lookup<Item[F]> {
@@ -20,6 +22,11 @@ function lookup<Item extends { id: string }, F extends keyof Item>(items: Item[]
 
 export async function namesIn(farm: FarmReader): Promise<Names> {
   const crops = await allCrops(farm);
+  const contracts = await farm.range('contracts', { index: 'byEndDate' });
+  const contract = lookup(contracts, 'contractNo');
+  const counts = new Map<string, number>();
+  for (const number of contracts.map(({ contractNo }) => plainNumber(contractNo)))
+    counts.set(number, (counts.get(number) ?? 0) + 1);
   return {
     buyer: lookup(await itemsOf(farm, 'buyers'), 'name'),
     crop: lookup(crops, 'name'),
@@ -27,7 +34,8 @@ export async function namesIn(farm: FarmReader): Promise<Names> {
     bin: lookup(await farm.range('bins', { index: 'all' }), 'name'),
     field: lookup(await itemsOf(farm, 'fields'), 'name'),
     owner: lookup(await itemsOf(farm, 'owners'), 'name'),
-    contract: lookup(await farm.range('contracts', { index: 'byEndDate' }), 'contractNo'),
+    contract,
+    sharesNumber: (id) => (counts.get(plainNumber(contract(id) ?? '')) ?? 0) > 1,
   };
 }
 

@@ -260,6 +260,7 @@ const LISTS = {
   bases: null,
   books: null,
   lateChanges: null,
+  imports: null,
   // These only index the tickets.
   deliveries: null,
   holdings: null,

@@ -43,14 +43,31 @@ function writings(names: Names): Record<FieldKind, Writing> {
   };
 }
 
+/** A Draft's or a void ticket's size is in columns of its own, so that the others add up to the screen's totals. */
+const UNCOUNTED: Partial<Record<keyof Ticket, string>> = {
+  netLbs: 'Uncounted Lbs',
+  netBushels: 'Uncounted Bushels',
+};
+
 export function ticketColumns(names: Names): RecordColumn<Ticket>[] {
   const byKind = writings(names);
-  return ticketFieldsWith('title').flatMap((name): RecordColumn<Ticket> | [] => {
+  const uncounted: RecordColumn<Ticket>[] = [];
+  const columns = ticketFieldsWith('title').flatMap((name): RecordColumn<Ticket> | [] => {
     const { title, kind, seenBy } = TICKET_FIELDS[name];
     if (title === null) return [];
     const [writing, isMoney] = [byKind[kind], seenBy === 'finance'];
+    const otherTitle = UNCOUNTED[name];
+    if (otherTitle && typeof writing === 'string') {
+      const valueIf =
+        (counts: boolean) =>
+        (ticket: Ticket): Value =>
+          (ticket.status === 'reviewed') === counts ? (ticket[name] as Value) : null;
+      uncounted.push({ title: otherTitle, kind: writing, value: valueIf(false) });
+      return { title, kind: writing, value: valueIf(true) };
+    }
     return typeof writing === 'string'
       ? { title, isMoney, kind: writing, value: (ticket) => ticket[name] as Value }
       : { title, isMoney, value: (ticket) => writing(ticket[name] as never, ticket) };
   });
+  return [...columns, ...uncounted];
 }

@@ -91,7 +91,7 @@ test.each([
       const { rows, added, alreadyThere, skipped, problems } = await importInto(farm, kind, file);
       expect([added + alreadyThere + skipped, farm.rows(kind).size]).toEqual([rows, added]);
       expect(problems.filter(({ outcome }) => outcome === 'skipped').length).toBeGreaterThanOrEqual(skipped);
-      expect((await preview(farm, kind, file)).commands).toEqual([]);
+      expect((await preview(farm, kind, file)).batches).toEqual([]);
     });
   await fc.assert(fc.asyncProperty(files as fc.Arbitrary<Upload>, holds), RUNS);
 });

@@ -15,7 +15,8 @@ const DAMAGED =
 
 const NO_WORKBOOK =
   'This is a ZIP, or a file of another program such as Numbers. Unpack it, or save it as .xlsx or .csv.';
-const WHOLE_FARM = 'This ZIP holds a whole farm. An Owner can bring it into a new farm, as “Everything”.';
+const WHOLE_FARM =
+  'This ZIP holds a whole farm. An Owner can bring it into a new farm, under “Moving a whole farm”.';
 
 type ReadPart = (path: string, listener: XmlListener) => Promise<void>;
 

@@ -2,6 +2,7 @@
 import {
   configure,
   type FileEntry,
+  Reader,
   Uint8ArrayReader,
   ZipReader,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
@@ -23,17 +24,31 @@ export interface ZipParts {
   at(name: string): ZipPart;
 }
 
+/** A ZIP that is too large to hold, and is read a piece at a time. */
+export interface ZipSource {
+  size: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+}
+
+function readerOf(zip: Uint8Array | ZipSource): Reader<unknown> {
+  if (!('read' in zip)) return new Uint8ArrayReader(zip);
+  return Object.assign(new Reader(undefined), { size: zip.size, readUint8Array: zip.read });
+}
+
 /** Some Windows programs write backslashes. */
 function plainName(name: string): string {
   return name.toLowerCase().replaceAll('\\', '/');
 }
 
 /** Finds a ZIP's files by their names, in any case. Rejects if the ZIP is cut short. */
-export async function zipParts(zip: Uint8Array): Promise<ZipParts> {
+export async function zipParts(
+  zip: Uint8Array | ZipSource,
+  mostParts: number = MOST_PARTS,
+): Promise<ZipParts> {
   const files = new Map<string, FileEntry>();
   let count = 0;
-  for await (const entry of new ZipReader(new Uint8ArrayReader(zip), OPTIONS).getEntriesGenerator()) {
-    if (++count > MOST_PARTS) throw new Error('The ZIP has too many files');
+  for await (const entry of new ZipReader(readerOf(zip), OPTIONS).getEntriesGenerator()) {
+    if (++count > mostParts) throw new Error('The ZIP has too many files');
     if (!entry.directory) files.set(plainName(entry.filename), entry);
   }
   return {

@@ -1,4 +1,4 @@
-import { first, nameKeyOf } from '@grain/ledger';
+import { type Bin, first, formatBushels, nameKeyOf } from '@grain/ledger';
 import type { Fields } from '../reading/field';
 import type { ReadRow } from '../reading/read-rows';
 import {
@@ -9,6 +9,9 @@ import {
   skipped,
   unfound,
 } from './import-kind';
+import { binFinder, binKeyOf } from './bin-names';
+import { reconcile, together } from './reconcile';
+import { liveId } from './steps';
 import { OPENING_NOTE, openingCountId } from './opening-balance';
 import { ARCHIVED, CROP, isYes, LBS_PER_BU, RECORD_ID } from './shared-fields';
 
@@ -54,65 +57,77 @@ const BIN_FIELDS = {
 
 type BinRow = ReadRow<typeof BIN_FIELDS>;
 
-async function begin({
-  farm,
-  lists,
-  dryRun,
-}: ImportWork): Promise<(row: BinRow, id: string) => Promise<RowResult>> {
-  const named = new Map(
-    (await farm.range('bins', { index: 'all' })).map((bin) => [nameKeyOf(bin.name), bin]),
-  );
+/** As a count, it leaves the balance alone when older tickets from this bin are entered later. */
+async function openBin(
+  { dryRun }: ImportWork,
+  row: BinRow,
+  bin: Bin,
+  crop: string | null,
+): Promise<RowResult> {
+  const [{ measuredBu }, date] = [row.values, row.values.date ?? dryRun.importer.today];
+  if (!measuredBu && (measuredBu === null || crop)) return { outcome: 'there' };
+  const id = await liveId(dryRun.farm, 'movements', openingCountId(bin.id));
+  const opening = await dryRun.farm.get('movements', id);
+  if (opening && opening.measuredBu !== measuredBu && row.values.id === null) {
+    const message = `${bin.name} was opened with ${formatBushels(opening.measuredBu ?? 0)} bu. Count it on its own page, or undo that import`;
+    return { outcome: 'there', problems: [row.about('measuredBu', message)] };
+  }
+  // A bin that has a balance of its own is past opening.
+  if (opening || (await first(dryRun.farm, 'movements', { index: 'byStatus', key: [bin.id, 'applied'] })))
+    return { outcome: 'there' };
 
+  const count = { id, binId: bin.id, type: 'adjust', measuredBu, crop, date, note: OPENING_NOTE };
+  const counted = await dryRun.add({ name: 'bin.move', input: count }, { uses: [crop] });
+  if (!counted.ok) return skipped(...problemsIn(row, counted.refusal));
+  return {
+    outcome: 'updated',
+    problems: [],
+    name: bin.name,
+    lines: [{ label: OPENING_NOTE, from: '', to: `${formatBushels(measuredBu)} bu` }],
+  };
+}
+
+async function begin(work: ImportWork): Promise<(row: BinRow, id: string) => Promise<RowResult>> {
+  const { farm, lists, dryRun } = work;
+  const binNamed = await binFinder(farm);
   const inFile = new Map<string, number>();
 
-  return async (row, rowId) => {
-    const { name, capacityBu, measuredBu, lbsPerBu, archived } = row.values;
-    const known = (await dryRun.farm.get('bins', rowId)) ?? named.get(nameKeyOf(name ?? ''));
-    const id = known?.id ?? rowId;
-    const earlierRow = inFile.get(nameKeyOf(name ?? ''));
-    if (name && earlierRow && row.values.id === null)
+  return async (row, id) => {
+    const { capacityBu, measuredBu, date, lbsPerBu, archived } = row.values;
+    const isExported = row.values.id !== null;
+    const name =
+      !isExported && /^#?\d+$/.test(row.values.name ?? '') ? `Bin ${row.values.name}` : row.values.name;
+    const earlierRow = inFile.get(binKeyOf(name ?? ''));
+    if (name && earlierRow && !isExported)
       return skipped(row.about('name', `Row ${earlierRow} has this bin too`));
-    inFile.set(nameKeyOf(name ?? ''), row.number);
-    // A bin that has a balance of its own is past opening.
-    const isOpened = await first(dryRun.farm, 'movements', { index: 'byStatus', key: [id, 'applied'] });
-    const wasOpened = await dryRun.farm.get('movements', openingCountId(id));
-    if (isOpened || wasOpened) return { outcome: 'there' };
+    inFile.set(binKeyOf(name ?? ''), row.number);
     if (row.problems.length > 0) return skipped(...row.problems);
-    if (known && !measuredBu) return { outcome: 'there' };
     const crop = await lists.crop(
       /^empty$/i.test(row.values.crop ?? '') ? null : row.values.crop,
       lbsPerBu,
-      row.values.id !== null,
+      isExported,
     );
     if (crop.problem) return skipped(...unfound(row, { crop }));
 
-    const uses = [crop.id];
+    const stored = (await dryRun.farm.get('bins', id)) ?? binNamed(name);
+    if (stored) {
+      const updated = await reconcile(work, row, { table: 'bins', stored, name, wanted: { capacityBu } });
+      return updated.outcome === 'skipped' || !measuredBu
+        ? updated
+        : together(updated, await openBin(work, row, stored, crop.id));
+    }
     const changes = { name, capacityBu, crop: crop.id, archived: isYes(archived) };
-    const made = known
-      ? undefined
-      : await dryRun.add({ name: 'bin.save', input: { id, isNew: true, changes } }, { uses });
-    if (made && !made.ok) return skipped(...problemsIn(row, made.refusal));
-
-    // As a count, it leaves the balance alone when older tickets from this bin are entered later.
-    const date = row.values.date ?? dryRun.importer.today;
-    const count = {
-      id: openingCountId(id),
-      binId: id,
-      type: 'adjust',
-      measuredBu,
-      crop: crop.id,
-      date,
-      note: OPENING_NOTE,
-    };
-    const isCounted = Boolean(measuredBu) || (measuredBu === 0 && !crop.id);
-    const counted = isCounted ? await dryRun.add({ name: 'bin.move', input: count }, { uses }) : undefined;
-    const problems = counted && !counted.ok ? problemsIn(row, counted.refusal) : [];
-    if (known && problems.length > 0) return skipped(...problems);
-    const bushels = counted?.ok ? measuredBu : 0;
+    const made = await dryRun.add(
+      { name: 'bin.save', input: { id, isNew: true, changes } },
+      { uses: [crop.id] },
+    );
+    if (!made.ok) return skipped(...problemsIn(row, made.refusal));
+    const opened = await openBin(work, row, (await dryRun.farm.get('bins', id)) as Bin, crop.id);
+    const bushels = opened.outcome === 'updated' ? measuredBu : 0;
     return {
       outcome: 'saved',
-      problems,
-      added: { id, name, date, buyer: null, crop: crop.id, bushels, status: known ? 'counted' : 'new' },
+      problems: opened.problems ?? [],
+      added: { id, name, date, buyer: null, crop: crop.id, bushels, status: 'new' },
     };
   };
 }

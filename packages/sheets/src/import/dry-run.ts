@@ -3,13 +3,19 @@ import {
   type Change,
   type Command,
   type FarmReader,
-  MAX_COMMANDS_PER_VERSION,
+  definitionOf,
+  type ImportStep,
+  type Outcome,
+  type Row,
   Posting,
   type Refusal,
   StagedFarm,
   type Warning,
   type WarningCode,
 } from '@grain/ledger';
+import { Batch, type ImportRecord } from './batch';
+import { importable, type ImportableTable, markOf } from './steps';
+import { Totals } from './totals';
 
 /** A load that was hauled is a fact, so these are reported and not asked. An odd figure or day is a doubt about the file. */
 const REPORTED: WarningCode[] = [
@@ -19,6 +25,8 @@ const REPORTED: WarningCode[] = [
   'other_buyer',
   'outside_window',
   'contract_closed',
+  'over_balance',
+  'advance_on_unpriced',
 ];
 const ALL_CONFIRMED: WarningCode[] = [
   ...REPORTED,
@@ -36,16 +44,37 @@ export interface Importer {
   today: string;
 }
 
-export type Attempt = { ok: true; remarks: string[] } | { ok: false; refusal: Refusal };
+export interface Saving {
+  onProgress?(fraction: number): void;
+  signal?: AbortSignal;
+  /** Saves whole rows as they are worked out, one version's worth a call, to the farm that is being read. The plan then holds no commands. */
+  save?(commands: Command[]): Promise<void>;
+  /** For a preview that will not be saved: the plan holds no commands. */
+  countsOnly?: boolean;
+}
+
+type Refused = { ok: false; refusal: Refusal };
+export type Attempt = { ok: true; remarks: string[] } | Refused;
+
+interface AddOptions {
+  /** The buyers, crops and fields that it names. */
+  uses?: (string | null)[];
+  /** Whatever is odd about a record from one of our own exports was confirmed when it was first saved. */
+  isExported?: boolean;
+  /** For a change to a record that the farm had: the edit that would take it back. */
+  was?: ImportStep['was'];
+}
 
 /** Runs an import's commands by the ledger's rules without saving, a batch at a time. */
 export class DryRun {
   /** The commands for the buyers, crops and fields that the import adds. */
   readonly newItems: Command[] = [];
-  /** The commands of the row in hand. */
-  private readonly accepted: Command[] = [];
-  /** Those of the batch's finished rows. No row is split between two, so a failure leaves none half saved. */
-  private readonly versions: Command[][] = [];
+  /** Run in this order, they are the import. It may stop between any two. */
+  readonly batches: Command[][] = [];
+  /** The row in hand. */
+  private readonly accepted: { command: Command; id: string; was: ImportStep['was'] }[] = [];
+  private readonly unended: Batch[] = [];
+  private batchCount = 0;
   /** New buyers, crops and fields. Each joins the import with the first row that is saved with it. */
   private readonly offered = new Map<string, Command>();
   /** The farm, and what is remembered of the batches before this one. */
@@ -53,12 +82,18 @@ export class DryRun {
   private posting: Posting;
   private entry = FIRST_ENTRY;
 
-  constructor(
+  private constructor(
     farm: FarmReader,
-    readonly importer: Importer,
+    readonly importer: Importer & Saving,
+    readonly totals: Totals,
+    private readonly record?: ImportRecord,
   ) {
     this.earlier = new StagedFarm(farm);
     this.posting = new Posting(this.earlier);
+  }
+
+  static async on(farm: FarmReader, importer: Importer & Saving, record?: ImportRecord): Promise<DryRun> {
+    return new DryRun(farm, importer, await Totals.of(farm, importer.actor), record);
   }
 
   /** The farm with the rows so far in it, as far as they are remembered. */
@@ -72,10 +107,23 @@ export class DryRun {
     return outcome.ok ? { ok: true, remarks: [] } : outcome;
   }
 
-  /** Whatever is odd about a record from one of our own exports was confirmed when it was first saved. */
+  isOffered(id: string): boolean {
+    return this.offered.has(id);
+  }
+
+  /** The record as the command would leave it. Nothing is kept. */
+  async trial<T extends ImportableTable>(
+    table: T,
+    command: Command,
+  ): Promise<{ ok: true; row: Row<T> } | Refused> {
+    const posting = new Posting(this.farm);
+    const outcome = await this.run({ confirm: REPORTED, ...command }, posting);
+    return outcome.ok ? { ok: true, row: (await posting.farm.get(table, outcome.id)) as Row<T> } : outcome;
+  }
+
   async add(
     command: Command,
-    { uses = [], isExported = false }: { uses?: (string | null)[]; isExported?: boolean } = {},
+    { uses = [], isExported = false, was = null }: AddOptions = {},
   ): Promise<Attempt> {
     const confirmed = { confirm: isExported ? ALL_CONFIRMED : REPORTED, ...command };
     let outcome = await this.run(isExported ? confirmed : command);
@@ -88,35 +136,45 @@ export class DryRun {
       if (!item) continue;
       this.offered.delete(item.input.id);
       this.newItems.push(item);
-      this.accepted.push(item);
+      this.accepted.push({ command: item, id: item.input.id, was: null });
     }
-    this.accepted.push(confirmed);
+    this.accepted.push({ command: confirmed, id: outcome.id, was });
     return { ok: true, remarks: [...warnings, ...outcome.notices].map(({ message }) => message) };
   }
 
-  endRow(): void {
-    const [row, last] = [this.accepted.splice(0), this.versions.at(-1)];
-    if (last && last.length + row.length <= MAX_COMMANDS_PER_VERSION) last.push(...row);
-    else if (row.length > 0) this.versions.push(row);
+  async endRow(counts?: 'added' | 'updated'): Promise<void> {
+    const accepted = this.accepted.splice(0);
+    if (accepted.length === 0) return;
+    const steps: ImportStep[] = [];
+    for (const { command, id, was } of this.record ? accepted : []) {
+      const table = definitionOf(command.name)?.table as ImportableTable;
+      const saved = importable(table) && (await this.farm.get(table, id));
+      if (saved) steps.push({ table, id, was, mark: markOf(table, saved) });
+    }
+    const row = { commands: accepted.map(({ command }) => command), steps, counts };
+    if (!this.unended.at(-1)?.hasRoomFor(row)) this.unended.push(new Batch(this.batchCount++, this.record));
+    this.unended.at(-1)?.add(row);
   }
 
-  /** Ends a batch that is not being saved, and answers its commands. Later ones see only the rows that `matter`. */
-  async rememberBatch(matters: (change: Change) => boolean): Promise<Command[]> {
-    this.earlier.apply((await this.posting.finish()).changes.filter(matters));
+  /** Saves the rows so far, if that was asked. Otherwise later rows see only the changes that `matter`. */
+  async endBatch(matters: (change: Change) => boolean): Promise<void> {
+    const { save, countsOnly } = this.importer;
+    const { changes } = await this.posting.finish();
+    await this.totals.take(changes, this.farm);
+    const batches = this.unended.splice(0).map((batch) => batch.commands());
     this.posting = new Posting(this.earlier);
-    return this.versions.splice(0).flat();
+    if (save) {
+      for (const commands of batches) await save(commands);
+      for (const command of this.offered.values()) await this.run(command);
+    } else {
+      this.earlier.apply(changes.filter(matters));
+      if (!countsOnly) this.batches.push(...batches);
+    }
   }
 
-  /** Ends a batch by saving it. The farm then holds it, so nothing is remembered. */
-  async saveBatch(save: (commands: Command[]) => Promise<void>): Promise<void> {
-    for (const commands of this.versions.splice(0)) await save(commands);
-    this.posting = new Posting(this.earlier);
-    for (const command of this.offered.values()) await this.run(command);
-  }
-
-  private run(command: Command): ReturnType<Posting['run']> {
+  private run(command: Command, posting: Posting = this.posting): Promise<Outcome> {
     const { actor, today } = this.importer;
-    return this.posting.run(command, {
+    return posting.run(command, {
       actor,
       today,
       arrival: 'asked',

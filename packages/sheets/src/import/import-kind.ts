@@ -1,9 +1,10 @@
-import type { FarmReader, Permission, Refusal } from '@grain/ledger';
+import type { ChangeLine, FarmReader, Permission, Refusal } from '@grain/ledger';
 import type { Fields, Matches, Values } from '../reading/field';
 import type { Table } from '../reading/find-table';
 import type { CellProblem, ReadRow } from '../reading/read-rows';
 import type { DryRun } from './dry-run';
 import type { Found, Lists } from './lists';
+import type { EarlierImports, ImportableTable } from './steps';
 
 /** A record that a row becomes, as the preview shows it. */
 export interface Added {
@@ -13,11 +14,15 @@ export interface Added {
   buyer: string | null;
   crop: string | null;
   bushels: number | null;
+  dollars?: number;
   status: string;
 }
 
 export type RowResult =
-  | { outcome: 'there' }
+  | { outcome: 'there'; problems?: CellProblem[] }
+  /** It is part of the record that an earlier row began. */
+  | { outcome: 'joined'; problems?: CellProblem[] }
+  | { outcome: 'updated'; problems: CellProblem[]; name: string | null; lines: ChangeLine[] }
   | { outcome: 'skipped'; problems: CellProblem[] }
   | { outcome: 'saved' | 'draft'; problems: CellProblem[]; added: Added };
 
@@ -28,13 +33,18 @@ export interface ImportWork {
   lists: Lists;
   /** The ids that the file's rows stand for, and of the records that they were found to be. */
   claimed: Set<string>;
+  earlier: EarlierImports;
+  /** The file has the last word even over what a person typed. */
+  overwrite: boolean;
+  /** Reads the whole file, for a kind whose rows belong together. */
+  rows(): ReadRow<Fields>[];
   /** Things to say about the file as a whole, each once. */
   notes: Set<string>;
 }
 
-/** What differs between importing tickets, contracts and bins. */
+/** What differs between one kind of file and another. */
 export interface ImportKind<F extends Fields = Fields> {
-  table: 'tickets' | 'contracts' | 'bins';
+  table: ImportableTable;
   permission: Permission;
   fields: F;
   /** The file needs a column from each of these groups. */

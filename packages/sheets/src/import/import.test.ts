@@ -82,7 +82,7 @@ test('a long file comes to the same whether it is previewed whole or saved a bat
   const farm = await farmWithCorn();
   await farm.must(addContract('F-101'));
 
-  const { commands, ...previewed } = await preview(farm, 'tickets', file);
+  const { batches, ...previewed } = await preview(farm, 'tickets', file);
   expect(previewed.problems.slice(1).map(({ message }) => message)).toEqual([
     'Ticket 1 from Riverside Co-op is already saved.',
     'This puts contract F-101 over by 3,500 bu.',
@@ -93,8 +93,8 @@ test('a long file comes to the same whether it is previewed whole or saved a bat
     for (const command of batch) await farm.must(command);
     saved.push(...batch);
   }
-  expect(await preview(farm, 'tickets', file, { save })).toEqual({ ...previewed, commands: [] });
-  expect(saved).toEqual(commands);
+  expect(await preview(farm, 'tickets', file, { save })).toEqual({ ...previewed, batches: [] });
+  expect(saved).toEqual(batches.flat());
 });
 
 test('a contract and what was delivered on it are saved together', async () => {
@@ -164,7 +164,7 @@ describe('importing twice adds nothing', () => {
     });
     expect(await importInto(farm, 'tickets', loads(row, row))).toMatchObject({
       alreadyThere: 2,
-      commands: [],
+      batches: [],
     });
     expect(await importInto(farm, 'tickets', loads(row, row, row))).toMatchObject({
       added: 1,
@@ -179,7 +179,7 @@ describe('importing twice adds nothing', () => {
     await farm.must(voidTicket(second!.id));
     const id = farm.row('tickets', first!.id).buyerId!;
     await farm.must({ name: 'buyer.save', input: { id, isNew: false, changes: { name: 'Renamed' } } });
-    expect((await preview(farm, 'tickets', sample('tickets'))).commands).toEqual([]);
+    expect((await preview(farm, 'tickets', sample('tickets'))).batches).toEqual([]);
   });
 
   test('against tickets that were typed or scanned, however the file spells them', async () => {
@@ -208,7 +208,7 @@ describe('importing twice adds nothing', () => {
         await preview(new TestFarm(), kind, sample(kind)),
       ];
       const server = new TestFarm();
-      for (const command of [...office.commands, ...truck.commands])
+      for (const command of [...office.batches.flat(), ...truck.batches.flat()])
         await server.must(command, { arrival: 'pushed' });
       expect([count(server, kind), count(server, 'tickets')]).toEqual(kind === 'tickets' ? [5, 5] : [3, 1]);
       expect([...server.rows('tickets').values()].filter(({ flagged }) => flagged)).toEqual([]);
@@ -222,8 +222,11 @@ describe('importing twice adds nothing', () => {
     const plan = await preview(farm, 'contracts', sample('contracts'), { actor: BOOKKEEPER });
     expect(plan).toMatchObject({
       added: 1,
-      alreadyThere: 1,
-      problems: [{ row: 3, outcome: 'skipped', value: 'B-202' }],
+      alreadyThere: 2,
+      problems: [
+        { row: 2, outcome: 'kept' },
+        { row: 3, outcome: 'kept', message: expect.stringContaining('2,000 bu in the farm') },
+      ],
     });
   });
 });
@@ -247,7 +250,7 @@ describe('opening balances', () => {
       },
     ]);
     const { notes } = await preview(farm, 'tickets', `${HEAD},Contract\n1,10/2/26,ADM,Corn,900,7`);
-    expect(notes).toEqual([expect.stringContaining('they will count twice')]);
+    expect(notes).toEqual([expect.stringContaining('take the place of its opening balance')]);
   });
 
   test("a bin's is a count, made once, which older loads leave alone", async () => {

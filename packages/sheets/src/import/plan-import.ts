@@ -1,5 +1,6 @@
 import {
   type Change,
+  type ChangeLine,
   type Command,
   countOf,
   exact,
@@ -8,6 +9,7 @@ import {
   input,
   MAX_COMMANDS_PER_VERSION,
   plainNumber,
+  sourceOfSale,
   type UncheckedCommand,
 } from '@grain/ledger';
 import type { Sheet } from '../files/sheet';
@@ -17,53 +19,69 @@ import { type Fields, quoted } from '../reading/field';
 import { findTable, type Table } from '../reading/find-table';
 import { type CellProblem, type ReadRow, rowReader, type Spelling } from '../reading/read-rows';
 import { binImport } from './bins';
+import { checkImport } from './checks';
 import { contractImport } from './contracts';
-import { DryRun, type Importer } from './dry-run';
+import { DryRun, type Importer, type Saving } from './dry-run';
+import { fieldImport } from './fields';
 import { type Added, type ImportKind, type ImportWork, type RowResult, skipped } from './import-kind';
 import { Lists } from './lists';
+import { loadImport } from './loads';
+import { EarlierImports } from './steps';
 import { survey } from './survey';
 import { ticketImport } from './tickets';
+import type { Total } from './totals';
 
-export const IMPORTS = {
+const KINDS = {
   tickets: ticketImport,
   contracts: contractImport,
   bins: binImport,
-} as unknown as Record<ImportKind['table'], ImportKind>;
-export type ImportName = keyof typeof IMPORTS;
+  fields: fieldImport,
+  loads: loadImport,
+  checks: checkImport,
+};
+export type ImportName = keyof typeof KINDS;
+export const IMPORTS = KINDS as unknown as Record<ImportName, ImportKind>;
 
 export function findImportTable(sheets: Sheet[], name: ImportName, tab?: string): Table {
   return findTable(sheets, IMPORTS[name].fields, tab, IMPORTS[name].judge);
 }
 
 const SAMPLE_ROWS = 8;
+const MOST_UPDATES_SHOWN = 200;
 const MOST_NOTES = 30;
 
-export interface ImportOptions extends Importer, Spelling {
+export interface ImportOptions extends Importer, Saving, Spelling {
+  /** The import is kept under this id, and can be undone. */
+  importId?: string;
+  fileName?: string;
+  /** Replaces even what a person typed, scanned or was paid for. */
+  overwrite?: boolean;
   /** For rows that name none: an elevator's own list seldom names the elevator. */
   buyer?: string;
   crop?: string;
-  onProgress?(fraction: number): void;
-  signal?: AbortSignal;
   /** Told roughly what each batch will run, so that a database can look its tickets up all at once. */
   expect?(commands: UncheckedCommand[]): Promise<void>;
-  /** Saves whole rows as they are worked out, one version's worth a call, to the farm that is being read. The plan then holds no commands. */
-  save?(commands: Command[]): Promise<void>;
-  /** For a preview that will not be saved: the plan holds no commands. */
-  countsOnly?: boolean;
 }
 
 export interface RowProblem extends CellProblem {
   row: number;
   /** What becomes of the row. */
-  outcome: 'skipped' | 'draft' | 'saved';
+  outcome: 'skipped' | 'draft' | 'saved' | 'kept';
+}
+
+export interface RowUpdate {
+  row: number;
+  name: string | null;
+  lines: ChangeLine[];
 }
 
 export interface ImportPlan {
-  /** Rows that hold a record: `added` + `alreadyThere` + `skipped`. */
+  /** Rows that hold a record: `added` + `updated` + `alreadyThere` + `skipped`. */
   rows: number;
   added: number;
   /** Those of `added` that are Drafts. */
   drafts: number;
+  updated: number;
   alreadyThere: number;
   skipped: number;
   /** In the added rows that count toward something. */
@@ -72,8 +90,14 @@ export interface ImportPlan {
   notes: string[];
   /** The first few rows, as they will be saved. */
   sample: Added[];
-  /** Run in this order, they are the import. */
-  commands: Command[];
+  /** The first of the rows that change a record. */
+  updates: RowUpdate[];
+  /** The farm's figures that it moves. */
+  totals: Total[];
+  /** Some row names no buyer, or no crop, and none was given for it. */
+  unnamed: ('buyer' | 'crop')[];
+  /** Run in this order, they are the import. It may stop between any two. */
+  batches: Command[][];
 }
 
 function listNotes(commands: Command[], lists: Lists): string[] {
@@ -89,17 +113,26 @@ function listNotes(commands: Command[], lists: Lists): string[] {
   return [...notes, ...merges];
 }
 
-/** Whether a later row's outcome can hang on this. A ticket does only as a duplicate, and a delivery on a contract. */
-function mattersLater({ table, after }: Change, repeatedNumbers: Set<string>): boolean {
-  if (table === 'tickets') return repeatedNumbers.has(plainNumber(after?.ticketNo ?? ''));
-  if (table === 'deliveries') return after?.kind === 'contract';
-  return table !== 'sales' && table !== 'holdings';
+/** Whether a later ticket's outcome can hang on this: a duplicate, an opening balance, or what a contract has had. */
+function mattersLater({ table, id, before, after }: Change, repeatedNumbers: Set<string>): boolean {
+  if (table === 'tickets')
+    return after?.isOpeningBalance || repeatedNumbers.has(plainNumber(after?.ticketNo ?? ''));
+  if (table === 'deliveries') return before?.kind === 'contract' || after?.kind === 'contract';
+  if (table === 'sales') return 'contractId' in (sourceOfSale(id) ?? {});
+  return table !== 'holdings';
 }
 
 async function tally(plan: ImportPlan, row: number, result: RowResult, farm: FarmReader): Promise<void> {
+  if (result.outcome === 'joined') return void plan.rows--;
+  const outcome =
+    result.outcome === 'there' ? 'kept' : result.outcome === 'updated' ? 'saved' : result.outcome;
+  for (const problem of result.problems ?? []) plan.problems.push({ row, outcome, ...problem });
   if (result.outcome === 'there') return void plan.alreadyThere++;
-  const { outcome, problems } = result;
-  for (const problem of problems) plan.problems.push({ row, outcome, ...problem });
+  if (result.outcome === 'updated') {
+    if (plan.updated++ < MOST_UPDATES_SHOWN)
+      plan.updates.push({ row, name: result.name, lines: result.lines });
+    return;
+  }
   if (result.outcome === 'skipped') return void plan.skipped++;
   const { added } = result;
   if (plan.added++ < SAMPLE_ROWS)
@@ -120,10 +153,14 @@ export async function planImport(
   const reader = await rowReader(table, options, pause);
   requireColumns(table, kind.needs);
   const { records, summaries } = reader;
+  const unnamed = new Set<'buyer' | 'crop'>();
 
   function read(at: number, lbsPerBu?: number): ReadRow<Fields> {
     const row = reader.read(records[at] as (typeof records)[number], lbsPerBu);
-    for (const field of ['buyer', 'crop'] as const) row.values[field] ??= options[field] || null;
+    for (const field of ['buyer', 'crop'] as const) {
+      row.values[field] ??= options[field] || null;
+      if (row.values[field] === null && field in kind.fields) unnamed.add(field);
+    }
     kind.complete?.(row.values);
     return row;
   }
@@ -136,12 +173,16 @@ export async function planImport(
   }
 
   const { ids, repeatedNumbers } = await survey(kind, records.length, (at) => read(at).values, pause);
-  const dryRun = new DryRun(farm, options);
+  const { importId, fileName = null, overwrite = false } = options;
+  const dryRun = await DryRun.on(farm, options, importId ? { importId, fileName, kind: name } : undefined);
   const work: ImportWork = {
     farm,
     dryRun,
     lists: new Lists(dryRun),
     claimed: new Set(ids),
+    earlier: new EarlierImports(farm, importId),
+    overwrite,
+    rows: () => records.map((_, at) => read(at)),
     notes: new Set(),
   };
   const importRow = await kind.begin(work);
@@ -149,13 +190,17 @@ export async function planImport(
     rows: records.length,
     added: 0,
     drafts: 0,
+    updated: 0,
     alreadyThere: 0,
     skipped: 0,
     bushels: 0,
     problems: [],
     notes: [],
     sample: [],
-    commands: [],
+    updates: [],
+    totals: [],
+    unnamed: [...unnamed],
+    batches: dryRun.batches,
   };
   const addedIds = new Set<string>();
 
@@ -163,7 +208,7 @@ export async function planImport(
     if (!row.values.id) return importRow(row, id);
     if (!input.id.safeParse(id).success) return skipped(row.about('id', 'That is not an id from an export'));
     const result: RowResult = addedIds.has(id) ? { outcome: 'there' } : await importRow(row, id);
-    if ('added' in result) addedIds.add(id);
+    if (result.outcome !== 'skipped') addedIds.add(id);
     return result;
   }
 
@@ -176,19 +221,17 @@ export async function planImport(
         batch.map(({ id, row }) => ({ name: 'ticket.save', input: { id, changes: row.values } })),
       );
     for (const { id, row } of batch) {
-      await tally(plan, row.number, await resultOf(row, id), dryRun.farm);
-      dryRun.endRow();
+      const result = await resultOf(row, id);
+      await tally(plan, row.number, result, dryRun.farm);
+      await dryRun.endRow('added' in result ? 'added' : 'updated');
       await pause();
     }
-    if (options.save) await dryRun.saveBatch(options.save);
-    else {
-      const commands = await dryRun.rememberBatch((change) => mattersLater(change, repeatedNumbers));
-      if (!options.countsOnly) plan.commands.push(...commands);
-    }
+    await dryRun.endBatch((change) => name !== 'tickets' || mattersLater(change, repeatedNumbers));
     options.onProgress?.((first + batch.length) / ids.length);
   }
 
   const leftOut = `${countOf(summaries.length, 'row')} of totals or remarks left out: row ${listed(summaries.map((row) => String(row.number)))}.`;
+  plan.totals = dryRun.totals.changed();
   plan.notes = [
     ...reader.conversions,
     ...tableNotes(table),

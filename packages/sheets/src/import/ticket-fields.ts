@@ -41,6 +41,13 @@ export const TICKET_COLUMNS = {
   owner: { label: 'In whose name', kind: 'text', names: ['owner', 'grain owner', 'landlord'] },
   cropYear: CROP_YEAR,
   status: STATUS,
+  disposition: {
+    label: 'Sold or stored',
+    kind: 'text',
+    names: ['disposition', 'applied to', 'application', 'sale type', 'settlement type', 'sold or stored'],
+  },
+  uncountedLbs: { label: 'Uncounted pounds', kind: 'pounds', names: ['uncounted lbs'], isOurs: true },
+  uncountedBu: { label: 'Uncounted bushels', kind: 'bushels', names: ['uncounted bushels'], isOurs: true },
   lbsPerBu: LBS_PER_BU,
   split: { label: 'Split', kind: 'text', names: ['split'], isOurs: true },
   isOpeningBalance: { label: 'Opening balance', kind: 'text', names: ['opening balance'], isOurs: true },

@@ -1,15 +1,15 @@
 import {
+  chosenParts,
   type Command,
-  DECIMALS,
-  exact,
   findCrop,
   formatNumber,
   nameKeyOf,
   plainNumber,
+  type Ticket,
   type TicketFieldWith,
   type TicketInput,
 } from '@grain/ledger';
-import { quoted, type Values } from '../reading/field';
+import type { Values } from '../reading/field';
 import type { CellProblem, ReadRow } from '../reading/read-rows';
 import { cropYearOf } from './crop-year';
 import {
@@ -23,9 +23,13 @@ import {
 } from './import-kind';
 import { ticketClaimer } from './known-tickets';
 import { judgeLoadColumns } from './load-columns';
+import { paidBushelsOf, weightsOf } from './load-size';
+import { hasOpeningBalance, takeOpeningsPlace } from './opening-balance';
+import { reconcile } from './reconcile';
 import { isYes } from './shared-fields';
 import { BY_HEADING, TICKET_COLUMNS } from './ticket-fields';
 import { ticketLinks } from './ticket-links';
+import { meaningOf } from './ticket-status';
 
 type TicketValues = Values<typeof TICKET_COLUMNS>;
 type TicketRow = ReadRow<typeof TICKET_COLUMNS>;
@@ -33,28 +37,15 @@ type TicketRow = ReadRow<typeof TICKET_COLUMNS>;
 /** Bushels figured from pounds, where the weights are kilograms, come to 2.2 times the weights' own. */
 const SUSPECT_RATIO = 1.8;
 
-/** Books fill the weights of a load that was never weighed with zeros. */
-function weightsOf({
-  grossLbs,
-  tareLbs,
-  netLbs,
-}: TicketValues): Record<'grossLbs' | 'tareLbs' | 'netLbs', number | null> {
-  const isWeighed = grossLbs && tareLbs !== null;
-  return {
-    grossLbs: grossLbs || null,
-    tareLbs: grossLbs ? tareLbs : tareLbs || null,
-    netLbs: isWeighed && grossLbs > tareLbs ? exact.subtract(grossLbs, tareLbs) : netLbs || null,
-  };
+const VOID_IN_FILE = 'Void in the imported file';
+
+function statusOf({ status }: TicketValues): Ticket['status'] {
+  const meaning = meaningOf(status);
+  return meaning === 'void' || meaning === 'draft' ? meaning : 'reviewed';
 }
 
-function paidBushelsOf({ netBushels, shrinkBu, paidLbs }: TicketValues, lbsPerBu?: number): number | null {
-  if (netBushels) return exact.subtract(netBushels, Math.abs(shrinkBu ?? 0));
-  return paidLbs && lbsPerBu ? exact.divide(paidLbs, lbsPerBu, DECIMALS.bushels) : null;
-}
-
-function statusOf({ status }: TicketValues): 'void' | 'draft' | 'reviewed' {
-  if (/^(void|cancel|delete|revers)/i.test(status ?? '')) return 'void';
-  return /^draft$/i.test(status ?? '') ? 'draft' : 'reviewed';
+function namesUsedBy({ buyerId, crop, fieldId, allocations = [] }: TicketInput): (string | null)[] {
+  return [buyerId, crop, fieldId, ...allocations.map((part) => part.ownerId)] as (string | null)[];
 }
 
 /** A ticket's inputs that have no headings of their own. Leaving one out does not compile. */
@@ -74,27 +65,24 @@ function changesOf(
 }
 
 async function save(
-  { dryRun }: ImportWork,
+  work: ImportWork,
   row: TicketRow,
   id: string,
   changes: TicketInput,
   remarks: CellProblem[],
 ): Promise<RowResult> {
-  const { values } = row;
-  const options = {
-    uses: [
-      changes.buyerId,
-      changes.crop,
-      changes.fieldId,
-      ...(changes.allocations ?? []).map((part) => part.ownerId ?? null),
-    ] as (string | null)[],
-    isExported: values.id !== null,
-  };
+  const [{ dryRun }, { values }] = [work, row];
+  const options = { uses: namesUsedBy(changes), isExported: values.id !== null };
   const saveAs = (status: string): Command => ({
     name: 'ticket.save',
     input: { id, isNew: true, changes: { status, ...changes } },
   });
   const status = statusOf(values);
+  if (status === 'reviewed' && (await hasOpeningBalance(dryRun.farm, changes.allocations))) {
+    const trial = await dryRun.trial('tickets', saveAs('reviewed'));
+    const obstacle = trial.ok && (await takeOpeningsPlace(work, undefined, trial.row));
+    if (obstacle) return skipped({ message: obstacle });
+  }
   const reviewed = status === 'reviewed' ? await dryRun.add(saveAs('reviewed'), options) : undefined;
   // The ledger decides what is complete: a row that it takes only as a Draft is one.
   const lacks = reviewed && !reviewed.ok ? reviewed.refusal : undefined;
@@ -104,7 +92,7 @@ async function save(
   if (status === 'void') {
     const voidFor = (reason: string): Command => ({ name: 'ticket.void', input: { id, reason } });
     const voided = values.voidReason ? await dryRun.add(voidFor(values.voidReason)) : undefined;
-    if (!voided?.ok) await dryRun.add(voidFor('Void in the imported file'));
+    if (!voided?.ok) await dryRun.add(voidFor(VOID_IN_FILE));
   }
 
   const ticket = await dryRun.farm.get('tickets', id);
@@ -126,20 +114,86 @@ async function save(
   return { outcome: added.status === 'draft' ? 'draft' : 'saved', problems, added };
 }
 
+async function voidKnown(work: ImportWork, row: TicketRow, stored: Ticket): Promise<RowResult> {
+  const { dryRun, earlier, overwrite } = work;
+  if (!overwrite && (stored.locked || !(await earlier.isAsImported('tickets', stored))))
+    return {
+      outcome: 'there',
+      problems: [{ ...row.about('status', 'It is not void in the farm'), settledBy: 'overwrite' }],
+    };
+  const voiding = { name: 'ticket.void', input: { id: stored.id, reason: VOID_IN_FILE } } as const;
+  const attempt = await dryRun.add(voiding, { was: {} });
+  if (!attempt.ok) return skipped(...problemsIn(row, attempt.refusal));
+  return {
+    outcome: 'updated',
+    problems: [],
+    name: stored.ticketNo,
+    lines: [{ label: 'Status', from: '', to: 'Void' }],
+  };
+}
+
+function update(work: ImportWork, row: TicketRow, stored: Ticket, changes: TicketInput): Promise<RowResult> {
+  const status = statusOf(row.values);
+  if (status === 'void') return voidKnown(work, row, stored);
+  const wanted = { ...changes };
+  if (plainNumber(String(changes.ticketNo)) === plainNumber(stored.ticketNo ?? '')) delete wanted.ticketNo;
+  // The file has the bushels before shrink, and the ticket those after it.
+  if (changes.netBushels === stored.scaleBushels && (changes.netLbs ?? stored.netLbs) === stored.netLbs)
+    delete wanted.netBushels;
+  // A part keeps its id, since its sale and that sale's checks are named after it.
+  const parts = chosenParts(stored);
+  wanted.allocations &&= wanted.allocations.map((part, at) => ({ ...part, id: parts[at]?.id }));
+  const isUnsold = parts.every(
+    ({ kind, unitPrice }) => kind === 'storage' || (kind === 'spot' && !unitPrice),
+  );
+  return reconcile(work, row, {
+    table: 'tickets',
+    stored,
+    name: row.values.ticketNo,
+    wanted,
+    asGiven: {
+      netBushels: stored.overriddenBy ? stored.netBushels : null,
+      cropYear: stored.isCropYearChosen ? stored.cropYear : null,
+    },
+    ifPossible: status === 'reviewed' ? { status } : {},
+    unsaid: isUnsold ? ['allocations'] : [],
+    uses: namesUsedBy(changes),
+    prepare: (after) => takeOpeningsPlace(work, stored, after),
+  });
+}
+
+/** What is odd about a row's weights. One that names `weights` keeps the row out. */
+function weightDoubts(
+  row: TicketRow,
+  netLbs: number,
+  netBushels: number | null,
+  lbsPerBu = 0,
+): CellProblem[] {
+  const pounds = `${formatNumber(netLbs)} lb`;
+  if ((netBushels ?? 0) * lbsPerBu > netLbs * SUSPECT_RATIO)
+    return [
+      {
+        ...row.about('netBushels', `That is too many for ${pounds}. Are the weights in kilograms?`),
+        settledBy: 'weights',
+      },
+    ];
+  // Weights that were each converted and rounded may differ by a pound.
+  const differs = row.values.netLbs && Math.abs(row.values.netLbs - netLbs) > 1;
+  return differs ? [row.about('netLbs', `Gross less tare is ${pounds}, and that is what counts`)] : [];
+}
+
 async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => Promise<RowResult>> {
-  const { farm, lists, dryRun } = work;
-  const claim = ticketClaimer(farm, work.claimed);
+  const { lists, dryRun, notes } = work;
+  const claim = ticketClaimer(work);
   const links = await ticketLinks(work);
 
   return async (row, id) => {
     const { values } = row;
-    const { ticketNo, date } = values;
+    const { ticketNo, date, status } = values;
     const isExported = values.id !== null;
-    if (await dryRun.farm.get('tickets', id)) return { outcome: 'there' };
     if (row.problems.length > 0) return skipped(...row.problems);
-    if (!isExported && links.binNamed(values.buyer)) {
-      return skipped(row.about('buyer', 'That is one of your bins. Log this load as grain moved into it'));
-    }
+    if (!isExported && links.binNamed(values.buyer))
+      return skipped(row.about('buyer', 'That is one of your bins. Import this file as “Loads to bins” too'));
     const buyer = await lists.buyer(values.buyer, isExported);
     const crop = await lists.crop(values.crop, values.lbsPerBu, isExported);
     const field = await lists.field(values.field);
@@ -149,36 +203,22 @@ async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => 
     const weights = weightsOf(values);
     const lbsPerBu = crop.id ? (await findCrop(dryRun.farm, crop.id))?.standardLbsPerBu : undefined;
     const netBushels = paidBushelsOf(values, lbsPerBu) || (weights.netLbs ? null : values.netBushels);
-    const buyerIds = [buyer.id ?? [], buyer.like?.id ?? []].flat();
-    if (await claim({ ticketNo, date, netBushels, netLbs: weights.netLbs, buyerIds }))
-      return { outcome: 'there' };
+    const doubts =
+      !isExported && weights.netLbs ? weightDoubts(row, weights.netLbs, netBushels, lbsPerBu) : [];
+    if (doubts[0]?.settledBy) return skipped(...doubts);
+    if (!meaningOf(status))
+      doubts.push(row.about('status', 'This word is not known, so the load counts as hauled'));
+    if (meaningOf(status) === 'paid')
+      notes.add('Loads marked as paid show as owed until their checks are imported or recorded.');
 
-    const remarks: CellProblem[] = [];
-    if (!isExported && weights.netLbs) {
-      if (lbsPerBu && netBushels && netBushels * lbsPerBu > weights.netLbs * SUSPECT_RATIO) {
-        const doubt = `That is too many for ${formatNumber(weights.netLbs)} lb. Are the weights in kilograms?`;
-        return skipped({ ...row.about('netBushels', doubt), settledBy: 'weights' });
-      }
-      // Weights that were each converted and rounded may differ by a pound.
-      if (values.netLbs && Math.abs(values.netLbs - weights.netLbs) > 1) {
-        remarks.push(
-          row.about(
-            'netLbs',
-            `Gross less tare is ${formatNumber(weights.netLbs)} lb, and that is what counts`,
-          ),
-        );
-      }
-    }
-    const { allocations, unknown: unknownContracts } = await links.allocate(values, {
-      buyerId: buyer.id,
-      crop: crop.id,
-      date,
-    });
-    for (const contractNo of unknownContracts) {
-      remarks.push({
-        message: `The farm has no contract ${quoted(contractNo)}, so this load is on none. Import contracts before their tickets`,
-      });
-    }
+    const buyerIds = [buyer.id ?? [], buyer.like?.id ?? []].flat();
+    const known =
+      (await dryRun.farm.get('tickets', id)) ??
+      (await claim({ ticketNo, date, crop: crop.id, netBushels, netLbs: weights.netLbs, buyerIds }));
+    if (known?.status === 'void') return { outcome: 'there' };
+
+    const buyerId = known?.buyerId && buyerIds.includes(known.buyerId) ? known.buyerId : buyer.id;
+    const { allocations, remarks } = await links.allocate(values, { buyerId, crop: crop.id, date }, known);
     const source = links.sourceOf(values);
     const changes = changesOf(values, {
       ...weights,
@@ -186,7 +226,7 @@ async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => 
       moisturePct: isExported ? values.moisturePct : values.moisturePct || null,
       testWeight: values.testWeight || null,
       allocations,
-      buyerId: buyer.id,
+      buyerId,
       crop: crop.id,
       binId: source.binId,
       fieldId: field.id ?? source.fieldId,
@@ -195,8 +235,9 @@ async function begin(work: ImportWork): Promise<(row: TicketRow, id: string) => 
       cropYear: cropYearOf(values),
       isOpeningBalance: isYes(values.isOpeningBalance),
     });
+    if (known) return update(work, row, known, changes);
     if (/^not said$/i.test(values.source ?? '')) changes.source = null;
-    return save(work, row, id, changes, remarks);
+    return save(work, row, id, changes, [...doubts, ...remarksOf(remarks)]);
   };
 }
 
@@ -209,6 +250,10 @@ export const ticketImport: ImportKind<typeof TICKET_COLUMNS> = {
     ['netBushels', 'netLbs', 'grossLbs', 'paidLbs'],
   ],
   judge: judgeLoadColumns,
+  complete(values) {
+    values.netLbs ??= values.uncountedLbs;
+    values.netBushels ??= values.uncountedBu;
+  },
   facts: (values) => [
     nameKeyOf(values.buyer ?? ''),
     plainNumber(values.ticketNo ?? ''),

@@ -51,7 +51,10 @@ function readingsOf(heading: string): [words: string[], suits: (kind: Field['kin
     [all, isAllowed],
     [unweighed, (kind) => isFigure(kind) && isAllowed(kind)],
     [bare, (kind) => kind === 'price' || (kind === 'pounds' && isAllowed(kind) && !all.includes('bushels'))],
-    [wordsOf(heading.replace(/\(.*/s, '')), (kind) => !isFigure(kind) && isAllowed(kind)],
+    [
+      wordsOf(heading.replace(/\(.*/s, '')),
+      (kind) => (!isFigure(kind) || (kind === 'percent' && isRate)) && isAllowed(kind),
+    ],
     [isMoney && isRate ? [...bare, 'price'] : [], (kind) => kind === 'price'],
     [isMoney && !isRate && all.length > 0 ? [...all, 'amount'] : [], (kind) => kind === 'dollars'],
   ];

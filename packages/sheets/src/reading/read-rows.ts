@@ -26,7 +26,7 @@ export interface CellProblem {
   /** Names the column, the value and the cause. */
   message: string;
   /** The choice that would settle it. */
-  settledBy?: keyof Spelling;
+  settledBy?: keyof Spelling | 'overwrite';
 }
 
 export interface ReadRow<F extends Fields> {

@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { findCrop, findTickets, type Member } from '@grain/ledger';
 import { OWNER, TestFarm } from '@grain/ledger/testing';
-import { findImportTable, type ImportName, type ImportOptions, planImport, readFile } from '..';
+import { findImportTable, type ImportName, type ImportOptions, planImport, planUndo, readFile } from '..';
 
 export type Upload = string | Uint8Array;
 
@@ -25,9 +26,16 @@ export async function importInto(
   file: Upload,
   options: Partial<ImportOptions> = {},
 ) {
-  const plan = await preview(farm, kind, file, options);
-  for (const command of plan.commands)
+  const importId = randomUUID();
+  const plan = await preview(farm, kind, file, { importId, ...options });
+  for (const command of plan.batches.flat())
     await farm.must(command, { actor: (options.actor ?? OWNER) as Member });
+  return { ...plan, importId };
+}
+
+export async function undo(farm: TestFarm, { importId }: { importId: string }) {
+  const plan = await planUndo(farm, importId, { actor: OWNER, today: '2026-12-01' });
+  for (const command of plan.batches.flat()) await farm.must(command);
   return plan;
 }
 

@@ -85,7 +85,8 @@ export function EverythingScreen(): ReactElement {
         />
       )}
       <Text>
-        The records are yours. One ZIP file holds all of them, and opens without this app. It needs a signal.
+        The records are yours. One ZIP file holds all of them, and opens without this app. A new farm can
+        import it whole. It needs a signal.
       </Text>
       <Panel rows title="What is in it">
         <Row

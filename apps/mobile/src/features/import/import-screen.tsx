@@ -5,14 +5,16 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { type ReactElement, useState } from 'react';
 
 import { useFarm, useStoreValue } from '@/features/session';
-import { Button, Notice, Panel, Screen, Segmented, Text } from '@/ui';
+import { Button, Notice, Panel, Screen, Select, Text } from '@/ui';
 
 import { ExampleSheet } from './example-sheet';
 import { KINDS } from './kinds';
+import { PastImports } from './past-imports';
 import { PreviewScreen } from './preview-screen';
 import { SavingScreen } from './saving-screen';
 import { useSaving } from './use-saving';
 import { useSheet } from './use-sheet';
+import { WholeFarm } from './whole-farm';
 
 export function ImportScreen(): ReactElement {
   const { member, records } = useFarm();
@@ -64,7 +66,7 @@ export function ImportScreen(): ReactElement {
       )}
       <Panel>
         {allowed.length > 1 && (
-          <Segmented
+          <Select
             label="What the file holds"
             options={allowed.map((name) => ({ value: name, label: KINDS[name].label }))}
             disabled={file.reading}
@@ -75,10 +77,12 @@ export function ImportScreen(): ReactElement {
         <Text>{advice}</Text>
         <ExampleSheet rows={example} />
         <Text variant="secondary">
-          Your own headings, in any order, will do. You see every row’s result before anything is saved, and
-          importing a file twice adds nothing.
+          Your own headings, in any order, will do. You see every row’s result before anything is saved.
+          Importing a file twice adds nothing, and a corrected file updates its rows.
         </Text>
       </Panel>
+      <PastImports />
+      {may(member, 'owner') && <WholeFarm />}
     </Screen>
   );
 }

@@ -1,7 +1,10 @@
 import { findTickets } from '@grain/ledger';
+import { fireEvent } from '@testing-library/react-native';
 import { strFromU8, strToU8 } from 'fflate';
 
 import { press, renderApp, screen, settle } from '@/testing/render-app';
+
+import { saveBatches } from './save-batches';
 
 const mockDisk = new Map<string, Uint8Array>();
 const mockShared: { uri: string; mimeType: string }[] = [];
@@ -73,4 +76,30 @@ test('a phone imports a Windows file, shares it as CSV and as a workbook, and kn
   await press(/^Import/);
   await importFile(mockShared[1].uri);
   expect(await screen.findByText('1 already in the farm')).toBeTruthy();
+});
+
+test('a corrected file is offered as an update, with the totals, and can be undone', async () => {
+  const { records } = await renderApp({ url: '/import' });
+  const book = (bushels: number) => strToU8(`Ticket,Date,Buyer,Crop,Bushels\n1,5/8/26,ADM,Corn,${bushels}`);
+  mockDisk.set('file:///first', book(500)).set('file:///second', book(510));
+  await importFile('file:///first');
+  await press('Import 1 ticket');
+  await press('Import another file');
+  await importFile('file:///second');
+  expect(await screen.findByText('Now 500 bu')).toBeTruthy();
+  await press('Update 1 ticket');
+  expect(await findTickets(records.farm, {})).toMatchObject([{ netBushels: 510 }]);
+
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Undo' }))[0]);
+  expect(await screen.findByText(/from 510 bu to 500 bu/)).toBeTruthy();
+  await press('Undo the import');
+  expect(await findTickets(records.farm, {})).toMatchObject([{ netBushels: 500 }]);
+});
+
+test('Stop takes effect between batches, which hold whole rows', async () => {
+  const job = new AbortController();
+  const submitAll = jest.fn(async () => (job.abort(), []));
+  const batches = [[{ name: 'contract.save' }, { name: 'ticket.save' }], [{ name: 'contract.save' }]];
+  expect(await saveBatches({ submitAll }, batches as never, job)).toBe('You stopped it.');
+  expect(submitAll.mock.calls).toEqual([[batches[0]]]);
 });

@@ -1,11 +1,18 @@
-import { countOf, formatBushels, formatDay, formatNumber, formatTwoDecimals } from '@grain/ledger';
+import {
+  countOf,
+  formatBushels,
+  formatDay,
+  formatDollars,
+  formatNumber,
+  formatTwoDecimals,
+} from '@grain/ledger';
 import type { ImportPlan } from '@grain/sheets';
 import type { ReactElement } from 'react';
 
 import { Chip, Figure, Inline, Panel, Row, Seam, Stack, Text } from '@/ui';
 
 export function PlanSummary({ plan, noun }: { plan: ImportPlan; noun: string }): ReactElement {
-  const { rows, added, drafts, alreadyThere, skipped, bushels, notes } = plan;
+  const { rows, added, drafts, updated, alreadyThere, skipped, bushels, notes } = plan;
   return (
     <Panel testID="import-summary">
       <Inline gap="xl" align="flex-start">
@@ -27,6 +34,7 @@ export function PlanSummary({ plan, noun }: { plan: ImportPlan; noun: string }):
       <Inline>
         {added > drafts && <Chip tone="good" label={`${formatNumber(added - drafts)} complete`} />}
         {drafts > 0 && <Chip tone="warning" label={`${countOf(drafts, 'Draft')} to finish`} />}
+        {updated > 0 && <Chip tone="good" label={`${formatNumber(updated)} to update`} />}
         {alreadyThere > 0 && <Chip label={`${formatNumber(alreadyThere)} already in the farm`} />}
         {skipped > 0 && <Chip tone="danger" label={`${formatNumber(skipped)} left out`} />}
       </Inline>
@@ -54,14 +62,20 @@ export function PlanSample({ plan, noun }: { plan: ImportPlan; noun: string }): 
       rows
       title={plan.added > plan.sample.length ? `The first ${plan.sample.length}` : 'What will be added'}
     >
-      {plan.sample.map(({ id, name, date, buyer, crop, bushels }) => (
+      {plan.sample.map(({ id, name, date, buyer, crop, bushels, dollars }) => (
         <Row
           key={id}
           title={[name ?? 'No number', crop].filter(Boolean).join(' · ')}
           detail={[date && `${noun === 'contract' ? 'By ' : ''}${formatDay(date)}`, buyer]
             .filter(Boolean)
             .join(' · ')}
-          value={bushels !== null && <Figure value={formatTwoDecimals(bushels)} unit="bu" size="row" />}
+          value={
+            dollars === undefined ? (
+              bushels !== null && <Figure value={formatTwoDecimals(bushels)} unit="bu" size="row" />
+            ) : (
+              <Figure value={formatDollars(dollars)} size="row" />
+            )
+          }
         />
       ))}
     </Panel>

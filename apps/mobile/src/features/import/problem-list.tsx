@@ -8,6 +8,7 @@ import { Chip, Panel, Row, Stack, Text, usePaged } from '@/ui';
 const OUTCOMES = {
   skipped: { label: 'Left out', tone: 'danger' },
   draft: { label: 'Draft', tone: 'warning' },
+  kept: { label: 'Differs', tone: 'warning' },
   saved: { label: 'Check it', tone: 'neutral' },
 } as const;
 

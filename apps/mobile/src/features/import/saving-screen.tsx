@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { Button, Notice, Panel, ProgressBar, Screen, Text } from '@/ui';
 
 import { KINDS } from './kinds';
+import { PastImports } from './past-imports';
 import { ProblemList } from './problem-list';
 import type { Saving } from './use-saving';
 
@@ -22,12 +23,16 @@ export function SavingScreen({
   onStop,
   onAgain,
 }: SavingScreenProps): ReactElement {
-  const added = countOf(plan.added, KINDS[kind].noun);
+  const { noun, list } = KINDS[kind];
+  const done = [
+    plan.added > 0 && `${countOf(plan.added, noun)} added`,
+    plan.updated > 0 && `${countOf(plan.updated, noun)} updated`,
+  ];
   if (!end) {
     return (
       <Screen title="Import" width="form" back={false} footer={<Button label="Stop" onPress={onStop} />}>
         <Panel>
-          <Text variant="heading">Saving {added}…</Text>
+          <Text variant="heading">Saving {countOf(plan.added + plan.updated, noun)}…</Text>
           <ProgressBar fraction={progress} label="Saving" />
         </Panel>
       </Screen>
@@ -42,7 +47,7 @@ export function SavingScreen({
   const footer = (
     <>
       <Button label="Import another file" onPress={onAgain} />
-      <Button label={`See ${kind}`} kind="primary" onPress={() => router.dismissTo(`/${kind}`)} />
+      <Button label={`See ${list.name}`} kind="primary" onPress={() => router.dismissTo(list.path)} />
     </>
   );
   return (
@@ -52,10 +57,11 @@ export function SavingScreen({
       ) : (
         <Notice
           tone="good"
-          title={`${added} added`}
+          title={done.filter(Boolean).join(', ')}
           message={next.join(' ') || 'Your whole crew will see the same records.'}
         />
       )}
+      <PastImports />
       <ProblemList problems={plan.problems} />
     </Screen>
   );

@@ -3,6 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useFarm } from '@/features/session';
 
+import { saveBatches } from './save-batches';
+
 export interface Saving {
   plan: ImportPlan;
   /** From 0 to 1. */
@@ -11,9 +13,9 @@ export interface Saving {
   end?: { problem?: string };
 }
 
-const CARRY_ON = 'What was saved stays saved. Import the same file again to add the rest.';
+const CARRY_ON =
+  'What was saved stays saved. Import the same file again to add the rest, or undo the import.';
 
-/** Sends a plan's commands through the device's store, like anything typed, so it works with no signal. */
 export function useSaving(): {
   saving?: Saving;
   start: (plan: ImportPlan) => Promise<void>;
@@ -26,13 +28,11 @@ export function useSaving(): {
   useEffect(() => () => job.current?.abort(), []);
 
   async function save(plan: ImportPlan, signal: AbortSignal): Promise<string | undefined> {
-    const { commands } = plan;
-    const onProgress = (done: number): void => setSaving({ plan, progress: done / commands.length });
-    const outcomes = await records.submitAll(commands, { signal, onProgress }).catch(() => undefined);
-    if (!outcomes) return `This device could not store it all. Free some space. ${CARRY_ON}`;
-    if (outcomes.length < commands.length) return CARRY_ON;
-    const refused = outcomes.find((outcome) => !outcome.ok);
-    return refused && `The farm changed meanwhile: ${refused.refusal.message}. ${CARRY_ON}`;
+    const problem = await saveBatches(records, plan.batches, {
+      signal,
+      onProgress: (progress) => setSaving({ plan, progress }),
+    });
+    return problem && `${problem} ${CARRY_ON}`;
   }
 
   return {

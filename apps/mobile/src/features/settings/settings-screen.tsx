@@ -82,7 +82,12 @@ const LISTS: Link[] = [
 
 const RECORDS: Link[] = [
   { ...REPORTS, href: '/reports' },
-  { title: 'Import', detail: 'Tickets and contracts from a spreadsheet', icon: Upload, href: '/import' },
+  {
+    title: 'Import',
+    detail: 'Your books from a spreadsheet, or a whole farm',
+    icon: Upload,
+    href: '/import',
+  },
   {
     title: 'Download everything',
     detail: 'Every record and photo, in one ZIP',

@@ -17,6 +17,8 @@ const ACTIONS: Record<CommandName, string> = {
   'ticket.unvoid': 'Bringing back a ticket',
   'ticket.delete': 'Deleting a ticket',
   'ticket.dismissFlags': 'Clearing a ticket’s flag',
+  'import.record': 'Keeping an import’s list',
+  'import.forget': 'Undoing an import',
   'lesson.save': 'Learning a buyer’s ticket',
   'bin.save': 'Saving a bin',
   'bin.delete': 'Deleting a bin',

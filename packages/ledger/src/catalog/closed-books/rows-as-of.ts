@@ -120,6 +120,7 @@ export const ROWS_AS_OF: { [T in TableName]: Declaration<Row<T>> } = {
   buyers: 'undated',
   members: 'undated',
   lessons: 'undated',
+  imports: 'undated',
   // They suggest and question, and no booked figure follows from them.
   terms: 'undated',
   books: 'undated',
