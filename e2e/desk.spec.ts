@@ -85,6 +85,26 @@ test('a farm’s own book is previewed, corrected and imported once', async ({ o
     ]);
 });
 
+test('a corrected file updates its row, and that is undone', async ({ ownerPage: page, farm }) => {
+  const book = (kg: number) =>
+    `Ticket,Date,Buyer,Crop,Gross (kg),Tare (kg),Price\n7001,10/12/26,ADM,Wheat,${kg},14200,6.00`;
+  await page.goto('/import');
+  await chooseFile(page, 'loads.csv', book(41_500));
+  await expect(shown(page, 'import-summary')).toContainText('kilograms are converted');
+  await expect(shown(page, 'import-totals')).toContainText(/Owed to the farm.*\$6,018\.60/);
+  await button(page, 'Import 1 ticket').click();
+  await button(page, 'Import another file').click();
+  await chooseFile(page, 'corrected.csv', book(40_100));
+  await expect(shown(page, 'import-updates')).toContainText('from 1,003.1');
+  await expectAccessible(page);
+  await button(page, 'Update 1 ticket').click();
+  await expect.poll(() => farm.owner.list('/tickets')).toMatchObject([{ netBushels: 951.65 }]);
+
+  await button(page, 'Undo').first().click();
+  await button(page, 'Undo the import').click();
+  await expect.poll(() => farm.owner.list('/tickets')).toMatchObject([{ netBushels: 1003.1 }]);
+});
+
 test('a file that can be read two ways asks, and one that is no spreadsheet says so', async ({
   ownerPage: page,
 }) => {
