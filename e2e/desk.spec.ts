@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
-import type { Client } from '../apps/server/src/testing/client';
+import { type Client, createFarm } from '../apps/server/src/testing/client';
 import {
   button,
   choose,
@@ -28,9 +28,9 @@ Corn;10/14/26;Riverside Co-op;4495;910;55
 Total;;;;3251,39;
 `;
 
-async function chooseFile(page: Page, name: string, file: string | Buffer) {
+async function chooseFile(page: Page, name: string, file: string | Buffer, label = 'Choose a file') {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
+  await button(page, label).click();
   await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(file) });
 }
 
@@ -103,6 +103,21 @@ test('a corrected file updates its row, and that is undone', async ({ ownerPage:
   await button(page, 'Undo').first().click();
   await button(page, 'Undo the import').click();
   await expect.poll(() => farm.owner.list('/tickets')).toMatchObject([{ netBushels: 1003.1 }]);
+});
+
+test('a new farm is filled from the ZIP of another', async ({ ownerPage: page, server, farm }) => {
+  const old = await createFarm(server.url);
+  await old.owner.ok(
+    'POST',
+    '/imports/tickets',
+    Buffer.from('Ticket,Date,Buyer,Crop,Bushels\n1,5/8/26,ADM,Corn,500'),
+  );
+  const { bytes } = await old.owner.send('GET', '/exports/everything.zip');
+  await page.goto('/import');
+  await chooseFile(page, 'everything.zip', bytes, 'Choose the ZIP');
+  await expect(seen(page, 'The farm is here')).toBeVisible();
+  await expect(shown(page, 'past-imports')).toContainText('1 ticket added');
+  expect(await farm.owner.list('/tickets')).toEqual(await old.owner.list('/tickets'));
 });
 
 test('a file that can be read two ways asks, and one that is no spreadsheet says so', async ({

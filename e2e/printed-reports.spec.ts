@@ -53,3 +53,13 @@ test('every report’s PDF holds its figures and each cell, on numbered pages, a
     });
   }
 });
+
+test('the browser’s own Print gives the report too', async ({ ownerPage: page, farm }) => {
+  await seedSeason(farm.owner);
+  await page.goto('/reports');
+  await shown(page, 'reports').getByRole('button').first().click();
+  await expect(shown(page, 'key-figure').or(shown(page, 'report-line')).first()).toBeVisible();
+  const paper = pagesOf(await page.pdf({ preferCSSPageSize: true })).join('');
+  expect(paper).toContain('Page 1 of');
+  expect(paper).not.toMatch(/Print or save|All saved/);
+});

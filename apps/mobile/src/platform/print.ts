@@ -22,3 +22,8 @@ async function share(html: string, name: string): Promise<void> {
 
 /** Undefined on the web, where the print dialog saves a PDF. */
 export const sharePdf: typeof share | undefined = share;
+
+/** Only a browser has a Print of its own. */
+export function onBrowserPrint(_html: () => string): () => void {
+  return () => undefined;
+}

@@ -7,7 +7,7 @@ const ONLY_ON_PAPER = `
 }`;
 
 /** Phones' browsers print the top page whichever frame asks, so the report is put in that page. */
-export async function printPage(html: string): Promise<void> {
+function layOut(html: string): { page: HTMLElement; clear(): void } {
   const report = new DOMParser().parseFromString(html, 'text/html');
   const page = Object.assign(document.createElement('div'), { id: 'page-to-print' });
   const styles = Array.from(report.querySelectorAll('style'), (style) =>
@@ -16,7 +16,6 @@ export async function printPage(html: string): Promise<void> {
   page.append(...styles, ...report.body.childNodes);
   page.append(Object.assign(document.createElement('style'), { textContent: ONLY_ON_PAPER }));
   document.body.append(page);
-  await Promise.allSettled(Array.from(page.querySelectorAll('img'), (image) => image.decode()));
 
   const { title } = document;
   // It names the saved PDF.
@@ -30,7 +29,26 @@ export async function printPage(html: string): Promise<void> {
   }
   for (const type of ['pointerdown', 'keydown', 'click', 'popstate'])
     addEventListener(type, clear, { capture: true, signal: waiting.signal });
+  return { page, clear };
+}
+
+export async function printPage(html: string): Promise<void> {
+  const images = layOut(html).page.querySelectorAll('img');
+  await Promise.allSettled(Array.from(images, (image) => image.decode()));
   window.print();
+}
+
+/** The browser's own Print would give one clipped page of the screen. Until the answer is called, it gives this page. */
+export function onBrowserPrint(html: () => string): () => void {
+  let shown: ReturnType<typeof layOut> | undefined;
+  function prepare(): void {
+    if (!document.getElementById('page-to-print')) shown = layOut(html());
+  }
+  addEventListener('beforeprint', prepare);
+  return () => {
+    removeEventListener('beforeprint', prepare);
+    shown?.clear();
+  };
 }
 
 export const sharePdf = undefined;

@@ -1,11 +1,12 @@
 import { countOf } from '@grain/ledger';
 import type { PhotoStore } from '@grain/sync';
 import { fromByteArray } from 'base64-js';
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 import { fileName } from '@/features/export';
 import { request, useFarm, useToday } from '@/features/session';
-import { printPage, sharePdf } from '@/platform/print';
+import { onBrowserPrint, printPage, sharePdf } from '@/platform/print';
 import { confirm } from '@/ui';
 
 import { pageHtml } from './page-html';
@@ -42,6 +43,15 @@ export function usePrint(report: Report | undefined): Printing {
   const { farm, photos: store } = useFarm();
   const today = useToday();
   const [busy, setBusy] = useState(false);
+
+  // The browser does not wait, so there is no time to fetch photos.
+  useFocusEffect(
+    useCallback(
+      () =>
+        report && onBrowserPrint(() => pageHtml(report, { farmName: farm.name, today, photos: new Map() })),
+      [report, farm.name, today],
+    ),
+  );
 
   async function send(deliver: (html: string, name: string) => Promise<void>): Promise<void> {
     if (!report) return;
