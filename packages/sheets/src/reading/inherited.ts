@@ -21,6 +21,7 @@ export function groupAfter(fields: Fields, before: Group, { cells }: SheetRow): 
   const said: Record<string, string> = {};
   for (const [at, text] of written.entries()) {
     const [, label, value] = LABELLED.exec(text) ?? (written.length === 1 ? NUMBERED.exec(text) : null) ?? [];
+    if (!label && at === 0 && written.length > 1) return undefined;
     if (!label) continue;
     const key = wordsOf(label).join(' ');
     const name = Object.keys(fields).find((name) => fields[name]?.groupNames?.includes(key));

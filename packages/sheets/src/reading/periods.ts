@@ -48,7 +48,7 @@ function rangeOf(from: string, to: string, readDay: ReadDay): Days | undefined {
 
 /** Answers `first/last`. */
 export function readPeriod(cell: Cell, readDay: ReadDay): Reading<string> {
-  const text = String(cell).slice(0, LONGEST_PERIOD).toLowerCase();
+  const text = String(cell).slice(0, LONGEST_PERIOD).toLowerCase().replace(/\s+/g, ' ');
   const day = readDay(cell);
   // A lone date is what Excel makes of a month. Of "Mar 27" it makes the 27th of March, in the year of the typing.
   if (typeof day === 'string' && day.endsWith('-01')) return daysOfMonth(day.slice(0, 7)).join('/');

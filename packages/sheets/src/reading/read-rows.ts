@@ -122,9 +122,12 @@ export async function rowReader<F extends Fields>(
   for (const row of table.rows) {
     await pause();
     const cells = withMerged(row, columns);
-    if (isSummary(row.fromAbove ? { ...row, cells } : row)) {
+    const opened = groupAfter(fields, group, row);
+    const hasFigures = (): boolean =>
+      columns.some(({ at, field }) => isFigure(field.kind) && /\d/.test(String(cells[at] ?? '')));
+    if ((opened && !hasFigures()) || isSummary(row.fromAbove ? { ...row, cells } : row)) {
       summaries.push(row);
-      group = groupAfter(fields, group, row) ?? group;
+      group = opened ?? group;
       continue;
     }
     records.push(row);
@@ -172,9 +175,9 @@ export async function rowReader<F extends Fields>(
     if (isAsKept || isNothing(cell) || (ownUnit === 'lb' && kind === 'bushels'))
       return readCell(cell, field, 1);
     if (unit === 'unsure') return UNSURE;
-    // Tonnes are given to three places, as a price may be, where 41.500 lb would be a doubt.
-    const isSmall =
-      kind === 'price' || (UNITS[unit].lbs > 1000 && !/^[1-9]\d{0,2},\d00$/.test(String(written)));
+    // A load's tonnes have three places, as a price may. Only a contract can be for 1,250 of them.
+    const mayBeThousands = kind === 'bushels' && String(written).includes(',') && !marks.seen.has('comma');
+    const isSmall = kind === 'price' || (UNITS[unit].lbs > 1000 && !mayBeThousands);
     const figure = readFigure(written, isSmall ? 'price' : 'pounds', marks);
     if (typeof figure !== 'number') return figure;
     const what = { pounds: 'Weights in', price: 'Prices by' }[kind as string] ?? 'Amounts in';

@@ -88,7 +88,7 @@ test('cells that are merged downward fill their rows', async () => {
 test('a line above some rows gives their buyer or crop', async () => {
   const { tickets } = await resultOf(
     'tickets',
-    'Elevator: ADM\nTicket,Date,Net Bu\nCommodity: CN\n1,10/1/26,900\nCommodity:,SOYBNS\n2,10/2/26,900\nWHEAT\n3,10/3/26,900',
+    'Elevator: ADM\nTicket,Date,Net Bu,Note\nCommodity: CN,,,checked\n1,10/1/26,900\nCommodity:,SOYBNS\n2,10/2/26,900\nWHEAT\n3,10/3/26,900',
   );
   expect(tickets.map(({ buyer, crop }) => `${buyer} ${crop}`)).toEqual([
     'ADM Corn',
@@ -109,6 +109,7 @@ describe('metric', () => {
     ['a cell', wheat('Gross,Tare', '"41,500 kg","14,200 kg"')],
     ['the title', `All weights in kg\n${wheat('Gross,Tare', '41500,14200')}`],
     ['a row of units', wheat('Gross,Tare\n,,,,kg,kg', '41500,14200')],
+    ['tonnes with a decimal comma', wheat('Gross (t),Tare (t)', '"41,500","14,200"')],
     ['a heading in tonnes', wheat('Net MT', '27.300')],
     ['a quantity’s unit', wheat('Quantity,UOM', '27.3,MT')],
   ])('in %s is converted, and the preview says so', async (_, upload) => {
