@@ -174,7 +174,10 @@ async function begin(work: ImportWork): Promise<(row: ContractRow, id: string) =
 
     const known = (await dryRun.farm.get('contracts', id)) ?? claim(values, [buyer.id, buyer.like?.id]);
     const buyerId = known && known.buyerId === buyer.like?.id ? known.buyerId : buyer.id;
-    const [changes, uses] = [changesOf(values, { buyerId, crop: crop.id, ownerId: seller?.id ?? null }), [buyerId, crop.id]];
+    const [changes, uses] = [
+      changesOf(values, { buyerId, crop: crop.id, ownerId: seller?.id ?? null }),
+      [buyerId, crop.id],
+    ];
     if (known) return update(row, known, changes, uses);
 
     const attempt = await dryRun.add(
