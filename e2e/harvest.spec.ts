@@ -99,7 +99,14 @@ test('a shared farm’s year is right on Home after each step, and on its statem
 
   const [creekField, homeField] = await owner.list('/fields');
   const ids = { creek: creekField.id, home: homeField.id, trust: (await owner.list('/owners'))[1].id };
-  await enter(owner, creek, ids);
+  await button(page, 'Load to bin').click();
+  await fill(page, { 'Net weight': '56,000', Moisture: '21', Date: '10/12/2026' });
+  await choose(page, 'Field', 'Creek');
+  await choose(page, 'Bin', 'Wet bin');
+  await choose(page, 'Crop', 'Corn');
+  await button(page, /929\.41 dry bu/).click();
+  await expectSynced(page);
+  await enter(owner, creek.slice(1), ids);
   await markHarvested('Creek');
   await expectLeftToSell(page, '30,367.20 bu', 'In bins44,611.68− Other owners’17,844.48');
 
