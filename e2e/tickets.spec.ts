@@ -270,7 +270,7 @@ test.describe('at a desk', () => {
     await page.goto('/tickets/new');
     await expect(field(page, 'Ticket number')).toBeFocused();
     const printed = ['00123', '', 'ced', 'co', '61240', '30110', '', '16.2', '55.8', '.5', ''];
-    for (const text of [...printed, 'spot', '4,50', 'bin 1', '', '', '', '']) {
+    for (const text of [...printed, 'spot', '4,50', 'bin 1', '', '', '', '', '']) {
       await page.keyboard.type(text);
       await page.keyboard.press('Enter');
     }
