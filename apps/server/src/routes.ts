@@ -9,6 +9,7 @@ import { historyRoutes } from './records/history';
 import { positionRoutes } from './records/position-routes';
 import { readRoutes } from './records/read-routes';
 import { summaryRoutes } from './records/summary-routes';
+import { expectationRoutes } from './records/expectation-routes';
 import { writeRoutes } from './records/write-routes';
 import type { Services } from './services';
 import { exportRoutes } from './sheets/export-routes';
@@ -27,6 +28,7 @@ export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] 
   readRoutes,
   writeRoutes,
   summaryRoutes,
+  expectationRoutes,
   positionRoutes,
   historyRoutes,
   photoRoutes,

@@ -1,3 +1,5 @@
+export { CALENDAR_TYPE, writeCalendar } from './export/calendar';
+export { type Accounts, depositJournal, type JournalLine, USUAL_ACCOUNTS } from './export/deposits';
 export { EXPORT_TABLES, type ExportTable } from './export/record-columns';
 export { recordList, type TicketNumbers } from './export/record-list';
 export type { ExportColumn } from './files/export-list';

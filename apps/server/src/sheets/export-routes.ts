@@ -1,8 +1,18 @@
-import { TABLES } from '@grain/ledger';
-import { EXPORT_TABLES, FILE_TYPES, type FileFormat } from '@grain/sheets';
+import { Readable } from 'node:stream';
+import { deadlinesOf, input, localDay, TABLES } from '@grain/ledger';
+import {
+  CALENDAR_TYPE,
+  depositJournal,
+  EXPORT_TABLES,
+  FILE_TYPES,
+  type FileFormat,
+  writeCalendar,
+  writeFile,
+} from '@grain/sheets';
 import { TaskQueue } from '@grain/sync';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { readFarm } from '../farms/read-farm';
 import { callerOf } from '../http/access';
 import { farmParams } from '../http/answers';
 import type { App } from '../http/app-type';
@@ -14,6 +24,18 @@ import { type Filter, listOf } from './list-pages';
 function asFile(reply: FastifyReply, name: string, type: string): FastifyReply {
   return reply.type(type).header('content-disposition', `attachment; filename="${name}"`);
 }
+
+const account = z.string().max(input.TEXT_LIMITS.name);
+const depositsQuery = z
+  .object({
+    from: z.iso.date(),
+    to: z.iso.date(),
+    ownerId: input.anyId,
+    bank: account,
+    income: account,
+    expense: account,
+  })
+  .partial();
 
 export function exportRoutes(app: App, services: Services): void {
   const about = { tags: ['exports'], params: farmParams };
@@ -46,6 +68,42 @@ export function exportRoutes(app: App, services: Services): void {
       );
     }
   }
+
+  app.get(
+    '/farms/:farmId/exports/deposits.csv',
+    {
+      config: { access: 'finance', turns: 'exports' },
+      schema: {
+        ...about,
+        querystring: depositsQuery,
+        summary: 'Deposits, as journal entries for QuickBooks Online',
+      },
+    },
+    async (request, reply) => {
+      const { query } = request;
+      const journal = await readFarm(services, callerOf(request), ({ farm }) =>
+        depositJournal(farm, query, query),
+      );
+      return asFile(reply, 'deposits.csv', `${FILE_TYPES.csv}; charset=utf-8`).send(
+        Readable.from(writeFile(journal, 'csv')),
+      );
+    },
+  );
+
+  app.get(
+    '/farms/:farmId/exports/deadlines.ics',
+    {
+      config: { access: 'member', turns: 'exports' },
+      schema: { ...about, summary: 'The deadlines, as a calendar' },
+    },
+    async (request, reply) => {
+      const now = new Date(services.now());
+      const file = await readFarm(services, callerOf(request), async ({ farm, farmId, member }) =>
+        writeCalendar(await deadlinesOf(farm, member, localDay(now)), farmId, now),
+      );
+      return asFile(reply, 'deadlines.ics', `${CALENDAR_TYPE}; charset=utf-8`).send(Buffer.from(file));
+    },
+  );
 
   app.get(
     '/farms/:farmId/exports/everything.zip',

@@ -199,6 +199,11 @@ export const SAMPLES: Record<string, Sample> = {
   'DELETE /plantings/:id': finance(PLANTING),
   'POST /plantings/copy-forward': finance(undefined, { cropYear: 2028 }),
   'POST /plantings/:id/dismiss-flags': finance(PLANTING),
+  'GET /tickets/:id/expected': employee('spot'),
+  'GET /sales/:id/expected': finance(saleId),
+  'GET /deadlines': employee(),
+  'GET /exports/deadlines.ics': employee(),
+  'GET /exports/deposits.csv': finance(),
   'GET /terms': employee(),
   'POST /terms': linking(
     finance(undefined, { ...corn, from: '2026-11-01', baseMoisturePct: 15, shrinkPctPerPoint: 1.4 }),

@@ -4,7 +4,7 @@ import { ownersMeant } from '../lists/owners';
 import { type Check, type Deduction, DEDUCTION_KINDS, type Payment } from '../money/records';
 import { paymentsOf } from '../money/write-check';
 import { add, sumOf } from '../values/exact';
-import { cropGrouping, groupsOf, ticketIdsOf, ticketsBehind, type Traced } from './grouping';
+import { cropGrouping, groupsOf, type Period, ticketIdsOf, ticketsBehind, type Traced } from './grouping';
 
 /** A check's share on one sale. */
 export interface Receipt extends Traced {
@@ -49,6 +49,20 @@ async function depositOf(farm: FarmReader, check: Check): Promise<Deposit> {
   return { check, receipts, ticketIds: ticketsBehind(receipts) };
 }
 
+/** Oldest first: to us, unless an owner is named. */
+export async function depositsIn(
+  farm: FarmReader,
+  { from, to }: Partial<Period>,
+  ownerId?: string,
+): Promise<Deposit[]> {
+  const payees = await ownersMeant(farm, ownerId);
+  const deposits: Deposit[] = [];
+  for (const check of await farm.range('checks', { index: 'byDate', from, to }))
+    if (check.status === 'recorded' && payees.includes(check.ownerId))
+      deposits.push(await depositOf(farm, check));
+  return deposits;
+}
+
 function cashOf(receipts: Receipt[]): Cash {
   const cash = sumOf(receipts, ({ payment }) => payment.amount);
   const deductions = sumOf(receipts, ({ payment }) => payment.deductions);
@@ -73,14 +87,7 @@ export async function cashByYear(
   last: number,
   ownerId?: string,
 ): Promise<CashYear[]> {
-  const payees = await ownersMeant(farm, ownerId);
-  const all: Deposit[] = [];
-  for (const check of await farm.range('checks', {
-    index: 'byDate',
-    from: `${first}-01-01`,
-    to: `${last}-12-31`,
-  }))
-    if (check.status === 'recorded' && payees.includes(check.ownerId)) all.push(await depositOf(farm, check));
+  const all = await depositsIn(farm, { from: `${first}-01-01`, to: `${last}-12-31` }, ownerId);
   const byCrop = await cropGrouping(farm);
   const yearOf = ({ check }: Deposit): number => Number(check.date.slice(0, 4));
   return groupsOf(all, yearOf).map((deposits) => {

@@ -1,5 +1,6 @@
 export * from './buyer-returns';
 export * from './cash';
+export * from './deadlines';
 export { groupsOf, type Period, ticketIdsOf, ticketsBehind, type Traced } from './grouping';
 export { unplacedLoads } from './harvest';
 export * from './landlord';

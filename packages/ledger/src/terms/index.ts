@@ -1,5 +1,6 @@
 export * from './bids';
 export * from './expect';
+export * from './expected-check';
 export * from './figure-load';
 export * from './overview';
 export { NO_RATES, NO_SHRINK, type Rates, type Shrink, type Terms, termsOn } from './records';

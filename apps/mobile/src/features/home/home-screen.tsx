@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { NewcomerSign } from '@/features/account/readiness';
 import { ContractRow, useHauling } from '@/features/contracts';
 import { LOAD_TO_BIN, useHaulsToBins } from '@/features/loads/load-link';
+import { DeadlinesPanel } from '@/features/deadlines';
 import { REPORTS } from '@/features/reports/link';
 import { useFarm, useFarmQuery, useStoreValue, useToday } from '@/features/session';
 import { BackupWarning } from '@/features/settings/backup-panel';
@@ -65,6 +66,9 @@ function Dashboard({ home }: { home: HomeSummary }): ReactElement {
         </View>
       )}
       <NeedsALook home={home} today={today} />
+      <Later>
+        <DeadlinesPanel />
+      </Later>
     </>
   );
   const grain = (

@@ -135,15 +135,23 @@ export function LandlordView({ title, span }: Opening): ReactElement {
   const report = useFarmQuery((farm) => landlordReport(farm, landlord, year), [landlord, year]);
   return (
     <ReportScreen title={title} report={landlords && report}>
-      <Columns min={170} gap="sm">
-        <Select
-          label="Landlord"
-          options={(landlords ?? []).map(({ id, name }) => ({ value: id, label: name }))}
-          value={landlord?.id ?? ''}
-          onChange={setChosen}
+      <Stack gap="sm">
+        {' '}
+        <Columns min={170} gap="sm">
+          <Select
+            label="Landlord"
+            options={(landlords ?? []).map(({ id, name }) => ({ value: id, label: name }))}
+            value={landlord?.id ?? ''}
+            onChange={setChosen}
+          />
+          <YearSelect label="Crop year" span={span} year={year} onChange={setYear} />
+        </Columns>
+        <Button
+          size="small"
+          label="Export for QuickBooks"
+          onPress={() => router.push({ pathname: '/payments/deposits', params: { year } })}
         />
-        <YearSelect label="Crop year" span={span} year={year} onChange={setYear} />
-      </Columns>
+      </Stack>
     </ReportScreen>
   );
 }

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Handshake from 'lucide-react-native/icons/handshake';
+import Landmark from 'lucide-react-native/icons/landmark';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -87,6 +88,13 @@ const RECORDS: Link[] = [
     detail: 'Your books from a spreadsheet, or a whole farm',
     icon: Upload,
     href: '/import',
+  },
+  {
+    title: 'Deposits for QuickBooks',
+    detail: 'Each check, split by crop and deduction',
+    icon: Landmark,
+    href: '/payments/deposits',
+    needs: 'finance',
   },
   {
     title: 'Download everything',

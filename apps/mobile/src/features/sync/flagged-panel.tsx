@@ -61,6 +61,10 @@ export async function flaggedSetup(farm: FarmReader, member: Member): Promise<Fl
     crop: await itemsOf(farm, 'crops'),
     field: fields,
     owner: await itemsOf(farm, 'owners'),
+    terms: (await farm.range('terms', { index: 'byDate' })).map((terms) => ({
+      ...terms,
+      name: 'A buyer’s terms',
+    })),
     planting: (await farm.range('plantings', { index: 'byYear' })).map((planting) => ({
       ...planting,
       name: `${fields.find(({ id }) => id === planting.fieldId)?.name}, ${planting.cropYear}`,
@@ -75,7 +79,10 @@ export async function flaggedSetup(farm: FarmReader, member: Member): Promise<Fl
         id,
         title: name,
         flags: flags ?? [],
-        href: noun === 'contract' || noun === 'bin' ? `/${noun}s/${id}` : `/settings/${noun}s`,
+        href:
+          noun === 'contract' || noun === 'bin'
+            ? `/${noun}s/${id}`
+            : `/settings/${COMMANDS[dismissal].table}`,
         dismiss: { name: dismissal, input: { id } },
       }));
   });

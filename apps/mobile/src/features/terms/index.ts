@@ -1,1 +1,3 @@
+export { CheckToExpect } from './check-to-expect';
 export { ShrinkCheck } from './shrink-check';
+export { StorageAccrued } from './storage-accrued';

@@ -12,11 +12,17 @@ interface ShrinkCheckProps {
 
 /** A ticket held against its buyer's shrink, in bushels only, so that a driver sees it at the scale. */
 export function ShrinkCheck({ ticket, onUse }: ShrinkCheckProps): ReactElement | null {
-  const expected = useFarmQuery((farm) => expectedBushels(farm, ticket), [JSON.stringify(ticket)]);
+  const { id, buyerId, crop, date, scaleBushels, netBushels, moisturePct, dockagePct, foreignMaterialPct } =
+    ticket;
+  const places = ticket.allocations.map(({ kind }) => kind).join();
+  const expected = useFarmQuery(
+    (farm) => expectedBushels(farm, ticket),
+    [id, buyerId, crop, date, scaleBushels, netBushels, moisturePct, dockagePct, foreignMaterialPct, places],
+  );
   if (!expected || ticket.status === 'void') return null;
   const bushels = formatTwoDecimals(expected.bushels);
   const by = expected.source === 'terms' ? 'By its terms' : 'Going by its other tickets';
-  const working = `${by}, this load at ${formatNumber(ticket.moisturePct ?? 0)}% comes to ${bushels} bu.`;
+  const working = `${by}, this load at ${formatNumber(moisturePct ?? 0)}% comes to ${bushels} bu.`;
 
   if (expected.shortBu > 0) {
     return (
@@ -27,7 +33,7 @@ export function ShrinkCheck({ ticket, onUse }: ShrinkCheckProps): ReactElement |
       />
     );
   }
-  if (!onUse || ticket.overriddenBy || expected.bushels >= (ticket.netBushels ?? 0)) return null;
+  if (!onUse || ticket.overriddenBy || expected.bushels >= (netBushels ?? 0)) return null;
   return (
     <Notice title="This buyer will shrink this load" message={working}>
       <Button label={`Use ${bushels} bu`} size="small" onPress={() => onUse(bushels)} />

@@ -35,12 +35,14 @@ test('terms are typed as four numbers, tried on a load, and later given a tier',
 });
 
 test('a driver is offered the shrunk figure, and told of a ticket that was shrunk harder', async () => {
-  const seed = [COOP, addTerms('terms', { from: '2020-01-01' })];
+  const seed = [COOP, addTerms('terms', { from: '2020-01-01', storedBaseMoisturePct: 14 })];
   const app = await renderApp({ url: '/tickets/new', seed, member: { role: 'employee', canFinance: false } });
   await choose('Buyer', 'Riverside Co-op');
   await choose('Crop', 'Corn');
   await fill({ 'Ticket number': '1', Gross: '84000', Tare: '28000', Moisture: '20' });
   expect(screen.getByLabelText('Net bushels')).toHaveDisplayValue('1,000.00');
+  expect(screen.getByText('Use 916.00 bu')).toBeVisible();
+  await choose('Contract', /Spot sale/);
   await press('Use 930.00 bu');
   expect(screen.getByLabelText('Net bushels')).toHaveDisplayValue('930.00');
   expect(screen.queryByText(/changed after this figure/)).toBeNull();

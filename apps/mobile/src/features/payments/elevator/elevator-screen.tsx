@@ -6,6 +6,7 @@ import { ExportButton } from '@/features/export';
 import { useNames } from '@/features/lists';
 import { type Behind, TicketsSheet } from '@/features/report-page';
 import { useFarmQuery } from '@/features/session';
+import { StorageAccrued } from '@/features/terms';
 import { Button, ButtonRow, EmptyState, Figure, Panel, Screen, Text } from '@/ui';
 
 import { SellSheet } from './sell-sheet';
@@ -54,6 +55,7 @@ export function ElevatorScreen(): ReactElement {
           <Panel key={id} title={names.buyer(buyerId)} testID="holding">
             <Figure label={names.crop(crop)} value={formatBushels(bushels)} unit="bu" />
             <Text variant="secondary">Stored since {formatDay(since)}</Text>
+            <StorageAccrued holding={holding} />
             <ButtonRow>
               <Button
                 label={`See ${countOf(ticketIds.length, 'ticket')}`}

@@ -8,6 +8,7 @@ import {
 } from '@grain/ledger';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
+import Scale from 'lucide-react-native/icons/scale';
 import Truck from 'lucide-react-native/icons/truck';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactElement } from 'react';
@@ -64,6 +65,7 @@ export function MoneyOverview({ ownerId }: { ownerId: string }): ReactElement | 
             value={`${formatBushels(storedBu)} bu`}
             onPress={() => router.push('/payments/elevator')}
           />
+          <Row icon={Scale} title="Where it nets most" onPress={() => router.push('/payments/bids')} />
         </Panel>
       </Columns>
       {flagged.length > 0 && (

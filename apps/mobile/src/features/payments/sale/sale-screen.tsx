@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { useNames } from '@/features/lists';
 import { useFarmQuery } from '@/features/session';
+import { CheckToExpect } from '@/features/terms';
 import { openTicket } from '@/features/tickets';
 import {
   Columns,
@@ -59,7 +60,10 @@ export function SaleScreen(): ReactElement {
           </Inline>
           <Fact label={names.crop(sale.crop)}>{describeBushels(sale)}</Fact>
           {sale.payOn && <Fact label="Pay on">{formatDay(sale.payOn)}</Fact>}
-          <Fact label="Amount due">{dollarsOrUnpriced(sale.amountDue)}</Fact>
+          <>
+            <Fact label="Amount due">{dollarsOrUnpriced(sale.amountDue)}</Fact>
+            <CheckToExpect sale={sale} />
+          </>
           <Fact label={sale.status === 'unpriced' ? 'Advanced' : 'Paid'}>{formatDollars(sale.paid)}</Fact>
           <Fact label="Deductions">{formatDollars(sale.deductions)}</Fact>
           {sale.overcharged !== 0 && (

@@ -12,6 +12,7 @@ import { AFTER_SAVE, draftsAfter, reviewNext } from './after-save';
 import { AllocationFields, OtherFields } from './allocation-fields';
 import { DiscardButton } from './discard-button';
 import { KeptDraft } from './kept-draft';
+import { sized } from './part-values';
 import { DoubtfulFields, PrintedFields } from './printed-fields';
 import { ReadingNotices } from './reading-notices';
 import { SaveButtons } from './save-buttons';
@@ -65,7 +66,10 @@ function TicketPage({ isStored, isInTurn, queue, saveThen }: PageProps): ReactEl
   const takeBushels = (bushels: string): void => void form.setFieldValue('netBushels', bushels);
   const allocation = (
     <>
-      <ShrinkCheck ticket={figured} onUse={ticket.aiFields.netBushels?.value ? undefined : takeBushels} />
+      <ShrinkCheck
+        ticket={{ ...figured, allocations: sized(form.values.allocations, figured.netBushels) }}
+        onUse={ticket.aiFields.netBushels?.value ? undefined : takeBushels}
+      />
       <AllocationFields lookOf={lookOf} choices={choices} />
     </>
   );

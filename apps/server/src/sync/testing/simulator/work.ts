@@ -12,7 +12,8 @@ import {
 import type { Dice } from './dice';
 
 /** Every price that the simulator types ends in these digits, so that a leak can be searched for. */
-export const PLANTED_PRICE = /\d\.\d731[,}\]]|"name":"(contract|check|lot|payment|sale|settlement|stored)\./;
+export const PLANTED_PRICE =
+  /\d\.\d731[,}\]]|"name":"(contract|check|lot|payment|sale|settlement|stored|terms)\./;
 
 export async function chooseWork(
   dice: Dice,
@@ -41,6 +42,7 @@ export async function chooseWork(
   const payment = pick(await farm.range('payments', { index: 'byDate' }));
   const check = pick(await farm.range('checks', { index: 'byDate' }));
   const lot = pick(await farm.range('lots', { index: 'byDate' }));
+  const sheet = pick(await farm.range('terms', { index: 'byDate' }));
   const movement = pick(await farm.range('movements', { index: 'byDate' }));
   const holding = pick(await farm.range('holdings', { index: 'all' }));
   const otherCrop = pick(await itemsOf(farm, 'crops'));
@@ -204,6 +206,27 @@ export async function chooseWork(
     ],
     [finance, 'planting.copyForward', () => ({ id, cropYear: 2027 })],
     [finance, 'planting.delete', () => planting && { id: planting.id }],
+    [
+      2 * finance,
+      'terms.save',
+      () =>
+        buyer && {
+          id,
+          isNew: true,
+          changes: { buyerId: buyer.id, crop, from: date, baseMoisturePct: 15, dryingPerPoint: 0.0731 },
+        },
+    ],
+    [
+      finance,
+      'terms.save',
+      () =>
+        sheet && {
+          id: sheet.id,
+          isNew: false,
+          changes: { shrinkPctPerPoint: int(1, 2), checkoffPerBu: 0.1731 },
+        },
+    ],
+    [finance, 'terms.delete', () => sheet && { id: sheet.id }],
     [1, 'crop.save', () => ({ id, isNew: true, changes: { name: 'Oats', standardLbsPerBu: 32 } })],
     [
       5 * finance,
