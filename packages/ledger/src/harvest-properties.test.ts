@@ -176,9 +176,9 @@ async function expectSound(farm: TestFarm) {
   }
 
   const positions = await marketPosition(farm, OWNER);
-  const sum = (figure: 'onHandBu' | 'othersBu' | 'unplacedBu') =>
+  const sum = (figure: 'onHandBu' | 'othersBu' | 'heldBu' | 'unplacedBu') =>
     total(positions, (each) => hundredths(each[figure]));
-  const onHand = inBins + atElevator - sum('unplacedBu');
+  const onHand = inBins + sum('heldBu') + atElevator - sum('unplacedBu');
   expect(sum('onHandBu') + sum('othersBu'), 'ours and the others’').toBe(onHand);
   expect(total(balances, (balance) => hundredths(balance.bushels))).toBe(onHand);
   const { crops } = await positionOn(farm, '2027-12-31', OWNER);

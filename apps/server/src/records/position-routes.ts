@@ -13,6 +13,7 @@ const harvest = z.object({ crop: z.string(), cropYear: figure });
 
 const positionSchema = harvest.extend({
   inBinsBu: figure,
+  heldBu: figure.describe("Loads in, less loads out, that do not fit a bin's book"),
   unplacedBu: figure.describe('Hauled with no source given, and taken to have left the bins'),
   atElevatorBu: figure,
   onHandBu: figure,

@@ -9,6 +9,7 @@ import {
   type TestFarm,
   voidTicket,
 } from '../testing';
+import { findTickets } from '../tickets/find';
 import { cropYearsIn } from './crop-years';
 
 let farm: TestFarm;
@@ -161,6 +162,13 @@ describe('a ticket from the farm’s own scale', () => {
     await farm.must(intoBin('1', 'b'), { arrival: 'pushed' });
     expect([farm.row('bins', 'dry').currentBu, farm.rows('deliveries').size]).toEqual([929.41, 0]);
     expect(farm.row('movements', 'a').scaleTicketId).toBe('1');
+  });
+
+  test('is listed among the void only once its load is void', async () => {
+    await farm.must(intoBin('1', 'a'));
+    expect(await findTickets(farm, { status: 'void' })).toEqual([]);
+    await farm.must({ name: 'movement.void', input: { id: 'a', reason: 'Twice' } });
+    expect(await findTickets(farm, { status: 'void' })).toMatchObject([{ id: '1' }]);
   });
 
   test('is a Draft again only once its load is void', async () => {

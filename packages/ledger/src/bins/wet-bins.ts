@@ -15,3 +15,9 @@ export async function pathFrom(farm: FarmReader, bin: Bin): Promise<[Bin, ...Bin
 export async function endOfPath(farm: FarmReader, bin: Bin): Promise<Bin> {
   return (await pathFrom(farm, bin)).at(-1) ?? bin;
 }
+
+/** A wet bin's loads are booked to the bin that it dries into, so a load hauled out of it comes off that book. */
+export async function binDrawnFor(farm: FarmReader, binId: string): Promise<string> {
+  const bin = await farm.get('bins', binId);
+  return bin?.currentBu === 0 ? (await endOfPath(farm, bin)).id : binId;
+}

@@ -12,10 +12,13 @@ export function isHarvestHauled({ status, source, isOpeningBalance }: Row<'ticke
   return status === 'reviewed' && source === 'field' && !isOpeningBalance;
 }
 
-/** The bushels of each load that came off a planting, by the end of a day. */
+/** A planting, or with no field, the loads of a harvest that name none. */
+export type Origin = Omit<PlantingKey, 'fieldId'> & { fieldId: string | null };
+
+/** The bushels of each load that came from there, by the end of a day. */
 export async function loadSizesOf(
   farm: FarmReader,
-  { fieldId, cropYear, crop }: PlantingKey,
+  { fieldId, cropYear, crop }: Origin,
   day?: string,
 ): Promise<number[]> {
   const query = { index: 'byPlanting', key: [fieldId, cropYear, crop], to: day } as const;

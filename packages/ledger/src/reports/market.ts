@@ -4,19 +4,16 @@ import { pricedToDeliver } from '../contracts/progress';
 import type { Delivery } from '../deliveries/records';
 import type { FarmReader } from '../kernel/farm-reader';
 import { type Actor, may } from '../kernel/permission';
-import { loadSizesOf } from '../plantings/loads';
-import type { Planting } from '../plantings/records';
-import { shareOut } from '../plantings/shares';
-import { add, DECIMALS, divide, multiply, ratio, subtract, sumOf } from '../values/exact';
+import { harvestKey } from '../plantings/balances';
+import { add, divide, ratio, subtract, sumOf } from '../values/exact';
 import { groupsOf } from './grouping';
+import { growing } from './growing';
 import {
   balancesOf,
   type GrainPosition,
-  harvestKey,
   type OwnerBalance,
   ownerFilter,
   positionsOf,
-  type Stake,
   stakesIn,
   type Stock,
 } from './stakes';
@@ -35,14 +32,6 @@ export interface MarketPosition extends GrainPosition {
   averagePrice: number | null;
 }
 
-/** What a planting should still give: nothing once it is marked harvested. */
-async function stillInField(farm: FarmReader, planting: Planting): Promise<number> {
-  const { harvested, acres, expectedYield } = planting;
-  if (harvested || !acres || !expectedYield) return 0;
-  const harvestedBu = sumOf(await loadSizesOf(farm, planting), (bushels) => bushels);
-  return Math.max(0, subtract(multiply(acres, expectedYield, DECIMALS.bushels), harvestedBu));
-}
-
 async function stockNow(farm: FarmReader): Promise<Stock> {
   const stored: Delivery[][] = [];
   for (const { id } of await farm.range('holdings', { index: 'all' }))
@@ -52,16 +41,6 @@ async function stockNow(farm: FarmReader): Promise<Stock> {
     stored: stored.flat(),
     contracts: await farm.range('contracts', { index: 'byStatus', key: ['open'] }),
   };
-}
-
-async function growing(farm: FarmReader): Promise<Stake[]> {
-  const stakes: Stake[] = [];
-  for (const planting of await farm.range('plantings', { index: 'byYear' })) {
-    const { crop, cropYear, shares } = planting;
-    for (const { ownerId, bushels } of shareOut(await stillInField(farm, planting), shares))
-      stakes.push({ crop, cropYear, ownerId, inFieldBu: bushels });
-  }
-  return stakes;
 }
 
 type Priced = Pick<PricedBushels, 'bushels' | 'pricePerBu'>;

@@ -1,19 +1,18 @@
 /**
- * Whose the grain is. A named owner's part of the bins is their share of the harvest, less what was delivered in
- * their name. The farm's own is whatever else the bins hold, so the stakes always add up to what is on hand.
+ * Whose the grain is. Each named owner has a balance in the bins. The farm's own is whatever else they hold, so the
+ * stakes always add up to what is on hand.
  */
-import { latestCount } from '../bins/balance';
+import { latestCount, placeOf } from '../bins/balance';
 import { cropYearsIn } from '../bins/crop-years';
-import type { Bin } from '../bins/records';
+import type { Bin, YearsGrain } from '../bins/records';
 import { leftToDeliverBu } from '../contracts/progress';
 import type { Contract } from '../contracts/records';
 import type { Delivery } from '../deliveries/records';
 import type { FarmReader } from '../kernel/farm-reader';
 import { allCrops } from '../lists/crops';
-import { itemsOf } from '../lists/names';
 import { OWN, type OwnerTest, oursTest } from '../lists/owners';
-import { loadSizesOf } from '../plantings/loads';
-import { shareOut } from '../plantings/shares';
+import { harvestKey, ownersCredits } from '../plantings/balances';
+import { isHarvestIn } from '../plantings/loads';
 import { add, subtract, sumOf } from '../values/exact';
 import { type Group, groupsOf } from './grouping';
 import { unplacedLoads } from './harvest';
@@ -30,6 +29,8 @@ interface Owned extends OfHarvest {
 /** Some bushels of one owner's. An owner's stakes of one harvest are added up. */
 export interface Stake extends Owned {
   inBinsBu?: number;
+  /** Loads in, less loads out, that are held because they do not fit a bin's book. They were hauled all the same. */
+  heldBu?: number;
   /** Hauled with no word of its source. It is taken to have left the bins, which do not show that yet. */
   unplacedBu?: number;
   atElevatorBu?: number;
@@ -45,58 +46,68 @@ export interface Stock {
   contracts: Contract[];
 }
 
-export function harvestKey({ crop, cropYear }: Pick<Delivery, 'crop' | 'cropYear'>): string {
-  return `${crop} ${cropYear}`;
-}
-
 function ownedBy({ crop, cropYear, ownerId }: Delivery): Owned {
   return { crop, cropYear: cropYear ?? 0, ownerId };
 }
 
+/** Loads held since the bin's last count. Those hauled out can take no more than its book has of their harvest. */
+async function heldStakes(farm: FarmReader, bin: Bin, booked: YearsGrain[], day?: string): Promise<Stake[]> {
+  const count = await latestCount(farm, bin.id, day);
+  const since = { key: [bin.id, 'held'], after: count && placeOf(count), to: day };
+  const loads = (await farm.range('movements', { index: 'byStatus', ...since })).flatMap((movement) => {
+    const { crop, cropYear, changeBu, ticketId } = movement;
+    return crop && cropYear && (ticketId || isHarvestIn(movement)) ? [{ crop, cropYear, changeBu }] : [];
+  });
+  return groupsOf(loads, harvestKey).map((ofHarvest) => {
+    const { crop, cropYear } = ofHarvest[0];
+    const bookBu = sumOf(booked, (year) =>
+      crop === bin.crop && year.cropYear === cropYear ? year.bushels : 0,
+    );
+    const changeBu = sumOf(ofHarvest, (load) => load.changeBu);
+    return { crop, cropYear, ownerId: null, heldBu: Math.max(changeBu, subtract(0, bookBu)) };
+  });
+}
+
 /** A count puts a bin's book right, so only loads since the oldest of the crop's counts can still be missing from it. */
 async function binStakes(farm: FarmReader, { bins, day }: Stock): Promise<Stake[]> {
-  const held: Stake[] = [];
+  const stakes: Stake[] = [];
   const countedOn = new Map<string, string>();
-  for (const { id, crop } of bins) {
+  for (const bin of bins) {
+    const { id, crop } = bin;
+    const booked = crop ? await cropYearsIn(farm, id, day) : [];
+    if (bin.needsCount) stakes.push(...(await heldStakes(farm, bin, booked, day)));
     if (!crop) continue;
-    for (const { cropYear, bushels } of await cropYearsIn(farm, id, day))
-      held.push({ crop, cropYear, ownerId: null, inBinsBu: bushels });
+    for (const { cropYear, bushels } of booked)
+      stakes.push({ crop, cropYear, ownerId: null, inBinsBu: bushels });
     const counted = (await latestCount(farm, id, day))?.date ?? '';
     if (counted <= (countedOn.get(crop) ?? counted)) countedOn.set(crop, counted);
   }
-  const unplaced = held.length > 0 ? await unplacedLoads(farm, day) : [];
-  return groupsOf(held, harvestKey).map((ofHarvest) => {
+  const unplaced = stakes.length > 0 ? await unplacedLoads(farm, day) : [];
+  return groupsOf(stakes, harvestKey).map((ofHarvest) => {
     const { crop, cropYear } = ofHarvest[0];
     const inBinsBu = sumOf(ofHarvest, (stake) => stake.inBinsBu ?? 0);
+    const heldBu = sumOf(ofHarvest, (stake) => stake.heldBu ?? 0);
     const hauled = unplaced.filter(
       (load) =>
         load.crop === crop && load.cropYear === cropYear && load.sortDate > (countedOn.get(crop) ?? ''),
     );
     const hauledBu = sumOf(hauled, ({ netBushels }) => netBushels);
-    return { crop, cropYear, ownerId: null, inBinsBu, unplacedBu: Math.min(inBinsBu, hauledBu) };
+    return {
+      crop,
+      cropYear,
+      ownerId: null,
+      inBinsBu,
+      heldBu,
+      unplacedBu: Math.min(add(inBinsBu, heldBu), hauledBu),
+    };
   });
 }
 
 async function balances(farm: FarmReader, day?: string): Promise<Stake[]> {
-  const stakes: Stake[] = [];
-  const credit = (owned: Owned, bushels: number): void => {
-    stakes.push({ ...owned, inBinsBu: bushels }, { ...owned, ownerId: null, inBinsBu: -bushels });
-  };
-  for (const planting of await farm.range('plantings', { index: 'byYear' })) {
-    const { crop, cropYear, shares } = planting;
-    if (!shares.some(({ pct }) => pct > 0)) continue;
-    const shared = (await loadSizesOf(farm, planting, day)).flatMap((bushels) => shareOut(bushels, shares));
-    for (const { ownerId } of shares) {
-      const shareBu = sumOf(shared, (share) => (share.ownerId === ownerId ? share.bushels : 0));
-      credit({ crop, cropYear, ownerId }, shareBu);
-    }
-  }
-  for (const { id } of await itemsOf(farm, 'owners')) {
-    const delivered = await farm.range('deliveries', { index: 'byOwner', key: [id], to: day });
-    for (const loads of groupsOf(delivered, harvestKey))
-      credit(ownedBy(loads[0]), -sumOf(loads, ({ bushels }) => bushels));
-  }
-  return stakes;
+  return (await ownersCredits(farm, { day })).flatMap(({ bushels, ...owned }) => [
+    { ...owned, inBinsBu: bushels },
+    { ...owned, ownerId: null, inBinsBu: -bushels },
+  ]);
 }
 
 export async function stakesIn(farm: FarmReader, stock: Stock): Promise<Stake[]> {
@@ -118,7 +129,7 @@ export async function ownerFilter(farm: FarmReader, id?: string): Promise<OwnerT
 
 /** One harvest, for the owners that a report is about. */
 export interface GrainPosition extends OfHarvest, Required<Omit<Stake, keyof Owned>> {
-  /** In bins − unplaced + at the elevator. */
+  /** In bins + held − unplaced + at the elevator. */
   onHandBu: number;
   /** On hand + in the field − left to deliver. Below zero when more is sold than there is. */
   leftToSellBu: number;
@@ -132,12 +143,13 @@ function positionOf(stakes: Group<Stake>, isWanted: OwnerTest, isOurs: OwnerTest
     sumOf(wanted, (stake) => stake[figure] ?? 0);
   const figures = {
     inBinsBu: total('inBinsBu'),
+    heldBu: total('heldBu'),
     unplacedBu: total('unplacedBu'),
     atElevatorBu: total('atElevatorBu'),
     inFieldBu: total('inFieldBu'),
     toDeliverBu: total('toDeliverBu'),
   };
-  const onHandBu = subtract(add(figures.inBinsBu, figures.atElevatorBu), figures.unplacedBu);
+  const onHandBu = subtract(add(figures.inBinsBu, figures.heldBu, figures.atElevatorBu), figures.unplacedBu);
   return {
     crop: stakes[0].crop,
     cropYear: stakes[0].cropYear,
@@ -159,7 +171,13 @@ export async function positionsOf(
   return groupsOf(stakes, harvestKey)
     .map((ofHarvest) => positionOf(ofHarvest, isWanted, isOurs))
     .filter(
-      (each) => each.inBinsBu || each.atElevatorBu || each.inFieldBu || each.toDeliverBu || each.othersBu,
+      (each) =>
+        each.inBinsBu ||
+        each.heldBu ||
+        each.atElevatorBu ||
+        each.inFieldBu ||
+        each.toDeliverBu ||
+        each.othersBu,
     )
     .sort((a, b) => crops.indexOf(a.crop) - crops.indexOf(b.crop) || a.cropYear - b.cropYear);
 }
@@ -171,8 +189,8 @@ export interface OwnerBalance extends Owned {
 
 /** What each owner has on hand of each harvest, the farm's own included. */
 export function balancesOf(stakes: Stake[]): OwnerBalance[] {
-  const onHand = ({ inBinsBu = 0, atElevatorBu = 0, unplacedBu = 0 }: Stake): number =>
-    add(inBinsBu, atElevatorBu, -unplacedBu);
+  const onHand = ({ inBinsBu = 0, heldBu = 0, atElevatorBu = 0, unplacedBu = 0 }: Stake): number =>
+    add(inBinsBu, heldBu, atElevatorBu, -unplacedBu);
   return groupsOf(stakes, (stake) => `${stake.ownerId} ${harvestKey(stake)}`)
     .map((group) => {
       const { ownerId, crop, cropYear } = group[0];

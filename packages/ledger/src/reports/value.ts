@@ -1,7 +1,8 @@
 import { pricedToDeliver } from '../contracts/progress';
 import type { Contract } from '../contracts/records';
+import { harvestKey } from '../plantings/balances';
 import { add, DECIMALS, multiply, subtract } from '../values/exact';
-import { type GrainPosition, harvestKey } from './stakes';
+import type { GrainPosition } from './stakes';
 
 export interface Valued {
   /** On hand and promised at a price. */

@@ -78,6 +78,8 @@ function matches(
   words: SearchWord[],
 ): boolean {
   if ((status && ticket.status !== status) || (crop && ticket.crop !== crop)) return false;
+  // A scale ticket that became a load into a bin is stored as void, and nobody voided it.
+  if (status === 'void' && ticket.loadId) return false;
   if (buyerId && ticket.buyerId !== buyerId) return false;
   if ((from || to) && (!ticket.date || ticket.date < (from ?? '') || ticket.date > (to ?? ticket.date)))
     return false;

@@ -1,4 +1,5 @@
 /** The records that a ticket names. A person must put a bad link right; a pushed ticket saves without it, flagged. */
+import { binDrawnFor } from '../bins/wet-bins';
 import { cropMismatch } from '../contracts/delivery-warnings';
 import type { Contract } from '../contracts/records';
 import { findContract } from '../contracts/find';
@@ -48,6 +49,8 @@ export async function resolveLinks(
     if (!found) flags.push(unlinked(noun));
     changes[field] = found?.id ?? null;
   }
+  if (changes.binId && (isBeingReviewed || changes.binId !== before.binId))
+    changes.binId = await binDrawnFor(work.farm, changes.binId);
   return { changes, flags };
 }
 

@@ -3,30 +3,30 @@ import { cropYearsIn } from '../bins/crop-years';
 import type { Work } from '../kernel/command';
 import type { FarmReader } from '../kernel/farm-reader';
 import { cropYearOfHarvest, ensurePlanting } from '../plantings/harvest-year';
+import { otherOwnerOf, ownersYearAmong } from './bin-year';
 import type { TicketChanges } from './changes';
 import type { Ticket } from './records';
 
-/** The oldest that the bin held. Another owner's load is of the oldest there in which they have a share. */
+/** Its own draw may have taken the last of its year. */
+function isFromSameBin(before: Ticket, { binId }: Ticket): boolean {
+  return before.status === 'reviewed' && binId !== null && before.binId === binId && !before.isCropYearChosen;
+}
+
 async function cropYearFromBin(
   farm: FarmReader,
   before: Ticket,
-  { crop, allocations }: Ticket,
+  ticket: Ticket,
   binId: string,
   date: string,
-): Promise<number | null | undefined> {
-  // Its own draw may have taken the last of its year.
-  if (before.status === 'reviewed' && before.binId === binId && !before.isCropYearChosen)
-    return before.cropYear;
-  const years = (await cropYearsIn(farm, binId, date)).map(({ cropYear }) => cropYear);
-  const ownerId = allocations.length === 1 && allocations[0]?.ownerId;
-  const plantings = ownerId ? await farm.range('plantings', { index: 'byYear', from: years[0] }) : [];
-  const shared = plantings.find(
-    (planting) =>
-      planting.crop === crop &&
-      years.includes(planting.cropYear) &&
-      planting.shares.some((share) => share.ownerId === ownerId && share.pct > 0),
-  );
-  return shared?.cropYear ?? years[0];
+): Promise<number | undefined> {
+  const years = new Set((await cropYearsIn(farm, binId, date)).map(({ cropYear }) => cropYear));
+  if (isFromSameBin(before, ticket) && before.cropYear) years.add(before.cropYear);
+  return ownersYearAmong(farm, ticket, [...years].sort());
+}
+
+/** Whether a load out of a bin has gone into another's name, or come back into ours. */
+async function isHandedOver(farm: FarmReader, before: Ticket, ticket: Ticket): Promise<boolean> {
+  return ticket.binId !== null && (await otherOwnerOf(farm, before)) !== (await otherOwnerOf(farm, ticket));
 }
 
 const DECIDING = ['status', 'crop', 'date', 'binId', 'fieldId', 'isCropYearChosen'] as const;
@@ -38,8 +38,9 @@ export async function cropYearOfLoad(
   ticket: Ticket,
 ): Promise<number | null> {
   if (ticket.isCropYearChosen) return ticket.cropYear;
-  if (before.status !== 'draft' && DECIDING.every((field) => before[field] === ticket[field]))
-    return before.cropYear;
+  const isAsItWas = before.status !== 'draft' && DECIDING.every((field) => before[field] === ticket[field]);
+  const stands = isAsItWas || (isFromSameBin(before, ticket) && ticket.date !== null);
+  if (stands && !(await isHandedOver(farm, before, ticket))) return before.cropYear;
   const { crop, date, binId, fieldId } = ticket;
   if (!date) return null;
   const binned = binId && (await cropYearFromBin(farm, before, ticket, binId, date));

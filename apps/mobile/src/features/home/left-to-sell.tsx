@@ -25,10 +25,11 @@ interface Term {
 
 /** The sum that gives left to sell. A term that the farm does not use is left out. */
 function termsOf(position: MarketPosition, seesMoney: boolean): Term[] {
-  const { crop, inBinsBu, othersBu, unplacedBu, atElevatorBu, inFieldBu, toDeliverBu } = position;
+  const { crop, inBinsBu, heldBu, othersBu, unplacedBu, atElevatorBu, inFieldBu, toDeliverBu } = position;
   const ifAny = (term: Term): Term[] => (term.bushels === 0 ? [] : [term]);
   return [
     { label: 'In bins', bushels: exact.add(inBinsBu, othersBu), href: `/bins?crop=${crop}` },
+    ...ifAny({ label: `${heldBu < 0 ? '−' : '+'} Held loads`, bushels: Math.abs(heldBu), href: '/bins' }),
     ...ifAny({ label: '− Other owners’', bushels: othersBu, href: '/settings/owners' }),
     ...ifAny({ label: '− Bin not said', bushels: unplacedBu, href: '/tickets/place' }),
     {
@@ -100,8 +101,9 @@ function CropLine({ position }: { position: MarketPosition }): ReactElement {
 }
 
 /** A harvest that is all gone stays off Home, though a landlord's balance of it was never cleared. */
-function isLive({ inBinsBu, othersBu, atElevatorBu, inFieldBu, toDeliverBu }: MarketPosition): boolean {
-  return Boolean(exact.add(inBinsBu, othersBu) || atElevatorBu || inFieldBu || toDeliverBu);
+function isLive(position: MarketPosition): boolean {
+  const { inBinsBu, heldBu, othersBu, atElevatorBu, inFieldBu, toDeliverBu } = position;
+  return Boolean(exact.add(inBinsBu, othersBu) || heldBu || atElevatorBu || inFieldBu || toDeliverBu);
 }
 
 /** The marketing position of each crop and crop year. */

@@ -41,6 +41,9 @@ function grainSections({ crops, others, bins, holdings }: FarmPosition, names: N
     section('Grain by crop', crops, [
       { title: 'Crop', value: (crop) => harvestName(crop, names) },
       bushelsColumn('In bins', (crop) => crop.inBinsBu),
+      ...(crops.some(({ heldBu }) => heldBu !== 0)
+        ? [bushelsColumn<GrainPosition>('Held loads', (crop) => crop.heldBu)]
+        : []),
       ...(crops.some(({ unplacedBu }) => unplacedBu > 0)
         ? [bushelsColumn<GrainPosition>('Hauled, bin not said', (crop) => -crop.unplacedBu)]
         : []),
@@ -211,7 +214,7 @@ export async function positionReport(
     figures: [
       ...valued.figures,
       {
-        ...bushelsFigure('In bins', crops, (crop) => exact.subtract(crop.inBinsBu, crop.unplacedBu)),
+        ...bushelsFigure('In bins', crops, (crop) => exact.subtract(crop.onHandBu, crop.atElevatorBu)),
         ticketIds: ticketsBehind(bins),
       },
       bushelsFigure('At the elevator', holdings, (holding) => holding.bushels),
