@@ -55,3 +55,13 @@ test('a check is late two weeks after its load, and never before its pay-on day'
   expect(await alerts(farm, '2027-01-04')).toEqual(late('$2,250.00', 'Nov 3, 2026'));
   expect(await alerts(farm, '2027-01-05')).toEqual(late('$4,500.00', 'Nov 3, 2026'));
 });
+
+test('a week of spot loads is one check to come', async () => {
+  const farm = await farmWithCorn();
+  for (const day of [12, 13, 16, 19])
+    await farm.must(addTicket(`${day}`, { date: `2026-10-${day}`, unitPrice: 4 }));
+  expect(await deadlinesOf(farm, OWNER, '2026-10-20')).toMatchObject([
+    { day: '2026-10-26', detail: '$6,000.00 before charges, due that week' },
+    { day: '2026-11-02' },
+  ]);
+});

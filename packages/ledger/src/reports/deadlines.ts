@@ -125,10 +125,19 @@ async function owingsOf(farm: FarmReader, sale: Sale, isHauling: boolean): Promi
   );
 }
 
-/** For each buyer, one for all that is late, and one for each day to come. */
+const A_MONDAY = '2024-01-01';
+
+function weekOf(day: string): number {
+  return Math.floor(daysBetween(A_MONDAY, day) / 7);
+}
+
+/** For each buyer, one for all that is late, and one for each week to come, on its first due day. */
 async function checks(farm: FarmReader, owings: Owing[], today: string): Promise<Deadline[]> {
   const found: Deadline[] = [];
-  for (const group of groupsOf(owings, ({ buyerId, day }) => `${buyerId} ${day < today ? 'late' : day}`)) {
+  for (const group of groupsOf(
+    owings,
+    ({ buyerId, day }) => `${buyerId} ${day < today ? 'late' : weekOf(day)}`,
+  )) {
     const { buyerId, day } = group.reduce((oldest, owing) => (owing.day < oldest.day ? owing : oldest));
     const buyer = await buyerName(farm, buyerId);
     const dollars = formatDollars(sumOf(group, (owing) => owing.dollars));
@@ -139,7 +148,7 @@ async function checks(farm: FarmReader, owings: Owing[], today: string): Promise
       recordId: buyerId,
       day,
       task: `Check due from ${buyer}`,
-      detail: `${dollars} before charges, ${isLate ? `due since ${formatDay(day)}` : inDays(daysBetween(today, day))}`,
+      detail: `${dollars} before charges, ${isLate ? `due since ${formatDay(day)}` : 'due that week'}`,
       alert: isLate ? `A check from ${buyer} is late` : null,
     });
   }

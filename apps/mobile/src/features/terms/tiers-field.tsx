@@ -12,6 +12,7 @@ import {
   Inline,
   NumberField,
   type Option,
+  Seam,
   SelectField,
   setFormStatus,
   Stack,
@@ -54,34 +55,37 @@ export function TiersField({ name }: { name: TierField }): ReactElement {
         />
       </Inline>
       {tiers.map(({ per }, at) => (
-        <Inline key={at} wrap={false} align="flex-end">
-          <Stack grow>
-            <Columns min={230} gap="sm">
-              <Columns min={100} gap="sm">
-                <NumberField
-                  name={`${name}.${at}.from`}
-                  label={per === 'table' ? 'At' : isWeight ? 'Under' : 'Over'}
-                  unit={isWeight ? 'lb' : '%'}
-                />
-                <NumberField
-                  name={`${name}.${at}.rate`}
-                  label="Rate"
-                  unit={kind === 'priceTiers' ? '$' : '%'}
+        <Stack key={at} gap="sm">
+          <Seam />
+          <Inline wrap={false} align="flex-end">
+            <Stack grow>
+              <Columns min={230} gap="sm">
+                <Columns min={100} gap="sm">
+                  <NumberField
+                    name={`${name}.${at}.from`}
+                    label={per === 'table' ? 'At' : isWeight ? 'Under' : 'Over'}
+                    unit={isWeight ? 'lb' : '%'}
+                  />
+                  <NumberField
+                    name={`${name}.${at}.rate`}
+                    label="Rate"
+                    unit={kind === 'priceTiers' ? '$' : '%'}
+                  />
+                </Columns>
+                <SelectField
+                  name={`${name}.${at}.per`}
+                  label="Counted"
+                  options={stepsOf(isWeight ? 'lb' : 'point')}
                 />
               </Columns>
-              <SelectField
-                name={`${name}.${at}.per`}
-                label="Counted"
-                options={stepsOf(isWeight ? 'lb' : 'point')}
-              />
-            </Columns>
-          </Stack>
-          <IconButton
-            icon={X}
-            label={`Remove tier ${at + 1} of ${label.toLowerCase()}`}
-            onPress={() => set(tiers.filter((_tier, other) => other !== at))}
-          />
-        </Inline>
+            </Stack>
+            <IconButton
+              icon={X}
+              label={`Remove tier ${at + 1} of ${label.toLowerCase()}`}
+              onPress={() => set(tiers.filter((_tier, other) => other !== at))}
+            />
+          </Inline>
+        </Stack>
       ))}
     </Stack>
   );
