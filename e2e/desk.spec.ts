@@ -117,7 +117,8 @@ test('a new farm is filled from the ZIP of another', async ({ ownerPage: page, s
   await chooseFile(page, 'everything.zip', bytes, 'Choose the ZIP');
   await expect(seen(page, 'The farm is here')).toBeVisible();
   await expect(shown(page, 'past-imports')).toContainText('1 ticket added');
-  expect(await farm.owner.list('/tickets')).toEqual(await old.owner.list('/tickets'));
+  const [ticket] = await old.owner.list('/tickets');
+  expect(await farm.owner.list('/tickets')).toEqual([{ ...ticket, farmId: farm.farmId }]);
 });
 
 test('a file that can be read two ways asks, and one that is no spreadsheet says so', async ({

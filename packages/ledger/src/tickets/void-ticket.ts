@@ -70,6 +70,7 @@ export const deleteTicket = defineCommand({
   kind: 'delete',
   table: 'tickets',
   permission: 'owner',
+  defersTotals: true,
   input: byId,
   refersTo: nothingElse,
   async run(work, { id }) {

@@ -153,6 +153,20 @@ test('the pounds and bushels of a file add up to the screen’s totals', async (
   expect(sum('Uncounted Bushels')).toBeGreaterThanOrEqual(500);
 });
 
+test('an opening balance that made room for its tickets is not cut again when an export is imported', async () => {
+  const [own, copy] = [new TestFarm(), new TestFarm()];
+  await importInto(
+    own,
+    'contracts',
+    'Contract,Buyer,Crop,Bushels,Period,Delivered\nF1,ADM,Corn,5000,Oct 2026,1000',
+  );
+  await importInto(own, 'tickets', 'Ticket,Date,Buyer,Crop,Bushels,Contract\n1,10/2/26,ADM,Corn,300,F1');
+  const [headings, ...rows] = (await text(own, 'tickets')).trim().split('\r\n');
+  await importInto(copy, 'contracts', await exported(own, 'contracts'));
+  await importInto(copy, 'tickets', [headings, ...rows.sort()].join('\n'));
+  expect([...copy.rows('contracts').values()]).toMatchObject([{ deliveredBu: 1000 }]);
+});
+
 test('text stays text: guarded in CSV, and a string cell in XLSX', async () => {
   const csv = await text(farm, 'tickets');
   expect(csv).toContain(`"'=SUM(A1)"`);

@@ -19,7 +19,7 @@ const FIELD_FIELDS = {
   field: { ...FIELD, names: [...FIELD.names, 'name'] },
   acres: {
     label: 'Acres',
-    kind: 'percent',
+    kind: 'acres',
     names: [
       'planted acres',
       'acres',

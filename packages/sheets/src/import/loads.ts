@@ -1,5 +1,5 @@
 /** Loads that went from a field into the farm's own bins, as a grain cart or a farm scale lists them. */
-import { findCrop, formatBushels, formatDay, type Movement, nameKeyOf } from '@grain/ledger';
+import { findCrop, formatBushels, formatDay, itemByName, type Movement, nameKeyOf } from '@grain/ledger';
 import type { Fields, Values } from '../reading/field';
 import type { ReadRow } from '../reading/read-rows';
 import { binFinder, binKeyOf } from './bin-names';
@@ -74,6 +74,15 @@ async function begin(work: ImportWork): Promise<(row: LoadRow, id: string) => Pr
   const days = new Map<string, Movement[]>();
   let leftOver: Movement[] | undefined;
 
+  /** A bare number under From is more likely a field's than Bin 1. */
+  async function isBin(source: string | null): Promise<boolean> {
+    return (
+      /\D/.test(source ?? '') &&
+      Boolean(binNamed(source)) &&
+      !(await itemByName(farm, 'fields', source ?? ''))
+    );
+  }
+
   /** A load that was typed, or that came in another file. */
   async function twinOf(load: Load): Promise<Movement | undefined> {
     const { date } = load;
@@ -102,11 +111,7 @@ async function begin(work: ImportWork): Promise<(row: LoadRow, id: string) => Pr
     if (row.problems.length > 0) return skipped(...row.problems);
     if (meaningOf(values.status) === 'void')
       return skipped(row.about('status', 'A void load is not brought in'));
-    if (
-      NO_LOAD.test(values.type ?? '') ||
-      values.fromBin ||
-      binNamed(values.field?.match(/^bin.*/i)?.[0] ?? null)
-    )
+    if (NO_LOAD.test(values.type ?? '') || values.fromBin || (await isBin(values.field)))
       return skipped({ message: 'This is not a load from a field. Log it on the bin’s own page' });
     const bin = binNamed(values.bin);
     if (!bin)

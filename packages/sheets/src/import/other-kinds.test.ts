@@ -10,15 +10,15 @@ test('fields come with their plantings and their landlord’s share', async () =
   const book = (yieldGoal: number) =>
     file(
       "Field,Acres,Crop,Year,Yield Goal (bu/ac),Landlord,Landlord's Share %",
-      `North 80,78.5,Corn,2026,${yieldGoal},Miller,33.33`,
+      `North 80,78.5,Corn,2026,${yieldGoal},Miller,0.3333`,
       'North 80,78.5,Beans,2027,60,,',
-      'Creek,40,,,,,',
+      'Creek,"1,200",,,,,',
     );
   const plan = await importInto(farm, 'fields', book(200));
   expect(plan).toMatchObject({ added: 3, problems: [] });
   expect([...farm.rows('fields').values()]).toMatchObject([
     { acres: 78.5, landlord: 'Miller' },
-    { acres: 40 },
+    { acres: 1200 },
   ]);
   expect([...farm.rows('plantings').values()]).toMatchObject([
     { cropYear: 2026, crop: 'corn', acres: 78.5, expectedYield: 200, shares: [{ pct: 33.33 }] },

@@ -27,6 +27,7 @@ import { paidBushelsOf, weightsOf } from './load-size';
 import { hasOpeningBalance, takeOpeningsPlace } from './opening-balance';
 import { reconcile } from './reconcile';
 import { isYes } from './shared-fields';
+import { isBlank } from './steps';
 import { BY_HEADING, TICKET_COLUMNS } from './ticket-fields';
 import { ticketLinks } from './ticket-links';
 import { meaningOf } from './ticket-status';
@@ -59,9 +60,11 @@ function changesOf(
   values: TicketValues,
   workedOut: Record<WorkedOut, unknown> & Partial<Pick<TicketValues, TicketFieldWith<'headings'>>>,
 ): TicketInput {
-  const changes: Record<string, unknown> = { ...workedOut };
-  for (const name of BY_HEADING) if (!(name in changes)) changes[name] = values[name];
-  return Object.fromEntries(Object.entries(changes).filter(([, value]) => (value ?? false) !== false));
+  const changes: Record<string, unknown> = {};
+  for (const name of BY_HEADING)
+    if (!(name in workedOut) && values[name] !== null) changes[name] = values[name];
+  for (const [name, value] of Object.entries(workedOut)) if (!isBlank(value)) changes[name] = value;
+  return changes;
 }
 
 async function save(
@@ -78,7 +81,12 @@ async function save(
     input: { id, isNew: true, changes: { status, ...changes } },
   });
   const status = statusOf(values);
-  if (status === 'reviewed' && (await hasOpeningBalance(dryRun.farm, changes.allocations))) {
+  // An export's opening balance has already made room for its tickets.
+  if (
+    status === 'reviewed' &&
+    !options.isExported &&
+    (await hasOpeningBalance(dryRun.farm, changes.allocations))
+  ) {
     const trial = await dryRun.trial('tickets', saveAs('reviewed'));
     const obstacle = trial.ok && (await takeOpeningsPlace(work, undefined, trial.row));
     if (obstacle) return skipped({ message: obstacle });
@@ -143,9 +151,13 @@ function update(work: ImportWork, row: TicketRow, stored: Ticket, changes: Ticke
   // A part keeps its id, since its sale and that sale's checks are named after it.
   const parts = chosenParts(stored);
   wanted.allocations &&= wanted.allocations.map((part, at) => ({ ...part, id: parts[at]?.id }));
-  const isUnsold = parts.every(
-    ({ kind, unitPrice }) => kind === 'storage' || (kind === 'spot' && !unitPrice),
-  );
+  // Selling a load that sat unsold, or pricing one that was sold, takes nobody's choice away.
+  const [held, sale] = [parts.length === 1 ? parts[0] : undefined, wanted.allocations?.[0]];
+  const isUnsold =
+    !held?.ownerId &&
+    (held?.kind === 'storage'
+      ? sale?.kind !== 'storage'
+      : held?.kind === 'spot' && !held.unitPrice && sale?.kind === 'spot');
   return reconcile(work, row, {
     table: 'tickets',
     stored,

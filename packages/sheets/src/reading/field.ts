@@ -1,6 +1,6 @@
 import type { Cell } from '../files/sheet';
 
-export const FIGURE_KINDS = ['pounds', 'bushels', 'percent', 'price', 'dollars'] as const;
+export const FIGURE_KINDS = ['pounds', 'bushels', 'percent', 'price', 'dollars', 'acres'] as const;
 export type FigureKind = (typeof FIGURE_KINDS)[number];
 
 /** One thing that a column can hold. */

@@ -11,10 +11,12 @@ const LARGEST_FIGURE = 1e12;
 const OWN_UNIT: Record<FigureKind, RegExp> = {
   pounds: /(lbs?|pounds?|#)\.?$/i,
   bushels: /(bu|bushels?)\.?$/i,
+  acres: /(ac|acres?)\.?$/i,
   percent: /(%|lbs?(\/bu)?|#)$/i,
   price: /^us(d|(?=\$))|(usd|\$)?((\/|per)bu(shel)?\.?)?$/gi,
   dollars: /^us(d|(?=\$))|(usd|\$)$/gi,
 };
+const PLACES: Record<FigureKind, number> = { ...DECIMALS, pounds: DECIMALS.price, acres: 2 };
 const PLAIN = /^\d+(\.\d\d?)?$/;
 /** One mark with three digits after it: 1.234 or 1,234. */
 const EITHER_WAY = /^([-+$]*[1-9]\d{0,2})([.,])(\d{3})$/;
@@ -94,7 +96,7 @@ export function readFigure(
   if (Number.isNaN(figure)) return { cause: 'is not a number' };
   if (Math.abs(figure) > LARGEST_FIGURE) return { cause: 'is too large' };
   // A formula leaves 555.892857 where the cell shows 555.89. Part of a pound is left for the ledger to question.
-  const decimals = kind === 'pounds' ? DECIMALS.price : DECIMALS[kind];
+  const decimals = PLACES[kind];
   const isRound = scale === 1 && exact.fromUnits(exact.toUnits(figure, decimals), decimals) === figure;
   return isRound ? figure + 0 : exact.multiply(figure * scale, 1, decimals);
 }

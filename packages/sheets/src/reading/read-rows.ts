@@ -85,10 +85,10 @@ function readCode(cell: Cell): Reading<string> {
   return /^(\d+|[1-9]\d{0,2}(,\d{3})+)(\.00?)?$/.test(text) ? text.replace(/,|\..*/g, '') : text;
 }
 
-/** Excel stores a cell that shows 15.5% as 0.155. No grain is that dry, and no column of dockage that clean. */
+/** Excel stores a cell that shows 15.5% as 0.155. No grain is that dry, no share that small, and no column of dockage that clean. */
 function percentScale(column: Column, columns: Column[]): number {
   const isFraction = ({ largest, name }: Column, below: number): boolean =>
-    largest > 0 && largest < (name === 'moisturePct' ? 1 : below);
+    largest > 0 && largest < (['moisturePct', 'landlordSharePct'].includes(name) ? 1 : below);
   const moisture = columns.find(({ name }) => name === 'moisturePct');
   return column.name.endsWith('Pct') && isFraction(column, moisture && isFraction(moisture, 1) ? 0.1 : 0.05)
     ? 100

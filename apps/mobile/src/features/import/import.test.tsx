@@ -97,9 +97,12 @@ test('a corrected file is offered as an update, with the totals, and can be undo
 });
 
 test('Stop takes effect between batches, which hold whole rows', async () => {
+  jest.useFakeTimers();
   const job = new AbortController();
   const submitAll = jest.fn(async () => (job.abort(), []));
   const batches = [[{ name: 'contract.save' }, { name: 'ticket.save' }], [{ name: 'contract.save' }]];
-  expect(await saveBatches({ submitAll }, batches as never, job)).toBe('You stopped it.');
+  const saving = saveBatches({ submitAll }, batches as never, job);
+  await jest.advanceTimersByTimeAsync(1);
+  expect(await saving).toBe('You stopped it.');
   expect(submitAll.mock.calls).toEqual([[batches[0]]]);
 });

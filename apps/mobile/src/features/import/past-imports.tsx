@@ -35,7 +35,7 @@ function describeImport({ kind, added, updated, updatedAt }: PastImport): string
     .join(' · ');
 }
 
-export function PastImports(): ReactElement | null {
+export function PastImports({ onUndone }: { onUndone?: () => void }): ReactElement | null {
   const { records, member } = useFarm();
   const [today, isOwner] = [useToday(), useMay('owner')];
   const { shown, more } = usePaged(useFarmQuery(pastImports, []) ?? NONE);
@@ -53,6 +53,7 @@ export function PastImports(): ReactElement | null {
     const problem = await saveBatches(records, plan.batches);
     if (problem) throw new Error(`${problem} Undo it again to finish.`);
     toast(plan.kept.length > 0 ? `Undone, but for ${countOf(plan.kept.length, 'record')}` : 'Import undone');
+    onUndone?.();
   }
 
   async function press(id: string): Promise<void> {

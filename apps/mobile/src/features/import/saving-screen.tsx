@@ -61,7 +61,7 @@ export function SavingScreen({
           message={next.join(' ') || 'Your whole crew will see the same records.'}
         />
       )}
-      <PastImports />
+      <PastImports onUndone={onAgain} />
       <ProblemList problems={plan.problems} />
     </Screen>
   );
