@@ -19,6 +19,7 @@ const LEDGER_LAYERS = [
   'lessons',
   'money',
   'terms',
+  'audit',
   'reports',
   'catalog',
   'upgrade',

@@ -194,7 +194,7 @@ test('the audit names the missing load, and one tap records the check', async ({
 
   await expect(seen(page, '30 of 31 agree; ticket 20533 is missing, $4,459.38')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Record settlement').click();
+  await button(page, 'Record the check').click();
   await expect(page).toHaveURL(/payments\/unpaid/);
   await expect
     .poll(() => farm.owner.list('/sales'))

@@ -1,3 +1,4 @@
+import { auditRoutes } from './papers/routes';
 import { passwordRoutes } from './accounts/password-routes';
 import { accountRoutes } from './accounts/routes';
 import { backupRoutes } from './backups/routes';
@@ -34,6 +35,7 @@ export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] 
   photoRoutes,
   importRoutes,
   importFarmRoutes,
+  auditRoutes,
   exportRoutes,
   syncRoutes,
   webRoutes,

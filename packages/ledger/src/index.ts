@@ -148,6 +148,8 @@ export { paymentsOf } from './money/write-check';
 export { ticketsPaidBy } from './money/shares';
 
 export * from './terms';
+export * from './audit';
+export * from './values/metric';
 
 export * from './reports/home';
 export * from './reports';

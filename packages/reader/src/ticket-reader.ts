@@ -12,7 +12,7 @@ import { isConvex, turned } from './text/geometry';
 import { loadModels, type RunModel } from './text/models';
 import { findPaper } from './text/paper-edges';
 import { preparePicture, straighten } from './text/picture';
-import { withTimeLimit } from './time-limit';
+import { PAGE_TIMEOUT_MS, withTimeLimit } from './time-limit';
 import { toReading } from './to-reading';
 
 export interface BundledReader<Photo> extends TicketReader<Photo>, PhotoCropper<Photo> {
@@ -57,20 +57,25 @@ export function createTicketReader<Photo>(platform: ReaderPlatform<Photo>): Bund
     decode: () => Promise<Pixels>,
     work: (run: RunModel, pixels: Pixels) => Promise<T>,
     signal?: AbortSignal,
+    limitMs?: number,
   ): Promise<T> {
-    return withTimeLimit(async (checkpoint) => {
-      const run = await models();
-      const pixels = await decode().catch((cause: unknown) => {
-        throw new ReadError('bad_photo', cause);
-      });
-      const runWhileWanted: RunModel = async (name, feeds) => {
-        checkpoint();
-        return run(name, feeds);
-      };
-      return work(runWhileWanted, pixels).catch((cause: unknown) => {
-        throw cause instanceof ReadError ? cause : new ReadError('unavailable', cause);
-      });
-    }, signal);
+    return withTimeLimit(
+      async (checkpoint) => {
+        const run = await models();
+        const pixels = await decode().catch((cause: unknown) => {
+          throw new ReadError('bad_photo', cause);
+        });
+        const runWhileWanted: RunModel = async (name, feeds) => {
+          checkpoint();
+          return run(name, feeds);
+        };
+        return work(runWhileWanted, pixels).catch((cause: unknown) => {
+          throw cause instanceof ReadError ? cause : new ReadError('unavailable', cause);
+        });
+      },
+      signal,
+      limitMs,
+    );
   }
 
   function withPhoto<T>(
@@ -110,11 +115,11 @@ export function createTicketReader<Photo>(platform: ReaderPlatform<Photo>): Bund
     },
 
     readPage(photo) {
-      return withPhoto(photo, readWholePage);
+      return withPixels(() => platform.decodeImage(photo), readWholePage, undefined, PAGE_TIMEOUT_MS);
     },
 
     readScan(pixels) {
-      return withPixels(async () => pixels, readWholePage);
+      return withPixels(async () => pixels, readWholePage, undefined, PAGE_TIMEOUT_MS);
     },
 
     findCorners(photo) {

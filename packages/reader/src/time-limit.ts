@@ -1,6 +1,8 @@
 import { ReadError } from './read-error';
 
 export const READ_TIMEOUT_MS = 30_000;
+/** A settlement's page has ten times a ticket's lines. */
+export const PAGE_TIMEOUT_MS = 180_000;
 
 /**
  * Rejects as soon as time runs out or `signal` aborts. A model that is running cannot be interrupted,
@@ -9,6 +11,7 @@ export const READ_TIMEOUT_MS = 30_000;
 export async function withTimeLimit<T>(
   work: (checkpoint: () => void) => Promise<T>,
   signal?: AbortSignal,
+  limitMs: number = READ_TIMEOUT_MS,
 ): Promise<T> {
   if (signal?.aborted) throw new ReadError('cancelled');
   let stopped: ReadError | undefined;
@@ -17,7 +20,7 @@ export async function withTimeLimit<T>(
     stop = (error) => reject((stopped = error));
   });
   const cancel = (): void => stop(new ReadError('cancelled'));
-  const timer = setTimeout(() => stop(new ReadError('timeout')), READ_TIMEOUT_MS);
+  const timer = setTimeout(() => stop(new ReadError('timeout')), limitMs);
   signal?.addEventListener('abort', cancel);
   const checkpoint = (): void => {
     if (stopped) throw stopped;

@@ -30,8 +30,4 @@ export {
 export { planUndo, type UndoPlan } from './import/plan-undo';
 export type { Total } from './import/totals';
 
-export { type Audit, auditCheck, type Comparison, type Stray, type Unpaid } from './audit/audit-check';
-export { likelyBuyer } from './audit/match-lines';
-export { readSettlement, type SettlementSheet } from './audit/read-settlement';
-export { SETTLEMENT_FIELDS } from './audit/settlement-fields';
-export { verdictOf } from './audit/verdict';
+export { type PlainCells, plainCells } from './reading/plain-cells';

@@ -88,6 +88,18 @@ export class Api {
     return this.send({ method: 'GET', path: farmPath(farmId, route), query, read: pageOf(item) });
   }
 
+  /** Sends a file to a route under the farm, such as `papers`, and answers its JSON. */
+  upload(farmId: string, route: string, body: Uint8Array): Promise<unknown> {
+    return this.send({
+      method: 'POST',
+      path: farmPath(farmId, route),
+      body,
+      headers: { 'content-type': 'application/octet-stream' },
+      timeLimitMs: LONG_TIME_LIMIT_MS,
+      read: jsonOf(z.looseObject({})),
+    });
+  }
+
   /** A file under the farm, such as `exports/tickets.csv`. */
   download(farmId: string, route: string, query?: Call<unknown>['query']): Promise<Uint8Array> {
     return this.send({

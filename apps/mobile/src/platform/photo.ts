@@ -20,7 +20,7 @@ export interface Photo extends Size {
 }
 
 /** The reader as screens use it: what it straightens comes back as the JPEG to store. */
-export interface PhotoReader extends Pick<BundledReader<Photo>, 'warmUp' | 'read' | 'learn'> {
+export interface PhotoReader extends Pick<BundledReader<Photo>, 'warmUp' | 'read' | 'learn' | 'readPage'> {
   crop(photo: Photo, corners: Corners, quarterTurns: QuarterTurns): Promise<Uint8Array>;
 }
 

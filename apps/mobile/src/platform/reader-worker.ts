@@ -35,6 +35,7 @@ expose({
   warmUp: () => inTurn(() => bundled.warmUp()),
   read: (photo, options) => inTurn(() => bundled.read(photo, options)),
   learn: (photo, saved, hints) => inTurn(() => bundled.learn(photo, saved, hints)),
+  readPage: (photo) => inTurn(() => bundled.readPage(photo)),
   crop: (photo, corners, turns) =>
     inTurn(async () => {
       const { data, width, height } = await bundled.straighten(photo, corners, turns);

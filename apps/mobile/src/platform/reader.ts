@@ -31,6 +31,7 @@ export const reader: PhotoReader = {
   warmUp: () => bundled.warmUp(),
   read: (photo, options) => bundled.read(photo, options),
   learn: (photo, saved, hints) => bundled.learn(photo, saved, hints),
+  readPage: (photo) => bundled.readPage(photo),
 
   crop: async (photo, corners, turns) => pixels().encodeJpeg(await bundled.straighten(photo, corners, turns)),
 };

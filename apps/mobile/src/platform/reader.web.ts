@@ -1,4 +1,4 @@
-import { ReadError, type ReadErrorCode, withTimeLimit } from '@grain/reader';
+import { PAGE_TIMEOUT_MS, ReadError, type ReadErrorCode, withTimeLimit } from '@grain/reader';
 import { type Remote, wrap } from 'comlink';
 
 import type { PhotoReader } from './photo';
@@ -58,8 +58,8 @@ function send<Result>(call: Call<Result>): Promise<Result> {
   });
 }
 
-function inTime<Result>(call: Call<Result>, signal?: AbortSignal): Promise<Result> {
-  return withTimeLimit(() => send(call), signal).catch((error: ReadError) => {
+function inTime<Result>(call: Call<Result>, signal?: AbortSignal, limitMs?: number): Promise<Result> {
+  return withTimeLimit(() => send(call), signal, limitMs).catch((error: ReadError) => {
     // On a weak signal the time goes on fetching the models, and stopping would only start that again.
     if (error.code === 'timeout' && running?.hasAnswered) running.stop('timeout');
     throw error;
@@ -70,5 +70,6 @@ export const reader: PhotoReader = {
   warmUp: () => send((remote) => remote.warmUp()),
   read: (photo, { signal, ...options } = {}) => inTime((remote) => remote.read(photo, options), signal),
   learn: (photo, saved, hints) => inTime((remote) => remote.learn(photo, saved, hints)),
+  readPage: (photo) => inTime((remote) => remote.readPage(photo), undefined, PAGE_TIMEOUT_MS),
   crop: (photo, corners, turns) => inTime((remote) => remote.crop(photo, corners, turns)),
 };

@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { isPdf, PAPER_LIMITS, PaperError, type PlacedWords, ReadError, readPaper } from '@grain/reader';
 import { wordsOfPdf } from '@grain/reader/pdf';
 import { OperatorError } from '../operator-error';
-import { type NodeReader, openReader } from './open-reader';
+import { type NodeReader, openReader } from '../papers/open-reader';
 
 async function pagesIn(file: string, reader: () => Promise<NodeReader>): Promise<PlacedWords[]> {
   const found = await stat(file).catch(() => undefined);

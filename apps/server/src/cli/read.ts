@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { localDay } from '@grain/ledger';
 import { hintsAfter, ReadError } from '@grain/reader';
 import { confirmedIn } from './confirmed';
-import { openReader } from './open-reader';
+import { openReader } from '../papers/open-reader';
 
 export interface ReadOptions {
   threads?: string;

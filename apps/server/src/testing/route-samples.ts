@@ -227,6 +227,8 @@ export const SAMPLES: Record<string, Sample> = {
   'POST /imports/everything': csv(owner, 'A planted farm is not empty'),
   'GET /imports': employee(),
   'POST /imports/:id/undo': owner('import'),
+  'POST /audits': csv(finance, 'Ticket,Bushels,Price\n1001,500,4.50'),
+  'POST /papers': csv(finance, 'Ticket,Bushels,Price\n1001,500,4.50'),
   'POST /imports/bins': csv(owner, 'Bin,Capacity,Crop,Bushels\nBin 3,3000,Corn,2500'),
   ...exported(employee, 'tickets', 'contracts', 'bins', 'movements', 'buyers', 'crops', 'fields'),
   ...exported(employee, 'owners', 'plantings', 'terms'),

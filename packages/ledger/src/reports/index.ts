@@ -7,7 +7,7 @@ export * from './landlord';
 export * from './market';
 export * from './position';
 export * from './production';
-export * from './shortfalls';
+
 export * from './span';
 export type { GrainPosition, OwnerBalance } from './stakes';
 export * from './tie-out';

@@ -9,6 +9,8 @@ const MESSAGES = {
   too_many_pages: `This has more than ${PAPER_LIMITS.pages} pages, which is the limit. Choose only the pages of one check or contract.`,
   too_large: `This file is larger than ${PAPER_LIMITS.fileBytes / MEGABYTE} MB, which is the limit.`,
   too_much_text: 'This has more text than one check or contract can have.',
+  no_ticket_column:
+    'No loads were found in this sheet. It needs a row of headings, with a column of ticket numbers and one of bushels or dollars.',
   unknown_paper:
     'No settlement or contract could be read here. Check that the whole page shows, and is in focus.',
 } as const;

@@ -1,13 +1,36 @@
-import type { PlacedWords } from '../text/placed-words';
+import { type PlacedWords, placeText } from '../text/placed-words';
 import { readContract } from './contract/read-contract';
-import type { Paper } from './paper';
+import type { Paper, SettlementPaper } from './paper';
 import { PAPER_LIMITS, PaperError } from './paper-error';
 import { rowsOf } from './rows';
 import { readSettlement } from './settlement/read-settlement';
+import { readSettlementTable } from './settlement/read-table';
 import { compact, textOf } from './words';
 
 const TITLE_ROWS = 12;
 const PAYS = /settlement|remittance|checkno|chequeno|cashpurchaseticket|paytotheorder|netcheck/;
+
+/**
+ * A spreadsheet's tabs, or pasted text. Text that was copied from a PDF or an e-mail has no cells to speak of,
+ * and is read by where its words stand.
+ */
+export function readStatement(tabs: readonly string[][][], text?: string): SettlementPaper {
+  const failures: unknown[] = [];
+  const readers = [
+    ...tabs.map((table) => () => readSettlementTable(table)),
+    ...(text === undefined ? [] : [() => readPaper([placeText(text)])]),
+  ];
+  for (const read of readers) {
+    try {
+      const paper = read();
+      if (paper.kind === 'settlement') return paper;
+    } catch (error) {
+      if (!(error instanceof PaperError)) throw error;
+      failures.push(error);
+    }
+  }
+  throw failures[0] ?? new PaperError('no_ticket_column');
+}
 
 /** The settlement or contract that these pages hold. Throws a `PaperError` if they hold neither. */
 export function readPaper(pages: readonly PlacedWords[]): Paper {

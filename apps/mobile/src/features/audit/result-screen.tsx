@@ -1,140 +1,150 @@
-import { formatTwoDecimals } from '@grain/ledger';
-import type { SETTLEMENT_FIELDS, SettlementSheet, Table } from '@grain/sheets';
+import { auditCheck, formatTwoDecimals, likelyBuyer, parseNumber } from '@grain/ledger';
 import { router } from 'expo-router';
 import { useFormik } from 'formik';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import Printer from 'lucide-react-native/icons/printer';
+import { type ReactElement, useState } from 'react';
 
-import { FilePanel, ProblemList, type SheetProps, SpellingChoices, useWorkedOut } from '@/features/import';
-import { BuyerField } from '@/features/lists';
+import { BuyerField, OwnerField } from '@/features/lists';
 import { CheckFields } from '@/features/payments';
-import { newId, useCommand, useFarm, useFarmQuery, useToday, useTrack } from '@/features/session';
-import { Form, goBack, Loading, Notice, NumberField, Panel, Screen, SubmitButton, toast } from '@/ui';
+import { usePrint } from '@/features/report-page';
+import { newId, useCommand, useFarmQuery, useToday, useTrack } from '@/features/session';
+import {
+  Button,
+  Form,
+  goBack,
+  LoadingScreen,
+  Notice,
+  NumberField,
+  Panel,
+  Screen,
+  SubmitButton,
+  toast,
+} from '@/ui';
 
+import { auditReport } from './audit-report';
+import { withoutDoubts } from './corrections';
+import { Doubts } from './doubts';
 import { Findings, TheRest } from './findings';
+import { RowSheet } from './row-sheet';
+import type { OpenStatement } from './use-statement';
 import { VerdictPanel } from './verdict-panel';
 
-type ResultScreenProps = SheetProps & { onClose: () => void };
+type ResultScreenProps = OpenStatement & { onClose: () => void };
 
-/** Reads the sheet, and guesses whose it is. The form takes over from there. */
-export function ResultScreen({ onClose, ...file }: ResultScreenProps): ReactElement {
-  const { library, table, spelling } = file.sheet;
-  const { records } = useFarm();
-  const { value, problem } = useWorkedOut(async () => {
-    const settlement = await library.readSettlement(table as Table<typeof SETTLEMENT_FIELDS>, spelling);
-    return { settlement, buyerId: await library.likelyBuyer(records.farm, settlement.lines) };
-  }, [table, spelling]);
-
-  return (
-    <AuditForm {...file} {...value} problem={problem} onClose={onClose}>
-      <FilePanel {...file} onClose={onClose} needsMatching={problem !== undefined}>
-        <SpellingChoices {...file} doubts={value?.settlement.problems ?? []} />
-      </FilePanel>
-    </AuditForm>
+/** Guesses whose sheet it is. The form takes over from there. */
+export function ResultScreen(props: ResultScreenProps): ReactElement {
+  const guess = useFarmQuery(
+    async (farm) => ({ buyerId: await likelyBuyer(farm, props.statement) }),
+    [props.statement],
+  );
+  return guess ? (
+    <AuditForm {...props} buyerId={guess.buyerId ?? ''} />
+  ) : (
+    <LoadingScreen title="Audit the check" />
   );
 }
 
-interface AuditFormProps extends ResultScreenProps {
-  settlement?: SettlementSheet;
-  buyerId?: string;
-  problem?: string;
-  children: ReactNode;
-}
-
 function AuditForm({
-  sheet: { library },
-  settlement,
-  buyerId = '',
-  problem,
+  statement: asRead,
+  pictures,
+  buyerId,
   onClose,
-  children,
-}: AuditFormProps): ReactElement {
+}: ResultScreenProps & { buyerId: string }): ReactElement {
   const [id] = useState(newId);
+  const [statement, setStatement] = useState(asRead);
+  const [openRow, setOpenRow] = useState<number>();
   const today = useToday();
   const run = useCommand();
   const track = useTrack();
   const form = useFormik({
-    enableReinitialize: true,
     initialValues: {
       buyerId,
-      checkTotal: settlement?.checkTotal ? formatTwoDecimals(settlement.checkTotal) : '',
-      date: settlement?.paidOn ?? today,
+      ownerId: '',
+      amount: asRead.amount === null ? '' : formatTwoDecimals(asRead.amount),
+      date: asRead.date ?? today,
       method: 'Check',
-      reference: settlement?.reference ?? '',
+      reference: asRead.reference ?? '',
     },
-    async onSubmit({ buyerId, ...check }, helpers) {
-      if (
-        !audit ||
-        !(await run({ name: 'settlement.record', input: { id, ...check, lines: audit.lines } }, helpers)).ok
-      )
-        return;
+    async onSubmit({ amount, ownerId, ...face }, helpers) {
+      if (!audit) return;
+      const input = {
+        id,
+        ...face,
+        ...(ownerId && { ownerId }),
+        amount: amount || (audit.checkTotal ?? ''),
+        ...audit.check,
+      };
+      if (!(await run({ name: 'check.record', input }, helpers)).ok) return;
       track('payment_recorded');
-      toast.success('Settlement recorded');
-      if (audit.shortDollars > 0) router.replace({ pathname: '/payments/unpaid', params: { buyerId } });
+      toast.success('Check recorded');
+      if (audit.shortBy > 0)
+        router.replace({ pathname: '/payments/unpaid', params: { buyerId: face.buyerId } });
       else goBack();
     },
   });
   const { values } = form;
   const audit = useFarmQuery(
-    async (farm) =>
-      settlement && values.buyerId
-        ? library.auditCheck(farm, values.buyerId, settlement, values.date || today)
-        : undefined,
-    [settlement, values.buyerId, values.date],
+    async (farm) => {
+      const amount = parseNumber(values.amount) || null;
+      const checked =
+        amount === statement.amount ? statement : withoutDoubts({ ...statement, amount }, 'amount');
+      const options = {
+        buyerId: values.buyerId,
+        ownerId: values.ownerId || undefined,
+        date: values.date || today,
+      };
+      return values.buyerId ? auditCheck(farm, checked, options) : undefined;
+    },
+    [statement, values.buyerId, values.ownerId, values.amount, values.date],
   );
-  const unread = settlement?.problems.map((found) => ({ ...found, outcome: 'skipped' as const })) ?? [];
-  const mayRecord = audit !== undefined && audit.lines.length > 0 && unread.length === 0;
+  const printing = usePrint(audit && auditReport(audit, values));
 
   return (
-    <Form form={form} guard={false}>
-      <Screen
-        title="Audit the check"
-        width="form"
-        back={onClose}
-        footer={mayRecord && <SubmitButton label="Record settlement" />}
-      >
-        {problem ? (
-          <Notice tone="danger" message={problem} />
-        ) : (
-          !settlement && <Loading label="Reading the sheet…" />
-        )}
-        {unread.length > 0 && (
-          <Notice
-            tone="danger"
-            title="Some rows could not be read"
-            message="Their tickets will show as missing. Put them right before you record the check."
-          />
-        )}
-        <ProblemList problems={unread} />
-        {settlement && !values.buyerId && (
-          <Notice
-            tone="warning"
-            message="None of these ticket numbers is in your records. Choose the buyer below."
-          />
-        )}
-        {audit && <VerdictPanel audit={audit} verdict={library.verdictOf(audit)} />}
-        {settlement?.notes.map((note) => (
-          <Notice key={note} message={note} />
-        ))}
-        {audit && <Findings audit={audit} />}
-        {settlement && (
+    <>
+      <Form form={form} guard={false}>
+        <Screen
+          title="Audit the check"
+          width="form"
+          back={onClose}
+          footer={audit && <SubmitButton label="Record the check" />}
+        >
+          {!values.buyerId && (
+            <Notice
+              tone="warning"
+              message="None of these ticket numbers is in your records. Choose the buyer below."
+            />
+          )}
+          {audit && <VerdictPanel audit={audit} />}
+          <Doubts statement={statement} pictures={pictures} onChange={setStatement} onOpenRow={setOpenRow} />
+          {audit && <Findings audit={audit} onOpenRow={setOpenRow} />}
+          {audit && (
+            <Button label="Print the findings" icon={Printer} busy={printing.busy} onPress={printing.print} />
+          )}
           <Panel title="The check">
             <BuyerField canAdd={false} placeholder="Who wrote it" />
+            <OwnerField label="Payee" />
             <NumberField
-              name="checkTotal"
+              name="amount"
               label="Check total"
               prefix="$"
-              hint={
-                settlement.checkTotal === null
-                  ? undefined
-                  : 'From the sheet. Change it if the check says otherwise.'
-              }
+              placeholder={audit?.checkTotal ? formatTwoDecimals(audit.checkTotal) : undefined}
+              hint="As it is on the check itself."
             />
             <CheckFields />
           </Panel>
-        )}
-        {children}
-        {audit && <TheRest audit={audit} />}
-      </Screen>
-    </Form>
+          {audit && <TheRest audit={audit} onOpenRow={setOpenRow} />}
+        </Screen>
+      </Form>
+      {audit && openRow !== undefined && (
+        <RowSheet
+          statement={statement}
+          at={openRow}
+          audit={audit}
+          pictures={pictures}
+          onChange={setStatement}
+          onClose={() => setOpenRow(undefined)}
+        />
+      )}
+    </>
   );
 }

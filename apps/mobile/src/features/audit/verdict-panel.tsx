@@ -1,5 +1,4 @@
-import { formatDollars } from '@grain/ledger';
-import type { Audit } from '@grain/sheets';
+import { type Audit, formatDollars, verdictOf } from '@grain/ledger';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,13 +7,14 @@ import { Chip, type ColorName, Figure, Heading, Inline, Panel, useColors } from 
 /** Past this many, a mark for each ticket would be too thin to see. */
 const MOST_MARKS = 60;
 
-export function VerdictPanel({ audit, verdict }: { audit: Audit; verdict: string }): ReactElement {
+export function VerdictPanel({ audit }: { audit: Audit }): ReactElement {
   const colors = useColors();
+  const countOf = (kind: string): number => audit.rows.filter(({ finding }) => finding === kind).length;
   const groups = [
-    { count: audit.agreed.length, label: 'agree', tone: 'good', color: 'green' },
-    { count: audit.differing.length, label: 'different', tone: 'warning', color: 'amber' },
-    { count: audit.missing.length, label: 'missing', tone: 'danger', color: 'red' },
-    { count: audit.strays.length, label: 'not matched', tone: 'neutral', color: 'edge' },
+    { count: countOf('agrees'), label: 'agree', tone: 'good', color: 'green' },
+    { count: countOf('differs'), label: 'different', tone: 'warning', color: 'amber' },
+    { count: countOf('missing'), label: 'missing', tone: 'danger', color: 'red' },
+    { count: countOf('unmatched'), label: 'not matched', tone: 'neutral', color: 'edge' },
   ].filter(({ count }) => count > 0) as { count: number; label: string; tone: 'good'; color: ColorName }[];
   const isCrowded = groups.reduce((all, { count }) => all + count, 0) > MOST_MARKS;
   const marks = groups.flatMap(({ count, color }) =>
@@ -22,15 +22,15 @@ export function VerdictPanel({ audit, verdict }: { audit: Audit; verdict: string
   );
   return (
     <Panel testID="verdict">
-      {audit.shortDollars > 0 && (
+      {audit.shortBy > 0 && (
         <Figure
-          label="Left off this check"
-          value={formatDollars(audit.shortDollars)}
+          label="Still owed after this check"
+          value={formatDollars(audit.shortBy)}
           size="hero"
           color="red"
         />
       )}
-      <Heading>{verdict}</Heading>
+      <Heading>{verdictOf(audit)}</Heading>
       <View style={styles.marks} aria-hidden>
         {marks.map(({ color, flex }, at) => (
           <View key={at} style={[styles.mark, { flex, backgroundColor: colors[color] }]} />

@@ -10,4 +10,5 @@ export {
 } from './report';
 export { ReportScreen } from './report-screen';
 export { type Behind, TicketsSheet } from './tickets-sheet';
+export { usePrint } from './use-print';
 export { useDay } from './use-day';

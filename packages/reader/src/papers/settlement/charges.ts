@@ -1,6 +1,5 @@
 /** The charges on each load: those columns that take its value down to its net. */
-import { DECIMALS, exact } from '@grain/ledger';
-import type { PrintedCharge } from '../paper';
+import { DECIMALS, exact, type PrintedCharge } from '@grain/ledger';
 import { CHARGE, CREDIT } from '../vocabulary';
 import type { Column } from './columns';
 import { isSameFigure, type Roles, usualOf } from './roles';

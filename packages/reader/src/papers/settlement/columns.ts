@@ -174,7 +174,7 @@ function inlineLabel({ cells }: Stack, lines: (Row | undefined)[]): string {
 }
 
 /** The column says where the point is. In a picture, a cell that lost its point or took a comma for one follows it. */
-function columnOf({ label, cells: sparse }: Stack, count: number): Column {
+export function columnOf({ label, cells: sparse }: Pick<Stack, 'label' | 'cells'>, count: number): Column {
   const cells = Array.from({ length: count }, (_, load) => sparse[load]);
   const present = cells.filter((cell) => cell !== undefined);
   const printed = present.flatMap(({ text }) => figureIn(text) ?? []);

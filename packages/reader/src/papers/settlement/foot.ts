@@ -1,7 +1,7 @@
 /** The dollars that a sheet prints apart from its loads: the check, and what was taken from it. */
-import { exact } from '@grain/ledger';
+import { exact, type PricedLot, type PrintedCharge } from '@grain/ledger';
 import { asRead, doubted, type Found, MISSING, NOTHING, proved } from '../found';
-import type { PricedLot, PrintedCharge } from '../paper';
+
 import type { Row } from '../rows';
 import { figureIn, kindOf, serialIn } from '../values';
 import { CHARGE, CREDIT } from '../vocabulary';
@@ -17,7 +17,7 @@ const PAYMENT = [
 const GROSS =
   /gross(amount|amt|value|dollars|pay|proceeds|sale|purchase|settlement)|total(gross|value|purchase)|(grain|contract|purchase)value/;
 const NOT_DOLLARS =
-  /(bushels?|bu|units|tonnes|lbs|pounds|rate|moisture|weight|price|remaining)(purchased|paid|settled)?$|^(average|avg)/;
+  /(bushels?|bu|units|tonnes|lbs|pounds|rate|netweight|price|remaining)(purchased|paid|settled)?$|^(average|avg)/;
 const SUM = /total|forward|gross|^net/;
 const MOST_LINES = 12;
 
@@ -120,6 +120,7 @@ function possibleCharges(lines: FootLine[], onLoads: PrintedCharge[]): PrintedCh
     const label = compact(line.label);
     const isNamed = CHARGE.test(label) || CREDIT.test(label);
     const isOther =
+      /(rate|remaining)$/.test(label) ||
       label === '' ||
       wordingOf(line) > 0 ||
       (!isNamed && (SUM.test(label) || NOT_DOLLARS.test(label) || /^(amount|value)$/.test(label)));

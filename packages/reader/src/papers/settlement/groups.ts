@@ -57,7 +57,7 @@ function saidBetween(rows: readonly Row[], records: LoadRecord[]): Partial<Group
     const between = rows.slice(from, record?.first ?? from + 2);
     const heading = between.findLastIndex(isHeadingRow);
     return between.flatMap((row, place) => {
-      if (place === heading && place > between.length - 4) return [];
+      if (row.length === 0 || (place === heading && place > between.length - 4)) return [];
       const isAmongLoads = place > heading && place >= between.length - 3 && (!!before || heading >= 0);
       const day = isAmongLoads ? dayAlone(row) : undefined;
       return { ...groupIn(row, between.slice(place + 1, place + 2), isAmongLoads), day };

@@ -7,7 +7,7 @@ import type { Row } from '../rows';
 import { figureIn } from '../values';
 import { compact, joined, textOf } from '../words';
 import { findCharges, totalOf } from './charges';
-import { findColumns } from './columns';
+import { type Column, findColumns } from './columns';
 import { footLines, pricedLots, printedGross, readFoot } from './foot';
 import { findPaidOn, findReference } from './check';
 import { findGroups } from './groups';
@@ -56,8 +56,33 @@ export function readSettlement(printedRows: readonly Row[]): SettlementPaper | u
     const inLoads = new Set(some.flatMap(({ lines }) => lines));
     return rows.filter((row) => !inLoads.has(row));
   };
-  const others = besides(listed);
-  const columns = findColumns(rows, records);
+  return settlementIn({
+    rows,
+    records,
+    columns: findColumns(rows, records),
+    others: besides(listed),
+    withSecondList: besides(records),
+  });
+}
+
+/** A sheet whose loads and their columns have been found. */
+export interface LaidOutSheet {
+  rows: readonly Row[];
+  records: LoadRecord[];
+  columns: Column[];
+  /** The rows that list no load. */
+  others: Row[];
+  /** Those, with any second list of the same loads. */
+  withSecondList: Row[];
+}
+
+export function settlementIn({
+  rows,
+  records,
+  columns,
+  others,
+  withSecondList,
+}: LaidOutSheet): SettlementPaper | undefined {
   const groups = findGroups(rows, records);
   const roles = findRoles(columns, groups);
   if (!roles.ticketNo || !(roles.quantity ?? roles.netLbs ?? roles.value ?? roles.net)) return undefined;
@@ -67,7 +92,7 @@ export function readSettlement(printedRows: readonly Row[]): SettlementPaper | u
   const printed = others.flat().flatMap(({ text }) => figureIn(text)?.digits ?? []);
   const isPrinted = (total: number | null): boolean =>
     total !== null && [2, 3].some((decimals) => printed.includes(total.toFixed(decimals).replace(/\D/g, '')));
-  const loads = withTotalsProved(readLoads(roles, groups, besides(records), date.value), isPrinted);
+  const loads = withTotalsProved(readLoads(roles, groups, withSecondList, date.value), isPrinted);
   const money = loads.map((load) => ({
     quantity: load.quantity.value,
     worth: worthOf(load),

@@ -180,10 +180,13 @@ export function findRoles(columns: Column[], groups: Group[]): Roles {
     ? usualOf(value)
     : quantity && usualOf(quantity) * (price ? usualOf(price) : (groups[0]?.price.value ?? 0));
   const nets = rest.filter((column) => {
+    // An advance can take most of a row's value, so a column that is headed as the net may be far below it.
+    const least = fitOf(column.heading, 'net') === 1 ? 0 : 0.5;
     const isNear = worth
-      ? Math.abs(usualOf(column) / worth - 1) < 0.5
-      : !quantity || usualOf(column) > 1.5 * usualOf(quantity);
-    return column !== value && column !== price && column.decimals <= 2 && isNear;
+      ? usualOf(column) > least * worth && usualOf(column) < 1.5 * worth
+      : !quantity || usualOf(column) > 1.2 * usualOf(quantity);
+    const isCharge = CHARGE.test(column.heading) && fitOf(column.heading, 'net') === 0;
+    return column !== value && column !== price && !isCharge && column.decimals <= 2 && isNear;
   });
 
   const shrunkFrom = rest
