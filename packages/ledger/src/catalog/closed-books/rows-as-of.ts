@@ -90,6 +90,11 @@ export const ROWS_AS_OF: { [T in TableName]: Declaration<Row<T>> } = {
     asOf: (check, day) => (check.status !== 'void' && check.date <= day ? without(check) : undefined),
     titleOf: ({ date }) => `A check of ${formatDay(date)}`,
   },
+  lots: {
+    // Its tickets' parts have these too, but a lot that a check has paid on outlasts its tickets.
+    asOf: ({ status, date, unitPrice }, day) => (date <= day ? { status, date, unitPrice } : undefined),
+    titleOf: ({ date }) => `A sale of stored grain on ${formatDay(date)}`,
+  },
   plantings: {
     async asOf(planting, day, farm) {
       const isYearOver = `${planting.cropYear}-12-31` <= day;
@@ -110,8 +115,6 @@ export const ROWS_AS_OF: { [T in TableName]: Declaration<Row<T>> } = {
   holdings: 'follows',
   sales: 'follows',
   payments: 'follows',
-  // Its tickets' parts have its day and its price.
-  lots: 'follows',
 
   // A load keeps the pounds a bushel and the base that it was figured at.
   crops: 'undated',
