@@ -1,4 +1,4 @@
-import { defineCommand, missing, question, stamp, type Work } from '../kernel/command';
+import { missing, question, stamp, type Work } from '../kernel/command';
 import { futureDay } from '../kernel/future-day';
 import {
   blocked,
@@ -17,7 +17,7 @@ import { cropYearOfHarvest, ensurePlanting } from '../plantings/harvest-year';
 import { lastCropMoved } from './balance';
 import { notEnoughGrain } from './fit';
 import { emptyingAfter } from './late-count';
-import { type Move, moveInput, problemsWith, referencesOfMove } from './move-input';
+import { type Move, problemsWith } from './move-input';
 import { cropOn, cropPlanted } from './moved-crop';
 import { applyOrHold, BLANK_MOVEMENT, setStatus } from './post';
 import type { Bin, Movement } from './records';
@@ -132,13 +132,3 @@ export async function logMovement(
   if (work.arrival !== 'asked') return done(move.id, [misfit]);
   return blocked(misfit.code, misfit.message, own.isCount ? 'measuredBu' : 'bushels');
 }
-
-export const moveGrain = defineCommand({
-  kind: 'action',
-  table: 'movements',
-  permission: 'member',
-  defersTotals: true,
-  input: moveInput,
-  refersTo: referencesOfMove,
-  run: (work, move) => logMovement(work, move),
-});

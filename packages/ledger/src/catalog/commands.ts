@@ -1,6 +1,5 @@
 import type { z } from 'zod';
 import { setBaseMoisture } from '../bins/dry-bushels';
-import { moveGrain } from '../bins/move';
 import { deleteBin, saveBin } from '../bins/save-bin';
 import { voidMovement } from '../bins/void-movement';
 import { saveBooks } from '../books/close-books';
@@ -22,6 +21,7 @@ import { saveOwner } from '../plantings/save-owner';
 import { copyPlantings, deletePlanting, savePlanting } from '../plantings/save-planting';
 import { confirmMember, removeMember, updateMember } from '../team/commands';
 import { deleteTerms, saveTerms } from '../terms/save-terms';
+import { moveGrain } from '../tickets/early-draws';
 import { ticketIntoBin } from '../tickets/into-bin';
 import { changePhoto } from '../tickets/photos';
 import { readTicket } from '../tickets/read-ticket';

@@ -109,3 +109,14 @@ describe('a load out of a bin with two harvests', () => {
     expect(farm.row('tickets', '1').cropYear).toBe(2025);
   });
 });
+
+it('gives a load that was hauled out before its grain was entered that grain’s crop year', async () => {
+  const hauled = (id: string, given = {}) =>
+    addTicket(id, { binId: 'bin', date: '2026-09-01', allocations: [{ ownerId: 'ruth' }], ...given });
+  const farm = await farmWith(5000, hauled('1'), cut('a', '2025-10-10'), cut('b', '2025-10-10'));
+  expect(await ownerBalances(farm)).toEqual([{ ownerId: null, crop: 'corn', cropYear: 2025, bushels: 1500 }]);
+
+  const typed = await farmWith(5000, hauled('1', { cropYear: 2026 }), cut('a', '2025-10-10'));
+  const carried = await farmWith(5000, hauled('1', { date: '2026-07-01' }), cut('a'));
+  expect([typed, carried].map((each) => each.row('tickets', '1').cropYear)).toEqual([2026, 2025]);
+});

@@ -1,10 +1,10 @@
 /** A ticket from the farm's own scale is no delivery. Its weights become a load into a bin, and it stays for its photo. */
-import { logMovement } from '../bins/move';
 import { moveInput, referencesOfMove } from '../bins/move-input';
 import { defineCommand, question, type Work } from '../kernel/command';
 import { addFlags, CONFLICT } from '../kernel/flag';
 import { blocked, done, isRefused, notFound, type Warning } from '../kernel/outcome';
 import * as input from '../values/input';
+import { logWithDraws } from './early-draws';
 import { numberKeyOf } from './number';
 import type { Ticket } from './records';
 import { wasSavedSince } from './void-ticket';
@@ -49,7 +49,7 @@ export const ticketIntoBin = defineCommand({
     if (isRefused(flags)) return flags;
 
     const move = { ...load, id: loadId, type: 'in', measuredBu: null, toBinId: null } as const;
-    const outcome = await logMovement(work, move, ticket?.id);
+    const outcome = await logWithDraws(work, move, ticket?.id);
     if (!outcome.ok) return outcome;
     if (isSold) await writeTicket(work, addFlags(ticket, [SOLD_AND_BINNED]));
     else if (ticket) {
