@@ -30,7 +30,7 @@ import { defaultCropYear } from '../lists/crop-year';
 import { findCrop } from '../lists/crops';
 import { itemById } from '../lists/names';
 import { findOwner, ownerIdOf } from '../lists/owners';
-import { sumOf } from '../values/exact';
+import { add, sumOf } from '../values/exact';
 import { formatBushels } from '../values/format';
 import * as input from '../values/input';
 import { changeWarnings } from './change-warnings';
@@ -60,6 +60,8 @@ const contractFields = pricingFields.extend({
   ownerId: input.reference('owner'),
   type: input.choice('Type', CONTRACT_TYPES),
   bushels: input.required(input.bushels('Bushels'), 'Enter the bushels'),
+  /** `bushels` leaves out the parts that were priced, as it did in format 1, where each was a contract of its own. */
+  excludesPricedParts: z.boolean(),
   startDate: input.required(input.day, 'Enter the first day of delivery'),
   endDate: input.required(input.day, 'Enter the last day of delivery'),
   signedOn: input.day,
@@ -72,7 +74,7 @@ const contractFields = pricingFields.extend({
   archived: z.boolean(),
 });
 
-type ContractChanges = Partial<z.output<typeof contractFields>>;
+type ContractChanges = Partial<Omit<z.output<typeof contractFields>, 'excludesPricedParts'>>;
 
 function blankContract(work: Work, id: string, { startDate = work.today }: ContractChanges): Contract {
   return {
@@ -214,20 +216,28 @@ async function changePricing(work: Work, pricingId: string, changes: ContractCha
   return done(contract.id, flags);
 }
 
+/** A pricing that took all that was left is the contract's own bushels, and no part. */
+function pricedPartsBu(contract: Contract): number {
+  const sizes = standingPricings(contract).flatMap(({ kind, bushels }) => (kind === 'price' ? bushels : []));
+  return add(...(add(...sizes) < contract.bushels ? sizes : sizes.slice(0, -1)));
+}
+
 export const saveContract = defineCommand({
   kind: 'edit',
   table: 'contracts',
   permission: 'finance',
   defersTotals: true,
   input: saveOf(contractFields, ['contractNo', 'buyerId', 'crop', 'type', 'bushels', 'startDate', 'endDate']),
-  writes: fieldsOf(contractFields, { closedOn: 'status' }),
+  writes: fieldsOf(contractFields, { closedOn: 'status', excludesPricedParts: 'bushels' }),
   refersTo: ({ changes }) => ({
     buyers: [changes.buyerId],
     crops: [changes.crop],
     owners: [changes.ownerId],
   }),
-  async run(work, { id, isNew, changes }) {
+  async run(work, { id, isNew, changes: { excludesPricedParts, ...changes } }) {
     const stored = await work.farm.get('contracts', id);
+    if (stored && excludesPricedParts && changes.bushels)
+      changes.bushels = add(changes.bushels, pricedPartsBu(stored));
     if (isNew) return stored ? done(id) : changeContract(work, blankContract(work, id, changes), changes);
     return stored ? changeContract(work, stored, changes) : changePricing(work, id, changes);
   },

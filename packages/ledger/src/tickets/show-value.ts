@@ -1,3 +1,4 @@
+import { findContract } from '../contracts/find';
 import type { FarmReader } from '../kernel/farm-reader';
 import { findCrop } from '../lists/crops';
 import { findOwner } from '../lists/owners';
@@ -49,7 +50,7 @@ export async function showValue(farm: FarmReader, kind: FieldKind, value: unknow
     case 'crop':
       return (await findCrop(farm, id))?.name ?? showPlain('choice', id);
     case 'contract':
-      return (await farm.get('contracts', id))?.contractNo ?? GONE;
+      return (await findContract(farm, id))?.contractNo ?? GONE;
     case 'owner':
       return (await findOwner(farm, id))?.name ?? GONE;
     case 'shares':

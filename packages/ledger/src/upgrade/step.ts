@@ -1,4 +1,5 @@
 import type { UncheckedCommand } from '../catalog/commands';
+import type { Fields } from '../kernel/command';
 import type { StagedFarm } from '../kernel/staged-farm';
 
 /** A row in whatever shape it has reached. A step names the fields that it reads: `StoredRow & { acres: number }`. */
@@ -22,6 +23,14 @@ export class StoredTables {
 
 /** Answers the command that now means the same. `today` is the day on which it was made. */
 export type CommandUpgrader = (command: UncheckedCommand, today: string) => UncheckedCommand;
+
+export function changesOf({ input }: UncheckedCommand): Fields {
+  return Object(Object(input).changes);
+}
+
+export function withChanges(command: UncheckedCommand, added: Fields): UncheckedCommand {
+  return { ...command, input: { ...Object(command.input), changes: { ...changesOf(command), ...added } } };
+}
 
 /**
  * What one feature changes from a format to the next. The same step serves the server's database, a restored backup

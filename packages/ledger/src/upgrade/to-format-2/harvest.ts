@@ -1,8 +1,6 @@
 /** Format 1 had one set of acres and one landlord for a field, whatever the year, and took any load with no bin for harvest. */
-import type { UncheckedCommand } from '../../catalog/commands';
 import type { Movement } from '../../bins/records';
 import type { Delivery } from '../../deliveries/records';
-import type { Fields } from '../../kernel/command';
 import { UNFLAGGED } from '../../kernel/flag';
 import { defaultCropYear } from '../../lists/crop-year';
 import type { Field, OtherCrop, Owner } from '../../lists/records';
@@ -12,7 +10,7 @@ import { type Planting, plantingId, type Share } from '../../plantings/records';
 import type { Ticket } from '../../tickets/records';
 import { daysAfter } from '../../values/day';
 import { add } from '../../values/exact';
-import type { StoredTables, UpgradeStep } from '../step';
+import { changesOf, type StoredTables, type UpgradeStep, withChanges } from '../step';
 
 /** A load this near to another from the field was hauled during harvest. */
 const HARVEST_DAYS = 14;
@@ -138,14 +136,6 @@ function nameOwners(tables: StoredTables, shares: Map<string | null, Share>): vo
   });
   tables.set('tickets', tickets);
   tables.set('deliveries', deliveries);
-}
-
-function changesOf({ input }: UncheckedCommand): Fields {
-  return Object(Object(input).changes);
-}
-
-function withChanges(command: UncheckedCommand, added: Fields): UncheckedCommand {
-  return { ...command, input: { ...Object(command.input), changes: { ...changesOf(command), ...added } } };
 }
 
 export const harvest: UpgradeStep = {

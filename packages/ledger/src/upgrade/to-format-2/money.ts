@@ -8,7 +8,7 @@ import type { Sale } from '../../money/records';
 import { resum } from '../../money/totals';
 import type { Ticket } from '../../tickets/records';
 import { groupsOf } from '../../values/groups';
-import type { StoredTables, UpgradeStep } from '../step';
+import { changesOf, type StoredTables, type UpgradeStep, withChanges } from '../step';
 import { gatherChecks, placePayments } from './money-checks';
 import { gatherLots, mergePricedParts } from './money-sales';
 
@@ -54,6 +54,10 @@ export const money: UpgradeStep = {
       const { childId, ...input } = Object(command.input) as { childId?: unknown };
       return { ...command, input: { pricingId: childId, ...input } };
     },
+    'contract.save': (command) =>
+      changesOf(command).bushels && !Object(command.input).isNew
+        ? withChanges(command, { excludesPricedParts: true })
+        : command,
     'settlement.attachPhoto': (command) => ({ ...command, name: 'check.attachPhoto' }),
   },
 };
