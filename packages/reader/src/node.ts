@@ -26,6 +26,8 @@ export function nodePlatform(
 ): ReaderPlatform<NodePhoto> {
   const { modelsDir = MODELS_DIR, threads } = options;
   if (threads) sharp.concurrency(threads);
+  // No photo is decoded twice, so a cache would only hold memory.
+  sharp.cache(false);
   return {
     runtime: async () => createRequire(import.meta.url)('onnxruntime-node') as Runtime,
     loadModel: async (name) => join(modelsDir, `${name}.onnx`),

@@ -17,8 +17,8 @@ import { Sheet } from './text/sheet';
 import type { Strip } from './text/strips';
 import { standUpright } from './text/upright';
 
-/** Times the usual pixels, to find lines that the first pass missed. */
-const CLOSER = 2.3;
+/** Enough to find the lines that the usual pixels miss. */
+const CLOSE_PIXELS = 2.3 * USUAL_PIXELS;
 
 export interface Attempt {
   sheet: Sheet;
@@ -118,7 +118,7 @@ export async function readPicture(
   allText: boolean,
   laidOut?: LaidOut,
 ): Promise<Attempt & { corners: Corners }> {
-  const pixels = allText ? CLOSER * USUAL_PIXELS : USUAL_PIXELS;
+  const pixels = allText ? CLOSE_PIXELS : USUAL_PIXELS;
   const { layout, corners } = laidOut ?? (await layOut(picture, crop, pixels));
   const read = async (lines: Layout): Promise<Attempt> =>
     readSheet(await standUpright(new Sheet(picture, lines)), hints, allText);
@@ -127,10 +127,10 @@ export async function readPicture(
   // An edge that was taken for the paper's may have cut its head off, and faint print may show only from closer.
   const isCut =
     !crop && corners !== WHOLE_PHOTO && missing.some((field) => field === 'ticketNo' || field === 'buyer');
-  const isCoarse = first.sheet.view.width * first.sheet.view.height < 0.7 * CLOSER * pixels;
+  const isCoarse = first.sheet.view.width * first.sheet.view.height < 0.7 * CLOSE_PIXELS;
   if (missing.length === 0 || !(isCut || isCoarse)) return { ...first, corners };
 
   const wider = isCut || missing.length > 1 ? (crop ?? WHOLE_PHOTO) : corners;
-  const second = await read(await detectLines(picture, wider, CLOSER * pixels));
+  const second = await read(await detectLines(picture, wider, CLOSE_PIXELS));
   return worthOf(second) > worthOf(first) + 0.5 ? { ...second, corners: wider } : { ...first, corners };
 }

@@ -20,7 +20,7 @@ const markSchema = z.strictObject({ ...span, words: letters });
 const placeSchema = z.strictObject({
   ...span,
   field: z.enum(READ_FIELDS),
-  /** The reader had found the same value here by itself. */
+  /** The reader had found the same value here by itself, and was sure of it. */
   isAgreed: z.boolean(),
   /** The words that say what it is. For the buyer, the letterhead. */
   label: markSchema.optional(),

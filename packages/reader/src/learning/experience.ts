@@ -5,6 +5,7 @@ import { isWet } from '../fields/shrink';
 import { LBS_PER_KG } from '../fields/weight-figures';
 import type { FarmHints, FieldName } from '../reading';
 import type { PlaceDoubt } from './gather';
+import { isProven, type Spot } from './locate';
 import { followsRule, isShrunk, type Load } from './shrink-rule';
 
 /** The latest say enough, and a buyer may change its rule. */
@@ -59,11 +60,15 @@ export function borneOut(
   crop: string | null,
   own: readonly SavedTicket[],
   hints: FarmHints,
+  tareSpot: Spot | undefined,
 ): Partial<Record<FieldName, PlaceDoubt | undefined>> {
   const [[load], earlier] = [loadOf(figure, crop, hints), loadsOf(own, hints)];
   const isRuled = !!load && followsRule(load, earlier);
   const tare = figure('tareLbs') ?? Infinity;
-  const isKnownTruck = own.some(({ tareLbs }) => tareLbs && Math.abs(tareLbs - tare) <= TARE_DRIFT);
+  const isTruck = (lbs: number): boolean =>
+    own.some(({ tareLbs }) => tareLbs && Math.abs(tareLbs - lbs) <= TARE_DRIFT);
+  // A ticket that was saved with its net for its tare would vouch for its own mistake.
+  const isKnownTruck = !!tareSpot && isProven(tareSpot) && isTruck(tare) && !isTruck(figure('netLbs') ?? 0);
   const isSpared = (each: Load): boolean =>
     (isWet(each.crop, each.moisturePct) || each.dockagePct > 0) && !isShrunk(each);
   return {

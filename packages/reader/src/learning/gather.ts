@@ -3,7 +3,7 @@ import type { FieldName } from '../reading';
 import { Clue } from './clue';
 import { isUsual } from './figures';
 import { hasOtherLabel } from './labels';
-import { isAgreed, type Spot } from './locate';
+import { isAgreed, isProven, type Spot } from './locate';
 import type { Paper } from './paper';
 import { isFigureField } from './units';
 
@@ -58,5 +58,5 @@ export async function gather(
   if (LABELLED.includes(field) && clue.hasInk && (await hasOtherLabel(paper, clue)))
     return { clue, doubt: 'changed' };
   if (differing.length > 0) return { clue, doubt: 'disputed' };
-  return clue.spot.lessons.length === 1 && !isAgreed(clue.spot) ? { clue, doubt: 'unproven' } : { clue };
+  return isProven(clue.spot) ? { clue } : { clue, doubt: 'unproven' };
 }

@@ -9,12 +9,13 @@ import { borneOut, type Experience, experienceOf } from './experience';
 import { isUsual, isUsualValue, readFigures } from './figures';
 import { gather, type PlaceDoubt } from './gather';
 import type { Known } from './letterhead';
-import { isSameSpot, locate } from './locate';
+import { isSameSpot } from './locate';
 import { GRADES, OFTEN_BLANK, type Span, type Taught } from './memory';
 import { newFiguresOn } from './new-print';
 import type { Paper } from './paper';
 import { readContractNo, readTicketNo } from './serials';
 import { isShrunk } from './shrink-rule';
+import { testimonyOf } from './testimony';
 import { inFarmUnits, isFigureField, measureOf } from './units';
 
 /** Below this, a field is worth another look. */
@@ -78,19 +79,18 @@ function mayBePrinted(
   return taught.some((ticket) => ticket[field] !== null) || (field === 'dockagePct' && isNewCrop);
 }
 
-export async function readKnownForm(
-  paper: Paper,
-  { overlays, buyer }: Known,
-  hints: FarmHints,
-): Promise<KnownReading> {
+export async function readKnownForm(paper: Paper, known: Known, hints: FarmHints): Promise<KnownReading> {
+  const { overlays, spots, own, disputed } = testimonyOf(
+    known.overlays,
+    paper.sheet.strips,
+    hints.saved ?? [],
+  );
   const taught = overlays.map((overlay) => overlay.taught);
-  const own = (hints.saved ?? []).filter((ticket) => taught.some((each) => each.buyer === ticket.buyer));
   const earlier = (field: 'ticketNo' | 'date' | 'contractNo'): string[] =>
     own.flatMap((ticket) => ticket[field] ?? []);
   const isMetric = taught.some(({ form }) => form.isMetric);
   const experience = experienceOf(own, isMetric, hints);
 
-  const spots = locate(overlays, paper.sheet.strips);
   const listsCrops = taught.some(({ form }) => form.listsCrops);
   const crop = await (listsCrops ? readTick : readCrop)(paper, spots.get('crop') ?? [], hints);
   const measure = crop && measureOf(crop.value, isMetric, hints);
@@ -100,6 +100,7 @@ export async function readKnownForm(
     if (field !== 'buyer' && field !== 'crop')
       ({ clue: clues[field], doubt: doubts[field] } = await gather(paper, field, some));
   }
+  for (const field of disputed) if (doubts[field] !== 'changed') doubts[field] = 'disputed';
 
   const days = [...earlier('date'), ...(hints.today ? [hints.today] : [])];
   const contracts = [...earlier('contractNo'), ...(hints.openContractNos ?? [])];
@@ -111,7 +112,7 @@ export async function readKnownForm(
   }));
 
   const figure = (field: FieldName): number | null => (choices[field] ? Number(choices[field].value) : null);
-  Object.assign(doubts, borneOut(figure, crop?.value ?? null, own, hints));
+  Object.assign(doubts, borneOut(figure, crop?.value ?? null, own, hints, clues.tareLbs?.spot));
   for (const field of onOnePlace(clues)) doubts[field] = 'changed';
   // A grade that is not as it was may have changed places with another.
   const isOdd = (field: FieldName): boolean => {
@@ -127,7 +128,7 @@ export async function readKnownForm(
   for (const field of hasOddGrade ? GRADES : []) doubts[field] ??= 'disputed';
   const read = READ_FIELDS.filter((field) => (choices[field]?.confidence ?? 0) >= HIGHLIGHT_BELOW);
   const checksOut = read.length >= Object.keys(clues).length / 3;
-  const fields: KnownReading['fields'] = { buyer, crop };
+  const fields: KnownReading['fields'] = { buyer: known.buyer, crop };
   for (const field of READ_FIELDS) {
     const choice = choices[field];
     if (choice)

@@ -5,6 +5,7 @@ import { type Drawing, drawnLoad, drawnTicket, PRICE, SPROUTS } from '../testing
 import { fixture, realPlatform } from '../testing/node-reader';
 import { createTicketReader } from '../ticket-reader';
 import { hintsAfter } from './hints-after';
+import { weigh } from './second-opinion';
 import { runsOf, wordsOf } from './words';
 
 vi.setConfig({ testTimeout: 60_000, hookTimeout: 60_000 });
@@ -67,6 +68,13 @@ describe('after two saved tickets', () => {
     expect(await reader.read(other, { hints: { saved: afterTwo.saved } })).toEqual(await reader.read(other));
   });
 
+  test('a crop that is only part of the buyer’s name does not make a list of crops', async () => {
+    const printed = { ...FIRST, buyer: 'Wheatland Elevator' };
+    const form = await reader.learn(await drawnTicket(printed), printed);
+    expect(form!.listsCrops).toBe(false);
+    expect(form!.places.filter(({ field }) => field === 'crop')).toHaveLength(1);
+  });
+
   test('a third is learned, and then a ticket that was read right adds nothing', async () => {
     const afterFour = await afterSaving(await afterSaving(afterTwo, THIRD), FOURTH);
     expect(afterFour.saved.map(({ form }) => form !== undefined)).toEqual([false, true, true, true]);
@@ -89,6 +97,32 @@ describe('no harm is done by', () => {
     for (const before of [{}, afterOne]) {
       expect((await judge(await afterSaving(before, SECOND, {}, mixedUp), THIRD)).invented).toEqual([]);
     }
+  });
+
+  describe('a ticket saved with its tare and net exchanged', () => {
+    const exchanged = { ...SECOND, tareLbs: SECOND.netLbs, netLbs: SECOND.tareLbs };
+    // As heavy as that one, and with bushels that follow no rule, so that they cannot tell the two apart.
+    const alike = { ...SECOND, ticketNo: '48240', netBushels: 880 };
+
+    test('though the next load is as heavy', async () => {
+      const alone = await afterSaving({}, SECOND, {}, exchanged);
+      expect((await judge(alone, alike)).invented).toEqual([]);
+    });
+
+    test('which a ticket that was saved right overrules', async () => {
+      const { reading, invented } = await judge(await afterSaving(afterOne, SECOND, {}, exchanged), alike);
+      expect(reading).toMatchObject({ tareLbs: alike.tareLbs, netLbs: alike.netLbs });
+      expect(invented).toEqual([]);
+    });
+  });
+
+  test('a place in dispute that first sight only guesses at', () => {
+    const moisturePct = { value: 17.5, confidence: 0.99, doubt: 'disputed' } as const;
+    const known = { fields: { moisturePct }, placed: [], missed: [], newFigures: [], isMetric: false };
+    const confidenceWith = (confidence) =>
+      weigh('moisturePct', known, { value: 17.5, confidence })!.confidence;
+    expect(confidenceWith(0.3)).toBeLessThan(HIGHLIGHT_BELOW);
+    expect(confidenceWith(0.95)).toBeGreaterThan(HIGHLIGHT_BELOW);
   });
 
   test('a ticket saved with the photo of another', async () => {

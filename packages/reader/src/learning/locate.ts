@@ -116,6 +116,11 @@ export function isAgreed({ lessons }: Spot): boolean {
   return lessons.some(({ place }) => place.isAgreed);
 }
 
+/** Whether a spot rests on more than one ticket's word. */
+export function isProven(spot: Spot): boolean {
+  return spot.lessons.length > 1 || isAgreed(spot);
+}
+
 /** Each field's spots, with the one that most tickets vouch for first. */
 export function locate(overlays: readonly Overlay[], strips: readonly Strip[]): Map<FieldName, Spot[]> {
   const found = new Map<FieldName, { spans: Span[]; lessons: Spot['lessons'] }[]>();

@@ -136,7 +136,13 @@ export function letterheadMatches(lines: readonly Line[], buyer: string): Match[
 }
 
 /** The crop that each run of words names. A code must be a word by itself, and a long name may have a letter misread. */
-export function cropMatches(runs: readonly PlacedRun[], hints: FarmHints): (Match & { crop: string })[] {
+interface CropMatch extends Match {
+  crop: string;
+  /** More letters follow it, as in Corning and Wheaton, or where a space was lost. */
+  runsOn: boolean;
+}
+
+export function cropMatches(runs: readonly PlacedRun[], hints: FarmHints): CropMatch[] {
   return runs
     .filter(({ isFigure }) => !isFigure)
     .flatMap(({ glyphs, strip, text }) => {
@@ -153,7 +159,8 @@ export function cropMatches(runs: readonly PlacedRun[], hints: FarmHints): (Matc
           const span = spanOver(stretch, strip);
           // A crop in a long line is more likely part of a name or an address.
           const rank = slips / 2 + (text.length > 30 ? 0.4 : 0) - letters.length / 100;
-          return [{ crop, span, label: { ...span, words: letters }, slips: rank }];
+          const runsOn = /^[a-z]{2}/i.test(textOf(glyphs.slice(glyphs.indexOf(stretch.at(-1)!) + 1)));
+          return [{ crop, span, label: { ...span, words: letters }, slips: rank, runsOn }];
         }),
       );
       return fewestSlips(found);

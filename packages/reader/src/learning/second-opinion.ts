@@ -66,11 +66,12 @@ export function weigh(
   // The form knows a number's letters better, so its digits are enough.
   const isSameNumber =
     name.endsWith('No') && significant(String(known.value)) === significant(String(seen.value));
-  if (isSameNumber || areSame(known.value, seen.value))
-    return {
-      by: 'form',
-      confidence: Math.max(confidence, Math.min(seen.confidence, knowsMore ? IN_DOUBT : 1)),
-    };
+  if (isSameNumber || areSame(known.value, seen.value)) {
+    // However clear the print, a place that is in doubt is only as sure as first sight is of it.
+    const byForm = doubt ? Math.min(IN_DOUBT, confidence) : confidence;
+    const bySight = Math.min(seen.confidence, knowsMore ? IN_DOUBT : 1);
+    return { by: 'form', confidence: Math.max(byForm, bySight) };
+  }
   const standing = confidence * (doubt ? STANDING[doubt] : 1);
   if (seen.confidence <= Math.max(standing, GUESS))
     return { by: 'form', confidence: Math.min(IN_DOUBT, confidence) };

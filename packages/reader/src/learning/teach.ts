@@ -73,15 +73,19 @@ function slipsAllowed(field: FieldName, { isClear }: Match, isWhereSeen: boolean
 function bestPlaces(field: FieldName, matches: Match[], seen: Ticket): Place[] {
   const isWhereSeen = ({ span }: Match): boolean =>
     !!seen.findings[field]?.places.some((place) => isOn(place, span));
+  // A guess that a hurried driver let stand is no second witness.
+  const isSeenSurely = (seen.findings[field]?.confidence ?? 0) >= HIGHLIGHT_BELOW;
   const near = matches
     .filter((match) => match.slips < slipsAllowed(field, match, isWhereSeen(match)))
     .sort((a, b) => a.slips - b.slips);
   const best = near.filter(({ slips }) => slips <= near[0]!.slips + (field === 'buyer' ? 0 : 0.2));
   return best
     .filter((match) => best.find((other) => isOn(other.span, match.span)) === match)
+    .sort((a, b) => Number(isWhereSeen(b)) - Number(isWhereSeen(a)) || a.span.y - b.span.y)
+    .slice(0, PLACES_A_FIELD)
     .map((match) => {
       const { span, decimals, datePattern, label, hasSlashedZero } = match;
-      const isAgreed = field === 'buyer' ? match.slips < 1.5 : isWhereSeen(match);
+      const isAgreed = field === 'buyer' ? match.slips < 1.5 : isSeenSurely && isWhereSeen(match);
       return {
         ...span,
         field,
@@ -91,9 +95,7 @@ function bestPlaces(field: FieldName, matches: Match[], seen: Ticket): Place[] {
         ...(label && { label }),
         ...(hasSlashedZero && { hasSlashedZero }),
       };
-    })
-    .sort((a, b) => Number(b.isAgreed) - Number(a.isAgreed) || a.y - b.y)
-    .slice(0, PLACES_A_FIELD);
+    });
 }
 
 /** Whether the reader saw a field that the person left blank or did not take from the paper, and may be right. */
@@ -115,8 +117,11 @@ export function teach(
 ): Form | null {
   const { lines, width } = sheet.words;
   const runs = placedRuns(lines);
-  const crops = cropMatches(runs, hints);
   const inList = listedCrops(page, hints);
+  const seenAsCrop = [...inList, ...(seen.findings.crop?.places ?? [])];
+  const crops = cropMatches(runs, hints).filter(
+    ({ span, runsOn }) => !runsOn || seenAsCrop.some((place) => isOn(place, span)),
+  );
   const listed = crops.filter(({ span }) => inList.some((each) => isOn(each, span))).slice(0, MOST_LISTED);
   // Where two crops are named, finding one of them again says nothing, even if they do not look like a list.
   const named = crops.filter(({ slips, crop }) => slips < 0 && crop !== IN_PRICE);
