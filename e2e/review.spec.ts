@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
+import { drawnLoad, drawnTicket } from '../packages/reader/src/testing/drawn-ticket';
 import {
   button,
   choose,
@@ -226,4 +227,27 @@ test('a retake leaves nothing of the first reading, a saved photo is replaced on
     (await farm.owner.send('GET', `/tickets/${id}/originals/first`)).bytes,
   ).metadata();
   expect(width / height).toBeCloseTo(4 / 3, 1);
+});
+
+test('a retake of another ticket is pointed out, on a Draft and on a saved ticket', async ({
+  farm,
+  ownerPage: page,
+}) => {
+  const drawn = async (order) => photoFile('ticket.jpg', await drawnTicket(drawnLoad(order)));
+  await scanFromLibrary(page, await drawn(1));
+  await expect(field(page, 'Moisture')).toHaveValue('18.3');
+  await fill(page, { Moisture: '18.8' });
+  await button(page, 'Retake').click();
+  await pickFromLibrary(page, [await drawn(2)]);
+  await expect(field(page, 'Ticket number')).toHaveValue('48262', { timeout: 40_000 });
+  await expect(frameOf(page, 'Moisture')).toContainText('Not as printed');
+  await fill(page, { Moisture: '16.9' });
+  await saveButton(page).click();
+  await expectOnlyTicket(farm.owner, { status: 'reviewed', moisturePct: 16.9, netBushels: 964.74 });
+
+  await ticketRows(page).click();
+  await button(page, 'Retake').click();
+  await button(page, 'Replace it').click();
+  await pickFromLibrary(page, [await drawn(3)]);
+  await expect(seen(page, 'It reads as ticket 48295, with other weights.')).toBeVisible({ timeout: 40_000 });
 });

@@ -87,7 +87,7 @@ export * from './contracts/progress';
 
 export { type TicketChanges, ticketFields, type TicketInput } from './tickets/changes';
 export { deliveriesOf } from './tickets/deliveries';
-export { savedTwinsOf, twinsOf } from './tickets/duplicates';
+export { duplicateWarning, savedTwinsOf, twinsOf } from './tickets/duplicates';
 export { blankTicket, figureTicket, problemsWith } from './tickets/figure';
 export * from './tickets/average-load';
 export * from './tickets/fields';

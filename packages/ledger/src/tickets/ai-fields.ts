@@ -2,6 +2,7 @@
  * How a Draft holds its reading. `aiFields` has a mark for each field that was read or is printed but unread, under the
  * field's name. Beside `buyer` and `contractNo`, as printed, `buyerId` and `contractId` mark the records that they matched.
  * A crop that the farm lacks is under `cropName`. `printedNetLbs` and `weightUnit` keep the reader's warnings.
+ * `gainsaid.FIELD` holds a typed value that a later reading was sure is another.
  */
 import { figureTicket } from './figure';
 import { AT_ELEVATOR } from './parts';
@@ -10,6 +11,8 @@ import type { AiField, Ticket } from './records';
 
 /** Elevators round bushels in their own ways, and a difference this small is not shrink. */
 const ROUNDING_BU = 0.015;
+
+export const GAINSAID = 'gainsaid.';
 
 export function isSameBushels(printed: number, other: number | null): boolean {
   return other !== null && Math.abs(printed - other) <= ROUNDING_BU;
@@ -83,7 +86,10 @@ function fieldOn(
 ): FieldReading<string | number> {
   const [value, mark] = [draft[ticketFieldOf(field)], markOf(draft, field)];
   const checked = { state: 'checked', value, box: mark?.box } as const;
-  if (confirmed.includes(field) || !isUntyped(draft, field)) return checked;
+  if (confirmed.includes(field)) return checked;
+  const gainsaid = aiMarkOf(draft, GAINSAID + field, value);
+  if (gainsaid && value !== null) return { state: 'gainsaid', value, box: gainsaid.box };
+  if (!isUntyped(draft, field)) return checked;
 
   if (
     field === 'netBushels' &&
@@ -110,7 +116,7 @@ export function readingOn(draft: Ticket, confirmed: readonly ReadField[] = []): 
 export function savedMarks({ aiFields }: Ticket): Ticket['aiFields'] {
   const kept: Ticket['aiFields'] = {};
   for (const [field, { value, confidence }] of Object.entries(aiFields)) {
-    if (value !== null) kept[field] = { value, confidence };
+    if (value !== null && !field.startsWith(GAINSAID)) kept[field] = { value, confidence };
   }
   return kept;
 }

@@ -97,3 +97,14 @@ test('a second reading leaves nothing of the first, and all that was typed', asy
   expect(draft()).toMatchObject({ buyerId: null, crop: null, tareLbs: null, netLbs: null, dockagePct: null });
   expect([draft().netBushels, Object.keys(draft().aiFields)]).toEqual([null, ['ticketNo', 'grossLbs']]);
 });
+
+test('what was typed is in doubt when a later photo clearly shows something else', async () => {
+  const { farm, draft, doubts } = await draftOf({ ticketNo: '1187' });
+  await farm.must(editTicket('1', { moisturePct: 18.8, testWeight: 57, tareLbs: 27_060, netBushels: 900 }));
+  const reading = { ...CLEAR, testWeight: 51, confidence: { testWeight: 0.5 } };
+  await farm.must({ name: 'ticket.read', input: { id: '1', reading } });
+  expect([draft().moisturePct, doubts()]).toEqual([18.8, ['moisturePct', 'netBushels']]);
+  expect(doubtsOf(readingOn(draft(), ['moisturePct', 'netBushels']), TODAY)).toEqual({});
+  await farm.must(editTicket('1', { moisturePct: 18.5 }));
+  expect(doubts()).toEqual(['netBushels']);
+});

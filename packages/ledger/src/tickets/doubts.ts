@@ -42,6 +42,11 @@ function ownDoubt(name: ReadField, field: FieldReading<unknown>): Doubt | undefi
       return name === 'moisturePct' ? { reason: 'unread' } : undefined;
     case 'outdated':
       return { reason: 'outdated' };
+    case 'gainsaid':
+      return {
+        reason: 'outdated',
+        message: 'This was entered before the photo was read, and the two differ.',
+      };
     case 'checked':
       return undefined;
   }

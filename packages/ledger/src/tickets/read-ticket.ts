@@ -3,9 +3,10 @@ import type { FarmReader } from '../kernel/farm-reader';
 import { done, notFound } from '../kernel/outcome';
 import { matchCrop } from '../lists/crop-names';
 import { matchBuyer } from '../lists/match-buyer';
-import { isSameBushels, isUntyped, withoutReading } from './ai-fields';
+import { GAINSAID, isSameBushels, isUntyped, ticketFieldOf, withoutReading } from './ai-fields';
 import type { TicketChanges } from './changes';
-import { figureTicket } from './figure';
+import { HIGHLIGHT_BELOW } from './doubts';
+import { blankTicket, figureTicket } from './figure';
 import { plainNumber } from './number';
 import { AT_ELEVATOR } from './parts';
 import { type FieldReading, READ_FIELDS, type ReadField, type Reading, valueIn } from './reading';
@@ -108,10 +109,34 @@ function withWarnings(draft: Ticket, { warnings }: GivenResult): Ticket {
   return { ...draft, aiFields };
 }
 
+async function withFigures(farm: FarmReader, draft: Ticket, reading: Reading): Promise<Ticket> {
+  return withPrintedBushels(await withFarmNames(farm, withFields(draft, reading)), reading);
+}
+
+/** What was typed stays, but a retake may be of another ticket. So where the paper clearly differs, it is in doubt. */
+async function gainsaidMarks(farm: FarmReader, typed: Ticket, reading: Reading): Promise<Ticket['aiFields']> {
+  const names = READ_FIELDS.filter((name) => name !== 'contractNo' && !isUntyped(typed, name));
+  if (names.length === 0) return {};
+  const { id, createdBy, entry, updatedAt } = typed;
+  const printed = await withFigures(farm, blankTicket(id, { createdBy, entry, updatedAt }), reading);
+  const marks: Ticket['aiFields'] = {};
+  for (const name of names) {
+    const [field, value] = [reading.fields[name], typed[ticketFieldOf(name)]];
+    if (field.state !== 'read' || field.confidence < HIGHLIGHT_BELOW || value === null) continue;
+    const asPrinted = printed[ticketFieldOf(name)];
+    const isSame =
+      name === 'ticketNo' ? plainNumber(`${value}`) === plainNumber(`${asPrinted}`) : value === asPrinted;
+    if (!isSame) marks[GAINSAID + name] = { ...markFor(field)!, value };
+  }
+  return marks;
+}
+
 async function fill(farm: FarmReader, draft: Ticket, result: GivenResult): Promise<Ticket> {
   const reading = readingOf(result);
-  const named = await withFarmNames(farm, withFields(withoutReading(draft), reading));
-  return withWarnings(await withPrintedContract(farm, withPrintedBushels(named, reading)), result);
+  const typed = withoutReading(draft);
+  const filled = await withPrintedContract(farm, await withFigures(farm, typed, reading));
+  const aiFields = { ...filled.aiFields, ...(await gainsaidMarks(farm, typed, reading)) };
+  return withWarnings({ ...filled, aiFields }, result);
 }
 
 /** Fills a Draft from the reader, in place of any earlier reading. What people typed stays. */

@@ -27,6 +27,8 @@ export type FieldReading<Value> =
   | { state: 'absent' }
   /** Read, but the weights that it followed from have been changed since. */
   | { state: 'outdated'; value: Value; box?: Box }
+  /** A person typed it, and a later photo clearly shows something else. */
+  | { state: 'gainsaid'; value: Value; box?: Box }
   /** A person typed it, or said that it is right. */
   | { state: 'checked'; value: Value | null; box?: Box };
 

@@ -1,4 +1,4 @@
-import { canTeach, figuresOf, savedTicketOf, shownOriginal, type Ticket } from '@grain/ledger';
+import { canTeach, figuresOf, plainNumber, savedTicketOf, shownOriginal, type Ticket } from '@grain/ledger';
 import {
   type Corners,
   type QuarterTurns,
@@ -31,6 +31,8 @@ export interface Scan extends Crop {
   /** The Draft is filled, and the picture that its boxes lie on is not stored yet. */
   awaitsCrop?: boolean;
   failure?: ReadErrorCode;
+  /** The number on the photo, if it is plainly of another load than the saved ticket that it was taken for. */
+  otherTicketNo?: string;
 }
 
 const NOT_SENT = 'The photo has not reached the server yet.';
@@ -58,6 +60,13 @@ export function whyNotKept(error: unknown): string {
 /** A browser fetches the reader from the server, so until it has, a read can fail for want of a signal. */
 export function waitsForSignal(scan: Scan | undefined): boolean {
   return scan?.failure === 'unavailable' || scan?.failure === 'timeout';
+}
+
+/** The number alone may have been misread, so the net must differ too. */
+function otherTicketNo(ticket: Ticket, read: Pick<TicketReading, 'ticketNo' | 'netLbs'>): string | undefined {
+  if (ticket.status === 'draft' || !read.ticketNo || !read.netLbs) return undefined;
+  const isSameNumber = plainNumber(read.ticketNo) === plainNumber(ticket.ticketNo ?? '');
+  return isSameNumber || read.netLbs === ticket.netLbs ? undefined : read.ticketNo;
 }
 
 /** Turns photos into Drafts. It outlives any screen, so a read goes on when the person moves to Review. */
@@ -114,6 +123,7 @@ export class Scanner {
         quarterTurns,
         isReading: false,
         awaitsCrop: true,
+        otherTicketNo: otherTicketNo(ticket, reading),
         failure: undefined,
       });
       onFilled?.();

@@ -7,9 +7,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PhotoViewer, type StoredPhoto, useStoredPhoto } from '@/features/photos';
-import { mayReplacePhoto } from '@/features/scan';
+import { mayReplacePhoto, useScan } from '@/features/scan';
 import { useMay } from '@/features/session';
-import { Button, IconButton, size, space, usePageStyle, useTextScale } from '@/ui';
+import { Button, IconButton, Notice, size, space, usePageStyle, useTextScale } from '@/ui';
 import { keyboardScrollable } from '@/ui/screen';
 
 import { retakePhoto } from './open-ticket';
@@ -50,18 +50,15 @@ export function BesidePhoto({ ticket, photo, notices, children }: BesidePhotoPro
   const share = ticket.status === 'draft' && wasRead(ticket) ? READ_HEIGHT_PER_WIDTH : HEIGHT_PER_WIDTH;
   const height = Math.min(MOST_HEIGHT, Math.round(width * share));
   const mayEdit = useMayEdit(ticket);
+  const otherTicketNo = useScan(ticket.id)?.otherTicketNo;
+  const seeOriginals = (): void => router.push(`/tickets/${ticket.id}/photos`);
   const retake = async (): Promise<void> => {
     if (await mayReplacePhoto(ticket)) retakePhoto(ticket.id);
   };
   const crop = (): void => router.push(`/tickets/${ticket.id}/crop`);
   const picture = hasPhoto ? (
     <PhotoViewer photo={photo} height={isBeside ? undefined : height}>
-      <IconButton
-        onSteel
-        icon={Images}
-        label="See the photos as taken"
-        onPress={() => router.push(`/tickets/${ticket.id}/photos`)}
-      />
+      <IconButton onSteel icon={Images} label="See the photos as taken" onPress={seeOriginals} />
       {mayEdit && photo.photo && (
         <Button kind="steel" size="small" label="Crop" icon={hasIcons ? Crop : undefined} onPress={crop} />
       )}
@@ -87,6 +84,15 @@ export function BesidePhoto({ ticket, photo, notices, children }: BesidePhotoPro
         contentContainerStyle={[page, styles.stack, isBeside && styles.afterPhoto]}
         {...keyboardScrollable}
       >
+        {otherTicketNo && (
+          <Notice
+            tone="warning"
+            title="This photo may be of another ticket"
+            message={`It reads as ticket ${otherTicketNo}, with other weights.`}
+          >
+            <Button size="small" label="See the earlier photos" onPress={seeOriginals} />
+          </Notice>
+        )}
         {notices}
         {!isBeside && picture}
         {children}

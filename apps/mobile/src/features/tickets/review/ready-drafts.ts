@@ -3,6 +3,7 @@ import {
   type Command,
   describeShort,
   doubtsOf,
+  duplicateWarning,
   expectedBushels,
   type FarmReader,
   type Member,
@@ -40,6 +41,9 @@ interface Choices {
 
 async function doubtAbout(farm: FarmReader, draft: Ticket, today: string): Promise<string | undefined> {
   if (!wasRead(draft)) return 'It was not read from a photo';
+  // There is no use in checking a ticket that is saved already.
+  const [duplicate] = await duplicateWarning(farm, draft);
+  if (duplicate) return duplicate.message;
   const doubts = doubtsOf(readingOn(draft), today);
   const fields = READ_FIELDS.filter((field) => doubts[field]);
   if (fields.length > 0) return whatToCheck(fields);
