@@ -29,12 +29,18 @@ const MOST_SHOWN = 50;
 
 const FLAGGED = { index: 'byFlag', key: [true], limit: MOST_SHOWN } as const;
 
-const PAGES: Record<string, string> = { tickets: '/tickets', contracts: '/contracts', payments: '/payments' };
+const PAGES: Record<string, string> = { tickets: '/tickets', contracts: '/contracts', checks: '/payments' };
+const LISTS: Record<string, string> = {
+  lots: '/payments/elevator',
+  plantings: '/settings/plantings',
+  fields: '/settings/fields',
+  owners: '/settings/owners',
+};
 
 async function pageOf(farm: FarmReader, { recordTable, recordId }: LateChange): Promise<string> {
   if (PAGES[recordTable]) return `${PAGES[recordTable]}/${encodeURIComponent(recordId)}`;
   const movement = recordTable === 'movements' && (await farm.get('movements', recordId));
-  return movement ? `/bins/${movement.binId}` : '/settings';
+  return movement ? `/bins/${movement.binId}` : (LISTS[recordTable] ?? '/settings');
 }
 
 /** Only a device with finance holds these, and only an Owner accepts one. */
