@@ -120,3 +120,19 @@ it('gives a load that was hauled out before its grain was entered that grain’s
   const carried = await farmWith(5000, hauled('1', { date: '2026-07-01' }), cut('a'));
   expect([typed, carried].map((each) => each.row('tickets', '1').cropYear)).toEqual([2026, 2025]);
 });
+
+it('takes nothing off our grain for a share of a harvest that is all gone', async () => {
+  const sold = addTicket('all', { binId: 'bin', date: '2026-03-01', netBushels: 1000, unitPrice: 4 });
+  const farm = await farmWith(5000, cut('old', '2025-10-10'), sold, cut('new'));
+  expect(await positionOn(farm, '2026-10-12', OWNER)).toMatchObject({
+    crops: [{ cropYear: 2026, inBinsBu: 750 }],
+    others: [{ cropYear: 2026, bushels: 250 }],
+  });
+  expect(await leftToSell(farm)).toEqual([4800]);
+  expect(await ownerBalances(farm)).toContainEqual({
+    ownerId: 'ruth',
+    crop: 'corn',
+    cropYear: 2025,
+    bushels: 250,
+  });
+});

@@ -15,6 +15,7 @@ import { moneySummary, type MoneySummary } from './home';
 import {
   balancesOf,
   type GrainPosition,
+  ofLiveHarvests,
   type OwnerBalance,
   ownerFilter,
   positionsOf,
@@ -111,7 +112,9 @@ export async function positionOn(
   return {
     day,
     crops,
-    others: balancesOf(stakes).filter((balance) => !isOurs(balance.ownerId) && !isWanted(balance.ownerId)),
+    others: balancesOf(ofLiveHarvests(stakes)).filter(
+      (balance) => !isOurs(balance.ownerId) && !isWanted(balance.ownerId),
+    ),
     bins,
     holdings,
     contracts,

@@ -160,6 +160,17 @@ function positionOf(stakes: Group<Stake>, isWanted: OwnerTest, isOurs: OwnerTest
   };
 }
 
+/**
+ * Leaves out each harvest that is all gone. A share of it that was never delivered, as one that was paid in cash,
+ * stays on its owner's balance, but no bin holds it.
+ */
+export function ofLiveHarvests(stakes: Stake[]): Stake[] {
+  const figures = ['inBinsBu', 'heldBu', 'atElevatorBu', 'inFieldBu', 'toDeliverBu'] as const;
+  return groupsOf(stakes, harvestKey)
+    .filter((ofHarvest) => figures.some((figure) => sumOf(ofHarvest, (stake) => stake[figure] ?? 0) !== 0))
+    .flat();
+}
+
 /** The harvests of which anything is held, growing or owed: by crop, and oldest first. */
 export async function positionsOf(
   farm: FarmReader,
@@ -168,7 +179,7 @@ export async function positionsOf(
 ): Promise<GrainPosition[]> {
   const isOurs = await oursTest(farm);
   const crops = (await allCrops(farm)).map(({ id }) => id);
-  return groupsOf(stakes, harvestKey)
+  return groupsOf(ofLiveHarvests(stakes), harvestKey)
     .map((ofHarvest) => positionOf(ofHarvest, isWanted, isOurs))
     .filter(
       (each) =>

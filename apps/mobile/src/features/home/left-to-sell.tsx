@@ -100,16 +100,10 @@ function CropLine({ position }: { position: MarketPosition }): ReactElement {
   );
 }
 
-/** A harvest that is all gone stays off Home, though a landlord's balance of it was never cleared. */
-function isLive(position: MarketPosition): boolean {
-  const { inBinsBu, heldBu, othersBu, atElevatorBu, inFieldBu, toDeliverBu } = position;
-  return Boolean(exact.add(inBinsBu, othersBu) || heldBu || atElevatorBu || inFieldBu || toDeliverBu);
-}
-
 /** The marketing position of each crop and crop year. */
 export function LeftToSell(): ReactElement | null {
   const { member } = useFarm();
-  const positions = useFarmQuery((farm) => marketPosition(farm, member), [member])?.filter(isLive);
+  const positions = useFarmQuery((farm) => marketPosition(farm, member), [member]);
   if (!positions?.length) return null;
   const key = (
     <Inline gap="md">
