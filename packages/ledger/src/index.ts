@@ -141,6 +141,7 @@ export {
   salesThatAre,
   unpaidLoads,
 } from './money/loads';
+export { lotAsItStands } from './money/lots';
 export * from './money/owed';
 export { creditOf, linesOf, saleFacts } from './money/sale';
 export type { SettlementLine } from './money/settlement';

@@ -37,6 +37,26 @@ function unpricedOn(contract: Contract, month: string | null): number {
   return sumOf(month && onMonth.length > 0 ? onMonth : unpriced, (leg) => leg.bushels);
 }
 
+/** Whether a roll has left no unpriced bushels on the month. */
+function isRolledOff(contract: Contract, month: string): boolean {
+  const isOnMonth = ({ futuresMonth }: Pick<Pricing, 'futuresMonth'>): boolean => futuresMonth === month;
+  return (
+    standingPricings(contract).some((each) => each.kind === 'roll' && isOnMonth(each)) &&
+    !pricingOf(contract).unpriced.some(isOnMonth)
+  );
+}
+
+/** The usual slips of two people who enter one trade, or who enter a pricing and a roll of the same bushels. */
+function crossedWarnings(contract: Contract, pricing: Pricing): Warning[] {
+  const { date, futuresMonth } = pricing;
+  const what = describePricing(pricing);
+  if (standingPricings(contract).some((each) => each.date === date && describePricing(each) === what))
+    return [{ code: 'duplicate_sale', message: `It already has ${what} on ${formatDay(date)}.` }];
+  if (pricing.kind === 'roll' || !futuresMonth || !isRolledOff(contract, futuresMonth)) return [];
+  const message = `${what} on ${formatMonth(futuresMonth)}, but the bushels on that month were rolled. Check the price that they come to.`;
+  return [{ code: 'changes_price', message }];
+}
+
 /** Whether its day puts it ahead of a roll that made the bushels that it means. */
 function takesOtherBushels(contract: Contract, pricing: Pricing): boolean {
   const resultOn = (date: string): unknown => {
@@ -57,7 +77,12 @@ async function addPricing(
   warnings: Warning[],
 ): Promise<Outcome> {
   const { contractNo, pricings } = contract;
-  const leftBu = unpricedOn(contract, asked.futuresMonth);
+  // Other bushels cannot stand in for those that a roll means: they would take its spread a second time.
+  const from = asked.kind === 'roll' && asked.futuresMonth;
+  const isGone = from && isRolledOff(contract, from);
+  if (isGone && work.arrival !== 'pushed')
+    return blocked('already_rolled', `No bushels are left on ${formatMonth(from)}`);
+  const leftBu = isGone ? 0 : unpricedOn(contract, asked.futuresMonth);
   const flags: Flag[] = [];
   if ((pricings?.length ?? 0) >= MOST_PRICINGS)
     return blocked('too_many_pricings', `A contract can have ${MOST_PRICINGS} pricings and rolls at most`);
@@ -70,7 +95,7 @@ async function addPricing(
     const lost = { ...asked, bushels: subtract(asked.bushels || contract.bushels, leftBu) };
     flags.push({
       code: CONFLICT,
-      message: `Not recorded, as those bushels were priced meanwhile: ${describePricing(lost)}.`,
+      message: `Not recorded, as those bushels were priced or rolled meanwhile: ${describePricing(lost)}.`,
     });
   }
   const pricing = { ...asked, bushels: Math.min(asked.bushels || leftBu, leftBu), undone: leftBu === 0 };
@@ -86,7 +111,11 @@ async function addPricing(
     return invalidField(field, `Those bushels were only rolled on ${formatDay(laterRoll.date)}`);
   }
 
-  const answer = question(work, [...futureDay(work, pricing.date), ...warnings]);
+  const answer = question(work, [
+    ...(pricing.undone ? [] : crossedWarnings(contract, pricing)),
+    ...futureDay(work, pricing.date),
+    ...warnings,
+  ]);
   if (isRefused(answer)) return answer;
   await work.farm.put('contracts', addFlags(after, [...flags, ...answer]));
   return done(contract.id, [...flags, ...answer]);

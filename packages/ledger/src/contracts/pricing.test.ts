@@ -139,6 +139,38 @@ test('two people price the same bushels offline: the first stands, and the other
   expect(await farm.run(edit({ futuresPrice: 6 }))).toMatchObject({ refusal: { code: 'already_priced' } });
 });
 
+const rollToMarch = (pricingId: string, bushels: number): Command => ({
+  name: 'contract.roll',
+  input: { id: 'c', pricingId, bushels, futuresMonth: '2026-12', toMonth: '2027-03', spread: 0.14 },
+});
+
+test('two people roll the same bushels offline: the spread is taken once, and the other is flagged', async () => {
+  await farm.must(addContract('c', HTA));
+  await farm.must(rollToMarch('a', 5000));
+  expect(await farm.run(rollToMarch('b', 5000))).toMatchObject({ refusal: { code: 'already_rolled' } });
+  await farm.must(rollToMarch('b', 5000), { arrival: 'pushed' });
+  expect(pricingOf(contract()).unpriced).toMatchObject([{ bushels: 5000, futuresPrice: 4.99 }]);
+  expect(contract().flags?.[0]?.message).toMatch(/^Not recorded.*5,000 bu rolled to Mar 2027/);
+});
+
+test('a pricing or a roll of a part that is entered twice is asked about, or flagged', async () => {
+  await farm.must(addContract('c', HTA));
+  await farm.must(rollToMarch('roll', 1000));
+  expect(await farm.run(rollToMarch('again', 1000))).toMatchObject({ refusal: { code: 'duplicate_sale' } });
+  await farm.must(price('a', 1500, { basis: -0.3 }));
+  await farm.must(price('b', 1500, { basis: -0.3 }), { arrival: 'pushed' });
+  expect(contract().flags).toEqual([
+    { code: 'duplicate_sale', message: 'It already has 1,500 bu priced at basis -$0.30 on Oct 12, 2026.' },
+  ]);
+});
+
+test('a pricing that was made offline on a month since rolled is flagged', async () => {
+  await farm.must(addContract('c', HTA));
+  await farm.must(rollToMarch('roll', 5000));
+  await farm.must(price('a', 5000, { basis: -0.3, futuresMonth: '2026-12' }), { arrival: 'pushed' });
+  expect(contract().flags).toMatchObject([{ code: 'changes_price' }]);
+});
+
 test('changing the buyer of a contract with loads, or the type of a priced one, asks first', async () => {
   await farm.must(addContract('c'));
   await farm.must(addBuyer('mill', 'The Mill'));

@@ -15,6 +15,8 @@ export type WarningCode =
   | 'moves_money'
   | 'changes_price'
   | 'duplicate_check'
+  | 'duplicate_sale'
+  | 'early_check'
   | 'over_balance'
   | 'advance_on_unpriced'
   | 'settlement_difference';

@@ -15,10 +15,11 @@ import { addFlags, setFlags } from '../kernel/flag';
 import { futureDay } from '../kernel/future-day';
 import { blocked, done, invalidField, isRefused, notFound, type Warning } from '../kernel/outcome';
 import { AT_ELEVATOR } from '../tickets/parts';
-import type { Part, Ticket } from '../tickets/records';
+import type { Part } from '../tickets/records';
 import { writeTicket } from '../tickets/write-ticket';
 import { formatDay } from '../values/format';
 import * as input from '../values/input';
+import { ticketsOfLot } from './lots';
 import type { Lot } from './records';
 
 const saleFields = z.object({
@@ -33,16 +34,8 @@ function onPart({ unitPrice, date, payOn }: Partial<z.output<typeof saleFields>>
   return withoutUndefined({ unitPrice, soldOn: date, payOn });
 }
 
-/** Void tickets too, so that one which is brought back is on the lot's terms. */
-async function ticketsOf({ farm }: Work, lot: Lot): Promise<Ticket[]> {
-  const tickets = await Promise.all(lot.ticketIds.map((id) => farm.get('tickets', id)));
-  return tickets.flatMap((ticket) =>
-    ticket?.allocations.some((part) => part.lotId === lot.id) ? ticket : [],
-  );
-}
-
 async function changeParts(work: Work, lot: Lot, changes: Partial<Part>): Promise<void> {
-  for (const ticket of await ticketsOf(work, lot)) {
+  for (const ticket of await ticketsOfLot(work.farm, lot)) {
     const allocations = ticket.allocations.map((part) =>
       part.lotId === lot.id ? { ...part, ...changes } : part,
     );
@@ -64,7 +57,8 @@ export const correctLot = defineCommand({
     if (lot.contractId && changes.unitPrice)
       return invalidField('unitPrice', "Grain on a contract earns the contract's price");
     const { date = lot.date } = changes;
-    const late = date < lot.date && (await ticketsOf(work, lot)).find(({ sortDate }) => sortDate > date);
+    const late =
+      date < lot.date && (await ticketsOfLot(work.farm, lot)).find(({ sortDate }) => sortDate > date);
     if (late)
       return invalidField('date', `Some of this grain was only delivered on ${formatDay(late.sortDate)}`);
     const answer = question(work, [...futureDay(work, date, lot.date), ...unusualPrices(changes.unitPrice)]);

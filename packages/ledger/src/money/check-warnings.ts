@@ -14,23 +14,45 @@ export function checkName({ method, reference }: Pick<Check, 'method' | 'referen
   return [method, reference].filter(Boolean).join(' ');
 }
 
+/** By number where both have one. Otherwise by the day and a sale on which `a` names no load. */
+function isSameCheck(a: Check, b: Check): boolean {
+  if (a.amount !== b.amount || a.buyerId !== b.buyerId) return false;
+  if (a.referenceKey && b.referenceKey) return a.referenceKey === b.referenceKey;
+  const saleIds = new Set(
+    a.lines.flatMap(({ saleId, ticketId, origin }) => (origin === 'covered' || !ticketId ? [saleId] : [])),
+  );
+  return a.amount > 0 && a.date === b.date && b.lines.some(({ saleId }) => saleIds.has(saleId));
+}
+
 export async function duplicateCheck(
   farm: FarmReader,
   check: Check,
   before: Check | undefined,
 ): Promise<Warning[]> {
-  const isAlike = (other: Check): boolean =>
-    other.referenceKey === check.referenceKey &&
-    other.amount === check.amount &&
-    other.buyerId === check.buyerId;
-  if (!check.referenceKey || (before && isAlike(before))) return [];
-  const numbered = await farm.range('checks', { index: 'byReference', key: [check.referenceKey] });
-  const twin = numbered.find(
-    (other) => other.id !== check.id && other.status === 'recorded' && isAlike(other),
+  const { id, buyerId, date, referenceKey } = check;
+  if (before?.referenceKey === referenceKey && isSameCheck(check, before)) return [];
+  const others = [
+    ...(referenceKey ? await farm.range('checks', { index: 'byReference', key: [referenceKey] }) : []),
+    ...(await farm.range('checks', { index: 'byBuyer', key: [buyerId], from: date, to: date })),
+  ];
+  const twin = others.find(
+    (other) => other.id !== id && other.status === 'recorded' && isSameCheck(check, other),
   );
   if (!twin) return [];
   const message = `${checkName(twin)} for ${formatDollars(twin.amount)} is already recorded, dated ${formatDay(twin.date)}.`;
   return [{ code: 'duplicate_check', message, recordId: twin.id }];
+}
+
+/** A January check that is given last year's number would put its money in the wrong tax year. */
+export async function earlyCheck(farm: FarmReader, check: Check, before: Check): Promise<Warning[]> {
+  const known = new Set(before.date === check.date ? before.lines.map(({ ticketId }) => ticketId) : []);
+  for (const { ticketId, dollars } of check.lines) {
+    const ticket = ticketId && dollars > 0 && !known.has(ticketId) && (await farm.get('tickets', ticketId));
+    if (!ticket || ticket.sortDate <= check.date) continue;
+    const message = `It is dated ${formatDay(check.date)}, and pays a load that was only delivered on ${formatDay(ticket.sortDate)}.`;
+    return [{ code: 'early_check', message, recordId: ticket.id }];
+  }
+  return [];
 }
 
 export function differenceWarning({ expected, difference }: FiguredCheck): Warning[] {

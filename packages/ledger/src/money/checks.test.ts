@@ -11,6 +11,7 @@ import {
   type TestFarm,
   voidTicket,
 } from '../testing';
+import { lotAsItStands } from './lots';
 import { owedLines, unmatchedMoney } from './owed';
 
 let farm: TestFarm;
@@ -116,7 +117,12 @@ describe('the amount owed', () => {
     expect(await farm.run(writeOff(100))).toMatchObject({ refusal: { code: 'balance_changed' } });
     await farm.must(writeOff(150));
     expect(await owed()).toEqual([['left_off', '2', 4500]]);
-    expect((await cashByYear(farm, 2026, 2026))[0]).toMatchObject({ cash: 4200, deductions: 300 });
+    expect((await cashByYear(farm, 2026, 2026))[0]).toMatchObject({
+      gross: 4400,
+      cash: 4200,
+      deductions: 200,
+      deposits: [{ check: { id: 'k' } }],
+    });
     await farm.must({ name: 'check.void', input: { id: 'w', reason: 'Asking again' } });
     expect(await outstanding()).toBe(4650);
   });
@@ -166,6 +172,29 @@ describe('a check', () => {
     });
     await farm.must(again, { arrival: 'pushed' });
     expect(farm.row('checks', 'again').flags).toMatchObject([{ code: 'duplicate_check' }]);
+  });
+
+  test('with no number is asked about when its day, amount and sale are those of another', async () => {
+    await haul('123');
+    await haul('4', { unitPrice: 4.5 });
+    await farm.must(check(4500, [{ saleId }], { reference: '5501' }));
+    expect(await farm.run(check(4500, [{ saleId }], { id: 'again' }))).toMatchObject({
+      refusal: { code: 'duplicate_check', warnings: [{ recordId: 'k' }] },
+    });
+    await farm.must(check(4500, [{ saleId: 'spot:4:1' }], { id: 'spot' }));
+    await farm.must(check(4500, [{ saleId }], { id: 'next', reference: '5502' }));
+  });
+
+  test('that is dated before a load that it pays is asked about, once', async () => {
+    await haul('12');
+    const asking = { asksAboutSlips: true };
+    const message = 'It is dated Jan 4, 2026, and pays a load that was only delivered on Oct 12, 2026.';
+    const early = { refusal: { code: 'early_check', message } };
+    expect(await farm.run(check(4500, on('1'), { date: '2026-01-04' }), asking)).toMatchObject(early);
+    await farm.must(check(4500, on('1')), asking);
+    expect(await farm.run(correct({ date: '2026-01-04' }), asking)).toMatchObject(early);
+    await farm.must(correct({ date: '2026-01-04' }), { ...asking, confirm: ['early_check'] });
+    await farm.must(correct({ reference: '5501' }), asking);
   });
 
   test('that pays a load again is asked about, and named', async () => {
@@ -232,6 +261,25 @@ describe('a sale of stored grain', () => {
     await farm.must(check(25_836, [{ saleId: 'lot:s' }], { date: '2027-01-04', deductionLines }));
     expect(await cashByYear(farm, 2026, 2027)).toMatchObject([{ year: 2027, cash: 25_836, deposits: [{}] }]);
     expect(await outstanding()).toBe(0);
+  });
+
+  test('is asked about when it is entered twice, or flagged', async () => {
+    await haul('123', {});
+    const first = sell(1000, { unitPrice: 4.4 });
+    await farm.must(first);
+    const again = { ...first, input: { ...first.input, id: 'again' } };
+    expect(await farm.run(again)).toMatchObject({ refusal: { code: 'duplicate_sale' } });
+    await farm.must(again, { arrival: 'pushed' });
+    expect(farm.row('lots', 'again').flags).toMatchObject([{ code: 'duplicate_sale' }]);
+  });
+
+  test('is listed with the bushels that its loads have now', async () => {
+    await haul('123', {});
+    await farm.must(sell(2500, { unitPrice: 4.4 }));
+    await farm.must(voidTicket('1'));
+    await farm.must(editTicket('2', { netBushels: 950 }));
+    const { bushels } = await lotAsItStands(farm, farm.row('lots', 's'));
+    expect([bushels, farm.row('sales', 'lot:s').bushels]).toEqual([1450, 1450]);
   });
 
   test('is repriced and undone as one, and a void load that comes back is on its terms', async () => {

@@ -91,7 +91,7 @@ describe('payments', () => {
     ['named', (ticketId: string) => ({ tickets: [{ ticketId, bushels: 500 }] })],
   ])('a void ticket that a payment %s is locked only until that payment is voided', async (_, naming) => {
     await farm.must(addTicket('2', { contractId: 'c', date: '2026-10-13' }));
-    for (const id of '12') await farm.must(pay(2250, { id, ...naming(id) }));
+    for (const id of '12') await farm.must(pay(2250, { id, reference: id, ...naming(id) }));
     for (const id of '21') {
       await farm.must(voidTicket(id));
       expect(farm.row('tickets', id).locked).toBe(true);

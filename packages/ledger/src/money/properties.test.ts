@@ -19,7 +19,7 @@ import { owedLines, unmatchedMoney } from './owed';
 
 const QUESTIONS = [
   ...['duplicate', 'over_delivery', 'other_buyer', 'moves_money', 'changes_price', 'duplicate_check'],
-  ...['over_balance', 'advance_on_unpriced', 'settlement_difference'],
+  ...['duplicate_sale', 'over_balance', 'advance_on_unpriced', 'settlement_difference'],
 ];
 const BUYERS = ['coop', 'mill', 'crush'];
 
@@ -236,10 +236,18 @@ async function expectOneAmountOwed(farm: TestFarm, inBank: number) {
 
   const [year] = await cashByYear(farm, 2026, 2026);
   const standing = all('checks').filter(({ status }) => status === 'recorded');
-  expect([cents(year?.cash ?? 0), year?.deposits.length ?? 0]).toEqual([inBank, standing.length]);
+  const writtenOff = ({ lines }: (typeof standing)[number]) =>
+    total(
+      lines.flatMap((line) => line.deductions),
+      ({ kind, amount }) => (kind === 'written_off' ? cents(amount) : 0),
+    );
+  const deposits = standing.filter(
+    (check) => check.amount > 0 || cents(check.deductions) !== writtenOff(check),
+  );
+  expect([cents(year?.cash ?? 0), year?.deposits.length ?? 0]).toEqual([inBank, deposits.length]);
   const onSales = total(all('sales'), (sale) => cents(sale.paid) + cents(sale.deductions));
   expect(onSales + total(await unmatchedMoney(farm), ({ dollars }) => cents(dollars))).toBe(
-    cents(year?.gross ?? 0),
+    cents(year?.gross ?? 0) + total(standing, writtenOff),
   );
   const paid = new Set(standing.flatMap(({ lines }) => lines.map(({ ticketId }) => ticketId)));
   for (const { id, locked } of all('tickets')) if (paid.has(id)) expect(locked).toBe(true);

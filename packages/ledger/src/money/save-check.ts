@@ -26,7 +26,7 @@ import { itemById } from '../lists/names';
 import { findOwner, ownerIdOf } from '../lists/owners';
 import * as input from '../values/input';
 import { type CheckChanges, checkFields, type EnteredLine, recordsPaid } from './check-fields';
-import { differenceWarning, duplicateCheck, saleWarnings } from './check-warnings';
+import { differenceWarning, duplicateCheck, earlyCheck, saleWarnings } from './check-warnings';
 import { type Accounts, accountsOf, asEntered, placeLines } from './figure-check';
 import { loadsOf } from './loads';
 import type { Check } from './records';
@@ -163,6 +163,7 @@ export async function changeCheck(work: Work, before: Check, changes: CheckChang
   const answer = question(work, [
     ...(await duplicateCheck(farm, check, before)),
     ...futureDay(work, check.date, before.date),
+    ...(await earlyCheck(farm, check, before)),
     ...placed.warnings,
   ]);
   if (isRefused(answer)) return answer;

@@ -4,9 +4,10 @@ import { findContract } from '../contracts/find';
 import { unusualPrices } from '../contracts/price-warnings';
 import { holdingId } from '../deliveries/records';
 import { defineCommand, missing, question, stamp } from '../kernel/command';
+import type { FarmReader } from '../kernel/farm-reader';
 import { addFlags, CONFLICT, UNFLAGGED } from '../kernel/flag';
 import { futureDay } from '../kernel/future-day';
-import { blocked, done, invalidField, isRefused } from '../kernel/outcome';
+import { blocked, done, invalidField, isRefused, type Warning } from '../kernel/outcome';
 import { findCrop } from '../lists/crops';
 import { itemById } from '../lists/names';
 import { ownerIdOf } from '../lists/owners';
@@ -15,6 +16,21 @@ import { subtract, sumOf } from '../values/exact';
 import { formatBushels, formatDay } from '../values/format';
 import * as input from '../values/input';
 import type { Lot } from './records';
+
+const DECIDED = ['crop', 'ownerId', 'bushels', 'unitPrice', 'contractId'] as const;
+
+async function duplicateLot(
+  farm: FarmReader,
+  lot: Pick<Lot, 'buyerId' | 'date' | (typeof DECIDED)[number]>,
+): Promise<Warning[]> {
+  const { buyerId, date, bushels } = lot;
+  const thatDay = await farm.range('lots', { index: 'byBuyer', key: [buyerId], from: date, to: date });
+  const twin = thatDay.find(
+    (other) => other.status === 'sold' && DECIDED.every((name) => other[name] === lot[name]),
+  );
+  const message = `A sale of ${formatBushels(bushels)} bu on the same terms is already recorded for ${formatDay(date)}.`;
+  return twin ? [{ code: 'duplicate_sale', message, recordId: twin.id }] : [];
+}
 
 /** Sells grain that sits at an elevator, at a spot price or on a contract, taking the oldest loads first. */
 export const sellStored = defineCommand({
@@ -64,9 +80,21 @@ export const sellStored = defineCommand({
           ...(await contractWarnings(farm, contract, { buyerId: buyer.id, date })),
         ]
       : unusualPrices(unitPrice);
-    const answer = question(work, [...futureDay(work, date), ...warnings]);
-    if (isRefused(answer)) return answer;
     const price = { unitPrice: contract ? null : unitPrice, contractId: contract?.id ?? null };
+    const decided = {
+      buyerId: buyer.id,
+      ownerId: contract ? contract.ownerId : ownerId,
+      crop: crop.id,
+      date,
+      bushels,
+      ...price,
+    };
+    const answer = question(work, [
+      ...(await duplicateLot(farm, decided)),
+      ...futureDay(work, date),
+      ...warnings,
+    ]);
+    if (isRefused(answer)) return answer;
     const sold = { kind: contract ? 'contract' : 'spot', ...price, soldOn: date, lotId: id } as const;
     const ticketIds = await reassignOldest(work, stored, soldBu, `sale-${id}`, sold);
 
@@ -78,12 +106,8 @@ export const sellStored = defineCommand({
     }
     const lot: Lot = {
       id,
-      buyerId: buyer.id,
-      ownerId: contract ? contract.ownerId : ownerId,
-      crop: crop.id,
-      date,
+      ...decided,
       bushels: soldBu,
-      ...price,
       payOn: contract ? null : payOn,
       ticketIds,
       status: soldBu > 0 ? 'sold' : 'undone',

@@ -1,6 +1,7 @@
 /** Cash counts in the year of the check, whenever the grain was hauled. */
 import type { FarmReader } from '../kernel/farm-reader';
 import { ownersMeant } from '../lists/owners';
+import { totalOf } from '../money/deductions';
 import { type Check, type Deduction, DEDUCTION_KINDS, type Payment } from '../money/records';
 import { paymentsOf } from '../money/write-check';
 import { add, sumOf } from '../values/exact';
@@ -14,7 +15,7 @@ export interface Receipt extends Traced {
 }
 
 /** One line at the bank. */
-export interface Deposit extends Traced {
+export interface Deposit extends Cash {
   check: Check;
   receipts: Receipt[];
 }
@@ -40,13 +41,15 @@ async function depositOf(farm: FarmReader, check: Check): Promise<Deposit> {
   for (const payment of paymentsOf(check)) {
     const sale = payment.saleId ? await farm.get('sales', payment.saleId) : undefined;
     const paid = ticketIdsOf(payment.lines);
+    // What was written off was never received, so it is neither income nor an expense.
+    const deductionLines = payment.deductionLines.filter(({ kind }) => kind !== 'written_off');
     receipts.push({
-      payment,
+      payment: { ...payment, deductionLines, deductions: totalOf(deductionLines) },
       crop: sale?.crop ?? null,
       ticketIds: paid.length > 0 ? paid : (sale?.ticketIds ?? []),
     });
   }
-  return { check, receipts, ticketIds: ticketsBehind(receipts) };
+  return { check, receipts, ...cashOf(receipts) };
 }
 
 /** Oldest first: to us, unless an owner is named. */
@@ -60,7 +63,7 @@ export async function depositsIn(
   for (const check of await farm.range('checks', { index: 'byDate', from, to }))
     if (check.status === 'recorded' && payees.includes(check.ownerId))
       deposits.push(await depositOf(farm, check));
-  return deposits;
+  return deposits.filter(({ cash, deductions }) => cash !== 0 || deductions !== 0);
 }
 
 function cashOf(receipts: Receipt[]): Cash {

@@ -27,6 +27,37 @@ test.each([
   },
 );
 
+test('nothing more is expected for the shrink on a load that was paid by the terms', async () => {
+  const farm = await farmWithCorn();
+  await farm.must(addTerms('t'));
+  await farm.must(addContract('c', { pricePerBu: 4.62 }));
+  for (const id of '12') await farm.must(addTicket(id, { ...WET, contractId: 'c' }));
+  const lines = [{ saleId: 'contract:c', ticketId: '1', bushels: 930 }];
+  await farm.must({ name: 'check.record', input: { id: 'k', buyerId: 'coop', amount: 4296.6, lines } });
+  expect(await expectedCheck(farm, farm.row('sales', 'contract:c'))).toMatchObject({
+    shrink: 646.8,
+    net: 4087.3,
+  });
+});
+
+test('drying that a check took before its load came is not expected again', async () => {
+  const farm = await farmWithCorn();
+  await farm.must(addTerms('t'));
+  await farm.must(addContract('c', { pricePerBu: 4.62 }));
+  const paid = {
+    id: 'p',
+    saleId: 'contract:c',
+    amount: 4096.6,
+    deductions: [{ kind: 'drying', amount: 200 }],
+  };
+  await farm.must({ name: 'payment.record', input: paid }, { confirm: ['over_balance'] });
+  for (const id of '12') await farm.must(addTicket(id, { ...WET, netBushels: 930, contractId: 'c' }));
+  expect(await expectedCheck(farm, farm.row('sales', 'contract:c'))).toMatchObject({
+    charges: { drying: 200, checkoff: 18.6 },
+    net: 4078,
+  });
+});
+
 test('6,000 bu stored for 56 days have accrued $504, and sold at $4.40 should bring $25,836', async () => {
   const farm = await farmWithCorn();
   await farm.must(addTerms('t', { storagePerBuPerDay: 0.0015, freeStorageDays: 4 }));

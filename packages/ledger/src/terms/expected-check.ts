@@ -1,9 +1,11 @@
 /** What the buyer's terms will take from money that is still to come. */
 import type { Holding } from '../deliveries/records';
 import type { FarmReader } from '../kernel/farm-reader';
+import { totalOf } from '../money/deductions';
 import { loadsOf } from '../money/loads';
-import type { Sale } from '../money/records';
-import { saleFacts } from '../money/sale';
+import { onAccount } from '../money/owed';
+import type { Deduction, Sale } from '../money/records';
+import { linesOf, saleFacts, type SaleFacts } from '../money/sale';
 import type { Ticket } from '../tickets/records';
 import { daysBetween } from '../values/day';
 import { add, DECIMALS, multiply, ratio, subtract, sumOf } from '../values/exact';
@@ -21,19 +23,29 @@ export interface ExpectedCheck {
   mayBeLess: boolean;
 }
 
+/** For the share's bushels, of which checks have paid `paidBu`. A buyer pays shrunk bushels, so those come off last. */
 async function payAfterShrink(
   farm: FarmReader,
   ticket: Ticket,
   share: SoldShare,
+  paidBu: number,
 ): Promise<(FiguredLoad & { shrink: number }) | undefined> {
-  const asTicketed = await expectedPay(farm, ticket, share);
+  const unpaidBu = subtract(share.bushels, paidBu);
+  const asTicketed = await expectedPay(farm, ticket, { ...share, bushels: unpaidBu });
   const shrunk = asTicketed && !ticket.overriddenBy && (await expectedBushels(farm, ticket));
   if (!shrunk || !ticket.netBushels) return asTicketed && { ...asTicketed, shrink: 0 };
 
-  const bushels = ratio([share.bushels, shrunk.bushels], [ticket.netBushels], DECIMALS.bushels);
+  const shrunkBu = ratio([share.bushels, shrunk.bushels], [ticket.netBushels], DECIMALS.bushels);
+  const bushels = Math.max(0, subtract(shrunkBu, paidBu));
   const pay = await expectedPay(farm, { ...ticket, netBushels: shrunk.bushels }, { ...share, bushels });
-  return (
-    pay && { ...pay, shrink: multiply(subtract(share.bushels, bushels), share.pricePerBu, DECIMALS.dollars) }
+  return pay && { ...pay, shrink: multiply(subtract(unpaidBu, bushels), share.pricePerBu, DECIMALS.dollars) };
+}
+
+/** What was deducted by checks that came before their loads or their price, and still stand as an advance. */
+function deductedAhead(facts: SaleFacts): Deduction[] {
+  if (onAccount(linesOf(facts)) <= 0) return [];
+  return facts.payments.flatMap(({ lines, deductionLines }) =>
+    lines.some(({ ticketId }) => ticketId) ? [] : deductionLines,
   );
 }
 
@@ -47,14 +59,20 @@ export async function expectedCheck(farm: FarmReader, sale: Sale): Promise<Expec
     const load = loads.get(ticketId);
     const ticket = load && load.pricedBu > load.paidBu && (await farm.get('tickets', ticketId));
     if (!ticket || load.pricePerBu === null) continue;
-    const unpaidBu = ratio([bushels, subtract(load.pricedBu, load.paidBu)], [load.bushels], DECIMALS.bushels);
-    pays.push(await payAfterShrink(farm, ticket, { bushels: unpaidBu, pricePerBu: load.pricePerBu, soldOn }));
+    const partOf = (loadBu: number): number => ratio([bushels, loadBu], [load.bushels], DECIMALS.bushels);
+    const share = { bushels: partOf(load.pricedBu), pricePerBu: load.pricePerBu, soldOn };
+    pays.push(await payAfterShrink(farm, ticket, share, partOf(load.paidBu)));
   }
   const known = pays.flatMap((pay) => pay ?? []);
   if (known.length === 0) return undefined;
 
   const shrink = sumOf(known, (pay) => pay.shrink);
-  const sums = CHARGE_KINDS.map((kind) => [kind, sumOf(known, (pay) => pay.charges[kind])]);
+  const ahead = deductedAhead(facts);
+  const sums = CHARGE_KINDS.map((kind) => {
+    const charge = sumOf(known, (pay) => pay.charges[kind]);
+    const taken = totalOf(ahead.filter((each) => each.kind === kind));
+    return [kind, subtract(charge, Math.max(0, Math.min(charge, taken)))];
+  });
   const charges: Charges = Object.fromEntries(sums);
   return {
     shrink,

@@ -22,7 +22,7 @@ export const BOOKKEEPER: Member = {
 export type How = Partial<Context> & { confirm?: string[]; asksAboutSlips?: boolean };
 
 /** Tests date records as they like and size a load by its bushels alone, so these pass unless a test is about them. */
-const SLIPS = ['future_day', 'unlikely_figure'];
+const SLIPS = ['future_day', 'early_check', 'unlikely_figure'];
 
 /** A farm in memory that runs real commands, one version each. */
 export class TestFarm extends MemoryFarm {

@@ -46,11 +46,10 @@ function linesOf({ check, receipts }: Deposit, names: Names, accounts: Accounts)
   const post = (account: string, debit: number): void =>
     void debits.set(account, exact.add(debits.get(account) ?? 0, debit));
   for (const { crop, payment } of receipts) {
-    // What was written off was never received, so it is neither income nor an expense.
-    const taken = payment.deductionLines.filter(({ kind }) => kind !== 'written_off');
-    const gross = exact.add(payment.amount, ...taken.map(({ amount }) => amount));
+    const gross = exact.add(payment.amount, payment.deductions);
     post(under(accounts.income, names.crop(crop) ?? 'Unmatched'), -gross);
-    for (const { kind, amount } of taken) post(under(accounts.expense, asWords(kind)), amount);
+    for (const { kind, amount } of payment.deductionLines)
+      post(under(accounts.expense, asWords(kind)), amount);
   }
   // The same number on every export, so that QuickBooks can warn of a deposit that is imported twice.
   const number = `GT-${v5(check.id, v5.URL).replaceAll('-', '').slice(0, 12)}`;

@@ -20,6 +20,7 @@ import { Totals } from './totals';
 /** A load that was hauled is a fact, so these are reported and not asked. An odd figure or day is a doubt about the file. */
 const REPORTED: WarningCode[] = [
   'duplicate',
+  'duplicate_sale',
   'same_name',
   'over_delivery',
   'other_buyer',
@@ -31,6 +32,7 @@ const REPORTED: WarningCode[] = [
 const ALL_CONFIRMED: WarningCode[] = [
   ...REPORTED,
   'future_day',
+  'early_check',
   'unlikely_figure',
   'unusual_price',
   'unusual_basis',

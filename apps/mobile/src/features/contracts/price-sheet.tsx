@@ -32,7 +32,7 @@ export function PriceSheet({ contract, onClose }: { contract: Contract; onClose:
       by === 'cash' && !pricePerBu.trim() ? { pricePerBu: 'Enter the price' } : {},
     async onSubmit({ bushels, pricedOn, futuresMonth, ...figures }, helpers) {
       const set = Object.fromEntries(asked.map((name) => [name, figures[name]]));
-      const changes = { pricedOn, ...set, ...(months.length > 1 && { futuresMonth }) };
+      const changes = { pricedOn, ...set, ...(futuresMonth && { futuresMonth }) };
       if (
         !(
           await run(

@@ -57,13 +57,13 @@ export async function cashReport(farm: FarmReader, year: number, ownerId?: strin
             [...new Set(receipts.flatMap(({ crop }) => crop ?? []))].map(names.crop).join(', '),
         },
         { title: 'Date', kind: 'day', value: ({ check }) => check.date },
-        dollarsColumn('Deductions', ({ check }) => check.deductions),
-        dollarsColumn('Cash received', ({ check }) => check.amount, { lead: true }),
+        dollarsColumn('Deductions', (row) => row.deductions),
+        dollarsColumn('Cash received', (row) => row.cash, { lead: true }),
       ]),
     ],
     empty: 'No check is dated in this year.',
     notes: [
-      'Money counts in the year of its check, whenever the grain was hauled. Advances are included and void checks are not. A premium is a deduction below zero.',
+      'Money counts in the year of its check, whenever the grain was hauled. Advances are included and void checks and write-offs are not. A premium is a deduction below zero.',
     ],
   };
 }

@@ -29,6 +29,8 @@ const WARNING_TITLES: Partial<Record<WarningCode, string>> = {
   moves_money: 'This moves money',
   changes_price: 'This changes the price',
   duplicate_check: 'Duplicate check',
+  duplicate_sale: 'Entered twice?',
+  early_check: 'Check the date',
   over_balance: 'More than the balance',
   advance_on_unpriced: 'Record as an advance?',
   settlement_difference: 'The check does not add up',

@@ -1,4 +1,4 @@
-import { formatDay, type Lot, scan } from '@grain/ledger';
+import { type FarmReader, formatDay, type Lot, lotAsItStands, scan } from '@grain/ledger';
 import { type ReactElement, useState } from 'react';
 
 import { PagedPanel, useNames } from '@/features/lists';
@@ -6,6 +6,16 @@ import { Row } from '@/ui';
 
 import { ChangeSaleSheet } from '../sale/change-sale-sheet';
 import { bushelsAtPrice } from '../words';
+
+async function latestLots(farm: FarmReader, limit: number): Promise<Lot[]> {
+  const lots = await scan(
+    farm,
+    'lots',
+    { index: 'byDate', reverse: true, limit },
+    ({ status }) => status === 'sold',
+  );
+  return Promise.all(lots.map((lot) => lotAsItStands(farm, lot)));
+}
 
 /** Sales of stored grain, newest first, each to be changed or undone as one. */
 export function SoldLots(): ReactElement {
@@ -16,9 +26,7 @@ export function SoldLots(): ReactElement {
       <PagedPanel
         title="Sold from storage"
         testID="sold-lots"
-        read={(farm, limit) =>
-          scan(farm, 'lots', { index: 'byDate', reverse: true, limit }, ({ status }) => status === 'sold')
-        }
+        read={latestLots}
         deps={[]}
         row={(lot) => (
           <Row

@@ -24,7 +24,13 @@ export function PriceButton({ sale }: { sale: Sale }): ReactElement | null {
   return (
     <>
       <Button label={label} size="small" onPress={() => setPricing(true)} />
-      {pricing && <ChangeSaleSheet sold={lot ?? sale} onClose={() => setPricing(false)} onUndone={goBack} />}
+      {pricing && (
+        <ChangeSaleSheet
+          sold={lot ? { ...lot, bushels: sale.bushels } : sale}
+          onClose={() => setPricing(false)}
+          onUndone={goBack}
+        />
+      )}
     </>
   );
 }
