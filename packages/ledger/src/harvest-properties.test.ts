@@ -178,6 +178,10 @@ async function expectSound(farm: TestFarm) {
   const positions = await marketPosition(farm, OWNER);
   const sum = (figure: 'onHandBu' | 'othersBu' | 'heldBu' | 'unplacedBu') =>
     total(positions, (each) => hundredths(each[figure]));
+  const waiting = held.filter((each) => each.ticketId || cut.some(({ id }) => id === each.id));
+  const isExact = !manual.some(({ isCount }) => isCount) && waiting.every(({ changeBu }) => changeBu > 0);
+  if (isExact) expect(sum('heldBu')).toBe(total(waiting, ({ changeBu }) => hundredths(changeBu)));
+  expect(sum('heldBu')).toBeGreaterThanOrEqual(0 - inBins);
   const onHand = inBins + sum('heldBu') + atElevator - sum('unplacedBu');
   expect(sum('onHandBu') + sum('othersBu'), 'ours and the others’').toBe(onHand);
   expect(total(balances, (balance) => hundredths(balance.bushels))).toBe(onHand);
