@@ -1,8 +1,6 @@
 /** A day of harvest: its loads, bushels and moisture, by field and by truck. */
 import type { FarmReader } from '../kernel/farm-reader';
-import { scan } from '../kernel/scan';
 import { nameKeyOf } from '../lists/names';
-import { isHarvestHauled, isHarvestIn } from '../plantings/loads';
 import { DECIMALS, divide, multiply, sumOf } from '../values/exact';
 import { cropGrouping, type Group, groupsOf, type Traced } from './grouping';
 import { type HarvestLoad, harvestOn, ticketsOfHarvest } from './harvest';
@@ -49,20 +47,4 @@ export async function harvestDay(farm: FarmReader, day: string): Promise<Harvest
       ...tallyOf(loads),
     })),
   };
-}
-
-/** The latest day, up to `today`, on which a load left the field. */
-export async function lastHarvestDay(farm: FarmReader, today: string): Promise<string | undefined> {
-  const latest = { to: today, reverse: true, limit: 1 };
-  const [binned] = await scan(farm, 'movements', { index: 'byDate', ...latest }, isHarvestIn);
-  const [hauled] = await scan(
-    farm,
-    'tickets',
-    { index: 'bySource', key: ['field', 'reviewed'], ...latest },
-    isHarvestHauled,
-  );
-  return [binned?.date, hauled?.date]
-    .filter((day) => typeof day === 'string')
-    .sort()
-    .at(-1);
 }
