@@ -15,7 +15,17 @@ function totalOf(years: YearsGrain[]): number {
   return sumOf(years, ({ bushels }) => bushels);
 }
 
-/** The applied movements, oldest first, from when the bin was last empty until a point where it held `endBu`. */
+/** Few bins are ever exactly empty. Further back than this, every load is taken to have left oldest first. */
+const YEARS_FOLLOWED = 2;
+
+function firstDayFollowed({ date }: Movement): string {
+  return `${Number(date.slice(0, 4)) - YEARS_FOLLOWED}${date.slice(4)}`;
+}
+
+/**
+ * The applied movements, oldest first, from when the bin was last empty until a point where it held `endBu`.
+ * Those before the days that are followed are replaced by the latest arrivals that make up what it held then.
+ */
 async function sinceEmpty(
   farm: FarmReader,
   binId: string,
@@ -24,28 +34,50 @@ async function sinceEmpty(
 ): Promise<Movement[]> {
   const movements: Movement[] = [];
   let bookBu = endBu;
+  let isFollowed = true;
   const latest = { index: 'byStatus', key: [binId, 'applied'], ...until, reverse: true } as const;
   await eachPage(farm, 'movements', latest, (page) =>
     page.every((movement) => {
       // A ticket's corrections are never parted from its draw.
-      if (bookBu === 0 && movement.sourceId !== movements.at(-1)?.sourceId) return false;
-      movements.push(movement);
-      bookBu = subtract(bookBu, movement.changeBu);
+      if (movement.sourceId !== movements.at(-1)?.sourceId) {
+        if (bookBu === 0) return false;
+        if (bookBu > 0 && movement.date < firstDayFollowed(movements[0] ?? movement)) isFollowed = false;
+      }
+      if (isFollowed) movements.push(movement);
+      else if (movement.changeBu > 0 && !movement.ticketId) movements.push(cutTo(movement, bookBu));
+      else return true;
+      bookBu = subtract(bookBu, movements.at(-1)!.changeBu);
       return true;
     }),
   );
   return movements.reverse();
 }
 
-/** A ticket's draw and its corrections, as the one movement that they come to. */
-function netted(movements: Movement[]): Movement[] {
+/** What is left of an arrival when no more than `mostBu` of it is still there: its newest grain. */
+function cutTo(arrival: Movement, mostBu: number): Movement {
+  const goneBu = subtract(arrival.changeBu, mostBu);
+  if (goneBu <= 0) return arrival;
+  const cropYears = changed(arrival.cropYears, takenFrom(arrival.cropYears, goneBu), -1);
+  return { ...arrival, changeBu: mostBu, cropYears };
+}
+
+function merged(movements: Movement[], isOne: (last: Movement, next: Movement) => boolean): Movement[] {
   const net: Movement[] = [];
-  for (const movement of movements) {
-    const last = net.at(-1);
-    if (last?.sourceId !== movement.sourceId) net.push(movement);
-    else net[net.length - 1] = { ...last, changeBu: add(last.changeBu, movement.changeBu) };
+  for (let start = 0, end = 1; start < movements.length; start = end++) {
+    while (end < movements.length && isOne(movements[end - 1]!, movements[end]!)) end++;
+    const run = movements.slice(start, end);
+    net.push(run.length === 1 ? run[0]! : { ...run[0]!, changeBu: sumOf(run, ({ changeBu }) => changeBu) });
   }
   return net;
+}
+
+/** A ticket's draw and its corrections are one movement, and so is a run of loads out that name one year. */
+function netted(movements: Movement[]): Movement[] {
+  const isLoadOut = ({ changeBu, type }: Movement): boolean => changeBu < 0 && type !== 'transfer';
+  return merged(
+    merged(movements, (last, next) => last.sourceId === next.sourceId),
+    (last, next) => isLoadOut(last) && isLoadOut(next) && last.cropYear === next.cropYear,
+  );
 }
 
 /** The crop years of so many bushels taken from a bin. It is short by whatever the bin does not have. */

@@ -112,6 +112,26 @@ describe('the crop years in a bin', () => {
     expect(await years('dry', '2026-10-11')).toEqual(['2025: 3000', '2026: 4000']);
   });
 
+  test('are right in a bin that has not been empty for years', async () => {
+    await farm.must(addBin('deep', 50_000));
+    for (let year = 2015; year <= 2022; year++) {
+      await farm.must(
+        move(`in${year}`, { binId: 'deep', type: 'in', crop: 'corn', bushels: 5000, date: `${year}-10-01` }),
+      );
+      await farm.must(
+        move(`out${year}`, { binId: 'deep', type: 'out', bushels: 2100, date: `${year}-12-01` }),
+      );
+    }
+    // Of 40,000 bu, the oldest 16,800 have left.
+    expect(await years('deep')).toEqual([
+      '2018: 3200',
+      '2019: 5000',
+      '2020: 5000',
+      '2021: 5000',
+      '2022: 5000',
+    ]);
+  });
+
   test('go with a transfer, and old grain on top of new still leaves first', async () => {
     await farm.must(editBin('bin', { capacityBu: 20_000 }));
     await farm.must(move('t', { binId: 'dry', type: 'transfer', toBinId: 'bin', bushels: 3500 }));
