@@ -49,6 +49,11 @@ module.exports = {
       path: '^(packages|apps)/',
       pathNot: '^packages/($1|ledger)/',
     }),
+    // Metro keeps all that an index exports, and the reader's rules and weights would be in the web's first download.
+    forbid('reader-index-leaves-out-the-rules', '^packages/reader/src/index\\.ts$', {
+      path: '^packages/reader/src/ticket-reader\\.ts$',
+      dependencyTypesNot: ['type-only'],
+    }),
     forbid('apps-never-import-each-other', '^apps/([^/]+)/', { path: '^apps/', pathNot: '^apps/$1/' }),
     forbid('ui-knows-no-grain', '^apps/mobile/src/ui/', {
       path: '^(packages/|(apps/mobile/src|@)/(features|app)\\b)',

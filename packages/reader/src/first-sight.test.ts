@@ -1,7 +1,7 @@
 import { HIGHLIGHT_BELOW } from '@grain/ledger';
 import { expect, test } from 'vitest';
-import { createTicketReader } from '.';
 import { fixture, realPlatform } from './testing/node-reader';
+import { createTicketReader } from './ticket-reader';
 
 const reader = createTicketReader(realPlatform());
 

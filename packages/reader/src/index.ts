@@ -10,5 +10,5 @@ export * from './platform';
 export * from './read-error';
 export * from './reading';
 export * from './text/placed-words';
-export * from './ticket-reader';
+export type { BundledReader } from './ticket-reader';
 export * from './time-limit';

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { afterEach, describe, expect, test, vi } from 'vitest';
-import { createTicketReader, READ_TIMEOUT_MS, WHOLE_PHOTO, type Pixels } from '.';
+import { READ_TIMEOUT_MS, WHOLE_PHOTO, type Pixels } from '.';
 import { fixture, realPlatform } from './testing/node-reader';
+import { createTicketReader } from './ticket-reader';
 
 const platform = realPlatform();
 const reader = createTicketReader(platform);

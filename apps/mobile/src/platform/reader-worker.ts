@@ -1,5 +1,6 @@
 /** The browser's reader, off the page's thread. scripts/build-reader.mts bundles it, since Metro cannot. */
-import { createTicketReader, READ_SIDE_PX, ReadError, type Runtime } from '@grain/reader';
+import { READ_SIDE_PX, ReadError, type Runtime } from '@grain/reader';
+import { createTicketReader } from '@grain/reader/bundled';
 import { expose } from 'comlink';
 import * as ort from 'onnxruntime-web/wasm';
 

@@ -1,4 +1,5 @@
-import { createTicketReader, type Runtime } from '@grain/reader';
+import type { Runtime } from '@grain/reader';
+import { createTicketReader } from '@grain/reader/bundled';
 import { NativeModules } from 'react-native';
 import { NitroModules } from 'react-native-nitro-modules';
 

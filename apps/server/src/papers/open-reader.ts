@@ -1,4 +1,5 @@
-import { type BundledReader, createTicketReader, type ReadError } from '@grain/reader';
+import type { BundledReader, ReadError } from '@grain/reader';
+import { createTicketReader } from '@grain/reader/bundled';
 import { type NodePhoto, nodePlatform } from '@grain/reader/node';
 import { OperatorError } from '../operator-error';
 
