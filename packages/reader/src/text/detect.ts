@@ -1,6 +1,7 @@
 import type { Corners } from '../photo';
 import { findBlobs, type Blob } from './blobs';
 import { clamp, mapCorners, median, project, projectionOnto, sizeWithin } from './geometry';
+import type { Values } from './models';
 import { cut, wholeOf, type Picture, type View } from './picture';
 import { heightOf, stripsOf, type Strip } from './strips';
 
@@ -10,6 +11,8 @@ const MOST_PIXELS = 900_000;
 const TINY_PX = 9.5;
 const SMALL_PX = 14;
 const GOOD_PX = 17;
+const BAND_PIXELS = 260_000;
+const OVERLAP_PX = 32;
 const MOST_TILT = 0.07;
 const EDGE_PX = 7;
 /** No paper has more lines for the pixels that it needs. A page of a book, read as a ticket, is cut short and refused soon. */
@@ -28,9 +31,23 @@ function viewOf(picture: Picture, corners: Corners, pixels: number): View {
   return { corners, width: fit(width), height: fit(height) };
 }
 
+/** The detector needs about 150 bytes a pixel, so a large view is shown to it in bands that overlap. */
+async function maskOf(picture: Picture, view: View): Promise<Values<Uint8Array>> {
+  const { width, height } = view;
+  const mask = new Uint8Array(width * height);
+  const rows = 32 * Math.ceil(height / 32 / Math.ceil((width * height) / BAND_PIXELS));
+  for (let from = 0; from < height; from += rows) {
+    const [top, bottom] = [Math.max(0, from - OVERLAP_PX), Math.min(height, from + rows + OVERLAP_PX)];
+    const band = { ...wholeOf(view), height: bottom - top, middleAt: () => (top + bottom) / 2 };
+    const page = await cut(picture, view, band, { width, height: band.height });
+    const { data } = (await picture.run('detect', { page })).mask;
+    mask.set(data.subarray((from - top) * width, (from + rows - top) * width), from * width);
+  }
+  return { data: mask, dims: [1, 1, height, width] };
+}
+
 async function blobsIn(picture: Picture, view: View): Promise<Blob[]> {
-  const { mask } = await picture.run('detect', { page: await cut(picture, view, wholeOf(view), view) });
-  return findBlobs(mask).filter((blob) => blob.area >= 8 && blob.thickness >= 1.5);
+  return findBlobs(await maskOf(picture, view)).filter((blob) => blob.area >= 8 && blob.thickness >= 1.5);
 }
 
 /** Whether a line ends at the view's edge. One that runs along it is more likely the paper's own edge. */
