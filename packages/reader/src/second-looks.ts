@@ -3,7 +3,7 @@ import { FIELD_OF } from './fields/labels';
 import { sureOf, textOf } from './fields/line';
 import { Neighbours } from './fields/neighbours';
 import type { Page } from './fields/page';
-import type { Place } from './fields/tokens';
+import type { Label } from './fields/tokens';
 import type { FieldName } from './reading';
 import type { Sheet } from './text/sheet';
 import type { Strip } from './text/strips';
@@ -14,6 +14,8 @@ const SETTLED = 0.86;
 const A_GUESS = 0.3;
 /** Another look will not change a line that was read this clearly. */
 const CLEAR = 0.97;
+/** A label or a figure that was misread is no longer than this, and a sentence costs as much as five of them. */
+const SHORT_LINE = 24;
 /** Nearly every ticket has these. */
 const USUAL: FieldName[] = ['ticketNo', 'date', 'buyer', 'crop', 'netLbs', 'moisturePct'];
 const WEIGHTS: FieldName[] = ['grossLbs', 'tareLbs', 'netLbs'];
@@ -34,8 +36,8 @@ function openFields(page: Page, ticket: Ticket): FieldName[] {
   });
 }
 
-/** The nearest line right of a label, and those just under it, whether or not anything was read in them. */
-function valueStrips(sheet: Sheet, label: Place): Strip[] {
+/** A label's own line, unless that is plainly the label alone, the nearest line right of it, and those just under it, whether or not anything was read in them. */
+function valueStrips(sheet: Sheet, label: Label): Strip[] {
   const others = sheet.strips.filter((strip) => strip !== label.line.strip);
   const rows = (strip: Strip): number => (strip.spine[0]! - label.y) / label.height;
   const inRow = others
@@ -48,7 +50,12 @@ function valueStrips(sheet: Sheet, label: Place): Strip[] {
       strip.left < label.right + label.height &&
       strip.right > label.left,
   );
-  return [label.line.strip, ...inRow.slice(0, 1), ...under.slice(0, 1)];
+  const isPlain =
+    label.likeness === 1 &&
+    label.start === 0 &&
+    label.line.glyphs.length - label.end < 2 &&
+    inRow.length + under.length > 0;
+  return [...(isPlain ? [] : [label.line.strip]), ...inRow.slice(0, 1), ...under.slice(0, 1)];
 }
 
 /** The lines where another look could change a field. */
@@ -72,14 +79,22 @@ export function doubtfulStrips(sheet: Sheet, page: Page, ticket: Ticket): Set<St
   const isLost = missingFields(ticket).some((field) => field !== 'buyer' && field !== 'crop');
   const strays = isLost
     ? page.lines.filter(
-        ({ glyphs }) => glyphs.length < 24 && /\d/.test(textOf(glyphs)) && sureOf(glyphs) < 0.8,
+        ({ glyphs }) => glyphs.length < SHORT_LINE && /\d/.test(textOf(glyphs)) && sureOf(glyphs) < 0.8,
       )
     : [];
-  const strips = [
-    ...[...places, ...garbled].flatMap((place) => place?.line.strip ?? []),
+  const nearBy = [
+    ...garbled.flatMap((place) => place?.line.strip ?? []),
     ...ownLabels.flatMap((label) => valueStrips(sheet, label)),
     ...strays.map(({ strip }) => strip),
-  ];
+  ].filter((strip) => {
+    const text = textOf(sheet.glyphsOf(strip));
+    // Words are matched loosely, so two looks are enough for them.
+    const couldBeFigure = /\d/.test(text) || text.length < 4;
+    return couldBeFigure
+      ? text.length < 1.5 * SHORT_LINE
+      : text.length < SHORT_LINE && sheet.looksAt(strip) < 2;
+  });
+  const strips = [...places.map(({ line }) => line.strip), ...nearBy];
   const unclear = strips.filter(
     (strip) => sheet.glyphsOf(strip).length === 0 || sureOf(sheet.glyphsOf(strip)) < CLEAR,
   );

@@ -25,7 +25,9 @@ export function prose(strips: readonly Strip[]): Strip[] {
   const usualHeight = median(strips.map((strip) => strip.height));
   return strips.filter(({ left, right, height }) => {
     const [length, size] = [(right - left) / height, height / usualHeight];
-    return size < 0.5 || (length > 24 && size < 0.9) || (length > 36 && size < 1.1);
+    return (
+      size < 0.5 || (length > 15 && size < 0.75) || (length > 24 && size < 0.9) || (length > 36 && size < 1.1)
+    );
   });
 }
 

@@ -140,6 +140,8 @@ export function findNetBushels(
   });
   const decision = decide(choose, 'netBushels', candidates, context);
   const { finding } = decision;
+  // With no weight or crop, nothing can show a misread digit, and these are what is paid for.
+  if (finding && !load) return { ...decision, finding: doubted(finding) };
   if (!context['should shrink']) return decision;
   if (finding) {
     // Unshrunk bushels of wet grain are the net only if the paper says so. Otherwise the net may have been missed.

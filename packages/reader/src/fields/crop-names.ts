@@ -36,8 +36,10 @@ interface Named {
 }
 
 function cropsIn(printed: string, names: Name[]): Named[] {
-  // In small print, rn closes up into m.
-  const text = printed.replace(/CO[MN](?![A-Z])/, 'CORN');
+  // In small print, rn closes up into m. No other word of four letters follows YELLOW, and there is no rice in a price.
+  const text = printed
+    .replace(/CO[MN](?![A-Z])|(?<=YELLOW ?)(C[A-Z]RN|CO[A-Z]N)/, 'CORN')
+    .replace('PRICE', '');
   const all = lettersOf(text);
   const parts = text.split(/[^A-Z]+/).map(spell);
   const bare = [all, all.replace(QUALIFIERS, ''), all.replace(LEADING_QUALIFIERS, '')].map(spell);

@@ -10,13 +10,17 @@ import { CLARITY } from './tuning';
 
 /** A guess at a date whose strokes were lost or read as digits, or the reverse: 0712926, 07/2926, 9//2026, 89/12/25. */
 function garbledDay(figure: Figure): string | undefined {
-  const text = settleLookAlikes(textOf(figure.line.glyphs)).replace(/(?: \d\d?|(?<=\d)\d\d):.*/, '');
+  const text = settleLookAlikes(textOf(figure.line.glyphs))
+    .replace(/(?: \d\d?|(?<=\d)\d\d):.*/, '')
+    // By hand, a 6 is much like a G.
+    .replace(/(?<=\d[/-](?:20)?2)G/, '6');
   const run =
     [...text.matchAll(/[\d/.-]+/g)].find(({ 0: found, index }) => index + found.length > figure.start)?.[0] ??
     '';
   const mended = run
     .replace(/^0\//, '01/')
     .replace('//', '/1/')
+    .replace(/^(\d\d)\d(?=\d\d\/\d\d$)|(?<=^\d\d\/)(\d\d)\d(?=[23]\d$)/, '$1$2/')
     .replace(/^[689](?=\d\D)/, '0')
     .replace(/(?<=\D)[689](?=\d\D)/, '0');
   const parts =
@@ -80,9 +84,15 @@ export function findDate(
   });
   const present = evidence.labelsPresent('date');
   const candidates = days.map(({ figure, value, flaw }) => {
-    const others = days.filter((other) => other.figure !== figure).map((other) => other.value);
+    const others = days
+      .filter(
+        (other) =>
+          other.figure !== figure && !(other.flaw === 'garbled' && other.figure.line === figure.line),
+      )
+      .map((other) => other.value);
     const own = facts(
       flaw,
+      others.every((other) => other === value) && 'only day',
       others.includes(value) && 'same day again',
       others.some((other) => other < value) && 'earlier day printed',
       others.some((other) => other > value) && 'later day printed',

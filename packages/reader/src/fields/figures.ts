@@ -59,7 +59,12 @@ export function asGrade(figure: Figure, grade: Grade): Amount | null {
   if (decimals) {
     // A point may be read as a colon, but 15:20 is far more often the time. A third decimal is a misread % sign.
     const fit = form === 'time' ? 0.03 : decimals.length === 3 ? 0.7 : 1;
-    return within(range, Number(`${whole}.${decimals.slice(0, 2)}`), fit);
+    const value = Number(`${whole}.${decimals.slice(0, 2)}`);
+    // The side of a box is read as a 1 before the figure.
+    return (
+      within(range, value, fit) ??
+      (range[0] > 0 && /^1\d\d\.\d$/.test(text) ? within(range, Number(text.slice(1)), 0.6) : null)
+    );
   }
   const value = Number(whole);
   const pointLost = whole.length > 1 && (whole.startsWith('0') || value > range[1]);

@@ -6,7 +6,7 @@ import { chooseAsFitted, type Choose } from './chooser';
 import { Evidence } from './clues';
 import { findCrop } from './crop';
 import { lbsPerBushel } from './crop-names';
-import { crossCheck } from './cross-check';
+import { crossCheck, dockageThatExplains } from './cross-check';
 import { findDate } from './date';
 import { total, type Decision, type Finding } from './finding';
 import { findGrade, type Weighed } from './grades';
@@ -97,6 +97,8 @@ function decideFields(
   const graded = load &&
     moisturePct.finding && { ...load, moisturePct: moisturePct.finding.value, dockagePct: dockage ?? 0 };
   const bushels = findNetBushels(evidence, choose, load, graded);
+  if (graded && bushels.finding)
+    dockagePct.finding ??= dockageThatExplains(page, dockagePct.suspects, graded, bushels.finding.value);
   const netBushels =
     unit && load && !bushels.finding ? metricBushels(page, printed.net!.value, load, dockage) : bushels;
 
@@ -170,7 +172,7 @@ export function findFields(page: Page, hints: FarmHints, choose: Choose = choose
     return places ? [[field, places] as const] : [];
   });
   if (load) {
-    Object.assign(findings, crossCheck(findings, load.scaleBushels));
+    Object.assign(findings, crossCheck(page, findings, load.scaleBushels));
     const confidence = Math.min(findings.netLbs!.confidence, findings.crop!.confidence);
     findings.netBushels ??= { value: load.scaleBushels, confidence, places: [] };
   }

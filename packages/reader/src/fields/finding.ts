@@ -1,7 +1,8 @@
 import { facts, type Choose, type Clues, type Question } from './chooser';
+import { hasGrounds } from './grounds';
 import type { LabelKind } from './labels';
 import type { Place } from './tokens';
-import { DOUBT_LEFT, DOUBTED, LEAST_CHANCE } from './tuning';
+import { DOUBT_LEFT, DOUBTED, LEAST_CHANCE, UNGROUNDED } from './tuning';
 
 /** A field's value, how far to trust it, and where it is printed. */
 export interface Finding<Value> {
@@ -88,6 +89,10 @@ export function decide<Value>(
   );
   const doubt = (1 - best.sure) * Math.min(1, ...readings.map(({ sure }) => 1.3 - sure));
   const finding = { value: best.value, confidence: chanceOf(best.value) * (1 - doubt), places: best.places };
+  const isGrounded = candidates.some(
+    ({ value, clues }) => value === best.value && hasGrounds(question, clues),
+  );
+  if (!isGrounded) finding.confidence = Math.min(finding.confidence, UNGROUNDED);
   return { finding, suspects, isUnread: false };
 }
 

@@ -70,6 +70,13 @@ function continuation(part: Place, others: Place[]): Place | undefined {
   );
 }
 
+/** Whether two pieces touch in one row, so that the second is no name by itself. A logo's initials are in capitals. */
+function isBrokenOff(before: Place, rest: Place): boolean {
+  const touches =
+    Math.abs(before.y - rest.y) < 0.5 * rest.height && rest.left - before.right < 0.4 * rest.height;
+  return touches && /^[A-Z][a-z]{2}/.test(textOf(before.line.glyphs));
+}
+
 function joined(parts: Place[]): string {
   // Pieces of one line overlap, and both then read the letter that they share.
   return parts
@@ -79,9 +86,11 @@ function joined(parts: Place[]): string {
         before && Math.abs(before.y - part.y) < 0.5 * part.height
           ? before.line.glyphs.at(-1)!.x + 0.2 * part.height
           : -Infinity;
-      return textOf(part.line.glyphs.filter((glyph) => glyph.x > shared));
+      const text = textOf(part.line.glyphs.filter((glyph) => glyph.x > shared));
+      const isMidWord = before && isBrokenOff(before, part) && /^(?!of|and)[a-z]/.test(text);
+      return before && !isMidWord ? ` ${text}` : text;
     })
-    .join(' ');
+    .join('');
 }
 
 function cluesOf(evidence: Evidence, parts: Place[], name: string, all: Place[]): Clues {
@@ -153,7 +162,10 @@ function clarityOf(name: string, parts: Place[]): number {
     const glyphs = letters.slice(done, (done += word.replace(/\W/g, '').length));
     return isAllKnownWords(word) ? [] : glyphs;
   });
-  return doubtful.length > 0 ? CLARITY.unknownName * sureOf(doubtful) : 1;
+  if (doubtful.length === 0) return 1;
+  // A name that starts small and goes on in capitals has lost its first letters, under a thumb or a logo.
+  const isCutShort = doubtful[0] === letters[0] && /^[a-z]{3}.*[A-Z]/.test(textOf(letters));
+  return (isCutShort ? CLARITY.odd : CLARITY.unknownName) * sureOf(doubtful);
 }
 
 /** Each line that could be a firm's name: by itself, and with the lines that may continue it. */
@@ -167,6 +179,7 @@ export function names(evidence: Evidence): Candidate<string>[] {
     const third = second && continuation(second, places);
     const chain = [first, second, third].filter((part) => part !== undefined);
     const before = [...nextOf].find(([, next]) => next === first)?.[0];
+    if (before && isBrokenOff(before, first)) return [];
     return chain.map((_, at) => {
       const parts = chain.slice(0, at + 1);
       const value = tidyName(joined(parts));

@@ -23,12 +23,15 @@ export function settleLookAlikes(text: string): string {
       .replace(/(?<=^\d+)\/(?=\d+$)/, (stroke) =>
         text.length < 5 || /^[01]?\d\/|\/(20)?[23]\d$/.test(text) ? stroke : '1',
       )
+      .replace(/(?<=^|[ _:])\/(?=\d\.\d)/, '1')
       .replace(/(?<=\d)q|(?<![a-z])q(?=\d)/g, '9')
       .replace(/(?<=\d ?)[1I](?=bs?(?![a-z\d]))/g, 'l')
       .toUpperCase()
       .replace(/[}\]!|](?=[\d/-])(?<=[\d/-].)|(?<=\d[/.-]?)[}!]|(?<=\d)V(?=\/)/g, '1')
       .replace(/\bJU1(?=[-/ Y])/g, 'JUL')
       .replace(/\bH2[O0](?!\d)/g, 'HZO')
+      // In dot matrix, a W is an H with one more dot.
+      .replace(/^TH(?=:?$|:? ?\d\d\.\d)/, 'TW')
       .replace(/\bGR[O0][S5]{2}/g, 'GROSS')
       // Pounds, as 1b, Ibs, L85 or 16s.
       .replace(
@@ -56,5 +59,7 @@ export function settleLookAlikes(text: string): string {
       .replace(/(?<=\d[.,/]?)O+(?=LB|KG|[^A-Z]|$)|(?<![A-Z]|\bP\.)O+(?=[.,/]?\d)/g, (letters) =>
         '0'.repeat(letters.length),
       )
+      // The side of a box, after bushels.
+      .replace(/(?<=\d{3}\.\d\d)1$/, '|')
   );
 }

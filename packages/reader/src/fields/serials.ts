@@ -5,7 +5,7 @@ import { asWeight, digitsOf, fitAsSerial } from './figures';
 import { confirmed, decide, doubted, type Candidate, type Decision } from './finding';
 import { textOf } from './line';
 import type { Page } from './page';
-import type { Figure, Place, Token } from './tokens';
+import type { Figure, Label, Place, Token } from './tokens';
 import { CLARITY } from './tuning';
 
 /** The pieces of a number such as 26C-0412A, which is split wherever letters meet digits. */
@@ -38,6 +38,27 @@ function lettersBefore(page: Page, figure: Figure): string {
   return letters ? `${letters.text} ` : '';
 }
 
+/**
+ * The recogniser has no small raised o, so Nº 4417 is read as N4417. The N is part of the number only if a sign for
+ * "number" stands before it. Otherwise the room that the o took shows whether it was there.
+ */
+function numberSign(page: Page, figure: Figure): 'plain' | 'likely' | undefined {
+  const isSigned = (label: Label): boolean => label.colon || /(NO|NUMBER|NBR)$/.test(label.text);
+  if (
+    figure.prefix.trim() !== 'N' ||
+    page.labels.some((label) => label.line === figure.line && label.end < figure.start && isSigned(label))
+  )
+    return undefined;
+  const xOf = (at: number): number => figure.line.glyphs[at]!.x;
+  const pitch = (xOf(figure.end - 1) - xOf(figure.start)) / (figure.text.length - 1);
+  return xOf(figure.start) - xOf(figure.start - figure.prefix.length) > 1.7 * pitch ? 'plain' : 'likely';
+}
+
+/** A 1 at the very edge of its line may be the side of a box. */
+function startsWithRule({ text, start, line: { glyphs, strip } }: Figure): boolean {
+  return start === 0 && text.startsWith('1') && glyphs[0]!.x - strip.left < 0.1 * strip.height;
+}
+
 /** Nothing on a ticket can check its numbers, so their characters must be clear in themselves. */
 function serials(evidence: Evidence, taken: readonly Place[], context: Clues): Candidate<string>[] {
   const { page } = evidence;
@@ -45,11 +66,14 @@ function serials(evidence: Evidence, taken: readonly Place[], context: Clues): C
     .filter((figure) => fitAsSerial(figure) > 0 && digitsOf(figure).length > 1)
     .map((figure) => {
       const [pieces, apart] = [piecesOf(page, figure), lettersBefore(page, figure)];
+      const sign = numberSign(page, figure);
       const value =
         apart +
         pieces
           .map((piece) =>
-            piece.type === 'figure' ? piece.prefix + piece.text.replace(/[ .,:]/g, '') : piece.text,
+            piece.type === 'figure'
+              ? (sign ? '' : piece.prefix) + piece.text.replace(/[ .,:]/g, '')
+              : piece.text,
           )
           .join('');
       const runsOn = page
@@ -59,11 +83,14 @@ function serials(evidence: Evidence, taken: readonly Place[], context: Clues): C
         runsOn ||
         pieces.length > 1 ||
         !!apart ||
+        sign === 'likely' ||
+        startsWithRule(figure) ||
         /^[IOLSBZ]$/.test(figure.prefix) ||
         fitAsSerial(figure) < 0.1;
       const weight = asWeight(figure)?.value;
       const own = facts(
         taken.some((place) => place === figure || digitsOf(place as Figure) === digitsOf(figure)) && 'taken',
+        sign && 'label number',
         isOdd && 'odd',
         band('length', value.length, [3, 4, 5, 9]),
         !!weight && weight % 20 === 0 && 'like a weight',

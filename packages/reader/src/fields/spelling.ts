@@ -10,6 +10,7 @@ const LOOK_ALIKES: Record<string, string> = {
   L: 'I',
   V: 'U',
   Y: 'U',
+  X: 'K',
 };
 
 /** A spelling made ready for loose comparison. */

@@ -178,6 +178,13 @@ export function tokensOf(line: Line): Token[] {
       figure.unit = 't';
       done += tonnes[0].length;
     }
+    // "Less dockage" heads a deduction in bushels or pounds, but a percentage after it is the grade itself.
+    if (
+      before?.type === 'label' &&
+      /^LESS ?DOCK/.test(before.text) &&
+      text.slice(before.end, done).includes('%')
+    )
+      before.kind = 'dockage';
     if (/\$ ?$/.test(text.slice(0, figure.start))) figure.unit = '$';
     const stampable = figure.text.length >= 4 && figure.unit !== '%' && form === 'number';
     // In "TARE 20640 NET", with its figure on the next line, NET is a label.

@@ -72,6 +72,9 @@ export const LEAST_CHANCE = { usual: 0.12, optional: 0.45, unnamed: 0.85, unread
 /** The confidence of whatever must be highlighted, however clear it was. */
 export const DOUBTED = 0.7;
 
+/** The most for a figure that no label or arithmetic supports. Even the least caution takes it under the highlight. */
+export const UNGROUNDED = 0.82;
+
 /** The power to which every confidence is raised. It grows with the share of a page's figures that are less sure than `unclear`. */
 export const CAUTION = { least: 1.25, most: 2.75, perShare: 4, unclear: 0.75 };
 

@@ -17,9 +17,10 @@ const REACH = 1.7;
 /** A mark is at least this much more ink than the other words have by them, with this much of plain dirt allowed for. */
 const LEAST_EXCESS = 0.15;
 const DIRT = 0.02;
-/** A mark with less than this, or one that is not in a box before its word, is only this sure. */
-const PLAIN_EXCESS = 0.33;
-const FAINT = 0.75;
+/** A shadow, a fold or a blur changes the amount of ink too, so a mark that shows in only one way is only this sure. */
+const BY_ONE_SIGN = 0.75;
+/** A ticked box has this much more of its edges on the slant than any other. */
+const PLAIN_SLANT = 0.08;
 /** No other word may have this share of the marked one's excess. */
 const RUNNER_UP = 0.6;
 
@@ -46,12 +47,48 @@ async function inkIn(picture: Picture, view: View, { left, right, y, height }: S
   return cover * clamp((right - left) / (REACH * height), 0, 1);
 }
 
+/** The share of the edges before a word that run on the slant. A box has next to none, in any light, and a tick or a cross has many. */
+async function slantBefore(picture: Picture, view: View, word: Word, size: number): Promise<number> {
+  const [left, right] = [Math.max(word.clearFrom, word.left - REACH * size), word.left - 0.2 * size];
+  const [width, height] = [Math.round((20 * (right - left)) / size), 26];
+  if (width < 10) return 0;
+  const band = { left, right, height: 1.3 * size, middleAt: () => word.y };
+  const { data } = await cut(picture, view, band, { width, height });
+  let [slanting, all] = [0, 1];
+  for (let row = 1; row < height - 1; row++) {
+    for (let at = row * width + 1; at < (row + 1) * width - 1; at++) {
+      const [across, down] = [data[at + 1]! - data[at - 1]!, data[at + width]! - data[at - width]!];
+      const strength = across ** 2 + down ** 2;
+      if (strength > 0) slanting += (2 * across * down) ** 2 / strength;
+      all += strength;
+    }
+  }
+  return slanting / all;
+}
+
 /** Which word of a printed list was ticked, crossed or ringed, if one clearly was. */
 export async function markedWord<Listed extends Word>(
   picture: Picture,
   view: View,
   words: readonly Listed[],
 ): Promise<{ word: Listed; sure: number } | undefined> {
+  const size = median(words.map(({ height }) => height));
+  const slants: number[] = [];
+  for (const word of words) slants.push(await slantBefore(picture, view, word, size));
+  const [most, next] = [...slants].sort((a, b) => b - a) as [number, number];
+  const slanted = next > 0 && most - next > PLAIN_SLANT ? words[slants.indexOf(most)] : undefined;
+  const inked = await mostInked(picture, view, words);
+  // Slant alone may be a stamp's letter, or the start of a W.
+  if (slanted)
+    return { word: slanted, sure: slanted === inked || most - next > 2 * PLAIN_SLANT ? 1 : BY_ONE_SIGN };
+  return inked && { word: inked, sure: BY_ONE_SIGN };
+}
+
+async function mostInked<Listed extends Word>(
+  picture: Picture,
+  view: View,
+  words: readonly Listed[],
+): Promise<Listed | undefined> {
   for (const zoneOf of ZONES) {
     const inks: number[] = [];
     for (const word of words) {
@@ -63,10 +100,7 @@ export async function markedWord<Listed extends Word>(
     const usual = rest.length > 0 ? median(rest) : next;
     const excess = (most - next) / (usual + DIRT);
     if (excess < LEAST_EXCESS || next - usual > RUNNER_UP * (most - usual)) continue;
-    return {
-      word: words[inks.indexOf(most)]!,
-      sure: excess > PLAIN_EXCESS && zoneOf === ZONES[0] ? 1 : FAINT,
-    };
+    return words[inks.indexOf(most)];
   }
   return undefined;
 }
