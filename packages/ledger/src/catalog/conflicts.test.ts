@@ -136,6 +136,15 @@ describe('two people and one ticket', () => {
     expect(ticket()).toMatchObject({ netBushels: 600, moisturePct: 13, flags: [] });
   });
 
+  test('correcting a field that two people changed settles that flag, and no other', async () => {
+    const driver = await offline(editTicket('1', { moisturePct: 16, note: 'B' }));
+    await farm.must(editTicket('1', { moisturePct: 14, note: 'A' }));
+    await driver();
+    const correction = await offline(editTicket('1', { moisturePct: 14 }));
+    await correction();
+    expect(told()).toEqual(['Two people changed “Note”: B stands, in place of A.']);
+  });
+
   test('a flag names places, and never a price', async () => {
     const [priced, contracted] = await Promise.all(
       [{ unitPrice: 4.25 }, { contractId: 'c' }].map((where) => offline(editTicket('1', where))),

@@ -7,7 +7,7 @@
  */
 import type { CommandDefinition, Fields, Work } from '../kernel/command';
 import type { FarmReader } from '../kernel/farm-reader';
-import { addFlags, CONFLICT, type Flag, type Flagged } from '../kernel/flag';
+import { addFlags, CONFLICT, type Flag, type Flagged, flagsUnseen, setFlags } from '../kernel/flag';
 import type { Actor } from '../kernel/permission';
 import type { Row, TableName } from '../kernel/tables';
 import { definitionOf, editedBy, type UncheckedCommand } from './commands';
@@ -48,6 +48,20 @@ function forFlag(table: TableName, fields: Fields): Fields {
   return (areFlagsOpen && project(table, fields, DRIVER)) || fields;
 }
 
+function openingOf(field: string): string {
+  const label = FIELD_WORDS[field]?.label;
+  return `Two people changed ${label ? `“${label}”` : 'the same thing'}`;
+}
+
+/** Whoever saw a conflict and then corrects its field has settled it, and what it says stands no longer does. */
+function settledBy(corrected: string[], row: Flagged, seen: Fields | undefined): Flag[] {
+  const unseen = flagsUnseen(row, seen);
+  const openings = corrected.filter((field) => field in FIELD_WORDS).map(openingOf);
+  return (row.flags ?? []).filter(
+    (flag) => !unseen.includes(flag) && openings.some((opening) => flag.message.startsWith(opening)),
+  );
+}
+
 async function conflictOver(
   farm: FarmReader,
   table: TableName,
@@ -57,10 +71,9 @@ async function conflictOver(
 ): Promise<Flag> {
   const told = (fields: Fields): Fields => forFlag(table, only([field], fields));
   const [line] = await describeChanges(farm, told(lost), told(kept));
-  const label = FIELD_WORDS[field]?.label;
   const message = line
-    ? `Two people changed “${label}”: ${line.to || 'blank'} stands, in place of ${line.from || 'blank'}.`
-    : `Two people changed ${label ? `“${label}”` : 'the same thing'}. The history has both values.`;
+    ? `${openingOf(field)}: ${line.to || 'blank'} stands, in place of ${line.from || 'blank'}.`
+    : `${openingOf(field)}. The history has both values.`;
   return { code: CONFLICT, message };
 }
 
@@ -75,12 +88,14 @@ export async function flagConflicts(
   const after = await work.farm.get(table, before.id);
   if (definition.kind !== 'edit' || !after || !('flags' in after)) return [];
 
-  const edited = editedBy(command)?.map(([, field]) => field) ?? [];
+  const edited = editedBy(command)?.flatMap(([, field]) => field ?? []) ?? [];
   const unseen = work.changedSince.filter(
     (field) => edited.includes(field) && !definition.isNobodysChoice?.(before, field),
   );
+  const changedAmong = (fields: string[]): string[] =>
+    Object.keys(differences(only(fields, before), only(fields, after))?.after ?? {});
   const flags: Flag[] = [];
-  for (const field of Object.keys(differences(only(unseen, before), only(unseen, after))?.after ?? {})) {
+  for (const field of changedAmong(unseen)) {
     flags.push(await conflictOver(work.farm, table, field, before, after));
   }
 
@@ -92,6 +107,10 @@ export async function flagConflicts(
     const lines = await describeChanges(work.farm, only([field], yielded), only([field], after));
     if (lines.length > 0) flags.push(await conflictOver(work.farm, table, field, yielded, after));
   }
-  if (flags.length > 0) await work.farm.put(table, addFlags(after as Row & Flagged, flags));
+
+  const row = after as Row & Flagged;
+  const settled = settledBy(changedAmong(edited), row, work.seen);
+  const standing = (row.flags ?? []).filter((flag) => !settled.includes(flag));
+  if (flags.length + settled.length > 0) await work.farm.put(table, addFlags(setFlags(row, standing), flags));
   return flags;
 }
