@@ -57,8 +57,10 @@ export class ServerAuth implements AuthService {
     return this.post('request-reset', { email }, jsonOf(z.object({ mailed: z.boolean() })));
   }
 
-  resetPassword(reset: { token: string; password: string }): Promise<void> {
-    return this.post('reset', reset, nothing);
+  async resetPassword(reset: { token: string; password: string }): Promise<void> {
+    await this.post('reset', reset, nothing);
+    // If the account is this device's, its session has just ended, and a waiting pull would not say so for a while.
+    if (this.grant) await this.refresh(this.grant).catch(() => undefined);
   }
 
   /**
