@@ -30,12 +30,13 @@ import { defaultCropYear } from '../lists/crop-year';
 import { findCrop } from '../lists/crops';
 import { itemById } from '../lists/names';
 import { findOwner, ownerIdOf } from '../lists/owners';
-import { add, sumOf } from '../values/exact';
+import { sumOf } from '../values/exact';
 import { formatBushels } from '../values/format';
 import * as input from '../values/input';
 import { changeWarnings } from './change-warnings';
 import { findContract } from './find';
 import { unusualBasis, unusualPrices } from './price-warnings';
+import { withPartsAdded, withPartsKept } from './priced-parts';
 import { priceFrom, pricingOf, standingPricings, withUndone } from './pricing';
 import { withTotals } from './progress';
 import { type Contract, CONTRACT_TYPES, type Pricing } from './records';
@@ -60,8 +61,6 @@ const contractFields = pricingFields.extend({
   ownerId: input.reference('owner'),
   type: input.choice('Type', CONTRACT_TYPES),
   bushels: input.required(input.bushels('Bushels'), 'Enter the bushels'),
-  /** `bushels` leaves out the parts that were priced, as it did in format 1, where each was a contract of its own. */
-  excludesPricedParts: z.boolean(),
   startDate: input.required(input.day, 'Enter the first day of delivery'),
   endDate: input.required(input.day, 'Enter the last day of delivery'),
   signedOn: input.day,
@@ -72,6 +71,8 @@ const contractFields = pricingFields.extend({
   status: input.choice('Status', ['open', 'filled', 'closed']),
   closedOn: input.day,
   archived: z.boolean(),
+  /** The edit is of what was not priced, as in format 1, where each priced part was a contract of its own. */
+  excludesPricedParts: z.boolean(),
 });
 
 type ContractChanges = Partial<Omit<z.output<typeof contractFields>, 'excludesPricedParts'>>;
@@ -216,19 +217,13 @@ async function changePricing(work: Work, pricingId: string, changes: ContractCha
   return done(contract.id, flags);
 }
 
-/** A pricing that took all that was left is the contract's own bushels, and no part. */
-function pricedPartsBu(contract: Contract): number {
-  const sizes = standingPricings(contract).flatMap(({ kind, bushels }) => (kind === 'price' ? bushels : []));
-  return add(...(add(...sizes) < contract.bushels ? sizes : sizes.slice(0, -1)));
-}
-
 export const saveContract = defineCommand({
   kind: 'edit',
   table: 'contracts',
   permission: 'finance',
   defersTotals: true,
   input: saveOf(contractFields, ['contractNo', 'buyerId', 'crop', 'type', 'bushels', 'startDate', 'endDate']),
-  writes: fieldsOf(contractFields, { closedOn: 'status', excludesPricedParts: 'bushels' }),
+  writes: fieldsOf(contractFields, { closedOn: 'status', excludesPricedParts: null }),
   refersTo: ({ changes }) => ({
     buyers: [changes.buyerId],
     crops: [changes.crop],
@@ -236,10 +231,10 @@ export const saveContract = defineCommand({
   }),
   async run(work, { id, isNew, changes: { excludesPricedParts, ...changes } }) {
     const stored = await work.farm.get('contracts', id);
-    if (stored && excludesPricedParts && changes.bushels)
-      changes.bushels = add(changes.bushels, pricedPartsBu(stored));
     if (isNew) return stored ? done(id) : changeContract(work, blankContract(work, id, changes), changes);
-    return stored ? changeContract(work, stored, changes) : changePricing(work, id, changes);
+    if (!stored) return changePricing(work, id, changes);
+    if (!excludesPricedParts) return changeContract(work, stored, changes);
+    return changeContract(work, withPartsKept(stored, changes), withPartsAdded(stored, changes));
   },
 });
 

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import type { Command } from '../../catalog/commands';
 import { describeChanges } from '../../catalog/field-words';
+import { pricingOf } from '../../contracts/pricing';
 import { addBuyer, addContract, TestFarm } from '../../testing/test-farm';
 import { stepsFrom } from '../formats';
 import { upgradeCommand } from '../upgrade';
@@ -30,6 +31,16 @@ test.each([
     expect(contract).not.toHaveProperty('excludesPricedParts');
   },
 );
+
+test('an unsent edit of the futures or the fee leaves a priced part at its price', async () => {
+  const { farm, send } = await partPriced();
+  const changes = { futuresPrice: 5, feePerBu: 0.05, basis: -0.2 };
+  await send('contract.save', { id: 'H-7', isNew: false, changes });
+  expect(pricingOf(farm.row('contracts', 'H-7')).priced).toMatchObject([
+    { bushels: 1500, pricePerBu: 4.55 },
+    { bushels: 3500, pricePerBu: 4.75 },
+  ]);
+});
 
 test('old history names a priced part by its contract, and not as deleted', async () => {
   const { farm } = await partPriced();

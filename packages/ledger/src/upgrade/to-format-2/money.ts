@@ -8,7 +8,7 @@ import type { Sale } from '../../money/records';
 import { resum } from '../../money/totals';
 import type { Ticket } from '../../tickets/records';
 import { groupsOf } from '../../values/groups';
-import { changesOf, type StoredTables, type UpgradeStep, withChanges } from '../step';
+import { type StoredTables, type UpgradeStep, withChanges } from '../step';
 import { gatherChecks, placePayments } from './money-checks';
 import { gatherLots, mergePricedParts } from './money-sales';
 
@@ -55,9 +55,7 @@ export const money: UpgradeStep = {
       return { ...command, input: { pricingId: childId, ...input } };
     },
     'contract.save': (command) =>
-      changesOf(command).bushels && !Object(command.input).isNew
-        ? withChanges(command, { excludesPricedParts: true })
-        : command,
+      Object(command.input).isNew ? command : withChanges(command, { excludesPricedParts: true }),
     'settlement.attachPhoto': (command) => ({ ...command, name: 'check.attachPhoto' }),
   },
 };
