@@ -57,6 +57,23 @@ function crossedWarnings(contract: Contract, pricing: Pricing): Warning[] {
   return [{ code: 'changes_price', message }];
 }
 
+/** A pricing that is undone and entered again for another day can change which loads earn which price. */
+function movedWarnings(contract: Contract, pricing: Pricing): Warning[] {
+  const standing = standingPricings(contract).filter(({ kind }) => kind === 'price');
+  const was = contract.pricings?.findLast(
+    ({ kind, undone, bushels }) => undone && kind === 'price' && bushels === pricing.bushels,
+  );
+  if (
+    !was ||
+    pricing.kind === 'roll' ||
+    standing.some(({ date, bushels }) => date === was.date && bushels === was.bushels)
+  )
+    return [];
+  if (standing.every(({ date }) => date <= was.date === date <= pricing.date)) return [];
+  const message = `A pricing of ${formatBushels(was.bushels)} bu on ${formatDay(was.date)} was undone. If this takes its place, give it that day, since loads take the pricings oldest first.`;
+  return [{ code: 'changes_price', message }];
+}
+
 /** Whether its day puts it ahead of a roll that made the bushels that it means. */
 function takesOtherBushels(contract: Contract, pricing: Pricing): boolean {
   const resultOn = (date: string): unknown => {
@@ -113,6 +130,7 @@ async function addPricing(
 
   const answer = question(work, [
     ...(pricing.undone ? [] : crossedWarnings(contract, pricing)),
+    ...movedWarnings(contract, pricing),
     ...futureDay(work, pricing.date),
     ...warnings,
   ]);

@@ -139,6 +139,21 @@ test('two people price the same bushels offline: the first stands, and the other
   expect(await farm.run(edit({ futuresPrice: 6 }))).toMatchObject({ refusal: { code: 'already_priced' } });
 });
 
+test('an undone pricing that is entered again out of its turn is asked about', async () => {
+  await farm.must(addContract('c', BASIS));
+  await farm.must(price('typo', 1200, { futuresPrice: 4.61, pricedOn: '2026-10-02' }));
+  await farm.must(price('b', 1800, { futuresPrice: 4.85, pricedOn: '2026-10-05' }));
+  await farm.must(undo('typo'));
+  expect(await farm.run(price('a', 1200, { futuresPrice: 4.62 }))).toMatchObject({
+    refusal: {
+      code: 'changes_price',
+      message: expect.stringContaining('1,200 bu on Oct 2, 2026 was undone'),
+    },
+  });
+  await farm.must(price('a', 1200, { futuresPrice: 4.62, pricedOn: '2026-10-02' }));
+  await farm.must(price('more', 1200, { futuresPrice: 5 }));
+});
+
 const rollToMarch = (pricingId: string, bushels: number): Command => ({
   name: 'contract.roll',
   input: { id: 'c', pricingId, bushels, futuresMonth: '2026-12', toMonth: '2027-03', spread: 0.14 },

@@ -148,6 +148,35 @@ describe('a check', () => {
     ]);
   });
 
+  test('that is $500 short on loads at two prices is named, with no stray cent', async () => {
+    await farm.must(addContract('b', { type: 'basis', pricePerBu: null, basis: -0.28, bushels: 3000 }));
+    for (const [bushels, futuresPrice] of [
+      [1200, 4.6125],
+      [1800, 4.85],
+    ] as const)
+      await farm.must({
+        name: 'contract.price',
+        input: { id: 'b', pricingId: `p${bushels}`, bushels, changes: { futuresPrice } },
+      });
+    for (const [at, netBushels] of [946, 924.35, 1050].entries())
+      await haul([`${at}`], { contractId: 'b', netBushels });
+    const onB = { saleId: 'contract:b', isAdvance: true };
+    await farm.must(check(6000, [onB], { id: 'advance' }));
+    expect((await owedLines(farm)).find(({ kind }) => kind === 'advance')?.checks).toMatchObject([
+      { checkId: 'advance' },
+    ]);
+
+    // $5,199.00 + $7,862.00 − $6,000, where the loads by themselves come to a cent more.
+    const short = check(6561, [...on('012', { saleId: 'contract:b' }), { ...onB, dollars: -6000 }]);
+    expect(await farm.run(short)).toMatchObject({
+      refusal: { message: expect.stringContaining('$500.00 less than the $7,061.00') },
+    });
+    await farm.must(short, { confirm: ['settlement_difference'] });
+    expect(await owedLines(farm)).toMatchObject([
+      { kind: 'short_check', dollars: 500, checks: [{ checkId: 'k' }] },
+    ]);
+  });
+
   test('keeps the loads that it paid when an older one turns up, also through a correction of its day', async () => {
     await haul('2');
     await farm.must(check(4500, [{ saleId }]));

@@ -1,8 +1,8 @@
 /** Turns a check as it was entered into the lines that are stored. They always sum to what was deposited. */
-import { valueOf } from '../contracts/pricing';
+import { type PricedBushels, pricedRuns, valueOf } from '../contracts/pricing';
 import type { FarmReader } from '../kernel/farm-reader';
 import { groupsOf } from '../values/groups';
-import { add, DECIMALS, multiply, subtract, sumOf } from '../values/exact';
+import { add, subtract, sumOf } from '../values/exact';
 import { BLANK_LINE, type EnteredLine } from './check-fields';
 import { coverLoads } from './cover';
 import { totalOf } from './deductions';
@@ -49,8 +49,8 @@ export function worthPaid(load: Load | undefined, skippedBu: number, bushels: nu
   return fits ? worthOf(load, skippedBu, bushels) : valueOf(bushels, load.pricePerBu);
 }
 
-/** `unrounded` is there when its dollars were worked out at the farm's price. */
-type Sized = EnteredLine & { bushels: number; unrounded?: number };
+/** It has `runs` when its dollars were worked out at the farm's price. */
+type Sized = EnteredLine & { bushels: number; runs: PricedBushels[] };
 
 function sized(accounts: Accounts, lines: EnteredLine[]): Sized[] {
   const loads = new Map<string, Load>();
@@ -64,32 +64,39 @@ function sized(accounts: Accounts, lines: EnteredLine[]): Sized[] {
     if (load) paidBu.set(load, add(earlierBu, bushels));
     const worth =
       bushels !== 0 && line.price ? valueOf(bushels, line.price) : worthPaid(load, earlierBu, bushels);
-    const ownPrice =
-      line.dollars === null &&
-      !line.price &&
-      load?.prices.length === 1 &&
-      load.pricedBu === load.bushels &&
-      load.pricePerBu;
-    const unrounded = ownPrice ? multiply(bushels, ownPrice, DECIMALS.price) : undefined;
-    return { ...line, bushels, dollars: line.dollars ?? worth, unrounded };
+    const isOwnPrice =
+      load && line.dollars === null && !line.price && add(earlierBu, bushels) <= load.pricedBu;
+    const runs = isOwnPrice ? pricedRuns(load.prices, earlierBu, bushels) : [];
+    return { ...line, bushels, dollars: line.dollars ?? worth, runs };
   });
 }
 
-/** The cents by which the lines' worth, rounded once for each sale as its balance is, differs from their sum. */
+/** Moves each line by a cent toward `dollars` in all, and answers what is left of them. */
+function spreadCents(lines: Sized[], dollars: number): number {
+  let left = dollars;
+  for (const line of lines) {
+    const cent = Math.sign(left) * ROUNDING_PER_LOAD;
+    line.dollars = add(line.dollars ?? 0, cent);
+    left = subtract(left, cent);
+  }
+  return left;
+}
+
+/** The cents by which one sale's lines, rounded once for each price as its balance is, differ from their sum. */
 function roundingOf(lines: Sized[]): number {
-  const sales = groupsOf(
-    lines.filter(({ unrounded }) => unrounded !== undefined),
-    (line) => line.saleId,
+  const prices = groupsOf(
+    lines.flatMap((line) => line.runs),
+    (run) => `${run.pricingId} ${run.pricePerBu}`,
   );
-  return sumOf(sales, (ofSale) =>
-    subtract(
-      multiply(
-        sumOf(ofSale, (line) => line.unrounded ?? 0),
-        1,
-        DECIMALS.dollars,
-      ),
-      sumOf(ofSale, (line) => line.dollars),
+  const worth = sumOf(prices, (runs) =>
+    valueOf(
+      sumOf(runs, (run) => run.bushels),
+      runs[0].pricePerBu,
     ),
+  );
+  return subtract(
+    worth,
+    sumOf(lines, (line) => line.dollars),
   );
 }
 
@@ -133,17 +140,17 @@ export function placeLines(accounts: Accounts, check: EnteredCheck): FiguredChec
     );
   const takesRest = entered.find(({ dollars }) => dollars === null);
   if (takesRest) takesRest.dollars = Math.max(0, subtract(check.amount, cashOf()));
-  const expected = add(cashOf(), takesRest ? 0 : roundingOf(entered));
+  const atOwnPrices = groupsOf(
+    entered.filter(({ runs }) => !takesRest && runs.length > 0),
+    (line) => line.saleId,
+  );
+  const expected = add(cashOf(), sumOf(atOwnPrices, roundingOf));
 
-  let difference = subtract(check.amount, cashOf());
   const loads = entered.filter(({ ticketId }) => ticketId);
-  if (Math.abs(difference) <= add(ROUNDING_PER_LOAD * loads.length)) {
-    for (const load of loads) {
-      const cent = Math.sign(difference) * ROUNDING_PER_LOAD;
-      load.dollars = add(load.dollars ?? 0, cent);
-      difference = subtract(difference, cent);
-    }
-  }
+  const off = subtract(check.amount, cashOf());
+  if (Math.abs(off) <= add(ROUNDING_PER_LOAD * loads.length)) spreadCents(loads, off);
+  else for (const lines of atOwnPrices) spreadCents(lines, roundingOf(lines));
+  const difference = subtract(check.amount, cashOf());
 
   const paymentIdOf = paymentIds(check);
   const stored = (line: Sized, origin: CheckLine['origin']): CheckLine => ({
@@ -174,7 +181,7 @@ export function placeLines(accounts: Accounts, check: EnteredCheck): FiguredChec
     waiting.delete(sum);
   }
   for (const line of differenceLines(lines, difference))
-    lines.push(stored({ ...BLANK_LINE, bushels: 0, ...line }, 'difference'));
+    lines.push(stored({ ...BLANK_LINE, bushels: 0, runs: [], ...line }, 'difference'));
   return { lines, expected, difference: difference === 0 ? 0 : subtract(check.amount, expected) };
 }
 

@@ -39,6 +39,8 @@ interface Difference {
 export interface OwedLine extends Difference {
   sale: Sale;
   ticket: Ticket | null;
+  /** For an advance or a short check, the checks that it came from. */
+  checks: Payment[];
 }
 
 export function differencesOn(load: Load): Difference[] {
@@ -91,13 +93,31 @@ function differencesOf(sale: Sale, facts: SaleFacts): Difference[] {
   return lines;
 }
 
+/** The latest that come to its dollars: older ones have been taken back, or made up. */
+function checksBehind({ kind, load, dollars }: Difference, payments: Payment[]): Payment[] {
+  if (load || (kind !== 'advance' && kind !== 'short_check')) return [];
+  const found: Payment[] = [];
+  let left = Math.abs(dollars);
+  for (const payment of [...payments].reverse()) {
+    const share =
+      kind === 'advance'
+        ? onAccount(payment.lines)
+        : -onAccount(payment.lines.filter(({ origin }) => origin === 'difference'));
+    if (left <= 0 || share <= 0) continue;
+    found.unshift(payment);
+    left = subtract(left, share);
+  }
+  return found;
+}
+
 /** Why a sale that is owed or overpaid has the balance that it has. */
 export async function explainSale(farm: FarmReader, sale: Sale): Promise<OwedLine[]> {
   const facts = sale.balance ? await saleFacts(farm, sale.id) : undefined;
+  if (!facts) return [];
   const lines: OwedLine[] = [];
-  for (const line of facts ? differencesOf(sale, facts) : []) {
+  for (const line of differencesOf(sale, facts)) {
     const ticket = line.load && (await farm.get('tickets', line.load.ticketId));
-    lines.push({ ...line, sale, ticket: ticket ?? null });
+    lines.push({ ...line, sale, ticket: ticket ?? null, checks: checksBehind(line, facts.payments) });
   }
   return lines;
 }

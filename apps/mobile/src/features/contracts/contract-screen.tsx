@@ -8,6 +8,7 @@ import { History } from '@/features/history';
 import { useNames, WithRecord } from '@/features/lists';
 import { SalePayments } from '@/features/payments';
 import { useMay } from '@/features/session';
+import { FlagNotice } from '@/features/sync/flag-notice';
 import { Button, Columns, Figure, Later, Panel, Screen, Stack, Text, useIsWide } from '@/ui';
 
 import { ContractBar, type Hauling, paceOf, useHauling } from './contract-bar';
@@ -73,6 +74,7 @@ function ContractDetail({ contract }: { contract: Contract }): ReactElement {
         mayPrice ? { label: 'Set the price', icon: Tag, onPress: () => setPricing(true) } : undefined
       }
     >
+      <FlagNotice flags={contract.flags} dismiss={{ name: 'contract.dismissFlags', input: { id } }} />
       <Columns min={isWide ? 280 : 900}>
         <Stack>
           <Progress contract={contract} hauling={hauling} />

@@ -1,4 +1,5 @@
 import {
+  checkName,
   DECIMALS,
   exact,
   formatDay,
@@ -17,7 +18,9 @@ import { Figure, Row, Text } from '@/ui';
 import { saleHref } from './sale-names';
 
 /** "Short in price: paid $4.18, not $4.68". */
-export function describeOwed({ kind, bushels, load }: OwedLine): string {
+export function describeOwed({ kind, bushels, load, checks }: OwedLine): string {
+  const named = checks.map((check) => `${checkName(check)} of ${formatDay(check.date)}`);
+  if (named.length > 0) return `${OWED_WORDS[kind]}: ${named.join(', ')}`;
   if (bushels !== null) return `${OWED_WORDS[kind]}: ${formatTwoDecimals(bushels)} bu`;
   if ((kind !== 'short_price' && kind !== 'over_price') || !load?.paidBu || !load.pricePerBu)
     return OWED_WORDS[kind];

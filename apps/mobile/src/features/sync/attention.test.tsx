@@ -1,3 +1,6 @@
+import { localDay } from '@grain/ledger';
+import { addBuyer, addContract, addTicket } from '@grain/ledger/testing';
+
 import { act, fireEvent, press, renderApp, screen, settle } from '@/testing/render-app';
 
 test('a flagged ticket waits under Needs attention until someone says that it is right', async () => {
@@ -23,6 +26,34 @@ test('a flagged ticket waits under Needs attention until someone says that it is
   await settle();
   await press('It is right: Ticket 1001');
   expect(screen.getByText('Nothing needs you')).toBeVisible();
+});
+
+test('Home tells of stored grain that two people sold', async () => {
+  const { farm, records } = await renderApp({
+    seed: [addBuyer('coop'), addTicket('1', { date: '2025-10-12' })],
+  });
+  const sold = { buyerId: 'coop', crop: 'corn', bushels: 200, unitPrice: 4.4, date: localDay(new Date()) };
+  await farm.owner.post('/holdings/sell', sold);
+  await act(() => records.submit({ name: 'stored.sell', input: { id: 'again', ...sold } }));
+  await settle();
+  expect(await screen.findByText(/A sale of 200 bu on the same terms is already recorded/)).toBeVisible();
+});
+
+test('a contract that two people priced says so on its own screen', async () => {
+  const basis = addContract('c', { type: 'basis', pricePerBu: null, basis: -0.35 });
+  const { farm, records } = await renderApp({ url: '/contracts/c', seed: [addBuyer('coop'), basis] });
+  const changes = { futuresPrice: 4.85, pricedOn: '2025-10-12' };
+  await farm.owner.post('/contracts/c/price', { bushels: 1000, ...changes });
+  await act(() =>
+    records.submit({
+      name: 'contract.price',
+      input: { id: 'c', pricingId: 'again', bushels: 1000, changes },
+    }),
+  );
+  await settle();
+  expect(screen.getByText(/It already has 1,000 bu priced/)).toBeVisible();
+  await press('It is right');
+  expect(screen.queryByText('Needs a look')).toBeNull();
 });
 
 test('Home tells the Owner of employees that a restore has locked out', async () => {

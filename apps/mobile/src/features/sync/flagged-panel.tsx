@@ -29,6 +29,7 @@ const MOST_SHOWN = 50;
 
 const FLAGGED = { index: 'byFlag', key: [true], limit: MOST_SHOWN } as const;
 
+const LOTS_PAGE = '/payments/elevator';
 const PAGES: Record<string, string> = { tickets: '/tickets', contracts: '/contracts', checks: '/payments' };
 const LISTS: Record<string, string> = {
   lots: '/payments/elevator',
@@ -39,6 +40,7 @@ const LISTS: Record<string, string> = {
 
 async function pageOf(farm: FarmReader, { recordTable, recordId }: LateChange): Promise<string> {
   if (PAGES[recordTable]) return `${PAGES[recordTable]}/${encodeURIComponent(recordId)}`;
+  if (recordTable === 'lots') return LOTS_PAGE;
   const movement = recordTable === 'movements' && (await farm.get('movements', recordId));
   return movement ? `/bins/${movement.binId}` : (LISTS[recordTable] ?? '/settings');
 }
@@ -56,7 +58,7 @@ async function lateChanges(farm: FarmReader, member: Member): Promise<Flagged[]>
   );
 }
 
-/** Changes to past years, contracts, bins and the lists, for those who may put them right. */
+/** Changes to past years, contracts, lots, bins and the lists, for those who may put them right. */
 export async function flaggedSetup(farm: FarmReader, member: Member): Promise<Flagged[]> {
   const contracts = await farm.range('contracts', FLAGGED);
   const fields = await itemsOf(farm, 'fields');
@@ -92,14 +94,24 @@ export async function flaggedSetup(farm: FarmReader, member: Member): Promise<Fl
         dismiss: { name: dismissal, input: { id } },
       }));
   });
-  return [...(await lateChanges(farm, member)), ...setup];
+  const lots = await farm.range('lots', FLAGGED);
+  return [
+    ...(await lateChanges(farm, member)),
+    ...setup,
+    ...lots.map(({ id, date, flags }): Flagged => ({
+      id,
+      flags,
+      title: `Stored grain sold on ${formatDay(date)}`,
+      href: LOTS_PAGE,
+      dismiss: { name: 'lot.dismissFlags', input: { id } },
+    })),
+  ];
 }
 
 async function flaggedRecords(farm: FarmReader, member: Member): Promise<Flagged[]> {
   const tickets = await farm.range('tickets', FLAGGED);
-  // A device without finance holds no checks or lots.
+  // A device without finance holds no checks.
   const checks = await farm.range('checks', FLAGGED);
-  const lots = await farm.range('lots', FLAGGED);
   const bins = (await farm.range('bins', { index: 'all' })).filter(({ needsCount }) => needsCount);
   return [
     ...tickets.map(({ id, ticketNo, status, flags }): Flagged => ({
@@ -116,13 +128,6 @@ async function flaggedRecords(farm: FarmReader, member: Member): Promise<Flagged
       title: `Check for ${formatDollars(amount)} on ${formatDay(date)}`,
       href: `/payments/${encodeURIComponent(id)}`,
       dismiss: { name: 'check.dismissFlags', input: { id } },
-    })),
-    ...lots.map(({ id, date, flags }): Flagged => ({
-      id,
-      flags,
-      title: `Stored grain sold on ${formatDay(date)}`,
-      href: '/payments/elevator',
-      dismiss: { name: 'lot.dismissFlags', input: { id } },
     })),
     ...(await flaggedSetup(farm, member)),
     ...bins.map(({ id, name }) => ({

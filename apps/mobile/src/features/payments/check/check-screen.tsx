@@ -7,7 +7,8 @@ import { type ReactElement, useState } from 'react';
 import { History } from '@/features/history';
 import { useNames } from '@/features/lists';
 import { PhotoViewer, useStoredPhoto } from '@/features/photos';
-import { useCommand, useFarmQuery } from '@/features/session';
+import { useFarmQuery } from '@/features/session';
+import { FlagNotice } from '@/features/sync/flag-notice';
 import { Button, Fact, Figure, Inline, Notice, Panel, Screen, space } from '@/ui';
 
 import { CheckMarks } from '../list/check-listing';
@@ -22,7 +23,6 @@ function CheckDetail({ check }: { check: Check }): ReactElement {
   const { id, ownerId, photoKey, flags, reason } = check;
   const [voiding, setVoiding] = useState(false);
   const names = useNames();
-  const run = useCommand();
   const sheet = useStoredPhoto(photoKey ? { kind: 'settlement', id } : null);
   const stands = check.status === 'recorded';
   const correct = (): void => router.push(`/payments/${encodeURIComponent(id)}/correct`);
@@ -35,15 +35,7 @@ function CheckDetail({ check }: { check: Check }): ReactElement {
       width="form"
       mainAction={stands ? { label: 'Correct', icon: Pencil, onPress: correct } : undefined}
     >
-      {flags.length > 0 && (
-        <Notice tone="warning" title="Needs a look" message={flags.map(({ message }) => message).join('\n')}>
-          <Button
-            label="It is right"
-            size="small"
-            onPress={() => run({ name: 'check.dismissFlags', input: { id } })}
-          />
-        </Notice>
-      )}
+      <FlagNotice flags={flags} dismiss={{ name: 'check.dismissFlags', input: { id } }} />
       {reason && (
         <Notice title={stands ? 'Reason' : 'Void'} tone={stands ? 'neutral' : 'danger'} message={reason} />
       )}

@@ -36,7 +36,7 @@ function describeGap(line: TypedLine, load: Load | undefined): string | undefine
 
 function LineFields({ tick, line, at }: { tick: Tick; line: TypedLine; at: number }): ReactElement {
   const [isOpen, setOpen] = useState(Boolean(line.price) || line.deductions.length > 0);
-  const of = ` on ${tick.label.toLowerCase()}`;
+  const of = ` on ${tick.load ? tick.label.toLowerCase() : 'this sale'}`;
   const gap = describeGap(line, tick.load);
   return (
     <Stack gap="sm">

@@ -64,7 +64,7 @@ export function SaleScreen(): ReactElement {
             <Fact label="Amount due">{dollarsOrUnpriced(sale.amountDue)}</Fact>
             <CheckToExpect sale={sale} />
           </>
-          <Fact label={sale.status === 'unpriced' ? 'Advanced' : 'Paid'}>{formatDollars(sale.paid)}</Fact>
+          <Fact label={sale.balance === null ? 'Advanced' : 'Paid'}>{formatDollars(sale.paid)}</Fact>
           <Fact label="Deductions">{formatDollars(sale.deductions)}</Fact>
           {sale.overcharged !== 0 && (
             <Fact label="Of that, charged too much">{formatDollars(sale.overcharged)}</Fact>
