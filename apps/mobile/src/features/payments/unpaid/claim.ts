@@ -87,7 +87,7 @@ export async function claimReport(farm: FarmReader, filter: SaleFilter, through:
     {
       title: 'Sale',
       under: true,
-      value: ({ sale, title }) => (sale.id.startsWith('spot:') ? 'Spot' : title),
+      value: ({ sale, ticket, title }) => ticket && (sale.id.startsWith('spot:') ? 'Spot' : title),
     },
     { title: 'Date', kind: 'day', value: ({ ticket }) => ticket?.date ?? null },
     { title: 'Why', value: describeOwed },

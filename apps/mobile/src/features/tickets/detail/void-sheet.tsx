@@ -27,8 +27,8 @@ export function VoidSheet({ ticket, onClose }: { ticket: Ticket; onClose: () => 
         footer={<SubmitButton kind="danger" label="Void ticket" />}
       >
         <Text>
-          Its bushels come off the contract and go back to the bin. The ticket and its photo are kept. This
-          can’t be undone.
+          Its bushels come off the contract and go back to the bin. The ticket and its photo are kept, so it
+          can be brought back.
         </Text>
         {paid?.map(({ message }, at) => (
           <Notice key={at} tone="warning" message={message} />
