@@ -36,11 +36,18 @@ interface BesidePhotoProps {
   photo: StoredPhoto;
   /** Above everything on a phone. */
   notices: ReactNode;
+  beforeRetake?: () => Promise<unknown>;
   children: ReactNode;
 }
 
 /** A ticket's page: its photo above the content on a phone, and beside it, standing still, on a wide screen. */
-export function BesidePhoto({ ticket, photo, notices, children }: BesidePhotoProps): ReactElement {
+export function BesidePhoto({
+  ticket,
+  photo,
+  notices,
+  beforeRetake,
+  children,
+}: BesidePhotoProps): ReactElement {
   const hasPhoto = ticket.photoKey !== null;
   const { width } = useWindowDimensions();
   // A photo does not grow with the text, so it stays beside large text too.
@@ -53,7 +60,9 @@ export function BesidePhoto({ ticket, photo, notices, children }: BesidePhotoPro
   const otherTicketNo = useScan(ticket.id)?.otherTicketNo;
   const seeOriginals = (): void => router.push(`/tickets/${ticket.id}/photos`);
   const retake = async (): Promise<void> => {
-    if (await mayReplacePhoto(ticket)) retakePhoto(ticket.id);
+    if (!(await mayReplacePhoto(ticket))) return;
+    await beforeRetake?.();
+    retakePhoto(ticket.id);
   };
   const crop = (): void => router.push(`/tickets/${ticket.id}/crop`);
   const picture = hasPhoto ? (

@@ -32,9 +32,11 @@ interface PageProps {
   queue: Ticket[] | undefined;
   /** Saves, and then goes somewhere other than usual. */
   saveThen: (go: () => void) => Promise<void>;
+  /** Stores what was typed, so that a new photo's reading is held against it. */
+  keepTyped: () => Promise<unknown>;
 }
 
-function TicketPage({ isStored, isInTurn, queue, saveThen }: PageProps): ReactElement {
+function TicketPage({ isStored, isInTurn, queue, saveThen, keepTyped }: PageProps): ReactElement {
   const { form, ticket, figured, isReview } = useOpenTicket();
   const photo = useTicketPhoto(ticket);
   const lookOf = useLooks(photo.photo);
@@ -86,6 +88,7 @@ function TicketPage({ isStored, isInTurn, queue, saveThen }: PageProps): ReactEl
       <BesidePhoto
         ticket={ticket}
         photo={photo}
+        beforeRetake={keepTyped}
         notices={<ReadingNotices onDiscarded={() => reviewNext(next)} />}
       >
         <DoubtfulFields lookOf={lookOf} />
@@ -134,6 +137,8 @@ export function TicketForm({ id, stored, isInTurn = false }: TicketFormProps): R
   });
 
   const doubts = useDoubts(open);
+  const keepTyped = async (): Promise<boolean> =>
+    open.isReview && stored !== null && open.form.dirty && keepDraft(open);
 
   async function saveThen(go: () => void): Promise<void> {
     elsewhere.current = go;
@@ -146,7 +151,13 @@ export function TicketForm({ id, stored, isInTurn = false }: TicketFormProps): R
       <KeptDraft keepDraft={keepDraft} />
       <Form form={open.form} guard={!open.isReview}>
         <DoubtsContext value={doubts}>
-          <TicketPage isStored={stored !== null} isInTurn={isInTurn} queue={queue} saveThen={saveThen} />
+          <TicketPage
+            isStored={stored !== null}
+            isInTurn={isInTurn}
+            queue={queue}
+            saveThen={saveThen}
+            keepTyped={keepTyped}
+          />
         </DoubtsContext>
       </Form>
     </TicketFormContext>
