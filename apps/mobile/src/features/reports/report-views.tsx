@@ -119,10 +119,17 @@ export function CashView({ title, span }: Opening): ReactElement {
   const report = useFarmQuery((farm) => cashReport(farm, year, ownerId), [year, ownerId]);
   return (
     <ReportScreen title={title} report={report}>
-      <Columns min={170} gap="sm">
-        <YearSelect label="Year" span={span} year={year} onChange={setYear} />
-        {select}
-      </Columns>
+      <Stack gap="sm">
+        <Columns min={170} gap="sm">
+          <YearSelect label="Year" span={span} year={year} onChange={setYear} />
+          {select}
+        </Columns>
+        <Button
+          size="small"
+          label="Export for QuickBooks"
+          onPress={() => router.push({ pathname: '/payments/deposits', params: { year } })}
+        />
+      </Stack>
     </ReportScreen>
   );
 }
@@ -135,23 +142,15 @@ export function LandlordView({ title, span }: Opening): ReactElement {
   const report = useFarmQuery((farm) => landlordReport(farm, landlord, year), [landlord, year]);
   return (
     <ReportScreen title={title} report={landlords && report}>
-      <Stack gap="sm">
-        {' '}
-        <Columns min={170} gap="sm">
-          <Select
-            label="Landlord"
-            options={(landlords ?? []).map(({ id, name }) => ({ value: id, label: name }))}
-            value={landlord?.id ?? ''}
-            onChange={setChosen}
-          />
-          <YearSelect label="Crop year" span={span} year={year} onChange={setYear} />
-        </Columns>
-        <Button
-          size="small"
-          label="Export for QuickBooks"
-          onPress={() => router.push({ pathname: '/payments/deposits', params: { year } })}
+      <Columns min={170} gap="sm">
+        <Select
+          label="Landlord"
+          options={(landlords ?? []).map(({ id, name }) => ({ value: id, label: name }))}
+          value={landlord?.id ?? ''}
+          onChange={setChosen}
         />
-      </Stack>
+        <YearSelect label="Crop year" span={span} year={year} onChange={setYear} />
+      </Columns>
     </ReportScreen>
   );
 }
