@@ -222,7 +222,11 @@ test('a contract that is saved over an edit made while its form was open is flag
   farm,
   ownerPage: owner,
 }) => {
-  const { contractId } = await stockFarm(farm.owner);
+  // One that starts this year, since repricing an older one also changes a past year's figures.
+  const { id: buyerId } = await farm.owner.post('/buyers', { name: 'Riverside Co-op' });
+  const contractId = await addContract(farm.owner, buyerId, {
+    startDate: `${new Date().getFullYear()}-12-01`,
+  });
   await owner.goto(`/contracts/${contractId}/edit`);
   await fill(owner, { 'Price per bushel': '4.70' });
   await farm.owner.patch(`/contracts/${contractId}`, { pricePerBu: 4.6 });

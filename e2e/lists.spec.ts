@@ -16,7 +16,7 @@ test('buyers are renamed, merged with their tickets, archived and deleted', asyn
     netBushels: 500,
   });
   await tab(page, 'Settings').click();
-  await button(page, /^Buyers/).click();
+  await button(page, /^Buyers Elevators/).click();
 
   await button(page, 'Riversde').click();
   await fill(page, { Name: 'riverside coop' });
