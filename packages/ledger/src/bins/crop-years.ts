@@ -4,10 +4,10 @@
  */
 import type { FarmReader, Selection } from '../kernel/farm-reader';
 import { compareRows } from '../kernel/position';
-import { eachPage } from '../kernel/scan';
+import { first } from '../kernel/scan';
 import type { StagedFarm } from '../kernel/staged-farm';
 import { defaultCropYear } from '../lists/crop-year';
-import { add, subtract, sumOf } from '../values/exact';
+import { add, fromUnits, subtract, sumOf, toUnits } from '../values/exact';
 import { balanceBefore, balanceOf, levelOf, placeOf } from './balance';
 import { type Movement, movements as movementTable, type YearsGrain } from './records';
 
@@ -18,13 +18,26 @@ function totalOf(years: YearsGrain[]): number {
 /** Few bins are ever exactly empty. Further back than this, every load is taken to have left oldest first. */
 const YEARS_FOLLOWED = 2;
 
-function firstDayFollowed({ date }: Movement): string {
-  return `${Number(date.slice(0, 4)) - YEARS_FOLLOWED}${date.slice(4)}`;
+/** Newest first, a calendar year at a time: every load of a batch then asks the same questions, which are asked once. */
+async function eachYearBack(
+  farm: FarmReader,
+  binId: string,
+  until: Pick<Selection, 'to' | 'after'>,
+  take: (movements: Movement[]) => boolean,
+): Promise<void> {
+  const latest = { index: 'byStatus', key: [binId, 'applied'], ...until, reverse: true } as const;
+  let newest = await first(farm, 'movements', latest);
+  while (newest) {
+    const year = Number(newest.date.slice(0, 4));
+    const to = [`${year}-12-31`, until.to ?? '9999'].sort()[0];
+    if (!take(await farm.range('movements', { ...latest, from: `${year}-01-01`, to }))) return;
+    newest = await first(farm, 'movements', { ...latest, to: `${year - 1}-12-31` });
+  }
 }
 
 /**
  * The applied movements, oldest first, from when the bin was last empty until a point where it held `endBu`.
- * Those before the days that are followed are replaced by the latest arrivals that make up what it held then.
+ * Those before the years that are followed are replaced by the latest arrivals that make up what it held then.
  */
 async function sinceEmpty(
   farm: FarmReader,
@@ -33,20 +46,22 @@ async function sinceEmpty(
   until: Pick<Selection, 'to' | 'after'>,
 ): Promise<Movement[]> {
   const movements: Movement[] = [];
-  let bookBu = endBu;
+  let book = toUnits(endBu);
+  let followedFrom: string | undefined;
   let isFollowed = true;
-  const latest = { index: 'byStatus', key: [binId, 'applied'], ...until, reverse: true } as const;
-  await eachPage(farm, 'movements', latest, (page) =>
-    page.every((movement) => {
+  await eachYearBack(farm, binId, until, (year) =>
+    year.every((movement) => {
+      const { date, sourceId, changeBu, ticketId } = movement;
+      followedFrom ??= `${Number(date.slice(0, 4)) - YEARS_FOLLOWED}${date.slice(4)}`;
       // A ticket's corrections are never parted from its draw.
-      if (movement.sourceId !== movements.at(-1)?.sourceId) {
-        if (bookBu === 0) return false;
-        if (bookBu > 0 && movement.date < firstDayFollowed(movements[0] ?? movement)) isFollowed = false;
+      if (sourceId !== movements[movements.length - 1]?.sourceId) {
+        if (book === 0) return false;
+        if (book > 0 && date < followedFrom) isFollowed = false;
       }
-      if (isFollowed) movements.push(movement);
-      else if (movement.changeBu > 0 && !movement.ticketId) movements.push(cutTo(movement, bookBu));
-      else return true;
-      bookBu = subtract(bookBu, movements.at(-1)!.changeBu);
+      if (!isFollowed && (changeBu <= 0 || ticketId)) return true;
+      const kept = isFollowed ? movement : cutTo(movement, fromUnits(book));
+      movements.push(kept);
+      book -= toUnits(kept.changeBu);
       return true;
     }),
   );
@@ -65,8 +80,12 @@ function merged(movements: Movement[], isOne: (last: Movement, next: Movement) =
   const net: Movement[] = [];
   for (let start = 0, end = 1; start < movements.length; start = end++) {
     while (end < movements.length && isOne(movements[end - 1]!, movements[end]!)) end++;
-    const run = movements.slice(start, end);
-    net.push(run.length === 1 ? run[0]! : { ...run[0]!, changeBu: sumOf(run, ({ changeBu }) => changeBu) });
+    const run = movements[start]!;
+    net.push(
+      end === start + 1
+        ? run
+        : { ...run, changeBu: sumOf(movements.slice(start, end), (each) => each.changeBu) },
+    );
   }
   return net;
 }
