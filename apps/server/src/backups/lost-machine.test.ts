@@ -65,7 +65,7 @@ test.runIf(RCLONE)(
     await expect(fresh.serve(env)).rejects.toThrow('grain-tickets restore latest');
     expect(await spawnCli(['restore', 'latest'], { ...fresh.env, ...env }).exited).toMatchObject({
       code: 0,
-      stdout: expect.stringContaining('Restored 1 farm and 3 photos'),
+      stdout: expect.stringContaining('Restored 1 farm and 4 photos'),
       stderr: '',
     });
     expect(await rowsIn(fresh)).toMatchObject({ ...records, history: expect.arrayContaining(history) });
