@@ -135,7 +135,7 @@ test('check 5: the camera fills Review, and the next load is saved in three taps
 
   await button(page, 'Scan').click();
   await shoot(page);
-  await button(page, 'Save 530.50 bu to 651219').click();
+  await button(page, 'Save 530.50 bu to 651219, field or bin not said').click();
   await expect(seen(page, '3,969.50 bu left on 651219')).toBeVisible();
   await expect(ticketRows(page)).toHaveText([/9428688.*Reviewed.*530\.50/, /#1.*Reviewed.*500\.00/]);
   await expectSynced(page);
