@@ -215,6 +215,15 @@ describe('sheets as buyers write them', async () => {
     expect(await audit(farm, fixture(number), '2026-11-02')).toMatchObject(expected);
   });
 
+  test('the foot is read when its labels come after its figures', async () => {
+    const turned = gridOf(fixture('03')).map((row) => row.reverse().join());
+    expect(await audit(farm, turned.join('\n'), '2026-11-02')).toMatchObject({
+      agrees: true,
+      checkTotal: 8007.6,
+      deductions: drying,
+    });
+  });
+
   test('a check below its own lines never agrees', async () => {
     const found = await audit(farm, fixture('03').replace('8007.60', '7007.60'), '2026-11-02');
     expect(found).toMatchObject({

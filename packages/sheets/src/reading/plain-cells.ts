@@ -6,6 +6,8 @@ import { type MarkClues, markIn, readFigure } from './figures';
 /** Digits with a mark or a space among them. A number with neither, such as a ticket's 007001, is left as it is. */
 const MARKED_FIGURE = /^[-+(]?\$?\d+([\s.,]\d{3})*([.,]\d+)?[-)]?$/;
 
+const SCIENTIFIC = /^\d[.,]\d+e[-+]?0?\d$/i;
+
 export interface PlainCells {
   /** Each tab's cells as text, with a point for the decimal mark. */
   tabs: string[][][];
@@ -24,8 +26,9 @@ function plainTab({ rows }: Sheet): string[][] {
   const plain = (cell: Cell): string => {
     // A formula leaves 4311.000000001 where the cell shows 4,311.00.
     if (typeof cell === 'number') return String(Number(cell.toFixed(5)));
-    const figure = isCommaFile && isFigure(cell) ? readFigure(cell, 'price', clues) : undefined;
-    return typeof figure === 'number' ? String(figure) : cell;
+    const figure =
+      (isCommaFile && isFigure(cell)) || SCIENTIFIC.test(cell) ? readFigure(cell, 'price', clues) : undefined;
+    return typeof figure === 'number' ? String(figure) : cell.normalize('NFKC');
   };
   return rows.map(({ cells }) => cells.map(plain));
 }

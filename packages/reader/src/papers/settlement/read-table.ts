@@ -23,6 +23,14 @@ function wordAt(text: string, column: number, row: number): Word {
   return { text, left, right: left + TEXT, y: 15 * row, height: 10, sure: 1, page: 0, box: NO_BOX };
 }
 
+/** Where the amounts' column comes before the tickets', a line at the foot has its label after its figure. */
+function withLabelFirst(cells: string[]): string[] {
+  const [first, second, ...more] = cells.filter(Boolean);
+  const isTurned =
+    first && second && more.length === 0 && figureIn(first) && kindOf({ text: second }) === 'text';
+  return isTurned ? [second, first] : cells;
+}
+
 /** A spreadsheet drops the zeros of $240.00, and under the loads only cents tell dollars from other numbers. */
 function withCents(cells: string[]): string[] {
   return cells.map((cell, at) => {
@@ -73,7 +81,7 @@ export function readSettlementTable(table: readonly string[][]): SettlementPaper
     return at > top && !isWorded && (/\d/.test(ticketNo) || isUnnumbered);
   };
   const rows = table.map((cells, row) =>
-    (isLoad(cells, row) ? cells : withCents(cells)).flatMap((text, at) =>
+    (isLoad(cells, row) ? cells : withCents(withLabelFirst(cells))).flatMap((text, at) =>
       text ? wordAt(text, at, row) : [],
     ),
   );
