@@ -154,11 +154,42 @@ function yearsAfter(
   return held;
 }
 
+/**
+ * The last movement that is no ticket's, and then all the loads hauled since as one, if they name one year.
+ * They are summed and not read, so a bin's five hundredth load costs no more than its first.
+ */
+async function latestHauling(farm: FarmReader, binId: string, day?: string): Promise<Movement[]> {
+  const key = [binId, 'applied'];
+  const load = await first(farm, 'movements', { index: 'byStatus', key, to: day, reverse: true });
+  if (!load?.ticketId) return [];
+  const other = await first(farm, 'movements', {
+    index: 'byTicket',
+    key: [...key, null],
+    to: day,
+    reverse: true,
+  });
+  if (!other) return [];
+  const since = { after: placeOf(other), to: day };
+  const changeBu = await farm.sum('movements', { index: 'byStatus', key, ...since }, 'changeBu');
+  const namedBu = await farm.sum(
+    'movements',
+    { index: 'byYear', key: [...key, load.cropYear], ...since },
+    'changeBu',
+  );
+  return changeBu < 0 && changeBu === namedBu ? [other, { ...load, changeBu }] : [];
+}
+
 /** Oldest first, now or at the end of a day. They add up to what the bin held. */
 export async function cropYearsIn(farm: FarmReader, binId: string, day?: string): Promise<YearsGrain[]> {
   const bushels = await balanceOf(farm, binId, day);
   if (bushels <= 0) return [];
-  const movements = await sinceEmpty(farm, binId, bushels, { to: day });
+  const latest = await latestHauling(farm, binId, day);
+  const until = latest[0] ? { after: placeOf(latest[0]) } : { to: day };
+  const earlierBu = subtract(
+    bushels,
+    sumOf(latest, ({ changeBu }) => changeBu),
+  );
+  const movements = [...(await sinceEmpty(farm, binId, earlierBu, until)), ...latest];
   const cropYear = onlyYearOf(movements);
   return cropYear ? [{ cropYear, bushels }] : yearsAfter(movements);
 }

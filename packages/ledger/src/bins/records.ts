@@ -83,6 +83,8 @@ export const movements = defineTable({
     byBin: { by: ['binId'], order },
     byStatus: { by: ['binId', 'status'], order },
     byCount: { by: ['binId', 'status', 'isCount'], order },
+    byTicket: { by: ['binId', 'status', 'ticketId'], order },
+    byYear: { by: ['binId', 'status', 'cropYear'], order },
     byPlanting: { by: ['fieldId', 'cropYear', 'crop'], order },
     bySource: { by: ['sourceId'], order: [] },
   },
